@@ -1,0 +1,56 @@
+import { cents, percentOf, shareOf, sumCents, type Cents, type Thousandths } from './amounts';
+
+export const VAT_MODES = ['standard', 'exempt', 'reverseCharge'] as const;
+export type VatMode = (typeof VAT_MODES)[number];
+
+export interface PricedLine {
+  qty: Thousandths;
+  unitPrice: Cents;
+  vatRate: number;
+}
+
+export interface RateTotal {
+  rate: number;
+  /** After the discount. */
+  base: Cents;
+  vat: Cents;
+}
+
+export interface Totals {
+  /** The sum of the lines is `ht + discount`. */
+  discount: Cents;
+  ht: Cents;
+  vat: Cents;
+  ttc: Cents;
+  /** Lowest rate first. */
+  rates: RateTotal[];
+}
+
+export const lineTotal = (line: Pick<PricedLine, 'qty' | 'unitPrice'>): Cents =>
+  shareOf(line.unitPrice, line.qty, 1000);
+
+export function totalsOfRates(rates: RateTotal[], discount: Cents = cents(0)): Totals {
+  const ht = sumCents(rates.map(({ base }) => base));
+  const vat = sumCents(rates.map((rate) => rate.vat));
+  return { discount, ht, vat, ttc: cents(ht + vat), rates };
+}
+
+/** The one calculation behind every screen, document and export. Discount and VAT round once per rate. */
+export function computeTotals(
+  lines: readonly PricedLine[],
+  { discountPercent = 0, vatMode = 'standard' }: { discountPercent?: number; vatMode?: VatMode } = {},
+): Totals {
+  const grossByRate = new Map<number, Cents>();
+  for (const line of lines) {
+    const rate = vatMode === 'standard' ? line.vatRate : 0;
+    grossByRate.set(rate, cents((grossByRate.get(rate) ?? 0) + lineTotal(line)));
+  }
+  const groups = [...grossByRate]
+    .sort(([a], [b]) => a - b)
+    .map(([rate, gross]) => ({ rate, gross, discount: percentOf(gross, discountPercent) }));
+  const rates = groups.map(({ rate, gross, discount }) => {
+    const base = cents(gross - discount);
+    return { rate, base, vat: percentOf(base, rate) };
+  });
+  return totalsOfRates(rates, sumCents(groups.map(({ discount }) => discount)));
+}

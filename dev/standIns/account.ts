@@ -1,0 +1,3 @@
+import type { AccountServices } from '../../src/services/account/types';
+
+export const devAccountServices = (): AccountServices => ({});

@@ -1,0 +1,3 @@
+import type { DocumentServices } from '../../src/services/documents/types';
+
+export const devDocumentServices = (): DocumentServices => ({});

@@ -1,0 +1,3 @@
+import type { PlatformServices } from '../../src/services/platform/types';
+
+export const devPlatformServices = (): PlatformServices => ({});

@@ -1,0 +1,3 @@
+import type { SpeechServices } from '../../src/services/speech/types';
+
+export const devSpeechServices = (): SpeechServices => ({});

@@ -1,0 +1,3 @@
+import type { AccountServices } from './types';
+
+export const phoneAccountServices = (): AccountServices => ({});

@@ -1,0 +1,3 @@
+import type { DocumentServices } from './types';
+
+export const phoneDocumentServices = (): DocumentServices => ({});

@@ -1,0 +1,3 @@
+import type { PlatformServices } from './types';
+
+export const phonePlatformServices = (): PlatformServices => ({});

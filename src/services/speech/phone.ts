@@ -1,0 +1,3 @@
+import type { SpeechServices } from './types';
+
+export const phoneSpeechServices = (): SpeechServices => ({});
