@@ -37,8 +37,8 @@ export interface SyncFields {
   /** Server time; a Firestore timestamp in the database. */
   updatedAt: Instant;
   deleted: boolean;
-  /** Names the last write, so that a phone whose reply was lost can recognise its own. */
-  writeId: string;
+  /** The id of each device's last write, so that a phone whose reply was lost can recognise its own. */
+  lastWrites: Record<string, string>;
 }
 
 /** A record as a function left it; `record` is `null` after a deletion. */

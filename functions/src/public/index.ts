@@ -1,0 +1,3 @@
+import type { Runtime } from '../services';
+
+export const createPublicFunctions = (_runtime: Runtime) => ({});

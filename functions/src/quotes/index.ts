@@ -1,0 +1,5 @@
+import type { DailyJob } from '../daily';
+import type { Handler } from '../http/handler';
+
+export const quoteHandlers: Handler[] = [];
+export const quoteJobs: DailyJob[] = [];

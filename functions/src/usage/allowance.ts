@@ -1,0 +1,38 @@
+import { AppError } from '../../../core/api/errors';
+import { monthOf } from '../../../core/calendar/days';
+import { hasRoom, type Allowance } from '../../../core/plans/plans';
+import type { Usage } from '../../../core/records/subscription';
+import type { Call } from '../http/handler';
+import type { Transaction } from '../store/transaction';
+import { keepPace } from './pace';
+
+export function requireRoom({ plan }: Call, allowance: Allowance, used: number): void {
+  if (!plan) throw new AppError('planRequired');
+  if (!hasRoom(plan, allowance, used)) throw new AppError('limitReached', { allowance, plan });
+}
+
+/** Reserves one unit of the month's allowance before `work`, and gives it back if `work` fails. */
+export async function withAllowance<Result>(
+  call: Call,
+  allowance: Exclude<Allowance, 'clients'>,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const id = monthOf(call.today);
+  const usageIn = async (transaction: Transaction): Promise<Usage> =>
+    (await transaction.get('usage', id)) ?? { id, aiQuotes: 0, receiptScans: 0 };
+
+  await call.account.transact(async (transaction) => {
+    const [usage] = await Promise.all([usageIn(transaction), keepPace(transaction, call, 'reads')]);
+    requireRoom(call, allowance, usage[allowance]);
+    transaction.put('usage', { ...usage, [allowance]: usage[allowance] + 1 });
+  });
+  try {
+    return await work();
+  } catch (error) {
+    await call.account.transact(async (transaction) => {
+      const usage = await usageIn(transaction);
+      transaction.put('usage', { ...usage, [allowance]: Math.max(0, usage[allowance] - 1) });
+    });
+    throw error;
+  }
+}
