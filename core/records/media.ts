@@ -28,3 +28,6 @@ export const FILE_EXTENSIONS: Record<MediaType, string> = {
   'image/webp': 'webp',
   'application/pdf': 'pdf',
 };
+
+/** By its bytes, since a file's name and declared type can be wrong. */
+export const isPdf = (bytes: Uint8Array): boolean => String.fromCharCode(...bytes.subarray(0, 5)) === '%PDF-';

@@ -1,12 +1,12 @@
 import { AppError } from '../../../core/api/errors';
 import { LIMITS } from '../../../core/limits';
-import { MEDIA_TYPES, type MediaFile } from '../../../core/records/media';
+import { isPdf, MEDIA_TYPES, type MediaFile } from '../../../core/records/media';
 
 /** Decodes an upload, takes its type from its bytes, and refuses one that is past the limits. */
 export async function inspectFile(base64: string): Promise<MediaFile> {
   if (Buffer.byteLength(base64, 'base64') > LIMITS.fileBytes) throw new AppError('fileTooLarge');
   const bytes = Buffer.from(base64, 'base64');
-  if (bytes.toString('latin1', 0, 5) === '%PDF-') return { bytes, type: 'application/pdf' };
+  if (isPdf(bytes)) return { bytes, type: 'application/pdf' };
 
   const { default: sharp } = await import('sharp');
   const image = await Promise.resolve()

@@ -16,6 +16,7 @@ export interface ImageOptions {
  */
 export interface FilePicker {
   takePhoto(options: ImageOptions): Promise<Picked>;
+  /** Some pickers ignore `limit` and return more. */
   chooseImages(options: ImageOptions & { limit: number }): Promise<Picked>;
   /** An image or a PDF. */
   chooseDocument(options: ImageOptions): Promise<Picked>;
