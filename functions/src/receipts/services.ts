@@ -1,1 +1,5 @@
-export type ReceiptServices = object;
+import type { Ocr } from '../adapters/ocr/types';
+
+export interface ReceiptServices {
+  ocr: Ocr;
+}

@@ -1,9 +1,10 @@
 import type { TextPage } from '../../../../core/receipts/types';
+import type { MediaFile } from '../../../../core/records/media';
 
-/** Reads a JPEG, PNG, WebP or PDF. A file of another kind, corrupt or past a limit is an `AppError`. */
+/** Fails with `unreadableFile` or `tooManyPages`. */
 export interface Ocr {
-  /** The text of each page and where it stands, turned upright. */
-  readPages(bytes: Uint8Array): Promise<TextPage[]>;
-  /** The text alone, a line per printed row; empty when there is none. */
-  readText(bytes: Uint8Array): Promise<string>;
+  /** The text of each page of an image or PDF and where it stands, turned upright. */
+  readPages(file: MediaFile): Promise<TextPage[]>;
+  /** An image's text alone, a line per printed row; empty when there is none. */
+  readText(image: Uint8Array): Promise<string>;
 }
