@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { userSchema } from '../records/user';
+import { defineEndpoint } from './endpoint';
+
+/** Completes the User record. The preferences apply only to an account that has none yet. */
+export const registerUser = defineEndpoint()({
+  name: 'registerUser',
+  host: 'api',
+  input: userSchema.pick({ locale: true, theme: true }),
+  withoutPlan: true,
+  repeatable: true,
+});
+
+export const deleteAccount = defineEndpoint()({
+  name: 'deleteAccount',
+  host: 'api',
+  input: z.object({ appleAuthorizationCode: z.string().max(2000).nullable() }),
+  withoutPlan: true,
+  repeatable: true,
+});
