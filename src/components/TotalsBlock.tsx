@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { cents } from '../../core/money/amounts';
+import type { Totals, VatMode } from '../../core/money/totals';
+import { useFormat } from '../i18n/useFormat';
+import { ChalkLine } from './ChalkLine';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+export function TotalRow({ label, value, main }: { label: string; value: string; main?: boolean }) {
+  return (
+    <Stack row wrap gap="xs" justify="space-between" role="group" aria-label={label}>
+      <Text variant={main ? 'subheading' : 'body'} color={main ? 'text' : 'muted'}>
+        {label}
+      </Text>
+      <Text variant={main ? 'figure' : 'strong'} color={main ? 'money' : 'text'}>
+        {value}
+      </Text>
+    </Stack>
+  );
+}
+
+/** Before tax, VAT by rate and with tax. Put it on a card. */
+export function TotalsBlock({ totals, vatMode = 'standard' }: { totals: Totals; vatMode?: VatMode }) {
+  const { t } = useTranslation();
+  const { money, percent } = useFormat();
+  return (
+    <Stack gap="sm">
+      {totals.discount !== 0 && (
+        <>
+          <TotalRow label={t('common.totals.lines')} value={money(cents(totals.ht + totals.discount))} />
+          <TotalRow label={t('common.totals.discount')} value={money(cents(-totals.discount))} />
+        </>
+      )}
+      <TotalRow label={t('common.totals.ht')} value={money(totals.ht)} />
+      {vatMode === 'standard' ? (
+        totals.rates.map(({ rate, vat }) => (
+          <TotalRow key={rate} label={t('common.totals.vatAt', { rate: percent(rate) })} value={money(vat)} />
+        ))
+      ) : (
+        <TotalRow label={t('common.totals.vat')} value={t(`common.totals.${vatMode}`)} />
+      )}
+      <ChalkLine />
+      <TotalRow
+        main
+        label={t(vatMode === 'standard' ? 'common.totals.ttc' : 'common.totals.net')}
+        value={money(totals.ttc)}
+      />
+    </Stack>
+  );
+}

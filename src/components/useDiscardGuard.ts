@@ -1,0 +1,24 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { confirmDiscard } from './dialogs';
+
+/**
+ * Asks before a screen with unsaved input is left, by any way out.
+ * Returns `leave`, which goes back (or runs the navigation given) without asking: call it once saved.
+ */
+export function useDiscardGuard(dirty: boolean) {
+  const navigation = useNavigation();
+  const settled = useRef(false);
+
+  usePreventRemove(dirty, async ({ data }) => {
+    if (settled.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return useCallback(
+    (go: () => void = navigation.goBack) => {
+      settled.current = true;
+      go();
+    },
+    [navigation],
+  );
+}

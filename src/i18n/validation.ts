@@ -1,0 +1,38 @@
+/** Keyed by the messages of core's schemas and by its number problems. */
+export const fr = {
+  required: 'Ce champ est obligatoire.',
+  invalid: 'Vérifiez cette valeur.',
+  tooLong: 'Ce texte est trop long. Raccourcissez-le.',
+  invalidEmail: 'Saisissez une adresse du type nom@exemple.fr.',
+  invalidDate: 'Saisissez une date du type 31/03/2027.',
+  invalidRegistrationNo: 'Le SIRET compte 14 chiffres.',
+  invalidVatNo: 'Saisissez un numéro de TVA du type FR32 123456789.',
+  invalidIban: 'Cet IBAN comporte une erreur. Comparez-le à votre RIB.',
+  invalidBic: 'Le BIC compte 8 ou 11 caractères.',
+  invalidColour: 'Saisissez une couleur du type #C2410C.',
+  negative: 'Ce nombre ne peut pas être négatif.',
+  notPositive: 'Saisissez un nombre supérieur à zéro.',
+  tooLarge: 'Ce nombre est trop grand.',
+  notANumber: 'Saisissez un nombre, par exemple 12,5.',
+  ambiguousNumber: 'Milliers ou décimales ? Écrivez par exemple 1250 ou 1,25.',
+  tooManyDecimals: 'Il y a trop de chiffres après la virgule.',
+};
+
+export const en: typeof fr = {
+  required: 'This field is required.',
+  invalid: 'Check this value.',
+  tooLong: 'This text is too long. Shorten it.',
+  invalidEmail: 'Enter an address like name@example.com.',
+  invalidDate: 'Enter a date like 31/03/2027.',
+  invalidRegistrationNo: 'The registration number has 14 digits.',
+  invalidVatNo: 'Enter a VAT number like FR32 123456789.',
+  invalidIban: 'This IBAN has a mistake in it. Check it against your bank details.',
+  invalidBic: 'A BIC has 8 or 11 characters.',
+  invalidColour: 'Enter a colour like #C2410C.',
+  negative: 'This number cannot be negative.',
+  notPositive: 'Enter a number above zero.',
+  tooLarge: 'This number is too large.',
+  notANumber: 'Enter a number, such as 12.5.',
+  ambiguousNumber: 'Thousands or decimals? Write it like 1250 or 1.25.',
+  tooManyDecimals: 'There are too many decimal places.',
+};

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function BusinessProfileScreen() {
+  return <Screen title="BusinessProfile" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function FollowUpsScreen() {
+  return <Screen title="FollowUps" />;
+}
