@@ -1,0 +1,4 @@
+const FIRST_MS = 1000;
+const LONGEST_MS = 30_000;
+
+export const retryDelay = (failures: number): number => Math.min(FIRST_MS * 2 ** (failures - 1), LONGEST_MS);

@@ -1,0 +1,159 @@
+import type { Endpoint, InputOf, OutputOf } from '../../../core/api/endpoint';
+import { AppError } from '../../../core/api/errors';
+import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '../../../core/records/collections';
+import { withDeadline } from '../../services/platform/deadline';
+import { resultOf } from '../../services/platform/reply';
+import type { AnyRecord, Backend, CallOptions, PlatformServices, Unsubscribe } from '../../services/platform/types';
+import { neverStored } from './cache';
+import { editKey, type WritableCollection } from './edits';
+import { MediaLibrary } from './media';
+import { Outbox } from './outbox';
+import { isRefusal } from './queue';
+import { accountScope, Storage } from './storage';
+import { UnsentWork } from './unsentWork';
+import { CollectionView } from './view';
+
+const REFRESH_LIMIT_MS = 15_000;
+
+export interface EngineOptions extends Pick<PlatformServices, 'connectivity' | 'deviceStore' | 'deviceFiles'> {
+  uid: string;
+  backend: Backend;
+  newId(): string;
+}
+
+/** One account's data on this phone, kept in step with the server. It knows neither React nor Firebase. */
+export class SyncEngine {
+  readonly storage: Storage;
+  readonly media: MediaLibrary;
+  readonly unsent: UnsentWork;
+  /** The outbox and the cursors have been read from the device. */
+  readonly opened: Promise<void>;
+  isOpen = false;
+
+  private readonly views: Record<CollectionName, CollectionView>;
+  private readonly outbox: Outbox;
+  private unwatchNetwork?: Unsubscribe;
+  private waitingChanges = 0;
+  private lastChange: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly options: EngineOptions) {
+    const { uid, backend, deviceStore, deviceFiles, newId } = options;
+    const storage = new Storage(deviceStore, accountScope(uid));
+    const views = COLLECTION_NAMES.map((name) => [name, new CollectionView(name, backend.database, storage)]);
+    this.storage = storage;
+    this.views = Object.fromEntries(views);
+    this.media = new MediaLibrary({ uid, storage, deviceFiles, mediaStore: backend.mediaStore, newId });
+    this.outbox = new Outbox({
+      backend,
+      storage,
+      newId,
+      viewOf: (name) => this.view(name),
+      onConflictCopy: (copyId, originalId) => this.unsent.noteConflictCopy({ copyId, originalId }),
+    });
+    this.unsent = new UnsentWork(storage, this.outbox, this.media, this.views.subscription);
+    this.opened = this.open();
+  }
+
+  view(collection: CollectionName): CollectionView {
+    return this.views[collection];
+  }
+
+  readonly read = async <Name extends CollectionName>(collection: Name, id: string) => {
+    await Promise.all([this.opened, this.lastChange, this.view(collection).cache.load([id])]);
+    return this.view(collection).get(id) as RecordOf<Name> | null;
+  };
+
+  readonly readAll = async <Name extends CollectionName>(collection: Name) => {
+    await Promise.all([this.opened, this.lastChange, this.view(collection).cache.loadAll()]);
+    return this.view(collection).collect() as RecordOf<Name>[];
+  };
+
+  readonly save = <Name extends WritableCollection>(collection: Name, record: RecordOf<Name>): void =>
+    this.change(collection, record.id, record);
+
+  readonly remove = (collection: WritableCollection, id: string): void => this.change(collection, id, null);
+
+  /**
+   * Sends a record's unsent changes now, and rejects with an `AppError` if the server does not have them.
+   * A quote's client goes with it; if that is refused, the quote still has its own recipient.
+   */
+  readonly whenSynced = async (collection: WritableCollection, id: string): Promise<void> => {
+    await Promise.all([this.opened, this.lastChange]);
+    const clientId = collection === 'quotes' && (await this.read('quotes', id))?.clientId;
+    const copies = () => this.unsent.conflictCopies.filter(({ originalId }) => originalId === id).length;
+    const copiesBefore = copies();
+    await Promise.all([
+      this.outbox.queue.finish([editKey(collection, id)]),
+      clientId && this.whenSynced('clients', clientId).catch((error) => isRefusal(error) || Promise.reject(error)),
+    ]);
+    if (copies() > copiesBefore) throw new AppError('conflict');
+  };
+
+  readonly refresh = async (collection: CollectionName): Promise<void> => {
+    await this.opened;
+    this.requireConnection();
+    await withDeadline(this.view(collection).pull.refresh(), REFRESH_LIMIT_MS);
+  };
+
+  /** By the time it settles, the records that the function wrote are in the cache. */
+  async call<Called extends Endpoint>(
+    endpoint: Called,
+    input: InputOf<Called>,
+    options: CallOptions,
+  ): Promise<OutputOf<Called>> {
+    this.requireConnection();
+    const reply = await this.options.backend.call(endpoint, input, options);
+    const { changes } = reply;
+    // Loading first lets all the changes reach the screen together.
+    await Promise.all(changes.map(({ collection, id }) => this.view(collection).cache.load([id])));
+    await Promise.all(changes.map((change) => this.view(change.collection).cache.accept([change])));
+    return resultOf(reply);
+  }
+
+  /** Stops all traffic. The account's data stays on the device. */
+  async close(): Promise<void> {
+    await Promise.all([this.opened, this.lastChange]);
+    this.unwatchNetwork?.();
+    this.setOnline(false);
+    await this.storage.close();
+  }
+
+  private async open() {
+    const views = Object.values(this.views);
+    const parts = [this.outbox, this.media, this.unsent, ...views.map(({ pull }) => pull)];
+    await Promise.all(parts.map((part) => part.load()));
+
+    const { connectivity } = this.options;
+    this.unwatchNetwork = connectivity.subscribe(() => this.setOnline(connectivity.isOnline()));
+    this.setOnline(connectivity.isOnline());
+    this.isOpen = true;
+    views.forEach((view) => view.announce());
+  }
+
+  private setOnline(online: boolean) {
+    for (const { pull } of Object.values(this.views)) {
+      if (online) pull.start();
+      else pull.stop();
+    }
+    this.outbox.queue.setOnline(online);
+    this.media.queue.setOnline(online);
+  }
+
+  private requireConnection() {
+    if (!this.options.connectivity.isOnline()) throw new AppError('offline');
+  }
+
+  /** Applies at once, unless the record's stored version must be read first; order is kept either way. */
+  private change(collection: WritableCollection, id: string, record: AnyRecord | null) {
+    const { cache, awaitedEdits } = this.view(collection);
+    const add = () => this.outbox.add(collection, cache.peek(id) ?? neverStored(id), record);
+    if (this.isOpen && this.waitingChanges === 0 && cache.peek(id)) return add();
+    this.waitingChanges += 1;
+    awaitedEdits.add(id);
+    this.lastChange = Promise.allSettled([this.opened, this.lastChange, cache.load([id])]).then(() => {
+      this.waitingChanges -= 1;
+      awaitedEdits.delete(id);
+      add();
+    });
+  }
+}

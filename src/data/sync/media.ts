@@ -1,0 +1,152 @@
+import { AppError } from '../../../core/api/errors';
+import type { Instant } from '../../../core/calendar/days';
+import { LIMITS } from '../../../core/limits';
+import { mediaKey, type MediaFile, type MediaType, type OwnerMediaKind } from '../../../core/records/media';
+import type { DeviceFiles, MediaStore } from '../../services/platform/types';
+import { Queue, type Job } from './queue';
+import { Signal } from './signal';
+import type { Storage } from './storage';
+
+export interface Transfer extends Job {
+  action: 'upload' | 'delete';
+}
+
+/** On this phone only, until the user confirms what it belongs to. */
+export interface HeldFile {
+  key: string;
+  addedAt: Instant;
+}
+
+interface MediaOptions {
+  uid: string;
+  storage: Storage;
+  deviceFiles: DeviceFiles;
+  mediaStore: MediaStore;
+  newId(): string;
+}
+
+/** An account's images and PDFs: on the device first, then on the server. */
+export class MediaLibrary {
+  readonly changed = new Signal();
+  readonly queue: Queue<Transfer>;
+  readonly progress = new Map<string, number>();
+  held: HeldFile[] = [];
+  private loading?: Promise<void>;
+
+  constructor(private readonly options: MediaOptions) {
+    const { storage } = options;
+    this.queue = new Queue({ storage, folder: 'transfers', concurrency: 2, advance: (key) => this.send(key) });
+    this.queue.changed.subscribe(this.changed.emit);
+  }
+
+  load(): Promise<void> {
+    return (this.loading ??= this.queue.load().then(async () => {
+      this.held = await this.options.storage.list<HeldFile>('held');
+      this.changed.emit();
+    }));
+  }
+
+  /** Resolves with the file's key once it is safe on the device. With `hold`, it waits for `upload`. */
+  readonly add = async (kind: OwnerMediaKind, file: MediaFile, { hold = false } = {}): Promise<string> => {
+    if (file.bytes.length > LIMITS.fileBytes) throw new AppError('fileTooLarge');
+    const key = mediaKey(kind, this.options.newId());
+    await this.load();
+    await this.keep(key, file).catch((cause) => {
+      throw new AppError('deviceFull', {}, { cause });
+    });
+    if (hold) this.setHeld(key, { key, addedAt: Date.now() });
+    else this.queue.set({ key, action: 'upload', refusal: null });
+    await this.options.storage.flush();
+    return key;
+  };
+
+  /** Sends a file that was added with `hold`. */
+  readonly upload = (key: string): void => {
+    if (!this.isHeld(key)) return;
+    this.setHeld(key, null);
+    this.queue.set({ key, action: 'upload', refusal: null });
+  };
+
+  /** An export passes `keep: false`, so that years of files do not fill the phone. */
+  readonly read = async (key: string, { keep = true } = {}): Promise<MediaFile> => {
+    const local = await this.readLocal(key);
+    if (local) return local;
+    const file = await this.options.mediaStore.get(key);
+    // The server still has it if the phone has no room.
+    if (keep) await this.keep(key, file).catch(() => undefined);
+    return file;
+  };
+
+  /** Within `afterMs`, `cancelRemoval` brings the file back. */
+  readonly remove = (key: string, { afterMs = 0 } = {}): void => {
+    if (this.isHeld(key)) {
+      this.setHeld(key, null);
+      return void this.forget(key);
+    }
+    this.queue.postpone(key, afterMs);
+    this.queue.set({ key, action: 'delete', refusal: null });
+  };
+
+  /** The removal may have replaced an upload, and sending a file twice does no harm. */
+  readonly cancelRemoval = (key: string): void => this.queue.set({ key, action: 'upload', refusal: null });
+
+  /** Rejects with an `AppError` if a file cannot be sent now; it stays queued. */
+  readonly whenUploaded = async (keys: string | string[]): Promise<void> => {
+    await this.load();
+    await this.queue.finish([keys].flat());
+  };
+
+  private isHeld(key: string) {
+    return this.held.some((file) => file.key === key);
+  }
+
+  private setHeld(key: string, file: HeldFile | null) {
+    this.held = [...this.held.filter((other) => other.key !== key), ...(file ? [file] : [])];
+    this.options.storage.put(`held/${key}`, file);
+    this.changed.emit();
+  }
+
+  private async keep(key: string, { bytes, type }: MediaFile) {
+    const { uid, deviceFiles, storage } = this.options;
+    await deviceFiles.write(uid, key, bytes);
+    storage.put(`fileTypes/${key}`, type);
+  }
+
+  private async forget(key: string) {
+    const { uid, deviceFiles, storage } = this.options;
+    storage.put(`fileTypes/${key}`, null);
+    await deviceFiles.remove(uid, key);
+  }
+
+  private async readLocal(key: string): Promise<MediaFile | null> {
+    const { uid, deviceFiles, storage } = this.options;
+    const [type] = await storage.get<MediaType>([`fileTypes/${key}`]);
+    const bytes = type && (await deviceFiles.read(uid, key));
+    return type && bytes ? { bytes, type } : null;
+  }
+
+  private async send(key: string) {
+    const { mediaStore } = this.options;
+    const action = this.queue.jobs.get(key)?.action;
+    const isStillWanted = () => this.queue.jobs.get(key)?.action === action;
+    if (action === 'delete') {
+      await mediaStore.delete(key);
+      if (isStillWanted()) await this.forget(key);
+    } else {
+      const file = await this.readLocal(key);
+      if (file) await this.put(key, file);
+    }
+    if (isStillWanted()) this.queue.delete(key);
+  }
+
+  private async put(key: string, { bytes, type }: MediaFile) {
+    try {
+      await this.options.mediaStore.put(key, bytes, type, (fraction) => {
+        this.progress.set(key, fraction);
+        this.changed.emit();
+      });
+    } finally {
+      this.progress.delete(key);
+    }
+  }
+}

@@ -1,0 +1,7 @@
+import { onAuthStateChanged, type Auth } from 'firebase/auth';
+import type { Sessions } from './types';
+
+export const firebaseSessions = (auth: Auth): Sessions => ({
+  watch: (listener) =>
+    onAuthStateChanged(auth, (user) => listener(user && { uid: user.uid, email: user.email ?? '' })),
+});
