@@ -2,13 +2,12 @@ import * as z from 'zod';
 import { idSchema } from '../records/fields';
 import { quoteContentSchema } from '../records/quote';
 import { defineEndpoint } from './endpoint';
+import { outboxStampSchema } from './outboxStamp';
 
-/**
- * Edits a quote that has a number. It answers `conflict` unless `baseRev` is the stored revision,
- * so that it never overwrites what the phone has not seen.
- */
+/** Edits a quote that has a number. Its link keeps showing the last revision that was sent. */
 export const reviseQuote = defineEndpoint()({
   name: 'reviseQuote',
   host: 'api',
-  input: z.object({ quoteId: idSchema, baseRev: z.int().positive(), content: quoteContentSchema }),
+  input: z.object({ quoteId: idSchema, content: quoteContentSchema, stamp: outboxStampSchema }),
+  repeatable: true,
 });

@@ -8,14 +8,19 @@ import { newId } from './ids';
 import { Device } from './sync/device';
 
 function deviceLocale(): Locale {
-  const spoken = getLocales().flatMap(({ languageCode }) => LOCALES.filter((locale) => locale === languageCode));
+  const spoken = getLocales().flatMap(({ languageCode }) =>
+    LOCALES.filter((locale) => locale === languageCode),
+  );
   return spoken[0] ?? 'fr';
 }
 
 // A call made offline must fail at once with its own message, not pause.
 const createQueryClient = () =>
   new QueryClient({
-    defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always' },
+    },
   });
 
 export function DataProvider({ children }: { children: ReactNode }) {
@@ -27,7 +32,10 @@ export function DataProvider({ children }: { children: ReactNode }) {
   const session = useSyncExternalStore(device.changed.subscribe, () => device.session);
   const engine = useSyncExternalStore(device.changed.subscribe, () => device.engine);
   const data = useMemo(() => ({ device, session, engine }), [device, session, engine]);
-  useEffect(() => (engine ? () => queryClient.removeQueries({ type: 'inactive' }) : undefined), [engine, queryClient]);
+  useEffect(
+    () => (engine ? () => queryClient.removeQueries({ type: 'inactive' }) : undefined),
+    [engine, queryClient],
+  );
 
   return (
     <DataContext value={data}>

@@ -14,7 +14,8 @@ type Media = Pick<MediaLibrary, 'add' | 'upload' | 'read' | 'remove' | 'cancelRe
 
 export const useMedia = (): Media => useEngine().media;
 
-export const dataUriOf = ({ bytes, type }: MediaFile): string => `data:${type};base64,${fromByteArray(bytes)}`;
+export const dataUriOf = ({ bytes, type }: MediaFile): string =>
+  `data:${type};base64,${fromByteArray(bytes)}`;
 
 /** A file as a data URI, from the device or else the server. It keeps trying while `failed`. */
 export function useMediaUri(key: string | null | undefined) {
@@ -23,7 +24,9 @@ export function useMediaUri(key: string | null | undefined) {
   const online = useOnline();
   const { data, errorUpdateCount } = useQuery({
     queryKey: ['media', uid, key],
-    queryFn: key ? () => media.read(key).then((file) => ({ uri: dataUriOf(file), type: file.type })) : skipToken,
+    queryFn: key
+      ? () => media.read(key).then((file) => ({ uri: dataUriOf(file), type: file.type }))
+      : skipToken,
     staleTime: Infinity,
     gcTime: 30_000,
     refetchInterval: ({ state }) => online && state.status === 'error' && RETRY_MS,

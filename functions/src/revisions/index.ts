@@ -1,3 +1,23 @@
-import type { Handler } from '../http/handler';
+import { AppError } from '../../../core/api/errors';
+import { reviseQuote } from '../../../core/api/reviseQuote';
+import { LIMITS } from '../../../core/limits';
+import { quoteTotals } from '../../../core/quotes/drafts';
+import { isLocked } from '../../../core/quotes/states';
+import { handle } from '../http/handler';
+import { checkStamp } from './stamp';
 
-export const revisionHandlers: Handler[] = [];
+export const revisionHandlers = [
+  handle(reviseQuote, ({ quoteId, content, stamp }, { account }) =>
+    account.transact(async (transaction) => {
+      const [lastWrites, quote, business] = await Promise.all([
+        checkStamp(transaction, 'quotes', quoteId, stamp),
+        transaction.require('quotes', quoteId),
+        transaction.business(),
+      ]);
+      if (isLocked(quote)) throw new AppError('quoteLocked');
+      const totals = quoteTotals(content, business);
+      if (totals.ttc > LIMITS.amountCents) throw new AppError('amountTooLarge');
+      transaction.put('quotes', { ...quote, ...content, totals }, lastWrites);
+    }),
+  ),
+];

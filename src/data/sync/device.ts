@@ -6,8 +6,7 @@ import { Signal } from './signal';
 import { accountScope, DEVICE_SCOPE, Storage } from './storage';
 
 export type Session =
-  | { status: 'unknown' | 'signedOut'; uid: null; email: '' }
-  | ({ status: 'signedIn' } & SignedInUser);
+  { status: 'unknown' | 'signedOut'; uid: null; email: '' } | ({ status: 'signedIn' } & SignedInUser);
 
 /** Who is signed in on this phone, and that account's engine. */
 export class Device {
@@ -32,7 +31,10 @@ export class Device {
   /** The last account opens from the device at once; Firebase confirms or ends its session later. */
   start(): Unsubscribe {
     void this.inTurn(async () => {
-      const [[last]] = await Promise.all([this.storage.get<SignedInUser>(['session']), this.preferences.load()]);
+      const [[last]] = await Promise.all([
+        this.storage.get<SignedInUser>(['session']),
+        this.preferences.load(),
+      ]);
       if (last) await this.switchTo(last);
     });
     const unwatch = this.services.sessions.watch((user) => void this.inTurn(() => this.switchTo(user)));
@@ -57,7 +59,9 @@ export class Device {
   }
 
   private async switchTo(user: SignedInUser | null) {
-    const session: Session = user ? { status: 'signedIn', ...user } : { status: 'signedOut', uid: null, email: '' };
+    const session: Session = user
+      ? { status: 'signedIn', ...user }
+      : { status: 'signedOut', uid: null, email: '' };
     const closing = session.uid !== this.session.uid && this.closeAccount();
     if (user && !this.engine) {
       const backend = this.services.backendFor(user.uid);

@@ -56,9 +56,7 @@ export function withEdit(confirmed: AnyRecord | null, edit: Edit): AnyRecord | n
 }
 
 export type Resolution =
-  | { action: 'send'; record: AnyRecord | null }
-  | { action: 'drop' }
-  | { action: 'keepBoth'; quote: Quote };
+  { action: 'send'; record: AnyRecord | null } | { action: 'drop' } | { action: 'keepBoth'; quote: Quote };
 
 /** Decides what becomes of an edit when the server has moved on since its base. */
 export function resolve({ collection, base, record: mine }: Edit, theirs: AnyRecord | null): Resolution {

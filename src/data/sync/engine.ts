@@ -3,7 +3,13 @@ import { AppError } from '../../../core/api/errors';
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '../../../core/records/collections';
 import { withDeadline } from '../../services/platform/deadline';
 import { resultOf } from '../../services/platform/reply';
-import type { AnyRecord, Backend, CallOptions, PlatformServices, Unsubscribe } from '../../services/platform/types';
+import type {
+  AnyRecord,
+  Backend,
+  CallOptions,
+  PlatformServices,
+  Unsubscribe,
+} from '../../services/platform/types';
 import { neverStored } from './cache';
 import { editKey, type WritableCollection } from './edits';
 import { MediaLibrary } from './media';
@@ -15,7 +21,10 @@ import { CollectionView } from './view';
 
 const REFRESH_LIMIT_MS = 15_000;
 
-export interface EngineOptions extends Pick<PlatformServices, 'connectivity' | 'deviceStore' | 'deviceFiles'> {
+export interface EngineOptions extends Pick<
+  PlatformServices,
+  'connectivity' | 'deviceStore' | 'deviceFiles'
+> {
   uid: string;
   backend: Backend;
   newId(): string;
@@ -84,7 +93,8 @@ export class SyncEngine {
     const copiesBefore = copies();
     await Promise.all([
       this.outbox.queue.finish([editKey(collection, id)]),
-      clientId && this.whenSynced('clients', clientId).catch((error) => isRefusal(error) || Promise.reject(error)),
+      clientId &&
+        this.whenSynced('clients', clientId).catch((error) => isRefusal(error) || Promise.reject(error)),
     ]);
     if (copies() > copiesBefore) throw new AppError('conflict');
   };

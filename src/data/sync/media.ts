@@ -35,7 +35,12 @@ export class MediaLibrary {
 
   constructor(private readonly options: MediaOptions) {
     const { storage } = options;
-    this.queue = new Queue({ storage, folder: 'transfers', concurrency: 2, advance: (key) => this.send(key) });
+    this.queue = new Queue({
+      storage,
+      folder: 'transfers',
+      concurrency: 2,
+      advance: (key) => this.send(key),
+    });
     this.queue.changed.subscribe(this.changed.emit);
   }
 

@@ -27,7 +27,13 @@ export class Outbox {
 
   constructor(private readonly options: OutboxOptions) {
     const { storage, viewOf } = options;
-    this.queue = new Queue({ storage, folder: 'outbox', concurrency: 6, advance: (key) => this.send(key), onChange: (edit, isQueued) => viewOf(edit.collection).showEdit(edit.id, isQueued ? edit : null) });
+    this.queue = new Queue({
+      storage,
+      folder: 'outbox',
+      concurrency: 6,
+      advance: (key) => this.send(key),
+      onChange: (edit, isQueued) => viewOf(edit.collection).showEdit(edit.id, isQueued ? edit : null),
+    });
   }
 
   async load(): Promise<void> {
@@ -64,19 +70,18 @@ export class Outbox {
     if (!edit.attempt) this.queue.set({ ...edit, attempt });
     await storage.flush();
 
-    const { outcome, version } = await deliver(backend, this.deviceId, edit, attempt).catch((error) => {
-      // Without a plan the server does not say whether an earlier try got through.
-      if (isRefusal(error) && error.code !== 'planRequired') this.update(key, { attempt: null });
+    const { stored, current } = await deliver(backend, this.deviceId, edit, attempt).catch((error) => {
+      if (isRefusal(error)) this.update(key, { attempt: null });
       throw error;
     });
-    await viewOf(edit.collection).cache.accept([version]);
+    await viewOf(edit.collection).cache.accept([current]);
 
     // The user may have kept typing meanwhile.
     const latest = this.queue.jobs.get(key);
     if (latest?.attempt?.writeId !== attempt.writeId) return;
-    if (outcome === 'overtaken') this.rebase(latest, version);
+    if (!stored) this.rebase(latest, current);
     else if (sameContent(edit.collection, latest.record, attempt.record)) this.queue.delete(key);
-    else this.update(key, { base: version, attempt: null });
+    else this.update(key, { base: stored, attempt: null });
   }
 
   private rebase(edit: Edit, current: Version) {

@@ -1,4 +1,10 @@
-import { AppError, errorCodeOf, isTransient, type ErrorCode, type ErrorDetails } from '../../../core/api/errors';
+import {
+  AppError,
+  errorCodeOf,
+  isTransient,
+  type ErrorCode,
+  type ErrorDetails,
+} from '../../../core/api/errors';
 import { retryDelay } from './backoff';
 import { Signal } from './signal';
 import type { Storage } from './storage';
@@ -43,9 +49,9 @@ export class Queue<Queued extends Job> {
 
   async load(): Promise<void> {
     for (const job of await this.options.storage.list<Queued>(this.options.folder)) {
- this.jobs.set(job.key, job);
- this.options.onChange?.(job, true);
-}
+      this.jobs.set(job.key, job);
+      this.options.onChange?.(job, true);
+    }
   }
 
   set(job: Queued): void {

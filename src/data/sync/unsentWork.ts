@@ -45,7 +45,8 @@ export class UnsentWork {
     private readonly media: MediaLibrary,
     private readonly subscription: CollectionView,
   ) {
-    for (const source of [storage, outbox.queue, media.queue]) source.changed.subscribe(() => this.announce());
+    for (const source of [storage, outbox.queue, media.queue])
+      source.changed.subscribe(() => this.announce());
     subscription.recordChanged.subscribe(() => this.resumeWithPlan());
   }
 
@@ -74,7 +75,10 @@ export class UnsentWork {
       conflicts: this.conflictCopies.length,
       deviceFull: this.storage.full,
     };
-    this.counted = { items, status: this.counted && equal(this.counted.status, status) ? this.counted.status : status };
+    this.counted = {
+      items,
+      status: this.counted && equal(this.counted.status, status) ? this.counted.status : status,
+    };
     return this.counted.status;
   };
 
@@ -114,7 +118,10 @@ export class UnsentWork {
     const subscription = this.subscription.get(SINGLETON_ID);
     if (subscription === this.lastSubscription) return;
     this.lastSubscription = subscription;
-    if (this.isEntitled()) this.items().filter(({ refusal }) => refusal).forEach(this.retry);
+    if (this.isEntitled())
+      this.items()
+        .filter(({ refusal }) => refusal)
+        .forEach(this.retry);
   }
 
   private queueOf(item: UnsentItem) {

@@ -1,4 +1,4 @@
-import axios, { isAxiosError } from 'axios';
+import { isAxiosError, type AxiosInstance } from 'axios';
 import { FirebaseError } from 'firebase/app';
 import type { Auth } from 'firebase/auth';
 import { AppError } from '../../../core/api/errors';
@@ -26,14 +26,14 @@ function asAppError(cause: unknown): AppError {
 }
 
 export const functionCalls =
-  (functionsUrl: string, auth: Auth, uid: string): CallFunction =>
+  (functions: AxiosInstance, auth: Auth, uid: string): CallFunction =>
   async (endpoint, input, { requestId, onProgress }) => {
     const abort = new AbortController();
     const startClock = () => setTimeout(() => abort.abort(), SILENCE_LIMIT_MS);
     let clock = startClock();
     try {
-      const { data } = await axios.post(
-        `${functionsUrl}/${endpoint.host}/${endpoint.name}`,
+      const { data } = await functions.post(
+        `${endpoint.host}/${endpoint.name}`,
         { requestId, input },
         {
           headers: { Authorization: `Bearer ${await idTokenOf(auth, uid)}` },

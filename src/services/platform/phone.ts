@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { create } from 'axios';
+import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
+import { FUNCTIONS_REGION } from '../../../core/api/endpoint';
+import type { AppSettings } from '../settings';
 import { functionCalls } from './calls';
 import { netInfoConnectivity } from './connectivity';
 import { firestoreDatabase } from './database';
@@ -11,14 +14,14 @@ import { firebaseSessions } from './sessions';
 import { sqliteStore } from './sqliteStore';
 import type { PlatformServices } from './types';
 
-export interface PlatformSettings {
-  firebase: FirebaseOptions;
-  /** Without a trailing slash: `https://europe-west1-<project>.cloudfunctions.net`. */
-  functionsUrl: string;
-}
-
-export function phonePlatformServices({ firebase, functionsUrl }: PlatformSettings): PlatformServices {
-  const app = initializeApp(firebase);
+export function phonePlatformServices(settings: AppSettings): PlatformServices {
+  const projectId = settings.FIREBASE_PROJECT_ID;
+  const app = initializeApp({
+    projectId,
+    apiKey: settings.FIREBASE_API_KEY,
+    appId: settings.FIREBASE_APP_ID,
+  });
+  const functions = create({ baseURL: `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net` });
   const auth = initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) });
   return {
     auth,
@@ -27,8 +30,12 @@ export function phonePlatformServices({ firebase, functionsUrl }: PlatformSettin
     deviceStore: sqliteStore(),
     deviceFiles: documentFiles,
     backendFor(uid) {
-      const call = functionCalls(functionsUrl, auth, uid);
-      return { database: firestoreDatabase(getFirestore(app), uid), call, mediaStore: functionMediaStore(call) };
+      const call = functionCalls(functions, auth, uid);
+      return {
+        database: firestoreDatabase(getFirestore(app), uid),
+        call,
+        mediaStore: functionMediaStore(call),
+      };
     },
   };
 }
