@@ -27,6 +27,7 @@ export const ERROR_STATUSES = {
   unsupportedFile: 415,
   unreadableFile: 422,
   noTextFound: 422,
+  exportTooLarge: 413,
 
   descriptionTooLong: 413,
   notAJob: 422,
