@@ -27,12 +27,18 @@ export async function claimsOf(db: Firestore, uid: string): Promise<Claim[]> {
 
 /** What the stores know an account by. Apple takes only a UUID, so the uid's hash is laid out as one. */
 export async function enrolBuyer(db: Firestore, uid: string): Promise<string> {
-  const accountToken = hash('sha256', uid).replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
+  const accountToken = hash('sha256', uid).replace(
+    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
+    '$1-$2-4$3-8$4-$5',
+  );
   await db.collection(BUYERS).doc(accountToken).set({ uid });
   return accountToken;
 }
 
-export async function buyerOf(db: Firestore, accountToken: string | null | undefined): Promise<string | null> {
+export async function buyerOf(
+  db: Firestore,
+  accountToken: string | null | undefined,
+): Promise<string | null> {
   if (!accountToken || !/^[\da-f-]{36}$/.test(accountToken)) return null;
   return (await db.collection(BUYERS).doc(accountToken).get()).get('uid') ?? null;
 }

@@ -13,7 +13,10 @@ const appleNotification = z.object({
     z.object({
       data: z.object({
         signedTransactionInfo: signed(
-          z.object({ originalTransactionId: z.string(), appAccountToken: z.string().toLowerCase().optional() }),
+          z.object({
+            originalTransactionId: z.string(),
+            appAccountToken: z.string().toLowerCase().optional(),
+          }),
         ),
       }),
     }),
@@ -32,7 +35,8 @@ export async function hearApple(services: ServerServices, body: unknown): Promis
   const { originalTransactionId: reference, appAccountToken } = named;
   // Anyone can post here, so only our own customers' purchases spend Apple's rate limit.
   const isOurs =
-    (await claimRef(services.db, 'apple', reference).get()).exists || (await buyerOf(services.db, appAccountToken));
+    (await claimRef(services.db, 'apple', reference).get()).exists ||
+    (await buyerOf(services.db, appAccountToken));
   if (isOurs) await settlePurchase(services, { store: 'apple', reference });
 }
 

@@ -7,7 +7,10 @@ import { settlePurchase } from './settlePurchase';
 /** Catches the renewals and endings whose notification never came. */
 export const refreshEndingPeriods: DailyJob = (services) =>
   forEachDocument(
-    services.db.collection(CLAIMS).where('checkAt', '<=', services.now() + DAY_MS).orderBy('checkAt'),
+    services.db
+      .collection(CLAIMS)
+      .where('checkAt', '<=', services.now() + DAY_MS)
+      .orderBy('checkAt'),
     async (document) => {
       const { store, id, currentPeriodEnd } = document.data() as Claim;
       const isKnown = await settlePurchase(services, { store, reference: id });

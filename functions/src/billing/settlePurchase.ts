@@ -54,7 +54,14 @@ export async function settlePurchase(
   if (!uid) return null;
 
   const checkAt = state.status === 'canceled' ? null : state.currentPeriodEnd;
-  const claim: Claim = { ...state, uid, store, askedAt, checkAt: acknowledge ? askedAt : checkAt, replaced: false };
+  const claim: Claim = {
+    ...state,
+    uid,
+    store,
+    askedAt,
+    checkAt: acknowledge ? askedAt : checkAt,
+    replaced: false,
+  };
   const accountOf = (owner: string) => (owner === claimant?.uid ? claimant : new Account(db, owner));
 
   const { owner, formerOwner } = await accountOf(uid).transact(async (transaction) => {

@@ -84,7 +84,9 @@ export function appleStore(settings: AppleStoreSettings): AppStore {
     const body: unknown = await response.json().catch(() => null);
     if (UNKNOWN_PURCHASE.safeParse(body).success) return null;
     succeeded(response);
-    const purchases = statusesSchema.parse(body).data.flatMap((group) => group.lastTransactions.flatMap(purchasesIn));
+    const purchases = statusesSchema
+      .parse(body)
+      .data.flatMap((group) => group.lastTransactions.flatMap(purchasesIn));
     return purchases.find(({ id }) => id === transactionId) ?? purchases[0] ?? null;
   }
 
@@ -93,7 +95,9 @@ export function appleStore(settings: AppleStoreSettings): AppStore {
       if (!/^\d+$/.test(transactionId)) return null;
       const failures: unknown[] = [];
       for (const environment of environments) {
-        const purchase = await lookUpIn(environment, transactionId).catch((error) => void failures.push(error));
+        const purchase = await lookUpIn(environment, transactionId).catch(
+          (error) => void failures.push(error),
+        );
         if (purchase) return purchase;
       }
       return failures.length > 0 ? asOutage(failures[0]) : null;

@@ -80,7 +80,9 @@ export function googleStore({ packageName, accessToken, url = PLAY_API }: Google
       subscription.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
     const isActive = status === 'active';
     const acknowledge = async () => {
-      await ask('POST', `subscriptions/${current.productId}/tokens/${token}:acknowledge`).then(succeeded).catch(asOutage);
+      await ask('POST', `subscriptions/${current.productId}/tokens/${token}:acknowledge`)
+        .then(succeeded)
+        .catch(asOutage);
     };
     return {
       id: token,
@@ -90,7 +92,8 @@ export function googleStore({ packageName, accessToken, url = PLAY_API }: Google
       renews: lineItems.some((item) => item.autoRenewingPlan?.autoRenewEnabled),
       accountToken: account?.obfuscatedExternalAccountId ?? null,
       replaces: subscription.linkedPurchaseToken ?? null,
-      ...(isActive && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING' && { acknowledge }),
+      ...(isActive &&
+        subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING' && { acknowledge }),
     };
   }
 
