@@ -1,3 +1,5 @@
-import type { Handler } from '../http/handler';
+import { generateHandler } from './generate';
+import { rerunHandler } from './rerun';
+import { transcriptionHandlers } from './transcribe';
 
-export const draftingHandlers: Handler[] = [];
+export const draftingHandlers = [generateHandler, rerunHandler, ...transcriptionHandlers];

@@ -1,0 +1,35 @@
+import { generateQuote } from '../../../core/api/drafting';
+import { blankQuote } from '../../../core/quotes/drafts';
+import { handle } from '../http/handler';
+import { withAllowance } from '../usage/allowance';
+import { withDeadline } from './deadline';
+import { generationRef, type Generation, type Job } from './generation';
+import { leftOutFindings, readPhotos } from './photos';
+import { propose, totalled } from './propose';
+
+export const generateHandler = handle(generateQuote, ({ text, photoKeys, locale }, call) =>
+  withAllowance(call, 'aiQuotes', async () => {
+    const { job, sheet, proposal, business } = await withDeadline(async (signal) => {
+      const told: Job = {
+        text,
+        locale,
+        additions: [],
+        answers: [],
+        photos: await readPhotos(photoKeys, call),
+      };
+      return { job: told, ...(await propose(told, null, call, signal)) };
+    });
+
+    const photoFindings = [...proposal.photoFindings, ...leftOutFindings(photoKeys, job.photos, locale)];
+    const quoteId = call.requestId;
+    const origin = { generationId: quoteId, transcript: text, photoKeys, photoFindings };
+    const quote = totalled({ ...blankQuote(quoteId, locale, call.now), ...proposal, ...origin }, business);
+    const generation: Generation = { job, sheet, proposal, settledQuestionIds: [], reruns: 0 };
+
+    await call.account.transact((transaction) => {
+      transaction.put('quotes', quote);
+      transaction.write(generationRef(transaction, quoteId), generation);
+    });
+    return { quoteId };
+  }),
+);

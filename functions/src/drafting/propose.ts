@@ -1,0 +1,60 @@
+import { AppError } from '../../../core/api/errors';
+import type { JobSheet } from '../../../core/drafting/jobSheet';
+import { priceJob } from '../../../core/drafting/priceJob';
+import { LIMITS } from '../../../core/limits';
+import { quoteTotals } from '../../../core/quotes/drafts';
+import type { Business } from '../../../core/records/business';
+import { BLANK_RECIPIENT, recipientOf } from '../../../core/records/client';
+import { quoteSchema, type Quote } from '../../../core/records/quote';
+import type { Call } from '../http/handler';
+import type { Account } from '../store/account';
+import { readThroughDigest } from './digest';
+import type { Job, Proposal } from './generation';
+import { withImages } from './photos';
+
+/** A name that is not in the directory becomes a one-off recipient. */
+async function addressee(named: JobSheet['client'], account: Account) {
+  const client = named?.id ? await account.get('clients', named.id) : null;
+  if (client) return { clientId: client.id, recipient: recipientOf(client) };
+  return { clientId: null, recipient: named && { ...BLANK_RECIPIENT, name: named.name } };
+}
+
+/** Reads a job and prices it with the account's catalogue. */
+export async function propose(job: Job, earlier: JobSheet | null, call: Call, signal: AbortSignal) {
+  const { account, services } = call;
+  const [business, catalogue, clients, { photos, images }] = await Promise.all([
+    account.business(),
+    readThroughDigest(account, 'catalogItems', (item) => item),
+    readThroughDigest(account, 'clients', ({ id, name, company }) => ({ id, name, company })),
+    withImages(job.photos, call),
+  ]);
+  const sheet = await services.jobReader.read(
+    { ...job, photos, clients },
+    { catalogue, images, earlier, signal },
+  );
+  const { defaultVat, vatMode } = business;
+  const draft = priceJob(sheet, { catalogue, defaultVat, vatMode, locale: job.locale });
+  if (draft.lines.length === 0) throw new AppError('notAJob');
+
+  const proposal: Proposal = {
+    ...(await addressee(draft.client, account)),
+    title: draft.title,
+    siteAddress: draft.siteAddress,
+    depositPercent: draft.depositPercent ?? 0,
+    discountPercent: draft.discountPercent ?? 0,
+    lines: draft.lines,
+    assumptions: draft.assumptions,
+    questions: draft.questions,
+    photoFindings: draft.photoFindings,
+  };
+  return { sheet, proposal, business };
+}
+
+/** Totals a generated quote, and refuses one that the app could not open or save. */
+export function totalled(quote: Quote, business: Business): Quote {
+  if (quote.lines.length > LIMITS.quoteLines) throw new AppError('tooManyLines');
+  const checked = quoteSchema.safeParse({ ...quote, totals: quoteTotals(quote, business) });
+  if (checked.success) return checked.data;
+  const isTooLarge = checked.error.issues.some(({ message }) => message === 'tooLarge');
+  throw new AppError(isTooLarge ? 'amountTooLarge' : 'generationFailed', {}, { cause: checked.error });
+}
