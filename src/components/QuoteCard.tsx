@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { statusOn } from '../../core/quotes/states';
 import type { Quote } from '../../core/records/quote';
+import { useQuoteRecipient, useQuoteTotals } from '../data/quotes';
 import { useFormat } from '../i18n/useFormat';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { space } from '../theme';
@@ -26,7 +27,8 @@ export const QuoteCard = memo(function QuoteCard({ quote, onPress, accessory }: 
   const today = useToday();
   const navigation = useAppNavigation();
   const status = statusOn(quote, today);
-  const client = quote.recipient?.name;
+  const client = useQuoteRecipient(quote)?.name;
+  const totals = useQuoteTotals(quote);
   const lost = status === 'declined' || status === 'expired';
   const age = format.ago(quote.acceptedAt ?? quote.sentAt ?? quote.createdAt, today);
   return (
@@ -37,7 +39,7 @@ export const QuoteCard = memo(function QuoteCard({ quote, onPress, accessory }: 
             {client ?? t('common.noClient')}
           </Text>
           <Text variant="figureSmall" color={lost ? 'muted' : 'money'}>
-            {format.money(quote.totals.ttc)}
+            {format.money(totals.ttc)}
           </Text>
         </Stack>
         <Text color="muted" numberOfLines={1}>

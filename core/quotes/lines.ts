@@ -1,0 +1,114 @@
+import { unitOfLabel } from '../drafting/units';
+import type { VatRate } from '../money/amounts';
+import { catalogItemSchema, type CatalogItem } from '../records/catalogItem';
+import type { PrintedLine, QuoteLine } from '../records/quoteLine';
+import { fold } from '../text/search';
+
+/** A line as its form holds it: a price that is still needed is `null`, so that typing 0 settles it. */
+export type LineValues = Omit<PrintedLine, 'unitPrice'> & { unitPrice: PrintedLine['unitPrice'] | null };
+
+export const valuesOfLine = ({
+  type,
+  description,
+  qty,
+  unit,
+  unitPrice,
+  vatRate,
+  priceOrigin,
+}: QuoteLine): LineValues => ({
+  type,
+  description,
+  qty,
+  unit,
+  vatRate,
+  unitPrice: priceOrigin === 'needed' ? null : unitPrice,
+});
+
+const unitKey = (label: string): string => unitOfLabel(label) ?? fold(label.trim());
+const sameUnit = (a: { unit: string }, b: { unit: string }): boolean =>
+  a.unit === b.unit || unitKey(a.unit) === unitKey(b.unit);
+
+/** The line with the user's values, less the explanations that they make untrue. */
+export function editLine(line: QuoteLine, { unitPrice, ...values }: LineValues): QuoteLine {
+  const otherUnit = !sameUnit(line, values);
+  const repriced =
+    unitPrice !== null && (unitPrice !== line.unitPrice || line.priceOrigin === 'needed' || otherUnit);
+  return {
+    ...line,
+    ...values,
+    ...(repriced && { unitPrice, priceOrigin: 'manual' }),
+    ...((otherUnit || values.qty !== line.qty) && { workings: '', assumption: '' }),
+    ...((otherUnit || values.type !== line.type) && { priceBookKey: null }),
+    ...(otherUnit && { catalogItemId: null }),
+  };
+}
+
+export const pricedFromCatalogue = (line: QuoteLine, item: CatalogItem): QuoteLine => ({
+  ...line,
+  unitPrice: item.unitPrice,
+  catalogItemId: item.id,
+  priceOrigin: 'catalogue',
+});
+
+/** The line once the user has picked `item` among the suggestions. */
+export function filledFromCatalogue(line: QuoteLine, item: CatalogItem): QuoteLine {
+  const { name: description, type, unit, unitPrice, vatRate, priceBookKey } = item;
+  const filled = editLine(line, { description, type, unit, unitPrice, vatRate, qty: line.qty });
+  return pricedFromCatalogue({ ...filled, priceBookKey }, item);
+}
+
+/** The catalogue item that prices the same work in the same unit, if there is one. */
+export function catalogueCounterpart(
+  line: QuoteLine,
+  items: readonly CatalogItem[],
+): CatalogItem | undefined {
+  const name = line.description.trim();
+  const find = (matches: (item: CatalogItem) => boolean) =>
+    items.find((item) => matches(item) && sameUnit(item, line));
+  return (
+    find((item) => item.id === line.catalogItemId) ??
+    find(
+      (item) =>
+        item.type === line.type &&
+        (item.name === name || (!!item.priceBookKey && item.priceBookKey === line.priceBookKey)),
+    )
+  );
+}
+
+export const catalogueItemFrom = (line: QuoteLine, id: string): CatalogItem => ({
+  id,
+  name: line.description.trim().slice(0, catalogItemSchema.shape.name.maxLength ?? undefined),
+  type: line.type,
+  unit: line.unit.trim(),
+  unitPrice: line.unitPrice,
+  vatRate: line.vatRate,
+  priceBookKey: line.priceBookKey,
+});
+
+/** Replaces the line that has the same id, or else inserts it, at the end unless `position` is given. */
+export function withLine(lines: readonly QuoteLine[], line: QuoteLine, position = lines.length): QuoteLine[] {
+  return lines.some(({ id }) => id === line.id)
+    ? lines.map((other) => (other.id === line.id ? line : other))
+    : [...lines.slice(0, position), line, ...lines.slice(position)];
+}
+
+export const withoutLine = (lines: readonly QuoteLine[], lineId: string): QuoteLine[] =>
+  lines.filter(({ id }) => id !== lineId);
+
+/** Swaps a line with its neighbour of the same type, which is the one shown above or below it. */
+export function withLineMoved(lines: readonly QuoteLine[], lineId: string, step: -1 | 1): QuoteLine[] {
+  const line = lines.find(({ id }) => id === lineId);
+  const group = lines.filter(({ type }) => type === line?.type);
+  const neighbour = line && group[group.indexOf(line) + step];
+  if (!line || !neighbour) return [...lines];
+  const swaps = new Map([
+    [line, neighbour],
+    [neighbour, line],
+  ]);
+  return lines.map((other) => swaps.get(other) ?? other);
+}
+
+/** The rate of every line, or `null` when they differ or there is none. */
+export function sharedVatRate([first, ...others]: readonly QuoteLine[]): VatRate | null {
+  return first && others.every(({ vatRate }) => vatRate === first.vatRate) ? first.vatRate : null;
+}

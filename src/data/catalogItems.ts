@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { AppError } from '../../core/api/errors';
+import { LIMITS } from '../../core/limits';
+import type { CatalogItem } from '../../core/records/catalogItem';
+import { searchText } from '../../core/text/search';
+import { useReader, useRecords, useWriter } from './records';
+
+const searchTexts = new WeakMap<CatalogItem, string>();
+
+export function searchTextOfItem(item: CatalogItem): string {
+  const text = searchTexts.get(item) ?? searchText(item.name);
+  searchTexts.set(item, text);
+  return text;
+}
+
+const byName = (records: CatalogItem[]): CatalogItem[] =>
+  records
+    .map((item) => ({ item, name: searchTextOfItem(item) }))
+    .sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name))
+    .map(({ item }) => item);
+
+/** In alphabetical order. */
+export function useCatalogItems() {
+  const { records, ready } = useRecords('catalogItems');
+  return { items: useMemo(() => byName(records), [records]), ready };
+}
+
+export function useCatalogActions() {
+  const writer = useWriter();
+  const reader = useReader();
+  return useMemo(
+    () => ({
+      /** Saves all of them, or none and rejects with `catalogueFull`. */
+      async save(items: CatalogItem[]): Promise<void> {
+        const stored = await reader.readAll('catalogItems');
+        const count = new Set([...stored, ...items].map(({ id }) => id)).size;
+        if (count > Math.max(LIMITS.catalogItems, stored.length)) throw new AppError('catalogueFull');
+        items.forEach((item) => writer.save('catalogItems', item));
+      },
+      remove: (id: string) => writer.remove('catalogItems', id),
+    }),
+    [writer, reader],
+  );
+}

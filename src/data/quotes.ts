@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import type { Totals } from '../../core/money/totals';
+import { blankQuote, copyAsDraft, quoteTotals } from '../../core/quotes/drafts';
+import { editQuote, isEmptyDraft } from '../../core/quotes/editing';
+import { isLocked } from '../../core/quotes/states';
+import { BLANK_BUSINESS, SINGLETON_ID } from '../../core/records/business';
+import type { Recipient } from '../../core/records/client';
+import type { Quote, QuoteContent } from '../../core/records/quote';
+import { useEngine } from './context';
+import { newId } from './ids';
+import { usePreferences } from './preferences';
+import { useRecord, useRecords } from './records';
+
+export type QuoteChange = Partial<QuoteContent> | ((quote: Quote) => Partial<QuoteContent>);
+
+const useBusinessVatMode = () => (useRecord('business', SINGLETON_ID).record ?? BLANK_BUSINESS).vatMode;
+
+/** Newest first. */
+export function useQuotes() {
+  const { records, ready } = useRecords('quotes');
+  const quotes = useMemo(
+    () => records.filter((quote) => !isEmptyDraft(quote)).sort((a, b) => b.createdAt - a.createdAt),
+    [records],
+  );
+  return { quotes, ready };
+}
+
+export function useQuote(id: string | null | undefined) {
+  const { record: quote, ready, pending } = useRecord('quotes', id);
+  return { quote, ready, pending };
+}
+
+/** The client as the directory has them today, unless the quote is signed. */
+export function useQuoteRecipient(quote: Quote): Recipient | null {
+  const { record: client } = useRecord('clients', quote.clientId);
+  return isLocked(quote) ? (quote.recipient ?? client) : (client ?? quote.recipient);
+}
+
+/** What the document prints: an issued quote's totals are frozen, a draft's follow the business's VAT mode. */
+export function useQuoteTotals(quote: Quote): Totals {
+  const vatMode = useRecord('business', SINGLETON_ID).record?.vatMode;
+  return useMemo(
+    () => (vatMode && quote.number === null ? quoteTotals(quote, { vatMode }) : quote.totals),
+    [quote, vatMode],
+  );
+}
+
+export function useQuoteActions() {
+  const engine = useEngine();
+  const vatMode = useBusinessVatMode();
+  const { locale } = usePreferences();
+
+  return useMemo(() => {
+    const latest = (id: string) => engine.view('quotes').get(id) as Quote | null;
+    const remove = (id: string) => engine.remove('quotes', id);
+    function save(quote: Quote, change: Partial<QuoteContent> = {}): Quote {
+      const edited = editQuote(quote, change, { vatMode });
+      engine.save('quotes', edited);
+      return edited;
+    }
+    return {
+      /** Recomputes the totals. Throws an `AppError` when the quote is locked or past a limit. */
+      save,
+      /** Like `save`, over the latest version of a quote that a screen has shown. */
+      update(id: string, change: QuoteChange): void {
+        const quote = latest(id);
+        if (quote) save(quote, typeof change === 'function' ? change(quote) : change);
+      },
+      create: (content?: Partial<QuoteContent>) => save(blankQuote(newId(), locale, Date.now()), content),
+      duplicate: (quote: Quote) => save(copyAsDraft(quote, newId(), Date.now())),
+      remove,
+      removeIfEmpty(id: string): void {
+        const quote = latest(id);
+        if (quote && isEmptyDraft(quote)) remove(id);
+      },
+    };
+  }, [engine, vatMode, locale]);
+}
