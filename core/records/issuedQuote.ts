@@ -36,6 +36,7 @@ export const issuedQuoteSchema = z.object({
   id: idSchema,
   revision: z.int().positive(),
   issuedAt: instantSchema,
+  clientId: idSchema.nullable(),
   snapshot: quoteSnapshotSchema,
 });
 export type IssuedQuote = z.infer<typeof issuedQuoteSchema>;
@@ -51,5 +52,6 @@ export const acceptanceSchema = z.object({
   snapshot: quoteSnapshotSchema,
   earlyStartRequested: z.boolean(),
   emergencyRepair: z.boolean(),
+  keepsReplacedParts: z.boolean(),
 });
 export type Acceptance = z.infer<typeof acceptanceSchema>;
