@@ -70,7 +70,7 @@ module.exports = defineConfig([
   // Playwright reads a fixture's needs from its first parameter, which must be a pattern.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 
-  forbidImports(['*.ts', 'modules/**']),
+  forbidImports(['index.ts', 'app.config.ts', 'modules/**']),
   forbidImports(['src/**'], noServer),
   forbidImports(['src/{screens,components,navigation}/**'], noServer, noFirebase, onlyServiceTypes),
   forbidImports(['src/data/**'], noServer, noInterface),

@@ -42,3 +42,7 @@ export const currentAddresses = (): Addresses =>
   typeof location === 'undefined'
     ? addressesAt(Number(process.env.CORDEAU_PORT || DEFAULT_BASE_PORT))
     : addressesAt(Number(location.port), location.hostname);
+
+/** For links that leave the server. With `--lan` they must open on another device. */
+export const publicAddresses = (): Addresses =>
+  addressesAt(currentAddresses().ports.app, process.env.CORDEAU_PUBLIC_HOST);

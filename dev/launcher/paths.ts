@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const inProject = (...parts: string[]): string => path.join(__dirname, '../..', ...parts);
