@@ -33,7 +33,7 @@ export const sampleSubscription = (fields?: Partial<Subscription>): Subscription
   id: SINGLETON_ID,
   plan: 'pro',
   status: 'active',
-  currentPeriodEnd: Date.now() + 30 * DAY_MS,
+  currentPeriodEnd: Date.now() + 365 * DAY_MS,
   renews: true,
   store: 'google',
   externalCustomerId: '',

@@ -11,6 +11,7 @@ export interface AppOptions extends AccountOptions {
   switches?: Partial<Switches>;
   /** When `false`, the sign-in stand-in offers the account as "Test account". */
   signedIn?: boolean;
+  devMenu?: boolean;
 }
 
 async function prepareDevice(page: Page, stored: Record<string, unknown>): Promise<void> {
@@ -18,12 +19,15 @@ async function prepareDevice(page: Page, stored: Record<string, unknown>): Promi
     ({ origin, entries }) => {
       if (location.origin !== origin || window !== window.top) return;
       for (const [key, value] of entries) localStorage[key] ??= JSON.stringify(value);
-      const sheet = new CSSStyleSheet();
-      sheet.replaceSync('#dev-menu { display: none }');
-      document.adoptedStyleSheets.push(sheet);
     },
     { origin: currentAddresses().appUrl, entries: Object.entries(stored) },
   );
+}
+
+function hideDevMenu(): void {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync('#dev-menu { display: none }');
+  document.adoptedStyleSheets.push(sheet);
 }
 
 /** Opens the app in `page`, signed in to a fresh account that no other test sees. */
@@ -35,6 +39,7 @@ export async function openApp(page: Page, options: AppOptions = {}) {
     [SWITCHES_STORAGE_KEY]: { state: switches, version: 0 },
     [EXTRA_LOGINS_STORAGE_KEY]: [login],
   });
+  if (!options.devMenu) await page.addInitScript(hideDevMenu);
   await page.emulateMedia({ colorScheme: theme === 'dark' ? 'dark' : 'light' });
   await page.goto(currentAddresses().appUrl, { timeout: 180_000 });
   if (signedIn) await page.evaluate((identity) => window.cordeauDev.signIn(identity), user.identity);
