@@ -1,3 +1,4 @@
+import { extendBox } from '../../../../core/receipts/rows';
 import type { TextBox, TextPage } from '../../../../core/receipts/types';
 import { onPage } from './greyImage';
 import { mapPdfPages, type Glyph } from './pdfDocument';
@@ -32,9 +33,7 @@ function joinGlyphs(glyphs: Glyph[]): TextPage {
     const run = page.at(-1);
     const gap = run ? next.x - next.width / 2 - (run.x + run.width / 2) : Infinity;
     if (run && Math.abs(gap) < WIDEST_SPACE * run.height && Math.abs(next.y - run.y) < run.height / 2) {
-      run.text += space + next.text;
-      run.x += (gap + next.width) / 2;
-      run.width += gap + next.width;
+      extendBox(run, next, space);
     } else page.push(next);
     space = '';
   }

@@ -1,0 +1,122 @@
+import type { ExpenseCategory } from '../records/expense';
+import { fold } from '../text/search';
+import { findChain } from './findChain';
+import { ADDRESS, LEGAL_FORM, POSTCODE, SIGNATURE, type Mention } from './header';
+import { overlapOf, type Row } from './rows';
+import { anyOf, bestOf, lettersOf } from './words';
+
+const GREETING =
+  /^.*?(?:bienvenue (?:chez|a|au|dans votre)|welcome to|a bientot chez|visite chez|vendu par|emetteur|vendeur ?:)\W+/;
+const AFTER_NAME =
+  / [-–—•|·] |\W*(?:\b(?:au |avec )?capital|\bsiret|\bsiren|\br\.?c\.?s\b|\bvous (?:remercie|souhaite|accueille)|\btel\b|, ?\d| \([a-z]{2})/;
+const NOT_A_NAME = anyOf(
+  `factur*, ticket, recu, duplicata, justificatif, avoir, devis, note, bon de, original, copie, exemplaire, page, date, client, caiss*, vendeur,
+  vente, table, couvert, commande, numero, reference, ref, code, echeance, tel, telephone, fax, email, mail, www, http*, naf, ape, tva, iban,
+  ouvert*, horaire, lundi, samedi, dimanche, bienvenue, bonjour, merci, bientot, valable, encaissement, carte bancaire, sans contact, a emporter,
+  conserver, total, montant, adresse, reglement, monsieur, madame, mme, credit agricole, credit mutuel, banque, societe generale, bnp, lcl, cic,
+  invoice, receipt, cash bill, copy, welcome, thank*, order, rechnung, quittung`,
+);
+const TRADE_ONLY = anyOf(
+  'restaurant, bar, brasserie, cafe, tabac, hotel, pizzeria, creperie, boulangerie, patisserie, traiteur, quincaillerie, materiaux, station, service, france, et',
+  'g',
+);
+const SMALL_WORDS = /^(?:de|du|des|la|le|les|et|au|aux|en|sur|à|d|l|s|of|and|the)$/;
+const LONGEST_NAME = 60;
+const SURE_SCORE = 5;
+
+/** The phrase without its greeting, its legal details or its decoration. */
+function nameIn({ box, folded }: Mention): string {
+  const start = GREETING.exec(folded)?.[0].length ?? 0;
+  const length = folded.slice(start).search(AFTER_NAME);
+  return box.text
+    .slice(start, length < 0 ? undefined : start + length)
+    .replace(/[_*=#~"]+|\s+/g, ' ')
+    .replace(/^[^\wÀ-ÿ]+|[^\wÀ-ÿ)]+$/g, '');
+}
+
+function couldBeName(name: string): boolean {
+  const letters = name.replace(/[^a-z]/g, '').length;
+  const isAddress =
+    POSTCODE.test(name) || name.search(ADDRESS) === 0 || (ADDRESS.test(name) && /\d/.test(name));
+  return (
+    letters >= 3 &&
+    letters >= lettersOf(name).length * 0.65 &&
+    name.length <= LONGEST_NAME &&
+    !isAddress &&
+    !NOT_A_NAME.test(name) &&
+    !/[@:]|\.(?:fr|com)\b/.test(name) &&
+    lettersOf(name.replace(LEGAL_FORM, '')) !== ''
+  );
+}
+
+/** Capitals as in a title, and letters for the digits that OCR put inside words. */
+function tidy(name: string): string {
+  const isMixedCase = /[a-z]{2}/.test(name) && /[A-Z]/.test(name);
+  return name.replace(/[\wÀ-ÿ]+/g, (printed, at: number) => {
+    const word =
+      /^[^\d]*[01][^\d]*$/.test(printed) && printed.length > 3
+        ? printed.replace('0', 'o').replace('1', 'i')
+        : printed;
+    const lower = word.toLowerCase();
+    if (isMixedCase) return word;
+    if (at > 0 && SMALL_WORDS.test(lower)) return lower;
+    if ((LEGAL_FORM.test(lower) && lower.length <= 4) || !/[aeiouyà-ÿ]/.test(lower))
+      return word.toUpperCase();
+    return lower.charAt(0).toUpperCase() + lower.slice(1);
+  });
+}
+
+/** A seller's name is large, comes first, stands over an address and is repeated in the small print. */
+function independentName(mentions: Mention[], rows: Row[]) {
+  const heights = rows.flatMap(({ boxes }) => boxes.map(({ height }) => height)).sort((a, b) => a - b);
+  const usualHeight = heights[heights.length >> 1] ?? 1;
+  const candidates = mentions
+    .filter(
+      ({ atTop, folded }) =>
+        atTop || GREETING.test(folded) || /capital|remercie|siret|r\.?c\.?s/.test(folded),
+    )
+    .map((mention) => ({ ...mention, name: nameIn(mention) }))
+    .filter(({ name }) => couldBeName(fold(name)));
+
+  const scored = candidates.map(({ box, row, atTop, name }, rank) => {
+    const folded = fold(name);
+    const letters = lettersOf(folded.replace(LEGAL_FORM, ''));
+    const echoes = mentions.filter(
+      (other) => other.box !== box && letters.length >= 5 && lettersOf(other.folded).includes(letters),
+    );
+    const below =
+      mentions.find((other) => other.row > row && other.row <= row + 3 && overlapOf(other.box, box) > 0)
+        ?.folded ?? '';
+    const signs: [holds: boolean, weight: number][] = [
+      [atTop, 2.5 / (1 + rank)],
+      [atTop, Math.min(1.5, 2 * (box.height / usualHeight - 1))],
+      [ADDRESS.test(below) || POSTCODE.test(below), 2],
+      [echoes.length > 0, 1.5],
+      [!atTop || echoes.some((echo) => SIGNATURE.test(echo.folded)), 1.5],
+      [LEGAL_FORM.test(folded), 1],
+      [box.confidence < 0.6 && echoes.length === 0, -2],
+      [letters.length <= 4, -1.5],
+      [folded.split(' ').length > 6, -2],
+      [lettersOf(folded.replace(TRADE_ONLY, '')) === '', -4],
+    ];
+    return {
+      name,
+      confidence: box.confidence,
+      score: signs.reduce((sum, [holds, weight]) => sum + (holds ? weight : 0), 0),
+    };
+  });
+  return bestOf(
+    scored.filter(({ score }) => score > 0),
+    ({ score }) => score,
+  );
+}
+
+export function readMerchant(
+  mentions: Mention[],
+  rows: Row[],
+): { value: string; sure: boolean; category?: ExpenseCategory } | null {
+  const known = findChain(mentions);
+  if (known) return { value: known.chain.name, sure: known.atTop, category: known.chain.category };
+  const own = independentName(mentions, rows);
+  return own ? { value: tidy(own.name), sure: own.score >= SURE_SCORE && own.confidence > 0.8 } : null;
+}

@@ -1,0 +1,48 @@
+import { anyOf } from './words';
+
+/** What the words beside an amount say that it is. The first role whose words appear wins. */
+const ROLE_WORDS = {
+  aside: `capital, point, fidelite, cagnott*, cumul*, avantage, economi*, gagne, encours, plafond, ancien solde,
+    solde precedent, solde anterieur, nouveau solde, solde carte, solde du compte, indemnite, penalite, recouvrement,
+    eco part*, eco contrib*, eco taxe, eco mob*, deee, d3e, rep, pmcb, ticpe, tgap, sejour, consigne, pourboire, tip, gratuity,
+    dont service, service charge, par couvert, par personne, moyen, unitaire, unit price, pu, au litre, volume,
+    quantite, qte, qty, poids, franco, port, frais, livraison, transport, saving, saved, franc, frf`,
+  discount:
+    'remise, reduction, rabais, ristourne, promo*, escompte, coupon, discount, disc, rabatt, arrondi, rounding, adj*',
+  change: 'rendu, a rendre, monnaie, trop percu, change, ruckgeld, zuruck',
+  deposit: 'acompte, arrhes, deja regle, deja paye, deja verse, deposit',
+  balance: 'reste, restant, solde, balance',
+  gross: `ttc, tic, itc, tvac, tva incl*, tva comprise, toutes taxes, taxes comprises, taxes incluses, incl, inclusive,
+    including, inc vat, inc gst, with tax, with vat, with gst, inkl, gross, brutto`,
+  net: 'ht, htva, hors tax*, hors tva, base, assiette, excl*, ex vat, before tax, taxable, netto*',
+  vat: 'tva, iva, taxe, tax, vat, gst, mwst, ust, btw',
+  subtotal: 'sous total, s total, ss total, sub total, zwischensumme',
+  due: `a payer, a regler, total du, montant du, a rembourser, a deduire, a votre credit, total general, amount due,
+    total due, to pay, payable, grand total, rounded, nett, zu zahlen`,
+  cash: 'espece, esp, liquide, numeraire, recu, percu, remis, donne, verse, cash, tender*, gegeben',
+  paid: `cb, carte, bancaire, visa, master*, amex, sans contact, cheque, chq, virement, prelev*, ticket resto, ticket restau*,
+    titre restau*, tr, bon d'achat, paiement, reglement, regle, paye, encaisse, debit*, rembourse*, card, paid, payment`,
+  total: 'total, totaux, tot, montant, somme, amount, summe, betrag, gesamt*, totale, totaal, importe',
+} as const;
+
+export type Role = keyof typeof ROLE_WORDS;
+
+const PATTERNS = Object.entries(ROLE_WORDS).map(([role, words]) => ({
+  role: role as Role,
+  pattern: anyOf(words),
+}));
+
+/** « Total après remise » is a total. */
+const QUALIFIER = anyOf(
+  `apres remise, apres reduction, apres escompte, remise deduite, remise incluse, port inclus, port compris, avec port,
+  livraison incluse, livraison comprise, frais inclus, after discount, after rounding, after adj*, moyen de`,
+  'g',
+);
+const RUN_TOGETHER =
+  /(t[o0]ta[l1i]|montant|prix|base|dont|net|mt)(?=h\.?t|t\.?[tvui]\.?[ac]|eur|a ?payer|du\b)/g;
+
+export function roleOf(foldedLabel: string): Role | null {
+  if (!/[a-z]/.test(foldedLabel)) return null;
+  const label = foldedLabel.replace(QUALIFIER, ' ').replace(RUN_TOGETHER, '$1 ');
+  return PATTERNS.find(({ pattern }) => pattern.test(label))?.role ?? null;
+}
