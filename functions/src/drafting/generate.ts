@@ -26,7 +26,9 @@ export const generateHandler = handle(generateQuote, ({ text, photoKeys, locale 
     const quote = totalled({ ...blankQuote(quoteId, locale, call.now), ...proposal, ...origin }, business);
     const generation: Generation = { job, sheet, proposal, settledQuestionIds: [], reruns: 0 };
 
-    await call.account.transact((transaction) => {
+    await call.account.transact(async (transaction) => {
+      // A retry can come after its stored result has expired, and the quote may have been edited since.
+      if (await transaction.get('quotes', quoteId)) return;
       transaction.put('quotes', quote);
       transaction.write(generationRef(transaction, quoteId), generation);
     });

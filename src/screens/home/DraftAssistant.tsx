@@ -1,5 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Quote } from '../../../core/records/quote';
+import { Row, RowGroup } from '../../components/Row';
+import { canRerun } from './canRerun';
+import { openQuestions, useOpenQuestions } from './questions/openQuestions';
+import { QuestionSheet } from './questions/QuestionSheet';
 
-export function DraftAssistant(_props: { quote: Quote }) {
-  return null;
+/** A draft's open questions: the sheet, and the way back into it. */
+export function DraftAssistant({ quote }: { quote: Quote }) {
+  const { t } = useTranslation();
+  const isOpen = useOpenQuestions(({ quoteId }) => quoteId === quote.id);
+  const [question] = quote.questions;
+  if (!question || !canRerun(quote)) return null;
+  return (
+    <View>
+      <RowGroup>
+        <Row
+          icon="chat-question-outline"
+          title={t('home.questions.waiting', { count: quote.questions.length })}
+          onPress={() => openQuestions(quote.id)}
+        />
+      </RowGroup>
+      {isOpen && <QuestionSheet quote={quote} question={question} />}
+    </View>
+  );
 }

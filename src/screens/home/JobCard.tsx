@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import { useJobInput, type JobInput } from '../../data/jobInput';
+import { useMedia } from '../../data/media';
+import { LIMITS } from '../../../core/limits';
+import { space } from '../../theme';
+import { SpokenField } from './dictation/SpokenField';
+import type { Dictation } from './dictation/useDictation';
+import { PhotoStrip } from './photos/PhotoStrip';
+import type { SitePhotos } from './photos/useSitePhotos';
+import { Understood } from './Understood';
+
+/** Longer than the offer to undo stays on screen. */
+const KEPT_FOR_UNDO_MS = 15_000;
+
+interface JobCardProps {
+  dictation: Dictation;
+  photos: SitePhotos;
+  /** The job is being turned into a quote. */
+  locked: boolean;
+}
+
+/** The job being described: its words, what was understood of them, and its photos. */
+export function JobCard({ dictation, photos, locked }: JobCardProps) {
+  const { t } = useTranslation();
+  const media = useMedia();
+  const { text, photoKeys, change } = useJobInput();
+  const busy = locked || dictation.busy;
+
+  function discard(part: JobInput, message: string) {
+    change(() => ({
+      text: part.text ? '' : text,
+      photoKeys: photoKeys.filter((key) => !part.photoKeys.includes(key)),
+    }));
+    part.photoKeys.forEach((key) => media.remove(key, { afterMs: KEPT_FOR_UNDO_MS }));
+    toast.undo(message, () => {
+      part.photoKeys.forEach(media.cancelRemoval);
+      change((since) => ({
+        text: [part.text, since.text].filter(Boolean).join(' '),
+        photoKeys: [...since.photoKeys, ...part.photoKeys].slice(0, LIMITS.photosPerQuote),
+      }));
+    });
+  }
+
+  return (
+    <Card flush>
+      <SpokenField
+        label={t('home.description')}
+        placeholder={t('home.typeInstead')}
+        value={text}
+        onChange={(typed) => change(() => ({ text: typed }))}
+        dictation={dictation}
+        readOnly={locked}
+      />
+      <Understood text={text} />
+      <PhotoStrip
+        photoKeys={photoKeys}
+        onRemove={
+          busy ? undefined : (key) => discard({ text: '', photoKeys: [key] }, t('home.photos.removed'))
+        }
+      />
+      <Stack row gap="sm" style={styles.tools}>
+        <IconButton
+          icon="camera-outline"
+          variant="tonal"
+          label={t('home.photos.take')}
+          disabled={busy || photos.adding}
+          onPress={() => photos.add('takePhoto')}
+        />
+        <IconButton
+          icon="image-multiple-outline"
+          variant="tonal"
+          label={t('home.photos.choose')}
+          disabled={busy || photos.adding}
+          onPress={() => photos.add('chooseImages')}
+        />
+        <Text variant="small" color="muted" style={styles.count}>
+          {photoKeys.length > 0
+            ? t('home.photos.count', { count: photoKeys.length })
+            : t('home.photos.title')}
+        </Text>
+        {(text !== '' || photoKeys.length > 0) && (
+          <Button
+            variant="text"
+            compact
+            label={t('home.clear')}
+            disabled={busy}
+            onPress={() => discard({ text, photoKeys }, t('home.cleared'))}
+          />
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { paddingTop: space.xs, paddingLeft: space.md, paddingRight: space.xs, paddingBottom: space.md },
+  count: { flex: 1 },
+});
