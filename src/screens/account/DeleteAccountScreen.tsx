@@ -1,5 +1,12 @@
+import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
+import { DeleteAccountButton, DeletionWarning } from './DeleteAccount';
 
 export function DeleteAccountScreen() {
-  return <Screen title="DeleteAccount" />;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('account.deletion.title')} footer={<DeleteAccountButton />}>
+      <DeletionWarning />
+    </Screen>
+  );
 }

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { PLAN_LIMITS } from '../../../core/plans/plans';
+import { PLANS, type Plan } from '../../../core/records/subscription';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { ChalkLine } from '../../components/ChalkLine';
+import { haptics } from '../../components/haptics';
+import { Icon } from '../../components/Icon';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useOffers } from '../../data/subscription';
+import { makeStyles, space } from '../../theme';
+import { ALLOWANCES } from './allowances';
+
+function Limits({ plan }: { plan: Plan }) {
+  const { t } = useTranslation();
+  return (
+    <Stack row align="flex-start" gap="sm">
+      {ALLOWANCES.map((allowance) => {
+        const limit = PLAN_LIMITS[plan][allowance];
+        return (
+          <Stack key={allowance} grow gap="none">
+            <Text variant="figureSmall">{Number.isFinite(limit) ? limit : t('account.plans.unlimited')}</Text>
+            <Text variant="caption" color="muted">
+              {t(`account.plans.limit.${allowance}`)}
+            </Text>
+          </Stack>
+        );
+      })}
+    </Stack>
+  );
+}
+
+interface PlanCardsProps {
+  chosen: Plan;
+  current?: Plan;
+  onChoose: (plan: Plan) => void;
+}
+
+export function PlanCards({ chosen, current, onChoose }: PlanCardsProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { offers } = useOffers();
+  return (
+    <Stack role="radiogroup" aria-label={t('account.plans.label')}>
+      {PLANS.map((plan) => {
+        const isChosen = plan === chosen;
+        const offer = offers?.find((candidate) => candidate.plan === plan);
+        return (
+          <Card
+            key={plan}
+            role="radio"
+            aria-checked={isChosen}
+            style={[styles.card, isChosen && styles.chosen]}
+            onPress={() => {
+              haptics.tick();
+              onChoose(plan);
+            }}
+          >
+            <Stack row gap="sm">
+              <Icon name={isChosen ? 'check-circle' : 'circle-outline'} color={isChosen ? 'accent' : 'outline'} />
+              <Stack row grow wrap gap="sm">
+                <Text variant="heading">{t(`common.plan.${plan}`)}</Text>
+                {plan === current && <Badge label={t('account.plans.current')} tone="money" />}
+              </Stack>
+              {offer && (
+                <Text variant="figureSmall">
+                  {offer.price}
+                  <Text variant="badge" color="muted">
+                    {t('account.plans.perMonth')}
+                  </Text>
+                </Text>
+              )}
+            </Stack>
+            <ChalkLine thickness={1.5} color={isChosen ? 'action' : 'border'} />
+            <Limits plan={plan} />
+          </Card>
+        );
+      })}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { gap: space.sm, paddingVertical: space.md, borderWidth: 2, borderColor: colors.card },
+  chosen: { borderColor: colors.action },
+}));
