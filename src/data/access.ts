@@ -75,7 +75,9 @@ export function useAccess(): 'unknown' | 'granted' | 'refused' | 'unreachable' {
   const { pulled, fresh } = usePulled('subscription');
   const online = useOnline();
   const standing = useSyncExternalStore(asTimePasses, () => standingOf(subscription, Date.now()));
-  const isRefused = useIsRenewalRefused(standing === 'renewalDue' ? subscription?.currentPeriodEnd : undefined);
+  const isRefused = useIsRenewalRefused(
+    standing === 'renewalDue' ? subscription?.currentPeriodEnd : undefined,
+  );
   const hasAskedStore = useStoreReconciliation();
   const hasWaited = useHasWaited(LAUNCH_PATIENCE_MS);
 

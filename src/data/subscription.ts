@@ -23,7 +23,11 @@ export function useSubscription() {
 export function useUsage(today: Day): Record<Allowance, number> {
   const { record } = useRecord('usage', monthOf(today));
   const { records: clients } = useRecords('clients');
-  return { aiQuotes: record?.aiQuotes ?? 0, receiptScans: record?.receiptScans ?? 0, clients: clients.length };
+  return {
+    aiQuotes: record?.aiQuotes ?? 0,
+    receiptScans: record?.receiptScans ?? 0,
+    clients: clients.length,
+  };
 }
 
 /** The store's own prices. It keeps asking while the store is `unreachable`. */

@@ -2,7 +2,7 @@ export const fr = {
   signIn: {
     tagline: 'Vos devis au cordeau',
     title: 'Dictez le chantier.\nRepartez devis signé.',
-    message: 'Factures et dépenses suivent, sans y passer vos soirées.',
+    message: 'Factures et dépenses suivent, et vous retrouvez enfin vos soirées.',
     apple: 'Continuer avec Apple',
     google: 'Continuer avec Google',
     needsConnection: 'Connexion requise pour vous identifier',
@@ -21,7 +21,8 @@ export const fr = {
     },
     unpaid: {
       title: 'Abonnement suspendu',
-      message: 'Vos données sont conservées. Vérifiez votre moyen de paiement dans la boutique pour reprendre.',
+      message:
+        'Vos données sont conservées. Vérifiez votre moyen de paiement dans la boutique pour reprendre.',
     },
   },
   plans: {
@@ -57,7 +58,7 @@ export const fr = {
   subscription: {
     title: 'Abonnement',
     named: 'Abonnement {{plan}}',
-    renewsOn: 'Renouvelé le {{day}}',
+    renewsOn: 'Prochaine échéance le {{day}}',
     endsOn: 'Prend fin le {{day}}',
     trialUntil: 'Essai gratuit jusqu’au {{day}}',
     change: 'Changer de formule',
@@ -92,8 +93,10 @@ export const fr = {
     title: 'Vous déconnecter ?',
     message: 'Il vous faudra du réseau pour vous reconnecter.',
     unsentTitle: 'Du travail n’est pas encore envoyé',
-    unsent_one: '{{count}} modification n’existe que sur ce téléphone. Elle ne partira que si vous vous y reconnectez avec ce compte.',
-    unsent_other: '{{count}} modifications n’existent que sur ce téléphone. Elles ne partiront que si vous vous y reconnectez avec ce compte.',
+    unsent_one:
+      '{{count}} modification n’existe que sur ce téléphone. Elle ne partira que si vous vous y reconnectez avec ce compte.',
+    unsent_other:
+      '{{count}} modifications n’existent que sur ce téléphone. Elles ne partiront que si vous vous y reconnectez avec ce compte.',
   },
   export: {
     action: 'Exporter mes données',
@@ -113,7 +116,8 @@ records/    Toutes vos fiches, en JSON. Les montants sont en centimes, les quant
   deletion: {
     title: 'Supprimer le compte',
     before: 'Avant de partir',
-    keepInvoices: 'Vous devez conserver vos factures dix ans. Exportez-les maintenant : ensuite, il sera trop tard.',
+    keepInvoices:
+      'Vous devez conserver vos factures dix ans. Exportez-les maintenant : ensuite, il sera trop tard.',
     subscriptionTitle: 'L’abonnement se résilie à part',
     subscription: 'Supprimer le compte n’arrête pas les prélèvements. Résiliez dans {{store}}.',
     lost: 'Ce qui sera effacé',
@@ -233,8 +237,10 @@ export const en: typeof fr = {
     title: 'Sign out?',
     message: 'You will need a connection to sign in again.',
     unsentTitle: 'Some work has not been sent',
-    unsent_one: '{{count}} change exists only on this phone. It will be sent only if you sign in here again with this account.',
-    unsent_other: '{{count}} changes exist only on this phone. They will be sent only if you sign in here again with this account.',
+    unsent_one:
+      '{{count}} change exists only on this phone. It will be sent only if you sign in here again with this account.',
+    unsent_other:
+      '{{count}} changes exist only on this phone. They will be sent only if you sign in here again with this account.',
   },
   export: {
     action: 'Export my data',

@@ -29,7 +29,10 @@ export function DeletionWarning() {
   const { billing } = useServices();
   const billedBy = useSubscription().subscription?.store ?? billing.store;
   const store = t(`account.store.${billedBy}`);
-  const manage = { label: t('account.manage.action', { store }), onPress: () => billing.manage().catch(toast.error) };
+  const manage = {
+    label: t('account.manage.action', { store }),
+    onPress: () => billing.manage().catch(toast.error),
+  };
   return (
     <>
       <Section title={t('account.deletion.before')}>

@@ -12,7 +12,8 @@ export function ExportRow() {
   const { start, isRunning, progress, missing, error } = useAccountExport();
 
   function subtitle() {
-    if (isRunning) return progress ? t('account.export.progress', progress) : t('account.export.preparing');
+    if (isRunning)
+      return progress ? t('account.export.progress', { ...progress }) : t('account.export.preparing');
     if (error) return format.error(error);
     return missing > 0 ? t('account.export.missing', { count: missing }) : t('account.export.hint');
   }

@@ -13,7 +13,12 @@ export function LegalLinks() {
   return (
     <Stack row wrap justify="center" gap="none">
       {(['terms', 'privacy'] as const).map((page) => (
-        <Touchable key={page} role="link" style={styles.link} onPress={() => links.open(legalUrls[page]).catch(toast.error)}>
+        <Touchable
+          key={page}
+          role="link"
+          style={styles.link}
+          onPress={() => links.open(legalUrls[page]).catch(toast.error)}
+        >
           <Text variant="caption" color="muted" style={styles.label}>
             {t(`account.legal.${page}`)}
           </Text>

@@ -28,7 +28,11 @@ export function PaywallScreen() {
   const reason = subscription ? lapse : 'welcome';
 
   return (
-    <Screen title={<Wordmark />} actions={<SignOutButton />} footer={<PurchaseFooter plan={plan} move="subscribe" />}>
+    <Screen
+      title={<Wordmark />}
+      actions={<SignOutButton />}
+      footer={<PurchaseFooter plan={plan} move="subscribe" />}
+    >
       <Stack gap="xs">
         <Text role="heading" variant="title">
           {t(`account.paywall.${reason}.title`)}

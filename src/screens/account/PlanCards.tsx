@@ -58,7 +58,10 @@ export function PlanCards({ chosen, current, onChoose }: PlanCardsProps) {
             }}
           >
             <Stack row gap="sm">
-              <Icon name={isChosen ? 'check-circle' : 'circle-outline'} color={isChosen ? 'accent' : 'outline'} />
+              <Icon
+                name={isChosen ? 'check-circle' : 'circle-outline'}
+                color={isChosen ? 'accent' : 'outline'}
+              />
               <Stack row grow wrap gap="sm">
                 <Text variant="heading">{t(`common.plan.${plan}`)}</Text>
                 {plan === current && <Badge label={t('account.plans.current')} tone="money" />}

@@ -31,8 +31,10 @@ export function PurchaseFooter({ plan, move, onStarted }: PurchaseFooterProps) {
     } else if (outcome && outcome !== 'cancelled') toast.info(t(`account.purchase.${outcome}`, words));
   }
 
-  if (unreachable) return <Button label={t('common.needsConnection')} icon="wifi-off" variant="secondary" disabled />;
-  if (offers && !offer) return <Button label={t('account.purchase.notOnSale')} variant="secondary" disabled />;
+  if (unreachable)
+    return <Button label={t('common.needsConnection')} icon="wifi-off" variant="secondary" disabled />;
+  if (offers && !offer)
+    return <Button label={t('account.purchase.notOnSale')} variant="secondary" disabled />;
   return (
     <>
       <ErrorNotice error={purchase.error} />

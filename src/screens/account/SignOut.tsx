@@ -16,7 +16,11 @@ function useConfirmedSignOut() {
   return async () => {
     const question =
       count > 0
-        ? { title: t('account.signOut.unsentTitle'), message: t('account.signOut.unsent', { count }), destructive: true }
+        ? {
+            title: t('account.signOut.unsentTitle'),
+            message: t('account.signOut.unsent', { count }),
+            destructive: true,
+          }
         : { title: t('account.signOut.title'), message: t('account.signOut.message') };
     if (await confirm({ ...question, icon: 'logout', confirmLabel: t('account.signOut.action') }))
       await signOut().catch(toast.error);
@@ -25,7 +29,9 @@ function useConfirmedSignOut() {
 
 export function SignOutButton() {
   const { t } = useTranslation();
-  return <Button label={t('account.signOut.action')} variant="text" compact onPress={useConfirmedSignOut()} />;
+  return (
+    <Button label={t('account.signOut.action')} variant="text" compact onPress={useConfirmedSignOut()} />
+  );
 }
 
 export function SignOutRow() {

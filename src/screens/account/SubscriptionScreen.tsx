@@ -39,7 +39,9 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
       <CurrentPlan subscription={subscription} />
       <Section title={t('account.subscription.change')}>
         {isBilledElsewhere && (
-          <Banner message={t('account.subscription.elsewhere', { store: t(`account.store.${subscription.store}`) })} />
+          <Banner
+            message={t('account.subscription.elsewhere', { store: t(`account.store.${subscription.store}`) })}
+          />
         )}
         <PlanCards chosen={chosen} current={subscription.plan} onChoose={setChoice} />
         <Text variant="small" color="muted" align="center">

@@ -1,0 +1,57 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import {
+  accountArchive,
+  mediaKeysIn,
+  type ArchiveProgress,
+  type Attachment,
+} from '../../core/exports/accountArchive';
+import { COLLECTION_NAMES } from '../../core/records/collections';
+import { FILE_EXTENSIONS } from '../../core/records/media';
+import { useServices } from '../services';
+import { useEngine } from './context';
+import { usePreferences } from './preferences';
+import { useSession } from './session';
+import type { SyncEngine } from './sync/engine';
+
+const mutationKey = ['exportAccount'];
+
+async function allRecords({ refresh, readAll }: SyncEngine): Promise<Record<string, unknown>> {
+  await Promise.all(COLLECTION_NAMES.map(refresh));
+  return Object.fromEntries(
+    await Promise.all(COLLECTION_NAMES.map(async (name) => [name, await readAll(name)])),
+  );
+}
+
+function images({ media }: SyncEngine, records: unknown): Attachment[] {
+  const heldKeys = media.held.map(({ key }) => key);
+  return mediaKeysIn({ records, heldKeys }).map((key) => ({
+    label: key,
+    async fetch() {
+      const { bytes, type } = await media.read(key, { keep: false });
+      return { path: `files/${key}.${FILE_EXTENSIONS[type]}`, bytes };
+    },
+  }));
+}
+
+export const useIsExporting = (): boolean => useIsMutating({ mutationKey }) > 0;
+
+/** Works without a plan, and includes what this phone has not sent yet. */
+export function useAccountExport() {
+  const engine = useEngine();
+  const { sharing } = useServices();
+  const { uid: id, email } = useSession();
+  const { locale, theme } = usePreferences();
+  const [progress, setProgress] = useState<ArchiveProgress>();
+  const { mutate, error } = useMutation({
+    mutationKey,
+    async mutationFn({ name, readMe }: { name: string; readMe: string }) {
+      setProgress(undefined);
+      const records = { user: { id, email, locale, theme }, ...(await allRecords(engine)) };
+      const attachments = images(engine, records);
+      const content = accountArchive({ readMe, records, attachments }, setProgress);
+      await sharing.shareFile({ name, mimeType: 'application/zip', content });
+    },
+  });
+  return { start: mutate, isRunning: useIsExporting(), progress, missing: progress?.missing ?? 0, error };
+}
