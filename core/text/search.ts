@@ -21,3 +21,13 @@ export function searchMatcher(query: string): (text: string) => boolean {
   const words = searchText(query).split(/\s+/).filter(Boolean);
   return (text) => words.every((word) => text.includes(word));
 }
+
+/** Gives a record's `searchText`, computed once for as long as the record keeps its identity. */
+export function searchTextOnce<Item extends object>(fieldsOf: (item: Item) => Parameters<typeof searchText>) {
+  const texts = new WeakMap<Item, string>();
+  return (item: Item): string => {
+    const text = texts.get(item) ?? searchText(...fieldsOf(item));
+    texts.set(item, text);
+    return text;
+  };
+}

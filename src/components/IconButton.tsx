@@ -2,7 +2,13 @@ import { makeStyles, radius, size, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const ICON_COLORS = { plain: 'text', secondary: 'text', tonal: 'accent', primary: 'onAction' } as const;
+const ICON_COLORS = {
+  plain: 'text',
+  secondary: 'text',
+  tonal: 'accent',
+  primary: 'onAction',
+  danger: 'danger',
+} as const;
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
@@ -32,5 +38,6 @@ const useStyles = makeStyles(({ colors }) => ({
   plain: {},
   secondary: { backgroundColor: colors.neutralTint },
   tonal: { backgroundColor: colors.accentTint },
+  danger: { backgroundColor: colors.dangerTint },
   primary: { backgroundColor: colors.action },
 }));

@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useMemo } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View, type ScrollViewProps, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../theme';
 
@@ -39,3 +40,8 @@ export function useListProps() {
     [clearance],
   );
 }
+
+/** The `renderScrollComponent` of a list whose rows have fields: it keeps them above keyboard and footer. */
+export const renderKeyboardAwareScroll = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView {...props} bottomOffset={2 * size.button} />
+);

@@ -2,22 +2,21 @@ import { useMemo } from 'react';
 import { AppError } from '../../core/api/errors';
 import { LIMITS } from '../../core/limits';
 import type { CatalogItem } from '../../core/records/catalogItem';
-import { searchText } from '../../core/text/search';
+import { searchMatcher, searchTextOnce } from '../../core/text/search';
 import { useReader, useRecords, useWriter } from './records';
 
-const searchTexts = new WeakMap<CatalogItem, string>();
-
-export function searchTextOfItem(item: CatalogItem): string {
-  const text = searchTexts.get(item) ?? searchText(item.name);
-  searchTexts.set(item, text);
-  return text;
-}
+const searchTextOfItem = searchTextOnce(({ name }: CatalogItem) => [name]);
 
 const byName = (records: CatalogItem[]): CatalogItem[] =>
   records
     .map((item) => ({ item, name: searchTextOfItem(item) }))
     .sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name))
     .map(({ item }) => item);
+
+export function searchCatalogue(items: CatalogItem[], query: string): CatalogItem[] {
+  const matches = searchMatcher(query);
+  return items.filter((item) => matches(searchTextOfItem(item)));
+}
 
 /** In alphabetical order. */
 export function useCatalogItems() {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import type { Totals } from '../../core/money/totals';
-import { blankQuote, copyAsDraft, quoteTotals } from '../../core/quotes/drafts';
+import type { Totals, VatMode } from '../../core/money/totals';
+import { blankQuote, copyAsDraft, quoteTotals, vatModeOf } from '../../core/quotes/drafts';
 import { editQuote, isEmptyDraft } from '../../core/quotes/editing';
 import { isLocked } from '../../core/quotes/states';
 import { BLANK_BUSINESS, SINGLETON_ID } from '../../core/records/business';
@@ -43,6 +43,14 @@ export function useQuoteTotals(quote: Quote): Totals {
     () => (vatMode && quote.number === null ? quoteTotals(quote, { vatMode }) : quote.totals),
     [quote, vatMode],
   );
+}
+
+/** A signed quote keeps the VAT mode that it was signed under. */
+export function useQuoteVatMode(quote: Quote): VatMode {
+  const vatMode = useBusinessVatMode();
+  const { record: acceptance } = useRecord('acceptances', isLocked(quote) ? quote.id : null);
+  const issuedWithVat = quote.number !== null && quote.totals.vat > 0;
+  return acceptance?.snapshot.vatMode ?? (issuedWithVat ? 'standard' : vatModeOf(quote, { vatMode }));
 }
 
 export function useQuoteActions() {

@@ -15,20 +15,29 @@ import * as quotes from './quotes';
 import * as sync from './sync';
 import * as validation from './validation';
 
-export const textsIn = (locale: Locale) => ({
-  account: account[locale],
-  activity: activity[locale],
-  business: business[locale],
-  catalogue: catalogue[locale],
-  clients: clients[locale],
-  common: common[locale],
-  documents: documents[locale],
-  editor: editor[locale],
-  errors: errors[locale],
-  expenses: expenses[locale],
-  home: home[locale],
-  invoices: invoices[locale],
-  quotes: quotes[locale],
-  sync: sync[locale],
-  validation: validation[locale],
-});
+/** French puts a space inside « » and before ? ! : ; and a line must not break there. */
+const withFirmSpaces = <Texts>(texts: Texts): Texts =>
+  JSON.parse(
+    JSON.stringify(texts)
+      .replace(/ ([?!:;»])/g, '\u00a0$1')
+      .replace(/« /g, '«\u00a0'),
+  );
+
+export const textsIn = (locale: Locale) =>
+  withFirmSpaces({
+    account: account[locale],
+    activity: activity[locale],
+    business: business[locale],
+    catalogue: catalogue[locale],
+    clients: clients[locale],
+    common: common[locale],
+    documents: documents[locale],
+    editor: editor[locale],
+    errors: errors[locale],
+    expenses: expenses[locale],
+    home: home[locale],
+    invoices: invoices[locale],
+    quotes: quotes[locale],
+    sync: sync[locale],
+    validation: validation[locale],
+  });
