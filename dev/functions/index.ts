@@ -1,5 +1,6 @@
 import { createFunctions } from '../../functions/src/createFunctions';
 import { control } from './control';
+import { devPrinter } from './printer';
 import { readingFaults } from './requestFaults';
 import { devServerServices } from './services';
 
@@ -11,4 +12,5 @@ module.exports = {
   reading: readingFaults(functions.reading),
   documents: readingFaults(functions.documents),
   control,
+  devPrinter,
 };

@@ -69,7 +69,7 @@ export function isEditedSince(quote: Quote, { snapshot, clientId }: IssuedQuote)
 }
 
 /** Whether anything printed differs from the last revision, the profile and the client included. */
-export const isOutdated = ({ issued, ...sources }: QuoteSources): boolean =>
+const isOutdated = ({ issued, ...sources }: QuoteSources): boolean =>
   issued !== null &&
   signedContent(freshSnapshot(sources, issued.snapshot.issueDate)) !== signedContent(issued.snapshot);
 
@@ -83,5 +83,6 @@ export function shownSnapshot(sources: QuoteSources, today: Day): QuoteSnapshot 
 /** What sending or sharing gives the client: a new revision, unless the last one is still open and exact. */
 export function outgoingSnapshot(sources: QuoteSources, today: Day): QuoteSnapshot {
   const isClosed = ['declined', 'expired'].includes(statusOn(sources.quote, today));
-  return isClosed || isOutdated(sources) ? freshSnapshot(sources, today) : shownSnapshot(sources, today);
+  const isRenewed = !isLocked(sources.quote) && (isClosed || isOutdated(sources));
+  return isRenewed ? freshSnapshot(sources, today) : shownSnapshot(sources, today);
 }

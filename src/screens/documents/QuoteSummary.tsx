@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { joined } from '../../../core/documents/heading';
+import { depositRows } from '../../../core/documents/quote/document';
+import { lineTotal } from '../../../core/money/totals';
+import type { QuoteSnapshot } from '../../../core/records/issuedQuote';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { TotalRow, TotalsBlock } from '../../components/TotalsBlock';
+import { useFormat } from '../../i18n/useFormat';
+
+/** More would push the pad out of reach; the whole document is one tap away. */
+const LINES_SHOWN = 20;
+
+export function QuoteSummary({ snapshot }: { snapshot: QuoteSnapshot }) {
+  const { t } = useTranslation();
+  const { money, quantity, longDay } = useFormat();
+  const { business, recipient, number, title, lines, totals, vatMode, validUntil } = snapshot;
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text variant="overline" color="muted">
+          {joined(business.name, number)}
+        </Text>
+        {!!title && <Text variant="heading">{title}</Text>}
+        <Text variant="small" color="muted">
+          {joined(
+            t('documents.sign.addressedTo', { name: recipient?.company || recipient?.name }),
+            t('documents.sign.validUntil', { day: longDay(validUntil) }),
+          )}
+        </Text>
+      </Stack>
+      <Divider />
+      {lines.slice(0, LINES_SHOWN).map((line, index) => (
+        <Stack key={index} row align="baseline">
+          <Stack grow gap="none">
+            <Text>{line.description}</Text>
+            <Text variant="caption" color="muted">
+              {`${quantity(line.qty)} ${line.unit} × ${money(line.unitPrice)}`}
+            </Text>
+          </Stack>
+          <Text variant="strong">{money(lineTotal(line))}</Text>
+        </Stack>
+      ))}
+      {lines.length > LINES_SHOWN && (
+        <Text color="muted">{t('documents.sign.moreLines', { count: lines.length - LINES_SHOWN })}</Text>
+      )}
+      <Divider />
+      <TotalsBlock totals={totals} vatMode={vatMode} />
+      {depositRows(snapshot).map(({ label, amount }) => (
+        <TotalRow key={label} label={label} value={money(amount)} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import type { Day } from '../../../core/calendar/days';
+import { obstaclesTo, type Obstacle } from '../../../core/documents/quote/readiness';
+import { outgoingSnapshot, shownSnapshot, type QuoteSources } from '../../../core/documents/quote/snapshot';
+import { isLocked } from '../../../core/quotes/states';
+import { confirm } from '../../components/dialogs';
+import { toast } from '../../components/toast';
+import { useToday } from '../../components/useToday';
+import { useQuoteActions } from '../../data/quotes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+export type Step = 'QuotePreview' | 'SendQuote' | 'SignQuote';
+
+/** An unfinished quote may be previewed: that takes only a letterhead. */
+export function obstacleBefore(step: Step, sources: QuoteSources, today: Day): Obstacle | undefined {
+  if (isLocked(sources.quote)) return undefined;
+  const snapshot = (step === 'SendQuote' ? outgoingSnapshot : shownSnapshot)(sources, today);
+  return obstaclesTo(sources.quote, snapshot).find(
+    (obstacle) => step !== 'QuotePreview' || obstacle === 'profileIncomplete',
+  );
+}
+
+export function useQuoteSteps(sources: QuoteSources) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { update } = useQuoteActions();
+  const quoteId = sources.quote.id;
+
+  /** Resolves to whether the way is clear, after helping the user past the first obstacle. */
+  async function clearWay(step: Step): Promise<boolean> {
+    const obstacle = obstacleBefore(step, sources, today);
+    if (obstacle === 'reviewNeeded') {
+      const reviewed = await confirm({
+        icon: 'text-box-check-outline',
+        title: t('documents.review.title'),
+        message: t('documents.review.message'),
+        confirmLabel: t('documents.actions.reviewed'),
+        cancelLabel: t('documents.review.notYet'),
+      });
+      if (reviewed) update(quoteId, { reviewed });
+      return reviewed;
+    }
+    if (obstacle === 'profileIncomplete')
+      navigation.navigate('BusinessProfile', { then: { screen: step, quoteId } });
+    else if (obstacle) toast.error(t(`errors.${obstacle}`));
+    return !obstacle;
+  }
+
+  return {
+    clearWay,
+    async goTo(step: Step) {
+      if (await clearWay(step)) navigation.navigate(step, { quoteId });
+    },
+  };
+}
