@@ -37,3 +37,7 @@ export const BLANK_RECIPIENT: Recipient = {
 
 /** Leaves out the private notes. */
 export const recipientOf = (client: Client): Recipient => recipientSchema.parse(client);
+
+/** What the user types of a client. */
+export const clientDetailsSchema = clientSchema.omit({ id: true, createdAt: true });
+export type ClientDetails = z.infer<typeof clientDetailsSchema>;

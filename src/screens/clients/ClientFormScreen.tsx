@@ -1,5 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import type { Client } from '../../../core/records/client';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FormText } from '../../components/fields/FormFields';
 import { Screen } from '../../components/Screen';
+import { toast } from '../../components/toast';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useUpgradePrompt } from '../../components/useUpgradePrompt';
+import { useClient, useClientActions } from '../../data/clients';
+import type { ScreenProps } from '../../navigation/routes';
+import { ClientFields, useClientForm } from './ClientFields';
+import { MissingClient } from './MissingClient';
 
-export function ClientFormScreen() {
-  return <Screen title="ClientForm" />;
+function ClientForm({ client }: { client: Client | null }) {
+  const { t } = useTranslation();
+  const actions = useClientActions();
+  const promptUpgrade = useUpgradePrompt();
+  const { control, handleSubmit, formState } = useClientForm(client);
+  const leave = useDiscardGuard(formState.isDirty);
+
+  const save = handleSubmit(async (details) => {
+    try {
+      if (client) actions.save({ ...client, ...details });
+      else await actions.create(details);
+      toast.success(t('clients.saved'));
+      leave();
+    } catch (error) {
+      if (!promptUpgrade(error)) toast.error(error);
+    }
+  });
+
+  return (
+    <Screen
+      title={t(client ? 'clients.edit' : 'clients.new')}
+      footer={
+        <Button label={t('common.save')} loading={formState.isSubmitting} onPress={() => void save()} />
+      }
+    >
+      <Card>
+        <ClientFields control={control} />
+      </Card>
+      <Card>
+        <FormText
+          control={control}
+          name="notes"
+          label={t('clients.fields.notes')}
+          hint={t('clients.notesHint')}
+          multiline
+          optional
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+export function ClientFormScreen({ route }: ScreenProps<'ClientForm'>) {
+  const clientId = route.params?.clientId;
+  const { client, ready } = useClient(clientId);
+  return clientId && !client ? <MissingClient gone={ready} /> : <ClientForm client={client} />;
 }

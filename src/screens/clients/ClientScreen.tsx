@@ -1,5 +1,86 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { recipientOf, type Client } from '../../../core/records/client';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { QuoteCard } from '../../components/QuoteCard';
 import { Screen } from '../../components/Screen';
+import { useListProps } from '../../components/screenLayout';
+import { SectionLabel } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import { useClient, useClientActions } from '../../data/clients';
+import { useQuoteActions, useQuotes } from '../../data/quotes';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ContactCard } from './ContactCard';
+import { MissingClient } from './MissingClient';
 
-export function ClientScreen() {
-  return <Screen title="Client" />;
+function ClientDetail({ client }: { client: Client }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const listProps = useListProps();
+  const actions = useClientActions();
+  const { create } = useQuoteActions();
+  const { quotes: allQuotes } = useQuotes();
+  const quotes = useMemo(
+    () => allQuotes.filter(({ clientId }) => clientId === client.id),
+    [allQuotes, client.id],
+  );
+
+  function startQuote() {
+    const quote = create({ clientId: client.id, recipient: recipientOf(client) });
+    navigation.push('Quote', { quoteId: quote.id });
+  }
+
+  async function remove() {
+    await actions.remove(client.id);
+    navigation.goBack();
+    toast.undo(t('clients.deleted'), () => actions.save(client));
+  }
+
+  return (
+    <Screen
+      title={t('clients.one')}
+      scroll={false}
+      actions={
+        <>
+          <IconButton
+            icon="pencil-outline"
+            label={t('clients.edit')}
+            onPress={() => navigation.navigate('ClientForm', { clientId: client.id })}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            label={t('clients.delete')}
+            onPress={() => void remove().catch(toast.error)}
+          />
+        </>
+      }
+      footer={<Button icon="plus" label={t('clients.newQuote')} onPress={startQuote} />}
+    >
+      <FlatList
+        {...listProps}
+        data={quotes}
+        renderItem={({ item }) => <QuoteCard quote={item} />}
+        ListHeaderComponent={
+          <>
+            <ContactCard client={client} />
+            <SectionLabel title={t('common.tabs.Quotes')} detail={String(quotes.length)} />
+          </>
+        }
+        ListEmptyComponent={
+          <Text color="muted" align="center">
+            {t('clients.noQuotes')}
+          </Text>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function ClientScreen({ route }: ScreenProps<'Client'>) {
+  const { client, ready } = useClient(route.params.clientId);
+  return client ? <ClientDetail client={client} /> : <MissingClient gone={ready} />;
 }

@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+import { AppError } from '../../core/api/errors';
+import { hasRoom } from '../../core/plans/plans';
+import { SINGLETON_ID } from '../../core/records/business';
+import type { Client, ClientDetails } from '../../core/records/client';
+import { fold, searchMatcher, searchTextOnce } from '../../core/text/search';
+import { useEngine } from './context';
+import { newId } from './ids';
+import { useRecord, useRecords } from './records';
+
+/** In alphabetical order. */
+export function useClients() {
+  const { records, ready } = useRecords('clients');
+  const clients = useMemo(
+    () =>
+      records
+        .map((client) => ({ client, key: fold(client.name) }))
+        .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+        .map(({ client }) => client),
+    [records],
+  );
+  return { clients, ready };
+}
+
+export function useClient(id: string | null | undefined) {
+  const { record: client, ready, pending } = useRecord('clients', id);
+  return { client, ready, pending };
+}
+
+/** The server checks the plan's limit and the invoices too; checking here answers at once, also offline. */
+export function useClientActions() {
+  const { read, readAll, save, remove } = useEngine();
+  return {
+    /** Rejects with `limitReached`. */
+    async create(details: ClientDetails): Promise<Client> {
+      const [subscription, clients] = await Promise.all([
+        read('subscription', SINGLETON_ID),
+        readAll('clients'),
+      ]);
+      if (subscription && !hasRoom(subscription.plan, 'clients', clients.length)) {
+        throw new AppError('limitReached', { allowance: 'clients', plan: subscription.plan });
+      }
+      const client = { ...details, id: newId(), createdAt: Date.now() };
+      save('clients', client);
+      return client;
+    },
+
+    save: (client: Client) => save('clients', client),
+
+    /** Rejects with `clientHasInvoices`. */
+    async remove(id: string): Promise<void> {
+      const invoices = await readAll('invoices');
+      if (invoices.some(({ clientId }) => clientId === id)) throw new AppError('clientHasInvoices');
+      remove('clients', id);
+    },
+  };
+}
+
+const searchTextOf = searchTextOnce(({ name, company, phone, email, address }: Client) => [
+  name,
+  company,
+  phone,
+  email,
+  address,
+]);
+
+export function searchClients(clients: Client[], query: string): Client[] {
+  const matches = searchMatcher(query);
+  return clients.filter((client) => matches(searchTextOf(client)));
+}
