@@ -15,6 +15,6 @@ export function picture(images: DocumentImages, key: string | null, className: s
   return uri?.startsWith('data:image/') && markup`<img class="${className}" src="${uri}" alt="${alt}">`;
 }
 
-/** A titled box for a document's closing block. Several sit side by side. */
+/** A titled box for a document's closing block. The first sits beside the totals, a second under them. */
 export const panel = (title: string, content: Content) =>
   markup`<section class="panel"><h2>${title}</h2>${content}</section>`;

@@ -73,8 +73,8 @@ export function renderDocument(
         <div class="summary">
           ${totalsList(model)}
           <div class="mentions">${paragraphs([vatMode !== 'standard' && words[vatMode], ...mentions])}</div>
+          ${model.closing}
         </div>
-        <div class="panels">${model.closing}</div>
       </div>
       ${smallPrint(model)}
       ${model.annex}

@@ -44,10 +44,12 @@ export function approvalPanels(
     : blanks([words.date, words.name, words.signature]);
   const ownSignature = signature(business.signatureKey);
 
-  return markup`${panel(words.issuer, [
+  const client = panel(words.approval, [markup`<p class="fine">${words.approvalText}</p>`, choices, signing]);
+  const issuer = panel(words.issuer, [
     markup`<p class="fine">${business.ownerName || business.name}</p>`,
     ownSignature ? markup`<div class="signing">${ownSignature}</div>` : blanks([words.signature]),
-  ])}${panel(words.approval, [markup`<p class="fine">${words.approvalText}</p>`, choices, signing])}`;
+  ]);
+  return markup`${client}${issuer}`;
 }
 
 export function withdrawalAnnex({ business, locale, number, title }: QuoteSnapshot) {

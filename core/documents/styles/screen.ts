@@ -19,8 +19,10 @@ const READING = `
 }
 @media screen and (max-width: 760px) {
   html { --gutter: 1.25rem; font-size: 15px; }
-  .masthead, .introduction, .summary, .panels { flex-direction: column; align-items: stretch; }
-  .issuer, .identity, .client, .totals, .panel, .panel + .panel { flex: none; width: auto; max-width: none; text-align: left; }
+  .masthead, .introduction { flex-direction: column; align-items: stretch; }
+  .summary { display: block; }
+  .totals { margin-bottom: 1.2rem; }
+  .issuer, .identity, .client { flex: none; width: auto; max-width: none; text-align: left; }
   .logo { max-width: 7rem; max-height: 3.2rem; }
   .brand .name { font-size: 1.3rem; }
   h1 { flex-flow: row wrap; align-items: baseline; justify-content: space-between; }
@@ -34,6 +36,7 @@ const READING = `
   .lines .line { gap: .15rem .35rem; align-items: baseline; padding: .65rem var(--inset); border-bottom: 1px solid var(--rule); }
   .lines .line td { padding: 0; border: 0 !important; }
   .qty, .price, .rate { font-size: .87rem; color: var(--muted); }
+  .qty span { min-width: 0; }
   .price::before { content: '× '; }
   .rate::before { content: '· ' attr(data-label) ' '; }
   .amount { margin-left: auto; }

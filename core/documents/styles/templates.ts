@@ -12,7 +12,6 @@ h1 { display: flex; flex-direction: column; align-items: flex-end; gap: .3rem; m
 .client { padding: .95rem 1.2rem; border-radius: .6rem; background: var(--tint); }
 .job { padding-top: .6rem; }
 .lines thead th { background: var(--accent); color: var(--on-accent); }
-.lines thead th:not(:last-child) { box-shadow: .06rem 0 var(--accent); }
 .lines thead th:first-child { border-radius: .45rem 0 0 .45rem; }
 .lines thead th:last-child { border-radius: 0 .45rem .45rem 0; }
 .lines .group > * { padding-block: .85rem .15rem; font-weight: 600; color: var(--accent-text); }
@@ -26,10 +25,11 @@ h1 { display: flex; flex-direction: column; align-items: flex-end; gap: .3rem; m
 const AIRY = `
 html { --inset: 0rem; }
 .masthead { flex-direction: row-reverse; column-gap: 2.4rem; }
-.issuer { flex: none; width: 24rem; }
+.issuer { flex: none; width: var(--aside); }
 .identity { flex: 1; }
 .brand { flex-direction: column; align-items: flex-start; gap: .6rem; margin-bottom: .2rem; }
 .logo { max-height: 3.2rem; }
+.contact { font-size: .92rem; }
 .brand .name { font-size: 1.2rem; font-weight: 600; line-height: 1.25; letter-spacing: 0; }
 h1 { display: flex; flex-direction: column; align-items: flex-start; gap: .4rem; }
 .kind { margin-top: -.1em; font-size: 4.6rem; font-weight: 400; line-height: .95; letter-spacing: -.05em; }
@@ -47,7 +47,6 @@ h2, thead th, .group th { font-size: .9rem; letter-spacing: 0; text-transform: n
 .amount { font-weight: 400; }
 .totals .grand { margin-bottom: 0; padding-bottom: .3rem; border-top: .06rem solid var(--ink); }
 .grand dd { font-size: 2.3rem; font-weight: 400; letter-spacing: -.035em; color: var(--accent-text); }
-.panels { column-gap: 2.4rem; }
 `;
 
 /** Site signage: a banner of the accent to the paper's edge, heavy capitals and square black blocks. */
