@@ -3,10 +3,11 @@ import { BLANK_BUSINESS } from '../records/business';
 import { hasSiretChecksum, vatNumberOf } from './identifiers';
 import { completeProfileFormSchema, profileFormSchema } from './profileForm';
 
-const blankForm = { ...BLANK_BUSINESS, validityDays: '30' };
 const problems = (schema, typed) =>
   Object.fromEntries(
-    schema.safeParse({ ...blankForm, ...typed }).error.issues.map(({ path, message }) => [path[0], message]),
+    schema
+      .safeParse({ ...BLANK_BUSINESS, ...typed })
+      .error.issues.map(({ path, message }) => [path[0], message]),
   );
 
 test.each([
@@ -26,11 +27,10 @@ test('identifiers are accepted with spaces, dots and small letters', () => {
     vatNo: 'fr 44 732829320',
     iban: 'fr14 2004 1010 0505 0001 3m02 606',
   };
-  expect(profileFormSchema.parse({ ...blankForm, ...typed })).toMatchObject({
+  expect(profileFormSchema.parse({ ...BLANK_BUSINESS, ...typed })).toMatchObject({
     registrationNo: '73282932000074',
     vatNo: 'FR44732829320',
     iban: 'FR1420041010050500013M02606',
-    validityDays: 30,
   });
 });
 

@@ -20,7 +20,6 @@ export const profileFormSchema = businessSchema
     vatNo: identifier(shape.vatNo.regex(/^(FR[A-Z\d]{2}\d{9})?$/, 'invalidVatNo')),
     iban: identifier(shape.iban.refine((iban) => iban === '' || isIban(iban), 'invalidIban')),
     bic: identifier(shape.bic.regex(/^([A-Z]{6}[A-Z\d]{2}([A-Z\d]{3})?)?$/, 'invalidBic')),
-    validityDays: z.string().trim().regex(/^\d+$/, 'notANumber').transform(Number).pipe(shape.validityDays),
   });
 
 export type ProfileForm = z.input<typeof profileFormSchema>;

@@ -1,7 +1,7 @@
 import { BLANK_BUSINESS, SINGLETON_ID, type Business } from '../../core/records/business';
 import type { MediaFile } from '../../core/records/media';
 import { useEngine } from './context';
-import { useRecord } from './records';
+import { usePulled, useRecord } from './records';
 
 const FILE_FIELDS = {
   logo: 'logoKey',
@@ -10,10 +10,15 @@ const FILE_FIELDS = {
 } as const;
 export type BusinessFile = keyof typeof FILE_FIELDS;
 
-/** A blank profile until one is `saved`. */
+/** A blank profile until one is saved. */
 export function useBusiness() {
   const { record, ready } = useRecord('business', SINGLETON_ID);
-  return { business: record ?? BLANK_BUSINESS, saved: record !== null, ready };
+  return { business: record ?? BLANK_BUSINESS, ready };
+}
+
+export function useIsNewBusiness(): boolean {
+  const { record, ready } = useRecord('business', SINGLETON_ID);
+  return usePulled('business').pulled && ready && !record;
 }
 
 export function useBusinessActions() {
@@ -30,7 +35,7 @@ export function useBusinessActions() {
   async function setFile(kind: BusinessFile, file: MediaFile | null): Promise<void> {
     const field = FILE_FIELDS[kind];
     const replaced = (await update({ [field]: file && (await media.add(kind, file)) }))[field];
-    if (replaced) await media.remove(replaced);
+    if (replaced) media.remove(replaced);
   }
 
   return { update, setFile };
