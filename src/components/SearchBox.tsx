@@ -25,7 +25,7 @@ export function SearchBox({ value, onChange, label, placeholder }: SearchBoxProp
         value={value}
         onChangeText={onChange}
         placeholder={placeholder ?? name}
-        placeholderTextColor={colors.muted}
+        placeholderTextColor={colors.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -52,7 +52,7 @@ const useStyles = makeStyles(({ colors }) => ({
   input: {
     minHeight: size.field,
     paddingHorizontal: size.field,
-    fontSize: typography.body.fontSize,
+    ...typography.input,
     color: colors.text,
     borderRadius: radius.pill,
     borderWidth: 1,

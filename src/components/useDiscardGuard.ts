@@ -6,12 +6,12 @@ import { confirmDiscard } from './dialogs';
  * Asks before a screen with unsaved input is left, by any way out.
  * Returns `leave`, which goes back (or runs the navigation given) without asking: call it once saved.
  */
-export function useDiscardGuard(dirty: boolean) {
+export function useDiscardGuard(dirty: boolean, mayLeave: () => Promise<boolean> = confirmDiscard) {
   const navigation = useNavigation();
   const settled = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (settled.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (settled.current || (await mayLeave())) navigation.dispatch(data.action);
   });
 
   return useCallback(

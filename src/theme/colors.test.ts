@@ -34,6 +34,7 @@ describe.each([
       ...pairs(['text', 'muted'], TONES.map(tintOf)),
       ...TONES.map((tone) => [tone, tintOf(tone)]),
       ...pairs(['onBar', 'onBarMuted', 'action'], ['bar']),
+      ...pairs(['placeholder'], ['field', 'card']),
       ['onAction', 'action'],
       ['ink', 'paper'],
     ];

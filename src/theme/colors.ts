@@ -14,6 +14,7 @@ export const lightColors = {
 
   text: '#1A1814',
   muted: '#5F5B54',
+  placeholder: '#79746A',
 
   action: '#FF8A3D',
   onAction: '#1A1006',
@@ -55,6 +56,7 @@ export const darkColors: Colors = {
 
   text: '#E8ECF2',
   muted: '#9AA4B5',
+  placeholder: '#838EA1',
 
   action: '#F97316',
   onAction: '#1A1006',

@@ -23,6 +23,7 @@ export const typography = {
   subheading: { fontFamily: face.bold, fontSize: 17, lineHeight: 22 },
   strong: { fontFamily: face.semiBold, fontSize: 15, lineHeight: 20 },
   body: { fontSize: 15, lineHeight: 22 },
+  input: { fontSize: 16 },
   label: { fontFamily: face.semiBold, fontSize: 13, lineHeight: 18 },
   small: { fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: face.semiBold, fontSize: 12, lineHeight: 16 },

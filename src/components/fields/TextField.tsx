@@ -1,9 +1,8 @@
 import type { ParseKeys } from 'i18next';
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
-import { TextInput } from 'react-native-paper';
-import { radius, size, space, typography } from '../../theme';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { makeStyles, radius, size, space, typography, useTheme } from '../../theme';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 
@@ -40,7 +39,7 @@ export interface FieldProps<Value> extends InputOptions {
   disabled?: boolean;
   /** Shares a row equally with its siblings. */
   grow?: boolean;
-  ref?: Ref<NativeInput>;
+  ref?: Ref<TextInput>;
 }
 
 export function FieldError({ error }: { error: string }) {
@@ -56,6 +55,8 @@ export function FieldError({ error }: { error: string }) {
 export function TextField({
   label,
   onChange,
+  onFocus,
+  onBlur,
   error,
   hint,
   optional,
@@ -66,7 +67,9 @@ export function TextField({
   ...input
 }: FieldProps<string>) {
   const { t } = useTranslation();
-  const tall = { minHeight: lines * typography.body.lineHeight + 2 * space.md };
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [focused, setFocused] = useState(false);
   return (
     <Stack gap="xs" grow={grow}>
       <Text variant="label" aria-hidden>
@@ -75,23 +78,36 @@ export function TextField({
       </Text>
       <View style={styles.box}>
         <TextInput
-          mode="outlined"
           aria-label={label}
           aria-invalid={!!error}
           {...input}
           onChangeText={onChange}
-          error={!!error}
-          disabled={disabled}
-          outlineStyle={styles.outline}
-          style={input.multiline ? tall : styles.singleLine}
-          contentStyle={[
-            styles.content,
-            input.multiline && [styles.multiline, tall],
+          onFocus={() => {
+            setFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          readOnly={disabled}
+          aria-disabled={disabled}
+          placeholderTextColor={colors.placeholder}
+          cursorColor={colors.accent}
+          style={[
+            styles.input,
+            input.multiline && [
+              styles.multiline,
+              { minHeight: (lines + 1) * typography.body.lineHeight + space.xs },
+            ],
             !!suffix && styles.beforeSuffix,
+            focused && styles.focused,
+            !!error && styles.invalid,
+            disabled && styles.disabled,
           ]}
         />
         {!!suffix && (
-          <Text aria-hidden variant="label" color="muted" numberOfLines={1} style={styles.suffix}>
+          <Text aria-hidden variant="label" color="muted" style={styles.suffix}>
             {suffix}
           </Text>
         )}
@@ -109,12 +125,34 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   box: { justifyContent: 'center' },
-  outline: { borderRadius: radius.control },
-  singleLine: { height: size.field },
-  content: { width: '100%', paddingLeft: space.md, paddingRight: space.md },
-  multiline: { paddingTop: space.md, paddingBottom: space.md },
+  input: {
+    ...typography.input,
+    width: '100%',
+    minHeight: size.field,
+    paddingLeft: space.md,
+    paddingRight: space.md,
+    color: colors.text,
+    backgroundColor: colors.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+  },
+  multiline: {
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    lineHeight: typography.body.lineHeight,
+    verticalAlign: 'top',
+  },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+  disabled: { borderColor: colors.border, backgroundColor: colors.chrome },
   beforeSuffix: { paddingRight: space.section },
   suffix: { position: 'absolute', right: space.md, pointerEvents: 'none' },
-});
+}));

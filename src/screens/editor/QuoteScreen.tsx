@@ -1,5 +1,113 @@
+import { memo, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isLocked, statusOn } from '../../../core/quotes/states';
+import type { Quote } from '../../../core/records/quote';
+import { GoneState } from '../../components/EmptyState';
+import { Menu } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { Stack } from '../../components/Stack';
+import { StatusBadge } from '../../components/StatusBadge';
+import { Text } from '../../components/Text';
+import { useToday } from '../../components/useToday';
+import { useBusiness } from '../../data/business';
+import { useOnline } from '../../data/online';
+import { useQuote, useQuoteActions, useQuoteTotals, useQuoteVatMode } from '../../data/quotes';
+import { useFormat } from '../../i18n/useFormat';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { QuoteActions } from '../documents/QuoteActions';
+import { useQuoteCommands } from '../quotes/useQuoteCommands';
+import { ClientPicker } from './ClientPicker';
+import { LineSheet } from './LineSheet';
+import { QuotePage } from './QuotePage';
+import { TermsSheet } from './TermsSheet';
+import { useEditorSheet, type SheetOpeners } from './useEditorSheet';
 
-export function QuoteScreen() {
-  return <Screen title="Quote" />;
+export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>) {
+  const { t } = useTranslation();
+  const { quoteId } = route.params;
+  const { quote, ready, pending } = useQuote(quoteId);
+  const { removeIfEmpty } = useQuoteActions();
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => removeIfEmpty(quoteId)),
+    [navigation, quoteId, removeIfEmpty],
+  );
+
+  if (quote) return <Editor key={quote.id} quote={quote} pending={pending} />;
+  return (
+    <Screen title={t('editor.title')}>{ready ? <GoneState title={t('editor.gone')} /> : <Skeleton />}</Screen>
+  );
 }
+
+function Editor({ quote, pending }: { quote: Quote; pending: boolean }) {
+  const { business } = useBusiness();
+  const vatMode = useQuoteVatMode(quote);
+  const { sheet: asked, open, close } = useEditorSheet(business.defaultVat);
+  const sheet = isLocked(quote) ? null : asked;
+
+  // The page under a sheet waits for it to close, so that a keystroke costs the same at 3 lines as at 300.
+  const [pageQuote, setPageQuote] = useState(quote);
+  if (!sheet && pageQuote !== quote) setPageQuote(quote);
+
+  return (
+    <>
+      <QuoteFrame quote={pageQuote} pending={pending && !sheet} open={open} />
+      {sheet?.name === 'line' && (
+        <LineSheet quote={quote} line={sheet.line} chargesVat={vatMode === 'standard'} onClose={close} />
+      )}
+      {sheet?.name === 'terms' && <TermsSheet quote={quote} onClose={close} />}
+      {sheet?.name === 'client' && <ClientPicker quote={quote} onClose={close} />}
+    </>
+  );
+}
+
+const QuoteFrame = memo(function QuoteFrame({
+  quote,
+  pending,
+  open,
+}: {
+  quote: Quote;
+  pending: boolean;
+  open: SheetOpeners;
+}) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const today = useToday();
+  const totals = useQuoteTotals(quote);
+  const vatMode = useQuoteVatMode(quote);
+  const commands = useQuoteCommands(quote, () => navigation.goBack());
+  const waiting = online ? 'editor.saving' : 'editor.savedOnPhone';
+
+  return (
+    <Screen
+      title={quote.number ?? t('editor.title')}
+      subtitle={isLocked(quote) ? undefined : t(pending ? waiting : 'common.saved')}
+      scroll={false}
+      actions={
+        <>
+          <StatusBadge status={statusOn(quote, today)} />
+          <Menu items={commands.all} />
+        </>
+      }
+      footer={
+        <>
+          <Stack row justify="space-between">
+            <Text variant="strong" color="muted">
+              {t(vatMode === 'standard' ? 'common.totals.ttc' : 'common.totals.net')}
+            </Text>
+            <Text variant="figure" color="money">
+              {money(totals.ttc)}
+            </Text>
+          </Stack>
+          <QuoteActions quote={quote} />
+        </>
+      }
+    >
+      <QuotePage quote={quote} vatMode={vatMode} open={open} />
+    </Screen>
+  );
+});

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import type { CatalogItem } from '../../../core/records/catalogItem';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../i18n/useFormat';
+import { TYPE_ICONS } from './ItemChoices';
+
+export function ItemRow({ item, onPress }: { item: CatalogItem; onPress: (item: CatalogItem) => void }) {
+  const { t } = useTranslation();
+  const { money, percent } = useFormat();
+  return (
+    <Row
+      icon={TYPE_ICONS[item.type]}
+      title={item.name}
+      subtitle={`${t(`common.lineType.${item.type}`)} · ${t('common.totals.vatAt', { rate: percent(item.vatRate) })}`}
+      chevron={false}
+      onPress={() => onPress(item)}
+      value={
+        <Stack gap="none" align="flex-end">
+          <Text variant="figureSmall" color="money">
+            {money(item.unitPrice)}
+          </Text>
+          <Text variant="caption" color="muted">{`/ ${item.unit}`}</Text>
+        </Stack>
+      }
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { catalogueCounterpart, catalogueItemFrom, pricedFromCatalogue } from '../../../core/quotes/lines';
+import type { CatalogItem } from '../../../core/records/catalogItem';
+import type { QuoteLine } from '../../../core/records/quoteLine';
+import { Button } from '../../components/Button';
+import { haptics } from '../../components/haptics';
+import { Stack } from '../../components/Stack';
+import { useCatalogActions } from '../../data/catalogItems';
+import { newId } from '../../data/ids';
+import { useFormat } from '../../i18n/useFormat';
+
+interface CataloguePriceActionsProps {
+  line: QuoteLine;
+  items: CatalogItem[];
+  onChange: (line: QuoteLine) => void;
+  onError: (error: unknown) => void;
+}
+
+/** One tap to keep the user's own price for the next quotes, and one to go back to the catalogue's. */
+export function CataloguePriceActions({ line, items, onChange, onError }: CataloguePriceActionsProps) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const catalogue = useCatalogActions();
+  const counterpart = catalogueCounterpart(line, items);
+  const isOwnPrice =
+    ['manual', 'stated'].includes(line.priceOrigin) && line.description !== '' && line.unit.trim() !== '';
+  if (counterpart ? counterpart.unitPrice === line.unitPrice : !isOwnPrice) return null;
+
+  async function keepPrice() {
+    const item = counterpart
+      ? { ...counterpart, unitPrice: line.unitPrice }
+      : catalogueItemFrom(line, newId());
+    await catalogue.save([item]);
+    haptics.success();
+    onChange(pricedFromCatalogue(line, item));
+  }
+
+  return (
+    <Stack gap="sm">
+      {counterpart && (
+        <Button
+          compact
+          variant="tonal"
+          icon="tag-arrow-left-outline"
+          label={t('editor.line.backToCatalogue', { price: money(counterpart.unitPrice) })}
+          onPress={() => onChange(pricedFromCatalogue(line, counterpart))}
+        />
+      )}
+      {isOwnPrice && (
+        <Button
+          compact
+          variant="tonal"
+          icon="tag-plus-outline"
+          label={t(counterpart ? 'editor.line.updateCatalogue' : 'editor.line.saveToCatalogue')}
+          onPress={() => keepPrice().catch(onError)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { isPreparedByAi } from '../../../core/quotes/drafts';
+import type { Quote } from '../../../core/records/quote';
+import type { QuoteLine } from '../../../core/records/quoteLine';
+import { Badge } from '../../components/Badge';
+import { Banner } from '../../components/Banner';
+import { haptics } from '../../components/haptics';
+import { Row, RowGroup } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useQuoteCommands } from '../quotes/useQuoteCommands';
+
+export function LockedNotice({ quote }: { quote: Quote }) {
+  const { t } = useTranslation();
+  const { duplicate } = useQuoteCommands(quote);
+  return (
+    <Banner
+      tone="neutral"
+      icon="lock-outline"
+      title={t('editor.locked.title')}
+      message={t('editor.locked.message')}
+      actions={[duplicate]}
+    />
+  );
+}
+
+export function ReviewNotice({ quote, onConfirm }: { quote: Quote; onConfirm: () => void }) {
+  const { t } = useTranslation();
+  if (!isPreparedByAi(quote)) return null;
+  if (quote.reviewed)
+    return quote.number === null && <Badge tone="money" icon="check" label={t('editor.review.confirmed')} />;
+
+  const count = quote.lines.filter(
+    ({ priceOrigin }) => priceOrigin === 'priceBook' || priceOrigin === 'model',
+  ).length;
+  const onLines = new Set(quote.lines.map(({ assumption }) => assumption));
+  const assumptions = [...new Set(quote.assumptions)].filter((assumption) => !onLines.has(assumption));
+
+  function confirm() {
+    haptics.success();
+    onConfirm();
+  }
+
+  return (
+    <Banner
+      tone="accent"
+      icon="creation"
+      title={t('editor.review.title')}
+      message={count > 0 ? t('editor.review.estimates', { count }) : t('editor.review.hint')}
+      actions={[{ label: t('editor.review.confirm'), icon: 'check', onPress: confirm }]}
+    >
+      {assumptions.map((assumption) => (
+        <Text key={assumption} variant="small">{`• ${assumption}`}</Text>
+      ))}
+    </Banner>
+  );
+}
+
+export function UnpricedNotice({ quote, onOpen }: { quote: Quote; onOpen: (line: QuoteLine) => void }) {
+  const { t } = useTranslation();
+  const unpriced = quote.lines.filter(({ priceOrigin }) => priceOrigin === 'needed');
+  const [next] = unpriced;
+  if (!next) return null;
+  return (
+    <RowGroup>
+      <Row
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('editor.unpriced.title', { count: unpriced.length })}
+        subtitle={next.description}
+        onPress={() => onOpen(next)}
+      />
+    </RowGroup>
+  );
+}

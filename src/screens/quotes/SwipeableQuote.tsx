@@ -1,0 +1,73 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { Quote } from '../../../core/records/quote';
+import { Icon } from '../../components/Icon';
+import { Menu } from '../../components/Menu';
+import { QuoteCard } from '../../components/QuoteCard';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { makeStyles, radius, space } from '../../theme';
+import { useQuoteCommands } from './useQuoteCommands';
+
+const ACTION_WIDTH = 92;
+
+/** A swipe uncovers the same commands as the card's "⋮" button. */
+export const SwipeableQuote = memo(function SwipeableQuote({ quote }: { quote: Quote }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const commands = useQuoteCommands(quote).all;
+  const [uncovered, setUncovered] = useState(false);
+
+  const renderCommands = (swipeable: SwipeableMethods) => (
+    <View style={[styles.commands, { width: commands.length * ACTION_WIDTH }]}>
+      {uncovered &&
+        commands.map(({ label, icon, destructive, onPress }) => (
+          <Touchable
+            key={label}
+            style={[styles.command, destructive && styles.destructive]}
+            onPress={() => {
+              swipeable.close();
+              onPress();
+            }}
+          >
+            {icon && <Icon name={icon} color={destructive ? 'danger' : 'info'} />}
+            <Text variant="badge" color={destructive ? 'danger' : 'info'}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+    </View>
+  );
+
+  return (
+    <Swipeable
+      containerStyle={styles.container}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setUncovered(true)}
+      onSwipeableClose={() => setUncovered(false)}
+      renderRightActions={(_progress, _shift, swipeable) => renderCommands(swipeable)}
+    >
+      <QuoteCard
+        quote={quote}
+        accessory={<Menu items={commands} title={quote.title || t('common.untitledQuote')} />}
+      />
+    </Swipeable>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  container: { overflow: 'visible' },
+  commands: { flexDirection: 'row' },
+  command: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    marginLeft: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.infoTint,
+  },
+  destructive: { backgroundColor: colors.dangerTint },
+}));
