@@ -46,8 +46,7 @@ export function storeBilling(native: StoreBillingModule, store: Billing['store']
       if (held?.productId === productId)
         return { status: 'paid', proof: { store, reference: held.reference } };
 
-      const replacing = held && { ...held, immediate: rankOf(productId) > rankOf(held.productId),
-      };
+      const replacing = held && { ...held, immediate: rankOf(productId) > rankOf(held.productId) };
       const result = await reach(native.purchase(productId, accountToken, replacing));
       if (result.status === 'paid') return { status: 'paid', proof: { store, reference: result.reference } };
       if (result.status === 'refused') throw new AppError('purchaseRefused');
