@@ -93,7 +93,10 @@ export class MediaLibrary {
   };
 
   /** The removal may have replaced an upload, and sending a file twice does no harm. */
-  readonly cancelRemoval = (key: string): void => this.queue.set({ key, action: 'upload', refusal: null });
+  readonly cancelRemoval = (key: string): void => {
+ this.queue.postpone(key, 0);
+ this.queue.set({ key, action: 'upload', refusal: null });
+};
 
   /** Rejects with an `AppError` if a file cannot be sent now; it stays queued. */
   readonly whenUploaded = async (keys: string | string[]): Promise<void> => {

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { copyAsDraft } from '../../../core/quotes/drafts';
 import type { CollectionName } from '../../../core/records/collections';
 import type { Quote } from '../../../core/records/quote';
@@ -63,9 +64,7 @@ export class Outbox {
     const { backend, storage, newId, viewOf } = this.options;
     const edit = this.queue.jobs.get(key);
     if (!edit) return;
-    if (!edit.attempt && sameContent(edit.collection, edit.base.record, edit.record)) {
-      return this.queue.delete(key);
-    }
+    if (!edit.attempt && equal(edit.base.record, edit.record)) return this.queue.delete(key);
     const attempt = edit.attempt ?? { writeId: newId(), record: edit.record };
     if (!edit.attempt) this.queue.set({ ...edit, attempt });
     await storage.flush();

@@ -80,7 +80,7 @@ export class Queue<Queued extends Job> {
 
   setOnline(online: boolean): void {
     this.online = online;
-    this.schedules.clear();
+    for (const [key, { failures }] of this.schedules) if (failures > 0) this.schedules.delete(key);
     this.wake();
     this.changed.emit();
   }
