@@ -12,7 +12,7 @@ import type {
 } from '../../services/platform/types';
 import { neverStored } from './cache';
 import { editKey, type WritableCollection } from './edits';
-import { MediaLibrary } from './media';
+import { collectionOfFile, holdsFile, MediaLibrary } from './media';
 import { Outbox } from './outbox';
 import { isRefusal } from './queue';
 import { accountScope, Storage } from './storage';
@@ -51,7 +51,7 @@ export class SyncEngine {
     const views = COLLECTION_NAMES.map((name) => [name, new CollectionView(name, backend.database, storage)]);
     this.storage = storage;
     this.views = Object.fromEntries(views);
-    this.media = new MediaLibrary({ uid, storage, deviceFiles, mediaStore: backend.mediaStore, newId });
+    this.media = new MediaLibrary({ uid, storage, deviceFiles, mediaStore: backend.mediaStore, newId, isInUse: (key) => this.isFileInUse(key) });
     this.outbox = new Outbox({
       backend,
       storage,
@@ -147,6 +147,14 @@ export class SyncEngine {
     }
     this.outbox.queue.setOnline(online);
     this.media.queue.setOnline(online);
+  }
+
+  /** A copy of a quote shares its photos, and a deletion may yet lose to another phone's edit. */
+  private async isFileInUse(key: string) {
+    const records = await this.readAll(collectionOfFile(key));
+    const edits = [...this.outbox.queue.jobs.values()];
+    if (edits.some(({ base }) => base.record && holdsFile(base.record, key))) throw new AppError('unavailable');
+    return records.some((record) => holdsFile(record, key));
   }
 
   private requireConnection() {

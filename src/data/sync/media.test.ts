@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { LIMITS } from '../../../core/limits';
+import { anExpense } from '../../../dev/harness/records';
 import { TestPhone } from './testing/phone';
 import { MemoryServer } from './testing/server';
 
@@ -65,6 +66,22 @@ test('a removal undone in time keeps a file that was not uploaded yet', async ()
   phone.engine.media.remove(key, { afterMs: 30_000 });
   await settle();
   expect([server.media.files.size, phone.files.size]).toEqual([0, 0]);
+});
+
+test('a receipt goes with its expense, unless the deletion loses to an edit from another phone', async () => {
+  const keys = { edited: await add(), untouched: await add() };
+  for (const [id, receiptKey] of Object.entries(keys)) server.put('expenses', id, anExpense({ id, receiptKey }));
+  await settle();
+
+  phone.setOnline(false);
+  for (const [id, receiptKey] of Object.entries(keys)) {
+    phone.engine.remove('expenses', id);
+    phone.engine.media.remove(receiptKey);
+  }
+  server.put('expenses', 'edited', { ...server.get('expenses', 'edited'), merchant: 'Cedeo' });
+  phone.setOnline(true);
+  await settle();
+  expect([...server.media.files.keys()]).toEqual([keys.edited]);
 });
 
 test('a file past the limit, or with no room on the phone, is refused', async () => {

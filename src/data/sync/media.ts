@@ -1,7 +1,7 @@
 import { AppError } from '../../../core/api/errors';
 import type { Instant } from '../../../core/calendar/days';
 import { LIMITS } from '../../../core/limits';
-import { mediaKey, type MediaFile, type MediaType, type OwnerMediaKind } from '../../../core/records/media';
+import { isMediaOfKind, mediaKey, type MediaFile, type MediaType, type OwnerMediaKind } from '../../../core/records/media';
 import type { DeviceFiles, MediaStore } from '../../services/platform/types';
 import { Queue, type Job } from './queue';
 import { Signal } from './signal';
@@ -23,7 +23,16 @@ interface MediaOptions {
   deviceFiles: DeviceFiles;
   mediaStore: MediaStore;
   newId(): string;
+  /** Rejects while that is not known. */
+  isInUse(key: string): Promise<boolean>;
 }
+
+export function collectionOfFile(key: string) {
+  if (isMediaOfKind(key, 'receipt')) return 'expenses';
+  return isMediaOfKind(key, 'photo') ? 'quotes' : 'business';
+}
+
+export const holdsFile = (record: object, key: string): boolean => Object.values(record).flat().includes(key);
 
 /** An account's images and PDFs: on the device first, then on the server. */
 export class MediaLibrary {
@@ -101,7 +110,7 @@ export class MediaLibrary {
   /** Rejects with an `AppError` if a file cannot be sent now; it stays queued. */
   readonly whenUploaded = async (keys: string | string[]): Promise<void> => {
     await this.load();
-    await this.queue.finish([keys].flat());
+    await this.queue.finish([keys].flat().filter((key) => this.queue.jobs.get(key)?.action === 'upload'));
   };
 
   private isHeld(key: string) {
@@ -134,10 +143,11 @@ export class MediaLibrary {
   }
 
   private async send(key: string) {
-    const { mediaStore } = this.options;
+    const { mediaStore, isInUse } = this.options;
     const action = this.queue.jobs.get(key)?.action;
     const isStillWanted = () => this.queue.jobs.get(key)?.action === action;
     if (action === 'delete') {
+      if (await isInUse(key)) return this.cancelRemoval(key);
       await mediaStore.delete(key);
       if (isStillWanted()) await this.forget(key);
     } else {

@@ -88,8 +88,7 @@ export class UnsentWork {
 
   readonly retry = (item: UnsentItem): void => this.queueOf(item).retry(item.key);
 
-  readonly discard = (item: UnsentItem): void =>
-    isEdit(item) ? this.outbox.queue.delete(item.key) : this.media.remove(item.key);
+  readonly discard = (item: UnsentItem): void => this.queueOf(item).delete(item.key);
 
   /** Returns the new draft's id, or `null` if the edit holds no quote. */
   readonly keepAsDraft = ({ collection, record }: Edit): string | null => {

@@ -1,5 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { expenseForm, type ExpenseFields } from '../../../core/expenses/form';
+import type { Expense } from '../../../core/records/expense';
+import { Button } from '../../components/Button';
+import { ask, confirmDiscard } from '../../components/dialogs';
+import { GoneState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { toast } from '../../components/toast';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useToday } from '../../components/useToday';
+import { useExpense, useExpenseActions, useExpenses, useReceiptReading } from '../../data/expenses';
+import { newId } from '../../data/ids';
+import { useMedia } from '../../data/media';
+import type { ScreenProps } from '../../navigation/routes';
+import { DuplicateWarning, ExpenseFormFields } from './ExpenseFormFields';
+import { ReadingNotice } from './ReadingNotice';
+import { ReceiptCapture } from './ReceiptCapture';
+import { ReceiptPane, ReceiptUpload } from './ReceiptPane';
+import { useExpenseForm } from './useExpenseForm';
 
-export function ExpenseScreen() {
-  return <Screen title="Expense" />;
+export function ExpenseScreen({ route }: ScreenProps<'Expense'>) {
+  const { t } = useTranslation();
+  const { expenseId, receiptKey = null } = route.params ?? {};
+  const { expense, ready } = useExpense(expenseId);
+  if (expenseId && !expense) return <Screen title={t('expenses.form.title')}>{ready ? <GoneState /> : <Skeleton />}</Screen>;
+  return <ExpenseEditor key={expenseId ?? receiptKey} saved={expense} captured={receiptKey} />;
+}
+
+function ExpenseEditor({ saved, captured }: { saved: Expense | null; captured: string | null }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const media = useMedia();
+  const actions = useExpenseActions();
+  const { expenses } = useExpenses();
+  const [id] = useState(() => saved?.id ?? newId());
+  const [receiptKey, setReceiptKey] = useState(saved ? saved.receiptKey : captured);
+  const unsavedReceipt = receiptKey === saved?.receiptKey ? null : receiptKey;
+
+  const scan = useReceiptReading(saved ? null : receiptKey);
+  const initial = expenseForm(saved ?? { date: captured ? null : today });
+  const { form, onMerchantTyped } = useExpenseForm(initial, scan.reading, expenses);
+  const leave = useDiscardGuard(form.formState.isDirty || receiptKey !== (saved?.receiptKey ?? null), mayLeave);
+
+  function dropReceipt() {
+    if (unsavedReceipt) media.remove(unsavedReceipt);
+    setReceiptKey(null);
+  }
+
+  async function mayLeave() {
+    if (!unsavedReceipt) return confirmDiscard();
+    const choice = await ask({
+      icon: 'receipt-clock-outline',
+      title: t('expenses.leave.title'),
+      message: t('expenses.leave.message'),
+      cancelLabel: t('common.discard.cancel'),
+      choices: [
+        { value: 'keep', label: t('expenses.leave.keep') },
+        { value: 'discard', label: t('common.discard.confirm'), variant: 'danger' },
+      ],
+    });
+    if (choice === 'discard') media.remove(unsavedReceipt);
+    return choice !== null;
+  }
+
+  function save(fields: ExpenseFields) {
+    actions.save({ ...fields, id, receiptKey }, saved);
+    toast.success(t('expenses.saved'));
+    leave();
+  }
+
+  function remove(expense: Expense) {
+    leave();
+    toast.undo(t('expenses.deleted'), actions.remove(expense));
+  }
+
+  return (
+    <Screen
+      title={t(saved ? 'expenses.form.title' : 'expenses.form.newTitle')}
+      actions={saved && <IconButton icon="trash-can-outline" color="danger" label={t('expenses.form.delete')} onPress={() => remove(saved)} />}
+      footer={<Button icon="check" label={t('expenses.form.save')} onPress={form.handleSubmit(save)} />}
+    >
+      {receiptKey !== null && (
+        <Stack gap="sm">
+          <ReceiptPane receiptKey={receiptKey} onRemove={dropReceipt} />
+          <ReceiptUpload receiptKey={receiptKey} />
+          <ReadingNotice {...scan} />
+        </Stack>
+      )}
+      <DuplicateWarning control={form.control} id={id} history={expenses} />
+      <ExpenseFormFields control={form.control} reading={scan.reading} onMerchantTyped={onMerchantTyped} />
+      {receiptKey === null && (
+        <Stack gap="sm">
+          <Text variant="label">{t('expenses.receipt.title')}</Text>
+          <ReceiptCapture onCaptured={setReceiptKey} />
+        </Stack>
+      )}
+    </Screen>
+  );
 }

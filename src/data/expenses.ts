@@ -1,0 +1,77 @@
+import { fromByteArray } from 'base64-js';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { errorCodeOf } from '../../core/api/errors';
+import { readReceipt } from '../../core/api/receipts';
+import { oldestFirst } from '../../core/expenses/summary';
+import type { Expense } from '../../core/records/expense';
+import { isMediaOfKind } from '../../core/records/media';
+import { useEngine } from './context';
+import { useHeldFiles, useMedia } from './media';
+import { useRecord, useRecords, useWriter } from './records';
+
+/** Longer than any offer to undo. */
+const RECEIPT_GRACE_MS = 60_000;
+
+/** Newest first. */
+export function useExpenses() {
+  const { records, ready } = useRecords('expenses');
+  const expenses = useMemo(() => [...records].sort((a, b) => oldestFirst(b, a)), [records]);
+  return { expenses, ready };
+}
+
+export function useExpense(id: string | undefined) {
+  const { record: expense, ready, pending } = useRecord('expenses', id);
+  return { expense, ready, pending };
+}
+
+export function useExpenseActions() {
+  const writer = useWriter();
+  const media = useMedia();
+  return {
+    /** Only now does the receipt leave the phone for good. */
+    save(expense: Omit<Expense, 'createdAt'>, before: Expense | null): void {
+      writer.save('expenses', { ...expense, createdAt: before?.createdAt ?? Date.now() });
+      if (expense.receiptKey) media.upload(expense.receiptKey);
+      if (before?.receiptKey && before.receiptKey !== expense.receiptKey) media.remove(before.receiptKey);
+    },
+    /** Returns the way to undo it. */
+    remove(expense: Expense): () => void {
+      const { id, receiptKey } = expense;
+      writer.remove('expenses', id);
+      if (receiptKey) media.remove(receiptKey, { afterMs: RECEIPT_GRACE_MS });
+      return () => {
+        writer.save('expenses', expense);
+        if (receiptKey) media.cancelRemoval(receiptKey);
+      };
+    },
+    readForExport: (key: string) =>
+      media.read(key, { keep: false }).catch((error) => (errorCodeOf(error) === 'notFound' ? null : Promise.reject(error))),
+  };
+}
+
+/** Photographed, but not saved as an expense yet. Oldest first. */
+export function useWaitingReceipts() {
+  const held = useHeldFiles();
+  return useMemo(() => held.filter(({ key }) => isMediaOfKind(key, 'receipt')).sort((a, b) => a.addedAt - b.addedAt), [held]);
+}
+
+/** The file's key is the request's id, so one receipt costs one scan however often it is opened. */
+export function useReceiptReading(key: string | null) {
+  const engine = useEngine();
+  const [uploaded, setUploaded] = useState(0);
+  async function read(requestId: string) {
+    setUploaded(0);
+    const { bytes } = await engine.media.read(requestId);
+    return engine.call(readReceipt, { base64: fromByteArray(bytes) }, { requestId, onProgress: setUploaded });
+  }
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['receiptReading', key],
+    queryFn: key ? () => read(key) : skipToken,
+    staleTime: Infinity,
+    refetchOnWindowFocus: false,
+  });
+  return { reading: data, error, isReading: isFetching, uploaded, retry: refetch };
+}
+
+export type ReceiptReadingState = ReturnType<typeof useReceiptReading>;

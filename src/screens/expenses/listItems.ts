@@ -1,0 +1,32 @@
+import type { Month } from '../../../core/calendar/days';
+import { formatDay } from '../../../core/calendar/format';
+import { isInCategory, type CategoryFilter } from '../../../core/expenses/categories';
+import { groupByMonth } from '../../../core/expenses/summary';
+import { formatPlainAmount } from '../../../core/money/format';
+import type { Expense } from '../../../core/records/expense';
+import { LOCALES } from '../../../core/text/locale';
+import { searchMatcher, searchText } from '../../../core/text/search';
+
+export type ListItem = { key: string } & ({ month: Month; expenses: Expense[] } | { expense: Expense; endsMonth: boolean });
+
+const searchTexts = new WeakMap<Expense, string>();
+
+function searchTextOf(expense: Expense): string {
+  let text = searchTexts.get(expense);
+  if (!text) {
+    const amounts = LOCALES.map((locale) => formatPlainAmount(expense.totalTtc, locale));
+    text = searchText(expense.merchant, formatDay(expense.date), ...amounts);
+    searchTexts.set(expense, text);
+  }
+  return text;
+}
+
+/** Each month that has a match, followed by its matching expenses. */
+export function listItems(expenses: Expense[], category: CategoryFilter, query: string): ListItem[] {
+  const matches = searchMatcher(query);
+  const shown = expenses.filter((expense) => isInCategory(expense, category) && (query === '' || matches(searchTextOf(expense))));
+  return groupByMonth(shown).flatMap(([month, group]) => [
+    { key: month, month, expenses: group },
+    ...group.map((expense) => ({ key: expense.id, expense, endsMonth: expense === group.at(-1) })),
+  ]);
+}
