@@ -1,11 +1,25 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, collectionGroup, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
 import { describe, test } from 'vitest';
 import { COLLECTION_NAMES } from '../core/records/collections';
 import { sampleSubscription } from '../dev/accounts/samples';
 import { newAccount, OWNER_RECORDS, stored, tombstone } from './testing/accounts';
 
-const LAPSED_PLANS = [null, { status: 'canceled' }, { status: 'past_due' }, { currentPeriodEnd: Date.now() - 1000 }];
+const LAPSED_PLANS = [
+  null,
+  { status: 'canceled' },
+  { status: 'past_due' },
+  { currentPeriodEnd: Date.now() - 1000 },
+];
 
 describe.each(COLLECTION_NAMES)('%s', (name) => {
   const record = OWNER_RECORDS[name] ?? { id: 'one' };
@@ -44,7 +58,9 @@ describe.each(COLLECTION_NAMES)('%s', (name) => {
     const { owner, seed } = await newAccount({ status: 'trialing' });
     await seed({ [path]: stored(record) });
     const editing = name in OWNER_RECORDS ? assertSucceeds : assertFails;
-    const addingOrRemoving = ['catalogItems', 'quotes', 'expenses'].includes(name) ? assertSucceeds : assertFails;
+    const addingOrRemoving = ['catalogItems', 'quotes', 'expenses'].includes(name)
+      ? assertSucceeds
+      : assertFails;
     await editing(owner.set(path, stored(record, 2)));
     await addingOrRemoving(owner.set(`${name}/new`, stored({ ...record, id: 'new' })));
     await addingOrRemoving(owner.set(path, tombstone(record.id, name in OWNER_RECORDS ? 3 : 2)));
@@ -65,7 +81,14 @@ test('the owner, even lapsed, changes only the language and theme of their user 
   const { owner, signedOut, as } = await newAccount(null);
   await assertSucceeds(getDoc(owner.ref()));
   await assertSucceeds(updateDoc(owner.ref(), { locale: 'en', theme: 'dark' }));
-  const refused = { role: 'admin', plan: 'pro', email: 'x@example.com', providerSubject: 'x', createdAt: 2, id: 'x' };
+  const refused = {
+    role: 'admin',
+    plan: 'pro',
+    email: 'x@example.com',
+    providerSubject: 'x',
+    createdAt: 2,
+    id: 'x',
+  };
   for (const [field, value] of Object.entries({ ...refused, locale: 'de', theme: 'pink' })) {
     await assertFails(updateDoc(owner.ref(), { [field]: value }));
   }
@@ -81,7 +104,12 @@ test('the owner, even lapsed, changes only the language and theme of their user 
 test('media and the server’s own records are closed, to the owner too', async () => {
   const { owner, uid } = await newAccount();
   const own = ['media/receipt_a', 'media/receipt_a/chunks/0', 'generations/a', 'requests/a', 'server/turn'];
-  for (const path of [...own.map((end) => `users/${uid}/${end}`), 'publicLinks/a', 'purchases/a', `roles/${uid}`]) {
+  for (const path of [
+    ...own.map((end) => `users/${uid}/${end}`),
+    'publicLinks/a',
+    'purchases/a',
+    `roles/${uid}`,
+  ]) {
     await assertFails(getDoc(doc(owner.db, path)));
     await assertFails(setDoc(doc(owner.db, path), { uid }));
   }

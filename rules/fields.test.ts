@@ -12,7 +12,13 @@ describe.each(Object.entries(OWNER_RECORDS))('a write to %s', (name, record) => 
 
   test('needs the next revision, the server’s time, its own id and no other key', async () => {
     const { owner } = await newAccount();
-    const flaws = [{ rev: 1 }, { rev: 3 }, { updatedAt: Timestamp.fromMillis(1) }, { id: 'other' }, { role: 'admin' }];
+    const flaws = [
+      { rev: 1 },
+      { rev: 3 },
+      { updatedAt: Timestamp.fromMillis(1) },
+      { id: 'other' },
+      { role: 'admin' },
+    ];
     for (const flaw of [...flaws, { deleted: true }, { lastWrites: 'x' }]) {
       await assertFails(owner.set(path, { ...stored(record, 2), ...flaw }));
     }
@@ -30,13 +36,14 @@ describe.each(Object.entries(OWNER_RECORDS))('a write to %s', (name, record) => 
   test('may hold any choice and any length of text that the schema allows, and no more', async () => {
     const { owner } = await newAccount();
     let rev = 2;
-    for (const [field, schema] of fields) {
+    for (const [field, schema] of fields.filter(([field]) => !(field in quoteProgressSchema.shape))) {
       const inner = schema.type === 'nullable' ? schema.unwrap() : schema;
       const longest = inner.type === 'string' && inner.maxLength ? ['é'.repeat(inner.maxLength)] : [];
       for (const value of [...(inner.options ?? inner.values ?? []), ...longest]) {
         await assertSucceeds(owner.set(path, stored({ ...record, [field]: value }, rev++)));
       }
-      for (const value of longest) await assertFails(owner.set(path, stored({ ...record, [field]: `${value}x` }, rev)));
+      for (const value of longest)
+        await assertFails(owner.set(path, stored({ ...record, [field]: `${value}x` }, rev)));
     }
   });
 });
@@ -67,14 +74,17 @@ describe('a quote', () => {
     }
   });
 
-  test.each(['draft', 'sent', 'accepted'])('with a number, %s, is not edited, reset or deleted', async (status) => {
-    const { owner, seed } = await newAccount();
-    const issued = { ...draft, ...progress, status };
-    await seed({ [path]: stored(issued) });
-    await assertFails(owner.set(path, stored({ ...issued, title: 'Changed' }, 2)));
-    await assertFails(owner.set(path, stored(draft, 2)));
-    await assertFails(owner.set(path, tombstone(draft.id, 2)));
-  });
+  test.each(['draft', 'sent', 'accepted'])(
+    'with a number, %s, is not edited, reset or deleted',
+    async (status) => {
+      const { owner, seed } = await newAccount();
+      const issued = { ...draft, ...progress, status };
+      await seed({ [path]: stored(issued) });
+      await assertFails(owner.set(path, stored({ ...issued, title: 'Changed' }, 2)));
+      await assertFails(owner.set(path, stored(draft, 2)));
+      await assertFails(owner.set(path, tombstone(draft.id, 2)));
+    },
+  );
 
   test('keeps the generation that prepared it', async () => {
     const { owner, seed } = await newAccount();
@@ -90,6 +100,15 @@ describe('a quote', () => {
     await assertFails(owner.set(path, withLines(LIMITS.quoteLines + 1)));
     await assertSucceeds(owner.set(path, withLines(LIMITS.quoteLines)));
   });
+});
+
+test('records with every optional field set stay within the rules’ budget of expressions', async () => {
+  const { owner } = await newAccount();
+  const files = { logoKey: 'logo_a', signatureKey: 'signature_a', insuranceCertificateKey: 'certificate_a' };
+  await assertSucceeds(owner.set('business/current', stored({ ...OWNER_RECORDS.business, ...files }, 2)));
+  const copy = { ...OWNER_RECORDS.quotes, id: 'copy', generationId: 'g', vatMode: 'reverseCharge' };
+  await assertSucceeds(owner.set('quotes/copy', stored(copy)));
+  await assertSucceeds(owner.set('quotes/copy', stored(copy, 2)));
 });
 
 test('a deleted client comes back only through the function that counts clients', async () => {

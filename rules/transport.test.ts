@@ -8,19 +8,26 @@ const stamp = (deviceId, writeId) => ({ deviceId, writeId });
 
 function watch(database, since) {
   const pages = [];
-  onTestFinished(database.watch('expenses', since, { next: (page) => pages.push(page), error: expect.unreachable }));
+  onTestFinished(
+    database.watch('expenses', since, { next: (page) => pages.push(page), error: expect.unreachable }),
+  );
   const caughtUp = () => expect.poll(() => pages.at(-1)?.caughtUp, { timeout: 25_000 }).toBe(true);
   return { pages, caughtUp, ids: () => pages.flatMap(({ versions }) => versions.map(({ id }) => id)) };
 }
 
-test.each(Object.entries(OWNER_RECORDS))('the app’s write to %s passes the rules once', async (name, record) => {
-  const { owner, uid } = await newAccount();
-  const database = firestoreDatabase(owner.db, uid);
-  const version = { id: record.id, rev: 2, record };
-  await database.write(name, version, stamp('phone-a', 'w1'));
-  await expect(database.write(name, version, stamp('phone-a', 'w1'))).rejects.toMatchObject({ code: 'forbidden' });
-  expect(await database.read(name, record.id)).toEqual({ ...version, lastWrites: { 'phone-a': 'w1' } });
-});
+test.each(Object.entries(OWNER_RECORDS))(
+  'the app’s write to %s passes the rules once',
+  async (name, record) => {
+    const { owner, uid } = await newAccount();
+    const database = firestoreDatabase(owner.db, uid);
+    const version = { id: record.id, rev: 2, record };
+    await database.write(name, version, stamp('phone-a', 'w1'));
+    await expect(database.write(name, version, stamp('phone-a', 'w1'))).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+    expect(await database.read(name, record.id)).toEqual({ ...version, lastWrites: { 'phone-a': 'w1' } });
+  },
+);
 
 test('a tombstone keeps each phone’s last write and nothing of the record, which can come back', async () => {
   const { owner, uid } = await newAccount();

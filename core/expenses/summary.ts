@@ -15,7 +15,9 @@ export const totalsOf = (expenses: readonly Expense[]): ExpenseTotals => ({
 });
 
 /** Leaves out the categories that have no expense. */
-export const totalsByCategory = (expenses: readonly Expense[]): (ExpenseTotals & { category: ExpenseCategory })[] =>
+export const totalsByCategory = (
+  expenses: readonly Expense[],
+): (ExpenseTotals & { category: ExpenseCategory })[] =>
   EXPENSE_CATEGORIES.map((category) => ({
     category,
     ...totalsOf(expenses.filter((expense) => expense.category === category)),

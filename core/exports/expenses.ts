@@ -1,6 +1,12 @@
 import type { DayRange } from '../calendar/periods';
 import { CATEGORY_NAMES, type CategoryFilter } from '../expenses/categories';
-import { groupByMonth, oldestFirst, totalsByCategory, totalsOf, type ExpenseTotals } from '../expenses/summary';
+import {
+  groupByMonth,
+  oldestFirst,
+  totalsByCategory,
+  totalsOf,
+  type ExpenseTotals,
+} from '../expenses/summary';
 import { cents } from '../money/amounts';
 import { formatPlainAmount } from '../money/format';
 import type { Expense } from '../records/expense';
@@ -35,7 +41,12 @@ const WORDS = {
 };
 
 /** "expenses_fuel_2027-03-01_2027-03-31.csv". */
-export function exportName(kind: 'expenses' | 'pack', { from, to }: DayRange, category: CategoryFilter, locale: Locale) {
+export function exportName(
+  kind: 'expenses' | 'pack',
+  { from, to }: DayRange,
+  category: CategoryFilter,
+  locale: Locale,
+) {
   const filter = category === 'all' ? [] : [fileNamePart(CATEGORY_NAMES[locale][category])];
   return `${[WORDS[locale][kind], ...filter, from, to].join('_')}.${kind === 'pack' ? 'zip' : 'csv'}`;
 }
@@ -43,19 +54,36 @@ export function exportName(kind: 'expenses' | 'pack', { from, to }: DayRange, ca
 export function expensesCsv(expenses: readonly Expense[], locale: Locale): Uint8Array {
   const rows = [...expenses]
     .sort(oldestFirst)
-    .map(({ date, merchant, category, totalTtc, vat }) => [date, merchant, CATEGORY_NAMES[locale][category], totalTtc, vat]);
+    .map(({ date, merchant, category, totalTtc, vat }) => [
+      date,
+      merchant,
+      CATEGORY_NAMES[locale][category],
+      totalTtc,
+      vat,
+    ]);
   return csvFile([WORDS[locale].columns, ...rows], locale);
 }
 
 /** By month and category, then by category for the whole period. */
 export function summaryCsv(expenses: readonly Expense[], locale: Locale): Uint8Array {
   const words = WORDS[locale];
-  const figures = ({ count, total, vat }: ExpenseTotals): Cell[] => [String(count), cents(total - vat), vat, total];
+  const figures = ({ count, total, vat }: ExpenseTotals): Cell[] => [
+    String(count),
+    cents(total - vat),
+    vat,
+    total,
+  ];
   const block = (period: string, group: readonly Expense[]): Cell[][] => [
-    ...totalsByCategory(group).map((totals) => [period, CATEGORY_NAMES[locale][totals.category], ...figures(totals)]),
+    ...totalsByCategory(group).map((totals) => [
+      period,
+      CATEGORY_NAMES[locale][totals.category],
+      ...figures(totals),
+    ]),
     [period, words.total, ...figures(totalsOf(group))],
   ];
-  const months = groupByMonth([...expenses].sort(oldestFirst)).flatMap(([month, group]) => block(month, group));
+  const months = groupByMonth([...expenses].sort(oldestFirst)).flatMap(([month, group]) =>
+    block(month, group),
+  );
   return csvFile([words.summaryColumns, ...months, ...block(words.total, expenses)], locale);
 }
 
@@ -79,11 +107,17 @@ export async function addExpenseFiles(
   const withoutReceipt: Expense[] = [];
   for (let start = 0; start < expenses.length; start += RECEIPTS_AT_ONCE) {
     const batch = expenses.slice(start, start + RECEIPTS_AT_ONCE);
-    const files = await Promise.all(batch.map(({ receiptKey }) => (receiptKey ? readReceipt(receiptKey) : null)));
+    const files = await Promise.all(
+      batch.map(({ receiptKey }) => (receiptKey ? readReceipt(receiptKey) : null)),
+    );
     batch.forEach((expense, index) => {
       const file = files[index];
       if (!file) return withoutReceipt.push(expense);
-      const name = [expense.date, fileNamePart(expense.merchant), formatPlainAmount(expense.totalTtc, locale)];
+      const name = [
+        expense.date,
+        fileNamePart(expense.merchant),
+        formatPlainAmount(expense.totalTtc, locale),
+      ];
       add(`${words.receipts}/${name.join('_')}.${FILE_EXTENSIONS[file.type]}`, file.bytes);
     });
     onProgress?.((start + batch.length) / expenses.length);

@@ -4,7 +4,12 @@ import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/
 import { doc, serverTimestamp, setDoc, setLogLevel, writeBatch, type Firestore } from 'firebase/firestore';
 import { afterAll, beforeAll } from 'vitest';
 import type { Subscription } from '../../core/records/subscription';
-import { SAMPLE_BUSINESS, sampleCatalogItem, sampleQuote, sampleSubscription } from '../../dev/accounts/samples';
+import {
+  SAMPLE_BUSINESS,
+  sampleCatalogItem,
+  sampleQuote,
+  sampleSubscription,
+} from '../../dev/accounts/samples';
 import { aClient, anExpense } from '../../dev/harness/records';
 
 /** A valid record of each collection that its owner may write. */
@@ -21,7 +26,10 @@ let environment: RulesTestEnvironment;
 beforeAll(async () => {
   setLogLevel('silent');
   const rules = readFileSync('firestore.rules', 'utf8');
-  environment = await initializeTestEnvironment({ projectId: `demo-${randomUUID().slice(0, 8)}`, firestore: { rules } });
+  environment = await initializeTestEnvironment({
+    projectId: `demo-${randomUUID().slice(0, 8)}`,
+    firestore: { rules },
+  });
 }, 60_000);
 afterAll(() => environment.cleanup());
 
@@ -51,9 +59,19 @@ export async function newAccount(plan: Partial<Subscription> | null = {}) {
       return batch.commit();
     });
 
-  const records = Object.entries(OWNER_RECORDS).map(([name, record]) => [`${name}/${record.id}`, stored(record)]);
+  const records = Object.entries(OWNER_RECORDS).map(([name, record]) => [
+    `${name}/${record.id}`,
+    stored(record),
+  ]);
   await seed({
-    '': { id: uid, email: 'owner@example.com', providerSubject: uid, locale: 'fr', theme: 'system', createdAt: 1 },
+    '': {
+      id: uid,
+      email: 'owner@example.com',
+      providerSubject: uid,
+      locale: 'fr',
+      theme: 'system',
+      createdAt: 1,
+    },
     ...Object.fromEntries(records),
     ...(plan && { 'subscription/current': stored(sampleSubscription(plan)) }),
   });

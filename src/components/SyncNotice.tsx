@@ -24,7 +24,12 @@ function useNotice(): Notice | null {
   const online = useOnline();
   const { deviceFull, refused, conflicts, delayed } = useSyncStatus();
   if (deviceFull) return { text: t('sync.notice.deviceFull'), icon: 'cellphone-remove', tone: 'danger' };
-  if (refused > 0) return { text: t('sync.notice.refused', { count: refused }), icon: 'alert-circle-outline', tone: 'danger' };
+  if (refused > 0)
+    return {
+      text: t('sync.notice.refused', { count: refused }),
+      icon: 'alert-circle-outline',
+      tone: 'danger',
+    };
   if (conflicts > 0) return { text: t('sync.notice.conflict'), icon: 'call-split', tone: 'warning' };
   if (delayed > 0) {
     const text = t(online ? 'sync.notice.delayed' : 'sync.notice.offlineWith', { count: delayed });
@@ -44,7 +49,9 @@ function AccountNotice() {
   const content = (
     <>
       <Icon name={icon} size={18} color={tone} />
-      <Text variant="label" color={tone} style={styles.text}>{text}</Text>
+      <Text variant="label" color={tone} style={styles.text}>
+        {text}
+      </Text>
     </>
   );
   return (
@@ -64,6 +71,13 @@ function AccountNotice() {
 export const SyncNotice = () => (useSession().status === 'signedIn' ? <AccountNotice /> : null);
 
 const styles = StyleSheet.create({
-  strip: { ...column, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  strip: {
+    ...column,
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
   text: { flex: 1 },
 });

@@ -46,14 +46,19 @@ export function useExpenseActions() {
       };
     },
     readForExport: (key: string) =>
-      media.read(key, { keep: false }).catch((error) => (errorCodeOf(error) === 'notFound' ? null : Promise.reject(error))),
+      media
+        .read(key, { keep: false })
+        .catch((error) => (errorCodeOf(error) === 'notFound' ? null : Promise.reject(error))),
   };
 }
 
 /** Photographed, but not saved as an expense yet. Oldest first. */
 export function useWaitingReceipts() {
   const held = useHeldFiles();
-  return useMemo(() => held.filter(({ key }) => isMediaOfKind(key, 'receipt')).sort((a, b) => a.addedAt - b.addedAt), [held]);
+  return useMemo(
+    () => held.filter(({ key }) => isMediaOfKind(key, 'receipt')).sort((a, b) => a.addedAt - b.addedAt),
+    [held],
+  );
 }
 
 /** The file's key is the request's id, so one receipt costs one scan however often it is opened. */

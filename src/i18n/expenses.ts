@@ -63,7 +63,8 @@ export const fr = {
     remove: 'Retirer le justificatif',
     pdf: 'Justificatif PDF',
     openPdf: 'Ouvrir ou partager',
-    unavailable: 'Ce justificatif n’est pas encore sur ce téléphone. Il s’affichera dès qu’il pourra être téléchargé.',
+    unavailable:
+      'Ce justificatif n’est pas encore sur ce téléphone. Il s’affichera dès qu’il pourra être téléchargé.',
     uploading: 'Envoi du justificatif',
     waiting: 'Le justificatif reste sur ce téléphone et partira dès que possible.',
   },
@@ -112,7 +113,8 @@ export const en: typeof fr = {
     library: 'Library',
     file: 'File',
     manual: 'Type it',
-    denied: 'Cordeau needs the camera to read your receipts. You can also choose a picture or type the expense.',
+    denied:
+      'Cordeau needs the camera to read your receipts. You can also choose a picture or type the expense.',
     waiting_one: '{{count}} receipt to finish',
     waiting_other: '{{count}} receipts to finish',
     waitingHint: 'On this phone only',

@@ -33,7 +33,8 @@ export const fr = {
     photo: 'Photo de chantier',
     receipt: 'Justificatif',
   },
-  signedMeanwhile: 'Ce devis a été signé avant l’arrivée de votre modification. La version signée ne change plus.',
+  signedMeanwhile:
+    'Ce devis a été signé avant l’arrivée de votre modification. La version signée ne change plus.',
   keepAsDraft: 'Garder en nouveau brouillon',
   discard: {
     action: 'Abandonner',
@@ -92,7 +93,8 @@ export const en: typeof fr = {
     message: 'It exists only on this phone, and will be lost.',
   },
   conflict: {
-    message: 'This quote was also edited on another device. Nothing is lost: your version is now a new draft.',
+    message:
+      'This quote was also edited on another device. Nothing is lost: your version is now a new draft.',
     mine: 'My version',
     theirs: 'The other version',
     dismiss: 'Got it',

@@ -43,7 +43,9 @@ test('a signed quote is not revised', async () => {
 test('a revision may reach ten million euros, and no more', async () => {
   const { revise } = await accountWith(sent);
   const line = (euros) => sampleLine('Works', 1, euros, { vatRate: 0 });
-  await expect(revise({ lines: [line(10_000_000), line(0.01)] })).rejects.toMatchObject({ code: 'amountTooLarge' });
+  await expect(revise({ lines: [line(10_000_000), line(0.01)] })).rejects.toMatchObject({
+    code: 'amountTooLarge',
+  });
   await expect(revise({ lines: [line(10_000_000)] })).resolves.toBeNull();
 });
 

@@ -61,7 +61,10 @@ test('a lost session keeps unsent work for the next sign-in', async () => {
 
 test('wiping an account leaves no trace of it on the device', async () => {
   const { device } = await launchWithUnsentDraft();
-  await Promise.all([device.engine.media.add('logo', { bytes: new Uint8Array(1), type: 'image/png' }), settle()]);
+  await Promise.all([
+    device.engine.media.add('logo', { bytes: new Uint8Array(1), type: 'image/png' }),
+    settle(),
+  ]);
   await Promise.all([device.wipe(user.uid), settle()]);
   expect(JSON.stringify([...phone.rows, ...phone.files])).not.toContain('owner');
 });

@@ -8,9 +8,19 @@ let server: MemoryServer;
 let phone: TestPhone;
 
 const settle = () => vi.advanceTimersByTimeAsync(60_000);
-const outcome = async (promise) => (await Promise.all([promise.then(() => 'done', ({ code }) => code), settle()]))[0];
+const outcome = async (promise) =>
+  (
+    await Promise.all([
+      promise.then(
+        () => 'done',
+        ({ code }) => code,
+      ),
+      settle(),
+    ])
+  )[0];
 const onServer = (fields) => server.put('quotes', 'q', { ...server.get('quotes', 'q'), ...fields });
-const type = async (title) => phone.engine.save('quotes', { ...(await phone.engine.read('quotes', 'q')), title });
+const type = async (title) =>
+  phone.engine.save('quotes', { ...(await phone.engine.read('quotes', 'q')), title });
 
 async function whileOffline(work) {
   phone.setOnline(false);
@@ -114,7 +124,10 @@ describe('when the server has moved on', () => {
       onServer({ title: 'theirs' });
     });
     const [{ copyId }] = phone.engine.unsent.conflictCopies;
-    expect(server.list('quotes')).toMatchObject([{ id: 'q', title: 'theirs' }, { id: copyId, title: 'mine' }]);
+    expect(server.list('quotes')).toMatchObject([
+      { id: 'q', title: 'theirs' },
+      { id: copyId, title: 'mine' },
+    ]);
   });
 
   test('a quote is not reported as synced when it holds the other version', async () => {
@@ -171,7 +184,11 @@ describe('a refusal', () => {
     expect(await phone.engine.read('quotes', 'q')).toMatchObject({ title: 'lapsed' });
 
     server.hasPlan = true;
-    server.put('subscription', 'current', { id: 'current', status: 'active', currentPeriodEnd: Date.now() * 2 });
+    server.put('subscription', 'current', {
+      id: 'current',
+      status: 'active',
+      currentPeriodEnd: Date.now() * 2,
+    });
     await settle();
     expect(server.get('quotes', 'q').title).toBe('lapsed');
   });
@@ -197,7 +214,8 @@ describe('a refusal', () => {
 
 test('a launch with nothing new costs one read per collection, whatever the account holds', async () => {
   phone.setOnline(false);
-  for (let index = 0; index < 2000; index++) server.put('expenses', `e${index}`, anExpense({ id: `e${index}` }));
+  for (let index = 0; index < 2000; index++)
+    server.put('expenses', `e${index}`, anExpense({ id: `e${index}` }));
   phone.setOnline(true);
   await settle();
   server.reads = 0;

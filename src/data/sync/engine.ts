@@ -51,7 +51,14 @@ export class SyncEngine {
     const views = COLLECTION_NAMES.map((name) => [name, new CollectionView(name, backend.database, storage)]);
     this.storage = storage;
     this.views = Object.fromEntries(views);
-    this.media = new MediaLibrary({ uid, storage, deviceFiles, mediaStore: backend.mediaStore, newId, isInUse: (key) => this.isFileInUse(key) });
+    this.media = new MediaLibrary({
+      uid,
+      storage,
+      deviceFiles,
+      mediaStore: backend.mediaStore,
+      newId,
+      isInUse: (key) => this.isFileInUse(key),
+    });
     this.outbox = new Outbox({
       backend,
       storage,
@@ -153,7 +160,8 @@ export class SyncEngine {
   private async isFileInUse(key: string) {
     const records = await this.readAll(collectionOfFile(key));
     const edits = [...this.outbox.queue.jobs.values()];
-    if (edits.some(({ base }) => base.record && holdsFile(base.record, key))) throw new AppError('unavailable');
+    if (edits.some(({ base }) => base.record && holdsFile(base.record, key)))
+      throw new AppError('unavailable');
     return records.some((record) => holdsFile(record, key));
   }
 

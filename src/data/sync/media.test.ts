@@ -70,7 +70,8 @@ test('a removal undone in time keeps a file that was not uploaded yet', async ()
 
 test('a receipt goes with its expense, unless the deletion loses to an edit from another phone', async () => {
   const keys = { edited: await add(), untouched: await add() };
-  for (const [id, receiptKey] of Object.entries(keys)) server.put('expenses', id, anExpense({ id, receiptKey }));
+  for (const [id, receiptKey] of Object.entries(keys))
+    server.put('expenses', id, anExpense({ id, receiptKey }));
   await settle();
 
   phone.setOnline(false);

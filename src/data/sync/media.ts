@@ -1,7 +1,13 @@
 import { AppError } from '../../../core/api/errors';
 import type { Instant } from '../../../core/calendar/days';
 import { LIMITS } from '../../../core/limits';
-import { isMediaOfKind, mediaKey, type MediaFile, type MediaType, type OwnerMediaKind } from '../../../core/records/media';
+import {
+  isMediaOfKind,
+  mediaKey,
+  type MediaFile,
+  type MediaType,
+  type OwnerMediaKind,
+} from '../../../core/records/media';
 import type { DeviceFiles, MediaStore } from '../../services/platform/types';
 import { Queue, type Job } from './queue';
 import { Signal } from './signal';
@@ -103,9 +109,9 @@ export class MediaLibrary {
 
   /** The removal may have replaced an upload, and sending a file twice does no harm. */
   readonly cancelRemoval = (key: string): void => {
- this.queue.postpone(key, 0);
- this.queue.set({ key, action: 'upload', refusal: null });
-};
+    this.queue.postpone(key, 0);
+    this.queue.set({ key, action: 'upload', refusal: null });
+  };
 
   /** Rejects with an `AppError` if a file cannot be sent now; it stays queued. */
   readonly whenUploaded = async (keys: string | string[]): Promise<void> => {

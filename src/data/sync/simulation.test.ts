@@ -36,7 +36,8 @@ async function simulate({ steps, fates, delays }) {
   let turn = 0;
   const delay = () => delays[turn++ % delays.length];
   server.stampLead = delay;
-  for (const phone of phones) Object.assign(phone, { latency: delay, fate: () => nextFates.pop() ?? 'delivered' });
+  for (const phone of phones)
+    Object.assign(phone, { latency: delay, fate: () => nextFates.pop() ?? 'delivered' });
   await vi.advanceTimersByTimeAsync(10);
 
   const expectedMarks = new Set();
@@ -74,34 +75,38 @@ async function simulate({ steps, fates, delays }) {
 
 afterEach(() => vi.useRealTimers());
 
-test('two phones on a bad network lose no edit, double none, and converge', { timeout: 180_000 }, async () => {
-  vi.useFakeTimers({ now: 1_800_000_000_000 });
-  let runsWithConflict = 0;
+test(
+  'two phones on a bad network lose no edit, double none, and converge',
+  { timeout: 180_000 },
+  async () => {
+    vi.useFakeTimers({ now: 1_800_000_000_000 });
+    let runsWithConflict = 0;
 
-  const holds = fc.asyncProperty(scenario, async (events) => {
-    const { server, phones, expectedMarks, expectedExpense } = await simulate(events);
+    const holds = fc.asyncProperty(scenario, async (events) => {
+      const { server, phones, expectedMarks, expectedExpense } = await simulate(events);
 
-    const survivors = new Set(server.list('quotes').flatMap(({ assumptions }) => assumptions));
-    expect([...expectedMarks].filter((mark) => !survivors.has(mark))).toEqual([]);
-    expect(server.get('expenses', 'e')).toMatchObject(expectedExpense);
+      const survivors = new Set(server.list('quotes').flatMap(({ assumptions }) => assumptions));
+      expect([...expectedMarks].filter((mark) => !survivors.has(mark))).toEqual([]);
+      expect(server.get('expenses', 'e')).toMatchObject(expectedExpense);
 
-    // A write or a conflict copy whose last mark the server already had is the same edit twice.
-    const written = server.log.filter(({ collection, record }) => collection === 'quotes' && record);
-    const lastMarks = written.map(({ record }) => record.assumptions.at(-1));
-    expect(lastMarks).toEqual([...new Set(lastMarks)]);
+      // A write or a conflict copy whose last mark the server already had is the same edit twice.
+      const written = server.log.filter(({ collection, record }) => collection === 'quotes' && record);
+      const lastMarks = written.map(({ record }) => record.assumptions.at(-1));
+      expect(lastMarks).toEqual([...new Set(lastMarks)]);
 
-    if (phones.some(({ engine }) => engine.unsent.status().conflicts > 0)) runsWithConflict += 1;
-    for (const phone of phones) {
-      // Only the deletion of a quote that was issued meanwhile may be left, as refused.
-      const left = phone.engine.unsent.items().filter(({ refusal }) => refusal?.code !== 'wrongStatus');
-      expect(left).toEqual([]);
-      phone.setOnline(false);
-      const reopened = phone.restart();
-      expect(byId(await reopened.readAll('quotes'))).toEqual(byId(server.list('quotes')));
-      expect(await reopened.readAll('expenses')).toEqual(server.list('expenses'));
-    }
-  });
+      if (phones.some(({ engine }) => engine.unsent.status().conflicts > 0)) runsWithConflict += 1;
+      for (const phone of phones) {
+        // Only the deletion of a quote that was issued meanwhile may be left, as refused.
+        const left = phone.engine.unsent.items().filter(({ refusal }) => refusal?.code !== 'wrongStatus');
+        expect(left).toEqual([]);
+        phone.setOnline(false);
+        const reopened = phone.restart();
+        expect(byId(await reopened.readAll('quotes'))).toEqual(byId(server.list('quotes')));
+        expect(await reopened.readAll('expenses')).toEqual(server.list('expenses'));
+      }
+    });
 
-  await fc.assert(holds, { seed: 8, numRuns: RUNS });
-  expect(runsWithConflict).toBeGreaterThan(RUNS / 10);
-});
+    await fc.assert(holds, { seed: 8, numRuns: RUNS });
+    expect(runsWithConflict).toBeGreaterThan(RUNS / 10);
+  },
+);

@@ -30,7 +30,10 @@ export function ExpenseExportScreen() {
 
   const isValid = !Object.values(rangeErrors(range)).some(Boolean);
   const chosen = useMemo(
-    () => expenses.filter((expense) => isValid && isWithin(expense.date, range) && isInCategory(expense, category)),
+    () =>
+      expenses.filter(
+        (expense) => isValid && isWithin(expense.date, range) && isInCategory(expense, category),
+      ),
     [expenses, isValid, range, category],
   );
   const { share, cancel, error, busyWith, progress } = useExport(chosen, range, category);
@@ -39,7 +42,8 @@ export function ExpenseExportScreen() {
   function renderSummary() {
     if (!ready) return <Skeleton cards={1} />;
     if (chosen.length === 0) return <Banner message={t('expenses.export.nothing')} />;
-    const title = 'kind' in range ? format.period(range) : `${format.day(range.from)} – ${format.day(range.to)}`;
+    const title =
+      'kind' in range ? format.period(range) : `${format.day(range.from)} – ${format.day(range.to)}`;
     return (
       <Card>
         <ExpenseSummary title={title} expenses={chosen} />
@@ -49,23 +53,45 @@ export function ExpenseExportScreen() {
 
   const footer =
     busyWith === 'pack' ? (
-      <Banner tone="accent" icon="folder-zip-outline" title={t('expenses.export.packing')} actions={[{ label: t('common.cancel'), onPress: cancel }]}>
+      <Banner
+        tone="accent"
+        icon="folder-zip-outline"
+        title={t('expenses.export.packing')}
+        actions={[{ label: t('common.cancel'), onPress: cancel }]}
+      >
         <ProgressBar value={progress} label={t('expenses.export.packing')} />
       </Banner>
     ) : (
       <>
         <ErrorNotice error={error} />
-        <Button icon="tray-arrow-up" label={t('expenses.export.csv')} disabled={!canShare || chosen.length === 0} loading={busyWith === 'expenses'} onPress={() => share('expenses')} />
+        <Button
+          icon="tray-arrow-up"
+          label={t('expenses.export.csv')}
+          disabled={!canShare || chosen.length === 0}
+          loading={busyWith === 'expenses'}
+          onPress={() => share('expenses')}
+        />
       </>
     );
 
   return (
     <Screen title={t('expenses.export.title')} footer={footer}>
       <RangePicker value={range} onChange={setRange} />
-      <FilterChips label={t('expenses.form.category')} options={filters} value={category} onChange={setCategory} />
+      <FilterChips
+        label={t('expenses.form.category')}
+        options={filters}
+        value={category}
+        onChange={setCategory}
+      />
       {renderSummary()}
       <RowGroup>
-        <Row icon="folder-zip-outline" title={t('expenses.export.pack')} subtitle={t('expenses.export.packHint')} disabled={!canShare} onPress={() => share('pack')} />
+        <Row
+          icon="folder-zip-outline"
+          title={t('expenses.export.pack')}
+          subtitle={t('expenses.export.packHint')}
+          disabled={!canShare}
+          onPress={() => share('pack')}
+        />
       </RowGroup>
     </Screen>
   );

@@ -19,14 +19,34 @@ import { useCategoryOptions } from './categories';
 
 type FormControl = Control<ExpenseForm, unknown, ExpenseFields>;
 
-export function DuplicateWarning({ control, id, history }: { control: FormControl; id: string; history: Expense[] }) {
+export function DuplicateWarning({
+  control,
+  id,
+  history,
+}: {
+  control: FormControl;
+  id: string;
+  history: Expense[];
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const [date, totalTtc, refund] = useWatch({ control, name: ['date', 'totalTtc', 'refund'] });
   const twin = likelyDuplicate({ id, date, totalTtc: signedTotal({ totalTtc, refund }) }, history);
   if (!twin) return null;
-  const details = { merchant: twin.merchant, amount: format.money(twin.totalTtc), date: format.longDay(date) };
-  return <Banner alert tone="warning" icon="content-copy" title={t('expenses.form.duplicateTitle')} message={t('expenses.form.duplicate', details)} />;
+  const details = {
+    merchant: twin.merchant,
+    amount: format.money(twin.totalTtc),
+    date: format.longDay(date),
+  };
+  return (
+    <Banner
+      alert
+      tone="warning"
+      icon="content-copy"
+      title={t('expenses.form.duplicateTitle')}
+      message={t('expenses.form.duplicate', details)}
+    />
+  );
 }
 
 function Flagged({ flag, grow, children }: { flag: string | false; grow?: boolean; children: ReactNode }) {
@@ -53,13 +73,22 @@ export function ExpenseFormFields({ control, reading, onMerchantTyped }: Expense
   const { field: refund } = useController({ control, name: 'refund' });
 
   const doubt = (field: ReceiptField) =>
-    !!reading?.doubtful.includes(field) && values[field] === expenseForm(reading)[field] && t('expenses.form.doubtful');
+    !!reading?.doubtful.includes(field) &&
+    values[field] === expenseForm(reading)[field] &&
+    t('expenses.form.doubtful');
   const isFuture = (daySchema.safeParse(values.date).data ?? today) > today;
 
   return (
     <>
       <Flagged flag={doubt('merchant')}>
-        <FormText control={control} name="merchant" label={t('expenses.form.merchant')} autoCapitalize="words" autoCorrect={false} onBlur={onMerchantTyped} />
+        <FormText
+          control={control}
+          name="merchant"
+          label={t('expenses.form.merchant')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          onBlur={onMerchantTyped}
+        />
       </Flagged>
       <Stack row align="flex-start">
         <Flagged grow flag={doubt('totalTtc')}>
@@ -72,9 +101,20 @@ export function ExpenseFormFields({ control, reading, onMerchantTyped }: Expense
       <Flagged flag={isFuture ? t('expenses.form.futureDate') : doubt('date')}>
         <FormDate control={control} name="date" label={t('expenses.form.date')} shortcuts={!reading?.date} />
       </Flagged>
-      <ChoiceChips label={t('expenses.form.category')} options={categories} value={category.value} onChange={category.onChange} />
+      <ChoiceChips
+        label={t('expenses.form.category')}
+        options={categories}
+        value={category.value}
+        onChange={category.onChange}
+      />
       <RowGroup>
-        <ToggleRow inset label={t('expenses.form.refund')} hint={t('expenses.form.refundHint')} value={refund.value} onChange={refund.onChange} />
+        <ToggleRow
+          inset
+          label={t('expenses.form.refund')}
+          hint={t('expenses.form.refundHint')}
+          value={refund.value}
+          onChange={refund.onChange}
+        />
       </RowGroup>
     </>
   );

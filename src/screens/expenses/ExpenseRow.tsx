@@ -28,9 +28,13 @@ export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expen
       onPress={() => navigation.navigate('Expense', { expenseId: id })}
       value={
         <Stack gap="none" align="flex-end">
-          <Text variant="figureSmall" color={totalTtc < 0 ? 'money' : 'text'}>{format.money(totalTtc)}</Text>
+          <Text variant="figureSmall" color={totalTtc < 0 ? 'money' : 'text'}>
+            {format.money(totalTtc)}
+          </Text>
           {vat !== null && (
-            <Text variant="caption" color="muted">{t('expenses.vatAmount', { amount: format.money(vat) })}</Text>
+            <Text variant="caption" color="muted">
+              {t('expenses.vatAmount', { amount: format.money(vat) })}
+            </Text>
           )}
         </Stack>
       }

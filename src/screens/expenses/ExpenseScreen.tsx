@@ -27,7 +27,8 @@ export function ExpenseScreen({ route }: ScreenProps<'Expense'>) {
   const { t } = useTranslation();
   const { expenseId, receiptKey = null } = route.params ?? {};
   const { expense, ready } = useExpense(expenseId);
-  if (expenseId && !expense) return <Screen title={t('expenses.form.title')}>{ready ? <GoneState /> : <Skeleton />}</Screen>;
+  if (expenseId && !expense)
+    return <Screen title={t('expenses.form.title')}>{ready ? <GoneState /> : <Skeleton />}</Screen>;
   return <ExpenseEditor key={expenseId ?? receiptKey} saved={expense} captured={receiptKey} />;
 }
 
@@ -44,7 +45,10 @@ function ExpenseEditor({ saved, captured }: { saved: Expense | null; captured: s
   const scan = useReceiptReading(saved ? null : receiptKey);
   const initial = expenseForm(saved ?? { date: captured ? null : today });
   const { form, onMerchantTyped } = useExpenseForm(initial, scan.reading, expenses);
-  const leave = useDiscardGuard(form.formState.isDirty || receiptKey !== (saved?.receiptKey ?? null), mayLeave);
+  const leave = useDiscardGuard(
+    form.formState.isDirty || receiptKey !== (saved?.receiptKey ?? null),
+    mayLeave,
+  );
 
   function dropReceipt() {
     if (unsavedReceipt) media.remove(unsavedReceipt);
@@ -81,7 +85,16 @@ function ExpenseEditor({ saved, captured }: { saved: Expense | null; captured: s
   return (
     <Screen
       title={t(saved ? 'expenses.form.title' : 'expenses.form.newTitle')}
-      actions={saved && <IconButton icon="trash-can-outline" color="danger" label={t('expenses.form.delete')} onPress={() => remove(saved)} />}
+      actions={
+        saved && (
+          <IconButton
+            icon="trash-can-outline"
+            color="danger"
+            label={t('expenses.form.delete')}
+            onPress={() => remove(saved)}
+          />
+        )
+      }
       footer={<Button icon="check" label={t('expenses.form.save')} onPress={form.handleSubmit(save)} />}
     >
       {receiptKey !== null && (

@@ -10,7 +10,13 @@ import { radius, space, useTheme } from '../../theme';
 import { CATEGORY_LOOKS } from './categories';
 
 /** A period's count, total and VAT, over one bar that its categories share. */
-export const ExpenseSummary = memo(function ExpenseSummary({ title, expenses }: { title: string; expenses: Expense[] }) {
+export const ExpenseSummary = memo(function ExpenseSummary({
+  title,
+  expenses,
+}: {
+  title: string;
+  expenses: Expense[];
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
@@ -23,18 +29,27 @@ export const ExpenseSummary = memo(function ExpenseSummary({ title, expenses }: 
     <Stack>
       <Stack row align="flex-end">
         <Stack grow gap="xs">
-          <Text role="heading" aria-level={2} variant="subheading">{title}</Text>
-          <Text variant="small" color="muted">{t('expenses.count', { count })}</Text>
+          <Text role="heading" aria-level={2} variant="subheading">
+            {title}
+          </Text>
+          <Text variant="small" color="muted">
+            {t('expenses.count', { count })}
+          </Text>
         </Stack>
         <Stack gap="none" align="flex-end">
           <Text variant="figure">{format.money(total)}</Text>
-          <Text variant="small" color="muted">{t('expenses.includingVat', { amount: format.money(vat) })}</Text>
+          <Text variant="small" color="muted">
+            {t('expenses.includingVat', { amount: format.money(vat) })}
+          </Text>
         </Stack>
       </Stack>
       {spent.length > 0 && (
         <View aria-hidden style={styles.bar}>
           {spent.map((share) => (
-            <View key={share.category} style={[styles.share, fillOf(share.category), { flexGrow: share.total }]} />
+            <View
+              key={share.category}
+              style={[styles.share, fillOf(share.category), { flexGrow: share.total }]}
+            />
           ))}
         </View>
       )}
@@ -43,7 +58,8 @@ export const ExpenseSummary = memo(function ExpenseSummary({ title, expenses }: 
           <Stack key={share.category} row gap="xs">
             <View style={[styles.dot, fillOf(share.category)]} />
             <Text variant="caption" color="muted">
-              {t(`expenses.category.${share.category}`)} <Text variant="badge">{format.money(share.total)}</Text>
+              {t(`expenses.category.${share.category}`)}{' '}
+              <Text variant="badge">{format.money(share.total)}</Text>
             </Text>
           </Stack>
         ))}

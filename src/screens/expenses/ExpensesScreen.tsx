@@ -50,7 +50,13 @@ export function ExpensesScreen() {
   function renderEmpty() {
     if (!ready) return <Skeleton />;
     if (expenses.length > 0) return <NoResults />;
-    return <EmptyState icon="receipt-text-outline" title={t('expenses.empty.title')} message={t('expenses.empty.message')} />;
+    return (
+      <EmptyState
+        icon="receipt-text-outline"
+        title={t('expenses.empty.title')}
+        message={t('expenses.empty.message')}
+      />
+    );
   }
 
   return (
@@ -58,7 +64,13 @@ export function ExpensesScreen() {
       title={t('common.tabs.Expenses')}
       scroll={false}
       actions={
-        <Button compact variant="text" icon="tray-arrow-up" label={t('expenses.export.action')} onPress={() => navigation.navigate('ExpenseExport')} />
+        <Button
+          compact
+          variant="text"
+          icon="tray-arrow-up"
+          label={t('expenses.export.action')}
+          onPress={() => navigation.navigate('ExpenseExport')}
+        />
       }
     >
       <FlatList
@@ -84,7 +96,12 @@ export function ExpensesScreen() {
             {expenses.length > 0 && (
               <>
                 <SearchBox value={query} onChange={setQuery} placeholder={t('expenses.searchPlaceholder')} />
-                <FilterChips label={t('expenses.form.category')} options={filters} value={category} onChange={setCategory} />
+                <FilterChips
+                  label={t('expenses.form.category')}
+                  options={filters}
+                  value={category}
+                  onChange={setCategory}
+                />
               </>
             )}
           </>
@@ -97,6 +114,11 @@ export function ExpensesScreen() {
 // A month looks like one card, but is cut into slices so that the list can recycle its rows.
 const useStyles = makeStyles(({ colors }) => ({
   slice: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderTopWidth: 0 },
-  month: { padding: space.lg, borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  month: {
+    padding: space.lg,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   last: { marginBottom: space.lg, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -17,7 +17,13 @@ export function rangeErrors({ from, to }: DayRange) {
 }
 
 /** A month, quarter or year, or any two dates. */
-export function RangePicker({ value, onChange }: { value: ChosenRange; onChange: (range: ChosenRange) => void }) {
+export function RangePicker({
+  value,
+  onChange,
+}: {
+  value: ChosenRange;
+  onChange: (range: ChosenRange) => void;
+}) {
   const { t } = useTranslation();
   const today = useToday();
   const { from, to } = value;

@@ -17,7 +17,8 @@ export function ReadingNotice({ reading, error, isReading, uploaded, retry }: Re
   const promptUpgrade = useUpgradePrompt();
   const code = error && errorCodeOf(error);
 
-  const offerUpgrade = () => promptUpgrade(error, { label: t('expenses.reading.typeInstead'), onPress: () => undefined });
+  const offerUpgrade = () =>
+    promptUpgrade(error, { label: t('expenses.reading.typeInstead'), onPress: () => undefined });
   const onFailure = useEffectEvent(offerUpgrade);
   useEffect(() => void onFailure(), [error]);
   const onReconnect = useEffectEvent(() => code === 'offline' && retry());
@@ -32,7 +33,15 @@ export function ReadingNotice({ reading, error, isReading, uploaded, retry }: Re
     );
   }
   if (code === 'offline' && !online) {
-    return <Banner alert tone="warning" icon="wifi-off" title={t('common.needsConnection')} message={t('expenses.reading.offline')} />;
+    return (
+      <Banner
+        alert
+        tone="warning"
+        icon="wifi-off"
+        title={t('common.needsConnection')}
+        message={t('expenses.reading.offline')}
+      />
+    );
   }
   if (code === 'limitReached') {
     const seePlans = { label: t('common.upgrade.seePlans'), onPress: offerUpgrade };
@@ -41,7 +50,8 @@ export function ReadingNotice({ reading, error, isReading, uploaded, retry }: Re
   if (code) return <ErrorNotice error={error} onRetry={isTransient(code) ? () => void retry() : undefined} />;
 
   if (!reading) return null;
-  if (reading.totalTtc === null) return <Banner alert tone="warning" message={t('expenses.reading.noTotal')} />;
+  if (reading.totalTtc === null)
+    return <Banner alert tone="warning" message={t('expenses.reading.noTotal')} />;
   if (reading.foreignCurrency) {
     const title = t('expenses.reading.currencyTitle', { currency: reading.foreignCurrency });
     return <Banner alert tone="warning" title={title} message={t('expenses.reading.currency')} />;

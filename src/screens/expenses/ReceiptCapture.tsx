@@ -56,7 +56,9 @@ export function ReceiptCapture({ onCaptured, onManual }: ReceiptCaptureProps) {
         {!onManual && <Button {...minor} {...from('camera')} />}
         <Button {...minor} {...from('library')} />
         <Button {...minor} {...from('file')} />
-        {onManual && <Button {...minor} icon="pencil-outline" label={t('expenses.capture.manual')} onPress={onManual} />}
+        {onManual && (
+          <Button {...minor} icon="pencil-outline" label={t('expenses.capture.manual')} onPress={onManual} />
+        )}
       </Stack>
       {capture.data === 'denied' && (
         <PermissionNotice

@@ -24,7 +24,14 @@ export function ReceiptUpload({ receiptKey }: { receiptKey: string }) {
   const { status, progress, error } = useUpload(receiptKey);
   if (status === 'uploading') return <ProgressBar value={progress} label={t('expenses.receipt.uploading')} />;
   if (status === 'waiting') {
-    return <Banner tone="warning" icon="wifi-off" title={t('common.needsConnection')} message={t('expenses.receipt.waiting')} />;
+    return (
+      <Banner
+        tone="warning"
+        icon="wifi-off"
+        title={t('common.needsConnection')}
+        message={t('expenses.receipt.waiting')}
+      />
+    );
   }
   return error && <Banner tone="danger" message={t(`errors.${error}`)} />;
 }
@@ -55,7 +62,9 @@ export function ReceiptPane({ receiptKey, onRemove }: { receiptKey: string; onRe
           title={t('expenses.receipt.pdf')}
           subtitle={t('expenses.receipt.openPdf')}
           onPress={onShare}
-          trailing={<IconButton icon="close" color="muted" label={t('expenses.receipt.remove')} onPress={onRemove} />}
+          trailing={
+            <IconButton icon="close" color="muted" label={t('expenses.receipt.remove')} onPress={onRemove} />
+          }
         />
       </RowGroup>
     );
@@ -66,7 +75,13 @@ export function ReceiptPane({ receiptKey, onRemove }: { receiptKey: string; onRe
       <ZoomableImage
         uri={uri}
         label={title}
-        action={<IconButton icon="arrow-expand" label={t('expenses.receipt.enlarge')} onPress={() => setEnlarged(true)} />}
+        action={
+          <IconButton
+            icon="arrow-expand"
+            label={t('expenses.receipt.enlarge')}
+            onPress={() => setEnlarged(true)}
+          />
+        }
       />
       <Sheet
         tall
@@ -77,7 +92,13 @@ export function ReceiptPane({ receiptKey, onRemove }: { receiptKey: string; onRe
         footer={
           <Stack row gap="sm">
             <Button grow variant="danger" label={t('common.remove')} onPress={onRemove} />
-            <Button grow variant="secondary" icon="share-variant-outline" label={t('common.share')} onPress={onShare} />
+            <Button
+              grow
+              variant="secondary"
+              icon="share-variant-outline"
+              label={t('common.share')}
+              onPress={onShare}
+            />
           </Stack>
         }
       >

@@ -32,7 +32,9 @@ function CentredScroll({ horizontal = false, children }: { horizontal?: boolean;
       scrollEventThrottle={16}
       contentContainerStyle={styles.centred}
       onLayout={({ nativeEvent }) => (last.current.visible = nativeEvent.layout[extent])}
-      onScroll={({ nativeEvent }: { nativeEvent: NativeScrollEvent }) => (last.current.offset = nativeEvent.contentOffset[axis])}
+      onScroll={({ nativeEvent }: { nativeEvent: NativeScrollEvent }) =>
+        (last.current.offset = nativeEvent.contentOffset[axis])
+      }
       onContentSizeChange={resize}
     >
       {children}
@@ -56,8 +58,11 @@ export function ZoomableImage({ uri, label, action }: ZoomableImageProps) {
   const [zoom, setZoom] = useState(1);
   useEffect(() => void Image.getSize(uri, (width, height) => setAspectRatio(width / height)), [uri]);
 
-  const zoomBy = (factor: number) => setZoom((now) => Math.min(ZOOM.most, Math.max(ZOOM.least, now * factor)));
-  const pinch = Gesture.Pinch().runOnJS(true).onChange(({ scaleChange }) => zoomBy(scaleChange));
+  const zoomBy = (factor: number) =>
+    setZoom((now) => Math.min(ZOOM.most, Math.max(ZOOM.least, now * factor)));
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => zoomBy(scaleChange));
 
   return (
     // On Android a sheet is a window of its own, which the app's gesture root does not reach.
@@ -66,14 +71,33 @@ export function ZoomableImage({ uri, label, action }: ZoomableImageProps) {
         <View style={styles.pane} onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}>
           <CentredScroll>
             <CentredScroll horizontal>
-              <Image accessible accessibilityLabel={label} source={{ uri }} style={{ width: paneWidth * zoom, height: (paneWidth * zoom) / aspectRatio, alignSelf: 'center' }} />
+              <Image
+                accessible
+                accessibilityLabel={label}
+                source={{ uri }}
+                style={{
+                  width: paneWidth * zoom,
+                  height: (paneWidth * zoom) / aspectRatio,
+                  alignSelf: 'center',
+                }}
+              />
             </CentredScroll>
           </CentredScroll>
         </View>
       </GestureDetector>
       <View style={styles.tools}>
-        <IconButton icon="magnify-plus-outline" label={t('expenses.receipt.zoomIn')} disabled={zoom === ZOOM.most} onPress={() => zoomBy(ZOOM.step)} />
-        <IconButton icon="magnify-minus-outline" label={t('expenses.receipt.zoomOut')} disabled={zoom === ZOOM.least} onPress={() => zoomBy(1 / ZOOM.step)} />
+        <IconButton
+          icon="magnify-plus-outline"
+          label={t('expenses.receipt.zoomIn')}
+          disabled={zoom === ZOOM.most}
+          onPress={() => zoomBy(ZOOM.step)}
+        />
+        <IconButton
+          icon="magnify-minus-outline"
+          label={t('expenses.receipt.zoomOut')}
+          disabled={zoom === ZOOM.least}
+          onPress={() => zoomBy(1 / ZOOM.step)}
+        />
         {action}
       </View>
     </GestureHandlerRootView>

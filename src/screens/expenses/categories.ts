@@ -20,6 +20,9 @@ export function useCategoryOptions() {
     label: t(`expenses.category.${value}`),
     icon: CATEGORY_LOOKS[value].icon,
   }));
-  const filters: ChoiceProps<CategoryFilter>['options'] = [{ value: 'all', label: t('expenses.allCategories') }, ...categories];
+  const filters: ChoiceProps<CategoryFilter>['options'] = [
+    { value: 'all', label: t('expenses.allCategories') },
+    ...categories,
+  ];
   return { categories, filters };
 }

@@ -5,26 +5,24 @@ import { groupByMonth } from '../../../core/expenses/summary';
 import { formatPlainAmount } from '../../../core/money/format';
 import type { Expense } from '../../../core/records/expense';
 import { LOCALES } from '../../../core/text/locale';
-import { searchMatcher, searchText } from '../../../core/text/search';
+import { searchMatcher, searchTextOnce } from '../../../core/text/search';
 
-export type ListItem = { key: string } & ({ month: Month; expenses: Expense[] } | { expense: Expense; endsMonth: boolean });
+export type ListItem = { key: string } & (
+  { month: Month; expenses: Expense[] } | { expense: Expense; endsMonth: boolean }
+);
 
-const searchTexts = new WeakMap<Expense, string>();
-
-function searchTextOf(expense: Expense): string {
-  let text = searchTexts.get(expense);
-  if (!text) {
-    const amounts = LOCALES.map((locale) => formatPlainAmount(expense.totalTtc, locale));
-    text = searchText(expense.merchant, formatDay(expense.date), ...amounts);
-    searchTexts.set(expense, text);
-  }
-  return text;
-}
+const searchTextOf = searchTextOnce(({ merchant, date, totalTtc }: Expense) => [
+  merchant,
+  formatDay(date),
+  ...LOCALES.map((locale) => formatPlainAmount(totalTtc, locale)),
+]);
 
 /** Each month that has a match, followed by its matching expenses. */
 export function listItems(expenses: Expense[], category: CategoryFilter, query: string): ListItem[] {
   const matches = searchMatcher(query);
-  const shown = expenses.filter((expense) => isInCategory(expense, category) && (query === '' || matches(searchTextOf(expense))));
+  const shown = expenses.filter(
+    (expense) => isInCategory(expense, category) && (query === '' || matches(searchTextOf(expense))),
+  );
   return groupByMonth(shown).flatMap(([month, group]) => [
     { key: month, month, expenses: group },
     ...group.map((expense) => ({ key: expense.id, expense, endsMonth: expense === group.at(-1) })),

@@ -1,14 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { expenseForm, expenseFormSchema, type ExpenseFields, type ExpenseForm } from '../../../core/expenses/form';
+import {
+  expenseForm,
+  expenseFormSchema,
+  type ExpenseFields,
+  type ExpenseForm,
+} from '../../../core/expenses/form';
 import { lastCategoryFor } from '../../../core/receipts/history';
 import type { ReceiptReading } from '../../../core/receipts/types';
 import type { Expense } from '../../../core/records/expense';
 
 /** A reading, and the category last given to the merchant, fill only what the user has not set. */
-export function useExpenseForm(defaultValues: ExpenseForm, reading: ReceiptReading | undefined, history: Expense[]) {
-  const form = useForm<ExpenseForm, unknown, ExpenseFields>({ defaultValues, resolver: zodResolver(expenseFormSchema) });
+export function useExpenseForm(
+  defaultValues: ExpenseForm,
+  reading: ReceiptReading | undefined,
+  history: Expense[],
+) {
+  const form = useForm<ExpenseForm, unknown, ExpenseFields>({
+    defaultValues,
+    resolver: zodResolver(expenseFormSchema),
+  });
   const setByUser = useRef(new Set<string | undefined>());
 
   function suggest(values: Partial<ExpenseForm>) {

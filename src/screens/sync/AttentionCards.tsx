@@ -17,7 +17,11 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { space } from '../../theme';
 import { useDescription } from './useDescription';
 
-function AttentionCard({ message, children, ...row }: ComponentProps<typeof Row> & { message: string; children: ReactNode }) {
+function AttentionCard({
+  message,
+  children,
+  ...row
+}: ComponentProps<typeof Row> & { message: string; children: ReactNode }) {
   return (
     <Card flush>
       <Row tone="warning" {...row} />
@@ -45,14 +49,24 @@ export function RefusalCard({ item, refusal }: { item: UnsentItem; refusal: Refu
 
   async function confirmDiscard() {
     const question = { title: t('sync.discard.title'), message: t('sync.discard.message') };
-    if (await confirm({ ...question, confirmLabel: t('sync.discard.action'), destructive: true })) discard(item);
+    if (await confirm({ ...question, confirmLabel: t('sync.discard.action'), destructive: true }))
+      discard(item);
   }
 
   return (
-    <AttentionCard {...describe(item)} message={t(reason === 'quoteLocked' ? 'sync.signedMeanwhile' : `errors.${reason}`)}>
-      {isQuoteEdit && <Button compact icon="content-copy" label={t('sync.keepAsDraft')} onPress={openAsDraft} />}
+    <AttentionCard
+      {...describe(item)}
+      message={t(reason === 'quoteLocked' ? 'sync.signedMeanwhile' : `errors.${reason}`)}
+    >
+      {isQuoteEdit && (
+        <Button compact icon="content-copy" label={t('sync.keepAsDraft')} onPress={openAsDraft} />
+      )}
       {reason === 'limitReached' && (
-        <Button compact label={t('common.upgrade.seePlans')} onPress={() => promptUpgrade(new AppError(reason, refusal.details))} />
+        <Button
+          compact
+          label={t('common.upgrade.seePlans')}
+          onPress={() => promptUpgrade(new AppError(reason, refusal.details))}
+        />
       )}
       <Stack row gap="sm">
         <Button compact grow variant="secondary" label={t('common.retry')} onPress={() => retry(item)} />
@@ -69,12 +83,22 @@ export function ConflictCard({ copyId, originalId }: ConflictCopy) {
   const { quote } = useQuote(copyId);
   const open = (quoteId: string) => () => navigation.push('Quote', { quoteId });
   return (
-    <AttentionCard icon="call-split" title={quote?.title || t('common.untitledQuote')} subtitle={t('sync.kind.quotes')} message={t('sync.conflict.message')}>
+    <AttentionCard
+      icon="call-split"
+      title={quote?.title || t('common.untitledQuote')}
+      subtitle={t('sync.kind.quotes')}
+      message={t('sync.conflict.message')}
+    >
       <Stack row gap="sm">
         <Button compact grow variant="tonal" label={t('sync.conflict.mine')} onPress={open(copyId)} />
         <Button compact grow variant="tonal" label={t('sync.conflict.theirs')} onPress={open(originalId)} />
       </Stack>
-      <Button compact variant="secondary" label={t('sync.conflict.dismiss')} onPress={() => dismissConflictCopy(copyId)} />
+      <Button
+        compact
+        variant="secondary"
+        label={t('sync.conflict.dismiss')}
+        onPress={() => dismissConflictCopy(copyId)}
+      />
     </AttentionCard>
   );
 }

@@ -16,7 +16,13 @@ const MOST_SHOWN = 30;
 function Remainder({ of }: { of: unknown[] }) {
   const { t } = useTranslation();
   const count = of.length - MOST_SHOWN;
-  return count > 0 && <Text color="muted" align="center">{t('sync.more', { count })}</Text>;
+  return (
+    count > 0 && (
+      <Text color="muted" align="center">
+        {t('sync.more', { count })}
+      </Text>
+    )
+  );
 }
 
 export function UnsentWorkScreen() {
@@ -43,23 +49,39 @@ export function UnsentWorkScreen() {
         )
       }
     >
-      {deviceFull && <Banner tone="danger" title={t('sync.notice.deviceFull')} message={t('sync.deviceFull')} />}
+      {deviceFull && (
+        <Banner tone="danger" title={t('sync.notice.deviceFull')} message={t('sync.deviceFull')} />
+      )}
       {needsUser && (
         <Section title={t('sync.needsYou')}>
-          {conflictCopies.map((copy) => <ConflictCard key={copy.copyId} {...copy} />)}
-          {refused.slice(0, MOST_SHOWN).map((card) => <RefusalCard key={card.item.key} {...card} />)}
+          {conflictCopies.map((copy) => (
+            <ConflictCard key={copy.copyId} {...copy} />
+          ))}
+          {refused.slice(0, MOST_SHOWN).map((card) => (
+            <RefusalCard key={card.item.key} {...card} />
+          ))}
           <Remainder of={refused} />
         </Section>
       )}
       {waiting.length > 0 && (
         <Section title={t('sync.waiting')} detail={String(waiting.length)}>
-          <RowGroup>{waiting.slice(0, MOST_SHOWN).map((item) => <Row key={item.key} tone="neutral" {...describe(item)} />)}</RowGroup>
+          <RowGroup>
+            {waiting.slice(0, MOST_SHOWN).map((item) => (
+              <Row key={item.key} tone="neutral" {...describe(item)} />
+            ))}
+          </RowGroup>
           <Remainder of={waiting} />
-          <Text variant="small" color="muted" align="center">{t('sync.waitingHint')}</Text>
+          <Text variant="small" color="muted" align="center">
+            {t('sync.waitingHint')}
+          </Text>
         </Section>
       )}
       {!needsUser && waiting.length === 0 && (
-        <EmptyState icon="cloud-check-outline" title={t('sync.upToDate.title')} message={t('sync.upToDate.message')} />
+        <EmptyState
+          icon="cloud-check-outline"
+          title={t('sync.upToDate.title')}
+          message={t('sync.upToDate.message')}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,11 @@
 import { AppError } from '../../../../core/api/errors';
-import type { Backend, CallFunction, Database, DeviceFiles, DeviceStore } from '../../../services/platform/types';
+import type {
+  Backend,
+  CallFunction,
+  Database,
+  DeviceFiles,
+  DeviceStore,
+} from '../../../services/platform/types';
 import { SyncEngine } from '../engine';
 import { Signal } from '../signal';
 import type { MemoryServer } from './server';
@@ -38,7 +44,12 @@ export class TestPhone {
   /** Kills the app wherever it is, and opens it again. */
   restart(uid = 'owner'): SyncEngine {
     const services = this.newProcess();
-    return (this.engine = new SyncEngine({ ...services, uid, backend: services.backendFor(), newId: nextId }));
+    return (this.engine = new SyncEngine({
+      ...services,
+      uid,
+      backend: services.backendFor(),
+      newId: nextId,
+    }));
   }
 
   newProcess() {
@@ -51,7 +62,12 @@ export class TestPhone {
       clear: async (folder) => keysUnder(this.files, `${folder}/`).forEach((key) => this.files.delete(key)),
     };
     const connectivity = { isOnline: () => this.online && process.alive, subscribe: this.network.subscribe };
-    return { connectivity, deviceFiles, deviceStore: this.storeOf(process), backendFor: () => this.backendOf(process) };
+    return {
+      connectivity,
+      deviceFiles,
+      deviceStore: this.storeOf(process),
+      backendFor: () => this.backendOf(process),
+    };
   }
 
   private withRoom<Disk>(disk: Disk): Disk {
@@ -120,7 +136,8 @@ export class TestPhone {
         watch,
         read: (collection, id) => request(() => server.read(collection, id)),
         write: (collection, version, stamp) => request(() => server.writeAsOwner(collection, version, stamp)),
-        watchPreferences: ({ next }) => server.changed.subscribe(() => server.preferences && next(server.preferences)),
+        watchPreferences: ({ next }) =>
+          server.changed.subscribe(() => server.preferences && next(server.preferences)),
         writePreferences: (choice) => request(() => server.setPreferences(choice)),
       },
       call: ((endpoint, input) => request(() => server.call(endpoint, input))) as CallFunction,

@@ -40,7 +40,9 @@ export class MemoryServer {
   }
 
   list<Name extends CollectionName>(collection: Name) {
-    const live = [...this.documents.values()].filter((stored) => stored.collection === collection && stored.record);
+    const live = [...this.documents.values()].filter(
+      (stored) => stored.collection === collection && stored.record,
+    );
     return live.map(({ record }) => record as RecordOf<Name>);
   }
 
