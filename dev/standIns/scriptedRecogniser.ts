@@ -6,8 +6,9 @@ const WORDS_PER_UTTERANCE = 5;
 /** What a recogniser sends for one utterance: it mishears the opening word at first, then revises it. */
 function* utter(words: string[]): Generator<RecogniserEvent> {
   for (let count = 1; count <= words.length; count++) {
-    const text = words.slice(0, count).join(' ');
-    yield { type: 'interim', text: count < Math.min(3, words.length) ? `h${text}` : text };
+    const [first = '', ...rest] = words.slice(0, count);
+    const isSure = count >= Math.min(3, words.length);
+    yield { type: 'interim', text: [isSure ? first : `${first}s`, ...rest].join(' ') };
   }
 }
 

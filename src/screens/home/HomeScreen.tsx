@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
 import { useJobInput } from '../../data/jobInput';
 import { space } from '../../theme';
+import { ProfilePrompt } from '../business/ProfilePrompt';
 import { DictationNotice } from './dictation/DictationNotice';
 import { Microphone } from './dictation/Microphone';
 import { useDictation } from './dictation/useDictation';
@@ -80,6 +81,7 @@ export function HomeScreen() {
         />
       )}
       <JobCard dictation={dictation} photos={photos} locked={generating} />
+      <ProfilePrompt />
       <RecentQuotes />
     </Screen>
   );

@@ -9,19 +9,21 @@ export interface Transcript {
   readonly earlier: readonly string[];
   /** This session's final results. */
   readonly settled: readonly string[];
+  readonly lastFinal: readonly string[];
   /** The utterance under way, which each result replaces. `null` between utterances. */
   readonly utterance: { words: readonly string[]; echoes: boolean } | null;
 }
 
-export const EMPTY_TRANSCRIPT: Transcript = { earlier: [], settled: [], utterance: null };
+export const EMPTY_TRANSCRIPT: Transcript = { earlier: [], settled: [], lastFinal: [], utterance: null };
 
 const bare = (word = '') => fold(word).replace(/[.,;:!?]+$/, '');
 
-/** Some recognisers send a final result twice, or open each result with the whole session so far. */
-function isEcho(words: string[], settled: readonly string[], isFinal: boolean): boolean {
-  const opensAlike = settled.every((word, index) => bare(word) === bare(words[index]));
-  return opensAlike && (settled.length >= LEAST_ECHOED_WORDS || (isFinal && words.length === settled.length));
-}
+const opensWith = (words: string[], opening: readonly string[]) =>
+  opening.every((word, index) => bare(word) === bare(words[index]));
+
+/** Some recognisers open each result with the whole session so far. */
+const isEcho = (words: string[], settled: readonly string[]) =>
+  settled.length >= LEAST_ECHOED_WORDS && opensWith(words, settled);
 
 /** An echo may revise some of its words. */
 function holdsMostOf(settled: readonly string[], words: string[]): boolean {
@@ -34,19 +36,21 @@ const sessionWords = ({ settled, utterance }: Transcript) =>
 
 /** An interim result replaces the last one. Only a final result, or the session's end, commits words. */
 export function hear(transcript: Transcript, event: RecogniserEvent): Transcript {
-  const { earlier, settled, utterance } = transcript;
+  const { earlier, settled, lastFinal, utterance } = transcript;
   if (event.type === 'level') return transcript;
   if (event.type === 'end')
     return { ...EMPTY_TRANSCRIPT, earlier: [...earlier, ...sessionWords(transcript)] };
 
   const isFinal = event.type === 'final';
   const words = event.text.split(/\s+/).filter(Boolean);
+  const isSentTwice =
+    isFinal && !utterance && words.length === lastFinal.length && opensWith(words, lastFinal);
+  if (isSentTwice) return transcript;
+
   // Told from an utterance's first result: words that are really said again arrive one by one.
-  const echoes = utterance
-    ? utterance.echoes && holdsMostOf(settled, words)
-    : isEcho(words, settled, isFinal);
+  const echoes = utterance ? utterance.echoes && holdsMostOf(settled, words) : isEcho(words, settled);
   const heard = words.length > 0 ? { ...transcript, utterance: { words, echoes } } : transcript;
-  return isFinal ? { earlier, settled: sessionWords(heard), utterance: null } : heard;
+  return isFinal ? { earlier, settled: sessionWords(heard), lastFinal: words, utterance: null } : heard;
 }
 
 export const textOf = (transcript: Transcript): string =>

@@ -1,8 +1,9 @@
-import { Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../../theme';
 
 const TICKS = 60;
 const TICKS_PER_MARK = 5;
+const RIM = 5;
 
 interface DialProps {
   x: number;
@@ -12,17 +13,18 @@ interface DialProps {
   progress: number;
 }
 
-/** A protractor's ring of ticks. It goes inside an `Svg`. */
+/** A protractor's face. It goes inside an `Svg`. */
 export function Dial({ x, y, radius, progress }: DialProps) {
   const { colors } = useTheme();
   const ticks = Array.from({ length: TICKS }, (_, tick) => {
     const angle = (2 * Math.PI * tick) / TICKS;
     const at = (distance: number) => `${x + distance * Math.sin(angle)} ${y - distance * Math.cos(angle)}`;
-    return `M${at(radius)}L${at(radius - (tick % TICKS_PER_MARK === 0 ? 9 : 4))}`;
+    return `M${at(radius - RIM)}L${at(radius - RIM - (tick % TICKS_PER_MARK === 0 ? 8 : 4))}`;
   });
   const lit = Math.ceil(progress * TICKS);
   return (
     <>
+      <Circle cx={x} cy={y} r={radius} fill={colors.card} stroke={colors.border} />
       <Path
         d={ticks.join('')}
         stroke={colors.outline}

@@ -12,8 +12,8 @@ import type { Dictation } from './useDictation';
 import { useTalkButton } from './useTalkButton';
 import { VibratingLine } from './VibratingLine';
 
-const DIAL_MARGIN = 26;
-const HALO_MARGIN = 9;
+const DIAL_MARGIN = 28;
+const HALO_MARGIN = 7;
 
 const clock = (seconds: number) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
@@ -36,7 +36,7 @@ interface MicrophoneProps {
 
 /** The large button on its chalk line, ringed by the five minutes that it can record. */
 export function Microphone({ dictation, size, disabled }: MicrophoneProps) {
-  const { active, held, level, listeningSince, transcribing } = dictation;
+  const { active, hasWords, held, level, listeningSince, transcribing } = dictation;
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -94,7 +94,7 @@ export function Microphone({ dictation, size, disabled }: MicrophoneProps) {
         </Text>
       ) : (
         <Text variant="subheading" align="center">
-          {t(transcribing ? 'home.dictation.transcribing' : 'home.dictation.hold')}
+          {t(`home.dictation.${transcribing ? 'transcribing' : hasWords ? 'holdToAdd' : 'hold'}`)}
         </Text>
       )}
       <Text variant="small" color="muted" align="center">
@@ -104,11 +104,10 @@ export function Microphone({ dictation, size, disabled }: MicrophoneProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, floating }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   stage: { alignItems: 'center', justifyContent: 'center', marginBottom: space.sm },
   halo: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.action, opacity: 0.22 },
   button: {
-    ...floating,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -6,7 +6,9 @@ import { makeStyles, radius, space, typography, useTheme } from '../../../theme'
 import type { Dictation } from './useDictation';
 
 const heightOf = (lines: number) => lines * typography.body.lineHeight + 2 * space.md;
-const [LEAST_HEIGHT, MOST_HEIGHT] = [heightOf(2), heightOf(7)];
+const [LEAST_HEIGHT, MOST_HEIGHT] = [heightOf(2), heightOf(8)];
+/** Leaves what was understood in view. */
+const LIVE_HEIGHT = heightOf(4);
 
 interface SpokenFieldProps {
   label: string;
@@ -30,7 +32,7 @@ export function SpokenField({ label, placeholder, value, onChange, dictation, re
       <ScrollView
         ref={scroller}
         scrollEnabled={false}
-        style={styles.box}
+        style={styles.live}
         onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       >
         <Text color={value ? 'text' : 'muted'} style={styles.words}>
@@ -51,7 +53,6 @@ export function SpokenField({ label, placeholder, value, onChange, dictation, re
       onChangeText={onChange}
       onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
       style={[
-        styles.box,
         styles.words,
         styles.input,
         !!value && contentHeight > LEAST_HEIGHT && { minHeight: Math.min(contentHeight, MOST_HEIGHT) },
@@ -61,9 +62,11 @@ export function SpokenField({ label, placeholder, value, onChange, dictation, re
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  box: { minHeight: LEAST_HEIGHT, maxHeight: MOST_HEIGHT },
+  live: { minHeight: LEAST_HEIGHT, maxHeight: LIVE_HEIGHT },
   words: { ...typography.body, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.md },
   input: {
+    minHeight: LEAST_HEIGHT,
+    maxHeight: MOST_HEIGHT,
     color: colors.text,
     textAlignVertical: 'top',
     borderRadius: radius.card,

@@ -83,6 +83,7 @@ export function useDictation(text: string, onChange: (text: string) => void) {
     level,
     held,
     setHeld,
+    hasWords: text.trim() !== '',
     problem,
     dismissProblem: () => setProblem(null),
     /** The microphone is on, or about to be. */
