@@ -1,5 +1,7 @@
 import * as z from 'zod';
+import { idSchema } from '../records/fields';
 import { userSchema } from '../records/user';
+import type { PdfFile } from './documents';
 import { defineEndpoint } from './endpoint';
 
 /** Completes the User record. The preferences apply only to an account that has none yet. */
@@ -7,6 +9,15 @@ export const registerUser = defineEndpoint()({
   name: 'registerUser',
   host: 'api',
   input: userSchema.pick({ locale: true, theme: true }),
+  withoutPlan: true,
+  repeatable: true,
+});
+
+/** The signed copy, or else the last revision sent. It issues nothing. */
+export const exportQuotePdf = defineEndpoint<PdfFile>()({
+  name: 'exportQuotePdf',
+  host: 'documents',
+  input: z.object({ quoteId: idSchema }),
   withoutPlan: true,
   repeatable: true,
 });

@@ -1,5 +1,8 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { toByteArray } from 'base64-js';
 import { useState } from 'react';
+import { exportQuotePdf } from '../../core/api/accounts';
+import type { PdfFile } from '../../core/api/documents';
 import {
   accountArchive,
   mediaKeysIn,
@@ -10,6 +13,7 @@ import { COLLECTION_NAMES } from '../../core/records/collections';
 import { FILE_EXTENSIONS } from '../../core/records/media';
 import { useServices } from '../services';
 import { useEngine } from './context';
+import { newId } from './ids';
 import { usePreferences } from './preferences';
 import { useSession } from './session';
 import type { SyncEngine } from './sync/engine';
@@ -34,6 +38,19 @@ function images({ media }: SyncEngine, records: unknown): Attachment[] {
   }));
 }
 
+const pdf = (label: string, print: () => Promise<PdfFile>): Attachment => ({
+  label,
+  fetch: () =>
+    print().then(({ name, base64 }) => ({ path: `documents/${name}`, bytes: toByteArray(base64) })),
+});
+
+async function documents(engine: SyncEngine): Promise<Attachment[]> {
+  const request = { requestId: newId() };
+  return (await engine.readAll('issuedQuotes')).map(({ id: quoteId, snapshot }) =>
+    pdf(snapshot.number ?? quoteId, () => engine.call(exportQuotePdf, { quoteId }, request)),
+  );
+}
+
 export const useIsExporting = (): boolean => useIsMutating({ mutationKey }) > 0;
 
 /** Works without a plan, and includes what this phone has not sent yet. */
@@ -48,7 +65,7 @@ export function useAccountExport() {
     async mutationFn({ name, readMe }: { name: string; readMe: string }) {
       setProgress(undefined);
       const records = { user: { id, email, locale, theme }, ...(await allRecords(engine)) };
-      const attachments = images(engine, records);
+      const attachments = [...(await documents(engine)), ...images(engine, records)];
       const content = accountArchive({ readMe, records, attachments }, setProgress);
       await sharing.shareFile({ name, mimeType: 'application/zip', content });
     },

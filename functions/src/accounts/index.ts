@@ -1,7 +1,9 @@
 import * as logger from 'firebase-functions/logger';
-import { deleteAccount, registerUser } from '../../../core/api/accounts';
+import { deleteAccount, exportQuotePdf, registerUser } from '../../../core/api/accounts';
 import type { User } from '../../../core/records/user';
+import { asPdfFile } from '../documents/files';
 import { handle } from '../http/handler';
+import { printQuote } from '../quotes/print';
 import { eraseAccount, finishDeletions } from './deletion';
 import { requireUser } from './requireUser';
 
@@ -20,6 +22,12 @@ export const accountHandlers = [
       };
       transaction.set(root, user);
     });
+  }),
+
+  handle(exportQuotePdf, async ({ quoteId }, call) => {
+    const acceptance = await call.account.get('acceptances', quoteId);
+    const { snapshot } = acceptance ?? (await call.account.require('issuedQuotes', quoteId));
+    return asPdfFile(await printQuote(call, snapshot, acceptance));
   }),
 
   handle(deleteAccount, async ({ appleAuthorizationCode }, { account, services }) => {

@@ -2,23 +2,21 @@ import { hide as hideNativeSplash } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { Stack } from '../../components/Stack';
 import { useServices } from '../../services';
-import { useTheme } from '../../theme';
+import { Backdrop } from './Backdrop';
 
 /** Reads no account data, since that may be what crashed. */
 function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
-    <Stack grow style={{ backgroundColor: colors.canvas }}>
+    <Backdrop>
       <EmptyState
         icon="hammer-wrench"
         title={t('account.crash.title')}
         message={t('account.crash.message')}
         action={{ label: t('account.crash.restart'), icon: 'home-outline', onPress: onRestart }}
       />
-    </Stack>
+    </Backdrop>
   );
 }
 

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
 import { toast } from '../../components/toast';
 import { useFinishDeletion, type Deletion } from '../../data/deletion';
+import { Backdrop } from './Backdrop';
 
 export function DeletingScreen({ deletion }: { deletion: Deletion }) {
   const { t } = useTranslation();
   const { error, retry } = useFinishDeletion(deletion, () => toast.info(t('account.deletion.done')));
   return (
-    <Screen>
+    <Backdrop>
       {error ? (
         <EmptyState
           icon="wifi-off"
@@ -20,6 +20,6 @@ export function DeletingScreen({ deletion }: { deletion: Deletion }) {
       ) : (
         <LoadingState icon="trash-can-outline" title={t('account.deletion.running')} />
       )}
-    </Screen>
+    </Backdrop>
   );
 }

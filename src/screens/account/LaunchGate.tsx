@@ -1,9 +1,10 @@
 import { hide as hideNativeSplash } from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useAccess } from '../../data/access';
 import { useRegistration } from '../../data/account';
 import { usePendingDeletion } from '../../data/deletion';
 import { useSession } from '../../data/session';
+import { OnboardingGate } from '../business/OnboardingGate';
 import { DeletingScreen } from './DeletingScreen';
 import { PaywallScreen } from './PaywallScreen';
 import { PlanUnknownScreen } from './PlanUnknownScreen';
@@ -19,10 +20,13 @@ function Decided({ children }: { children: ReactNode }) {
 function PlanGate({ children }: { children: ReactNode }) {
   useRegistration();
   const access = useAccess();
+  const [hasSeenPaywall, setHasSeenPaywall] = useState(false);
+  if (access === 'refused' && !hasSeenPaywall) setHasSeenPaywall(true);
+
   if (access === 'unknown') return <Splash />;
   return (
     <Decided>
-      {access === 'granted' && children}
+      {access === 'granted' && (hasSeenPaywall ? <OnboardingGate>{children}</OnboardingGate> : children)}
       {access === 'refused' && <PaywallScreen />}
       {access === 'unreachable' && <PlanUnknownScreen />}
     </Decided>

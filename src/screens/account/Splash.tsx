@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { Stack } from '../../components/Stack';
 import { Wordmark } from '../../components/Wordmark';
 import { useTheme } from '../../theme';
+import { Backdrop } from './Backdrop';
 
 const NATIVE_SPLASH_LIMIT_MS = 1500;
 
@@ -17,9 +18,11 @@ export function Splash() {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <Stack grow align="center" justify="center" gap="section" style={{ backgroundColor: colors.canvas }}>
-      <Wordmark size={44} />
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
-    </Stack>
+    <Backdrop>
+      <Stack align="center" gap="section">
+        <Wordmark size={44} />
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
+      </Stack>
+    </Backdrop>
   );
 }
