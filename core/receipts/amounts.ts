@@ -24,7 +24,7 @@ const NOT_MONEY = [
 const WHOLE = String.raw`[1-9]\d{0,2}(?:[ .,']\d{3})+(?= ?[.,€])|\d+`;
 const AMOUNT = new RegExp(
   // The digits after the cents are a misread currency sign or a VAT code, unless they start the next column.
-  String.raw`(${WHOLE})(?:(?: ?[.,] ?|[€e])(\d\d)(\d{1,2}(?![\d.,]))?(?!\d{3,}(?![\d.,]))| ?(?:€|eur(?:os?)?\b)(?! ?\d))`,
+  String.raw`(${WHOLE})(?:(?: ?[.,] ?|[€e])(\d\d)(\d{1,2}(?![\d.,]))?(?!\d{3,}(?![\d.,]))|(?<![a-z]\d) ?(?:€|eur(?:os?)?\b)(?! ?\d))`,
   'g',
 );
 const MINUS_BEFORE = /(?:^|[^-\d.])(?<!- )[-−–][€£$]? ?$/;

@@ -43,13 +43,21 @@ const TRADES: [ExpenseCategory, RegExp, RegExp?][] = [
   ['fuel', anyOf('station service, pompe n, pump'), /47\.?30/],
   [
     'materials',
-    anyOf('materiaux, quincaillerie, brico*, negoce, scierie, sanitaire, hardware, baumarkt'),
+    anyOf('materiaux, quincaillerie, brico*, negoce, scierie, menuiserie, sanitaire, hardware, baumarkt'),
     /47\.?52|46\.?7[34]/,
   ],
   ['tools', anyOf('outillage, motoculture, location de materiel'), /77\.?32/],
 ];
 const ACTIVITY_CODE = /(?:naf|ape)\W{0,3}(\d\d\.?\d\d)/;
 const MEAL_VOUCHER = /(?:ticket|titre|carte)s?.restau\w*/g;
+
+function tradeOf(smallPrint: string): ExpenseCategory | undefined {
+  const text = smallPrint.replace(MEAL_VOUCHER, '');
+  const activity = ACTIVITY_CODE.exec(text)?.[1] ?? '';
+  const named = TRADES.filter(([, words]) => words.test(text));
+  return (TRADES.find(([, , code]) => code?.test(activity)) ??
+    bestOf(named, ([, words]) => -text.search(words)))?.[0];
+}
 
 /** An item goes by its first known word: a « foret béton » is a tool. */
 function categoryOfItem(text: string): ExpenseCategory | undefined {
@@ -64,14 +72,10 @@ export function suggestCategory(
   total: number,
   usual?: ExpenseCategory,
 ): ExpenseCategory {
-  const text = foldedRows.join('\n').replace(MEAL_VOUCHER, '');
-  const activity = ACTIVITY_CODE.exec(text)?.[1] ?? '';
-  const trade =
-    usual ??
-    (TRADES.find(([, , code]) => code?.test(activity)) ?? TRADES.find(([, words]) => words.test(text)))?.[0];
+  const trade = usual ?? tradeOf(foldedRows.filter((_, row) => byRow[row]?.length === 0).join('\n'));
 
   const priceOn = (row: number) =>
-    byRow[row]?.filter(({ role, value }) => !role && value <= total).pop()?.value;
+    bestOf(byRow[row]?.filter(({ role, value }) => !role && value <= total) ?? [], ({ x }) => x)?.value;
   const items = foldedRows.flatMap((line, row) => {
     const category = categoryOfItem(line);
     // A pump prints no price beside the fuel: it is the whole receipt.

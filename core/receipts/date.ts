@@ -51,7 +51,7 @@ const DEADLINE = anyOf(
   prelev*, due, until, before, valid, by, loi, decret`,
 );
 const OTHER_EVENT = anyOf(
-  'livr*, commande, cde, bl, bon, devis, periode, au, depuis, origine, initial*, reglement, imprime, expedi*, order, deliver*',
+  'livr*, commande, cde, bl, bon, devis, periode, au, depuis, origine, initial*, sur facture, reglement, imprime, expedi*, order, deliver*',
 );
 const TIME = /\d\d? ?[:h] ?[0-5]\d/;
 const OLDEST_DAYS = 20 * 365;

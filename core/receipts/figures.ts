@@ -1,13 +1,14 @@
 import { fold } from '../text/search';
 import { amountsIn, ratesIn, type PrintedAmount } from './amounts';
-import { roleOf, type Role } from './roles';
+import { ITEMS_HEADING, roleOf, type Role } from './roles';
 import { boxesAbove, overlapOf, spanOf, type Row, type Span } from './rows';
+import type { TextBox } from './types';
 
 /** An amount, with what the layout says of it. */
 export interface Figure extends Pick<PrintedAmount, 'value' | 'negative' | 'clear'>, Span {
   row: number;
   confidence: number;
-  /** From the words beside it. */
+  /** From its label. */
   role: Role | null;
   /** From the heading of its column. */
   columnRole: Role | null;
@@ -26,9 +27,8 @@ function roleFrom(phrases: string[]): Role | null {
   return roleOf(nearest) ?? (nearest.length < 14 ? roleOf(before) : null);
 }
 
-function headingOf(rows: Row[], figure: Figure, neighbours: Figure[]): string {
-  const heading = boxesAbove(rows, figure.row, figure, HEADING_REACH).find((box) => hasWords(fold(box.text)));
-  if (!heading || amountsIn(fold(heading.text)).length > 0) return '';
+function wordsOver(figure: Figure, heading: TextBox, neighbours: Figure[]): string {
+  if (amountsIn(fold(heading.text)).length > 0) return '';
   const sharers = neighbours.filter((other) => overlapOf(other, heading) > 0);
   // One box may hold the headings of several columns: each word goes to the nearest.
   return [...fold(heading.text).matchAll(/\S+/g)]
@@ -68,36 +68,45 @@ function figuresOnRow({ boxes, text }: Row, row: number): Figure[] {
     phrases.push(folded.slice(read));
   }
 
-  // « 9,09 HT », « 20,00 Espèces ».
+  // « 20,00 Espèces », « Total 9,09 HT ».
   const last = figures[figures.length - 1];
   const roleAfter = roleOf(phrases.find(hasWords) ?? '');
-  if (
-    last &&
-    roleAfter &&
-    (!last.role || (last.role === 'total' && roleAfter !== 'vat' && roleAfter !== 'aside'))
-  ) {
-    if (!last.role || roleAfter === 'net' || roleAfter === 'gross') last.role = roleAfter;
-  }
+  if (last && (!last.role || (last.role === 'total' && (roleAfter === 'net' || roleAfter === 'gross'))))
+    last.role = roleAfter;
   return figures;
 }
 
-/** A label alone on its row, such as a large « TOTAL », names an amount alone on the next. */
+/** A label with no amount beside it, such as a large « TOTAL », names an amount alone on the next row. */
 function strandedRole(rows: Row[], byRow: Figure[][], row: number): Role | null {
-  const label = rows[row - 1];
   const isAlone = new Set(byRow[row]?.map(({ x }) => x)).size === 1 && !hasWords(fold(rows[row]?.text ?? ''));
-  const phrases = label?.boxes.map(({ text }) => fold(text)).filter(hasWords) ?? [];
+  const phrases = rows[row - 1]?.boxes.map(({ text }) => fold(text)).filter(hasWords) ?? [];
   return isAlone && phrases.length === 1 && byRow[row - 1]?.length === 0 ? roleFrom(phrases) : null;
 }
 
 /** Every amount on the receipt, by row. */
 export function findFigures(rows: Row[]): Figure[][] {
   const byRow = rows.map(figuresOnRow);
+  const itemHeadings = new Set(
+    rows.filter(({ text }) => ITEMS_HEADING.test(fold(text))).flatMap(({ boxes }) => boxes),
+  );
+
   return byRow.map((figures, row) =>
-    figures.map((figure) => ({
-      ...figure,
-      role: figure.role ?? strandedRole(rows, byRow, row),
-      columnRole: roleOf(headingOf(rows, figure, figures)),
-    })),
+    figures.map((figure) => {
+      const above = boxesAbove(rows, row, figure, HEADING_REACH);
+      const heading = above.find(({ text }) => hasWords(fold(text)));
+      const columnRole = heading ? roleOf(wordsOver(figure, heading, figures)) : null;
+      // A heading over a single amount is its label, as in the boxes at the foot of an invoice.
+      const isBoxed =
+        heading &&
+        heading === above[0] &&
+        !itemHeadings.has(heading) &&
+        !byRow[row + 1]?.some((next) => !next.role && overlapOf(next, figure) > 0);
+      return {
+        ...figure,
+        columnRole,
+        role: figure.role ?? (isBoxed ? columnRole : null) ?? strandedRole(rows, byRow, row),
+      };
+    }),
   );
 }
 

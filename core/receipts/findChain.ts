@@ -50,5 +50,10 @@ export function findChain(mentions: Mention[]): { chain: Chain; atTop: boolean }
       ];
     });
   });
-  return bestOf(found, ({ score }) => score);
+  const best = bestOf(found, ({ score }) => score);
+  // « Carrefour Market » says more than « Carrefour ».
+  const fuller = found.find(
+    ({ chain }) => best && chain !== best.chain && chain.name.includes(best.chain.name),
+  );
+  return fuller ?? best;
 }

@@ -1,5 +1,6 @@
 import { fold } from '../text/search';
 import type { Figure } from './figures';
+import { ITEMS_HEADING } from './roles';
 import { boxesAbove, type Row } from './rows';
 import type { TextBox } from './types';
 import { anyOf, lettersOf } from './words';
@@ -27,7 +28,7 @@ export const SIGNATURE =
 const BUYER_HEADING = anyOf(
   'client, facture a, facturer a, livre a, livrer a, adresse de facturation, adresse de livraison, destinataire, doit, chantier, bill to, ship to, sold to',
 );
-const ITEMS_HEADING = anyOf('designation, description, libelle, qte, quantite, qty');
+
 const MOST_TOP_ROWS = 16;
 
 /** The phrases at the top and in the small print, without the items or the buyer's name and address. */

@@ -2,7 +2,7 @@ import type { ExpenseCategory } from '../records/expense';
 import { fold } from '../text/search';
 import { findChain } from './findChain';
 import { ADDRESS, LEGAL_FORM, POSTCODE, SIGNATURE, type Mention } from './header';
-import { overlapOf, type Row } from './rows';
+import { boxesAbove, overlapOf, type Row } from './rows';
 import { anyOf, bestOf, lettersOf } from './words';
 
 const GREETING =
@@ -34,15 +34,20 @@ function nameIn({ box, folded }: Mention): string {
     .replace(/^[^\wÀ-ÿ]+|[^\wÀ-ÿ)]+$/g, '');
 }
 
+const isAddress = (folded: string): boolean =>
+  POSTCODE.test(folded) ||
+  folded.search(ADDRESS) === 0 ||
+  /^\d+\W*(?:bis|ter)? ?(?:rue|av)/.test(folded) ||
+  (ADDRESS.test(folded) && /\d/.test(folded));
+
 function couldBeName(name: string): boolean {
   const letters = name.replace(/[^a-z]/g, '').length;
-  const isAddress =
-    POSTCODE.test(name) || name.search(ADDRESS) === 0 || (ADDRESS.test(name) && /\d/.test(name));
+
   return (
     letters >= 3 &&
     letters >= lettersOf(name).length * 0.65 &&
     name.length <= LONGEST_NAME &&
-    !isAddress &&
+    !isAddress(name) &&
     !NOT_A_NAME.test(name) &&
     !/[@:]|\.(?:fr|com)\b/.test(name) &&
     lettersOf(name.replace(LEGAL_FORM, '')) !== ''
@@ -87,13 +92,16 @@ function independentName(mentions: Mention[], rows: Row[]) {
     const below =
       mentions.find((other) => other.row > row && other.row <= row + 3 && overlapOf(other.box, box) > 0)
         ?.folded ?? '';
+    const isInAddress = boxesAbove(rows, row, box, 3).some(({ text }) => isAddress(fold(text)));
     const signs: [holds: boolean, weight: number][] = [
-      [atTop, 2.5 / (1 + rank)],
+      [atTop, 3.5 / (1 + rank)],
       [atTop, Math.min(1.5, 2 * (box.height / usualHeight - 1))],
-      [ADDRESS.test(below) || POSTCODE.test(below), 2],
+      [isAddress(below), 1.5],
+      [atTop && isInAddress && echoes.length === 0, -3],
+      [/\b\d/.test(folded), -1],
       [echoes.length > 0, 1.5],
       [!atTop || echoes.some((echo) => SIGNATURE.test(echo.folded)), 1.5],
-      [LEGAL_FORM.test(folded), 1],
+      [LEGAL_FORM.test(folded), 0.5],
       [box.confidence < 0.6 && echoes.length === 0, -2],
       [letters.length <= 4, -1.5],
       [folded.split(' ').length > 6, -2],

@@ -11,7 +11,8 @@ import { signsOfRefund } from './refund';
 import { toRows } from './rows';
 import { readTotal } from './total';
 import type { ReceiptField, ReceiptReading, TextPage } from './types';
-import { findVatProofs, readVat } from './vat';
+import { readVat } from './vat';
+import { findVatProofs } from './vatProofs';
 
 export const EMPTY_READING: ReceiptReading = {
   merchant: null,
@@ -26,12 +27,13 @@ export const EMPTY_READING: ReceiptReading = {
 /** `buyer` is the user's own business, whose name stands out on a supplier's invoice too. */
 export function readFields(pages: TextPage[], today: Day, buyer = ''): ReceiptReading {
   const rows = toRows(pages);
+  const foldedRows = rows.map(({ text }) => fold(text));
+  const foldedText = foldedRows.join('\n');
   const figuresByRow = findFigures(rows);
   const proofs = findVatProofs(figuresByRow);
-  const total = readTotal(figuresByRow, proofs);
+  const total = readTotal(figuresByRow, proofs, foldedText);
   if (!total) return EMPTY_READING;
 
-  const foldedRows = rows.map(({ text }) => fold(text));
   const merchant = readMerchant(findMentions(rows, figuresByRow, buyer), rows);
   const date = readDate(rows, today);
   const vat = readVat(total.value, proofs, figuresByRow.flat(), rows);
@@ -45,7 +47,7 @@ export function readFields(pages: TextPage[], today: Day, buyer = ''): ReceiptRe
     totalTtc: signed(total.value),
     vat: vat && signed(vat.value),
     category: suggestCategory(foldedRows, figuresByRow, total.value, merchant?.category),
-    foreignCurrency: foreignCurrencyIn(foldedRows.join('\n')),
+    foreignCurrency: foreignCurrencyIn(foldedText),
     doubtful: (Object.keys(fields) as ReceiptField[]).filter((field) => fields[field]?.sure === false),
   };
 }

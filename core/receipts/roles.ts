@@ -32,6 +32,8 @@ const PATTERNS = Object.entries(ROLE_WORDS).map(([role, words]) => ({
   pattern: anyOf(words),
 }));
 
+export const ITEMS_HEADING = anyOf('designation, description, libelle, qte, quantite, qty');
+
 /** « Total après remise » is a total. */
 const QUALIFIER = anyOf(
   `apres remise, apres reduction, apres escompte, remise deduite, remise incluse, port inclus, port compris, avec port,

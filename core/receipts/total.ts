@@ -1,146 +1,121 @@
 import { distance } from 'fastest-levenshtein';
-import { sumOf, withRole, type Figure } from './figures';
+import { withRole, type Figure } from './figures';
 import type { Role } from './roles';
-import { proofsOf, type VatProof } from './vat';
+import { amountsBeforeDeposit, settledAmounts, sumOfItems } from './sums';
+import { proofsOf, type VatProof } from './vatProofs';
+import { anyOf } from './words';
 
-/** How strongly a label, a column heading, a payment or a sum speaks for an amount being the total. */
-const LABEL_WEIGHTS: Partial<Record<Role, number>> = {
-  due: 4.5,
-  gross: 4,
-  total: 3,
-  balance: 2,
-  subtotal: 0.5,
-};
-const COLUMN_WEIGHTS: Partial<Record<Role, number>> = { due: 4, gross: 1 };
-const PAYMENT_WEIGHTS: Partial<Record<Role, number>> = { paid: 2, cash: 1 };
-const SUM_WEIGHT = 3;
-const ITEMS_WEIGHT = 1.5;
+type Weights = Partial<Record<Role, number>>;
+
+/** How strongly a label, a payment or a sum speaks for an amount being the total. */
+const LABELS: Weights = { due: 4.5, gross: 4, total: 3, balance: 2, subtotal: 0.5 };
+const PAYMENTS: Weights = { paid: 2, cash: 1 };
+const SUM = 3;
+const SUM_OF_ITEMS = 1.5;
+const REPEATED = 0.5;
+
 const ENOUGH = 3;
 const CERTAIN = 5;
-/** Below this, a total that nothing confirms is not offered. */
-const LEGIBLE = 0.6;
+/** Below this confidence, a total that nothing confirms is not offered. */
+const LEGIBLE = 0.8;
+
+const WITHOUT_VAT = anyOf(
+  'tva non applicable, 293 b, autoliquidation, auto liquidation, exoneration, non assujetti',
+);
 
 interface Candidate {
   value: number;
   figures: Figure[];
+  proofs: VatProof[];
   label: number;
-  /** The weight of the sums that come to it. */
+  payment: number;
   sums: number;
   score: number;
 }
 
-const strongest = (weights: Partial<Record<Role, number>>, roles: (Role | null)[]): number =>
-  Math.max(0, ...roles.map((role) => (role && weights[role]) ?? 0));
+const strongest = (weights: Weights, figures: Figure[]): number =>
+  Math.max(0, ...figures.map(({ role }) => (role && weights[role]) ?? 0));
 
-/** Tendered − change, for one payment or for all of them together. */
-function settledAmounts(figures: Figure[]): number[] {
-  const payments = [
-    ...new Map(withRole(figures, 'cash', 'paid').map(({ row, value }) => [row, value])).values(),
-  ];
-  const changes = withRole(figures, 'change').map(({ value }) => value);
-  const together = payments.filter(Boolean).length > 1 ? [sumOf(payments)] : [];
-  if (changes.length === 0) return together;
-  return [...payments, ...together].flatMap((tendered) => changes.map((change) => tendered - change));
-}
-
-/** Deposit + what is left to pay. */
-const amountsBeforeDeposit = (figures: Figure[]): number[] =>
-  withRole(figures, 'deposit')
-    .filter(({ value }) => value > 0)
-    .flatMap((deposit) => withRole(figures, 'due', 'balance').map(({ value }) => value + deposit.value));
-
-/** What the last amounts of the rows above the first total come to. */
-function sumOfItems(byRow: Figure[][]): number {
-  const lasts = byRow.flatMap((figures) =>
-    figures.filter(({ x }) => x === figures[figures.length - 1]?.x).slice(0, 1),
-  );
-  const end = lasts.findIndex(({ role }) => role && role in LABEL_WEIGHTS);
-  const items = lasts.slice(0, Math.max(0, end)).filter(({ role }) => !role || role === 'discount');
-  return sumOf(items.map(({ value, negative, role }) => (negative || role ? -value : value)));
-}
-
-function rankCandidates(byRow: Figure[][], proofs: VatProof[]): Candidate[] {
+function weighAmounts(byRow: Figure[][], allProofs: VatProof[], labels: Weights): Candidate[] {
   const all = byRow.flat();
   const byValue = new Map<number, Figure[]>();
   for (const figure of all.filter(({ value, role }) => value > 0 && role !== 'aside')) {
     byValue.set(figure.value, [...(byValue.get(figure.value) ?? []), figure]);
   }
-  const settled = settledAmounts(all);
-  const beforeDeposit = amountsBeforeDeposit(all);
+  const paid = [...settledAmounts(all), ...amountsBeforeDeposit(all)];
   const items = sumOfItems(byRow);
 
-  const candidates = [...byValue].map(([value, figures]) => {
-    const roles = figures.map(({ role }) => role);
-    const label = Math.max(
-      strongest(LABEL_WEIGHTS, roles),
-      strongest(
-        COLUMN_WEIGHTS,
-        figures.map(({ role, columnRole }) => (role ? null : columnRole)),
-      ),
-    );
-    const taxed = proofsOf(value, proofs);
+  return [...byValue].map(([value, figures]) => {
+    const proofs = proofsOf(value, allProofs);
+    const label = strongest(labels, figures);
+    const payment = strongest(PAYMENTS, figures);
     const sums =
-      SUM_WEIGHT *
-        [taxed.length > 0, settled.includes(value), beforeDeposit.includes(value)].filter(Boolean).length +
-      (value === items ? ITEMS_WEIGHT : 0);
-    const isRepeated = new Set(figures.map(({ row }) => row)).size > 1;
-    return {
-      value,
-      figures,
-      label,
-      sums,
-      taxed,
-      score: label + sums + strongest(PAYMENT_WEIGHTS, roles) + Number(isRepeated) / 2,
-    };
+      (proofs.length > 0 ? SUM : 0) + (paid.includes(value) ? SUM : 0) + (value === items ? SUM_OF_ITEMS : 0);
+    const repeated = figures.some(({ row }) => row !== figures[0]?.row) ? REPEATED : 0;
+    return { value, figures, proofs, label, payment, sums, score: label + payment + sums + repeated };
   });
-
-  // The amount before tax, or one rate's share, is part of a larger total whatever it is called.
-  const wholes = candidates.filter(({ score }) => score > SUM_WEIGHT + 1 || score === SUM_WEIGHT);
-  const isPart = ({ value, taxed, label }: (typeof candidates)[number]) =>
-    wholes.some(
-      (whole) =>
-        whole.value > value &&
-        (whole.label >= ENOUGH || label < ENOUGH) &&
-        whole.taxed.some(
-          ({ vat, parts }) =>
-            (value + vat === whole.value && taxed.every((own) => own.vat !== vat)) ||
-            (parts.length > 1 && taxed.some((own) => parts.includes(own.vat))),
-        ),
-    );
-  return candidates
-    .filter((candidate) => candidate.score > 0 && !isPart(candidate))
-    .sort((a, b) => b.score - a.score || b.value - a.value);
 }
 
-const looksAlike = (a: number, b: number): boolean => distance(String(a), String(b)) === 1;
+const isNamed = ({ label, payment }: Candidate): boolean => label + payment >= 1;
+
+/** The amount before tax, or one rate's share, is part of a larger total whatever it is called. */
+function isPartOf(part: Candidate, whole: Candidate): boolean {
+  if (whole.value <= part.value || part.payment > whole.payment || (isNamed(part) && !isNamed(whole)))
+    return false;
+  return whole.proofs.some(
+    ({ vat, parts }) =>
+      part.value + vat === whole.value ||
+      (parts.length > 1 && part.proofs.some((own) => parts.includes(own.vat))),
+  );
+}
+
+/** Nothing confirms it, and it is hard to read or one digit away from what was paid or what the VAT comes to. */
+function seemsMisread(
+  { value, figures, label, score }: Candidate,
+  rivals: Candidate[],
+  proofs: VatProof[],
+): boolean {
+  if (score > label) return false;
+  const others = [
+    ...rivals.filter(isNamed).map((rival) => rival.value),
+    ...proofs.filter(({ slack }) => slack <= 1).map(({ gross }) => gross),
+  ];
+  return (
+    !figures.some(({ clear, confidence }) => clear && confidence >= LEGIBLE) ||
+    others.some((other) => distance(String(other), String(value)) === 1)
+  );
+}
+
+/** With the true total out of the picture, an item's own VAT or the sum before tax still looks right. */
+function seemsIncomplete(best: Candidate, rivals: Candidate[], proofs: VatProof[]): boolean {
+  if (!isNamed(best)) return rivals.some((rival) => rival.proofs.length > 0);
+  const isBase = proofs.some(
+    ({ vat, gross, slack }) => vat > 0 && Math.abs(gross - vat - best.value) <= slack && slack > 0,
+  );
+  return isBase && best.proofs.length === 0 && best.payment === 0;
+}
 
 /** The amount that labels, payments and sums agree on; `null` rather than a guess. */
 export function readTotal(
   byRow: Figure[][],
   proofs: VatProof[],
+  foldedText: string,
 ): { value: number; figures: Figure[]; sure: boolean } | null {
-  const [best, ...rivals] = rankCandidates(byRow, proofs);
-  if (!best || best.score < ENOUGH) return null;
-
-  const { value, figures, label, sums, score } = best;
-  if (sums === 0) {
-    const isLegible =
-      score > label || figures.some(({ clear, confidence }) => clear && confidence >= LEGIBLE);
-    const isMisread =
-      score - label < 1 &&
-      [
-        ...rivals.filter((rival) => rival.score >= 2).map((rival) => rival.value),
-        ...proofs.filter(({ slack, vat }) => slack <= 1 && vat > 0).map(({ gross }) => gross),
-      ].some((other) => looksAlike(other, value));
-    if (!isLegible || isMisread) return null;
-  }
-  // An item's own VAT adds up too, on a page whose total is out of the picture.
-  const isNamed = label > 1 || withRole(figures, 'paid', 'cash').length > 0;
+  const isUntaxed = proofs.length === 0 && WITHOUT_VAT.test(foldedText);
+  const candidates = weighAmounts(byRow, proofs, isUntaxed ? { ...LABELS, net: ENOUGH } : LABELS).filter(
+    ({ score }) => score >= 2,
+  );
+  const [best, ...rivals] = candidates
+    .filter((part) => !candidates.some((whole) => isPartOf(part, whole)))
+    .sort((a, b) => b.score - a.score || b.value - a.value);
   if (
-    !isNamed &&
-    byRow.flat().some((other) => other.clear && !other.role && other.value > value && other.value !== 2000)
+    !best ||
+    best.score < ENOUGH ||
+    seemsMisread(best, rivals, proofs) ||
+    seemsIncomplete(best, rivals, proofs)
   )
     return null;
 
+  const { value, figures, score } = best;
   return { value, figures, sure: score >= CERTAIN && score - (rivals[0]?.score ?? 0) >= 2 };
 }

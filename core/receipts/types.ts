@@ -12,7 +12,7 @@ export interface TextBox {
   height: number;
   /** How much y grows with x along the text: not zero on a skewed or crumpled page. */
   slope: number;
-  /** From 0 to 1, of its least certain character. */
+  /** From 0 to 1. */
   confidence: number;
 }
 

@@ -70,6 +70,15 @@ async function isUpsideDown(models: Models, image: GreyImage, lines: Strip[]): P
   return lead > 0;
 }
 
+/** One unsure digit spoils a number, while words survive an unsure letter. */
+function confidenceOf(text: string, confidences: number[]): number {
+  const characters = text.replaceAll(' ', '');
+  const ofDigits = confidences.filter(
+    (_, at) => /\d/.test(characters.charAt(at)) && !/[a-z]/i.test(characters.charAt(at - 1)),
+  );
+  return ofDigits.length > 1 ? Math.min(...ofDigits) : sum(confidences) / confidences.length;
+}
+
 export async function readImage(photo: GreyImage): Promise<TextPage> {
   const models = await loadModels();
   const { image, lines, angle } = await locateText(models, photo);
@@ -86,7 +95,7 @@ export async function readImage(photo: GreyImage): Promise<TextPage> {
       width: line.length,
       height: line.thickness,
       slope: Math.tan(line.angle - angle),
-      confidence: Math.min(...confidences),
+      confidence: confidenceOf(text, confidences),
     });
   }
   return page;

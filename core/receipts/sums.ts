@@ -1,0 +1,30 @@
+import { sumOf, withRole, type Figure } from './figures';
+
+/** Tendered − change, for one payment or for all of them together. */
+export function settledAmounts(figures: Figure[]): number[] {
+  const payments = [
+    ...new Map(withRole(figures, 'cash', 'paid').map(({ row, value }) => [row, value])).values(),
+  ].filter(Boolean);
+  const changes = withRole(figures, 'change').filter(({ value }) => value > 0);
+  const together = payments.length > 1 ? [sumOf(payments)] : [];
+  if (changes.length === 0) return together;
+  return [...payments, ...together].flatMap((tendered) => changes.map(({ value }) => tendered - value));
+}
+
+/** Deposit + what is left to pay. */
+export const amountsBeforeDeposit = (figures: Figure[]): number[] =>
+  withRole(figures, 'deposit')
+    .filter(({ value }) => value > 0)
+    .flatMap((deposit) => withRole(figures, 'due', 'balance').map(({ value }) => value + deposit.value));
+
+/** What the last amounts of the rows above the first total come to. */
+export function sumOfItems(byRow: Figure[][]): number {
+  const lasts = byRow.flatMap(
+    (figures) => figures.find(({ x }) => x === figures[figures.length - 1]?.x) ?? [],
+  );
+  const [firstTotal] = withRole(lasts, 'subtotal', 'total', 'gross', 'due');
+  const items = lasts.filter(
+    ({ role, row }) => row < (firstTotal?.row ?? 0) && (!role || role === 'discount'),
+  );
+  return sumOf(items.map(({ value, negative, role }) => (negative || role ? -value : value)));
+}
