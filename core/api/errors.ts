@@ -57,6 +57,8 @@ export const ERROR_STATUSES = {
   clientHasInvoices: 409,
   paymentTooLarge: 422,
   invoiceCancelled: 409,
+  depositDeducted: 409,
+  futureDate: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

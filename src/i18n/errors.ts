@@ -57,6 +57,8 @@ export const fr: Record<ErrorCode, string> = {
   clientHasInvoices: 'Ce client a des factures, à conserver : il ne peut pas être supprimé.',
   paymentTooLarge: 'Ce paiement dépasse le reste à payer.',
   invoiceCancelled: 'Cette facture a été annulée par un avoir.',
+  depositDeducted: 'Cet acompte est déduit de la facture finale. Annulez d’abord celle-ci.',
+  futureDate: 'Cette date n’est pas encore passée.',
 };
 
 export const en: typeof fr = {
@@ -109,4 +111,6 @@ export const en: typeof fr = {
   clientHasInvoices: 'This client has invoices, which must be kept, and so cannot be deleted.',
   paymentTooLarge: 'This payment is more than the amount outstanding.',
   invoiceCancelled: 'This invoice was cancelled by a credit note.',
+  depositDeducted: 'This deposit is deducted from the final invoice. Cancel that one first.',
+  futureDate: 'This date is in the future.',
 };

@@ -1,3 +1,5 @@
-import type { Handler } from '../http/handler';
+import { invoiceDeliveryHandlers } from './deliver';
+import { issuingHandlers } from './issue';
+import { paymentHandlers } from './payments';
 
-export const invoiceHandlers: Handler[] = [];
+export const invoiceHandlers = [...issuingHandlers, ...paymentHandlers, ...invoiceDeliveryHandlers];

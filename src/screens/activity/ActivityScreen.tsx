@@ -1,5 +1,78 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { quoteFigures } from '../../../core/activity/activity';
+import { periodOf } from '../../../core/calendar/periods';
+import { totalOutstanding } from '../../../core/invoices/balance';
+import { FigureTile } from '../../components/FigureTile';
+import { PeriodPicker } from '../../components/PeriodPicker';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { Stack } from '../../components/Stack';
+import { useToday } from '../../components/useToday';
+import { useInvoices } from '../../data/invoices';
+import { useQuotes } from '../../data/quotes';
+import { useFormat } from '../../i18n/useFormat';
+import type { ScreenProps, StackParams } from '../../navigation/routes';
+import { ActivityChart } from './ActivityChart';
 
-export function ActivityScreen() {
-  return <Screen title="Activity" />;
+const UNKNOWN = '–';
+
+export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
+  const { t } = useTranslation();
+  const { money, percent } = useFormat();
+  const today = useToday();
+  const [period, setPeriod] = useState(() => periodOf('month', today));
+  const { quotes, ready } = useQuotes();
+  const owed = useInvoices();
+  const figures = useMemo(() => quoteFigures(quotes, period), [quotes, period]);
+  const { issued, accepted, quotedAmount, acceptanceRate } = figures;
+  const opening = (figure: StackParams['ActivityRecords']['figure']) => () =>
+    navigation.navigate('ActivityRecords', { figure, period });
+
+  return (
+    <Screen title={t('activity.title')}>
+      <PeriodPicker value={period} onChange={setPeriod} />
+      {ready ? (
+        <>
+          <Stack row>
+            <FigureTile
+              icon="chart-line"
+              tone="money"
+              label={t('activity.quotedAmount')}
+              value={money(quotedAmount)}
+              detail={t('activity.beforeTax')}
+              onPress={opening('quoted')}
+            />
+            <FigureTile
+              icon="send-outline"
+              tone="info"
+              label={t('activity.figures.quoted')}
+              value={String(issued.length)}
+              onPress={opening('quoted')}
+            />
+          </Stack>
+          <Stack row>
+            <FigureTile
+              icon="check-decagram-outline"
+              label={t('activity.acceptanceRate')}
+              value={acceptanceRate === null ? UNKNOWN : percent(acceptanceRate)}
+              detail={t('activity.acceptedOf', { accepted: accepted.length, issued: issued.length })}
+              onPress={opening('accepted')}
+            />
+            <FigureTile
+              icon="timer-sand"
+              tone="warning"
+              label={t('activity.figures.outstanding')}
+              value={owed.ready ? money(totalOutstanding(owed.invoices)) : UNKNOWN}
+              detail={t('activity.allInvoices')}
+              onPress={opening('outstanding')}
+            />
+          </Stack>
+          <ActivityChart period={period} figures={figures} />
+        </>
+      ) : (
+        <Skeleton />
+      )}
+    </Screen>
+  );
 }

@@ -3,6 +3,7 @@ import type { Client } from '../../../core/records/client';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormText } from '../../components/fields/FormFields';
+import { MissingRecord } from '../../components/MissingRecord';
 import { Screen } from '../../components/Screen';
 import { toast } from '../../components/toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
@@ -10,7 +11,6 @@ import { useUpgradePrompt } from '../../components/useUpgradePrompt';
 import { useClient, useClientActions } from '../../data/clients';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClientFields, useClientForm } from './ClientFields';
-import { MissingClient } from './MissingClient';
 
 function ClientForm({ client }: { client: Client | null }) {
   const { t } = useTranslation();
@@ -55,7 +55,12 @@ function ClientForm({ client }: { client: Client | null }) {
 }
 
 export function ClientFormScreen({ route }: ScreenProps<'ClientForm'>) {
+  const { t } = useTranslation();
   const clientId = route.params?.clientId;
   const { client, ready } = useClient(clientId);
-  return clientId && !client ? <MissingClient gone={ready} /> : <ClientForm client={client} />;
+  return clientId && !client ? (
+    <MissingRecord title={t('clients.one')} gone={ready} />
+  ) : (
+    <ClientForm client={client} />
+  );
 }

@@ -5,6 +5,7 @@ import { recipientOf, type Client } from '../../../core/records/client';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { QuoteCard } from '../../components/QuoteCard';
+import { MissingRecord } from '../../components/MissingRecord';
 import { Screen } from '../../components/Screen';
 import { useListProps } from '../../components/screenLayout';
 import { SectionLabel } from '../../components/Section';
@@ -14,8 +15,8 @@ import { useClient, useClientActions } from '../../data/clients';
 import { useQuoteActions, useQuotes } from '../../data/quotes';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ClientInvoices } from './ClientInvoices';
 import { ContactCard } from './ContactCard';
-import { MissingClient } from './MissingClient';
 
 function ClientDetail({ client }: { client: Client }) {
   const { t } = useTranslation();
@@ -67,6 +68,7 @@ function ClientDetail({ client }: { client: Client }) {
         ListHeaderComponent={
           <>
             <ContactCard client={client} />
+            <ClientInvoices clientId={client.id} />
             <SectionLabel title={t('common.tabs.Quotes')} detail={String(quotes.length)} />
           </>
         }
@@ -81,6 +83,7 @@ function ClientDetail({ client }: { client: Client }) {
 }
 
 export function ClientScreen({ route }: ScreenProps<'Client'>) {
+  const { t } = useTranslation();
   const { client, ready } = useClient(route.params.clientId);
-  return client ? <ClientDetail client={client} /> : <MissingClient gone={ready} />;
+  return client ? <ClientDetail client={client} /> : <MissingRecord title={t('clients.one')} gone={ready} />;
 }

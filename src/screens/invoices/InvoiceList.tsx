@@ -1,3 +1,83 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { isLive, stateOn, totalOutstanding } from '../../../core/invoices/balance';
+import type { Invoice } from '../../../core/records/invoice';
+import { searchMatcher, searchTextOnce } from '../../../core/text/search';
+import { FilterChips } from '../../components/ChoiceChips';
+import { EmptyState, NoResults } from '../../components/EmptyState';
+import { useListProps } from '../../components/screenLayout';
+import { SearchBox } from '../../components/SearchBox';
+import { SectionLabel } from '../../components/Section';
+import { Skeleton } from '../../components/Skeleton';
+import { useToday } from '../../components/useToday';
+import { useInvoices } from '../../data/invoices';
+import { useFormat } from '../../i18n/useFormat';
+import { InvoiceCard } from './InvoiceCard';
+
+const FILTERS = ['all', 'unpaid', 'partial', 'overdue', 'paid'] as const;
+type Filter = (typeof FILTERS)[number];
+
+const searchTextOf = searchTextOnce(({ number, quoteNumber, title, recipient }: Invoice) => [
+  number,
+  quoteNumber,
+  title,
+  recipient?.name,
+  recipient?.company,
+]);
+
+/** An overdue invoice is still unpaid or partial, and shows under both. */
+const passes = (invoice: Invoice, filter: Filter, today: string): boolean =>
+  filter === 'all' || stateOn(invoice, today) === filter || (isLive(invoice) && invoice.status === filter);
+
 export function InvoiceList() {
-  return null;
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const today = useToday();
+  const listProps = useListProps();
+  const { invoices, ready } = useInvoices();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+  const groups = useMemo(() => {
+    const matches = searchMatcher(query);
+    const found = invoices.filter((invoice) => matches(searchTextOf(invoice)));
+    return new Map(FILTERS.map((value) => [value, found.filter((invoice) => passes(invoice, value, today))]));
+  }, [invoices, query, today]);
+  const shown = groups.get(filter) ?? [];
+
+  const header = (
+    <>
+      <SearchBox value={query} onChange={setQuery} placeholder={t('invoices.list.search')} />
+      <FilterChips
+        label={t('invoices.list.filter')}
+        options={FILTERS.map((value) => ({
+          value,
+          label: t(`invoices.filters.${value}`),
+          count: groups.get(value)?.length,
+        }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      <SectionLabel title={t('invoices.outstanding')} detail={money(totalOutstanding(shown))} />
+    </>
+  );
+  const firstUse = ready ? (
+    <EmptyState
+      icon="receipt-text-outline"
+      title={t('invoices.list.emptyTitle')}
+      message={t('invoices.list.emptyMessage')}
+    />
+  ) : (
+    <Skeleton />
+  );
+
+  return (
+    <FlatList
+      {...listProps}
+      data={shown}
+      renderItem={({ item }) => <InvoiceCard invoice={item} />}
+      ListHeaderComponent={invoices.length > 0 ? header : null}
+      ListEmptyComponent={invoices.length > 0 ? <NoResults /> : firstUse}
+    />
+  );
 }

@@ -1,5 +1,122 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { creditInvoice } from '../../../core/api/invoices';
+import { daysBetween } from '../../../core/calendar/days';
+import { isLive, outstandingOf, refundDueOf, stateOn } from '../../../core/invoices/balance';
+import type { Invoice } from '../../../core/records/invoice';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { confirm } from '../../components/dialogs';
 import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { toast } from '../../components/toast';
+import { useToday } from '../../components/useToday';
+import { useCall } from '../../data/calls';
+import { useFormat } from '../../i18n/useFormat';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { CoolingOffNotice } from './CoolingOffNotice';
+import { InvoiceGate } from './InvoiceGate';
+import { InvoiceLinks } from './InvoiceLinks';
+import { InvoiceSummary, InvoiceTotals } from './InvoiceSummary';
+import { PaymentList } from './PaymentList';
+import { PaymentSheet } from './PaymentSheet';
 
-export function InvoiceScreen() {
-  return <Screen title="Invoice" />;
+function CreditButton({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const crediting = useCall(creditInvoice);
+
+  async function credit() {
+    const isSure = await confirm({
+      title: t('invoices.credit.title', { number: invoice.number }),
+      message: t('invoices.credit.message'),
+      confirmLabel: t('invoices.credit.confirm'),
+      cancelLabel: t('invoices.credit.keep'),
+      destructive: true,
+    });
+    if (isSure) navigation.push('Invoice', await crediting.mutateAsync({ invoiceId: invoice.id }));
+  }
+
+  return (
+    <Button
+      variant="danger"
+      label={t('invoices.credit.action')}
+      loading={crediting.isPending}
+      onPress={() => void credit().catch(toast.error)}
+    />
+  );
 }
+
+function InvoiceDetail({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const today = useToday();
+  const navigation = useAppNavigation();
+  const [isPaying, setPaying] = useState(false);
+  const invoiceId = invoice.id;
+  const isOwed = outstandingOf(invoice) > 0;
+  const refund = refundDueOf(invoice);
+
+  return (
+    <Screen
+      title={invoice.number}
+      subtitle={t(`invoices.kinds.${invoice.kind}`)}
+      footer={
+        isOwed && (
+          <Button icon="cash-plus" label={t('invoices.payment.record')} onPress={() => setPaying(true)} />
+        )
+      }
+    >
+      {stateOn(invoice, today) === 'overdue' && (
+        <Banner
+          tone="warning"
+          title={t('invoices.late', { count: daysBetween(invoice.dueDate, today) })}
+          actions={[
+            {
+              label: t('invoices.remind'),
+              onPress: () => navigation.navigate('SendInvoice', { invoiceId, reminder: true }),
+            },
+          ]}
+        />
+      )}
+      {refund > 0 && (
+        <Banner
+          tone="warning"
+          title={t('invoices.refund.title', { amount: money(refund) })}
+          message={t('invoices.refund.message')}
+        />
+      )}
+      <InvoiceSummary invoice={invoice} />
+      <Stack row>
+        <Button
+          grow
+          variant="secondary"
+          label={t('documents.actions.preview')}
+          onPress={() => navigation.navigate('InvoicePreview', { invoiceId })}
+        />
+        {!invoice.cancelledBy && (
+          <Button
+            grow
+            variant="secondary"
+            icon="send-outline"
+            label={t('common.send')}
+            onPress={() => navigation.navigate('SendInvoice', { invoiceId })}
+          />
+        )}
+      </Stack>
+      {isOwed && <CoolingOffNotice invoice={invoice} />}
+      <PaymentList invoice={invoice} />
+      <InvoiceTotals invoice={invoice} />
+      <InvoiceLinks invoice={invoice} />
+      {isLive(invoice) && <CreditButton invoice={invoice} />}
+      {isPaying && <PaymentSheet invoice={invoice} onClose={() => setPaying(false)} />}
+    </Screen>
+  );
+}
+
+export const InvoiceScreen = ({ route }: ScreenProps<'Invoice'>) => (
+  <InvoiceGate invoiceId={route.params.invoiceId}>
+    {(invoice) => <InvoiceDetail invoice={invoice} />}
+  </InvoiceGate>
+);

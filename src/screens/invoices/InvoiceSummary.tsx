@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { parisDay } from '../../../core/calendar/days';
+import { depositDeduction } from '../../../core/documents/invoice/document';
+import { grandTotal, totalRows } from '../../../core/documents/amounts';
+import { isLive } from '../../../core/invoices/balance';
+import type { Invoice } from '../../../core/records/invoice';
+import { Card } from '../../components/Card';
+import { ChalkLine } from '../../components/ChalkLine';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { TotalRow } from '../../components/TotalsBlock';
+import { useFormat } from '../../i18n/useFormat';
+import { BalanceStrip } from './BalanceStrip';
+import { InvoiceBadge } from './InvoiceBadge';
+
+export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const { longDay } = useFormat();
+  const { recipient, title, sentAt, lastReminderAt } = invoice;
+  const dates = [
+    ['issued', invoice.issueDate],
+    ['due', isLive(invoice) && invoice.dueDate],
+    ['sent', sentAt !== null && parisDay(sentAt)],
+    ['reminded', lastReminderAt !== null && parisDay(lastReminderAt)],
+  ] as const;
+  return (
+    <Card>
+      <Stack row align="flex-start">
+        <Stack grow gap="none">
+          <Text variant="heading">{recipient?.name ?? invoice.number}</Text>
+          {!!title && <Text color="muted">{title}</Text>}
+        </Stack>
+        <InvoiceBadge invoice={invoice} />
+      </Stack>
+      {isLive(invoice) && <BalanceStrip invoice={invoice} />}
+      <Stack gap="xs">
+        {dates.map(
+          ([name, day]) =>
+            day && <TotalRow key={name} label={t(`invoices.dates.${name}`)} value={longDay(day)} />,
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+/** The same rows as the document prints, in the user's language. */
+export function InvoiceTotals({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const { money, locale } = useFormat();
+  const content = { ...invoice, locale };
+  const total = grandTotal(content);
+  return (
+    <Section title={t('invoices.amounts')}>
+      <Card>
+        {totalRows(content, depositDeduction(content)).map(({ label, amount }) => (
+          <TotalRow key={label} label={label} value={money(amount)} />
+        ))}
+        <ChalkLine />
+        <TotalRow main label={total.label} value={money(total.amount)} />
+      </Card>
+    </Section>
+  );
+}

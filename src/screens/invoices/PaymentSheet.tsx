@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ErrorCode } from '../../../core/api/errors';
+import { recordPayment } from '../../../core/api/invoices';
+import { joined } from '../../../core/documents/heading';
+import { outstandingOf } from '../../../core/invoices/balance';
+import { PAYMENT_METHODS, type Invoice } from '../../../core/records/invoice';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { FormDate, FormMoney } from '../../components/fields/FormFields';
+import { Sheet } from '../../components/Sheet';
+import { toast } from '../../components/toast';
+import { useToday } from '../../components/useToday';
+import { useCall } from '../../data/calls';
+import { BalanceStrip } from './BalanceStrip';
+import { CoolingOffNotice } from './CoolingOffNotice';
+
+const FIELD_AT_FAULT: Partial<Record<ErrorCode, 'amount' | 'date'>> = {
+  paymentTooLarge: 'amount',
+  futureDate: 'date',
+};
+
+export function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
+  const { t } = useTranslation();
+  const recording = useCall(recordPayment);
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(recordPayment.input),
+    defaultValues: {
+      invoiceId: invoice.id,
+      amount: outstandingOf(invoice),
+      date: useToday(),
+      method: 'transfer',
+    },
+  });
+  const { value: method, onChange: setMethod } = useController({ control, name: 'method' }).field;
+
+  const submit = handleSubmit((payment) =>
+    recording.mutate(payment, {
+      onSuccess() {
+        onClose();
+        toast.success(t('invoices.payment.recorded'));
+      },
+      onError({ code }) {
+        const field = FIELD_AT_FAULT[code];
+        if (field) setError(field, { message: `errors.${code}` }, { shouldFocus: true });
+      },
+    }),
+  );
+
+  const footer = (
+    <>
+      {recording.error && !FIELD_AT_FAULT[recording.error.code] && <ErrorNotice error={recording.error} />}
+      <Button
+        label={t('invoices.payment.save')}
+        loading={recording.isPending}
+        onPress={() => void submit()}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={t('invoices.payment.record')}
+      subtitle={joined(invoice.number, invoice.recipient?.name ?? null)}
+      dirty={formState.isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
+      <Card>
+        <BalanceStrip invoice={invoice} />
+      </Card>
+      <CoolingOffNotice invoice={invoice} />
+      <FormMoney control={control} name="amount" label={t('invoices.payment.amount')} />
+      <ChoiceChips
+        label={t('invoices.payment.method')}
+        options={PAYMENT_METHODS.map((value) => ({ value, label: t(`invoices.methods.${value}`) }))}
+        value={method}
+        onChange={setMethod}
+      />
+      <FormDate control={control} name="date" label={t('invoices.payment.date')} />
+    </Sheet>
+  );
+}
