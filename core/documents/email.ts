@@ -1,6 +1,6 @@
 import { formatMoney } from '../money/format';
 import { grandTotal } from './amounts';
-import { joined } from './heading';
+import { joined, oneLine } from './heading';
 import { markup } from './html';
 import { documentName, type DocumentModel } from './model';
 import { INK, MUTED, paletteOf } from './palette';
@@ -17,7 +17,7 @@ export function renderEmail(model: DocumentModel, message: string, link?: EmailL
   const { label, amount } = grandTotal(model.content);
   const total = { label, value: formatMoney(amount, locale) };
   const rows = [...model.references.filter(({ value }) => value), total];
-  const contact = joined(business.name, ...business.address.split('\n'), business.phone);
+  const contact = joined(business.name, oneLine(business.address), business.phone);
 
   const row = (fact: typeof total) => markup`<tr>
     <td style="padding:3px 12px 3px 0;color:${MUTED};font-size:14px">${fact.label}</td>

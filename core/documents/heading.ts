@@ -8,6 +8,8 @@ import { WORDING } from './wording';
 
 export const joined = (...parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
 
+export const oneLine = (address: string): string => address.replace(/[ ,]*\n\s*/g, ', ');
+
 const unbroken = (text: string): string => text.replace(/ /g, '\u00a0');
 
 /** « SIRET 732 829 320 00074 », or a SIREN when there are nine digits. */
@@ -36,7 +38,7 @@ export function masthead({ content, kind, references }: DocumentModel, images: D
   return markup`<header class="masthead">
     <div class="issuer">
       <div class="brand">${picture(images, business.logoKey, 'logo', '')}<p class="${business.name.length > 36 ? 'name long' : 'name'}">${business.name}</p></div>
-      <div class="contact">${paragraphs([business.address, joined(unbroken(business.phone), business.email)])}</div>
+      <div class="contact">${paragraphs([oneLine(business.address), joined(unbroken(business.phone), business.email)])}</div>
       <div class="fine">${paragraphs([legalStatus(business, locale), identifiers(business, locale)])}</div>
     </div>
     <div class="identity">

@@ -2,7 +2,7 @@ import { parisDay } from '../../calendar/days';
 import { formatLongDay } from '../../calendar/format';
 import type { Acceptance, QuoteSnapshot } from '../../records/issuedQuote';
 import { panel, paragraphs, picture } from '../blocks';
-import { joined } from '../heading';
+import { joined, oneLine } from '../heading';
 import { markup } from '../html';
 import type { DocumentImages } from '../model';
 import { QUOTE_WORDING } from './wording';
@@ -45,16 +45,13 @@ export function approvalPanels(
   const ownSignature = signature(business.signatureKey);
 
   const client = panel(words.approval, [markup`<p class="fine">${words.approvalText}</p>`, choices, signing]);
-  const issuer = panel(words.issuer, [
-    markup`<p class="fine">${business.ownerName || business.name}</p>`,
-    ownSignature ? markup`<div class="signing">${ownSignature}</div>` : blanks([words.signature]),
-  ]);
+  const issuer = panel(words.issuer, ownSignature ? markup`<div class="signing">${ownSignature}</div>` : blanks([words.signature]));
   return markup`${client}${issuer}`;
 }
 
 export function withdrawalAnnex({ business, locale, number, title }: QuoteSnapshot) {
   const { withdrawal: words, kind } = QUOTE_WORDING[locale];
-  const contact = [business.name, ...business.address.split('\n'), business.email].filter(Boolean).join(', ');
+  const contact = [business.name, oneLine(business.address), business.email].filter(Boolean).join(', ');
   return markup`<section class="annex">
     <h2>${words.title}</h2>
     ${paragraphs(words.notice(contact))}

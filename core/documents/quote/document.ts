@@ -50,7 +50,7 @@ function clauses(snapshot: QuoteSnapshot, acceptance: Acceptance | null): Labell
     { label: words.offer, value: words.offerText(business.validityDays) + labour },
     { label: words.waste, value: wasteStatement },
     { label: words.guarantees, value: isForConsumer(snapshot) ? words.guaranteesText : '' },
-    { label: words.fingerprint, value: acceptance?.contentHash ?? '' },
+    { label: words.fingerprint, value: acceptance?.contentHash.replace(/.{32}/, '$&\n') ?? '' },
   ];
 }
 

@@ -7,6 +7,7 @@ main { padding: 0 var(--gutter); background: #fff; overflow-wrap: anywhere; word
 p, dd, .description { white-space: pre-line; }
 h2, thead th, .group th { font-size: .78rem; font-weight: 600; letter-spacing: .07em; text-transform: uppercase; }
 h2 { color: var(--accent-text); break-after: avoid; }
+.name, .subject { text-wrap: balance; }
 strong { font-weight: 600; }
 .fine { font-size: .84rem; color: var(--muted); }
 
@@ -61,6 +62,7 @@ h1 { line-height: 1.05; }
 .panel { grid-area: first; display: flex; flex-direction: column; gap: .25rem; }
 .panel + .panel { grid-area: second; margin-top: .9rem; }
 .signing { display: flex; align-items: flex-end; justify-content: space-between; gap: 1rem; min-height: 4.6rem; margin-top: auto; }
+.panel + .panel .signing { min-height: 4.2rem; }
 .signature { max-width: min(14rem, 100%); max-height: 4.2rem; }
 .blank { flex: 1; padding-top: .2rem; border-top: .06rem dotted var(--muted); font-size: .78rem; color: var(--muted); }
 .choice { display: flex; gap: .5rem; font-size: .84rem; }

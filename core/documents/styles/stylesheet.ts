@@ -15,7 +15,7 @@ export const FONT_FACES = Object.entries(archivo)
   )
   .join('\n');
 
-const FOOTER_TYPE = `font: 7pt/1.3 Archivo, sans-serif; color: ${MUTED}; vertical-align: top; padding-top: 4mm;`;
+const FOOTER_TYPE = `font: 7pt/1.3 Archivo, sans-serif; color: ${MUTED}; word-spacing: .06em; vertical-align: top; padding-top: 4mm;`;
 
 // The side margins belong to the content, so that a template can print to the paper's edge.
 const pageRules = ({ left, right }: { left: string; right: string }) => `

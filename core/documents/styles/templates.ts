@@ -11,9 +11,7 @@ h1 { display: flex; flex-direction: column; align-items: flex-end; gap: .3rem; m
 .references > div { display: flex; justify-content: space-between; gap: 1.4rem; }
 .client { padding: .95rem 1.2rem; border-radius: .6rem; background: var(--tint); }
 .job { padding-top: .6rem; }
-.lines thead th { background: var(--accent); color: var(--on-accent); }
-.lines thead th:first-child { border-radius: .45rem 0 0 .45rem; }
-.lines thead th:last-child { border-radius: 0 .45rem .45rem 0; }
+.lines thead tr { background: var(--accent); color: var(--on-accent); clip-path: inset(0 round .45rem); }
 .lines .group > * { padding-block: .85rem .15rem; font-weight: 600; color: var(--accent-text); }
 .line td { border-bottom: .06rem solid var(--rule); }
 .grand { border-radius: .45rem; background: var(--accent); color: var(--on-accent); }
@@ -55,7 +53,6 @@ const BANNER = `
 html { --top: 0rem; }
 .masthead { --muted: var(--on-accent); margin: 0 calc(-1 * var(--gutter)); padding: calc(.55 * var(--gutter) + .8rem) var(--gutter) 1.9rem; background: var(--accent); color: var(--on-accent); border-bottom: .45rem solid var(--ink); }
 .logo { padding: .4rem; background: #fff; }
-.brand .name { text-transform: uppercase; letter-spacing: .005em; }
 .identity { max-width: 24rem; text-align: right; }
 h1 { display: flex; flex-direction: column; align-items: flex-end; gap: .3rem; margin-bottom: .7rem; }
 .kind { font-size: 3.4rem; font-weight: 800; line-height: .95; letter-spacing: -.01em; text-transform: uppercase; }
@@ -70,8 +67,8 @@ h2, thead th, .group th, .client .name { font-weight: 800; }
 .lines tbody:last-child .line:last-child td { border-bottom: .2rem solid var(--ink); }
 .totals .grand { background: var(--ink); color: #fff; font-weight: 800; }
 .grand dt { letter-spacing: .05em; text-transform: uppercase; }
-.panel { padding: .85rem 1.1rem; background: #f4f5f6; }
-.panel:last-child { border: .16rem solid var(--ink); background: none; }
+.panel { padding: .85rem 1.1rem; border: .2rem solid var(--ink); }
+.panel + .panel { border: 0; background: var(--tint); }
 .panel h2 { color: var(--ink); }
 `;
 
