@@ -3,9 +3,10 @@ import type { Endpoint, InputOf } from '../../core/api/endpoint';
 import { businessFileKeys } from '../../core/documents/frozenMedia';
 import type { QuoteSources } from '../../core/documents/quote/snapshot';
 import { isLocked } from '../../core/quotes/states';
-import { BLANK_BUSINESS, SINGLETON_ID } from '../../core/records/business';
+import { SINGLETON_ID } from '../../core/records/business';
 import type { Acceptance } from '../../core/records/issuedQuote';
 import type { Quote } from '../../core/records/quote';
+import { useBusiness } from './business';
 import { useCall } from './calls';
 import { useMedia } from './media';
 import { useRecord, useWriter } from './records';
@@ -18,13 +19,13 @@ export interface QuoteFile extends QuoteSources {
 /** A quote with the records that its document is made from. */
 export function useQuoteFile(quote: Quote): QuoteFile {
   const reads = {
-    business: useRecord('business', SINGLETON_ID),
+    business: useBusiness(),
     client: useRecord('clients', quote.clientId),
     issued: useRecord('issuedQuotes', quote.number && quote.id),
     acceptance: useRecord('acceptances', isLocked(quote) ? quote.id : null),
   };
   const ready = Object.values(reads).every((read) => read.ready);
-  const business = reads.business.record ?? BLANK_BUSINESS;
+  const { business } = reads.business;
   const client = reads.client.record;
   const issued = reads.issued.record;
   const acceptance = reads.acceptance.record;

@@ -5,7 +5,6 @@ export const fr = {
     sendAgain: 'Renvoyer',
     decline: 'Marquer comme refusé',
     backToQuote: 'Revenir au devis',
-    reviewed: 'J’ai vérifié ce devis',
   },
   preview: {
     title: 'Aperçu',
@@ -133,7 +132,6 @@ export const en: typeof fr = {
     sendAgain: 'Send again',
     decline: 'Mark as declined',
     backToQuote: 'Back to the quote',
-    reviewed: 'I have checked this quote',
   },
   preview: {
     title: 'Preview',

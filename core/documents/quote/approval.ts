@@ -45,7 +45,10 @@ export function approvalPanels(
   const ownSignature = signature(business.signatureKey);
 
   const client = panel(words.approval, [markup`<p class="fine">${words.approvalText}</p>`, choices, signing]);
-  const issuer = panel(words.issuer, ownSignature ? markup`<div class="signing">${ownSignature}</div>` : blanks([words.signature]));
+  const issuer = panel(
+    words.issuer,
+    ownSignature ? markup`<div class="signing">${ownSignature}</div>` : blanks([words.signature]),
+  );
   return markup`${client}${issuer}`;
 }
 

@@ -16,13 +16,21 @@ const number = 'Q-2027-0001';
 
 const first = freshSnapshot({ quote: draft, business, client }, ISSUED_ON);
 const snapshot = quoteSnapshotSchema.parse({ ...first, number, business: withFrozenKeys(first.business) });
-const quote = { ...draft, number, status: 'sent', sentAt: Date.parse(ISSUED_ON), validUntil: first.validUntil };
+const quote = {
+  ...draft,
+  number,
+  status: 'sent',
+  sentAt: Date.parse(ISSUED_ON),
+  validUntil: first.validUntil,
+};
 const sent = { quote, business, client, issued: { snapshot, clientId: client.id } };
 const withQuote = (change) => ({ ...sent, quote: { ...quote, ...change } });
 
 test('the signed content is the same before and after issuing', () => {
   expect(signedContent(first)).toBe(signedContent(snapshot));
-  expect(signedContent({ ...first, recipient: { ...first.recipient, name: ` ${client.name} ` } })).toBe(signedContent(snapshot));
+  expect(signedContent({ ...first, recipient: { ...first.recipient, name: ` ${client.name} ` } })).toBe(
+    signedContent(snapshot),
+  );
 });
 
 test.each([
@@ -35,7 +43,11 @@ test.each([
 });
 
 test('a sent quote keeps its frozen copy when the profile or client changes, until it is sent again', () => {
-  const moved = { ...sent, business: { ...business, vatMode: 'exempt' }, client: { ...client, address: 'Brest' } };
+  const moved = {
+    ...sent,
+    business: { ...business, vatMode: 'exempt' },
+    client: { ...client, address: 'Brest' },
+  };
   expect(shownSnapshot(moved, LATER)).toBe(snapshot);
   expect(nextMove(moved, LATER)).toBeNull();
   expect(outgoingSnapshot(moved, LATER)).toMatchObject({ issueDate: LATER, recipient: { address: 'Brest' } });
@@ -51,17 +63,25 @@ test('an edit, or another client, makes a new revision dated today', () => {
 test('sending again renews only a quote that is closed, and never a signed one', () => {
   expect(outgoingSnapshot(sent, LATER)).toBe(snapshot);
   expect(outgoingSnapshot(sent, '2027-03-01').validUntil).toBe('2027-03-31');
-  expect(outgoingSnapshot({ ...withQuote({ status: 'accepted' }), business: BLANK_BUSINESS }, LATER)).toBe(snapshot);
+  expect(outgoingSnapshot({ ...withQuote({ status: 'accepted' }), business: BLANK_BUSINESS }, LATER)).toBe(
+    snapshot,
+  );
 });
 
 test('progress shows no step that did not happen', () => {
   const steps = (change, day = LATER) => milestones({ ...quote, ...change }, day).map(({ status }) => status);
   expect(steps({})).toEqual(['draft', 'sent', 'viewed', 'accepted']);
   expect(steps({ status: 'accepted', sentAt: null, acceptedAt: 1 })).toEqual(['draft', 'accepted']);
-  expect(steps({ status: 'declined', declinedAt: 1 }, '2027-03-01')).toEqual(['draft', 'sent', 'declined', 'expired']);
+  expect(steps({ status: 'declined', declinedAt: 1 }, '2027-03-01')).toEqual([
+    'draft',
+    'sent',
+    'declined',
+    'expired',
+  ]);
 });
 
-const lines = (count, euros = 1, fields = {}) => Array.from({ length: count }, () => sampleLine('Work', 1, euros, { vatRate: 0, ...fields }));
+const lines = (count, euros = 1, fields = {}) =>
+  Array.from({ length: count }, () => sampleLine('Work', 1, euros, { vatRate: 0, ...fields }));
 
 test.each([
   [[], { lines: lines(LIMITS.quoteLines) }],
@@ -75,5 +95,7 @@ test.each([
   [['recipientNeeded'], { recipient: null }],
 ])('the obstacles to sending are %j (%#)', (obstacles, change) => {
   const changed = { ...draft, ...change };
-  expect(obstaclesTo(changed, freshSnapshot({ quote: changed, business, client: null }, LATER))).toEqual(obstacles);
+  expect(obstaclesTo(changed, freshSnapshot({ quote: changed, business, client: null }, LATER))).toEqual(
+    obstacles,
+  );
 });

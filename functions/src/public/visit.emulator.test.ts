@@ -48,7 +48,10 @@ test('an unknown or cut link gets a polite 404, and a view never recreates a quo
   await send();
   const { publicToken } = await stored();
   for (const path of ['/', `/${'0'.repeat(32)}`, `/${publicToken.slice(0, 20)}`]) {
-    expect(await visit('', { path })).toMatchObject({ status: 404, body: expect.stringContaining('could not find') });
+    expect(await visit('', { path })).toMatchObject({
+      status: 404,
+      body: expect.stringContaining('could not find'),
+    });
   }
   await account.ref('quotes', quoteId).delete();
   await answerVisit({ method: 'GET', path: `/${publicToken}/seen`, locale: 'en' }, services);

@@ -40,7 +40,8 @@ test('a signature over other content is refused, and takes no number', async () 
 
 test('nothing, a blank or a dot is no signature, but one straight stroke is', async () => {
   const owner = await quotingAccount();
-  const signWith = async (png) => signAs(owner, owner.quoteId, { signatureBase64: (await png).toString('base64') });
+  const signWith = async (png) =>
+    signAs(owner, owner.quoteId, { signatureBase64: (await png).toString('base64') });
   for (const png of [Buffer.alloc(0), drawnPng(''), drawnPng('M50 50h1')]) {
     await expect(signWith(png)).rejects.toThrow('signatureNeeded');
   }
@@ -51,7 +52,9 @@ test('nothing, a blank or a dot is no signature, but one straight stroke is', as
 test('of two people signing at once, one is recorded', async () => {
   const owner = await quotingAccount();
   const names = ['Claire', 'Paul'];
-  const outcomes = await Promise.allSettled(names.map((signerName) => signAs(owner, owner.quoteId, { signerName })));
+  const outcomes = await Promise.allSettled(
+    names.map((signerName) => signAs(owner, owner.quoteId, { signerName })),
+  );
   const { signerName } = await owner.account.require('acceptances', owner.quoteId);
   expect(names.filter((_, index) => outcomes[index].status === 'fulfilled')).toEqual([signerName]);
 });
@@ -63,8 +66,12 @@ test('an edit signed on the phone is what the link and the signed copy show', as
   await signAs(owner, owner.quoteId);
   await owner.call(sendSignedQuote, owner.letter);
 
-  expect((await owner.visit()).body).toMatch(/accepted by Claire Fontaine on 3 March 2025.*Bedroom and hall/s);
-  expect(String(owner.post.sent[1].attachments[0].bytes)).toMatch(/Bedroom and hall.*Signed on 3 March 2025/s);
+  expect((await owner.visit()).body).toMatch(
+    /accepted by Claire Fontaine on 3 March 2025.*Bedroom and hall/s,
+  );
+  expect(String(owner.post.sent[1].attachments[0].bytes)).toMatch(
+    /Bedroom and hall.*Signed on 3 March 2025/s,
+  );
   expect((await owner.stored()).status).toBe('accepted');
 });
 
@@ -100,6 +107,9 @@ test('the daily job expires pages of quotes past their last day, whatever one of
   await expect(expireQuotes(services)).rejects.toThrow('1 documents failed');
   await account.ref('quotes', '0-broken').delete();
   const quotes = await account.list('quotes');
-  expect(quotes.filter(({ status }) => status !== 'expired').map(({ id }) => id)).toEqual(['last-day', 'signed']);
+  expect(quotes.filter(({ status }) => status !== 'expired').map(({ id }) => id)).toEqual([
+    'last-day',
+    'signed',
+  ]);
   expect(await account.get('quotes', 'declined')).toMatchObject({ declinedAt: 1 });
 });

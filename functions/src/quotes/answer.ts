@@ -21,7 +21,7 @@ async function readSignature(base64: string) {
   if (!file || file.type === 'application/pdf') throw new AppError('signatureNeeded');
   const { default: sharp } = await import('sharp');
   const { data, info } = await sharp(file.bytes)
-    .trim()
+    .trim({ background: 'transparent' })
     .flatten({ background: 'white' })
     .raw()
     .toBuffer({ resolveWithObject: true })

@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { followUpQuote, issueQuoteLink, issueQuotePdf, markQuoteShared, sendQuote } from '../../../core/api/documents';
+import {
+  followUpQuote,
+  issueQuoteLink,
+  issueQuotePdf,
+  markQuoteShared,
+  sendQuote,
+} from '../../../core/api/documents';
 import { DAY_MS } from '../../../core/calendar/days';
 import { LIMITS } from '../../../core/limits';
 import { isFollowUpDue } from '../../../core/quotes/states';
@@ -14,7 +20,12 @@ test('sending numbers the quote, recomputes its totals, and mails the link with 
   await send();
 
   const quote = await stored();
-  expect(quote).toMatchObject({ number: 'Q-2025-0001', status: 'sent', validUntil: '2025-04-02', totals: { ttc: 36000 } });
+  expect(quote).toMatchObject({
+    number: 'Q-2025-0001',
+    status: 'sent',
+    validUntil: '2025-04-02',
+    totals: { ttc: 36000 },
+  });
   expect(post.sent).toMatchObject([
     { to: client.email, replyTo: SAMPLE_BUSINESS.email, attachments: [{ name: 'Quote-Q-2025-0001.pdf' }] },
   ]);
@@ -27,7 +38,9 @@ test('50 quotes issued at once, some of them twice, get consecutive numbers', as
   const { call, put, account, client } = await quotingAccount();
   const quotes = Array.from({ length: 50 }, () => sampleQuote({ client }));
   await put('quotes', ...quotes);
-  await Promise.all([...quotes, ...quotes.slice(0, 5)].map(({ id }) => call(issueQuoteLink, { quoteId: id })));
+  await Promise.all(
+    [...quotes, ...quotes.slice(0, 5)].map(({ id }) => call(issueQuoteLink, { quoteId: id })),
+  );
 
   const numbers = (await account.list('issuedQuotes')).map(({ snapshot }) => snapshot.number).sort();
   expect(numbers).toEqual(quotes.map((_, index) => `Q-2025-${String(index + 1).padStart(4, '0')}`));
@@ -94,7 +107,12 @@ test('the link shows the last revision that was really sent', async () => {
   post.isDown = false;
   await send();
   expect((await visit()).body).toContain('Bedroom and hall');
-  expect(await stored()).toMatchObject({ number: 'Q-2025-0001', status: 'sent', issueDate: '2025-03-03', validUntil: '2025-04-04' });
+  expect(await stored()).toMatchObject({
+    number: 'Q-2025-0001',
+    status: 'sent',
+    issueDate: '2025-03-03',
+    validUntil: '2025-04-04',
+  });
 });
 
 test('a client who opens the link before the call ends stays "viewed"', async () => {
@@ -120,7 +138,10 @@ test('an issued quote outlives changes to the profile, the client and their file
   await call(followUpQuote, letter);
   expect((await visit()).body).toBe(body);
   expect(post.sent[1].replyTo).toBe('new@example.com');
-  expect(post.sent[1].attachments.map(({ name }) => name)).toEqual(['Quote-Q-2025-0001.pdf', 'Insurance-certificate.pdf']);
+  expect(post.sent[1].attachments.map(({ name }) => name)).toEqual([
+    'Quote-Q-2025-0001.pdf',
+    'Insurance-certificate.pdf',
+  ]);
 });
 
 test('a quote is sent by sharing only once the share went through', async () => {

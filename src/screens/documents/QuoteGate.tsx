@@ -1,14 +1,16 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Obstacle } from '../../../core/documents/quote/readiness';
 import type { Quote } from '../../../core/records/quote';
-import { Button } from '../../components/Button';
+import { Button, type Action } from '../../components/Button';
 import { EmptyState, GoneState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useToday } from '../../components/useToday';
 import { useQuoteFile, type QuoteFile } from '../../data/issuedQuotes';
 import { useQuote, useQuoteActions } from '../../data/quotes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ClientPicker } from '../editor/ClientPicker';
 import { obstacleBefore, type Step } from './useQuoteSteps';
 
 interface QuoteGateProps {
@@ -35,6 +37,7 @@ function Checked({ quote, quoteId, title, step, children }: QuoteGateProps & { q
   const { update } = useQuoteActions();
   const today = useToday();
   const file = useQuoteFile(quote);
+  const [isPicking, setPicking] = useState(true);
   const obstacle = file.ready && step && obstacleBefore(step, file, today);
 
   useEffect(() => {
@@ -44,9 +47,9 @@ function Checked({ quote, quoteId, title, step, children }: QuoteGateProps & { q
 
   if (!file.ready) return <Screen title={title} />;
   if (!obstacle) return children(file);
-  const review = {
-    label: t('documents.actions.reviewed'),
-    onPress: () => update(quoteId, { reviewed: true }),
+  const remedies: Partial<Record<Obstacle, Action>> = {
+    reviewNeeded: { label: t('editor.review.confirm'), onPress: () => update(quoteId, { reviewed: true }) },
+    recipientNeeded: { label: t('editor.client.choose'), onPress: () => setPicking(true) },
   };
   return (
     <Screen title={title}>
@@ -54,7 +57,7 @@ function Checked({ quote, quoteId, title, step, children }: QuoteGateProps & { q
         icon="text-box-check-outline"
         title={t('documents.review.oneMoreStep')}
         message={t(`errors.${obstacle}`)}
-        action={obstacle === 'reviewNeeded' ? review : undefined}
+        action={remedies[obstacle]}
       >
         <Button
           variant="secondary"
@@ -62,6 +65,9 @@ function Checked({ quote, quoteId, title, step, children }: QuoteGateProps & { q
           onPress={() => navigation.goBack()}
         />
       </EmptyState>
+      {obstacle === 'recipientNeeded' && isPicking && (
+        <ClientPicker quote={quote} onClose={() => setPicking(false)} />
+      )}
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export function useQuoteSteps(sources: QuoteSources) {
         icon: 'text-box-check-outline',
         title: t('documents.review.title'),
         message: t('documents.review.message'),
-        confirmLabel: t('documents.actions.reviewed'),
+        confirmLabel: t('editor.review.confirm'),
         cancelLabel: t('documents.review.notYet'),
       });
       if (reviewed) update(quoteId, { reviewed });
@@ -50,7 +50,8 @@ export function useQuoteSteps(sources: QuoteSources) {
   return {
     clearWay,
     async goTo(step: Step) {
-      if (await clearWay(step)) navigation.navigate(step, { quoteId });
+      const asksForClient = obstacleBefore(step, sources, today) === 'recipientNeeded';
+      if (asksForClient || (await clearWay(step))) navigation.navigate(step, { quoteId });
     },
   };
 }
