@@ -186,6 +186,16 @@ test('the list searches, filters, deletes a draft with undo and duplicates a sig
   await button(page, 'Delete').click();
   await expect(draft).toBeHidden();
   await button(page, 'Undo').click();
+
+  await draft.dragTo(draft, {
+    sourcePosition: { x: 280, y: 30 },
+    targetPosition: { x: 40, y: 30 },
+    steps: 8,
+    force: true,
+  });
+  await button(page, 'Delete').click();
+  await expect(draft).toBeHidden();
+  await button(page, 'Undo').click();
   await expect(draft).toBeVisible();
 
   await page.getByRole('radio', { name: 'All 2' }).click();

@@ -26,6 +26,13 @@ describe('editing a quote', () => {
     expect(() => edit({ lines: costing(10_000_000.01), discountPercent: 100 })).toThrow('amountTooLarge');
   });
 
+  test('drops an assumption once it is settled on its line, and keeps the general ones', () => {
+    const line = sampleLine('Walls', 35, 20, { assumption: '2.5 m high' });
+    const quote = sampleQuote({ lines: [line], assumptions: ['2.5 m high', 'Easy access'] });
+    expect(edit({ title: 'Hall' }, quote).assumptions).toEqual(quote.assumptions);
+    expect(edit({ lines: [{ ...line, assumption: '' }] }, quote).assumptions).toEqual(['Easy access']);
+  });
+
   test('is refused once it is signed', () => {
     expect(() => edit({ title: 'Other' }, sampleQuote({ status: 'accepted' }))).toThrow('quoteLocked');
   });

@@ -5,6 +5,14 @@ import { quoteTermsSchema, type Quote, type QuoteContent } from '../records/quot
 import { quoteTotals } from './drafts';
 import { isDeletable, isLocked } from './states';
 
+const assumedOnLines = ({ lines }: Quote) => new Set(lines.map(({ assumption }) => assumption));
+
+/** An assumption leaves the quote with the last line that carried it. */
+function unsettledAssumptions(before: Quote, after: Quote): string[] {
+  const [earlier, now] = [assumedOnLines(before), assumedOnLines(after)];
+  return after.assumptions.filter((assumption) => now.has(assumption) || !earlier.has(assumption));
+}
+
 /** The quote with a change and the totals that follow from it. Throws when it is locked or past a limit. */
 export function editQuote(
   quote: Quote,
@@ -17,7 +25,7 @@ export function editQuote(
   const totals = quoteTotals(edited, business);
   if (Math.max(totals.ttc, totals.ht + totals.discount) > LIMITS.amountCents)
     throw new AppError('amountTooLarge');
-  return { ...edited, totals };
+  return { ...edited, totals, assumptions: unsettledAssumptions(quote, edited) };
 }
 
 const TERMS = quoteTermsSchema.keyof().options;

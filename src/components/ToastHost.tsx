@@ -50,6 +50,8 @@ const useStyles = makeStyles(({ colors, floating }) => ({
     alignItems: 'center',
     paddingLeft: space.lg,
     borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.bar,
   },
   message: { flex: 1, padding: space.md },

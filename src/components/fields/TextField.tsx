@@ -34,13 +34,17 @@ export interface FieldProps<Value> extends InputOptions {
   optional?: boolean;
   /** A unit, shown inside the field. */
   suffix?: string;
-  /** The height of a multiline field. */
+  /** The least height of a multiline field. */
   lines?: number;
   disabled?: boolean;
   /** Shares a row equally with its siblings. */
   grow?: boolean;
   ref?: Ref<TextInput>;
 }
+
+/** A multiline field grows with its text up to here, then scrolls. */
+const MOST_LINES = 10;
+const heightOf = (lines: number) => (lines + 1) * typography.body.lineHeight + space.xs;
 
 export function FieldError({ error }: { error: string }) {
   const { t } = useTranslation();
@@ -70,6 +74,11 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
+  const [textHeight, setTextHeight] = useState(0);
+  const grown = {
+    minHeight: Math.max(heightOf(lines), Math.min(textHeight, heightOf(MOST_LINES))),
+    maxHeight: heightOf(Math.max(lines, MOST_LINES)),
+  };
   return (
     <Stack gap="xs" grow={grow}>
       <Text variant="label" aria-hidden>
@@ -90,16 +99,16 @@ export function TextField({
             setFocused(false);
             onBlur?.();
           }}
+          onContentSizeChange={
+            input.multiline ? ({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height) : undefined
+          }
           readOnly={disabled}
           aria-disabled={disabled}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.accent}
           style={[
             styles.input,
-            input.multiline && [
-              styles.multiline,
-              { minHeight: (lines + 1) * typography.body.lineHeight + space.xs },
-            ],
+            input.multiline && [styles.multiline, grown],
             !!suffix && styles.beforeSuffix,
             focused && styles.focused,
             !!error && styles.invalid,

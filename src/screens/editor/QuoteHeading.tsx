@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { isLocked } from '../../../core/quotes/states';
-import { quoteContentSchema, type Quote } from '../../../core/records/quote';
+import type { Quote } from '../../../core/records/quote';
 import { Avatar } from '../../components/Avatar';
-import { TextField } from '../../components/fields/TextField';
 import { Row, RowGroup } from '../../components/Row';
 import { useQuoteRecipient } from '../../data/quotes';
-import { space } from '../../theme';
-
-const LONGEST_TITLE = quoteContentSchema.shape.title.maxLength ?? undefined;
+import { TitleInput } from './TitleInput';
 
 interface QuoteHeadingProps {
   quote: Quote;
@@ -23,6 +19,7 @@ export function QuoteHeading({ quote, onRename, onChooseClient }: QuoteHeadingPr
   const onPress = locked ? undefined : onChooseClient;
   return (
     <RowGroup>
+      <TitleInput value={quote.title} locked={locked} onChange={onRename} />
       {recipient ? (
         <Row
           leading={<Avatar name={recipient.name} />}
@@ -31,25 +28,8 @@ export function QuoteHeading({ quote, onRename, onChooseClient }: QuoteHeadingPr
           onPress={onPress}
         />
       ) : (
-        <Row
-          icon="account-plus-outline"
-          title={t('editor.client.choose')}
-          subtitle={t('editor.client.chooseHint')}
-          onPress={onPress}
-        />
+        <Row icon="account-plus-outline" title={t('editor.client.choose')} onPress={onPress} />
       )}
-      <View style={styles.title}>
-        <TextField
-          label={t('editor.quoteTitle')}
-          placeholder={locked ? '' : t('editor.quoteTitleExample')}
-          maxLength={LONGEST_TITLE}
-          disabled={locked}
-          value={quote.title}
-          onChange={onRename}
-        />
-      </View>
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({ title: { padding: space.lg, paddingTop: space.md } });

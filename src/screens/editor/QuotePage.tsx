@@ -1,15 +1,16 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ListRenderItem } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import type { VatMode } from '../../../core/money/totals';
 import { sharedVatRate } from '../../../core/quotes/lines';
 import { isLocked } from '../../../core/quotes/states';
 import type { Quote } from '../../../core/records/quote';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Card } from '../../components/Card';
 import { column } from '../../components/screenLayout';
-import { SectionLabel } from '../../components/Section';
+import { Section, SectionLabel } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
@@ -47,6 +48,8 @@ export const QuotePage = memo(function QuotePage({ quote, vatMode, open }: Quote
   const canArrange = !locked && count > 1;
   const arranging = wantsArranging && canArrange;
   const mode = locked ? 'locked' : arranging ? 'arranging' : 'editing';
+  // Left on, the list's pan would swallow the swipe that goes back.
+  const pan = useMemo(() => Gesture.Pan().enabled(arranging), [arranging]);
   const showsVat = vatMode === 'standard' && sharedVatRate(quote.lines) === null;
 
   const renderRow = useCallback<ListRenderItem<EditorRow>>(
@@ -122,6 +125,15 @@ export const QuotePage = memo(function QuotePage({ quote, vatMode, open }: Quote
       {count > 0 && <QuoteTotals quote={quote} vatMode={vatMode} />}
       <TermsRow quote={quote} onPress={open.terms} />
       <QuotePhotos quote={quote} />
+      {quote.transcript !== '' && (
+        <Section title={t('editor.transcript')}>
+          <Card>
+            <Text selectable color="muted">
+              {quote.transcript}
+            </Text>
+          </Card>
+        </Section>
+      )}
     </Stack>
   );
 
@@ -130,15 +142,14 @@ export const QuotePage = memo(function QuotePage({ quote, vatMode, open }: Quote
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      dragEnabled={arranging}
+      panGesture={pan}
       onReorder={({ from, to }) => editing.change({ lines: linesOf(reorderItems(rows, from, to)) })}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <EmptyState
-          icon="format-list-bulleted"
-          title={t('editor.lines.emptyTitle')}
-          message={quote.transcript || t('editor.lines.emptyMessage')}
-        />
+        <Stack gap="xs" style={styles.linesTitle}>
+          <Text variant="subheading">{t('editor.lines.emptyTitle')}</Text>
+          <Text color="muted">{t('editor.lines.emptyMessage')}</Text>
+        </Stack>
       }
       ListFooterComponent={footer}
       contentContainerStyle={styles.page}

@@ -13,6 +13,9 @@ import { useQuoteCommands } from './useQuoteCommands';
 
 const ACTION_WIDTH = 92;
 
+/** The release that ends a swipe, and the tap that closes it, must not open the quote. */
+const ignorePress = () => {};
+
 /** A swipe uncovers the same commands as the card's "⋮" button. */
 export const SwipeableQuote = memo(function SwipeableQuote({ quote }: { quote: Quote }) {
   const { t } = useTranslation();
@@ -51,6 +54,7 @@ export const SwipeableQuote = memo(function SwipeableQuote({ quote }: { quote: Q
     >
       <QuoteCard
         quote={quote}
+        onPress={uncovered ? ignorePress : undefined}
         accessory={<Menu items={commands} title={quote.title || t('common.untitledQuote')} />}
       />
     </Swipeable>
