@@ -14,6 +14,7 @@ export const fr = {
   cleared: 'Description effacée',
   generate: 'Générer le devis',
   generating: 'Préparation du devis…',
+  ready: 'Votre devis est prêt, dans l’onglet Devis',
   manualQuote: 'Devis manuel',
   manualEntry: 'Saisie manuelle',
   recent: 'Devis récents',
@@ -59,6 +60,7 @@ export const fr = {
     nothingTaken: 'Rien n’a été relevé sur cette photo.',
   },
   yourDescription: 'Votre description',
+  private: 'Le client ne la voit pas',
   questions: {
     title: 'Précisons le devis',
     waiting_one: '{{count}} question peut changer le prix',
@@ -95,6 +97,7 @@ export const en: typeof fr = {
   cleared: 'Description cleared',
   generate: 'Generate quote',
   generating: 'Preparing the quote…',
+  ready: 'Your quote is ready, under Quotes',
   manualQuote: 'Manual quote',
   manualEntry: 'Manual entry',
   recent: 'Recent quotes',
@@ -139,6 +142,7 @@ export const en: typeof fr = {
     nothingTaken: 'Nothing was taken from this photo.',
   },
   yourDescription: 'Your description',
+  private: 'The client does not see it',
   questions: {
     title: 'Refine the quote',
     waiting_one: '{{count}} question could change the price',

@@ -1,23 +1,25 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Sheet } from '../../components/Sheet';
 import { toast } from '../../components/toast';
 import { useRerunQuote } from '../../data/drafting';
 import { DictationNotice } from './dictation/DictationNotice';
 import { Microphone } from './dictation/Microphone';
-import { SpokenField } from './dictation/SpokenField';
+import { DescriptionCard } from './DescriptionCard';
 import { useDictation } from './dictation/useDictation';
 import { closeQuestions } from './questions/openQuestions';
-import { Understood } from './Understood';
 
+/** Opens already listening, since a microphone button opened it. */
 export function AddWorkSheet({ quoteId, onClose }: { quoteId: string; onClose: () => void }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const dictation = useDictation(text, setText);
   const rerun = useRerunQuote();
+
+  const listen = useEffectEvent(dictation.start);
+  useEffect(() => void listen(), []);
 
   function add() {
     // New questions wait in the editor: iOS cannot show a second sheet over this one.
@@ -49,17 +51,14 @@ export function AddWorkSheet({ quoteId, onClose }: { quoteId: string; onClose: (
         />
       }
     >
-      <Card flush>
-        <SpokenField
-          label={t('home.addWork.label')}
-          placeholder={t('home.addWork.placeholder')}
-          value={text}
-          onChange={setText}
-          dictation={dictation}
-          readOnly={rerun.isPending}
-        />
-        <Understood text={text} />
-      </Card>
+      <DescriptionCard
+        label={t('home.addWork.label')}
+        placeholder={t('home.addWork.placeholder')}
+        value={text}
+        onChange={setText}
+        dictation={dictation}
+        readOnly={rerun.isPending}
+      />
       <DictationNotice dictation={dictation} />
       <ErrorNotice error={rerun.error} />
       <Microphone dictation={dictation} size={80} disabled={rerun.isPending} />

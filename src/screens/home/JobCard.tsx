@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -10,11 +9,10 @@ import { useJobInput, type JobInput } from '../../data/jobInput';
 import { useMedia } from '../../data/media';
 import { LIMITS } from '../../../core/limits';
 import { space } from '../../theme';
-import { SpokenField } from './dictation/SpokenField';
+import { DescriptionCard } from './DescriptionCard';
 import type { Dictation } from './dictation/useDictation';
 import { PhotoStrip } from './photos/PhotoStrip';
 import type { SitePhotos } from './photos/useSitePhotos';
-import { Understood } from './Understood';
 
 /** Longer than the offer to undo stays on screen. */
 const KEPT_FOR_UNDO_MS = 15_000;
@@ -49,16 +47,14 @@ export function JobCard({ dictation, photos, locked }: JobCardProps) {
   }
 
   return (
-    <Card flush>
-      <SpokenField
-        label={t('home.description')}
-        placeholder={t('home.typeInstead')}
-        value={text}
-        onChange={(typed) => change(() => ({ text: typed }))}
-        dictation={dictation}
-        readOnly={locked}
-      />
-      <Understood text={text} />
+    <DescriptionCard
+      label={t('home.description')}
+      placeholder={t('home.typeInstead')}
+      value={text}
+      onChange={(typed) => change(() => ({ text: typed }))}
+      dictation={dictation}
+      readOnly={locked}
+    >
       <PhotoStrip
         photoKeys={photoKeys}
         onRemove={
@@ -95,7 +91,7 @@ export function JobCard({ dictation, photos, locked }: JobCardProps) {
           />
         )}
       </Stack>
-    </Card>
+    </DescriptionCard>
   );
 }
 

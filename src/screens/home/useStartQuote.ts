@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { errorCodeOf } from '../../../core/api/errors';
 import { LIMITS } from '../../../core/limits';
 import { haptics } from '../../components/haptics';
+import { toast } from '../../components/toast';
 import { useUpgradePrompt } from '../../components/useUpgradePrompt';
 import { useGenerateQuote } from '../../data/drafting';
 import { NO_JOB_INPUT, useJobInput } from '../../data/jobInput';
@@ -36,10 +37,12 @@ export function useStartQuote() {
       { text, photoKeys, locale },
       {
         onSuccess({ quoteId }) {
-          haptics.success();
-          openQuestions(quoteId);
-          open(quoteId);
           change(() => NO_JOB_INPUT);
+          openQuestions(quoteId);
+          // Someone who went elsewhere while a model worked is not pulled back.
+          if (!navigation.isFocused()) return toast.success(t('home.ready'));
+          haptics.success();
+          open(quoteId);
         },
         onError(failure) {
           if (!promptUpgrade(failure, { label: t('home.manualEntry'), onPress: enterByHand }))
