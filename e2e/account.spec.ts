@@ -4,7 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { issueQuoteLink, markQuoteShared } from '../core/api/documents';
 import { DAY_MS } from '../core/calendar/days';
 import { createAccount } from '../dev/accounts/createAccount';
-import { sampleExpense, sampleQuote, sampleSubscription } from '../dev/accounts/samples';
+import { sampleClient, sampleExpense, sampleQuote, sampleSubscription } from '../dev/accounts/samples';
 import { expect, test } from './support/test';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
@@ -158,10 +158,13 @@ test('switching accounts warns of unsent work, and keeps it for its own account'
 });
 
 test('a lapsed user exports everything, and a deletion finishes after a restart', async ({ start, page }) => {
-  const quote = sampleQuote();
+  const client = sampleClient();
+  const quote = sampleQuote({ client });
   const receipt = readFileSync('assets/icon.png');
   const expense = sampleExpense('Quincaillerie', 12, { receiptKey: 'receipt_1' });
-  const account = await createAccount({ records: { quotes: [quote], expenses: [expense] } });
+  const account = await createAccount({
+    records: { clients: [client], quotes: [quote], expenses: [expense] },
+  });
   await account.media.put('receipt_1', receipt, 'image/png');
   const { link } = await account.call(issueQuoteLink, { quoteId: quote.id });
   await account.call(markQuoteShared, { quoteId: quote.id });

@@ -35,7 +35,7 @@ async function reachStore() {
 async function heldPlan(): Promise<PurchaseProof | null> {
   const { storePlan, storeStatus } = await reachStore();
   if (storePlan) return proofOf(storePlan, storeStatus, null);
-  return localStorage.getItem(purchaseId()) ? { store: 'google', reference: purchaseId() } : null;
+  return JSON.parse(localStorage.getItem(purchaseId()) ?? 'null');
 }
 
 export const devBilling: Billing = {
@@ -50,9 +50,10 @@ export const devBilling: Billing = {
     const { purchase } = await reachStore();
     if (purchase === 'cancelled') return { status: 'cancelled' };
     if (purchase === 'refused') return { status: 'paid', proof: { store: 'google', reference: 'unknown' } };
-    localStorage.setItem(purchaseId(), plan);
+    const proof = proofOf(plan, 'active', accountToken);
+    localStorage.setItem(purchaseId(), JSON.stringify(proof));
     useSwitches.setState({ storePlan: null, storeStatus: 'active' });
-    return { status: 'paid', proof: proofOf(plan, 'active', accountToken) };
+    return { status: 'paid', proof };
   },
   finish: async () => {},
   onChange: () => () => {},

@@ -34,13 +34,17 @@ export function useUsage(today: Day): Record<Allowance, number> {
 export function useOffers() {
   const { billing } = useServices();
   const online = useOnline();
-  const { data, errorUpdatedAt, dataUpdatedAt } = useQuery({
+  const { data, errorUpdatedAt, dataUpdatedAt, refetch } = useQuery({
     queryKey: ['offers', useSession().uid],
     queryFn: () => withDeadline(billing.offers(), OFFERS_LIMIT_MS),
     enabled: online,
     refetchInterval: ({ state }) => state.status === 'error' && OFFERS_RETRY_MS,
   });
-  return { offers: data, unreachable: !online || errorUpdatedAt > dataUpdatedAt };
+  return {
+    offers: data,
+    unreachable: !online || errorUpdatedAt > dataUpdatedAt,
+    retry: () => void refetch(),
+  };
 }
 
 /** Resolves to the account's subscription if, after asking the store, the server finds it paid up. */

@@ -16,7 +16,7 @@ interface PurchaseFooterProps {
 export function PurchaseFooter({ plan, move, onStarted }: PurchaseFooterProps) {
   const { t } = useTranslation();
   const { store } = useServices().billing;
-  const { offers, unreachable } = useOffers();
+  const { offers, unreachable, retry } = useOffers();
   const purchase = usePurchase();
   const offer = offers?.find((candidate) => candidate.plan === plan);
   const words = { plan: t(`common.plan.${plan}`), price: offer?.price, store: t(`account.store.${store}`) };
@@ -32,7 +32,7 @@ export function PurchaseFooter({ plan, move, onStarted }: PurchaseFooterProps) {
   }
 
   if (unreachable)
-    return <Button label={t('common.needsConnection')} icon="wifi-off" variant="secondary" disabled />;
+    return <Button label={t('common.needsConnection')} icon="refresh" variant="secondary" onPress={retry} />;
   if (offers && !offer)
     return <Button label={t('account.purchase.notOnSale')} variant="secondary" disabled />;
   return (

@@ -24,7 +24,6 @@ export function StoreRows() {
         icon="restore"
         title={t('account.restore.action')}
         subtitle={t(unreachable ? 'common.needsConnection' : 'account.restore.hint')}
-        disabled={unreachable}
         busy={restoration.isPending}
         onPress={() => restore().catch(toast.error)}
       />
