@@ -1,14 +1,16 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
+import { validatePurchase } from '../core/api/billing';
 import { issueQuoteLink, markQuoteShared } from '../core/api/documents';
+import { convertQuote } from '../core/api/invoices';
 import { DAY_MS } from '../core/calendar/days';
 import { createAccount } from '../dev/accounts/createAccount';
 import { sampleClient, sampleExpense, sampleQuote, sampleSubscription } from '../dev/accounts/samples';
+import { signAs } from '../dev/documents/signing';
+import { button, field, figure, radio, tab } from './support/locators';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 const agree = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name }).click();
 const paywall = (page: Page) => page.getByRole('radiogroup', { name: 'Plan' });
 
@@ -41,12 +43,12 @@ test('check 12: a cancelled and expired plan gets the Paywall, and Restore re-ch
   await expect(page.getByRole('tab')).toHaveCount(0);
   await app.expectAccessible();
 
-  await button(page, 'Restore purchases').click();
+  await button(page, /Restore purchases/).click();
   await expect(page.getByText('No active subscription was found.')).toBeVisible();
   await expect(paywall(page)).toBeVisible();
 
   await app.setSwitches({ storeStatus: 'active' });
-  await button(page, 'Restore purchases').click();
+  await button(page, /Restore purchases/).click();
   await expect(tab(page, 'Home')).toBeVisible();
 
   await app.add({ subscription: [sampleSubscription({ status: 'past_due' })] });
@@ -65,13 +67,13 @@ test('a new user signs in once online, has a purchase refused, then subscribes',
 
   await app.setSwitches({ signIn: 'normal', billing: 'failing', purchase: 'refused' });
   await signIn(page, email);
-  await expect(button(page, 'Needs connection')).toHaveCount(2);
+  await expect(button(page, /Needs connection/)).toHaveCount(2);
   await app.setSwitches({ billing: 'normal' });
-  await expect(page.getByRole('radio', { name: 'Essential' })).toContainText(/14,99.*30.*30.*100/);
+  await expect(radio(page, /Essential/)).toContainText(/14,99.*30.*30.*100/);
 
   const { uid } = await app.services.auth.getUserByEmail(email);
   const stored = async (path = '') => (await app.services.db.doc(`users/${uid}${path}`).get()).data();
-  await page.getByRole('radio', { name: 'Essential' }).click();
+  await radio(page, /Essential/).click();
   await button(page, 'Subscribe to Essential').click();
   await expect(page.getByText('The purchase was refused')).toBeVisible();
   expect(await stored('/subscription/current')).toBeUndefined();
@@ -84,23 +86,46 @@ test('a new user signs in once online, has a purchase refused, then subscribes',
   await expect.poll(stored).toMatchObject({ email, providerSubject: email, locale: 'en' });
 });
 
+test('a store account that pays for someone else can neither restore nor replace their plan', async ({
+  start,
+  page,
+}) => {
+  const owner = await createAccount({ profile: 'unsubscribed' });
+  const { plan, status, currentPeriodEnd, renews } = sampleSubscription();
+  const purchase = { id: owner.uid, plan, status, currentPeriodEnd, renews };
+  const proof = { store: 'google', reference: JSON.stringify(purchase) } as const;
+  await owner.call(validatePurchase, { proof });
+  const app = await start({ profile: 'unsubscribed' });
+  await page.evaluate(
+    ([uid, held]) => localStorage.setItem(`cordeau-dev-purchase-${uid}`, held),
+    [app.uid, JSON.stringify(proof)],
+  );
+
+  const refusals = page.getByText('belongs to another Cordeau account');
+  await button(page, 'Subscribe to Pro').click();
+  await expect(refusals).toHaveCount(1);
+  await button(page, /Restore purchases/).click();
+  await expect(refusals).toHaveCount(2);
+  expect(await app.account.list('subscription')).toEqual([]);
+});
+
 test('upgrading at a limit returns to the job, and More shows the usage', async ({ start, page }) => {
   const app = await start({ profile: 'atLimit' });
-  await page.getByRole('textbox', { name: 'Job description' }).fill('repaint 20 m² bedroom walls, two coats');
-  await button(page, 'Generate').click();
+  await field(page, 'Job description').fill('repaint 20 m² bedroom walls, two coats');
+  await button(page, /Generate/).click();
   await agree(page, 'Upgrade to Pro');
-  await expect(page.getByRole('group', { name: 'AI quotes this month' })).toContainText('30 of 30');
+  await expect(figure(page, 'AI quotes this month')).toContainText('30 of 30');
   await app.expectAccessible();
   await button(page, 'Switch to Pro').click();
 
-  await button(page, 'Generate').click();
+  await button(page, /Generate/).click();
   await expect(page.getByText('Prepared by AI')).toBeVisible();
   await page.reload();
   await tab(page, 'More').click();
-  await expect(page.getByRole('group', { name: 'AI quotes this month' })).toContainText('31 of 100');
+  await expect(figure(page, 'AI quotes this month')).toContainText('31 of 100');
 
-  await page.getByRole('radio', { name: 'Dark' }).click();
-  await page.getByRole('radio', { name: 'Français' }).click();
+  await radio(page, 'Dark').click();
+  await radio(page, 'Français').click();
   await expect(page.getByRole('heading', { name: 'Plus', exact: true })).toHaveCSS(
     'color',
     'rgb(232, 236, 242)',
@@ -134,11 +159,11 @@ test('switching accounts warns of unsent work, and keeps it for its own account'
     .first()
     .click();
   await app.setSwitches({ airplaneMode: true });
-  await page.getByRole('textbox', { name: 'Title' }).fill('Attic repaint');
+  await field(page, /title/i).fill('Attic repaint');
   await button(page, 'Back').click();
 
   await tab(page, 'More').click();
-  await button(page, 'Sign out').click();
+  await button(page, /Sign out/).click();
   await expect(page.getByText('1 change exists only on this phone')).toBeVisible();
   await agree(page, 'Sign out');
   await expect(page.getByText('Connection needed to sign in')).toBeVisible();
@@ -150,7 +175,7 @@ test('switching accounts warns of unsent work, and keeps it for its own account'
   expect(await titlesOf(app)).toEqual(['Bedroom repaint']);
 
   await tab(page, 'More').click();
-  await button(page, 'Sign out').click();
+  await button(page, /Sign out/).click();
   await agree(page, 'Sign out');
   await signIn(page, app.identity.email);
   await expect.poll(() => titlesOf(app)).toEqual(['Attic repaint']);
@@ -168,6 +193,8 @@ test('a lapsed user exports everything, and a deletion finishes after a restart'
   await account.media.put('receipt_1', receipt, 'image/png');
   const { link } = await account.call(issueQuoteLink, { quoteId: quote.id });
   await account.call(markQuoteShared, { quoteId: quote.id });
+  await signAs(account, quote.id);
+  await account.call(convertQuote, { quoteId: quote.id });
   await account.add({ subscription: [sampleSubscription({ status: 'canceled' })] });
   const app = await start({ account });
 
@@ -177,8 +204,10 @@ test('a lapsed user exports everything, and a deletion finishes after a restart'
   const download = page.waitForEvent('download', { timeout: 60_000 });
   await agree(page, 'Export my data');
   const files = unzipSync(readFileSync(await (await download).path()));
-  const pdf = Object.keys(files).find((path) => /^documents\/.*Q-\d{4}-0001.*\.pdf$/.test(path));
-  expect(strFromU8(files[pdf].subarray(0, 5))).toBe('%PDF-');
+  const pdfs = Object.keys(files).filter((path) => strFromU8(files[path].subarray(0, 5)) === '%PDF-');
+  expect(pdfs).toEqual([expect.stringMatching(/Q-\d{4}-0001/), expect.stringMatching(/F-\d{4}-0001/)]);
+  const [{ signatureKey }] = JSON.parse(strFromU8(files['records/acceptances.json']));
+  expect(files).toHaveProperty([`files/${signatureKey}.png`]);
   expect(JSON.parse(strFromU8(files['records/expenses.json']))).toEqual([expense]);
   expect(receipt.equals(files['files/receipt_1.png'])).toBe(true);
   expect(await storedKeys(page)).toContain(app.uid);

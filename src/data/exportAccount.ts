@@ -3,6 +3,7 @@ import { toByteArray } from 'base64-js';
 import { useState } from 'react';
 import { exportQuotePdf } from '../../core/api/accounts';
 import type { PdfFile } from '../../core/api/documents';
+import { getInvoicePdf } from '../../core/api/invoices';
 import {
   accountArchive,
   mediaKeysIn,
@@ -46,9 +47,15 @@ const pdf = (label: string, print: () => Promise<PdfFile>): Attachment => ({
 
 async function documents(engine: SyncEngine): Promise<Attachment[]> {
   const request = { requestId: newId() };
-  return (await engine.readAll('issuedQuotes')).map(({ id: quoteId, snapshot }) =>
-    pdf(snapshot.number ?? quoteId, () => engine.call(exportQuotePdf, { quoteId }, request)),
-  );
+  const [quotes, invoices] = await Promise.all([engine.readAll('issuedQuotes'), engine.readAll('invoices')]);
+  return [
+    ...quotes.map(({ id, snapshot }) =>
+      pdf(snapshot.number ?? id, () => engine.call(exportQuotePdf, { quoteId: id }, request)),
+    ),
+    ...invoices.map(({ id, number }) =>
+      pdf(number, () => engine.call(getInvoicePdf, { invoiceId: id }, request)),
+    ),
+  ];
 }
 
 export const useIsExporting = (): boolean => useIsMutating({ mutationKey }) > 0;

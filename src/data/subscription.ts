@@ -72,9 +72,17 @@ export function usePurchase() {
   const queryClient = useQueryClient();
   const prepare = useCall(preparePurchase);
   const validate = useValidation();
+
+  // A store account holds one plan, so buying here would end that of the other Cordeau account.
+  async function refuseIfHeldElsewhere() {
+    const held = await billing.getPlan();
+    const answer = held && (await validate(held).catch(errorCodeOf));
+    if (answer === 'purchaseOwnedElsewhere') throw new AppError(answer);
+  }
+
   return useMutation({
     async mutationFn(plan: Plan) {
-      const { accountToken } = await prepare.mutateAsync({});
+      const [{ accountToken }] = await Promise.all([prepare.mutateAsync({}), refuseIfHeldElsewhere()]);
       const outcome = await billing.purchase(plan, accountToken);
       if (outcome.status !== 'paid') return outcome.status;
       try {
