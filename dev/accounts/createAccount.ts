@@ -78,6 +78,8 @@ export async function createAccount(options: AccountOptions = {}): Promise<DevAc
 /** Creates those that are missing, so that a deleted one is back at the next start. */
 export async function createTestLogins(): Promise<void> {
   const { users } = await emulatorAdmin().auth.getUsers(TEST_LOGINS.map(({ email }) => ({ email })));
-  const missing = TEST_LOGINS.filter((login) => !users.some(({ email }) => email === login.email));
-  await Promise.all(missing.map((identity) => createAccount({ identity, profile: identity.profile })));
+  const isMissing = (login: Identity) => !users.some(({ email }) => email === login.email);
+  // Usage is monthly, so the account at its limit is put back there at every start.
+  const due = TEST_LOGINS.filter((login) => isMissing(login) || login.profile === 'atLimit');
+  await Promise.all(due.map((identity) => createAccount({ identity, profile: identity.profile })));
 }

@@ -2,6 +2,7 @@ import { DAY_MS, monthOf, parisDay } from '../../core/calendar/days';
 import { PLAN_LIMITS } from '../../core/plans/plans';
 import type { DevAccount } from './createAccount';
 import type { ProfileName } from './logins';
+import { replayPainterHistory } from './painter/history';
 import { SAMPLE_BUSINESS, sampleSubscription } from './samples';
 
 /** What each kind of account starts with. */
@@ -9,7 +10,7 @@ export const PROFILES: Record<ProfileName, (account: DevAccount) => Promise<void
   unsubscribed: async () => {},
   new: ({ add }) => add({ subscription: [sampleSubscription()] }),
   ready: ({ add }) => add({ subscription: [sampleSubscription()], business: [SAMPLE_BUSINESS] }),
-  established: (account) => PROFILES.ready(account),
+  established: replayPainterHistory,
   atLimit: ({ add }) =>
     add({
       subscription: [sampleSubscription({ plan: 'essential' })],
