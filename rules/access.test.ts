@@ -103,7 +103,7 @@ test('the owner, even lapsed, changes only the language and theme of their user 
 
 test('media and the server’s own records are closed, to the owner too', async () => {
   const { owner, uid } = await newAccount();
-  const own = ['media/receipt_a', 'media/receipt_a/chunks/0', 'generations/a', 'requests/a', 'server/turn'];
+  const own = ['media/receipt_a', 'mediaChunks/a', 'generations/a', 'requests/a', 'server/turn'];
   for (const path of [
     ...own.map((end) => `users/${uid}/${end}`),
     'publicLinks/a',

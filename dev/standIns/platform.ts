@@ -12,6 +12,7 @@ import type { Connectivity, PlatformServices } from '../../src/services/platform
 import { currentAddresses, PROJECT_ID } from '../addresses';
 import { faultHeaders, useSwitches } from '../menu/switches';
 import { indexedDbFiles, indexedDbStore } from './browserStorage';
+import { emptyDeviceAfterEmulatorReset } from './emulatorReset';
 
 function browserConnectivity(): Connectivity {
   const isOnline = () => navigator.onLine && !useSwitches.getState().airplaneMode;
@@ -31,6 +32,9 @@ export function devPlatformServices(): PlatformServices {
   connectAuthEmulator(auth, authUrl, { disableWarnings: true });
   const firestore = getFirestore(app);
   connectFirestoreEmulator(firestore, host, ports.firestore);
+
+  const deviceStore = indexedDbStore();
+  emptyDeviceAfterEmulatorReset(auth, deviceStore);
 
   const connectivity = browserConnectivity();
   const followNetwork = () => void (connectivity.isOnline() ? enableNetwork : disableNetwork)(firestore);
@@ -57,7 +61,7 @@ export function devPlatformServices(): PlatformServices {
     auth,
     sessions: firebaseSessions(auth),
     connectivity,
-    deviceStore: indexedDbStore(),
+    deviceStore,
     deviceFiles: indexedDbFiles(),
     backendFor(uid) {
       const database = firestoreDatabase(firestore, uid);

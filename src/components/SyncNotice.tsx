@@ -43,7 +43,8 @@ function AccountNotice() {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const notice = useNotice();
-  if (!notice || route?.name === 'UnsentWork') return null;
+  // During a signature the phone is in the client's hands.
+  if (!notice || route?.name === 'UnsentWork' || route?.name === 'SignQuote') return null;
 
   const { text, icon, tone } = notice;
   const content = (

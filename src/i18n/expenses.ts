@@ -24,9 +24,8 @@ export const fr = {
     manual: 'Saisir',
     denied:
       'Cordeau a besoin de l’appareil photo pour lire vos tickets. Vous pouvez aussi choisir une image ou saisir la dépense.',
-    waiting_one: '{{count}} ticket à terminer',
-    waiting_other: '{{count}} tickets à terminer',
-    waitingHint: 'Sur ce téléphone uniquement',
+    waiting: 'Ticket à terminer',
+    waitingHint: '{{when}} · sur ce téléphone',
   },
   form: {
     newTitle: 'Nouvelle dépense',
@@ -115,9 +114,8 @@ export const en: typeof fr = {
     manual: 'Type it',
     denied:
       'Cordeau needs the camera to read your receipts. You can also choose a picture or type the expense.',
-    waiting_one: '{{count}} receipt to finish',
-    waiting_other: '{{count}} receipts to finish',
-    waitingHint: 'On this phone only',
+    waiting: 'Receipt to finish',
+    waitingHint: '{{when}} · on this phone only',
   },
   form: {
     newTitle: 'New expense',

@@ -1,8 +1,8 @@
 export const fr = {
   notice: {
     offline: 'Hors ligne',
-    offlineWith_one: 'Hors ligne · {{count}} modification gardée sur ce téléphone',
-    offlineWith_other: 'Hors ligne · {{count}} modifications gardées sur ce téléphone',
+    offlineWith_one: 'Hors ligne · {{count}} modification en attente',
+    offlineWith_other: 'Hors ligne · {{count}} modifications en attente',
     delayed_one: '{{count}} modification en attente d’envoi',
     delayed_other: '{{count}} modifications en attente d’envoi',
     refused_one: '{{count}} modification refusée',

@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { useListProps } from '../../components/screenLayout';
 import { SearchBox } from '../../components/SearchBox';
 import { Skeleton } from '../../components/Skeleton';
+import { useToday } from '../../components/useToday';
 import { useExpenses, useWaitingReceipts } from '../../data/expenses';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -23,6 +24,7 @@ import { ReceiptCapture } from './ReceiptCapture';
 export function ExpensesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const listProps = useListProps();
@@ -84,13 +86,16 @@ export function ExpensesScreen() {
             <ReceiptCapture onCaptured={review} onManual={() => review()} />
             {waiting.length > 0 && (
               <RowGroup>
-                <Row
-                  icon="receipt-clock-outline"
-                  tone="warning"
-                  title={t('expenses.capture.waiting', { count: waiting.length })}
-                  subtitle={t('expenses.capture.waitingHint')}
-                  onPress={() => review(waiting[0]?.key)}
-                />
+                {waiting.map(({ key, addedAt }) => (
+                  <Row
+                    key={key}
+                    icon="receipt-clock-outline"
+                    tone="warning"
+                    title={t('expenses.capture.waiting')}
+                    subtitle={t('expenses.capture.waitingHint', { when: format.ago(addedAt, today) })}
+                    onPress={() => review(key)}
+                  />
+                ))}
               </RowGroup>
             )}
             {expenses.length > 0 && (

@@ -75,6 +75,7 @@ export function ReceiptPane({ receiptKey, onRemove }: { receiptKey: string; onRe
       <ZoomableImage
         uri={uri}
         label={title}
+        buttons="right"
         action={
           <IconButton
             icon="arrow-expand"
@@ -103,7 +104,7 @@ export function ReceiptPane({ receiptKey, onRemove }: { receiptKey: string; onRe
         }
       >
         <View style={styles.enlarged}>
-          <ZoomableImage uri={uri} label={title} />
+          <ZoomableImage uri={uri} label={title} buttons="below" />
         </View>
       </Sheet>
     </View>

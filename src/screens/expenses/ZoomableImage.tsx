@@ -45,12 +45,13 @@ function CentredScroll({ horizontal = false, children }: { horizontal?: boolean;
 interface ZoomableImageProps {
   uri: string;
   label: string;
-  /** One more button, under those that zoom. */
+  /** One more button, beside those that zoom. */
   action?: ReactNode;
+  buttons: 'right' | 'below';
 }
 
 /** Fills its parent. It opens at full width, where a receipt can be read, and zooms by pinch or by button. */
-export function ZoomableImage({ uri, label, action }: ZoomableImageProps) {
+export function ZoomableImage({ uri, label, action, buttons }: ZoomableImageProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [paneWidth, setPaneWidth] = useState(0);
@@ -66,7 +67,7 @@ export function ZoomableImage({ uri, label, action }: ZoomableImageProps) {
 
   return (
     // On Android a sheet is a window of its own, which the app's gesture root does not reach.
-    <GestureHandlerRootView style={styles.frame}>
+    <GestureHandlerRootView style={[styles.frame, buttons === 'right' && styles.row]}>
       <GestureDetector gesture={pinch} touchAction="manipulation">
         <View style={styles.pane} onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}>
           <CentredScroll>
@@ -85,7 +86,7 @@ export function ZoomableImage({ uri, label, action }: ZoomableImageProps) {
           </CentredScroll>
         </View>
       </GestureDetector>
-      <View style={styles.tools}>
+      <View style={[styles.tools, buttons === 'below' && styles.row]}>
         <IconButton
           icon="magnify-plus-outline"
           label={t('expenses.receipt.zoomIn')}
@@ -107,7 +108,6 @@ export function ZoomableImage({ uri, label, action }: ZoomableImageProps) {
 const useStyles = makeStyles(({ colors }) => ({
   frame: {
     flex: 1,
-    flexDirection: 'row',
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,
@@ -116,5 +116,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   pane: { flex: 1, backgroundColor: colors.neutralTint },
   centred: { flexGrow: 1, justifyContent: 'center' },
+  row: { flexDirection: 'row' },
   tools: { justifyContent: 'center' },
 }));

@@ -1,0 +1,85 @@
+import type { Page } from '@playwright/test';
+import { sampleQuote } from '../dev/accounts/samples';
+import { button, field } from './support/locators';
+import { expect, test } from './support/test';
+
+const titlesOn = (app) => async () => (await app.account.list('quotes')).map(({ title }) => title).sort();
+
+async function openDraft(page: Page) {
+  await page.getByRole('tab', { name: 'Quotes' }).click();
+  await button(page, /Bedroom repaint/).click();
+  await expect(field(page, 'Title')).toBeVisible();
+}
+
+test('two phones edit one draft, and both versions survive', async ({
+  start,
+  startOtherPhone,
+  page,
+  context,
+}) => {
+  const app = await start({ records: { quotes: [sampleQuote()] } });
+  const other = await startOtherPhone({ account: app });
+  await Promise.all([openDraft(page), openDraft(other.page)]);
+
+  await context.setOffline(true);
+  await field(page, 'Title').fill('From the cellar');
+  await field(other.page, 'Title').fill('From the van');
+  await expect.poll(titlesOn(app)).toEqual(['From the van']);
+  await context.setOffline(false);
+
+  await expect.poll(titlesOn(app)).toEqual(['From the cellar', 'From the van']);
+  await expect(field(page, 'Title')).toHaveValue('From the van');
+  await button(page, 'A quote was edited on two devices').click();
+  await button(page, 'My version').click();
+  await expect(field(page, 'Title')).toHaveValue('From the cellar');
+});
+
+test('an edit of a quote that was signed meanwhile is kept as a new draft', async ({ start, page }) => {
+  const quote = sampleQuote();
+  const app = await start({ records: { quotes: [quote] } });
+  await openDraft(page);
+  await app.setSwitches({ airplaneMode: true });
+  await field(page, 'Title').fill('Too late');
+  await app.add({ quotes: [{ ...quote, number: 'Q-2027-0001', status: 'accepted' }] });
+  await app.setSwitches({ airplaneMode: false });
+
+  await button(page, '1 change was refused').click();
+  await expect(page.getByText('This quote was signed before your change arrived')).toBeVisible();
+  await app.expectAccessible();
+  await button(page, 'Keep as a new draft').click();
+  await expect(field(page, 'Title')).toHaveValue('Too late');
+  await expect.poll(titlesOn(app)).toEqual(['Bedroom repaint', 'Too late']);
+});
+
+test('a write whose reply was lost is not repeated after a restart, even over a later edit', async ({
+  start,
+  page,
+}) => {
+  const quote = sampleQuote();
+  const app = await start({ records: { quotes: [quote] } });
+  await openDraft(page);
+  await page.route(/documents:(commit|batchGet)/, (route) => route.fetch().then(() => route.abort()));
+  await field(page, 'Title').fill('Mine');
+  await expect(button(page, '1 change waiting to be sent')).toBeVisible();
+  expect(await titlesOn(app)()).toEqual(['Mine']);
+  await app.add({ quotes: [{ ...quote, title: 'Mine, improved' }] });
+
+  await page.reload();
+  await button(page, '1 change waiting to be sent').click();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await expect(page.getByText('Everything is up to date')).toBeVisible();
+  expect(await titlesOn(app)()).toEqual(['Mine, improved']);
+});
+
+test('a full device is reported, and the edit still reaches the server', async ({ start, page }) => {
+  const app = await start({ records: { quotes: [sampleQuote()] } });
+  await openDraft(page);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await field(page, 'Title').fill('No room');
+  await expect(button(page, 'This phone is full: free some space')).toBeVisible();
+  await expect.poll(titlesOn(app)).toEqual(['No room']);
+});
