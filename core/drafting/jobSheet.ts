@@ -57,8 +57,14 @@ export interface Task {
   wording: string;
   /** Product sizes and finishes to print after the price book's wording: « 200 L », « 60x60 ». */
   details: string;
+  /** Other work that the stated price pays for, named on the same line. */
+  includes: string[];
   place: string;
   scope: Scope;
+  /** An old one is taken out first. */
+  replaces: boolean;
+  /** Said in the plural, so that with no number the count is worth asking. */
+  isSeveral: boolean;
   /** Added together. With none, pricing assumes a usual size and may ask. */
   measures: Measure[];
   price: StatedPrice | null;
@@ -94,8 +100,11 @@ export const blankTask = (): Task => ({
   catalogItemId: null,
   wording: '',
   details: '',
+  includes: [],
   place: '',
   scope: 'supplyAndFit',
+  replaces: false,
+  isSeveral: false,
   measures: [],
   price: null,
   estimate: null,

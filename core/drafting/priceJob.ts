@@ -1,9 +1,21 @@
-import { eurosToCents, unitsToThousandths, type VatRate } from '../money/amounts';
+import type { VatRate } from '../money/amounts';
 import type { VatMode } from '../money/totals';
 import type { CatalogItem } from '../records/catalogItem';
 import type { QuoteLine } from '../records/quoteLine';
 import type { Locale } from '../text/locale';
-import type { JobSheet } from './jobSheet';
+import type { JobSheet, Task } from './jobSheet';
+import { phrasing } from './phrasing';
+import { workOf } from './priceBook/works';
+import { indexCatalogue, type Entry } from './pricing/catalogueIndex';
+import type { Costing } from './pricing/line';
+import { catalogueFor } from './pricing/matchCatalogue';
+import { measureQuestions, nameOfTask } from './pricing/questions';
+import { sizeQuestionId, slugOf } from './pricing/sizeQuestions';
+import { itemFor, taskLines } from './pricing/taskLines';
+import { titleOf } from './pricing/title';
+import { shorten } from './reading/ownWords';
+import { MATERIALS } from './reading/sharedPrices';
+import type { Unit } from './units';
 
 export interface PricingContext {
   catalogue: readonly CatalogItem[];
@@ -18,35 +30,96 @@ export interface Draft extends Omit<JobSheet, 'tasks' | 'vatRate'> {
   assumptions: string[];
 }
 
-export function priceJob({ tasks, vatRate, ...sheet }: JobSheet, context: PricingContext): Draft {
-  const french = context.locale === 'fr';
-  const lines = tasks.flatMap(({ measures: [measure], sourceWords }, index) =>
-    (['labour', 'supply'] as const).map((type): QuoteLine => ({
-      id: `painting-walls-${index}-${type}`,
-      type,
-      description:
-        type === 'labour' ? (french ? 'Peinture des murs' : 'Paint walls') : french ? 'Peinture' : 'Paint',
-      qty: unitsToThousandths(measure && 'value' in measure ? measure.value : 30),
-      unit: 'm²',
-      unitPrice: eurosToCents(type === 'labour' ? 20 : 4),
-      vatRate: vatRate ?? context.defaultVat,
-      catalogItemId: null,
-      aiGenerated: true,
-      priceOrigin: 'priceBook',
-      priceBookKey: `painting.walls:${type}`,
-      sourceWords,
-      workings: '',
-      assumption: measure ? '' : '30 m² ?',
-    })),
+const MOST_QUESTIONS = 3;
+const FALLBACK_QUANTITIES: Partial<Record<Unit, number>> = { m2: 20, m: 10, m3: 3, u: 3, h: 4 };
+
+/** Tasks that wait for the same answer assume the same quantity. */
+function usualQuantities(tasks: readonly Task[]): Map<string, number> {
+  return new Map(
+    tasks.flatMap((task) => {
+      const work = workOf(task.workKey);
+      return work?.usual ? [[sizeQuestionId(task, work.unit), work.usual]] : [];
+    }),
   );
-  const assumptions = lines.map(({ assumption }) => assumption).filter(Boolean);
-  const text = french ? 'Quelle surface ?' : 'What area?';
-  const size = { id: 'size:painting-walls', text, likelyAnswers: ['20 m²', '40 m²'], photoKey: null };
+}
+
+function costingsOf(
+  { tasks, vatRate }: JobSheet,
+  { catalogue, defaultVat, vatMode, locale }: PricingContext,
+): Costing[] {
+  const index = indexCatalogue(tasks.length > 0 ? catalogue : [], locale);
+  const usual = usualQuantities(tasks);
+  const seen = new Map<string, number>();
+  return tasks.map((task) => {
+    const work = workOf(task.workKey);
+    // An id depends only on the same work earlier in the sheet, so answers and additions leave it unchanged.
+    const name = slugOf(work?.key ?? task.wording) || 'task';
+    seen.set(name, (seen.get(name) ?? 0) + 1);
+    return {
+      id: `${name}-${seen.get(name)}`,
+      task,
+      work,
+      locale,
+      index,
+      catalogue: catalogueFor(task, work, index, locale),
+      imposedVat: vatMode === 'exempt' ? 0 : (task.vatRate ?? vatRate),
+      defaultVat,
+      usual: (unit) => usual.get(sizeQuestionId(task, unit)) ?? FALLBACK_QUANTITIES[unit] ?? 1,
+    };
+  });
+}
+
+/** An item such as « ponçage + vernis » pays for the step beside the task that it prices. */
+function isPaidByNeighbour(
+  position: number,
+  costings: readonly Costing[],
+  entries: readonly (Entry | undefined)[],
+): boolean {
+  const own = costings[position];
+  if (!own?.work || own.task.price) return false;
+  const { work, task } = own;
+  return [-2, -1, 1, 2].some((offset) => {
+    const [neighbour, entry] = [costings[position + offset], entries[position + offset]];
+    if (!neighbour || !entry || neighbour.task.price || neighbour.work === work || entry.item.priceBookKey)
+      return false;
+    const isElsewhere = task.place && neighbour.task.place && task.place !== neighbour.task.place;
+    const isSameItemEarlier = entries[position]?.item === entry.item && offset > 0;
+    return (
+      !isElsewhere &&
+      !isSameItemEarlier &&
+      [...entry.meaning.works, ...entry.meaning.includedWorks].includes(work)
+    );
+  });
+}
+
+/** Turns a job sheet from either reader into priced lines, questions and assumptions. */
+export function priceJob(sheet: JobSheet, context: PricingContext): Draft {
+  const { tasks, vatRate: _vatRate, ...about } = sheet;
+  const { locale } = context;
+  const costings = costingsOf(sheet, context);
+  const entries = costings.map((costing) =>
+    itemFor(costing, costing.index.withId(costing.task.catalogItemId)),
+  );
+  const hasMaterialsLine = tasks.some(
+    ({ workKey, scope, price }) => workKey === MATERIALS || (scope === 'supplyOnly' && price?.per === 'lot'),
+  );
+  const lines = costings.flatMap((costing, position) =>
+    isPaidByNeighbour(position, costings, entries)
+      ? []
+      : taskLines(costing, entries[position], hasMaterialsLine),
+  );
+  const assumptions = lines
+    .filter(({ line }) => line.assumption)
+    .map(({ line, costing }) =>
+      shorten(`${nameOfTask(costing.task, locale) || phrasing(locale).otherWork} – ${line.assumption}`, 300),
+    );
+  // A question about a photo is the only way that the photo counts, so one keeps its place.
+  const onMeasures = measureQuestions(lines).slice(0, MOST_QUESTIONS - Math.min(sheet.questions.length, 1));
   return {
-    ...sheet,
-    title: french ? 'Peinture' : 'Painting',
-    lines,
-    assumptions,
-    questions: assumptions.length ? [size] : [],
+    ...about,
+    title: shorten(sheet.title || titleOf(lines, locale), 200),
+    lines: lines.map(({ line }) => line),
+    assumptions: [...new Set(assumptions)],
+    questions: lines.length > 0 ? [...onMeasures, ...sheet.questions].slice(0, MOST_QUESTIONS) : [],
   };
 }

@@ -1,5 +1,13 @@
+import { eurosToCents } from '../money/amounts';
+import { formatMoney } from '../money/format';
 import type { Locale } from '../text/locale';
-import { readJob } from './readJob';
+import type { Task } from './jobSheet';
+import { workOf } from './priceBook/works';
+import { quantityText } from './pricing/line';
+import { quantityOf } from './pricing/quantity';
+import { nameOfTask } from './pricing/questions';
+import { unitOfTask } from './pricing/taskLines';
+import { readText } from './reading/readText';
 
 export interface UnderstoodTask {
   /** Stays the same as the text grows. */
@@ -11,13 +19,27 @@ export interface UnderstoodTask {
   measure: string;
 }
 
+function measureOf(task: Task, locale: Locale): string {
+  const work = workOf(task.workKey);
+  const unit = unitOfTask({ task, work });
+  const quantity = unit && quantityOf(task.measures, unit, work?.shape);
+  if (unit && quantity)
+    return (unit === 'u' ? '× ' : '') + quantityText(Number(quantity.value.toFixed(2)), unit, locale);
+  return task.price?.per === 'lot' ? formatMoney(eurosToCents(task.price.euros), locale) : '';
+}
+
 /** The tasks and measures in a text so far: cheap enough to run while the user talks or types. */
 export function understand(text: string, locale: Locale): UnderstoodTask[] {
-  const { tasks } = readJob({ text, locale, additions: [], answers: [], photos: [], clients: [] });
-  return tasks.map(({ measures: [measure], place }, index) => ({
-    id: String(index),
-    label: locale === 'fr' ? 'Peinture des murs' : 'Paint walls',
-    place,
-    measure: measure && 'value' in measure ? `${measure.value} m²` : '',
-  }));
+  return readText(text, locale, [])
+    .tasks.filter(
+      ({ scope, sourceWords }, index, tasks) =>
+        scope !== 'supplyOnly' ||
+        ![tasks[index - 1], tasks[index + 1]].some((other) => other?.sourceWords === sourceWords),
+    )
+    .map((task, index) => ({
+      id: String(index),
+      label: nameOfTask(task, locale),
+      place: task.place,
+      measure: measureOf(task, locale),
+    }));
 }

@@ -2,11 +2,13 @@
 import { createInterface } from 'node:readline';
 import * as z from 'zod';
 import { priceJob } from '../../core/drafting/priceJob';
-import { readJob } from '../../core/drafting/readJob';
 import { LIMITS } from '../../core/limits';
 import { centsToEuros, eurosToCents, thousandthsToUnits } from '../../core/money/amounts';
 import { catalogItemSchema } from '../../core/records/catalogItem';
 import { localeSchema, vatRateSchema } from '../../core/records/fields';
+import { createDraftingServices } from '../../functions/src/drafting/settings';
+
+const { jobReader } = createDraftingServices(process.env);
 
 const itemSchema = catalogItemSchema.extend({
   unitPrice: z.number().nonnegative().transform(eurosToCents),
@@ -20,9 +22,12 @@ const jobSchema = z.object({
   catalogue: z.array(itemSchema).max(LIMITS.catalogItems).default([]),
 });
 
-function draft(row: string) {
+async function draft(row: string) {
   const { locale, text, defaultVat, catalogue } = jobSchema.parse(JSON.parse(row));
-  const sheet = readJob({ text, locale, additions: [], answers: [], photos: [], clients: [] });
+  const sheet = await jobReader.read(
+    { text, locale, additions: [], answers: [], photos: [], clients: [] },
+    { catalogue, images: [], earlier: null, signal: AbortSignal.timeout(LIMITS.generationSeconds * 1000) },
+  );
   const { title, lines, questions } = priceJob(sheet, { catalogue, defaultVat, vatMode: 'standard', locale });
   return {
     title,
@@ -30,6 +35,7 @@ function draft(row: string) {
       ...line,
       qty: thousandthsToUnits(line.qty),
       unitPrice: centsToEuros(line.unitPrice),
+      catalogItemId: line.priceOrigin === 'catalogue' ? line.catalogItemId : null,
     })),
     questions: questions.map((question) => question.text),
   };
@@ -39,7 +45,7 @@ async function main() {
   for await (const row of createInterface({ input: process.stdin })) {
     if (row.trim() === '') continue;
     try {
-      console.log(JSON.stringify(draft(row)));
+      console.log(JSON.stringify(await draft(row)));
     } catch (failure) {
       const error = failure instanceof z.ZodError ? z.prettifyError(failure) : String(failure);
       console.log(JSON.stringify({ lines: [], questions: [], error }));

@@ -1,0 +1,218 @@
+import type { Vocabulary } from './vocabulary';
+
+/** Actions that say nothing of the trade: any work can follow them. */
+export const PLAIN_ACTIONS: ReadonlySet<string> = new Set([
+  'want',
+  'take',
+  'fit',
+  'supply',
+  'replace',
+  'redo',
+  'build',
+  'hang',
+  'assemble',
+  'connect',
+]);
+
+/** What work is done on. Naming one asks for nothing by itself. */
+export const SURFACES: ReadonlySet<string> = new Set([
+  'wall',
+  'ceiling',
+  'floor',
+  'roof',
+  'facade',
+  'terrace',
+  'path',
+  'slope',
+]);
+
+/** The words that every trade uses. The idea `named` marks a thing whose own name is worth printing. */
+export const BUILDING_WORDS: Vocabulary = {
+  actions: {
+    want: [
+      'faut|faudra|faudrait|falloir|veut|veulent|voudrait|voudraient|voudrais|voudrions|souhaiter|souhaiterais|souhaiterions|aimerait|aimerais|aimerions|aimeraient|besoin|prévoir|prévois|prévoit|chiffrer|compter|mettre|faire|passer|demander|devis pour|partir sur|part sur|pars sur|appliquer|application|finir|terminer|refermer|fermer',
+      'want|need|would like|d like|require|allow|allow for|quote for|price for|price up|put|do|get|give|go with|go for|looking for|apply|finish|use|sort|sort out',
+    ],
+    take: ['', 'take|taken|pull|come'],
+    fit: [
+      'poser|pose|reposer|repose|installer|installation|instal|install|mise en place|mettre en place|ajouter|ajout|rajouter|rajout|remettre|tirer|tirage|dérouler|équiper|implanter|encastrer|coller|intégrer|étaler|mise en œuvre',
+      'fit|install|installation|lay|laid|relay|put in|put down|add|run in|run a|run new|refit|roll out|go in|go down|stick|spread',
+    ],
+    supply: ['fournir|fourniture|fourn|livrer', 'supply|provide|deliver'],
+    'fit supply': [
+      'fourniture et pose|fournir et poser|fourni posé|fournie posée|fourni et posé|fournie et posée|fournis et pose|fourniture pose|fourniture + pose|fourniture et installation|f+p|f&p|f/p|fp|f et p',
+      'supply and fit|supply & fit|supply + fit|supply and install|supply & install|supply and installation|supply and lay|supply & lay|supply + lay|supply and hang|supply and fix|supplied and fitted|supplied & fitted|supplied + fitted|supplied and laid|supplied + laid|supplied and installed|s+f|s&f|s/f|s+l|s&i',
+    ],
+    replace: [
+      'remplacer|remplacement|changer|changement|rempl|remplt|rplt|remp|chgt|chgmt|échanger|échange|renouveler|transformer|transformation',
+      'replace|replacement|change|swap|swap out|renew|upgrade|switch out|convert|repl|change over',
+    ],
+    redo: [
+      'refaire|réfection|rénover|rénovation|réno|remettre à neuf|remise à neuf|moderniser|recouvrir|réhabiliter',
+      'redo|redone|re-do|renovate|renovation|refurbish|refurb|refurbishment|do up|revamp|recover|re-cover',
+    ],
+    build: [
+      'créer|création|construire|construction|réaliser|réalisation|fabriquer|fabrication|bâtir|édifier|élever|couler|coulage|aménager|aménagement|façonner|confectionner|confection|maçonner',
+      'build|built|create|construct|construction|make|form|erect|pour|cast|fabricate|make up',
+    ],
+    hang: ['accrocher|accrochage|fixer|fixation|suspendre', 'hang|hung|mount|wall-mount|put up|fix up'],
+    assemble: ['monter|montage|assembler|assemblage', 'assemble|assembly|put together'],
+    connect: [
+      'raccorder|raccordement|brancher|branchement|alimenter|câbler|rebrancher',
+      'connect|connection|plumb in|wire in|wire up|hook up|reconnect',
+    ],
+    remove: [
+      'déposer|dépose|enlever|enlèvement|retirer|retrait|démonter|démontage|arracher|arrachage|virer|supprimer|suppression|décoller|décollage|décollement|casser|démolir|démolition|démol|dégager|ôter|faire sauter|faire tomber|péter|détruire|piquer|piquage|piocher|piochage|décroûter|décroûtage|curer|curage',
+      'remove|removal|take out|take up|take off|take down|taken out|taken up|taken off|taken down|rip|rip out|rip up|rip off|strip|strip out|strip off|lift|pull up|pull out|pull down|tear out|tear down|knock down|knock out|demolish|demolition|dismantle|break up|break out|get rid of|hack off|hack|chip off|come out|come off|come up|steam off|disconnect|uplift|grub out|grub up|dig up',
+    ],
+    repair: [
+      'réparer|réparation|répar|dépanner|dépannage|reprendre|reprise|remettre en état|remise en état|restaurer|restauration|refixer|recoller|resceller|rescellement|consolider|redresser|rafistoler|colmater|retaper',
+      'repair|mend|fix|patch|patch up|make good|restore|restoration|refix|rebed|re-bed|reset|resecure|secure|straighten|overhaul|reinstate',
+    ],
+    rebuild: [
+      'remonter|remontage|reconstruire|reconstruction|rebâtir',
+      'rebuild|rebuilt|re-build|put back up|build back up',
+    ],
+    strengthen: ['renforcer|renforcement|renfort|moiser|moisage', 'strengthen|reinforce|sister'],
+    move: ['déplacer|décaler|déporter|bouger|déménager', 'move|relocate|shift|reposition|resite|reroute'],
+    clean: [
+      'nettoyer|nettoyage|nett|laver|lavage|décrasser|brosser|brossage|dégraisser|dégriser|dégrisage',
+      'clean|clean out|clean down|wash|scrub|brush off|brush down',
+    ],
+    'clean pressure': [
+      'karcher|kärcher|karchériser|nettoyage haute pression|nettoyage HP|lavage haute pression|lavage HP|nettoyeur haute pression|coup de karcher|car cher',
+      'pressure wash|jet wash|jetwash|power wash|karcher|pressure clean|soft wash',
+    ],
+    adjust: [
+      'régler|réglage|ajuster|ajustage|ajustement|dégripper|graisser',
+      'adjust|adjustment|ease|realign|rehang',
+    ],
+    service: [
+      'entretenir|entretien|réviser|révision|maintenance|contrôler|contrôle|vérifier|vérification|visite annuelle',
+      'service|maintain|maintenance|check|check over',
+    ],
+    treat: ['traiter|traitement|pulvériser|pulvérisation', 'treat|treatment'],
+    open: ['ouvrir|ouverture', 'open|open up|opening|gain entry'],
+    drill: ['percer|percement|perçage|carotter|carottage', 'drill|core|core drill'],
+    cut: ['couper|coupe|découper|découpe|recouper|scier|tronçonner', 'cut|cut out|saw'],
+    widen: [
+      'agrandir|agrandissement|élargir|élargissement|prolonger|rallonger|rehausser|surélever',
+      'widen|enlarge|extend|raise|lengthen',
+    ],
+    motorise: ['motoriser|motorisation|automatiser|automatisme', 'motorise|motorize|automate|automation'],
+    craft: [
+      'sculpter|graver|gravure|dorer|dorure|souder|soudure|forger|patiner|cintrer|sceller|scellement|reproduire|adapter|modifier|modification|remettre en route|remise en route|remise en service|sécuriser|inverser|prise d’empreinte|lettrage',
+      'carve|engrave|gild|weld|forge|pin|reproduce|adapt|modify|alter|recommission|rig|rig up|stand back up|set up|splice|scarf in',
+    ],
+  },
+  things: {
+    wall: ['mur|pan de mur|murs intérieurs', 'wall|feature wall'],
+    ceiling: ['plafond|plaf|plfd|plafd', 'ceiling|clg|ceil|the sealing'],
+    floor: ['sol|par terre|revêtement de sol', 'floor|flr|flooring|floor covering|subfloor'],
+    roof: ['toit|toiture|couverture', 'roof|roofing|roof covering|rooves'],
+    facade: [
+      'façade|pignon|mur extérieur|murs ext|soubassement',
+      'facade|gable|gable end|gable wall|outside wall|exterior wall|external wall|frontage|front of the house|outside of the house',
+    ],
+    terrace: ['terrasse|plage de piscine|tour de piscine|patio', 'terrace|patio|pool surround'],
+    path: [
+      'allée|chemin|cheminement|accès garage|trottoir|descente de garage',
+      'path|pathway|footpath|drive|driveway|track|walkway',
+    ],
+    slope: [
+      'rampant|sous-pente|sous pente|combles aménagés|combles aménageables|sous toiture|sous les toits|entre chevrons|mansarde',
+      'roof slope|sloping ceiling|between the rafters|between rafters|under the rafters|skeiling|pitched ceiling|vaulted ceiling',
+    ],
+    joint: ['joint|jointure', 'joint|seam|join'],
+    crack: ['fissure|lézarde|microfissure|faïençage', 'crack|cracking'],
+    hole: ['trou|impact|éclat', 'hole|dent|ding'],
+    panel: ['panneau|plaque', 'panel|sheet'],
+    board: ['lame|planche|latte', 'board|plank'],
+    motor: ['moteur|opérateur', 'motor|opener'],
+    pump: ['pompe', 'pump'],
+    pool: ['piscine|spa|jacuzzi', 'pool|swimming pool|hot tub'],
+  },
+  qualities: {
+    wood: [
+      'bois|pin|sapin|douglas|mélèze|châtaignier|hêtre|frêne|peuplier|acacia|red cedar|autoclave|pin traité|épicéa',
+      'timber|wood|wooden|pine|softwood|larch|chestnut|beech|cedar|douglas|spruce|treated pine',
+    ],
+    'wood hardwood': [
+      'chêne|ipé|teck|bois exotique|cumaru|noyer|padouk|bambou',
+      'oak|hardwood|ipe|teak|walnut|iroko|bamboo',
+    ],
+    hardwood: ['', ''],
+    manMade: ['MDF|médium|mélaminé|contreplaqué', 'MDF|melamine'],
+    pvc: ['PVC|plastique', 'PVC|uPVC|plastic'],
+    aluminium: ['aluminium|alu', 'aluminium|aluminum|alu|ali|ally'],
+    metal: [
+      'métal|métallique|acier|fer|fer forgé|inox|galva|galvanisé|corten',
+      'metal|steel|iron|wrought iron|stainless|stainless steel|galvanised|corten',
+    ],
+    castIron: ['fonte', 'cast iron'],
+    zinc: ['zinc', 'zinc'],
+    copper: ['cuivre', 'copper'],
+    composite: ['composite|bois composite', 'composite'],
+    stone: [
+      'pierre|pierre naturelle|granit|pierre de taille|moellon|tuffeau|meulière|calcaire|quartz|pierre reconstituée|pierres apparentes',
+      'stone|natural stone|granite|limestone|sandstone|stonework|quartz|rubble stone',
+    ],
+    glass: ['verre|vitré|verre trempé', 'glass|glazed'],
+    lime: ['chaux|chaux-chanvre', 'lime|lime mortar'],
+    resin: ['résine|époxy|polyuréthane sol', 'resin|epoxy'],
+    clay: ['terre cuite', 'terracotta|clay'],
+    electric: ['électrique|élec|motorisé', 'electric|electrical|elec|motorised|powered'],
+    manual: ['manuel|à manivelle', 'manual'],
+    gas: ['gaz|propane', 'gas|LPG|propane'],
+    fuelOil: ['fioul|fuel|mazout', 'oil|oil-fired|fuel oil'],
+    pellet: ['granulés|pellets', 'pellet'],
+    solar: ['solaire', 'solar'],
+    solid: ['massif', 'solid'],
+    sliding: ['coulissant', 'sliding'],
+    hinged: ['battant|pivotant', 'hinged|swing'],
+    wallHung: ['suspendu', 'wall-hung|suspended|wall-mounted'],
+    recessed: ['encastré|encastrable', 'recessed|built-in|concealed|flush-mounted|integrated'],
+    surfaceMounted: ['en saillie|en applique|apparent', 'surface-mounted|surface mount|exposed'],
+    double: ['double', 'double|dbl|twin'],
+    single: ['', 'single'],
+    thermostatic: ['thermostatique|thermo', 'thermostatic'],
+    smart: ['connecté|sans fil|programmable|wifi', 'smart|wireless|programmable|wifi'],
+    bespoke: ['sur mesure', 'bespoke|made to measure|custom|custom-made|purpose-made'],
+    glued: ['collé|pose collée|collé en plein', 'glued|glued down|glue down|bonded|stuck down'],
+    floating: ['flottant|clipsable|clipsé|à clipser|clic', 'floating|click'],
+    moistureProof: ['hydro|H1', 'moisture-resistant|MR'],
+    acoustic: ['phonique|acoustique', 'acoustic'],
+    fireproof: ['coupe-feu|ignifugé|réfractaire', 'fire-rated|fireproof|refractory'],
+    decorative: ['décoratif|déco', 'decorative'],
+    colour: [
+      'blanc|blanche|blanc cassé|noir|gris|anthracite|gris anthracite|beige|bleu|vert|rouge|jaune|taupe|crème|marron|ton pierre|ocre|clair|foncé|incolore|chromé|couleur',
+      'white|off-white|black|grey|gray|anthracite|beige|blue|green|red|yellow|cream|brown|magnolia|chrome|brass|dark|colour',
+    ],
+    named: [
+      'milieu de gamme|haut de gamme|entrée de gamme|extra-plat|antidérapant|antigel|rectifié|demi-ronde|vertical|horizontal|LED|monophasé|triphasé|réversible|oscillo-battant|fibré|lessivable|graphité|taloché|gratté|stéatite|naturel|étanche|thermique|européen|isoplane|alvéolaire|postformé|A2P|2P+T|pose droite|sans bride|assorti|imitation parquet|imitation bois|imitation pierre|imitation béton|effet béton|effet bois|anti-humidité|kraft|à condensation|condensation|instantané|lisse|fixe|quart tournant|droit',
+      'mid-range|top of the range|budget|low-profile|non-slip|anti-slip|frost-proof|rectified|half-round|vertical|horizontal|LED|single-phase|3 phase|reversible|tilt and turn|washable|natural|weatherproof|thermal|close-coupled|rimless|matching|wood effect|stone effect|oak effect|freestanding|condensing|ledge and brace|ledged and braced|panelled|anti-snap|heavy duty|breathable|tongue and groove|t&g|flexible|straight|dimmable|keyed alike',
+    ],
+  },
+  states: {
+    outdoor: ['extérieur|ext|dehors', 'outside|outdoor|exterior|external|ext|outdoors'],
+    indoor: ['intérieur|int', 'inside|indoor|interior|internal|int|indoors'],
+    onWall: ['mural', ''],
+    whole: [
+      'complet|complète|total|intégral|entier|entière|entièrement|complètement|toute la maison|de A à Z|général',
+      'complete|full|completely|throughout|whole house|top to bottom',
+    ],
+    broken: [
+      'cassé|HS|mort|foutu|percé|fendu|fêlé|pourri|abîmé|endommagé|usé|rouillé|fissuré|vermoulu|effondré|écroulé|tombé|arraché|manquant|grillé|brisé|descellé|décollé|envolé|fatigué|noirci|moisi|écaillé|cloqué|lâché|hors service|dégradé|sonnent creux|déplacé|glissé',
+      'broken|dead|cracked|rotten|rotted|damaged|worn|rusty|rusted|shot|knackered|blown|collapsed|fallen|missing|smashed|split|loose|slipped|perished|wormy|came down|gone|mouldy|flaking|peeling|misted|failed|had it|packed up|packed in|chipped|snapped',
+    ],
+    faulty: [
+      'en panne|panne|bloqué|coincé|grippé|frotte|frottent|ferme mal|ferment mal|ferme plus|ne ferme plus|marche plus|marche pas|ne marche plus|fonctionne plus|ne fonctionne plus|ne fonctionne pas|chauffe plus|ne chauffe plus|remonte plus|défectueux|grince|disjoncte|saute|démarre plus',
+      'faulty|stuck|jammed|sticking|sticks|rubbing|rubs|catching|binding|not working|won’t work|doesn’t work|stopped working|won’t close|won’t shut|playing up|tripping|trips|squeaky|creaking|breakdown',
+    ],
+    leaking: [
+      'fuit|fuient|fuyard|goutte|qui coule|fuyant|suinte',
+      'leaking|leaky|dripping|drips|weeping|keeps running',
+    ],
+    pressure: ['haute pression|HP', 'high pressure'],
+  },
+};

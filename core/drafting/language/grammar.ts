@@ -1,0 +1,237 @@
+import type { Words } from './vocabulary';
+
+/** The small words that shape a description. A word can be several cues. */
+export const CUES = {
+  // What joins or separates
+  stop: [
+    '.|;|!|?|point final|à la ligne|point à la ligne|nouvelle ligne|nouveau paragraphe|point virgule',
+    '.|;|!|?|full stop|period|new line|next line|new paragraph|semicolon',
+  ],
+  plus: ['+|-|–|—|•|plus|tiret', '+|-|–|—|•|plus'],
+  next: [
+    'puis|ensuite|après|après ça|après quoi|et après|aussi|également|sinon|à la place|par contre|pour finir|d’abord|au passage|par-dessus|autre chose|dernière chose|deuxièmement|troisièmement',
+    'then|also|next|after that|afterwards|in its place|in their place|finally|lastly|first off|firstly|secondly|as well as|while we’re there|while I’m there|on top of that|last thing|other thing',
+  ],
+  and: ['et|&|ainsi que|ainsi qu', 'and|&|n|along with'],
+  comma: [
+    ',|(|)|virgule|mais|donc|alors|parce que|parce qu|car|vu que|puisque|du coup|ou|si|quand',
+    ',|(|)|comma|but|so|because|cos|since|or|if|when|once|though',
+  ],
+  colon: [':|->|=>|→', ':|->|=>|→|colon'],
+  with: ['avec|équipé de|muni de|av', 'with|w/|c/w|complete with'],
+  subject: [
+    'je|j|on|il|ils|elle|nous|tu|vous|ça|ca|qui',
+    'I|we|you|they|he|she|it|that|which|I’ll|we’ll|I’m|we’re|I’d|we’d|they’d|she’d|he’d|let’s|please|to be',
+  ],
+  pronoun: ['le|la|les|l|en', 'it|them|ones|those|these'],
+  toDo: ['à|pour', 'to|to be|for'],
+
+  // What introduces a noun
+  definite: [
+    'le|la|les|l|ce|cet|cette|ces|du|au|aux|mon|ma|mes|notre|nos|votre|vos|son|sa|ses|leur|tous les|toutes les|tout le|toute la|chaque',
+    'the|this|these|those|my|our|your|his|her|their|its|all|all the|both|every',
+  ],
+  indefinite: ['un|une|des|du|quelques|plusieurs', 'a|an|some|another|a few|several|any'],
+  several: ['des|quelques|plusieurs|tous les|toutes les|chaque', 'some|a few|several|all|all the|every'],
+  theirs: ['son|sa|ses|leur|mon|ma|mes|notre|nos', 'his|her|their|my|our'],
+  of: ['de|d|du|des', 'of'],
+  madeOf: ['en|type|façon|style|finition|imitation|aspect', 'in|using|type'],
+  at: ['à|@', 'at|@'],
+  locative: [
+    'dans|ds|sur|sous|à|au|aux|vers|chez|entre|contre|derrière|devant|depuis|jusqu|jusque|près|autour|au-dessus|au-dessous|en dessous|à côté|le long|en face|au pied|au niveau|au fond|au bout|au bord|en haut|en bas|à travers|par|via|pour|avant|suite|suite à|à cause|côté|à la place du|à la place de|à la place des|au lieu|en remplacement du|en remplacement de|en remplacement des|comme|accès',
+    'in|on|onto|into|at|to|from|for|under|underneath|beneath|below|over|above|behind|beside|by|near|next to|between|around|round|along|across|through|thru|against|inside the|outside the|opposite|before|after|off|up to|down to|in front|on top|instead of|in place of|to replace the|to match|where|via|like|due to|because of|access',
+  ],
+  readyFor: ['prêt à|prête à|prêt pour|prête pour|sur|sous|en vue de', 'ready for|ready to|on|over|under'],
+  purpose: ['pour|afin de|concernant|au sujet de', 'for|to|about|regarding'],
+  replacedBy: ['par|contre|pour|en|->|=>|→', 'with|w/|for|by|to|into|->|=>|→'],
+
+  // What describes the site rather than asks for work
+  is: [
+    'est|sont|était|étaient|sera|seront|fait|font|mesure|mesurent|date|semble|a été|ont été',
+    'is|are|was|were|s|measures|measuring|looks|seems|has been|have been',
+  ],
+  thereIs: [
+    'il y a|y a|ya|c’est|ce sont|on a|j’ai|y en a|il y en a|j’en ai|nous avons',
+    'there’s|there is|there are|it’s|it is|that’s|we’ve got|I’ve got|we have|it has|it’s got',
+  ],
+  old: [
+    'ancien|ancienne|vieux|vieil|vieille|existant|existante|actuel|actuelle|actuellement|d’origine|vétuste',
+    'old|existing|current|currently|original|ancient|tired|dated',
+  ],
+  new: ['neuf|neuve|nouveau|nouvel|nouvelle|à neuf', 'new|brand new|fresh'],
+  sound: [
+    'déjà|existe|bon état|très bon état|sain|saine|nickel|ok|propre|prêt|prête|impeccable|dispo|disponible|conforme|est bon|est bonne|sont bons|sont bonnes|récent|récente|plan|plane|nu|nue|correct|correcte|ras',
+    'already|sound|fine|ok|good condition|good nick|good order|is good|are good|ready|bare|in place|recent|done|alright|all right',
+  ],
+
+  // What rules work out
+  not: [
+    'pas|sans|hors|sauf|ni|aucun|aucune|rien|à part|excepté|pas besoin|inutile|on garde|je garde|ils gardent|il garde|elle garde|garder|on conserve|conserver|on laisse|je laisse|laisser|en gardant|en conservant|on réutilise|s’occupe de|s’occupe du|s’occupe des|s’occupent de|se charge de|se charge du|client fera|cliente fera|client fait|ils feront',
+    'no|not|t|without|w/o|excluding|excl|except|apart from|nor|neither|nothing|never|leave|keep|keeping|reuse|reusing|re-use|dont|doesnt|isnt|wont|ignore|leaving|no need',
+  ],
+  /** Denies the verb before it. */
+  notAfterVerb: ['pas|ni|rien|aucun|aucune', 'nothing|no'],
+  ruledOut: [
+    'on y touche pas|on n’y touche pas|j’y touche pas|je n’y touche pas|ne pas toucher|pas touche|c’est pas moi|ce n’est pas moi|pas pour moi|c’est pas nous|pas mon lot|hors lot|hors devis|non compris|non comprise|non inclus|non incluse|pas compris|pas comprise|non prévu|exclu|exclue|on le laisse|on la laisse|on les laisse|on le garde|on la garde|on les garde|je le laisse|je la laisse|je les laisse|je le garde|je la garde|je les garde|ils le gardent|ils la gardent|ils les gardent|elle le garde|elle la garde|elle les garde|il le garde|il la garde|il les garde|conservé|reste en place|restent|reste tel quel|reste comme|s’en occupe|s’en occupent|s’en charge|s’en chargent|lui-même|elle-même|eux-mêmes|nous-mêmes|moi-même|par le maçon|par le plombier|par l’électricien|par le peintre|par le carreleur|par le menuisier|par le couvreur|par le plaquiste|par un autre|par autre|par d’autres|c’est le peintre|c’est le plombier|c’est l’électricien|c’est le maçon|c’est le carreleur|plus tard|l’année prochaine|l’an prochain|on verra|je le fais pas|je la fais pas|je les fais pas|on le fait pas|on la fait pas|on les fait pas|il en veut pas|elle en veut pas|ils en veulent pas|qui la fait|qui le fait|qui les fait|la fera|le fera|les fera|la feront',
+    'stays|stay|staying|is not me|s not me|not mine|not my job|not included|excluded|by others|by other|by the plumber|by the electrician|by the builder|by the painter|someone else|somebody else|themselves|himself|herself|ourselves|next year|later on|at a later date|can wait|retained|remains|untouched|as is|not needed|not required|is doing|s doing',
+  ],
+  cancel: [
+    'laisse tomber|on laisse tomber|oublie|on oublie|annule|abandonné|ne pas chiffrer|le chiffre pas|la chiffre pas|les chiffre pas|le compte pas|les compte pas|le mets pas|les mets pas|finalement non|enlève ça',
+    'forget|scrap|scratch|cancel|cancelled|dropped|do not quote|don’t quote|don’t price|never mind|leave that out|leave it out|leave that off|take that off|skip the|drop the',
+  ],
+  correction: [
+    'non|pardon|enfin|plutôt|attends|attend|attendez|en fait|finalement|je veux dire|je me trompe|je me suis trompé|je corrige|correction|rectification|je rectifie|oups|excuse|autant pour moi|disons',
+    'sorry|actually|I mean|make that|make it|hang on|hold on|wait|tell a lie|correction|rather|scratch that|scrap that|oops|my mistake|call it|nope',
+  ],
+
+  // Who supplies
+  fitOnly: [
+    'pose seule|pose seulement|pose uniquement|juste la pose|que la pose|uniquement la pose|seulement la pose|main d’œuvre seule|main d’œuvre uniquement|MO seule|MO uniquement|que la main d’œuvre|que de la main d’œuvre|juste la main d’œuvre|sans fourniture|hors fourniture|pas de fourniture|non fourni|non fournie|rien à fournir|rien à acheter|je fournis rien|je ne fournis rien|je fournis pas|je ne fournis pas',
+    'labour only|labor only|fit only|fitting only|fix only|install only|installation only|lay only|laying only|just fitting|just the fitting|only fitting|just labour|just my labour|just the labour|only my labour|only labour|just my time|nothing to buy|nothing to supply|no materials|no parts|not supplying|excluding materials',
+  ],
+  clientSupplies: [
+    'fourni par|fournie par|fourni client|fournie client|fourniture client|fourniture par|stock client|matériel client|acheté|a acheté|ont acheté|achète|achètent|ont commandé|a commandé|déjà commandé|fait livrer|déjà livré|déjà sur place|du client|de la cliente|des clients|client fournit|cliente fournit|clients fournissent|il fournit|elle fournit|ils fournissent|qui fournit|qui fournissent|qui le fournit|qui la fournit|qui les fournit|qui les fournissent|il a déjà|elle a déjà|ils ont déjà|client a déjà|cliente a déjà|l’a déjà|les a déjà|les ont déjà|l’ont déjà|elle a le|il a le|ils ont le|elle a les|il a les|ils ont les|client a le|client a la|client a les|à la charge du client|à sa charge|à leur charge|dans les cartons',
+    'supplied by|provided by|bought|purchased|buying|has ordered|ve ordered|already ordered|customer supplied|client supplied|owner supplied|customer supplies|client supplies|owner supplies|customer supplying|client supplying|owner supplying|customer to supply|client to supply|they supply|they’re supplying|s supplying|is supplying|are supplying|s providing|is providing|customer has|client has|owner has|customer’s own|client’s own|clients own|their own|her own|his own|customer’s got|client’s got|they’ve got the|she’s got the|he’s got the|they have the|she has the|he has the|already got|already has|already have|already on site|on site already|already delivered',
+  ],
+  client: [
+    'client|cliente|clt|propriétaire|proprio',
+    'client|customer|owner|client’s|customer’s|owner’s|cust',
+  ],
+  supplyOnly: [
+    'fourniture seule|fourniture uniquement|fourniture seulement|juste la fourniture|que la fourniture|sans pose|sans la pose|hors pose|pas de pose|livraison seule|je pose pas|je ne pose pas|posera lui-même|pose lui-même|poseront eux-mêmes|pose par le client',
+    'supply only|just supply|just supplying|only supplying|no fitting|without fitting|not fitting|delivery only|fit it himself|fit them himself|fit it themselves|fit them themselves',
+  ],
+  labour: [
+    'main d’œuvre|MO|mdo|m.o|taux horaire|tarif horaire|mon temps',
+    'labour|labor|my time|day rate|hourly rate|daily rate',
+  ],
+  materials: [
+    'fournitures|matériaux|matériel|matos|quincaillerie|consommables|petites fournitures|petit matériel|visserie|pièces détachées|la machine|l’appareil|marchandise|produit',
+    'materials|mats|parts|supplies|sundries|consumables|fixings|bits and pieces|bits and bobs|hardware|the unit|the machine',
+  ],
+  included: [
+    'compris|comprise|inclus|incluse|incl|dedans|dans le prix',
+    'included|inclusive|incl|inc|thrown in|in the price',
+  ],
+  including: [
+    'y compris|yc|y/c|incluant|comprenant|comprend|dont',
+    'including|includes|incl|inc|that’s with|to include|covers',
+  ],
+
+  // Prices
+  exVat: [
+    'HT|h.t|hors taxe|hors TVA|hors tax|or taxe|net',
+    'HT|ex VAT|exc VAT|excl VAT|excluding VAT|before VAT|plus VAT|plus the VAT|+ VAT|before tax|ex tax|excl tax|excluding tax|plus tax|net|without VAT|ex TVA|plus TVA',
+  ],
+  incVat: [
+    'TTC|t.t.c|toutes taxes|toutes taxes comprises|taxes comprises|TVA comprise|TVA incluse',
+    'TTC|inc VAT|incl VAT|including VAT|including the VAT|with VAT|with the VAT|VAT included|VAT inclusive|VAT inc|VAT incl|inclusive of VAT|include VAT|including tax|inc tax|incl tax|tax included|inc TVA|including TVA',
+  ],
+  vat: ['TVA|t.v.a|taux|taux réduit', 'VAT|TVA|v.a.t|tax|reduced rate'],
+  noVat: [
+    'pas de TVA|sans TVA|TVA non applicable|franchise de TVA|franchise en base|autoliquidation|auto-liquidation|non assujetti|exonéré de TVA|pas la TVA',
+    'no VAT|no TVA|not VAT registered|VAT exempt|VAT free|zero rated|reverse charge|don’t charge VAT',
+  ],
+  lumpSum: [
+    'forfait|forfaitaire|au forfait|ft|fft|prix ferme|prix global',
+    'lump sum|flat|flat rate|flat fee|fixed|fixed price|fixed fee|forfait',
+  ],
+  allIn: [
+    'tout compris|tt compris|tout inclus|le tout|pour le tout|l’ensemble|pour l’ensemble|la totale|global|une seule ligne',
+    'all in|all inclusive|the lot|for the lot|the whole thing|the whole job|the whole lot|for everything|for the job|one line',
+  ],
+  priced: [
+    'prix|tarif|je prends|je lui prends|je leur prends|vends|facture|facturé|annoncé|coûte|coût|PU|montant|budget',
+    'price|priced|rate|day rate|hourly rate|daily rate|charge|charging|quoted|told them|told her|told him|cost|sell|selling|fee',
+  ],
+  dayRate: ['tarif journalier|prix de journée', 'day rate|daily rate'],
+  hourRate: ['taux horaire|tarif horaire', 'hourly rate'],
+  per: ['/|par|le|la|l|du|au', '/|per|a|an|the'],
+  each: [
+    'chacun|chacune|chaque|pièce|pce|l’unité|l’un|l’une|unitaire|par côté|par pan|de chaque côté',
+    'each|ea|apiece|a piece|a pop|a go|a time|a side|per side|each side',
+  ],
+  deposit: [
+    'acompte|accompte|à la commande|à la signature|arrhes',
+    'deposit|up front|upfront|in advance|on order',
+  ],
+  discount: ['remise|réduction|rabais|ristourne|geste commercial', 'discount|reduction'],
+
+  // Measures
+  by: ['x|×|*|par|sur|fois', 'x|×|*|by|times'],
+  times: ['x|×|*|fois|qté|quantité', 'x|×|*|times|qty|quantity'],
+  length: ['long|longueur|lg|linéaire|de développé', 'long|length|run|in length|span'],
+  width: ['large|largeur|larg|de rampant|d’ouverture|de passage', 'wide|width|across|in width|up the slope'],
+  height: [
+    'haut|hauteur|hsp|htr|sous plafond|hauteur sous plafond|hauteur de plafond|de haut sous plafond|à l’égout|à la gouttière|plafond à',
+    'high|height|tall|going up|ceiling height|in height|to the eaves|at the eaves|to eaves|floor to ceiling|to the ceiling',
+  ],
+  heightMark: ['h|HT', 'h|HT'],
+  depth: ['profondeur|profond|prof', 'deep|depth'],
+  thickness: ['épaisseur|épais|ép', 'thick|thickness|thk'],
+  apex: [
+    'à la pointe|au faîtage|au faîte|au sommet|au plus haut',
+    'to the apex|at the apex|to apex|to the ridge|at the ridge|at the peak|to the peak',
+  ],
+  sizeMark: [
+    'diamètre|diam|ø|DN|R|R de|classe|dosé à|cat|catégorie|section|calibre|NHL|IP|entraxe|maille|format|Uw',
+    'diameter|dia|ø|DN|R|class|grade|gauge|NHL|IP|size',
+  ],
+  labelMark: [
+    'années|numéro|n°|lot|bât|bâtiment|appt|R+|NF C|norme|tél|réf|code',
+    'number|plot|block|ref|tel|code',
+  ],
+  minus: [
+    'moins|déduire|à déduire|déduis|déduit|déduction|en déduisant|en enlevant|tu enlèves|tu retires|soustraire',
+    'minus|less|deduct|deducting|knock off|subtract|take away',
+  ],
+  total: [
+    '=|en tout|au total|total|soit|ça fait|ce qui fait|à elles deux|à eux deux',
+    '=|altogether|in total|total|in all|all told|that makes|between them|all together|combined',
+  ],
+  same: [
+    'pareil|idem|même chose|la même|le même|même surface|même|de même|rebelote|même taille|même dimension|mêmes dimensions',
+    'same|the same|same again|ditto|likewise|same thing|same area|same size',
+  ],
+  allRound: [
+    'tout le tour|tout autour|le tour|périmètre|pourtour|périphérie|périphérique|4 côtés',
+    'all round|all around|all the way round|all the way around|perimeter|right round|4 sides|round the edge',
+  ],
+  side: [
+    'côté|pan|versant|face|tronçon|bande de|morceau|zone|partie|pente',
+    'side|slope|pitch|face|elevation|section|stretch|runs of|lengths of|strips of|area',
+  ],
+  longSide: ['grand côté|côté long|dans la longueur', 'long side|longer side'],
+  shortSide: [
+    'petit côté|côté court|le fond|dans la largeur',
+    'short side|shorter side|far end|bottom end|short end',
+  ],
+  worker: [
+    'gars|personne|ouvrier|compagnon|homme|bonhomme|technicien',
+    'men|man|guys|lads|people|workers|of us|blokes',
+  ],
+  about: [
+    'environ|env|à peu près|dans les|~|en gros|approx|approximativement|grosso modo|bon|bonne|petit|petite|grand|grande|gros|grosse|autre|seul|seule|beau|belle|simple|juste|seulement|encore|bien',
+    'about|approx|approximately|roughly|~|circa|say|maybe|good|small|little|big|large|other|more|extra|additional|further|whole|entire|just|only|nice|decent',
+  ],
+  filler: [
+    'euh|heu|bah|ben|hein|voilà|quoi|ah|oh|hum|bref|ouais|tu vois|en gros|genre|on va dire',
+    'um|umm|uh|er|erm|ah|oh|hmm|yeah|you know|basically|sort of|kind of|let me see|let me think',
+  ],
+  away: ['', 'out|off|up|down|away'],
+
+  /** Signs that a text is about something else than a job. */
+  offTopic: [
+    'allô|bisous|bises|chéri|chérie|comment je|comment on|comment faire|comment ça|où est|où sont|appli|application|logo|mot de passe|abonnement|mes devis|mes factures|la facture|assurance|comptable|urssaf|impôts|banque|rappel|rappeler|penser à|pense à|ne pas oublier|rdv|rendez-vous|test|essai|ça enregistre|baguette|courses|manger|déjeuner|dîner|resto|apéro|match|vacances|météo|anniversaire|dentiste|médecin|en retard|j’arrive|relancer|virement|payé|contrôle technique|vidange du camion|gasoil|liste de courses|café',
+    'testing|recording|reminder|remind me|remember to|don’t forget|note to self|how do I|how can I|where is|where do I|app|logo|password|subscription|my quotes|invoice|insurance|accountant|receipts|bank|dinner|lunch|pub|pint|milk|shopping|football|weather|birthday|dentist|doctor|running late|love you|see you|voicemail|call me|call back|chase|paid|MOT|diesel|coffee|sandwich',
+  ],
+} as const satisfies Words;
+
+export type Cue = keyof typeof CUES;
+
+/** A full stop after one of these ends no sentence. */
+export const ABBREVIATIONS = new Set(
+  'mr mme mlle mrs dr st av bd env approx rempl remplt chgt chaud elec ext int diam dia larg lg ep prof no nr sq lin incl inc excl ex qte qty ref evac demol fourn dep inst rad chb ch bat'.split(
+    ' ',
+  ),
+);

@@ -1,0 +1,49 @@
+import type { Locale } from '../../text/locale';
+
+/** The form under which a folded word is looked up: singular, and in French without a participle's feminine. */
+export function baseForm(word: string, language: Locale): string {
+  if (word.length <= 3 || !/[sxe]$/.test(word)) return word;
+  if (language === 'fr') return word.replace(/([^s])[sx]$/, '$1').replace(/ee$/, 'e');
+  return word.replace(/ies$/, 'y').replace(/(ch|sh|x|ss)es$|([^s])s$/, '$1$2');
+}
+
+const FRENCH_ENDINGS: readonly (readonly [infinitive: string, endings: string])[] = [
+  ['oyer', 'oie oient oye oyez oyons'],
+  ['eler', 'ele elle ellent elez elons'],
+  ['ger', 'ge gez geons gent gera gerai gerait'],
+  ['er', 'e ez ons ent era erai erait'],
+  ['vrir', 'vre vrez vrent'],
+  ['ir', 'i is it ie issez issons issent ira'],
+  ['indre', 'ins int inte ignez ignons ignent indra'],
+  ['prendre', 'prend prenez prenons prennent'],
+  ['dre', 'd dez dons dent du due'],
+  ['mettre', 'met mets mettez mettons mettent mettra mettrai mettrait'],
+  ['ttre', 't ttez ttons ttu'],
+  ['faire', 'fais fait faites faisons font fera ferai ferait'],
+  ['uire', 'uis uit uisez uisons'],
+];
+
+function conjugateFrench(verb: string): string[] {
+  const [infinitive, endings] = FRENCH_ENDINGS.find(([ending]) => verb.endsWith(ending)) ?? [];
+  if (!infinitive || !endings) return [];
+  return endings.split(' ').map((ending) => verb.slice(0, -infinitive.length) + ending);
+}
+
+function conjugateEnglish(verb: string): string[] {
+  const stem = verb.replace(/e$/, '');
+  const stems = /[^aeiou][aeiou][bdglmnpt]$/.test(verb) ? [stem, verb + verb.slice(-1)] : [stem];
+  return stems.flatMap((start) => [`${start}ing`, `${start.replace(/([^aeiou])y$/, '$1i')}ed`]);
+}
+
+export const conjugations = (verb: string, language: Locale): string[] =>
+  language === 'fr' ? conjugateFrench(verb) : conjugateEnglish(verb);
+
+/** A French adjective's feminine, and the plural of one in -al. */
+export const agreements = (adjective: string): string[] => [
+  `${adjective}e`,
+  ...(/(el|en|on)$/.test(adjective) ? [`${adjective}${adjective.slice(-1)}e`] : []),
+  ...(adjective.endsWith('al') ? [`${adjective.slice(0, -1)}u`] : []),
+];
+
+export const isParticiple = (written: string, language: Locale): boolean =>
+  (language === 'fr' ? /(ée?s?|ees?|[^a]ie?s?|inte?s?|ue?s?)$/i : /([^e]ed|laid|built|hung)$/i).test(written);

@@ -1,0 +1,100 @@
+import type { Locale } from '../../text/locale';
+import { append, lazy } from '../lazy';
+import { TRADES } from '../priceBook/trades';
+import { BUILDING_WORDS } from './buildingWords';
+import { EVERYDAY_WORDS } from './everydayWords';
+import { CUES } from './grammar';
+import { agreements, baseForm, conjugations } from './inflections';
+import { FRACTIONS, MEASURE_WORDS } from './measureWords';
+import { PLACES } from './places';
+import { tokenize } from './tokens';
+import type { Vocabulary, Words } from './vocabulary';
+
+export type WordKind = 'action' | 'thing' | 'quality' | 'state' | 'place' | 'cue' | 'unit' | 'everyday';
+
+export interface Meaning {
+  kind: WordKind;
+  ideas: readonly string[];
+  /** As the vocabulary spells it. */
+  spelling: string;
+  /** A conjugated form, which gives way to a noun spelt the same: « la terrasse ». */
+  isConjugated?: boolean;
+}
+
+/** "Seal" is a verb or a thing, and « m » is a unit only after a number: the words around decide. */
+export type Senses = readonly Meaning[];
+
+export const isTradeWord = ({ kind }: Meaning): boolean =>
+  kind !== 'cue' && kind !== 'everyday' && kind !== 'unit';
+
+export interface Lexicon {
+  /** By the keys of an expression's tokens, joined with spaces. */
+  entries: ReadonlyMap<string, Senses>;
+  /** The beginnings of longer expressions. */
+  openings: ReadonlySet<string>;
+}
+
+const SECTIONS = [
+  ['actions', 'action'],
+  ['things', 'thing'],
+  ['qualities', 'quality'],
+  ['states', 'state'],
+] as const;
+
+const tradeWords = lazy((): [WordKind, Words][] => [
+  ...SECTIONS.flatMap(([section, kind]) =>
+    [BUILDING_WORDS, ...Object.values(TRADES)].map((source: Vocabulary): [WordKind, Words] => [
+      kind,
+      source[section] ?? {},
+    ]),
+  ),
+  ['place', PLACES],
+]);
+
+const kinds = lazy(
+  () => new Map(tradeWords().flatMap(([kind, words]) => Object.keys(words).map((idea) => [idea, kind]))),
+);
+
+export const kindOfIdea = (idea: string): WordKind | undefined => kinds().get(idea);
+
+const meaningsIn = (kind: WordKind, words: Words, language: Locale): Meaning[] =>
+  Object.entries(words).flatMap(([key, [fr, en]]) => {
+    const ideas = key.split(' ').filter(Boolean);
+    const spellings = (language === 'fr' ? fr : en).split('|').filter(Boolean);
+    return spellings.map((spelling) => ({ kind, ideas, spelling }));
+  });
+
+function inflectionsOf({ kind }: Meaning, word: string, language: Locale): string[] {
+  if (kind === 'action' || kind === 'everyday') return conjugations(word, language);
+  return language === 'fr' && (kind === 'quality' || kind === 'state') ? agreements(word) : [];
+}
+
+export const lexiconOf = lazy((language: Locale): Lexicon => {
+  const entries = new Map<string, Meaning[]>();
+  const openings = new Set<string>();
+
+  const add = (keys: readonly string[], meaning: Meaning) => {
+    const key = keys.join(' ');
+    const cue = meaning.kind === 'cue' && entries.get(key)?.find(({ kind }) => kind === 'cue');
+    if (cue) cue.ideas = [...cue.ideas, ...meaning.ideas];
+    else append(entries, key, meaning);
+    for (let length = 1; length < keys.length; length++) openings.add(keys.slice(0, length).join(' '));
+  };
+
+  const sources: [WordKind, Words][] = [
+    ...tradeWords(),
+    ['cue', { ...CUES, ...FRACTIONS }],
+    ['unit', MEASURE_WORDS],
+    ['everyday', { '': EVERYDAY_WORDS }],
+  ];
+  const spelt = sources
+    .flatMap(([kind, words]) => meaningsIn(kind, words, language))
+    .map((meaning) => ({ meaning, keys: tokenize(meaning.spelling, language).map(({ key }) => key) }));
+  for (const { keys, meaning } of spelt) add(keys, meaning);
+  for (const { keys, meaning } of spelt) {
+    const inflected = { ...meaning, isConjugated: meaning.kind === 'action' || meaning.kind === 'everyday' };
+    for (const form of inflectionsOf(meaning, keys[0] ?? '', language))
+      add([baseForm(form, language), ...keys.slice(1)], inflected);
+  }
+  return { entries, openings };
+});

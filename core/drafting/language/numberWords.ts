@@ -1,0 +1,101 @@
+import type { Locale } from '../../text/locale';
+import { NUMBER_WORDS } from './measureWords';
+import type { Token } from './tokens';
+
+interface Reading {
+  value: number;
+  next: number;
+}
+
+/** The largest number that can still be added after this one: « soixante » takes « douze ». */
+function roomAfter(value: number, language: Locale): number {
+  if (language === 'fr' && (value === 60 || value === 80)) return 19;
+  return value >= 20 || (language === 'fr' && value === 10) ? 9 : 0;
+}
+
+function readWhole(tokens: readonly Token[], from: number, language: Locale): Reading | null {
+  const digits = tokens[from]?.value ?? null;
+  const wordAt = (index: number) => NUMBER_WORDS[language].get(tokens[index]?.folded ?? '');
+  if (digits !== null) {
+    const inThousands = wordAt(from + 1) === 1000 || tokens[from + 1]?.folded === 'k';
+    return inThousands ? { value: digits * 1000, next: from + 2 } : { value: digits, next: from + 1 };
+  }
+  let [thousands, rest, room, next] = [0, 0, 999, from];
+  for (;;) {
+    const linked =
+      next > from &&
+      (language === 'fr'
+        ? tokens[next]?.folded === 'et' && room < 20 && rest % 100 >= 20 && (wordAt(next + 1) ?? 0) % 10 === 1
+        : tokens[next]?.folded === 'and' && room >= 99);
+    const at = linked ? next + 1 : next;
+    const isEighty = language === 'fr' && wordAt(at) === 4 && wordAt(at + 1) === 20;
+    const value = isEighty ? 80 : wordAt(at);
+    if (value === undefined) break;
+    if (value === 1000 && thousands === 0) [thousands, rest, room] = [(rest || 1) * 1000, 0, 999];
+    else if (value === 100 && rest < 100) [rest, room] = [(rest || 1) * 100, 99];
+    else if (
+      value > room ||
+      (rest % 20 === 10 && rest % 100 !== 30 && rest % 100 !== 50 && language === 'fr' && value < 7)
+    )
+      break;
+    else [rest, room] = [rest + value, roomAfter(value, language)];
+    next = at + (isEighty ? 2 : 1);
+  }
+  return next > from ? { value: thousands + rest, next } : null;
+}
+
+function readNumber(tokens: readonly Token[], from: number, language: Locale): Reading | null {
+  const whole = readWhole(tokens, from, language);
+  if (!whole || tokens[whole.next]?.folded !== (language === 'fr' ? 'virgule' : 'point')) return whole;
+  const first = readWhole(tokens, whole.next + 1, language);
+  if (!first || !Number.isInteger(whole.value + first.value)) return whole;
+  // "two point seven five", « zéro virgule zéro cinq »
+  const second = first.value < (language === 'en' ? 10 : 1) ? readWhole(tokens, first.next, language) : null;
+  const digits = second && (second.value === 5 || first.value === 0) ? [first, second] : [first];
+  const decimals = digits.map(({ value }) => Math.trunc(value)).join('');
+  return { value: Number(`${Math.trunc(whole.value)}.${decimals}`), next: digits.at(-1)?.next ?? first.next };
+}
+
+/** Alone, « un » is an article, and « neuf » is "new" unless it counts or measures something. */
+function isOrdinaryWord(
+  { folded }: Token,
+  following: Token | undefined,
+  previous: Token | undefined,
+): boolean {
+  if (folded === 'too') return !/[^s]s$/.test(following?.folded ?? '');
+  if (folded === 'couple') return following?.folded !== 'of';
+  if (folded !== 'neuf') return /^(une?|grand)$/.test(folded);
+  if (/^(sur|par|non|pardon)$/.test(previous?.folded ?? '')) return false;
+  return !/^(m[2²3l]?|(?!dans|sans|sous|puis|plus|mais|alors|apres|trois|deux|vous|nous).{3,}[sx])$/.test(
+    following?.folded ?? '',
+  );
+}
+
+/** Turns numbers in words into single tokens with a value. */
+export function joinNumberWords(tokens: readonly Token[], text: string, language: Locale): Token[] {
+  const joined: Token[] = [];
+  for (let index = 0, token = tokens[0]; token; token = tokens[index]) {
+    const reading = readNumber(tokens, index, language);
+    if (
+      !reading ||
+      (reading.next === index + 1 && isOrdinaryWord(token, tokens[index + 1], tokens[index - 1]))
+    ) {
+      joined.push(token);
+      index += 1;
+      continue;
+    }
+    const end = tokens[reading.next - 1]?.end ?? token.end;
+    joined.push({
+      ...token,
+      end,
+      raw: text.slice(token.start, end),
+      key: String(reading.value),
+      value: reading.value,
+    });
+    // « une vingtaine de mètres »
+    const takesOf =
+      /aine$|^couple$/.test(token.folded) && /^(de?|of)$/.test(tokens[reading.next]?.folded ?? '');
+    index = reading.next + (takesOf ? 1 : 0);
+  }
+  return joined;
+}

@@ -1,0 +1,67 @@
+import type { Locale } from '../../text/locale';
+import { fold } from '../../text/search';
+import { ABBREVIATIONS } from './grammar';
+import { baseForm } from './inflections';
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** A word, a number or a mark. */
+export interface Token extends Span {
+  raw: string;
+  folded: string;
+  /** What it is looked up by. */
+  key: string;
+  value: number | null;
+}
+
+const LETTER = 'A-Za-zÀ-ÖÙ-öù-ÿŒœ\\u0300-\\u036f';
+// A space groups thousands only where it can't be two numbers: « 1 450 € », but « 2 200 litres ».
+const SPACED_THOUSANDS = String.raw`\d{1,3}(?:[\u00a0\u202f]\d{3}| 000| \d{3}(?=(?:,\d\d)? ?(?:€|eur|ht\b|ttc|hors t|m2|m²)))(?:,\d\d)?(?!\d)`;
+const TOKEN = new RegExp(
+  String.raw`${SPACED_THOUSANDS}|\d{1,12}(?:,\d{3}\.\d+|[.,]\d{1,6})?|mm?(?:[²³]|[23](?!\d))|[cm]?m(?=x ?\d)|[${LETTER}]+|[-=]>|\n|\S`,
+  'gi',
+);
+const WORD = new RegExp(`^[${LETTER}]`);
+
+export const isWord = (text: string): boolean => WORD.test(text);
+
+function valueOf(digits: string, language: Locale): number {
+  const grouped = language === 'en' ? /^[1-9]\d{0,2},\d{3}(\.|$)/ : /^[1-9]\d{0,2}\.\d{3}$/;
+  const ungrouped = grouped.test(digits) || /,.*\./.test(digits) ? digits.replace(/[.,]/, '') : digits;
+  return Number(ungrouped.replace(/\s/g, '').replace(',', '.'));
+}
+
+/** Apostrophes, the hyphen of « chauffe-eau » and the dot of « env. » separate nothing. */
+function isSilent(mark: string, start: number, text: string, previous: Token | undefined): boolean {
+  if (/['’«»“”_]/.test(mark)) return true;
+  if (previous?.end !== start) return false;
+  if (mark === '-') return /\S/.test(text[start + 1] ?? '');
+  return mark === '.' && (ABBREVIATIONS.has(previous.folded) || previous.raw === 'M');
+}
+
+export function tokenize(text: string, language: Locale): Token[] {
+  const tokens: Token[] = [];
+  for (const { 0: raw, index: start } of text.matchAll(TOKEN)) {
+    if (raw.length === 1 && isSilent(raw, start, text, tokens.at(-1))) continue;
+    const value = /^\d/.test(raw) ? valueOf(raw, language) : null;
+    const folded = /^[ -~]*$/.test(raw) ? raw.toLowerCase() : fold(raw);
+    const key = value === null ? (raw === '\n' ? '.' : baseForm(folded, language)) : String(value);
+    tokens.push({ raw, folded, key, value, start, end: start + raw.length });
+  }
+  return tokens;
+}
+
+const TELLTALE_WORDS: Record<Locale, RegExp> = {
+  fr: /\b(les?|la|des?|du|une?|et|dans|pour|avec|sur|faut|pas|est|murs?|poser?|peinture|changer|remplacer|repeindre)\b/gi,
+  en: /\b(the|and|of|with|in|to|for|is|new|walls?|fit|paint|repaint|replace|supply|install)\b/gi,
+};
+
+/** The language that a text is written in, which need not be the app's. */
+export function languageOf(text: string, locale: Locale): Locale {
+  const other = locale === 'fr' ? 'en' : 'fr';
+  const signs = (language: Locale) => text.match(TELLTALE_WORDS[language])?.length ?? 0;
+  return signs(other) > 2 * signs(locale) ? other : locale;
+}

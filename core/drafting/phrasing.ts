@@ -1,0 +1,76 @@
+import { formatNumber } from '../money/format';
+import type { Locale } from '../text/locale';
+
+const fr = {
+  perPair: 'la paire',
+  clientSupplied: 'fourniture par le client',
+  including: (list: string) => `, y compris ${list}`,
+  listing: (list: string) => `\u00a0: ${list}`,
+  and: ' et ',
+  otherWork: 'Travaux divers',
+
+  waste: (percent: number) => `${percent}\u00a0% de chutes`,
+  packs: (count: number, size: string) => `soit ${count} × ${size}`,
+  lessVat: (price: string, rate: string) => `${price} TTC, moins la TVA à ${rate}`,
+
+  assumedQuantity: (quantity: string) => `Quantité non précisée\u00a0: ${quantity} comptés par défaut.`,
+  assumedHeight: (height: string) => `Hauteur non précisée\u00a0: ${height} comptés par défaut.`,
+  fromFloorArea: (area: number) =>
+    `Calculé d’après ${formatNumber(area, 'fr')} m² au sol, pour une pièce carrée.`,
+  unusualQuantity: 'Quantité inhabituelle pour ces travaux\u00a0: à vérifier.',
+  unusualPrice: 'Prix très éloigné des prix courants\u00a0: vérifiez le montant et son unité.',
+
+  askArea: (work: string) => `${work}\u00a0: quelle surface, ou quelles dimensions\u00a0?`,
+  askLength: (work: string) => `${work}\u00a0: quelle longueur, en mètres\u00a0?`,
+  askVolume: (work: string) => `${work}\u00a0: quel volume, ou quelles dimensions\u00a0?`,
+  askCount: (work: string) => `${work}\u00a0: combien faut-il en compter\u00a0?`,
+  askTime: (work: string) => `${work}\u00a0: combien de temps, en heures ou en jours\u00a0?`,
+  askHeight: (work: string) => `${work}\u00a0: quelle hauteur, en mètres\u00a0?`,
+  askCondition: 'Sur cette photo, dans quel état est le support\u00a0?',
+  conditions: ['Bon état', 'Quelques reprises', 'Très abîmé'],
+  askAccess: 'Sur cette photo, comment accède-t-on à la zone de travail\u00a0?',
+  accesses: ['Facilement', 'Accès difficile', 'En hauteur'],
+
+  foundAreas: (areas: string) => `Surfaces lues sur le plan\u00a0: ${areas}`,
+  foundRating: (rating: string) => `Lu sur la plaque\u00a0: ${rating}`,
+  foundAnswer: (answer: string) => `Votre réponse sur cette photo\u00a0: ${answer}`,
+  foundNothing: 'Aucun texte utile au devis sur cette photo.',
+};
+
+const en: typeof fr = {
+  perPair: 'per pair',
+  clientSupplied: 'supplied by the client',
+  including: (list) => `, including ${list}`,
+  listing: (list) => `: ${list}`,
+  and: ' and ',
+  otherWork: 'General works',
+
+  waste: (percent) => `${percent}% for cuts`,
+  packs: (count, size) => `so ${count} × ${size}`,
+  lessVat: (price, rate) => `${price} with tax, less VAT at ${rate}`,
+
+  assumedQuantity: (quantity) => `No quantity was given: ${quantity} assumed.`,
+  assumedHeight: (height) => `No height was given: ${height} assumed.`,
+  fromFloorArea: (area) => `Worked out from ${formatNumber(area, 'en')} m² of floor, for a square room.`,
+  unusualQuantity: 'An unusual quantity for this work: please check it.',
+  unusualPrice: 'Far from the usual price: check the amount and its unit.',
+
+  askArea: (work) => `${work}: what area, or what dimensions?`,
+  askLength: (work) => `${work}: what length, in metres?`,
+  askVolume: (work) => `${work}: what volume, or what dimensions?`,
+  askCount: (work) => `${work}: how many?`,
+  askTime: (work) => `${work}: how many hours or days?`,
+  askHeight: (work) => `${work}: what height, in metres?`,
+  askCondition: 'In this photo, what condition is the surface in?',
+  conditions: ['Good condition', 'Needs some repairs', 'Badly damaged'],
+  askAccess: 'In this photo, how is the work area reached?',
+  accesses: ['Easily', 'Difficult access', 'At height'],
+
+  foundAreas: (areas) => `Areas read from the plan: ${areas}`,
+  foundRating: (rating) => `Read from the plate: ${rating}`,
+  foundAnswer: (answer) => `Your answer about this photo: ${answer}`,
+  foundNothing: 'No text in this photo helps the quote.',
+};
+
+/** The sentences that the engine writes, in the quote's language. */
+export const phrasing = (locale: Locale): typeof fr => (locale === 'fr' ? fr : en);

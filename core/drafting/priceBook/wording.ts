@@ -1,0 +1,40 @@
+import type { Locale } from '../../text/locale';
+import type { Wording, WorkEntry } from './types';
+
+export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Leaves an acronym as it is. */
+export const uncapitalise = (text: string): string =>
+  text.replace(/^.(?![A-Z])/, (first) => first.toLowerCase());
+
+export const shortName = (wording: Wording, locale: Locale): string => wording[locale].split(', ')[0] ?? '';
+
+const OPERATIONS = {
+  fit: { fr: 'Pose', en: 'Installation of' },
+  replace: { fr: 'Dépose de l’existant et pose', en: 'Removal of the old and installation of' },
+  supply: { fr: 'Fourniture', en: 'Supply of' },
+  supplyAndFit: { fr: 'Fourniture et pose', en: 'Supply and installation of' },
+  supplyAndReplace: {
+    fr: 'Fourniture et pose en remplacement',
+    en: 'Supply and installation of replacement',
+  },
+  remove: { fr: 'Dépose', en: 'Removal of existing' },
+} satisfies Record<string, Wording>;
+
+export type Operation = keyof typeof OPERATIONS;
+
+function phrase(operation: Operation, noun: string, locale: Locale): string {
+  const link = locale === 'en' ? ' ' : /^([aeiouéè]|h[ay][bd]|hu|hor)/i.test(noun) ? ' d’' : ' de ';
+  return OPERATIONS[operation][locale] + link + noun;
+}
+
+export const removalWording = (work: WorkEntry, locale: Locale): string =>
+  phrase('remove', shortName(work, locale), locale);
+
+/** A line's description for what is done with a work's product. Work without one has a single wording. */
+export function workWording(work: WorkEntry, operation: Operation, locale: Locale): string {
+  if (work.product)
+    return phrase(operation, operation === 'supply' ? shortName(work, locale) : work[locale], locale);
+  if (operation !== 'supply') return work[locale];
+  return `${locale === 'fr' ? 'Fournitures :' : 'Materials:'} ${uncapitalise(shortName(work, locale))}`;
+}

@@ -1,0 +1,48 @@
+import { fold } from '../../text/search';
+import { phrasing } from '../phrasing';
+import { workWording, type Operation } from '../priceBook/wording';
+import { isSiteCost } from '../priceBook/works';
+import { spellFigure } from '../reading/figures';
+import { phrasesOf } from '../reading/readText';
+import { figuresOf } from '../reading/term';
+import type { Costing } from './line';
+
+/** The size that was said, in the unit that the work's price depends on. */
+export function statedSize({ task, work, locale }: Costing): number | undefined {
+  if (!work?.size || !task.details) return undefined;
+  const terms = phrasesOf(task.details, locale).flatMap((phrase) => phrase.terms);
+  return figuresOf(terms, 'rating').find(({ unit }) => unit === work.size?.[1])?.value;
+}
+
+/** Adds in brackets the details that a wording doesn't already give. */
+export function withDetails(wording: string, details: string): string {
+  const said = fold(wording).replace(/\s/g, '');
+  const added = details
+    .split(', ')
+    .filter((detail) => detail && !said.includes(fold(detail).replace(/\s|s$/g, '')));
+  return added.length > 0 ? `${wording} (${added.join(', ')})` : wording;
+}
+
+export const withPlace = (wording: string, place: string): string =>
+  place && !fold(wording).includes(fold(place)) ? `${wording} – ${place}` : wording;
+
+/** The description of a task's main line. */
+export function describe(costing: Costing, operation: Operation, showsDetails = true): string {
+  const { task, work, locale } = costing;
+  const text = phrasing(locale);
+  const [usualSize, sizeUnit] = work?.size ?? [];
+  const size =
+    usualSize && sizeUnit && !statedSize(costing) && !task.price && (operation !== 'fit' || !work?.product)
+      ? spellFigure({ type: 'rating', value: usualSize, unit: sizeUnit }, locale)
+      : '';
+  const wording =
+    task.wording || (work ? workWording(work, operation, locale) : task.sourceWords || text.otherWork);
+  const includes =
+    task.includes.length > 0
+      ? (isSiteCost(work) ? text.listing : text.including)([...new Set(task.includes)].join(', '))
+      : '';
+  return withPlace(
+    withDetails(wording, showsDetails ? `${size}, ${task.details}` : '') + includes,
+    task.place,
+  );
+}

@@ -1,0 +1,73 @@
+import type { Dimensions, Measure } from '../jobSheet';
+import type { Shape } from '../priceBook/types';
+import type { Unit } from '../units';
+
+export const USUAL_HEIGHT = 2.5;
+
+export interface Quantity {
+  value: number;
+  /** How it was reached, with decimal points: "2 × (4 + 3) × 2.5 m". Empty if it was simply said. */
+  sum: string;
+  assumesHeight: boolean;
+}
+
+const figure = (value: number) => String(Number(value.toFixed(3)));
+
+function product(...lengths: number[]): Quantity {
+  return {
+    value: lengths.reduce((a, b) => a * b),
+    sum: `${lengths.map(figure).join(' × ')} m`,
+    assumesHeight: false,
+  };
+}
+
+function around(length: number, width: number, height?: number): Quantity {
+  const sum = `2 × (${figure(length)} + ${figure(width)})${height ? ` × ${figure(height)}` : ''} m`;
+  return { value: 2 * (length + width) * (height ?? 1), sum, assumesHeight: false };
+}
+
+function fromDimensions({ length, width, height }: Dimensions, unit: Unit, shape?: Shape): Quantity | null {
+  if (unit === 'm')
+    return width && shape === 'perimeter' ? around(length, width) : product(Math.max(length, width ?? 0));
+  if (unit === 'm3') return width && height ? product(length, width, height) : null;
+  if (unit !== 'm2') return null;
+  if (shape === 'walls' && width)
+    return { ...around(length, width, height ?? USUAL_HEIGHT), assumesHeight: !height };
+  if (shape === 'walls' || shape === 'upright') {
+    return { ...product(length, height ?? width ?? USUAL_HEIGHT), assumesHeight: !height && !width };
+  }
+  // Under half a metre, a lone height is a thickness.
+  const across = width ?? (height && height >= 0.5 ? height : null);
+  return across ? product(length, across) : null;
+}
+
+function fromMeasure(measure: Measure, unit: Unit, shape?: Shape): Quantity | null {
+  if (!('value' in measure))
+    return fromDimensions(measure, unit, measure.times < 0 && shape === 'walls' ? 'upright' : shape);
+  return measure.unit === unit
+    ? { value: measure.value, sum: figure(measure.value), assumesHeight: false }
+    : null;
+}
+
+/** Adds up the measures that can be had in a unit, or gives `null` if none can. */
+export function quantityOf(measures: readonly Measure[], unit: Unit, shape?: Shape): Quantity | null {
+  const terms = measures
+    .flatMap((measure) => {
+      const part = fromMeasure(measure, unit, shape);
+      return part && part.value > 0 ? [{ ...part, times: measure.times }] : [];
+    })
+    .sort((a, b) => Math.sign(b.times) - Math.sign(a.times));
+  const value = terms.reduce((total, term) => total + term.value * term.times, 0);
+  if (!(value >= 0.001)) return null;
+  const sum = terms
+    .map(({ sum: part, times }, index) => {
+      const sign = index === 0 ? '' : times < 0 ? ' − ' : ' + ';
+      return sign + (Math.abs(times) === 1 ? part : `${figure(Math.abs(times))} × ${part}`);
+    })
+    .join('');
+  return {
+    value,
+    sum: /[×+−]/.test(sum) ? sum : '',
+    assumesHeight: terms.some((term) => term.assumesHeight),
+  };
+}

@@ -1,0 +1,83 @@
+import type { Cue } from '../language/grammar';
+import { VAGUE_PLACES } from '../language/places';
+import type { Work } from '../priceBook/works';
+import type { Unit } from '../units';
+import { matchWork, type Surroundings, type WorkMatch } from './matchWork';
+import type { Mention } from './mentions';
+import { phraseSays, type Phrase } from './phrases';
+import { figuresOf, isFigure, type Figure, type Term } from './term';
+
+/** The phrases about one piece of work, or about a scene: a room or what stands there. */
+export interface Group {
+  lead: Phrase;
+  phrases: Phrase[];
+  /** The lead's, with the action or object that it leaves unsaid: « …et le plafond ». */
+  mentions: Mention[];
+  match: WorkMatch | null;
+  /** False for a scene. True with no match for work that the price book lacks. */
+  isWork: boolean;
+  /** Other work that this one's price includes. */
+  includes: Group[];
+  /** The ideas said shortly before and after, and a unit known from elsewhere. */
+  around: Surroundings;
+}
+
+export const workIn = (group: Group | undefined): Work | null =>
+  group?.isWork ? (group.match?.work ?? null) : null;
+
+export const termsOf = ({ phrases }: Pick<Group, 'phrases'>): Term[] => phrases.flatMap(({ terms }) => terms);
+
+export const groupSays = ({ phrases }: Group, ...cues: Cue[]): boolean =>
+  phrases.some((phrase) => phraseSays(phrase, ...cues));
+
+export const hasFigure = (phrases: readonly Phrase[], ...types: Figure['type'][]): boolean =>
+  phrases.some(({ terms }) => terms.some((term) => isFigure(term, ...types)));
+
+export const givesTime = ({ terms }: Phrase): boolean =>
+  figuresOf(terms, 'amount').some(({ unit }) => unit === 'h' || unit === 'day');
+
+export const placesIn = (phrases: readonly Phrase[]): Term[] =>
+  phrases.flatMap(({ terms }) =>
+    terms.filter(({ kind, ideas }) => kind === 'place' && !VAGUE_PLACES.has(ideas[0] ?? '')),
+  );
+
+/** Whether both name a place, and not the same. */
+export function areApart(a: readonly Phrase[], b: readonly Phrase[]): boolean {
+  const [here, there] = [placesIn(a), placesIn(b)];
+  return (
+    here.length > 0 &&
+    there.length > 0 &&
+    !here.some(({ ideas }) => there.some((place) => place.ideas[0] === ideas[0]))
+  );
+}
+
+function unitSuggestedBy({ figure }: Term): Unit[] {
+  if (figure?.type === 'amount') return [figure.unit];
+  if (figure?.type === 'count') return figure.noun && figure.noun.kind !== 'thing' ? [] : ['u'];
+  if (figure?.type === 'price')
+    return figure.per && figure.per !== 'pair' && figure.per !== 'leaf' && figure.per !== 'lot'
+      ? [figure.per]
+      : [];
+  if (figure?.type !== 'size') return [];
+  if (figure.sides.length > 1) return figure.value < 15 ? ['m2'] : [];
+  const [side] = figure.sides;
+  return side?.unit === 'mm' || side?.unit === 'cm' || side?.axis === 'height' ? [] : ['m'];
+}
+
+/** The units in which these phrases give a quantity. */
+export const unitsIn = (phrases: Phrase[]): Set<Unit> =>
+  new Set(termsOf({ phrases }).flatMap(unitSuggestedBy));
+
+export const matchIn = (
+  group: Pick<Group, 'phrases' | 'around'>,
+  mentions: readonly Mention[],
+): WorkMatch | null =>
+  matchWork(mentions, {
+    ...group.around,
+    units: new Set([...group.around.units, ...unitsIn(group.phrases)]),
+  });
+
+export function mergeInto(host: Group, guest: Group): void {
+  const position = ({ terms, opening }: Phrase) => (terms[0] ?? opening[0])?.start ?? 0;
+  host.phrases = [...host.phrases, ...guest.phrases].sort((a, b) => position(a) - position(b));
+}

@@ -1,0 +1,105 @@
+import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { append, lazy } from '../lazy';
+import { allWorks, type Work } from '../priceBook/works';
+import type { Unit } from '../units';
+import { actionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn, type Mention } from './mentions';
+
+interface Slot {
+  ideas: string[];
+  nearby: boolean;
+}
+
+export interface WorkMatch {
+  work: Work;
+  /** The mentions that its pattern took, the head first. */
+  used: Mention[];
+}
+
+/** What is said around a phrase. */
+export interface Surroundings {
+  ideas: ReadonlySet<string>;
+  units: ReadonlySet<Unit>;
+}
+
+export const patternsOf = lazy(({ when }: Work): Slot[][] =>
+  when.split(',').map((pattern) =>
+    pattern
+      .trim()
+      .split(' ')
+      .map((slot) => ({ ideas: slot.replace('~', '').split('|'), nearby: slot.startsWith('~') })),
+  ),
+);
+
+export const coveredBy = lazy(({ covers }: Work): ReadonlySet<string> => new Set(covers?.split(' ')));
+
+const patternsByHead = lazy(() => {
+  const index = new Map<string, { work: Work; slots: Slot[]; rank: number }[]>();
+  allWorks().forEach((work, rank) => {
+    for (const slots of patternsOf(work))
+      for (const idea of slots[0]?.ideas ?? []) append(index, idea, { work, slots, rank });
+  });
+  return index;
+});
+
+const ROLE_WEIGHTS = { main: 3, modifier: 2, setting: 1 };
+const NEARBY_WEIGHT = 0.7;
+const SAME_UNIT_BONUS = 0.8;
+const PRODUCT_BONUS = 1.6;
+
+function weightOf({ kind, idea, role }: Mention): number {
+  if (kind === 'action') return PLAIN_ACTIONS.has(idea) ? PRODUCT_BONUS + 0.1 : role === 'main' ? 3 : 0;
+  if (kind === 'thing' || kind === 'place') return ROLE_WEIGHTS[role];
+  return role === 'setting' ? 0 : 1.5;
+}
+
+function fill(slots: readonly Slot[], strongest: ReadonlyMap<string, Mention>, nearby: ReadonlySet<string>) {
+  const used: Mention[] = [];
+  let score = 0;
+  for (const slot of slots) {
+    let best: Mention | undefined;
+    for (const idea of slot.ideas) {
+      const mention = strongest.get(idea);
+      if (mention && !used.includes(mention) && (!best || weightOf(mention) > weightOf(best))) best = mention;
+    }
+    if (best) used.push(best);
+    else if (!slot.nearby || !slot.ideas.some((idea) => nearby.has(idea))) return null;
+    score += best ? weightOf(best) : NEARBY_WEIGHT;
+  }
+  return used[0]?.role === 'setting' ? null : { used, score };
+}
+
+/**
+ * The kind of work that best accounts for what a phrase mentions. It must account for the action and its
+ * object: painting a gate is not fitting one, and is better left unknown than priced as that.
+ */
+export function matchWork(mentions: readonly Mention[], around: Surroundings): WorkMatch | null {
+  const [thing] = thingsIn(mentions);
+  if (!thing && unknownsIn(mentions).length > 0) return null;
+  const strongest = new Map<string, Mention>();
+  for (const mention of mentions) {
+    const known = strongest.get(mention.idea);
+    if (weightOf(mention) > (known ? weightOf(known) : 0)) strongest.set(mention.idea, mention);
+  }
+  const required = [
+    ...tradeActionsIn(mentions).slice(0, 1),
+    ...(thing && !SURFACES.has(thing.idea) ? [thing] : []),
+  ];
+  const wantsProduct = hasIdea(actionsIn(mentions), 'fit', 'replace', 'supply');
+
+  let best: (WorkMatch & { score: number }) | null = null;
+  for (const head of strongest.keys()) {
+    for (const { work, slots, rank } of patternsByHead().get(head) ?? []) {
+      const filled = fill(slots, strongest, around.ideas);
+      if (!filled || !required.every(({ idea }) => hasIdea(filled.used, idea) || coveredBy(work).has(idea)))
+        continue;
+      const isFitted =
+        wantsProduct &&
+        (work.product ?? work.supplies) &&
+        !filled.used.some(({ idea, kind }) => PLAIN_ACTIONS.has(idea) || (kind === 'state' && !work.product));
+      const bonus = (around.units.has(work.unit) ? SAME_UNIT_BONUS : 0) + (isFitted ? PRODUCT_BONUS : 0);
+      const score = filled.score + bonus - rank / 1e5;
+      if (!best || score > best.score) best = { work, used: filled.used, score };
+    }
+  }
+  return best;
+}

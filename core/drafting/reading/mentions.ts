@@ -1,0 +1,237 @@
+import type { Locale } from '../../text/locale';
+import { BUILDING_WORDS, PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { kindOfIdea } from '../language/lexicon';
+import { isA, isArticle, isFigure, says, type Term } from './term';
+
+/**
+ * In « changer le joint de la baignoire sous la fenêtre », the seal is `main`, the bath is a `modifier`
+ * and the window is the `setting`.
+ */
+export type Role = 'main' | 'modifier' | 'setting';
+
+export interface Mention {
+  idea: string;
+  kind: Term['kind'];
+  role: Role;
+  term: Term;
+}
+
+/** « Il faut » and "we need" say that something is wanted, not what is done. */
+const isWeak = (idea: string) => idea === 'want' || idea === 'take';
+
+export const namesThing = (term: Term | undefined): boolean =>
+  isA(term, 'thing') ||
+  (isA(term, 'action') && term?.ideas.some((idea) => kindOfIdea(idea) === 'thing') === true);
+
+export const isFirmAction = (term: Term | undefined): boolean =>
+  isA(term, 'action') && !term?.ideas.some(isWeak);
+
+/** Whether a term can stand between a noun and the preposition that introduces it. */
+export const precedesNoun = (term: Term | undefined, language: Locale): boolean =>
+  (isArticle(term) && !says(term, 'of', 'locative')) ||
+  (says(term, 'about', 'old', 'new') && !says(term, 'locative')) ||
+  isFigure(term, 'count') ||
+  (language === 'en' &&
+    (isA(term, 'quality', 'state', 'place') ||
+      says(term, 'client') ||
+      isFigure(term, 'rating') ||
+      (isA(term, 'unknown', 'everyday') && !term?.plural) ||
+      (isA(term, 'action') && term?.participle === true)));
+
+/** The noun or verb that the term at `index` hangs on, looking back past adjectives and sizes. */
+function ownerOf(terms: readonly Term[], index: number): number {
+  let at = index - 1;
+  while (
+    isA(terms[at], 'quality', 'state') ||
+    isFigure(terms[at], 'rating', 'bare') ||
+    says(terms[at], 'old', 'new')
+  )
+    at -= 1;
+  return at;
+}
+
+/** Where the words that go with the noun at `index` begin: its article, count and adjectives. */
+export function startOfNounGroup(terms: readonly Term[], index: number, language: Locale): number {
+  let start = index;
+  while (
+    precedesNoun(terms[start - 1], language) &&
+    !isArticle(terms[start]) &&
+    !(isFigure(terms[start], 'count') && !isA(terms[start - 1], 'cue'))
+  )
+    start -= 1;
+  return start;
+}
+
+/** « du portail au garage » */
+function isStartOfRun(terms: readonly Term[], start: number): boolean {
+  const to = terms.findIndex(({ spelling }) => /^(à|au|jusqu)$/.test(spelling));
+  const end = terms.slice(to + 1, to + 4).find((term) => isA(term, 'thing', 'place'));
+  return (
+    start <= 1 && says(terms[0], 'of') && to > 0 && end !== undefined && !SURFACES.has(end.ideas[0] ?? '')
+  );
+}
+
+function roleOfNoun(terms: readonly Term[], index: number, roles: readonly Role[], language: Locale): Role {
+  const start = startOfNounGroup(terms, index, language);
+  const lead = terms[start - 1];
+  const isBare = !terms.slice(start, index).some((term) => isArticle(term) || isFigure(term, 'count'));
+  // « C'est pour une clôture », « 900 € pour le coffrage »
+  const isTopic =
+    says(lead, 'purpose') &&
+    !terms
+      .slice(0, start)
+      .some(
+        (term) => isA(term, 'thing', 'unknown') || isFirmAction(term) || isFigure(term, 'amount', 'rating'),
+      );
+  if (says(lead, 'madeOf') && isBare && !isA(terms[index], 'place')) return 'modifier';
+  if (isTopic) return 'main';
+  if (isStartOfRun(terms, start)) return 'setting';
+  if (says(lead, 'locative') || (isBare && isA(lead, 'thing') && roles[start - 1] === 'setting'))
+    return 'setting';
+  if (language === 'en' && isA(terms[index + 1], 'thing') && !terms[index]?.plural) return 'modifier';
+  if (!says(lead, 'of') && (language === 'en' || !isBare)) return 'main';
+
+  const owner = ownerOf(terms, says(lead, 'of') ? start - 1 : start);
+  if (says(terms[owner], 'locative') || (roles[owner] === 'setting' && !isA(terms[owner], 'place')))
+    return 'setting';
+  const isNoun = isA(terms[owner], 'thing') || (isA(terms[owner], 'unknown') && says(lead, 'of'));
+  return isNoun ? 'modifier' : 'main';
+}
+
+function roleOfAction(
+  terms: readonly Term[],
+  index: number,
+  language: Locale,
+  continuesRequest: boolean,
+): Role {
+  const [before, following] = [terms.slice(0, index), terms[index + 1]];
+  const lead = before.findLast((term) => !isArticle(term));
+  const isSpokenOf =
+    says(following, 'is') ||
+    (language === 'fr' && says(following, 'old') && !isA(terms[index + 2], 'thing', 'place', 'action'));
+  if (says(lead, 'readyFor', 'old') || (isSpokenOf && !terms.some((term) => isFigure(term, 'price'))))
+    return 'setting';
+  if (
+    !terms[index]?.participle ||
+    says(lead, 'toDo', 'subject') ||
+    (before.some(({ ideas }) => ideas.some(isWeak)) && (language === 'en' || isA(lead, 'action')))
+  )
+    return 'main';
+
+  // « parquet huilé » and "painted shutters" describe; "shutters painted" and « changé le WC » ask.
+  if (says(lead, 'is', 'sound', 'thereIs')) return 'setting';
+  if (language === 'fr')
+    return !lead &&
+      (isArticle(following) || isA(following, 'thing', 'figure')) &&
+      !says(following, 'locative')
+      ? 'main'
+      : 'setting';
+  return !isA(following, 'thing', 'quality') &&
+    (isA(lead, 'thing', 'place', 'unknown') || (!lead && continuesRequest))
+    ? 'main'
+    : 'setting';
+}
+
+/** An adjective shares the lot of its noun: the oak of « sur un plancher chêne » is not the product's. */
+function roleOfAdjective(
+  terms: readonly Term[],
+  index: number,
+  roles: readonly Role[],
+  language: Locale,
+): Role {
+  let noun = ownerOf(terms, index);
+  if (language === 'en')
+    for (
+      noun = index + 1;
+      precedesNoun(terms[noun], language) && !isArticle(terms[noun]) && !isA(terms[noun], 'place');
+    )
+      noun += 1;
+  return isA(terms[noun], 'thing') && roles[noun] === 'setting' ? 'setting' : 'modifier';
+}
+
+/** A word outside the vocabulary matters when it is what the phrase is about, not a mere adjective. */
+function isUnknownObject(terms: readonly Term[], index: number, language: Locale): boolean {
+  const isAdjective = (term: Term) =>
+    language === 'en' &&
+    (isA(term, 'quality', 'state', 'place', 'everyday') || isFigure(term, 'rating', 'size'));
+  const following = terms
+    .slice(index + 1)
+    .find((term) => !isA(term, 'unknown', 'quality', 'state') && !isAdjective(term));
+  if (
+    isA(following, 'thing') ||
+    (language === 'en' && isA(terms[index + 1], 'place', 'action')) ||
+    (terms[index]?.participle && /(é|ed)e?s?$/.test(terms[index].raw))
+  )
+    return false;
+  const lead = terms
+    .slice(0, index)
+    .findLast((term) => !isAdjective(term) && !says(term, 'about', 'old', 'new'));
+  if (!lead || isArticle(lead) || says(lead, 'of', 'purpose') || isFigure(lead, 'count')) return true;
+  if (isFigure(lead, 'amount', 'size')) return terms.indexOf(lead) === 0;
+  // After « peinture » comes an adjective; after « pose » or « repeindre », an object.
+  const isNounOfAction = language === 'fr' && !/(er|ir|[^u]re)$/i.test(lead.raw);
+  return (
+    lead.kind === 'action' &&
+    !lead.participle &&
+    (!isNounOfAction ||
+      lead.ideas.every((idea) => PLAIN_ACTIONS.has(idea) || idea in (BUILDING_WORDS.actions ?? {})))
+  );
+}
+
+/** `continuesRequest`: the phrase follows one such as "wants the walls stripped". */
+export function mentionsIn(terms: readonly Term[], language: Locale, continuesRequest: boolean): Mention[] {
+  const roles: Role[] = [];
+  terms.forEach((term, index) => {
+    if (term.kind === 'action') roles.push(roleOfAction(terms, index, language, continuesRequest));
+    else
+      roles.push(
+        isA(term, 'thing', 'place', 'unknown', 'everyday')
+          ? roleOfNoun(terms, index, roles, language)
+          : 'modifier',
+      );
+  });
+  return terms.flatMap((term, index): Mention[] => {
+    const role = isA(term, 'quality', 'state')
+      ? roleOfAdjective(terms, index, roles, language)
+      : (roles[index] ?? 'setting');
+    if (term.kind === 'unknown')
+      return role === 'main' && isUnknownObject(terms, index, language)
+        ? [{ idea: '', kind: 'unknown', role, term }]
+        : [];
+    return term.ideas.map((idea, position) => {
+      const kind = kindOfIdea(idea) ?? term.kind;
+      const isImplied =
+        position > 0 &&
+        kind !== 'action' &&
+        (term.kind !== 'action' || kind !== 'thing' || SURFACES.has(idea));
+      return {
+        idea,
+        kind,
+        term,
+        role:
+          isImplied && role === 'main'
+            ? 'modifier'
+            : kind === 'place' && role === 'modifier'
+              ? 'setting'
+              : role,
+      };
+    });
+  });
+}
+
+const mainOf = (kind: Mention['kind']) => (mentions: readonly Mention[]) =>
+  mentions.filter((mention) => mention.kind === kind && mention.role === 'main');
+
+export const actionsIn = mainOf('action');
+export const thingsIn = mainOf('thing');
+export const unknownsIn = mainOf('unknown');
+
+/** Actions that belong to a trade, such as painting, unlike fitting or replacing. */
+export const tradeActionsIn = (mentions: readonly Mention[]): Mention[] =>
+  actionsIn(mentions).filter(({ idea }) => !PLAIN_ACTIONS.has(idea));
+
+export const firmActionsIn = (mentions: readonly Mention[]): Mention[] =>
+  actionsIn(mentions).filter(({ idea }) => !isWeak(idea));
+
+export const hasIdea = (mentions: readonly Mention[], ...ideas: string[]): boolean =>
+  mentions.some(({ idea }) => ideas.includes(idea));

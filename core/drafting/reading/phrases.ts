@@ -1,0 +1,130 @@
+import type { Locale } from '../../text/locale';
+import type { Cue } from '../language/grammar';
+import { ROOM_LIKE } from '../language/places';
+import { actionsIn, mentionsIn, precedesNoun, type Mention } from './mentions';
+import { borderAt, isContent, isPlainAction, type Cursor } from './phraseBorders';
+import { isA, isArticle, isFigure, says, type Term } from './term';
+
+/** How a phrase follows the one before, from the closest to the most separate. */
+const LINKS = ['none', 'with', 'comma', 'colon', 'instead', 'and', 'plus', 'next', 'stop'] as const;
+export type Link = (typeof LINKS)[number];
+
+/** A run of words about one thing at most. Speech has no punctuation, so meaning draws the borders. */
+export interface Phrase {
+  link: Link;
+  /** The marks and words that made the link. */
+  opening: Term[];
+  terms: Term[];
+  mentions: Mention[];
+  sentence: number;
+}
+
+export const phraseSays = ({ terms }: Pick<Phrase, 'terms'>, ...cues: Cue[]): boolean =>
+  terms.some((term) => says(term, ...cues));
+
+/** « remplacer la baignoire par une douche » */
+function introducesReplacement({ said, term, ahead, language }: Cursor): boolean {
+  const verb = says(term, 'replacedBy') && said.find(({ ideas }) => ideas.includes('replace'));
+  if (!verb || (says(ahead[0], 'definite') && !says(ahead[0], 'indefinite'))) return false;
+  const noun = ahead.find(
+    (next) => !precedesNoun(next, language) && !says(next, 'indefinite', 'of') && !isFigure(next, 'size'),
+  );
+  if (says(term, 'madeOf')) return isA(noun, 'thing') && verb.spelling.startsWith('transform');
+  return (
+    isA(noun, 'thing') || ahead.slice(0, 3).some((next) => isA(next, 'quality') || isFigure(next, 'rating'))
+  );
+}
+
+function linkAt(cursor: Cursor): Link | null {
+  const { said, term, ahead } = cursor;
+  const [following] = ahead;
+  if (introducesReplacement(cursor)) return 'instead';
+  const isAfterVerb = isA(said.at(-1), 'action') && !said.some((word) => isA(word, 'thing', 'figure'));
+  // « la pose avec la mise en service », « repeindre aussi la porte »
+  if (
+    isAfterVerb &&
+    ((says(term, 'with') && said.filter(isContent).every(isPlainAction)) ||
+      (says(term, 'next') && !isA(following, 'action')))
+  )
+    return null;
+  if (
+    says(term, 'including') &&
+    (!says(term, 'included') || (following && (isContent(following) || isArticle(following))))
+  )
+    return 'with';
+  return LINKS.findLast((link) => link !== 'none' && link !== 'instead' && says(term, link)) ?? null;
+}
+
+/** « dans la buanderie et les WC »: a second noun under the same preposition. */
+function continuesSetting({ link, terms }: Phrase, previous: Phrase | undefined): boolean {
+  const last = previous?.terms.at(-1);
+  if (
+    link !== 'and' ||
+    !previous ||
+    !last ||
+    terms.some(
+      (term) =>
+        isA(term, 'action') ||
+        isFigure(term, 'count') ||
+        says(term, 'new') ||
+        (says(term, 'indefinite') && !says(term, 'of')),
+    )
+  )
+    return false;
+  const nouns = terms.filter((term) => isA(term, 'thing'));
+  if (last.kind === 'place')
+    return nouns.length > 0 && nouns.every(({ ideas }) => ROOM_LIKE.has(ideas[0] ?? ''));
+  const isLeftOpen =
+    last.kind === 'everyday' &&
+    !isArticle(terms[0]) &&
+    previous.terms.slice(-4).some((term) => says(term, 'locative')) &&
+    nouns.at(-1)?.plural === true;
+  return isLeftOpen || (phraseSays(previous, 'minus') && previous.mentions.at(-1)?.role === 'setting');
+}
+
+/** "Take the old tiles off" is a removal. */
+function joinParticle(terms: Term[]): Term[] {
+  if (!terms.some((term) => says(term, 'away'))) return terms;
+  return terms.map((term) => (term.ideas.includes('take') ? { ...term, ideas: ['remove'] } : term));
+}
+
+export function splitPhrases(terms: readonly Term[], language: Locale): Phrase[] {
+  let current: Phrase = { link: 'stop', opening: [], terms: [], mentions: [], sentence: 0 };
+  const phrases = [current];
+  const open = (link: Link) => {
+    if (current.terms.every((term) => term.kind === 'everyday')) current.terms = [];
+    else {
+      current = { link, opening: [], terms: [], mentions: [], sentence: current.sentence };
+      phrases.push(current);
+    }
+    if (LINKS.indexOf(link) > LINKS.indexOf(current.link)) current.link = link;
+    if (link === 'stop') current.sentence += 1;
+  };
+
+  terms.forEach((term, index) => {
+    const cursor = { said: current.terms, term, ahead: terms.slice(index + 1, index + 8), language };
+    const link = linkAt(cursor);
+    if (link) {
+      open(link);
+      current.opening.push(term);
+      return;
+    }
+    const kept = borderAt(cursor);
+    if (kept !== null) {
+      const moved = current.terms.splice(kept);
+      open('none');
+      current.terms = moved;
+    }
+    current.terms.push(term);
+  });
+
+  const said = phrases.filter((phrase) => phrase.terms.length > 0);
+  said.forEach((phrase, index) => {
+    const previous = said[index - 1];
+    const continuesRequest = actionsIn(previous?.mentions ?? []).some(({ term }) => term.participle);
+    phrase.terms = joinParticle(phrase.terms);
+    phrase.mentions = mentionsIn(phrase.terms, language, continuesRequest);
+    if (continuesSetting(phrase, previous)) for (const mention of phrase.mentions) mention.role = 'setting';
+  });
+  return said;
+}

@@ -1,0 +1,149 @@
+import type { Locale } from '../../text/locale';
+import { METRES, type MeasureWord } from '../language/measureWords';
+import { AXES, isA, isBreak, says, touches, type Axis, type Scalar, type Term } from './term';
+
+export interface ScalarReading extends Scalar {
+  next: number;
+  /** Two numbers said as one: "four eighty". */
+  joined: boolean;
+}
+
+/** How many of the smaller unit make one, for « 2 m 50 » and « 1 h 30 ». */
+const SUBDIVISIONS: Partial<Record<MeasureWord, number>> = {
+  m: 100,
+  euro: 100,
+  h: 60,
+  foot: 12,
+  kg: 10,
+  kw: 10,
+};
+const COUNTED_BY_ARTICLE: readonly (MeasureWord | null)[] = [
+  'm',
+  'm2',
+  'm3',
+  'h',
+  'day',
+  'week',
+  't',
+  'pair',
+  'coats',
+  'hectare',
+  'acre',
+];
+
+export const unitOf = (term: Term | undefined): MeasureWord | null =>
+  term?.kind === 'unit' ? (term.ideas[0] as MeasureWord) : null;
+
+const axisOf = (term: Term | undefined): Axis | null => AXES.find((axis) => says(term, axis)) ?? null;
+
+const wholeNumberAt = (terms: readonly Term[], index: number, least: number): number | null => {
+  const term = terms[index];
+  return term?.kind === 'number' && Number.isInteger(term.value) && term.value >= least && term.value < 100
+    ? term.value
+    : null;
+};
+
+/** « h » and « ht » are a height before a height's value, and otherwise hours and "before tax". */
+export function settleHeightMarks(terms: readonly Term[]): Term[] {
+  return terms.map((term, index) => {
+    if (!/^ht?$/i.test(term.raw) || unitOf(terms[index - 1]) === 'euro') return term;
+    const at = says(terms[index + 1], 'total', 'colon') ? index + 2 : index + 1;
+    const value = isA(terms[at], 'number') ? (terms[at]?.value ?? 0) : 0;
+    const unit = unitOf(terms[at + 1]);
+    const precedesHeight =
+      value > 0 && (unit === 'cm' || (value < 13 && (unit === 'm' || (!unit && !Number.isInteger(value)))));
+    const followsLength = term.raw.length === 1 && (unitOf(terms[index - 1]) ?? '') in METRES;
+    return precedesHeight || followsLength ? { ...term, kind: 'cue', ideas: ['height'] } : term;
+  });
+}
+
+function readValue(
+  terms: readonly Term[],
+  from: number,
+  language: Locale,
+): Omit<ScalarReading, 'unit' | 'axis'> | null {
+  const term = terms[from];
+  const single = (value: number) => ({ value, next: from + 1, joined: false });
+  if (term?.kind !== 'number') {
+    const at = says(terms[from + 1], 'about') ? from + 2 : from + 1;
+    if (!COUNTED_BY_ARTICLE.includes(unitOf(terms[at]))) return null;
+    if (says(term, 'half')) return single(0.5);
+    return says(term, 'indefinite') && !says(term, 'several', 'of') ? { ...single(1), next: at } : null;
+  }
+  const second = wholeNumberAt(terms, from + 1, 10);
+  const after = terms[from + 2];
+  const standsAlone = isA(after, 'thing') || (isA(after, 'unit') && unitOf(after) !== 'euro');
+  if (second === null || standsAlone || !Number.isInteger(term.value)) return single(term.value);
+  if (language === 'fr')
+    return term.value < 10
+      ? { value: term.value + second / 100, next: from + 2, joined: false }
+      : single(term.value);
+  const isSpoken = !/\d/.test(term.raw);
+  return isSpoken && term.value < 100
+    ? { value: term.value * 100 + second, next: from + 2, joined: true }
+    : single(term.value);
+}
+
+/** The « 50 » of « 2 mètres 50 », as a share of the unit. */
+function readRemainder(terms: readonly Term[], at: number, unit: MeasureWord, value: number): number | null {
+  const parts = SUBDIVISIONS[unit];
+  const rest = wholeNumberAt(terms, at, 0);
+  const after = terms[at + 1];
+  if (!parts || rest === null || rest >= parts || !Number.isInteger(value) || isA(after, 'unit')) return null;
+  const isTenths = parts === 100 && terms[at]?.raw.length === 1;
+  if (touches(terms[at - 1], terms[at])) return rest / (isTenths ? 10 : parts);
+  const countsSomething =
+    isA(after, 'thing', 'place', 'unknown') && after?.plural === true && (rest < 10 || value >= 10);
+  const isPrice = unit !== 'euro' && (says(after, 'exVat', 'incVat') || after?.raw === '/');
+  const isTypedApart = touches(terms[at - 2], terms[at - 1]);
+  return countsSomething || isPrice || isTypedApart || (rest < 10 && parts >= 60) ? null : rest / parts;
+}
+
+/** The direction named before a number: « hauteur de 2,50 ». `free` is the first term not yet read. */
+function axisBefore(terms: readonly Term[], from: number, free: number): Axis | null {
+  let at = from - 1;
+  while (at > from - 4 && says(terms[at], 'of', 'is', 'colon', 'about', 'total', 'thereIs')) at -= 1;
+  return at >= free ? axisOf(terms[at]) : null;
+}
+
+export function readScalar(
+  terms: readonly Term[],
+  from: number,
+  free: number,
+  language: Locale,
+): ScalarReading | null {
+  const start = readValue(terms, from, language);
+  if (!start) return null;
+  let { value, next } = start;
+  const addHalf = () => {
+    if (says(terms[next], 'andAHalf')) [value, next] = [value + 0.5, next + 1];
+  };
+
+  addHalf();
+  if (says(terms[next], 'about') && isA(terms[next + 1], 'unit')) next += 1;
+  // In "3 €40" the sign belongs to the second number.
+  const signsNext =
+    unitOf(terms[next]) === 'euro' &&
+    touches(terms[next], terms[next + 1]) &&
+    !touches(terms[next - 1], terms[next]) &&
+    isA(terms[next + 1], 'number');
+  const unit = signsNext ? null : unitOf(terms[next]);
+  if (unit) {
+    next += 1;
+    const remainder = readRemainder(terms, next, unit, value);
+    if (remainder !== null) [value, next] = [value + remainder, next + 1];
+    addHalf();
+  }
+
+  if (unit && !(unit in METRES) && unit !== 'inch') return { ...start, value, unit, axis: null, next };
+  const named = axisBefore(terms, from, free);
+  const linked = says(terms[next], 'of', 'madeOf');
+  const at = linked ? next + 1 : next;
+  const leadsNextNumber =
+    !linked &&
+    (language === 'fr' || /(th|ht|^h)$/i.test(terms[at]?.raw ?? '')) &&
+    (isA(terms[at + 1], 'number') ||
+      (!isBreak(terms[at + 1]) && !says(terms[at + 1], 'by') && isA(terms[at + 2], 'number', 'unit')));
+  const following = (named && !linked) || leadsNextNumber ? null : axisOf(terms[at]);
+  return { ...start, value, unit, axis: following ?? named, next: following ? at + 1 : next };
+}

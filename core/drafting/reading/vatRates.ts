@@ -1,0 +1,54 @@
+import { VAT_RATES, type VatRate } from '../../money/amounts';
+import { termsOf } from './group';
+import { hasIdea } from './mentions';
+import type { Phrase } from './phrases';
+import type { Piece } from './sharing';
+import { figuresOf, isA, isFigure, says, type Term } from './term';
+
+export interface VatRates {
+  forJob: VatRate | null;
+  byPiece: Map<Piece, VatRate>;
+}
+
+const rateOf = ({ figure }: Term) => VAT_RATES.find((rate) => rate === figure?.value) ?? 20;
+
+/** Tells a rate for the whole job from those said for one task: « TVA 5,5 sur l'isolation ». */
+export function readVatRates(phrases: readonly Phrase[], pieces: readonly Piece[]): VatRates {
+  const rates: VatRates = { forJob: null, byPiece: new Map() };
+  const differ =
+    new Set(phrases.flatMap(({ terms }) => figuresOf(terms, 'vat').map(({ value }) => value))).size > 1;
+  const owners = new Map(
+    pieces.flatMap((piece) => termsOf(piece.group).map((term) => [term, piece] as const)),
+  );
+
+  for (const { terms, opening } of phrases) {
+    terms.forEach((term, index) => {
+      if (!isFigure(term, 'vat')) return;
+      const target = says(terms[index + 1], 'locative') ? terms.slice(index + 2, index + 6) : [];
+      const ideas = target
+        .filter((word) => isA(word, 'thing', 'action'))
+        .flatMap((word) => word.ideas.slice(0, 1));
+      const named = ideas.length > 0 ? pieces.filter(({ group }) => hasIdea(group.mentions, ...ideas)) : [];
+      const owner = owners.get(term);
+      const isLocal =
+        owner &&
+        target.length === 0 &&
+        (differ || (opening.some(({ raw }) => raw === '(') && owner !== pieces.at(-1)));
+      for (const piece of isLocal ? [owner] : named) rates.byPiece.set(piece, rateOf(term));
+      if (!isLocal && named.length === 0) rates.forJob = rateOf(term);
+    });
+  }
+  // « Isolation et placo, TVA 5,5 »: a rate closes its sentence.
+  for (let index = pieces.length - 2; differ && rates.forJob === null && index >= 0; index--) {
+    const [piece, next] = [pieces[index], pieces[index + 1]];
+    const rate = next && rates.byPiece.get(next);
+    if (
+      piece &&
+      rate !== undefined &&
+      !rates.byPiece.has(piece) &&
+      piece.group.lead.sentence === next?.group.lead.sentence
+    )
+      rates.byPiece.set(piece, rate);
+  }
+  return rates;
+}
