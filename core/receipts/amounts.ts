@@ -11,6 +11,10 @@ export interface PrintedAmount {
   end: number;
 }
 
+export const FRENCH_RATES = [20, 10, 5.5];
+/** Then the special rates of the press, Corsica and overseas, and those of the neighbouring countries. */
+export const USUAL_RATES = [...FRENCH_RATES, 2.1, 13, 8.5, 21, 19, 22, 17, 7, 6, 8.1];
+
 const RATE = /(?<![\d.,])(\d\d?(?: ?[.,] ?\d{1,3})?) ?%/g;
 const NOT_MONEY = [
   RATE,

@@ -1,6 +1,7 @@
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../records/expense';
-import { sumOf, type Figure } from './figures';
-import { anyOf, bestOf } from './words';
+import { type Figure } from './figures';
+import { bestOf, sumOf } from './scoring';
+import { anyOf } from './words';
 
 const ITEMS: Record<ExpenseCategory, RegExp> = {
   materials: anyOf(

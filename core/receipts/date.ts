@@ -2,7 +2,8 @@ import { addDays, type Day } from '../calendar/days';
 import { parseDay } from '../calendar/parse';
 import { fold } from '../text/search';
 import { boxesAbove, spanOf, type Row } from './rows';
-import { anyOf, bestOf } from './words';
+import { bestOf } from './scoring';
+import { anyOf } from './words';
 
 const MONTHS = [
   'janvier, january, januar, janv, jan',
@@ -51,7 +52,7 @@ const DEADLINE = anyOf(
   prelev*, due, until, before, valid, by, loi, decret`,
 );
 const OTHER_EVENT = anyOf(
-  'livr*, commande, cde, bl, bon, devis, periode, au, depuis, origine, initial*, sur facture, reglement, imprime, expedi*, order, deliver*',
+  'livr*, commande, cde, bl, bon, devis*, suivant*, periode, au, depuis, origine, initial*, sur facture, reglement, imprime, expedi*, order, deliver*',
 );
 const TIME = /\d\d? ?[:h] ?[0-5]\d/;
 const OLDEST_DAYS = 20 * 365;

@@ -1,5 +1,5 @@
 import { fold } from '../text/search';
-import { amountsIn, ratesIn, type PrintedAmount } from './amounts';
+import { amountsIn, ratesIn, USUAL_RATES, type PrintedAmount } from './amounts';
 import { ITEMS_HEADING, roleOf, type Role } from './roles';
 import { boxesAbove, overlapOf, spanOf, type Row, type Span } from './rows';
 import type { TextBox } from './types';
@@ -76,6 +76,17 @@ function figuresOnRow({ boxes, text }: Row, row: number): Figure[] {
   return figures;
 }
 
+/** « TVA 20.00  5.00  1.00 »: the first number is the rate. */
+function withBareRate(figures: Figure[]): Figure[] {
+  const [first, ...rest] = figures;
+  if (first?.role !== 'vat' || first.rate !== null || rest.length === 0) return figures;
+  const rate = first.value / 100;
+  const isVatItself = rest.some(({ value }) => rest.some((other) => other.value === value + first.value));
+  return USUAL_RATES.includes(rate) && !isVatItself && !rest[0]?.role
+    ? rest.map((figure, at) => ({ ...figure, rate, role: at === 0 ? 'vat' : figure.role }))
+    : figures;
+}
+
 /** A label with no amount beside it, such as a large « TOTAL », names an amount alone on the next row. */
 function strandedRole(rows: Row[], byRow: Figure[][], row: number): Role | null {
   const isAlone = new Set(byRow[row]?.map(({ x }) => x)).size === 1 && !hasWords(fold(rows[row]?.text ?? ''));
@@ -85,7 +96,7 @@ function strandedRole(rows: Row[], byRow: Figure[][], row: number): Role | null 
 
 /** Every amount on the receipt, by row. */
 export function findFigures(rows: Row[]): Figure[][] {
-  const byRow = rows.map(figuresOnRow);
+  const byRow = rows.map(figuresOnRow).map(withBareRate);
   const itemHeadings = new Set(
     rows.filter(({ text }) => ITEMS_HEADING.test(fold(text))).flatMap(({ boxes }) => boxes),
   );
@@ -99,6 +110,7 @@ export function findFigures(rows: Row[]): Figure[][] {
       const isBoxed =
         heading &&
         heading === above[0] &&
+        columnRole !== 'total' &&
         !itemHeadings.has(heading) &&
         !byRow[row + 1]?.some((next) => !next.role && overlapOf(next, figure) > 0);
       return {
@@ -116,5 +128,3 @@ export const withRole = (figures: Figure[], ...roles: Role[]): Figure[] =>
 /** Whether its label or its column gives it the role. */
 export const standsAs = (figure: Figure, role: Role): boolean =>
   figure.role === role || figure.columnRole === role;
-
-export const sumOf = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);

@@ -1,7 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 import { CHAINS, EVERYDAY_SPELLINGS, type Chain } from './chains';
 import { ADDRESS, LEGAL_FORM, type Mention } from './header';
-import { anyOf, bestOf, lettersOf } from './words';
+import { bestOf } from './scoring';
+import { anyOf, lettersOf } from './words';
 
 const SPELLINGS = CHAINS.flatMap((chain) =>
   chain.spellings.map((spelling) => ({

@@ -3,17 +3,18 @@ import { fold } from '../text/search';
 import { findChain } from './findChain';
 import { ADDRESS, LEGAL_FORM, POSTCODE, SIGNATURE, type Mention } from './header';
 import { boxesAbove, overlapOf, type Row } from './rows';
-import { anyOf, bestOf, lettersOf } from './words';
+import { bestOf, medianOf, weigh } from './scoring';
+import { anyOf, lettersOf } from './words';
 
 const GREETING =
   /^.*?(?:bienvenue (?:chez|a|au|dans votre)|welcome to|a bientot chez|visite chez|vendu par|emetteur|vendeur ?:)\W+/;
 const AFTER_NAME =
-  / [-–—•|·] |\W*(?:\b(?:au |avec )?capital|\bsiret|\bsiren|\br\.?c\.?s\b|\bvous (?:remercie|souhaite|accueille)|\btel\b|, ?\d| \([a-z]{2})/;
+  / [-–—•|·] |\W*(?:\b(?:au |avec )?capital|\bsiret|\bsiren|\br\.?c\.?s\b|\bvous (?:remercie|souhaite|accueille)|\btel\b|, ?\d| ?\((?:[a-z]{2}|\d))/;
 const NOT_A_NAME = anyOf(
   `factur*, ticket, recu, duplicata, justificatif, avoir, devis, note, bon de, original, copie, exemplaire, page, date, client, caiss*, vendeur,
   vente, table, couvert, commande, numero, reference, ref, code, echeance, tel, telephone, fax, email, mail, www, http*, naf, ape, tva, iban,
-  ouvert*, horaire, lundi, samedi, dimanche, bienvenue, bonjour, merci, bientot, valable, encaissement, carte bancaire, sans contact, a emporter,
-  conserver, total, montant, adresse, reglement, monsieur, madame, mme, credit agricole, credit mutuel, banque, societe generale, bnp, lcl, cic,
+  ouvert*, horaire, lundi, samedi, dimanche, bienvenue, bonjour, merci, bientot, valable, encaissement, carte bancaire, cb, comptant, paye, payee, acquitte*, sans contact, a emporter,
+  conserver, prix, total, montant, adresse, reglement, monsieur, madame, mme, credit agricole, credit mutuel, banque, societe generale, bnp, lcl, cic,
   invoice, receipt, cash bill, copy, welcome, thank*, order, rechnung, quittung`,
 );
 const TRADE_ONLY = anyOf(
@@ -23,6 +24,7 @@ const TRADE_ONLY = anyOf(
 const SMALL_WORDS = /^(?:de|du|des|la|le|les|et|au|aux|en|sur|à|d|l|s|of|and|the)$/;
 const LONGEST_NAME = 60;
 const SURE_SCORE = 5;
+const LEGIBLE = 0.9;
 
 /** The phrase without its greeting, its legal details or its decoration. */
 function nameIn({ box, folded }: Mention): string {
@@ -37,7 +39,7 @@ function nameIn({ box, folded }: Mention): string {
 const isAddress = (folded: string): boolean =>
   POSTCODE.test(folded) ||
   folded.search(ADDRESS) === 0 ||
-  /^\d+\W*(?:bis|ter)? ?(?:rue|av)/.test(folded) ||
+  /^\d+(?:,|\W*(?:bis|ter)? ?(?:rue|av))/.test(folded) ||
   (ADDRESS.test(folded) && /\d/.test(folded));
 
 function couldBeName(name: string): boolean {
@@ -49,7 +51,7 @@ function couldBeName(name: string): boolean {
     name.length <= LONGEST_NAME &&
     !isAddress(name) &&
     !NOT_A_NAME.test(name) &&
-    !/[@:]|\.(?:fr|com)\b/.test(name) &&
+    !/[@:]|^[^(]*\)|\.(?:fr|com)\b/.test(name) &&
     lettersOf(name.replace(LEGAL_FORM, '')) !== ''
   );
 }
@@ -73,8 +75,7 @@ function tidy(name: string): string {
 
 /** A seller's name is large, comes first, stands over an address and is repeated in the small print. */
 function independentName(mentions: Mention[], rows: Row[]) {
-  const heights = rows.flatMap(({ boxes }) => boxes.map(({ height }) => height)).sort((a, b) => a - b);
-  const usualHeight = heights[heights.length >> 1] ?? 1;
+  const usualHeight = medianOf(rows.flatMap(({ boxes }) => boxes.map(({ height }) => height)));
   const candidates = mentions
     .filter(
       ({ atTop, folded }) =>
@@ -89,29 +90,28 @@ function independentName(mentions: Mention[], rows: Row[]) {
     const echoes = mentions.filter(
       (other) => other.box !== box && letters.length >= 5 && lettersOf(other.folded).includes(letters),
     );
-    const below =
-      mentions.find((other) => other.row > row && other.row <= row + 3 && overlapOf(other.box, box) > 0)
-        ?.folded ?? '';
-    const isInAddress = boxesAbove(rows, row, box, 3).some(({ text }) => isAddress(fold(text)));
-    const signs: [holds: boolean, weight: number][] = [
-      [atTop, 3.5 / (1 + rank)],
-      [atTop, Math.min(1.5, 2 * (box.height / usualHeight - 1))],
-      [isAddress(below), 1.5],
+    const [below = '', further = ''] = mentions
+      .filter((other) => other.row > row && other.row <= row + 4 && overlapOf(other.box, box) > 0)
+      .map((other) => other.folded);
+    const isInAddress = boxesAbove(rows, row, box, row).some(({ text }) => isAddress(fold(text)));
+    const score = weigh([
+      [atTop, 3 / (1 + rank)],
+      [atTop && box.confidence > LEGIBLE, Math.min(1, 2 * (box.height / usualHeight - 1))],
+      [isAddress(below), POSTCODE.test(below) && !ADDRESS.test(below) ? 0.5 : 2.5],
+      [!isAddress(below) && isAddress(further) && box.confidence > LEGIBLE, 1.5],
+      [GREETING.test(fold(box.text)), 2],
       [atTop && isInAddress && echoes.length === 0, -3],
       [/\b\d/.test(folded), -1],
-      [echoes.length > 0, 1.5],
+      [echoes.length > 0, 1],
       [!atTop || echoes.some((echo) => SIGNATURE.test(echo.folded)), 1.5],
       [LEGAL_FORM.test(folded), 0.5],
-      [box.confidence < 0.6 && echoes.length === 0, -2],
+      // A drawn logo reads badly.
+      [box.confidence < LEGIBLE && echoes.length === 0, 12 * (box.confidence - LEGIBLE)],
       [letters.length <= 4, -1.5],
       [folded.split(' ').length > 6, -2],
       [lettersOf(folded.replace(TRADE_ONLY, '')) === '', -4],
-    ];
-    return {
-      name,
-      confidence: box.confidence,
-      score: signs.reduce((sum, [holds, weight]) => sum + (holds ? weight : 0), 0),
-    };
+    ]);
+    return { name, confidence: box.confidence, score };
   });
   return bestOf(
     scored.filter(({ score }) => score > 0),
@@ -126,5 +126,5 @@ export function readMerchant(
   const known = findChain(mentions);
   if (known) return { value: known.chain.name, sure: known.atTop, category: known.chain.category };
   const own = independentName(mentions, rows);
-  return own ? { value: tidy(own.name), sure: own.score >= SURE_SCORE && own.confidence > 0.8 } : null;
+  return own ? { value: tidy(own.name), sure: own.score >= SURE_SCORE && own.confidence > LEGIBLE } : null;
 }

@@ -2,7 +2,7 @@ import { anyOf } from './words';
 
 /** What the words beside an amount say that it is. The first role whose words appear wins. */
 const ROLE_WORDS = {
-  aside: `capital, point, fidelite, cagnott*, cumul*, avantage, economi*, gagne, encours, plafond, ancien solde,
+  aside: `capital, point, fidelite, cagnott*, cumul*, avantage, economi*, gagne, encours, plafond, maximum, maxi, autoris*, report, reporter, garantie, caution, ancien solde,
     solde precedent, solde anterieur, nouveau solde, solde carte, solde du compte, indemnite, penalite, recouvrement,
     eco part*, eco contrib*, eco taxe, eco mob*, deee, d3e, rep, pmcb, ticpe, tgap, sejour, consigne, pourboire, tip, gratuity,
     dont service, service charge, par couvert, par personne, moyen, unitaire, unit price, pu, au litre, volume,

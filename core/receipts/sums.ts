@@ -1,4 +1,5 @@
-import { sumOf, withRole, type Figure } from './figures';
+import { withRole, type Figure } from './figures';
+import { sumOf } from './scoring';
 
 /** Tendered − change, for one payment or for all of them together. */
 export function settledAmounts(figures: Figure[]): number[] {

@@ -1,8 +1,9 @@
 import { distance } from 'fastest-levenshtein';
-import { withRole, type Figure } from './figures';
+import type { Figure } from './figures';
 import type { Role } from './roles';
+import { weigh } from './scoring';
 import { amountsBeforeDeposit, settledAmounts, sumOfItems } from './sums';
-import { proofsOf, type VatProof } from './vatProofs';
+import { isExact, proofsOf, type VatProof } from './vatProofs';
 import { anyOf } from './words';
 
 type Weights = Partial<Record<Role, number>>;
@@ -11,11 +12,12 @@ type Weights = Partial<Record<Role, number>>;
 const LABELS: Weights = { due: 4.5, gross: 4, total: 3, balance: 2, subtotal: 0.5 };
 const PAYMENTS: Weights = { paid: 2, cash: 1 };
 const SUM = 3;
-const SUM_OF_ITEMS = 1.5;
+const ROUGH_SUM = 2;
 const REPEATED = 0.5;
 
 const ENOUGH = 3;
 const CERTAIN = 5;
+const CLEAR_LEAD = 2;
 /** Below this confidence, a total that nothing confirms is not offered. */
 const LEGIBLE = 0.8;
 
@@ -27,41 +29,52 @@ interface Candidate {
   value: number;
   figures: Figure[];
   proofs: VatProof[];
-  label: number;
   payment: number;
-  sums: number;
+  /** A label or a payment points to it. */
+  named: boolean;
   score: number;
 }
 
-const strongest = (weights: Weights, figures: Figure[]): number =>
-  Math.max(0, ...figures.map(({ role }) => (role && weights[role]) ?? 0));
+/** What the receipt's own arithmetic comes to, to the cent. */
+interface Sums {
+  taxed: number[];
+  paid: number[];
+  items: number;
+}
 
-function weighAmounts(byRow: Figure[][], allProofs: VatProof[], labels: Weights): Candidate[] {
-  const all = byRow.flat();
+const strongest = (weights: Weights, figures: Figure[]): number =>
+  figures.reduce((most, { role }) => Math.max(most, (role && weights[role]) ?? 0), 0);
+
+function weighAmounts(all: Figure[], allProofs: VatProof[], sums: Sums, labels: Weights): Candidate[] {
   const byValue = new Map<number, Figure[]>();
   for (const figure of all.filter(({ value, role }) => value > 0 && role !== 'aside')) {
     byValue.set(figure.value, [...(byValue.get(figure.value) ?? []), figure]);
   }
-  const paid = [...settledAmounts(all), ...amountsBeforeDeposit(all)];
-  const items = sumOfItems(byRow);
 
   return [...byValue].map(([value, figures]) => {
     const proofs = proofsOf(value, allProofs);
     const label = strongest(labels, figures);
     const payment = strongest(PAYMENTS, figures);
-    const sums =
-      (proofs.length > 0 ? SUM : 0) + (paid.includes(value) ? SUM : 0) + (value === items ? SUM_OF_ITEMS : 0);
-    const repeated = figures.some(({ row }) => row !== figures[0]?.row) ? REPEATED : 0;
-    return { value, figures, proofs, label, payment, sums, score: label + payment + sums + repeated };
+    const arithmetic = weigh([
+      [proofs.length > 0, proofs.some(isExact) ? SUM : ROUGH_SUM],
+      [sums.paid.includes(value), SUM],
+      [sums.items === value, ROUGH_SUM],
+      [figures.some(({ row }) => row !== figures[0]?.row), REPEATED],
+    ]);
+    return {
+      value,
+      figures,
+      proofs,
+      payment,
+      named: label + payment >= 1,
+      score: label + payment + arithmetic,
+    };
   });
 }
 
-const isNamed = ({ label, payment }: Candidate): boolean => label + payment >= 1;
-
 /** The amount before tax, or one rate's share, is part of a larger total whatever it is called. */
 function isPartOf(part: Candidate, whole: Candidate): boolean {
-  if (whole.value <= part.value || part.payment > whole.payment || (isNamed(part) && !isNamed(whole)))
-    return false;
+  if (whole.value <= part.value || part.payment > whole.payment || (part.named && !whole.named)) return false;
   return whole.proofs.some(
     ({ vat, parts }) =>
       part.value + vat === whole.value ||
@@ -69,30 +82,31 @@ function isPartOf(part: Candidate, whole: Candidate): boolean {
   );
 }
 
-/** Nothing confirms it, and it is hard to read or one digit away from what was paid or what the VAT comes to. */
-function seemsMisread(
-  { value, figures, label, score }: Candidate,
-  rivals: Candidate[],
-  proofs: VatProof[],
-): boolean {
-  if (score > label) return false;
-  const others = [
-    ...rivals.filter(isNamed).map((rival) => rival.value),
-    ...proofs.filter(({ slack }) => slack <= 1).map(({ gross }) => gross),
-  ];
-  return (
-    !figures.some(({ clear, confidence }) => clear && confidence >= LEGIBLE) ||
-    others.some((other) => distance(String(other), String(value)) === 1)
+/** VAT comes on top of it, even if the total with tax is misread or out of the picture. */
+const isBeforeTax = ({ value, proofs: own, payment }: Candidate, proofs: VatProof[]): boolean =>
+  own.length === 0 &&
+  payment === 0 &&
+  proofs.some(
+    ({ vat, gross, slack, assumed }) => !assumed && vat > 0 && Math.abs(gross - vat - value) <= slack,
   );
-}
 
-/** With the true total out of the picture, an item's own VAT or the sum before tax still looks right. */
-function seemsIncomplete(best: Candidate, rivals: Candidate[], proofs: VatProof[]): boolean {
-  if (!isNamed(best)) return rivals.some((rival) => rival.proofs.length > 0);
-  const isBase = proofs.some(
-    ({ vat, gross, slack }) => vat > 0 && Math.abs(gross - vat - best.value) <= slack && slack > 0,
+/** Nothing confirms it, and it is hard to read or one digit away from what was paid or from a sum. */
+function seemsMisread(
+  { value, figures, payment, proofs }: Candidate,
+  rivals: Candidate[],
+  sums: Sums,
+): boolean {
+  const computed = [...sums.taxed, ...sums.paid, sums.items];
+  if (payment > 0 || proofs.some(isExact) || computed.includes(value)) return false;
+  const digits = String(value);
+  const isLegible =
+    proofs.length > 0 || figures.some(({ clear, confidence }) => clear && confidence >= LEGIBLE);
+  return (
+    !isLegible ||
+    [...computed, ...rivals.map((rival) => rival.value)]
+      .map(String)
+      .some((other) => other.length === digits.length && distance(other, digits) === 1)
   );
-  return isBase && best.proofs.length === 0 && best.payment === 0;
 }
 
 /** The amount that labels, payments and sums agree on; `null` rather than a guess. */
@@ -101,21 +115,25 @@ export function readTotal(
   proofs: VatProof[],
   foldedText: string,
 ): { value: number; figures: Figure[]; sure: boolean } | null {
-  const isUntaxed = proofs.length === 0 && WITHOUT_VAT.test(foldedText);
-  const candidates = weighAmounts(byRow, proofs, isUntaxed ? { ...LABELS, net: ENOUGH } : LABELS).filter(
-    ({ score }) => score >= 2,
-  );
+  const all = byRow.flat();
+  const sums = {
+    taxed: proofs.filter((proof) => isExact(proof) && !proof.assumed).map(({ gross }) => gross),
+    paid: [...settledAmounts(all), ...amountsBeforeDeposit(all)],
+    items: sumOfItems(byRow),
+  };
+  const labels = proofs.length === 0 && WITHOUT_VAT.test(foldedText) ? { ...LABELS, net: ENOUGH } : LABELS;
+  const candidates = weighAmounts(all, proofs, sums, labels).filter(({ score }) => score >= ROUGH_SUM);
   const [best, ...rivals] = candidates
-    .filter((part) => !candidates.some((whole) => isPartOf(part, whole)))
+    .filter((part) => !isBeforeTax(part, proofs) && !candidates.some((whole) => isPartOf(part, whole)))
     .sort((a, b) => b.score - a.score || b.value - a.value);
+  if (!best || best.score < ENOUGH || seemsMisread(best, rivals, sums)) return null;
+  // With the total out of the picture, an item's own VAT adds up too.
   if (
-    !best ||
-    best.score < ENOUGH ||
-    seemsMisread(best, rivals, proofs) ||
-    seemsIncomplete(best, rivals, proofs)
+    !best.named &&
+    all.some(({ value, clear, role }) => clear && value > best.value && role !== 'aside' && role !== 'cash')
   )
     return null;
 
   const { value, figures, score } = best;
-  return { value, figures, sure: score >= CERTAIN && score - (rivals[0]?.score ?? 0) >= 2 };
+  return { value, figures, sure: score >= CERTAIN && score - (rivals[0]?.score ?? 0) >= CLEAR_LEAD };
 }

@@ -1,9 +1,11 @@
 import { fold } from '../text/search';
-import { sumOf, withRole, type Figure } from './figures';
+import { withRole, type Figure } from './figures';
 import { roleOf } from './roles';
 import type { Row } from './rows';
+import { bestOf, sumOf } from './scoring';
 import { isMoney, isPlausible, proofsOf, type VatProof } from './vatProofs';
-import { bestOf } from './words';
+
+const LEGIBLE = 0.9;
 
 /** The VAT that the receipt states for its total. It is never worked out from a rate. */
 export function readVat(
@@ -33,7 +35,13 @@ export function readVat(
 
   // A lone « dont TVA » over several rates can be checked against nothing.
   const overall = stated
-    .filter(({ rate, clear, confidence }) => rate === null && clear && confidence > 0.8)
+    .filter(
+      ({ rate, clear, confidence, row }) =>
+        rate === null &&
+        clear &&
+        confidence > LEGIBLE &&
+        figures.filter((other) => other.row === row).length === 1,
+    )
     .pop();
   const isLargest = overall && stated.every(({ value }) => value <= overall.value);
   return isLargest && differences.length === 0 && overall.value <= total / 6 + 1

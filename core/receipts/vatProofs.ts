@@ -1,23 +1,25 @@
-import { standsAs, sumOf, type Figure } from './figures';
-import { bestOf } from './words';
+import { FRENCH_RATES, USUAL_RATES } from './amounts';
+import { standsAs, type Figure } from './figures';
+import { bestOf, sumOf, weigh } from './scoring';
 
-/** The VAT of one rate, and the amount with tax that it implies, give or take `slack`. */
-interface RateLine {
-  rate: number;
+/** A VAT amount that the receipt states, and the total that it implies, give or take `slack`. */
+export interface VatProof {
   vat: number;
   gross: number;
   slack: number;
+  /** The VAT of each rate. */
+  parts: number[];
+  /** Its rate or its base is a guess: it can confirm a total, but says nothing against one. */
+  assumed: boolean;
 }
 
-/** A VAT amount that the receipt states, alone or rate by rate, and the total that it belongs to. */
-export type VatProof = Omit<RateLine, 'rate'> & { parts: number[] };
+type RateLine = Omit<VatProof, 'parts'> & { rate: number };
 
-/** Mainland France, then Corsica and overseas, then its neighbours. */
-const FRENCH_RATES = [20, 10, 5.5, 2.1];
-const USUAL_RATES = [...FRENCH_RATES, 13, 8.5, 21, 19, 22, 17, 7, 6, 8.1];
 const HIGHEST_RATE = 27;
-/** The summary by rate comes last; earlier matches are item lines. */
+/** The summary comes last; earlier matches are item lines. */
 const MOST_RATE_LINES = 14;
+const MOST_COLUMNS = 8;
+const SUMMARY_ROWS = 8;
 
 /** Tills that round each item's VAT drift by a cent or two. */
 const fitsRate = (base: number, vat: number, rate: number): boolean =>
@@ -26,74 +28,48 @@ const fitsRate = (base: number, vat: number, rate: number): boolean =>
 export const isPlausible = (vat: number, total: number): boolean => vat * 100 <= (total - vat) * HIGHEST_RATE;
 export const isMoney = ({ role }: Figure): boolean =>
   role !== 'aside' && role !== 'discount' && role !== 'change';
+export const isExact = ({ slack, parts }: VatProof): boolean => slack <= parts.length;
 
 /** base × rate = VAT, on one row, whatever the order of its columns. */
 function provenLine(figures: Figure[]): RateLine | undefined {
-  const lines = figures.flatMap((tax) => {
-    const others = figures.filter((other) => other.x !== tax.x);
-    const has = (value: number) => others.some((other) => other.value === value);
-    const vat = tax.value;
-    return [...(tax.rate ? [tax.rate] : []), ...USUAL_RATES].flatMap((rate) =>
+  const isVatRow = figures.some((figure) => standsAs(figure, 'vat'));
+  const lines = figures.flatMap(({ value: vat, x, rate: printedRate }) => {
+    const others = figures.filter((other) => other.x !== x).map(({ value }) => value);
+    return [...(printedRate ? [printedRate] : []), ...USUAL_RATES].flatMap((rate) =>
       others
-        .flatMap(({ value }) => [value, value - vat])
+        .flatMap((value) => [value, value - vat])
         .filter((base) => vat > 0 && base > vat && fitsRate(base, vat, rate))
         .map((base) => {
-          const isRatePrinted = rate === tax.rate || has(Math.round(rate * 100));
-          const signs =
-            2 * Number(has(base) && has(base + vat)) +
-            Number(isRatePrinted) +
-            Number(figures.some((figure) => standsAs(figure, 'vat'))) +
-            Number(FRENCH_RATES.includes(rate)) / 2;
-          return { rate, vat, gross: base + vat, slack: has(base + vat) ? 0 : 1, signs };
+          const hasGross = others.includes(base + vat);
+          const evidence = weigh([
+            [hasGross && others.includes(base), 2],
+            [rate === printedRate || others.includes(Math.round(rate * 100)), 1],
+            [isVatRow, 1],
+            [FRENCH_RATES.includes(rate), 0.5],
+          ]);
+          return { rate, vat, gross: base + vat, slack: hasGross ? 0 : 1, assumed: false, evidence };
         }),
     );
   });
   return bestOf(
-    lines.filter(({ signs }) => signs >= 1.5),
-    ({ signs }) => signs,
+    lines.filter(({ evidence }) => evidence >= 1.5),
+    ({ evidence }) => evidence,
   );
 }
 
 /** « TVA 10 % : 3,27 » gives its base only roughly. */
 const impliedLines = (figures: Figure[]): RateLine[] =>
-  figures
-    .filter(
-      (figure) => figure.value > 0 && (figure.role ?? figure.columnRole ?? (figure.rate && 'vat')) === 'vat',
-    )
-    .flatMap(({ value: vat, rate: printed }) =>
-      (printed ? [printed] : FRENCH_RATES.slice(0, 3)).map((rate) => ({
-        rate,
-        vat,
-        gross: vat + (vat * 100) / rate,
-        slack: 150 / rate,
-        isGuess: !printed,
-      })),
-    );
-
-/** Every way to add up lines of different rates. */
-function combine(lines: (RateLine & { isGuess?: boolean })[]): VatProof[] {
-  const distinct = [
-    ...new Map(lines.map((line) => [`${line.rate} ${line.vat} ${line.slack}`, line])).values(),
-  ];
-  const sets = distinct
-    .filter(({ isGuess }) => !isGuess)
-    .slice(-MOST_RATE_LINES)
-    .reduce<RateLine[][]>(
-      (found, line) => [
-        ...found,
-        ...found.filter((set) => set.every(({ rate }) => rate !== line.rate)).map((set) => [...set, line]),
-      ],
-      [[]],
-    );
-  return [...sets, ...distinct.filter(({ isGuess }) => isGuess).map((line) => [line])]
-    .filter((set) => set.some(({ vat }) => vat > 0))
-    .map((set) => ({
-      vat: sumOf(set.map(({ vat }) => vat)),
-      gross: sumOf(set.map(({ gross }) => gross)),
-      slack: sumOf(set.map(({ slack }) => slack)),
-      parts: set.map(({ vat }) => vat),
+  figures.flatMap(({ value: vat, rate: printed, role, columnRole }) => {
+    const isVat = (role ?? columnRole) === 'vat';
+    if (vat === 0 || !(isVat || (printed && !role && !columnRole))) return [];
+    return (printed ? [printed] : FRENCH_RATES).map((rate) => ({
+      rate,
+      vat,
+      gross: vat + (vat * 100) / rate,
+      slack: 150 / rate,
+      assumed: !printed || role !== 'vat',
     }));
-}
+  });
 
 function linesOnRow(figures: Figure[]): RateLine[] {
   const proven = provenLine(figures);
@@ -102,7 +78,32 @@ function linesOnRow(figures: Figure[]): RateLine[] {
     (figure) => figure.rate === 0 || (figure.value === 0 && standsAs(figure, 'vat')),
   );
   const gross = figures.find(({ value }) => value > 0)?.value;
-  return isUntaxed && gross ? [{ rate: 0, vat: 0, gross, slack: 0 }] : impliedLines(figures);
+  return isUntaxed && gross ? [{ rate: 0, vat: 0, gross, slack: 0, assumed: true }] : impliedLines(figures);
+}
+
+/** Every way to add up lines of different rates. */
+function combine(lines: RateLine[]): VatProof[] {
+  const distinct = [
+    ...new Map(lines.map((line) => [`${line.rate} ${line.vat} ${line.slack}`, line])).values(),
+  ];
+  let sets: RateLine[][] = [[]];
+  for (const line of distinct.slice(-MOST_RATE_LINES)) {
+    const open = sets.filter((set) =>
+      set.every(
+        ({ rate, vat, assumed }) => rate !== line.rate && !(vat === line.vat && (assumed || line.assumed)),
+      ),
+    );
+    sets = [...sets, ...open.map((set) => [...set, line])];
+  }
+  return sets
+    .map((set) => ({
+      vat: sumOf(set.map(({ vat }) => vat)),
+      gross: sumOf(set.map(({ gross }) => gross)),
+      slack: sumOf(set.map(({ slack }) => slack)),
+      parts: set.map(({ vat }) => vat),
+      assumed: set.some(({ assumed }) => assumed),
+    }))
+    .filter(({ vat }) => vat > 0);
 }
 
 /** Before tax + VAT = total, where the receipt names both. */
@@ -112,16 +113,25 @@ function namedSums(figures: Figure[]): VatProof[] {
   );
   return figures
     .filter((figure) => standsAs(figure, 'vat'))
-    .flatMap((tax) =>
+    .flatMap(({ value: vat, role, row }) =>
       bases
-        .filter((base) => (base.role && tax.role ? Math.abs(base.row - tax.row) <= 8 : base.row === tax.row))
-        .filter((base) => isPlausible(tax.value, base.value + tax.value))
-        .map((base) => ({ vat: tax.value, gross: base.value + tax.value, slack: 0, parts: [tax.value] })),
+        .filter(
+          (base) =>
+            Math.abs(base.row - row) <= (base.role && role ? SUMMARY_ROWS : 0) &&
+            isPlausible(vat, base.value + vat),
+        )
+        .map((base) => ({
+          vat,
+          gross: base.value + vat,
+          slack: 0,
+          parts: [vat],
+          assumed: base.role !== 'net',
+        })),
     );
 }
 
 export function findVatProofs(byRow: Figure[][]): VatProof[] {
-  const money = byRow.map((figures) => figures.filter(isMoney).slice(-8));
+  const money = byRow.map((figures) => figures.filter(isMoney).slice(-MOST_COLUMNS));
   return [...namedSums(money.flat()), ...combine(money.flatMap(linesOnRow))];
 }
 

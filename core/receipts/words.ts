@@ -11,6 +11,7 @@ const LOOK_ALIKES: Record<string, string> = {
   v: '[vu]',
 };
 const SHORT_WORD = 4;
+const LONG_WORD = 8;
 
 export const lettersOf = (text: string): string => fold(text).replace(/[^a-z0-9]/g, '');
 
@@ -30,7 +31,13 @@ function phrasePattern(phrase: string): string {
         .join('\\.? ?'),
     )
     .join('[^a-z0-9]{0,3}');
-  return phrase.endsWith('*') ? pattern : `${pattern}[sx]?(?![a-z])`;
+  // OCR drops spaces, and a long word is safe to find inside a run of letters.
+  const [isLongFirst, isLongLast] = [words[0], words[words.length - 1]].map(
+    (word = '') => word.length >= LONG_WORD,
+  );
+  return (
+    (isLongFirst ? '' : '(?<![a-z])') + pattern + (isLongLast || phrase.endsWith('*') ? '' : '[sx]?(?![a-z])')
+  );
 }
 
 /**
@@ -38,13 +45,4 @@ function phrasePattern(phrase: string): string {
  * letters. A phrase matches whole words, singular or plural; one that ends in `*` matches any ending.
  */
 export const anyOf = (phrases: string, flags = ''): RegExp =>
-  new RegExp(`(?<![a-z])(?:${listOf(phrases).map(phrasePattern).join('|')})`, flags);
-
-/** The item with the highest score; the first of them when several tie. */
-export const bestOf = <Item>(items: readonly Item[], score: (item: Item) => number): Item | undefined =>
-  items
-    .map((item) => ({ item, score: score(item) }))
-    .reduce<{ item: Item; score: number } | undefined>(
-      (best, next) => (best && best.score >= next.score ? best : next),
-      undefined,
-    )?.item;
+  new RegExp(`(?:${listOf(phrases).map(phrasePattern).join('|')})`, flags);

@@ -101,9 +101,9 @@ Article     Désignation                           Qté      Prix HT       Monta
 Facture 2026-041                                      Date : 28/08/2026
 
 Désignation                                   Quantité       Prix unitaire      Total
-Lame de scie circulaire                              9                15 €      135 €
+Lame de scie circulaire                              9             15,00 €   135,00 €
 
-                                                             Total HT           135 €
+                                                             Total HT        135,00 €
 TVA non applicable, art. 293 B du CGI`,
   ),
 

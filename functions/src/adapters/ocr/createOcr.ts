@@ -11,7 +11,7 @@ const readPdf = async (bytes: Uint8Array) => (await import('./readPdf')).readPdf
 
 /** Nothing is loaded until the first file. */
 export function createOcr(): Ocr {
-  // One file at a time: each already uses every core, and memory then does not grow with the callers.
+  // One file at a time: the models block the thread anyway, and memory then does not grow with the callers.
   let previous: Promise<unknown> = Promise.resolve();
   function inTurn(read: typeof readPhoto, bytes: Uint8Array): Promise<TextPage[]> {
     const pages = previous.then(() => read(bytes));

@@ -27,6 +27,7 @@ export const onPage = ({ x, y }: { x: number; y: number }, angle: number) => ({
 });
 
 const WORKING_PIXELS = 8_000_000;
+const LEAST_CONTRAST = 40;
 
 // No image is read twice.
 sharp.cache(false);
@@ -87,13 +88,12 @@ export function unroll(image: GreyImage, strip: Strip, width: number, height: nu
 }
 
 /** Makes the ink black and the paper white, whether the line is faded or in shadow. */
-export function stretchContrast(image: GreyImage): GreyImage {
-  const levels = image.pixels.filter((_, at) => at % 7 === 0).sort();
-  const dark = levels[Math.floor(levels.length * 0.01)] ?? 0;
-  const light = levels[Math.floor(levels.length * 0.95)] ?? 255;
-  const gain = 255 / Math.max(40, light - dark);
-  return {
-    ...image,
-    pixels: image.pixels.map((level) => Math.max(0, Math.min(255, 255 - (light - level) * gain))),
-  };
+export function stretchContrast({ pixels, width, height }: GreyImage): GreyImage {
+  const levels = pixels.slice().sort();
+  const dark = levels[Math.floor(levels.length * 0.01)]!;
+  const light = levels[Math.floor(levels.length * 0.95)]!;
+  const gain = 255 / Math.max(LEAST_CONTRAST, light - dark);
+  const stretched = new Uint8ClampedArray(pixels.length);
+  for (let at = 0; at < pixels.length; at++) stretched[at] = 255 - (light - pixels[at]!) * gain;
+  return { pixels: new Uint8Array(stretched.buffer), width, height };
 }

@@ -13,7 +13,8 @@ export interface Models {
   characters: string[];
 }
 
-const MOST_THREADS = 4;
+/** A line of text is too small a job to keep more threads busy. */
+const MOST_THREADS = 2;
 
 async function openModel(path: string): Promise<Model> {
   process.env.ORT_DISABLE_TELEMETRY = '1';

@@ -10,7 +10,7 @@ export interface LineText {
 const LINE_HEIGHT = 48;
 const LONGEST_LINE = 2400;
 /** Trained mostly on Chinese, the recogniser seldom ranks a space first; a hint of one is enough. */
-const HINT_OF_SPACE = 0.1;
+const HINT_OF_SPACE = 0.05;
 const LATIN = /^[!-~£°²×À-ÿ]$/;
 
 let latinClasses: number[] | undefined;
@@ -19,8 +19,12 @@ export async function readLine(
   { recogniser, characters }: Models,
   image: GreyImage,
   line: Strip,
+  stretch: number,
 ): Promise<LineText> {
-  const width = Math.min(LONGEST_LINE, Math.ceil((LINE_HEIGHT * line.length) / line.thickness / 8 + 1) * 8);
+  const width = Math.min(
+    LONGEST_LINE,
+    Math.ceil((stretch * LINE_HEIGHT * line.length) / line.thickness / 8 + 1) * 8,
+  );
   const scores = await recogniser(stretchContrast(unroll(image, line, width, LINE_HEIGHT)));
   latinClasses ??= characters.flatMap((character, index) => (LATIN.test(character) ? [index] : []));
 

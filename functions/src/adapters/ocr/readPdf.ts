@@ -1,5 +1,7 @@
+import { amountsIn } from '../../../../core/receipts/amounts';
 import { extendBox } from '../../../../core/receipts/rows';
 import type { TextBox, TextPage } from '../../../../core/receipts/types';
+import { fold } from '../../../../core/text/search';
 import { onPage } from './greyImage';
 import { mapPdfPages, type Glyph } from './pdfDocument';
 import { readImage } from './readImage';
@@ -40,13 +42,14 @@ function joinGlyphs(glyphs: Glyph[]): TextPage {
   return page;
 }
 
-/** Takes each page from its text layer. One with no amount in it is a scan, perhaps stamped: it goes to OCR. */
+/** Unlike a scanner's stamp or an unmapped font, a true text layer has amounts, or the prose of the terms of sale. */
+const isUsable = (layer: TextPage): boolean =>
+  layer.some(({ text }) => amountsIn(fold(text)).length > 0) ||
+  layer.filter(({ text }) => / (des?|the) /.test(text)).length >= 5;
+
+/** Takes each page from its text layer, or else through OCR. */
 export const readPdf = (bytes: Uint8Array): Promise<TextPage[]> =>
   mapPdfPages(bytes, async (page) => {
-    const glyphs = page.glyphs();
-    const layer = joinGlyphs(glyphs);
-    const isProse = layer.filter(({ text }) => / (de|the|des|of) /.test(text)).length >= 5;
-    return isProse || layer.some(({ text }) => /\d[.,]\d\d(?![.\d])/.test(text))
-      ? layer
-      : readImage(page.render());
+    const layer = joinGlyphs(page.glyphs());
+    return isUsable(layer) ? layer : readImage(page.render());
   });
