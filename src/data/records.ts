@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import type { CollectionName, RecordOf } from '../../core/records/collections';
 import { useEngine } from './context';
 import type { SyncEngine } from './sync/engine';
@@ -15,6 +15,27 @@ export function useRecords<Name extends CollectionName>(collection: Name) {
   const records = useSyncExternalStore(subscribe, () => (isLoaded() ? view.list() : NONE));
   const ready = useSyncExternalStore(subscribe, () => isLoaded() && !view.pull.isFirstUnderWay);
   return { records: records as RecordOf<Name>[], ready };
+}
+
+/**
+ * The few records that `pick` keeps. At the next launch they are read first, and show while thousands of
+ * others load. A collection has one shortlist.
+ */
+export function useShortlist<Name extends CollectionName>(
+  collection: Name,
+  pick: (records: RecordOf<Name>[]) => RecordOf<Name>[],
+) {
+  const engine = useEngine();
+  const view = engine.view(collection);
+  const { ready } = useRecords(collection);
+  const known = useSyncExternalStore(view.listChanged.subscribe, () =>
+    engine.isOpen && (view.cache.loaded || view.cache.shortlist) ? view.list() : NONE,
+  );
+  const records = useMemo(() => pick(known as RecordOf<Name>[]), [pick, known]);
+  useEffect(() => {
+    if (ready) view.cache.setShortlist(records.map(({ id }) => id));
+  }, [ready, records, view]);
+  return { records, ready };
 }
 
 /** Once `ready`, a `null` record is gone. `pending` says that the server lacks its latest change. */

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import type { CollectionName } from '../../../core/records/collections';
 import type { Version } from '../../services/platform/types';
 import type { Storage } from './storage';
@@ -8,6 +9,8 @@ export const neverStored = (id: string): Version => ({ id, rev: 0, record: null 
 export class CollectionCache {
   readonly versions = new Map<string, Version>();
   loaded = false;
+  /** The records that are read before the others; `null` until they have been. */
+  shortlist: string[] | null = null;
   private loading?: Promise<void>;
 
   constructor(
@@ -22,10 +25,13 @@ export class CollectionCache {
   }
 
   loadAll(): Promise<void> {
-    return (this.loading ??= this.storage.list<Version>(`records/${this.name}`).then((rows) => {
-      this.loaded = true;
-      this.adopt(rows);
-    }));
+    return (this.loading ??= this.readRows());
+  }
+
+  setShortlist(ids: string[]): void {
+    if (equal(ids, this.shortlist)) return;
+    this.shortlist = ids;
+    this.storage.put(`shortlists/${this.name}`, ids);
   }
 
   async load(ids: string[]): Promise<void> {
@@ -47,6 +53,17 @@ export class CollectionCache {
       changed = true;
     }
     if (changed) this.onChange();
+  }
+
+  private async readRows() {
+    const [shortlist] = await this.storage.get<string[]>([`shortlists/${this.name}`]);
+    await this.load(shortlist ?? []);
+    this.shortlist = shortlist ?? null;
+    this.onChange();
+
+    const rows = await this.storage.list<Version>(`records/${this.name}`);
+    this.loaded = true;
+    this.adopt(rows);
   }
 
   private adopt(rows: Version[]) {

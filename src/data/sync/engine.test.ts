@@ -212,6 +212,25 @@ describe('a refusal', () => {
   });
 });
 
+test('the shortlist of the last launch shows before the rest of its collection', async () => {
+  server.put('quotes', 'recent', aQuote({ id: 'recent' }));
+  phone.engine.view('quotes').cache.setShortlist(['recent']);
+  await settle();
+  phone.setOnline(false);
+  const view = phone.restart().view('quotes');
+  const lists = new Set();
+  view.listChanged.subscribe(() =>
+    lists.add(
+      view
+        .list()
+        .map(({ id }) => id)
+        .join(),
+    ),
+  );
+  await view.cache.loadAll();
+  expect([...lists].filter(Boolean)).toEqual(['recent', 'recent,q']);
+});
+
 test('a launch with nothing new costs one read per collection, whatever the account holds', async () => {
   phone.setOnline(false);
   for (let index = 0; index < 2000; index++)

@@ -8,6 +8,7 @@ import { zipContent, type AddFile } from '../../../core/exports/zip';
 import type { Expense } from '../../../core/records/expense';
 import { toast } from '../../components/toast';
 import { useExpenseActions } from '../../data/expenses';
+import { useSalesFiles } from '../../data/invoices';
 import { useFormat } from '../../i18n/useFormat';
 import { useServices } from '../../services';
 
@@ -16,6 +17,7 @@ export function useExport(expenses: Expense[], range: DayRange, category: Catego
   const { locale } = useFormat();
   const { sharing } = useServices();
   const { readForExport } = useExpenseActions();
+  const addSalesFiles = useSalesFiles();
   const [percent, setPercent] = useState(0);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
@@ -32,6 +34,7 @@ export function useExport(expenses: Expense[], range: DayRange, category: Catego
       readReceipt: readForExport,
       onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
     });
+    await addSalesFiles(range, locale, addUnlessCancelled);
     if (count > 0) toast.info(t('expenses.export.missing', { count }));
   }
 
