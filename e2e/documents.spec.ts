@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { markQuoteShared } from '../core/api/documents';
 import { DAY_MS, parisDay } from '../core/calendar/days';
 import { formatLongDay } from '../core/calendar/format';
@@ -8,11 +8,9 @@ import { createAccount } from '../dev/accounts/createAccount';
 import { SAMPLE_BUSINESS, sampleClient, sampleLine, sampleQuote } from '../dev/accounts/samples';
 import { inbox } from '../dev/inbox/client';
 import { PHONE } from './support/browser';
+import { button, field } from './support/locators';
 import { expect, test } from './support/test';
 
-const button = (scope: Page | Locator, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const progress = (page: Page) => page.getByRole('group', { name: 'Progress' });
 const currentStep = (page: Page) => progress(page).locator('[aria-current=step]');
 const preview = (page: Page) => page.getByTitle('Document preview').contentFrame().getByRole('main');

@@ -22,6 +22,9 @@ export function registration(number: string): string {
 const identifiers = ({ registrationNo, vatNo }: Business | Recipient, locale: Locale): string =>
   joined(registration(registrationNo), vatNo && unbroken(`${WORDING[locale].vatNo} ${vatNo}`));
 
+const reach = ({ phone, email }: Business | Recipient) =>
+  markup`<div class="reach">${paragraphs([phone, email])}</div>`;
+
 function legalStatus(
   { legalForm, ownerName, name, capital, registryCity }: Business,
   locale: Locale,
@@ -38,7 +41,7 @@ export function masthead({ content, kind, references }: DocumentModel, images: D
   return markup`<header class="masthead">
     <div class="issuer">
       <div class="brand">${picture(images, business.logoKey, 'logo', '')}<p class="${business.name.length > 36 ? 'name long' : 'name'}">${business.name}</p></div>
-      <div class="contact">${paragraphs([oneLine(business.address), joined(unbroken(business.phone), business.email)])}</div>
+      <div class="contact"><p>${oneLine(business.address)}</p>${reach(business)}</div>
       <div class="fine">${paragraphs([legalStatus(business, locale), identifiers(business, locale)])}</div>
     </div>
     <div class="identity">
@@ -49,13 +52,13 @@ export function masthead({ content, kind, references }: DocumentModel, images: D
 }
 
 function addressee(recipient: Recipient, locale: Locale) {
-  const { company, name, address, phone, email } = recipient;
+  const { company, name, address } = recipient;
   return markup`<section class="client">
     <h2>${WORDING[locale].client}</h2>
     <div>
       <p class="name">${company || name}</p>
       ${paragraphs([company !== name && company && name, address])}
-      <div class="fine">${paragraphs([joined(unbroken(phone), email), identifiers(recipient, locale)])}</div>
+      <div class="fine">${reach(recipient)}${paragraphs([identifiers(recipient, locale)])}</div>
     </div>
   </section>`;
 }

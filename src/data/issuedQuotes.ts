@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import type { Endpoint, InputOf } from '../../core/api/endpoint';
 import { businessFileKeys } from '../../core/documents/frozenMedia';
 import type { QuoteSources } from '../../core/documents/quote/snapshot';
-import { isLocked } from '../../core/quotes/states';
 import { SINGLETON_ID } from '../../core/records/business';
 import type { Acceptance } from '../../core/records/issuedQuote';
 import type { Quote } from '../../core/records/quote';
@@ -18,11 +17,12 @@ export interface QuoteFile extends QuoteSources {
 
 /** A quote with the records that its document is made from. */
 export function useQuoteFile(quote: Quote): QuoteFile {
+  // A draft's are read too, so that `ready` does not drop, and close a form, when the quote is issued.
   const reads = {
     business: useBusiness(),
     client: useRecord('clients', quote.clientId),
-    issued: useRecord('issuedQuotes', quote.number && quote.id),
-    acceptance: useRecord('acceptances', isLocked(quote) ? quote.id : null),
+    issued: useRecord('issuedQuotes', quote.id),
+    acceptance: useRecord('acceptances', quote.id),
   };
   const ready = Object.values(reads).every((read) => read.ready);
   const { business } = reads.business;

@@ -9,6 +9,7 @@ h2, thead th, .group th { font-size: .78rem; font-weight: 600; letter-spacing: .
 h2 { color: var(--accent-text); break-after: avoid; }
 .name, .subject { text-wrap: balance; }
 strong { font-weight: 600; }
+.reach { display: flex; flex-wrap: wrap; column-gap: 1em; }
 .fine { font-size: .84rem; color: var(--muted); }
 
 .masthead { display: flex; justify-content: space-between; gap: 1.4rem 3rem; }

@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { shownSnapshot, signedContent } from '../../../core/documents/quote/snapshot';
+import { isLocked } from '../../../core/quotes/states';
 import type { Acceptance } from '../../../core/records/issuedQuote';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,9 +17,14 @@ import { QuoteGate } from './QuoteGate';
 
 export function SignQuoteScreen({ route }: ScreenProps<'SignQuote'>) {
   const { t } = useTranslation();
+  const title = t('documents.sign.title');
   return (
-    <QuoteGate quoteId={route.params.quoteId} title={t('documents.sign.title')} step="SignQuote">
-      {(file) => (file.acceptance ? <Signed acceptance={file.acceptance} /> : <Signing file={file} />)}
+    <QuoteGate quoteId={route.params.quoteId} title={title} step="SignQuote">
+      {(file) => {
+        if (file.acceptance) return <Signed acceptance={file.acceptance} />;
+        // The quote can sync a moment before its acceptance.
+        return isLocked(file.quote) ? <Screen title={title} /> : <Signing file={file} />;
+      }}
     </QuoteGate>
   );
 }
