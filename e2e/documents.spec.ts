@@ -9,6 +9,7 @@ import { SAMPLE_BUSINESS, sampleClient, sampleLine, sampleQuote } from '../dev/a
 import { inbox } from '../dev/inbox/client';
 import { PHONE } from './support/browser';
 import { button, field } from './support/locators';
+import { drawSignature } from './support/signature';
 import { expect, test } from './support/test';
 
 const progress = (page: Page) => page.getByRole('group', { name: 'Progress' });
@@ -25,11 +26,6 @@ async function withDraft(fields?: Partial<Quote>) {
 async function openQuote(page: Page) {
   await page.getByRole('tab', { name: 'Quotes' }).click();
   await button(page, /Bedroom repaint/).click();
-}
-
-async function draw(page: Page, length: number) {
-  const pad = page.getByRole('img', { name: 'Signature pad' });
-  await pad.dragTo(pad, { sourcePosition: { x: 40, y: 90 }, targetPosition: { x: 40 + length, y: 85 } });
 }
 
 test('check 4: Preview PDF with an incomplete profile opens the form, then the preview', async ({
@@ -91,11 +87,11 @@ test('check 6: a signed quote is accepted, locked, and shows who signed and when
   await button(page, 'Have client sign').click();
   await expect(page.getByRole('heading', { name: 'Good for approval' })).toBeVisible();
 
-  await draw(page, 2);
+  await drawSignature(page, 2);
   await button(page, 'Confirm').click();
   await expect(page.getByRole('alert')).toContainText('signature');
   await button(page, 'Clear').click();
-  await draw(page, 200);
+  await drawSignature(page);
   await field(page, 'Printed name').fill('Paul Fontaine');
   await page.getByRole('checkbox', { name: /Early start/ }).click();
   await app.expectAccessible();
@@ -121,11 +117,11 @@ test('a draft is numbered only once signed, and ink does not outlive an edit', a
   const app = await start({ account });
   await openQuote(page);
   await button(page, 'Have client sign').click();
-  await draw(page, 200);
+  await drawSignature(page);
   await account.put('quotes', { ...(await stored()), lines: [sampleLine('Paint the walls', 3, 100)] });
   await expect(page.getByRole('alert')).toContainText('changed');
 
-  await draw(page, 200);
+  await drawSignature(page);
   await app.setSwitches({ airplaneMode: true });
   await button(page, 'Confirm').click();
   await expect(page.getByRole('alert')).toContainText('Needs connection');
@@ -137,7 +133,10 @@ test('a draft is numbered only once signed, and ink does not outlive an edit', a
   expect(await stored()).toMatchObject({ status: 'accepted', totals: { ttc: 36000 } });
 });
 
-test('a message survives a mail outage and a lost reply, and is sent once', async ({ start, page }) => {
+test('a message survives a mail outage, a restart and a lost reply, and is sent once', async ({
+  start,
+  page,
+}) => {
   const { account, client, stored } = await withDraft();
   await start({ account });
   await openQuote(page);
@@ -149,10 +148,16 @@ test('a message survives a mail outage and a lost reply, and is sent once', asyn
   await expect(button(page, 'Retry')).toBeVisible();
   expect(await stored()).toMatchObject({ status: 'draft', number: expect.stringMatching(/-0001$/) });
 
+  await page.reload();
+  await openQuote(page);
+  await expect(progress(page)).toContainText('Not sent');
+  await button(page, 'Retry').click();
+  await expect(field(page, 'Message')).toHaveValue('See you on Monday.');
+
   await inbox.behave(client.email, 'normal');
   await page.route('**/sendQuote', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   const lostReply = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/sendQuote'));
-  await button(page, 'Retry').click();
+  await button(page, 'Send').click();
   await lostReply;
   await button(page, 'Retry').click();
 
@@ -186,6 +191,22 @@ test('a draft is downloaded without a number, and sent by sharing its link', asy
   expect(quote.status).toBe('sent');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(quote.publicToken);
   await expect(preview(page)).toContainText(quote.number);
+});
+
+test('sending asks for a missing client, and a sent quote can be declined', async ({ start, page }) => {
+  const { account } = await withDraft({ clientId: null, recipient: null });
+  await start({ account });
+  await openQuote(page);
+  await button(page, 'Send').click();
+  await button(page.getByRole('dialog'), /Claire Fontaine/).click();
+  await button(page, 'Send').click();
+
+  await button(page, 'Mark as declined').click();
+  await button(page.getByRole('dialog'), 'Mark as declined').click();
+  await expect(currentStep(page)).toContainText('Declined');
+  await expect(button(page, 'Have client sign')).toBeHidden();
+  await button(page, 'History').click();
+  await expect(page.getByRole('dialog', { name: 'History' })).toContainText(/declined.*Emailed.*Numbered/);
 });
 
 test('a quote unanswered for a week comes up on Home with a prepared follow-up', async ({ start, page }) => {

@@ -19,6 +19,7 @@ export const fr = {
     download: 'Télécharger le PDF',
     print: 'Imprimer',
     copied: 'Lien copié',
+    marksSent: 'Le partager le date d’aujourd’hui et le marque comme envoyé.',
   },
   letter: {
     to: 'E-mail du destinataire',
@@ -41,7 +42,7 @@ export const fr = {
     pad: 'Zone de signature',
     clear: 'Effacer',
     none: 'Signez dans le cadre, avec le doigt.',
-    little: 'Continuez : un simple point ne suffit pas.',
+    little: 'Continuez : un simple point ne suffit pas.',
     enough: 'Vous pouvez effacer et recommencer.',
   },
   sign: {
@@ -63,7 +64,7 @@ export const fr = {
   progress: {
     next: {
       sent: 'Votre client ne l’a pas encore ouvert. Valable jusqu’au {{day}}.',
-      viewed: 'Votre client l’a consulté : faites-le signer d’ici le {{day}}.',
+      viewed: 'Votre client l’a consulté : faites-le signer d’ici le {{day}}.',
       declined: 'Ajustez-le et renvoyez-le si le client change d’avis.',
       expired: 'Il était valable jusqu’au {{day}}. Renvoyez-le pour le prolonger.',
     },
@@ -73,7 +74,7 @@ export const fr = {
     label: 'Suivi du devis',
   },
   review: {
-    title: 'Avez-vous vérifié ce devis ?',
+    title: 'Avez-vous vérifié ce devis ?',
     message: 'Il a été préparé par l’IA. Ses quantités et ses prix vous engagent.',
     notYet: 'Pas encore',
     oneMoreStep: 'Encore une étape',
@@ -96,12 +97,12 @@ export const fr = {
     },
     copyOwed: {
       title: 'Exemplaire du client',
-      message: 'Remettez-lui le devis signé, avec ses conditions.',
+      message: 'Remettez au client le devis signé, avec ses conditions.',
       action: 'Envoyer l’exemplaire signé',
     },
   },
   decline: {
-    title: 'Le client a refusé ce devis ?',
+    title: 'Le client a refusé ce devis ?',
     message: 'Il ne sera plus proposé en relance. Vous pourrez toujours le renvoyer.',
   },
   events: {
@@ -117,8 +118,8 @@ export const fr = {
   },
   followUps: {
     title: 'Relances',
-    due_one: '{{count}} devis attend une réponse. Touchez-le : le message est prêt.',
-    due_other: '{{count}} devis attendent une réponse. Touchez-en un : le message est prêt.',
+    due_one: '{{count}} devis attend une réponse. Touchez-le : le message est prêt.',
+    due_other: '{{count}} devis attendent une réponse. Touchez-en un : le message est prêt.',
     open: 'Ouvrir le devis {{number}}',
     emptyTitle: 'Personne à relancer',
     emptyMessage: 'Un devis apparaît ici après 7 jours sans réponse, avec un message prêt à envoyer.',
@@ -146,6 +147,7 @@ export const en: typeof fr = {
     download: 'Download the PDF',
     print: 'Print',
     copied: 'Link copied',
+    marksSent: 'Sharing dates it today and marks it as sent.',
   },
   letter: {
     to: 'Recipient’s email',

@@ -80,9 +80,13 @@ export function shownSnapshot(sources: QuoteSources, today: Day): QuoteSnapshot 
   return isFrozen ? issued.snapshot : freshSnapshot(sources, today);
 }
 
-/** What sending or sharing gives the client: a new revision, unless the last one is still open and exact. */
-export function outgoingSnapshot(sources: QuoteSources, today: Day): QuoteSnapshot {
+/** What sharing gives the client: what is shown, with new dates if it was declined or has expired. */
+export function sharedSnapshot(sources: QuoteSources, today: Day): QuoteSnapshot {
   const isClosed = ['declined', 'expired'].includes(statusOn(sources.quote, today));
-  const isRenewed = !isLocked(sources.quote) && (isClosed || isOutdated(sources));
-  return isRenewed ? freshSnapshot(sources, today) : shownSnapshot(sources, today);
+  return (isClosed ? freshSnapshot : shownSnapshot)(sources, today);
+}
+
+/** What an email carries. Sending again is also how a corrected profile or client reaches the document. */
+export function outgoingSnapshot(sources: QuoteSources, today: Day): QuoteSnapshot {
+  return (!isLocked(sources.quote) && isOutdated(sources) ? freshSnapshot : sharedSnapshot)(sources, today);
 }

@@ -136,6 +136,7 @@ test('an issued quote outlives changes to the profile, the client and their file
   await put('business', { ...SAMPLE_BUSINESS, name: 'Renamed', email: 'new@example.com' });
   await put('clients', { ...client, name: 'Someone else' });
   await call(followUpQuote, letter);
+  await call(markQuoteShared, letter);
   expect((await visit()).body).toBe(body);
   expect(post.sent[1].replyTo).toBe('new@example.com');
   expect(post.sent[1].attachments.map(({ name }) => name)).toEqual([

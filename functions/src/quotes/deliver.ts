@@ -9,7 +9,7 @@ import {
 } from '../../../core/api/documents';
 import { AppError } from '../../../core/api/errors';
 import { PUBLIC_WORDING } from '../../../core/documents/quote/publicPage';
-import { outgoingSnapshot } from '../../../core/documents/quote/snapshot';
+import { outgoingSnapshot, sharedSnapshot } from '../../../core/documents/quote/snapshot';
 import { isAwaitingAnswer, isLocked } from '../../../core/quotes/states';
 import type { Quote } from '../../../core/records/quote';
 import { asPdfFile, freezeFiles, type PrintedDocument } from '../documents/files';
@@ -24,9 +24,9 @@ type Outgoing = Revision & { quote: Quote };
 const linkTo = (quote: Quote, { services }: Call): string => `${services.publicUrl}/${quote.publicToken}`;
 
 /** Gives a quote its number and link. A client who has a revision keeps it until `markDelivered`. */
-async function issue(call: Call, quoteId: string): Promise<Outgoing> {
+async function issue(call: Call, quoteId: string, choose = sharedSnapshot): Promise<Outgoing> {
   const outgoing = await call.account.transact(async (transaction) => {
-    const ready = await readReady(transaction, call, quoteId, outgoingSnapshot);
+    const ready = await readReady(transaction, call, quoteId, choose);
     if (ready.quote.sentAt !== null) return ready;
     const { quote, isNew } = await publish(transaction, call, ready.quote, ready);
     if (isNew) transaction.put('quotes', { ...quote, status: 'draft' });
@@ -66,7 +66,7 @@ async function mailQuote(call: Call, quote: Quote, printing: Promise<PrintedDocu
 
 export const deliveryHandlers = [
   handle(sendQuote, async ({ quoteId, ...letter }, call) => {
-    const outgoing = await issue(call, quoteId);
+    const outgoing = await issue(call, quoteId, outgoingSnapshot);
     await mailQuote(call, outgoing.quote, printQuote(call, outgoing.snapshot), letter);
     await markDelivered(call, outgoing, 'emailed', letter.to);
   }),

@@ -1,9 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { letterSchema, type Letter } from '../../../core/api/documents';
+import type { Letter } from '../../../core/api/documents';
 import { documentName, type DocumentModel } from '../../../core/documents/model';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -12,8 +10,8 @@ import { Row, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useFormat } from '../../i18n/useFormat';
+import { useLetterForm } from './useLetterForm';
 
 interface LetterScreenProps {
   title: string;
@@ -30,18 +28,14 @@ export function LetterScreen({ title, model, prepared, send, onSent, notice }: L
   const { t } = useTranslation();
   const { money } = useFormat();
   const { business, totals } = model.content;
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(letterSchema),
-    defaultValues: prepared,
-  });
+  const { control, handleSubmit, finish } = useLetterForm(title, prepared);
   const sending = useMutation({ mutationFn: (letter: Letter) => send(letter) });
-  const leave = useDiscardGuard(formState.isDirty);
 
   const submit = handleSubmit((letter) =>
     sending.mutate(letter, {
       onSuccess() {
         toast.success(t('documents.letter.sent', { email: letter.to }));
-        leave(onSent);
+        finish(onSent);
       },
     }),
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parisDay } from '../../../core/calendar/days';
+import { joined } from '../../../core/documents/heading';
 import type { Quote } from '../../../core/records/quote';
 import { Button } from '../../components/Button';
 import { Row, RowGroup } from '../../components/Row';
@@ -34,8 +35,7 @@ export function QuoteHistory({ history }: Pick<Quote, 'history'>) {
                   key={index}
                   {...EVENT_LOOKS[event]}
                   title={t(`documents.events.${event}`)}
-                  subtitle={detail}
-                  value={day(parisDay(at))}
+                  subtitle={joined(day(parisDay(at)), detail)}
                 />
               ))
               .reverse()}

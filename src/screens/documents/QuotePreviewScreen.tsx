@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { issueQuoteLink, issueQuotePdf, markQuoteShared } from '../../../core/api/documents';
 import { quoteDocument } from '../../../core/documents/quote/document';
 import { shownSnapshot } from '../../../core/documents/quote/snapshot';
+import { isAwaitingAnswer } from '../../../core/quotes/states';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
@@ -28,7 +29,7 @@ function Preview({ file }: { file: QuoteFile }) {
   const { t } = useTranslation();
   const today = useToday();
   const { clearWay, goTo } = useQuoteSteps(file);
-  const { acceptance } = file;
+  const { quote, acceptance } = file;
   const snapshot = useMemo(() => shownSnapshot(file, today), [file, today]);
   const images = useDocumentImages(snapshot.business, acceptance?.signatureKey);
   const model = useMemo(() => quoteDocument(snapshot, images, acceptance), [snapshot, images, acceptance]);
@@ -41,6 +42,7 @@ function Preview({ file }: { file: QuoteFile }) {
         fetchLink={useQuoteCall(issueQuoteLink, file)}
         fetchPdf={useQuoteCall(issueQuotePdf, file)}
         onShared={useQuoteCall(markQuoteShared, file)}
+        note={acceptance || isAwaitingAnswer(quote, today) ? undefined : t('documents.share.marksSent')}
         mayOpen={() => clearWay('SendQuote')}
       />
       <Button grow icon="send-outline" label={t('common.send')} onPress={() => goTo('SendQuote')} />

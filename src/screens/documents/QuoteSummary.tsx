@@ -25,10 +25,9 @@ export function QuoteSummary({ snapshot }: { snapshot: QuoteSnapshot }) {
         </Text>
         {!!title && <Text variant="heading">{title}</Text>}
         <Text variant="small" color="muted">
-          {joined(
-            t('documents.sign.addressedTo', { name: recipient?.company || recipient?.name }),
-            t('documents.sign.validUntil', { day: longDay(validUntil) }),
-          )}
+          {t('documents.sign.addressedTo', { name: recipient?.company || recipient?.name })}
+          {'\n'}
+          {t('documents.sign.validUntil', { day: longDay(validUntil) })}
         </Text>
       </Stack>
       <Divider />

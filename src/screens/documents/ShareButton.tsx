@@ -35,9 +35,19 @@ interface ShareButtonProps {
   fetchLink?: () => Promise<{ link: string }>;
   onShared?: () => Promise<unknown>;
   mayOpen?: () => Promise<boolean>;
+  /** What sharing will change. */
+  note?: string;
 }
 
-export function ShareButton({ model, images, fetchPdf, fetchLink, onShared, mayOpen }: ShareButtonProps) {
+export function ShareButton({
+  model,
+  images,
+  fetchPdf,
+  fetchLink,
+  onShared,
+  mayOpen,
+  note,
+}: ShareButtonProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { sharing, printer } = useServices();
@@ -82,7 +92,7 @@ export function ShareButton({ model, images, fetchPdf, fetchLink, onShared, mayO
         label={t('common.share')}
         onPress={open}
       />
-      <Sheet visible={isOpen} title={documentName(model)} onClose={() => setOpen(false)}>
+      <Sheet visible={isOpen} title={documentName(model)} subtitle={note} onClose={() => setOpen(false)}>
         <ErrorNotice error={share.error} />
         <RowGroup>
           {WAYS.filter(([way]) => ways[way]).map(([way, icon]) => (
