@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
+import sharp from 'sharp';
 import { monthOf, parisDay } from '../core/calendar/days';
 import { sampleExpense } from '../dev/accounts/samples';
 import { button, field } from './support/locators';
@@ -30,7 +31,10 @@ test('check 8: a receipt fills an editable form, and nothing is listed until it 
     records: { expenses: [sampleExpense('POINT P', 104.52, { date: '2026-12-14', category: 'tools' })] },
   });
   await openExpenses(page);
-  await choose(page, 'Scan a receipt');
+  const blank = await sharp(RECEIPT).resize(200).threshold(1).blur(50).toBuffer();
+  await choose(page, 'Scan a receipt', { name: 'blank.jpg', mimeType: 'image/jpeg', buffer: blank });
+  await expect(page.getByRole('alert')).toContainText('No readable text', READING);
+  await choose(page, 'Camera');
 
   await expect(field(page, 'Merchant')).toHaveValue('Point.P', READING);
   await expect(field(page, 'Date')).toHaveValue('14/12/2026');

@@ -1,8 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { fromByteArray } from 'base64-js';
 import { useSyncExternalStore } from 'react';
 import type { ErrorCode } from '../../core/api/errors';
-import type { MediaFile } from '../../core/records/media';
+import { dataUri } from '../../core/documents/html';
 import { useEngine } from './context';
 import { useOnline } from './online';
 import { useSession } from './session';
@@ -14,9 +13,6 @@ type Media = Pick<MediaLibrary, 'add' | 'upload' | 'read' | 'remove' | 'cancelRe
 
 export const useMedia = (): Media => useEngine().media;
 
-export const dataUriOf = ({ bytes, type }: MediaFile): string =>
-  `data:${type};base64,${fromByteArray(bytes)}`;
-
 /** A file as a data URI, from the device or else the server. It keeps trying while `failed`. */
 export function useMediaUri(key: string | null | undefined) {
   const media = useMedia();
@@ -25,7 +21,7 @@ export function useMediaUri(key: string | null | undefined) {
   const { data, errorUpdateCount } = useQuery({
     queryKey: ['media', uid, key],
     queryFn: key
-      ? () => media.read(key).then((file) => ({ uri: dataUriOf(file), type: file.type }))
+      ? () => media.read(key).then((file) => ({ uri: dataUri(file), type: file.type }))
       : skipToken,
     staleTime: Infinity,
     gcTime: 30_000,

@@ -18,7 +18,7 @@ import { newId } from '../../data/ids';
 import { useMedia } from '../../data/media';
 import type { ScreenProps } from '../../navigation/routes';
 import { DuplicateWarning, ExpenseFormFields } from './ExpenseFormFields';
-import { ReadingNotice } from './ReadingNotice';
+import { needsAnotherPicture, ReadingNotice } from './ReadingNotice';
 import { ReceiptCapture } from './ReceiptCapture';
 import { ReceiptPane, ReceiptUpload } from './ReceiptPane';
 import { useExpenseForm } from './useExpenseForm';
@@ -50,9 +50,9 @@ function ExpenseEditor({ saved, captured }: { saved: Expense | null; captured: s
     mayLeave,
   );
 
-  function dropReceipt() {
+  function replaceReceipt(key: string | null) {
     if (unsavedReceipt) media.remove(unsavedReceipt);
-    setReceiptKey(null);
+    setReceiptKey(key);
   }
 
   async function mayLeave() {
@@ -99,9 +99,10 @@ function ExpenseEditor({ saved, captured }: { saved: Expense | null; captured: s
     >
       {receiptKey !== null && (
         <Stack gap="sm">
-          <ReceiptPane receiptKey={receiptKey} onRemove={dropReceipt} />
+          <ReceiptPane receiptKey={receiptKey} onRemove={() => replaceReceipt(null)} />
           <ReceiptUpload receiptKey={receiptKey} />
           <ReadingNotice {...scan} />
+          {needsAnotherPicture(scan) && <ReceiptCapture onCaptured={replaceReceipt} />}
         </Stack>
       )}
       <DuplicateWarning control={form.control} id={id} history={expenses} />
@@ -109,7 +110,7 @@ function ExpenseEditor({ saved, captured }: { saved: Expense | null; captured: s
       {receiptKey === null && (
         <Stack gap="sm">
           <Text variant="label">{t('expenses.receipt.title')}</Text>
-          <ReceiptCapture onCaptured={setReceiptKey} />
+          <ReceiptCapture onCaptured={replaceReceipt} />
         </Stack>
       )}
     </Screen>

@@ -11,6 +11,11 @@ import { useOnline } from '../../data/online';
 /** The rest of the bar stands for the server's reading, which reports no progress. */
 const UPLOAD_SHARE = 0.7;
 
+export function needsAnotherPicture({ reading, error }: ReceiptReadingState): boolean {
+  const code = error && errorCodeOf(error);
+  return code ? !isTransient(code) && code !== 'limitReached' : reading?.totalTtc === null;
+}
+
 export function ReadingNotice({ reading, error, isReading, uploaded, retry }: ReceiptReadingState) {
   const { t } = useTranslation();
   const online = useOnline();
