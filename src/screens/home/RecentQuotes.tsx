@@ -6,7 +6,7 @@ import { Row, RowGroup } from '../../components/Row';
 import { QuoteCard } from '../../components/QuoteCard';
 import { Section } from '../../components/Section';
 import { useToday } from '../../components/useToday';
-import { useQuotes } from '../../data/quotes';
+import { useHomeQuotes } from '../../data/homeQuotes';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ExampleJob } from './ExampleJob';
@@ -18,7 +18,7 @@ export const RecentQuotes = memo(function RecentQuotes() {
   const format = useFormat();
   const navigation = useAppNavigation();
   const today = useToday();
-  const { quotes, ready } = useQuotes();
+  const { quotes, ready } = useHomeQuotes(MOST_SHOWN, today);
   const due = useMemo(() => quotes.filter((quote) => isFollowUpDue(quote, today)), [quotes, today]);
 
   if (quotes.length === 0) return ready ? <ExampleJob /> : null;

@@ -44,11 +44,14 @@ const taskSchema = z.object({
   details: text(100).describe('Product sizes and finishes, such as "200 L" or "60x60".'),
   place: text(80).describe('The room or part of the building, or empty.'),
   scope: z.enum(SCOPES).describe('fitOnly when the client supplies the materials.'),
+  replaces: z.boolean().describe('An old one is taken out first. Give that no task of its own.'),
+  isSeveral: z.boolean().describe('Said in the plural.'),
   measures: z.array(measureSchema).max(30).describe('Added together. Empty when no size was given.'),
   price: z
     .object({ euros, per: unit.describe('"lot" for a lump sum.'), includesVat: z.boolean() })
     .nullable()
     .describe('Only a price that the tradesperson stated for this work.'),
+  includes: z.array(text(80)).max(10).describe('Other work that the stated price pays for, which is then no task.'),
   estimate: euros.nullable().describe('Your own price per unit before tax, when workKey is null.'),
   vatRate: vatRateSchema.nullable().describe('Only when stated for this work.'),
   assumption: text(200).describe('What you assumed, or empty.'),
