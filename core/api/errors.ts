@@ -31,6 +31,7 @@ export const ERROR_STATUSES = {
 
   descriptionTooLong: 413,
   notAJob: 422,
+  answerUnclear: 422,
   tooManyReruns: 409,
   generationFailed: 502,
   speechUnavailable: 422,

@@ -59,8 +59,6 @@ export const fr = {
       'Cordeau a besoin de l’appareil photo pour photographier le chantier. Vous pouvez aussi choisir dans la galerie.',
     nothingTaken: 'Rien n’a été relevé sur cette photo.',
   },
-  yourDescription: 'Votre description',
-  private: 'Le client ne la voit pas',
   questions: {
     title: 'Précisons le devis',
     waiting_one: '{{count}} question peut changer le prix',
@@ -141,8 +139,6 @@ export const en: typeof fr = {
     denied: 'Cordeau needs the camera to photograph the site. You can also choose from your library.',
     nothingTaken: 'Nothing was taken from this photo.',
   },
-  yourDescription: 'Your description',
-  private: 'The client does not see it',
   questions: {
     title: 'Refine the quote',
     waiting_one: '{{count}} question could change the price',

@@ -27,10 +27,13 @@ export const generateHandler = handle(generateQuote, ({ text, photoKeys, locale 
     const generation: Generation = { job, sheet, proposal, settledQuestionIds: [], reruns: 0 };
 
     await call.account.transact(async (transaction) => {
+      const ref = generationRef(transaction, quoteId);
+      // The commit needs both documents: reading them together saves it a round trip.
+      const [existing] = await Promise.all([transaction.get('quotes', quoteId), transaction.read(ref)]);
       // A retry can come after its stored result has expired, and the quote may have been edited since.
-      if (await transaction.get('quotes', quoteId)) return;
+      if (existing) return;
       transaction.put('quotes', quote);
-      transaction.write(generationRef(transaction, quoteId), generation);
+      transaction.write(ref, generation);
     });
     return { quoteId };
   }),

@@ -59,8 +59,9 @@ test('further work adds to the original text, once, and leaves stated figures al
   expect(after.lines.filter(({ type, qty }) => type === 'labour' && qty === 12_000)).toHaveLength(1);
 });
 
-test('further words that hold no work are refused, and change nothing', async () => {
-  const { quote, add, read } = await drafted('repaint 20 m² of walls');
+test('words that are not understood are refused, and change nothing', async () => {
+  const { quote, add, answer, read } = await drafted('repaint the walls');
+  await expect(answer(quote.questions[0], 'hard to say')).rejects.toThrow('answerUnclear');
   await expect(add('hello, how are you?')).rejects.toThrow('notAJob');
   await expect(add('paint'.padEnd(LIMITS.descriptionCharacters - 10, '.'))).rejects.toThrow(
     'descriptionTooLong',

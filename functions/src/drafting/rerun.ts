@@ -41,6 +41,13 @@ function extend(job: Job, rerun: Rerun, quote: Quote): Job {
   return { ...job, answers: [...job.answers, { questionId, question: question.text, answer }] };
 }
 
+/** Words that changed nothing were not understood, unless they are a suggested answer such as « Bon état ». */
+function refuseUnheard(rerun: Rerun, { questions }: Quote): void {
+  if (rerun.kind === 'addition') throw new AppError('notAJob');
+  const wasSuggested = questions.some(({ likelyAnswers }) => likelyAnswers.includes(rerun.answer));
+  if (!wasSuggested) throw new AppError('answerUnclear');
+}
+
 /** The app skips a question by taking it off the quote. */
 function settledQuestions({ settledQuestionIds, proposal }: Generation, quote: Quote, job: Job): string[] {
   const skipped = proposal.questions.filter(({ id }) => !quote.questions.some((open) => open.id === id));
@@ -57,8 +64,7 @@ export const rerunHandler = handle(rerunQuote, async (rerun, call) => {
   const { sheet, proposal, business } = await withDeadline((signal) =>
     propose(job, before.generation.sheet, call, signal),
   );
-  if (rerun.kind === 'addition' && isDeepStrictEqual(sheet, before.generation.sheet))
-    throw new AppError('notAJob');
+  if (isDeepStrictEqual(sheet, before.generation.sheet)) refuseUnheard(rerun, before.quote);
 
   return call.account.transact(async (transaction) => {
     // Read again: the user may have edited while the reader worked.

@@ -51,7 +51,10 @@ const taskSchema = z.object({
     .object({ euros, per: unit.describe('"lot" for a lump sum.'), includesVat: z.boolean() })
     .nullable()
     .describe('Only a price that the tradesperson stated for this work.'),
-  includes: z.array(text(80)).max(10).describe('Other work that the stated price pays for, which is then no task.'),
+  includes: z
+    .array(text(80))
+    .max(10)
+    .describe('Other work that the stated price pays for, which is then no task.'),
   estimate: euros.nullable().describe('Your own price per unit before tax, when workKey is null.'),
   vatRate: vatRateSchema.nullable().describe('Only when stated for this work.'),
   assumption: text(200).describe('What you assumed, or empty.'),
