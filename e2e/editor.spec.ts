@@ -1,11 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { sampleCatalogItem, sampleClient, sampleLine, sampleQuote } from '../dev/accounts/samples';
+import { button, field, figure } from './support/locators';
 import { expect, test } from './support/test';
-
-type Scope = Page | Locator;
-const button = (scope: Scope, name: string | RegExp) => scope.getByRole('button', { name, exact: true });
-const field = (scope: Scope, name: string) => scope.getByRole('textbox', { name, exact: true });
-const figure = (scope: Scope, name: string) => scope.getByRole('group', { name, exact: true });
 
 async function openQuote(page: Page, title = /Bedroom repaint/) {
   await page.getByRole('tab', { name: 'Quotes' }).click();

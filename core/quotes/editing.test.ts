@@ -28,7 +28,7 @@ describe('editing a quote', () => {
 
   test('drops an assumption once it is settled on its line, and keeps the general ones', () => {
     const line = sampleLine('Walls', 35, 20, { assumption: '2.5 m high' });
-    const quote = sampleQuote({ lines: [line], assumptions: ['2.5 m high', 'Easy access'] });
+    const quote = sampleQuote({ lines: [line], assumptions: ['Walls – 2.5 m high', 'Easy access'] });
     expect(edit({ title: 'Hall' }, quote).assumptions).toEqual(quote.assumptions);
     expect(edit({ lines: [{ ...line, assumption: '' }] }, quote).assumptions).toEqual(['Easy access']);
   });

@@ -3,15 +3,14 @@ import { LIMITS } from '../limits';
 import type { Business } from '../records/business';
 import { quoteTermsSchema, type Quote, type QuoteContent } from '../records/quote';
 import { quoteTotals } from './drafts';
+import { isFlaggedOnLine } from './lines';
 import { isDeletable, isLocked } from './states';
 
-const assumedOnLines = ({ lines }: Quote) => new Set(lines.map(({ assumption }) => assumption));
-
 /** An assumption leaves the quote with the last line that carried it. */
-function unsettledAssumptions(before: Quote, after: Quote): string[] {
-  const [earlier, now] = [assumedOnLines(before), assumedOnLines(after)];
-  return after.assumptions.filter((assumption) => now.has(assumption) || !earlier.has(assumption));
-}
+const unsettledAssumptions = (before: Quote, after: Quote): string[] =>
+  after.assumptions.filter(
+    (text) => isFlaggedOnLine(text, after.lines) || !isFlaggedOnLine(text, before.lines),
+  );
 
 /** The quote with a change and the totals that follow from it. Throws when it is locked or past a limit. */
 export function editQuote(

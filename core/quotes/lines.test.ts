@@ -2,17 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { sampleCatalogItem, sampleLine } from '../../dev/accounts/samples';
 import { catalogItemSchema } from '../records/catalogItem';
 import { PRICE_ORIGINS } from '../records/quoteLine';
-import {
-  catalogueCounterpart,
-  catalogueItemFrom,
-  editLine,
-  filledFromCatalogue,
-  sharedVatRate,
-  valuesOfLine,
-  withLine,
-  withLineMoved,
-  withoutLine,
-} from './lines';
+import { catalogueCounterpart, catalogueItemFrom, filledFromCatalogue, fitsInCatalogue } from './catalogue';
+import { editLine, sharedVatRate, valuesOfLine, withLine, withLineMoved, withoutLine } from './lines';
 
 const estimate = sampleLine('Paint walls', 35, 20, {
   type: 'labour',
@@ -60,12 +51,25 @@ describe('a line and the catalogue', () => {
     });
   });
 
+  test('an item saved from a prepared line leaves out the room', () => {
+    const line = { ...estimate, description: 'Paint walls – bedroom' };
+    expect(catalogueItemFrom({ ...line, aiGenerated: true }, 'id').name).toBe('Paint walls');
+    expect(catalogueItemFrom(line, 'id').name).toBe(line.description);
+  });
+
   test('its counterpart prices the same work in the same unit', () => {
     const hourly = sampleCatalogItem('Paint walls', 45, { unit: 'h' });
     expect(catalogueCounterpart({ ...estimate, catalogItemId: hourly.id }, [hourly, item])).toBe(item);
     expect(
       catalogueCounterpart({ ...estimate, priceBookKey: null }, [sampleCatalogItem('Tiling', 40)]),
     ).toBeUndefined();
+  });
+
+  test('the catalogue takes its 5,000th item, refuses one more, and can still be changed', () => {
+    const full = Array.from({ length: 5000 }, (_, index) => ({ ...item, id: `item-${index}` }));
+    expect(fitsInCatalogue(full.slice(1), [item])).toBe(true);
+    expect(fitsInCatalogue(full, [item])).toBe(false);
+    expect(fitsInCatalogue(full, [{ ...full[0], unitPrice: 1 }])).toBe(true);
   });
 
   test('a suggestion fills the line and keeps its quantity', () => {

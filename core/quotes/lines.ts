@@ -1,6 +1,5 @@
 import { unitOfLabel } from '../drafting/units';
 import type { VatRate } from '../money/amounts';
-import { catalogItemSchema, type CatalogItem } from '../records/catalogItem';
 import type { PrintedLine, QuoteLine } from '../records/quoteLine';
 import { fold } from '../text/search';
 
@@ -25,7 +24,7 @@ export const valuesOfLine = ({
 });
 
 const unitKey = (label: string): string => unitOfLabel(label) ?? fold(label.trim());
-const sameUnit = (a: { unit: string }, b: { unit: string }): boolean =>
+export const sameUnit = (a: { unit: string }, b: { unit: string }): boolean =>
   a.unit === b.unit || unitKey(a.unit) === unitKey(b.unit);
 
 /** The line with the user's values, less the explanations that they make untrue. */
@@ -42,48 +41,6 @@ export function editLine(line: QuoteLine, { unitPrice, ...values }: LineValues):
     ...(otherUnit && { catalogItemId: null }),
   };
 }
-
-export const pricedFromCatalogue = (line: QuoteLine, item: CatalogItem): QuoteLine => ({
-  ...line,
-  unitPrice: item.unitPrice,
-  catalogItemId: item.id,
-  priceOrigin: 'catalogue',
-});
-
-/** The line once the user has picked `item` among the suggestions. */
-export function filledFromCatalogue(line: QuoteLine, item: CatalogItem): QuoteLine {
-  const { name: description, type, unit, unitPrice, vatRate, priceBookKey } = item;
-  const filled = editLine(line, { description, type, unit, unitPrice, vatRate, qty: line.qty });
-  return pricedFromCatalogue({ ...filled, priceBookKey }, item);
-}
-
-/** The catalogue item that prices the same work in the same unit, if there is one. */
-export function catalogueCounterpart(
-  line: QuoteLine,
-  items: readonly CatalogItem[],
-): CatalogItem | undefined {
-  const name = line.description.trim();
-  const find = (matches: (item: CatalogItem) => boolean) =>
-    items.find((item) => matches(item) && sameUnit(item, line));
-  return (
-    find((item) => item.id === line.catalogItemId) ??
-    find(
-      (item) =>
-        item.type === line.type &&
-        (item.name === name || (!!item.priceBookKey && item.priceBookKey === line.priceBookKey)),
-    )
-  );
-}
-
-export const catalogueItemFrom = (line: QuoteLine, id: string): CatalogItem => ({
-  id,
-  name: line.description.trim().slice(0, catalogItemSchema.shape.name.maxLength ?? undefined),
-  type: line.type,
-  unit: line.unit.trim(),
-  unitPrice: line.unitPrice,
-  vatRate: line.vatRate,
-  priceBookKey: line.priceBookKey,
-});
 
 /** Replaces the line that has the same id, or else inserts it, at the end unless `position` is given. */
 export function withLine(lines: readonly QuoteLine[], line: QuoteLine, position = lines.length): QuoteLine[] {
@@ -107,6 +64,10 @@ export function withLineMoved(lines: readonly QuoteLine[], lineId: string, step:
   ]);
   return lines.map((other) => swaps.get(other) ?? other);
 }
+
+/** A quote lists its lines' assumptions after the name of their work: "Walls – 2.5 m assumed". */
+export const isFlaggedOnLine = (listed: string, lines: readonly QuoteLine[]): boolean =>
+  lines.some(({ assumption }) => assumption !== '' && listed.endsWith(assumption));
 
 /** The rate of every line, or `null` when they differ or there is none. */
 export function sharedVatRate([first, ...others]: readonly QuoteLine[]): VatRate | null {

@@ -1,25 +1,14 @@
-import { View } from 'react-native';
-import { tintOf, useTheme, type Tone } from '../theme';
+import type { Tone } from '../theme';
+import { Disc } from './IconDisc';
 import { initialsOf } from './initials';
 import { Text } from './Text';
 
 const TONES: Tone[] = ['accent', 'info', 'money', 'warning'];
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
-  const { colors } = useTheme();
   const tone = TONES[(name.length + (name.codePointAt(0) ?? 0)) % TONES.length] ?? 'accent';
   return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors[tintOf(tone)],
-      }}
-    >
+    <Disc tone={tone} size={size}>
       <Text
         variant="subheading"
         color={tone}
@@ -28,6 +17,6 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
       >
         {initialsOf(name)}
       </Text>
-    </View>
+    </Disc>
   );
 }

@@ -63,7 +63,7 @@ export function Banner({
   );
 }
 
-const useStyles = makeStyles(({ colors, raised }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   banner: {
     padding: space.md,
     gap: space.md,
@@ -71,5 +71,5 @@ const useStyles = makeStyles(({ colors, raised }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  action: { ...raised, flexGrow: 1, backgroundColor: colors.card },
+  action: { flexGrow: 1 },
 }));

@@ -80,7 +80,7 @@ const useStyles = makeStyles(({ colors }) => ({
   grow: { flex: 1 },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.action },
-  secondary: { backgroundColor: colors.neutralTint },
+  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
   tonal: { backgroundColor: colors.accentTint },
   dashed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.accent },
   text: {},

@@ -7,7 +7,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 
 /** The most characters of the larger figure that fit half a small phone. */
-const SHORT_FIGURE = 9;
+const SHORT_FIGURE = 11;
 
 interface FigureTileProps {
   label: string;
@@ -33,7 +33,7 @@ export function FigureTile({ label, value, detail, icon, tone = 'accent', onPres
           {label}
         </Text>
         <Text
-          variant={value.length > SHORT_FIGURE ? 'figureSmall' : 'figure'}
+          variant={value.length > SHORT_FIGURE ? 'figureSmall' : 'figureMedium'}
           color={tone === 'money' ? 'money' : 'text'}
           style={styles.figure}
         >
@@ -50,6 +50,6 @@ export function FigureTile({ label, value, detail, icon, tone = 'accent', onPres
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch', gap: space.sm },
+  tile: { flex: 1, alignSelf: 'stretch', gap: space.sm, paddingHorizontal: space.md },
   figure: { lineHeight: space.section },
 });

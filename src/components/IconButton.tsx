@@ -36,7 +36,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   plain: {},
-  secondary: { backgroundColor: colors.neutralTint },
+  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
   tonal: { backgroundColor: colors.accentTint },
   danger: { backgroundColor: colors.dangerTint },
   primary: { backgroundColor: colors.action },

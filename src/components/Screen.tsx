@@ -2,9 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { makeStyles, space } from '../theme';
+import { BottomFade } from './BottomFade';
 import { GridBackground } from './GridBackground';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { column, useBottomClearance } from './screenLayout';
+import { column, useBottomClearance, useIsTab } from './screenLayout';
 import { SyncNotice } from './SyncNotice';
 import { useToastsAbove } from './toast';
 
@@ -22,6 +23,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ footer, scroll = true, scrollEnabled, children, ...header }: ScreenProps) {
   const styles = useStyles();
   const clearance = useBottomClearance();
+  const isTab = useIsTab();
   const [measuredFooter, setMeasuredFooter] = useState(0);
   const footerHeight = footer ? measuredFooter : 0;
   useToastsAbove(footerHeight + clearance);
@@ -46,6 +48,7 @@ export function Screen({ footer, scroll = true, scrollEnabled, children, ...head
       ) : (
         <View style={styles.body}>{children}</View>
       )}
+      {isTab && !footer && <BottomFade height={clearance + space.md} />}
       {!!footer && (
         <KeyboardStickyView offset={{ opened: clearance - space.md }}>
           <View style={[styles.footer, { paddingBottom: clearance }]}>

@@ -8,8 +8,9 @@ import { Touchable } from './Touchable';
 
 function ToastCard({ message, icon, action }: ToastContent) {
   const styles = useStyles();
+  const floor = useToastFloor();
   return (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={[styles.toast, { marginBottom: floor.height }]}>
       <Icon name={icon} size={20} color="action" />
       <Text variant="label" color="onBar" style={styles.message}>
         {message}
@@ -36,8 +37,7 @@ const config: ToastConfig = {
 };
 
 export function ToastHost() {
-  const { height } = useToastFloor();
-  return <Toast config={config} type="message" position="bottom" bottomOffset={height + space.sm} />;
+  return <Toast config={config} type="message" position="bottom" bottomOffset={space.sm} />;
 }
 
 const useStyles = makeStyles(({ colors, floating }) => ({

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { AppError } from '../../core/api/errors';
-import { LIMITS } from '../../core/limits';
+import { fitsInCatalogue } from '../../core/quotes/catalogue';
 import type { CatalogItem } from '../../core/records/catalogItem';
 import { searchMatcher, searchTextOnce } from '../../core/text/search';
 import { useReader, useRecords, useWriter } from './records';
@@ -31,9 +31,8 @@ export function useCatalogActions() {
     () => ({
       /** Saves all of them, or none and rejects with `catalogueFull`. */
       async save(items: CatalogItem[]): Promise<void> {
-        const stored = await reader.readAll('catalogItems');
-        const count = new Set([...stored, ...items].map(({ id }) => id)).size;
-        if (count > Math.max(LIMITS.catalogItems, stored.length)) throw new AppError('catalogueFull');
+        if (!fitsInCatalogue(await reader.readAll('catalogItems'), items))
+          throw new AppError('catalogueFull');
         items.forEach((item) => writer.save('catalogItems', item));
       },
       remove: (id: string) => writer.remove('catalogItems', id),

@@ -3,17 +3,15 @@ import type { Totals, VatMode } from '../../core/money/totals';
 import { blankQuote, copyAsDraft, quoteTotals, vatModeOf } from '../../core/quotes/drafts';
 import { editQuote, isEmptyDraft } from '../../core/quotes/editing';
 import { isLocked } from '../../core/quotes/states';
-import { BLANK_BUSINESS, SINGLETON_ID } from '../../core/records/business';
 import type { Recipient } from '../../core/records/client';
 import type { Quote, QuoteContent } from '../../core/records/quote';
+import { useBusiness } from './business';
 import { useEngine } from './context';
 import { newId } from './ids';
 import { usePreferences } from './preferences';
 import { useRecord, useRecords } from './records';
 
 export type QuoteChange = Partial<QuoteContent> | ((quote: Quote) => Partial<QuoteContent>);
-
-const useBusinessVatMode = () => (useRecord('business', SINGLETON_ID).record ?? BLANK_BUSINESS).vatMode;
 
 /** Newest first. */
 export function useQuotes() {
@@ -37,17 +35,18 @@ export function useQuoteRecipient(quote: Quote): Recipient | null {
 }
 
 /** What the document prints: an issued quote's totals are frozen, a draft's follow the business's VAT mode. */
-export function useQuoteTotals(quote: Quote): Totals {
-  const vatMode = useRecord('business', SINGLETON_ID).record?.vatMode;
-  return useMemo(
-    () => (vatMode && quote.number === null ? quoteTotals(quote, { vatMode }) : quote.totals),
-    [quote, vatMode],
+export function useQuoteTotals({ number, totals, lines, discountPercent, vatMode }: Quote): Totals {
+  const { business, ready } = useBusiness();
+  const live = useMemo(
+    () => (ready && number === null ? quoteTotals({ lines, discountPercent, vatMode }, business) : null),
+    [business, ready, number, lines, discountPercent, vatMode],
   );
+  return live ?? totals;
 }
 
 /** A signed quote keeps the VAT mode that it was signed under. */
 export function useQuoteVatMode(quote: Quote): VatMode {
-  const vatMode = useBusinessVatMode();
+  const vatMode = useBusiness().business.vatMode;
   const { record: acceptance } = useRecord('acceptances', isLocked(quote) ? quote.id : null);
   const issuedWithVat = quote.number !== null && quote.totals.vat > 0;
   return acceptance?.snapshot.vatMode ?? (issuedWithVat ? 'standard' : vatModeOf(quote, { vatMode }));
@@ -55,7 +54,7 @@ export function useQuoteVatMode(quote: Quote): VatMode {
 
 export function useQuoteActions() {
   const engine = useEngine();
-  const vatMode = useBusinessVatMode();
+  const vatMode = useBusiness().business.vatMode;
   const { locale } = usePreferences();
 
   return useMemo(() => {

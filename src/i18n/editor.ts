@@ -1,6 +1,5 @@
 export const fr = {
   title: 'Devis',
-  gone: 'Ce devis n’existe plus',
   saving: 'Enregistrement…',
   savedOnPhone: 'Enregistré sur ce téléphone',
   quoteTitle: 'Objet',
@@ -110,7 +109,6 @@ export const fr = {
 
 export const en: typeof fr = {
   title: 'Quote',
-  gone: 'This quote no longer exists',
   saving: 'Saving…',
   savedOnPhone: 'Saved on this phone',
   quoteTitle: 'Title',

@@ -23,7 +23,7 @@ export const en: typeof fr = {
   duplicated: 'Copy created',
   empty: {
     title: 'Your first quote awaits',
-    message: 'Describe the job aloud, and Cordeau prices it.',
+    message: 'Describe the job aloud, and Cordeau turns it into a priced quote.',
     action: 'Describe a job',
   },
 };

@@ -17,6 +17,7 @@ const figure = (fontSize: number, lineHeight: number): TextStyle => ({
 export const typography = {
   figureLarge: figure(32, 38),
   figure: figure(24, 30),
+  figureMedium: figure(20, 26),
   figureSmall: figure(17, 22),
   title: { fontFamily: face.extraBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
   heading: { fontFamily: face.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },

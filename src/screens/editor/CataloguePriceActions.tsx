@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { catalogueCounterpart, catalogueItemFrom, pricedFromCatalogue } from '../../../core/quotes/lines';
+import { catalogueCounterpart, catalogueItemFrom, pricedFromCatalogue } from '../../../core/quotes/catalogue';
 import type { CatalogItem } from '../../../core/records/catalogItem';
 import type { QuoteLine } from '../../../core/records/quoteLine';
 import { Button } from '../../components/Button';

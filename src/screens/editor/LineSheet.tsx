@@ -2,14 +2,8 @@ import { memo, useState } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { lineTotal } from '../../../core/money/totals';
-import {
-  editLine,
-  filledFromCatalogue,
-  valuesOfLine,
-  withLine,
-  withoutLine,
-  type LineValues,
-} from '../../../core/quotes/lines';
+import { filledFromCatalogue } from '../../../core/quotes/catalogue';
+import { editLine, valuesOfLine, withLine, withoutLine, type LineValues } from '../../../core/quotes/lines';
 import type { Quote } from '../../../core/records/quote';
 import { printedLineSchema, type QuoteLine } from '../../../core/records/quoteLine';
 import type { Locale } from '../../../core/text/locale';

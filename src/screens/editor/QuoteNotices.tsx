@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isPreparedByAi } from '../../../core/quotes/drafts';
+import { isFlaggedOnLine } from '../../../core/quotes/lines';
 import type { Quote } from '../../../core/records/quote';
 import type { QuoteLine } from '../../../core/records/quoteLine';
 import { Badge } from '../../components/Badge';
@@ -32,8 +33,7 @@ export function ReviewNotice({ quote, onConfirm }: { quote: Quote; onConfirm: ()
   const count = quote.lines.filter(
     ({ priceOrigin }) => priceOrigin === 'priceBook' || priceOrigin === 'model',
   ).length;
-  const onLines = new Set(quote.lines.map(({ assumption }) => assumption));
-  const assumptions = [...new Set(quote.assumptions)].filter((assumption) => !onLines.has(assumption));
+  const assumptions = quote.assumptions.filter((text) => !isFlaggedOnLine(text, quote.lines));
 
   function confirm() {
     haptics.success();

@@ -1,11 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLocked, statusOn } from '../../../core/quotes/states';
 import type { Quote } from '../../../core/records/quote';
-import { GoneState } from '../../components/EmptyState';
 import { Menu } from '../../components/Menu';
+import { MissingRecord } from '../../components/MissingRecord';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
@@ -29,6 +29,7 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>) {
   const { quoteId } = route.params;
   const { quote, ready, pending } = useQuote(quoteId);
   const { removeIfEmpty } = useQuoteActions();
+  const focused = useIsFocused();
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => removeIfEmpty(quoteId)),
@@ -36,9 +37,8 @@ export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>) {
   );
 
   if (quote) return <Editor key={quote.id} quote={quote} pending={pending} />;
-  return (
-    <Screen title={t('editor.title')}>{ready ? <GoneState title={t('editor.gone')} /> : <Skeleton />}</Screen>
-  );
+  // A draft deleted from here slides away without being announced as gone.
+  return <MissingRecord title={t('editor.title')} gone={ready && focused} />;
 }
 
 function Editor({ quote, pending }: { quote: Quote; pending: boolean }) {

@@ -16,6 +16,9 @@ import { SwipeableQuote } from './SwipeableQuote';
 
 const renderQuote: ListRenderItem<Quote> = ({ item }) => <SwipeableQuote quote={item} />;
 
+// Keyed by place, rows keep their gesture handlers, which are slow to set up, when the filter changes.
+const placeOf = (_quote: Quote, index: number) => String(index);
+
 function NoQuotes() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -60,6 +63,7 @@ export function QuoteList() {
       {...listProps}
       data={groups[filter]}
       renderItem={renderQuote}
+      keyExtractor={placeOf}
       ListHeaderComponent={
         hasQuotes ? (
           <>

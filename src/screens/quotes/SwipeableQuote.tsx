@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -22,8 +22,17 @@ export const SwipeableQuote = memo(function SwipeableQuote({ quote }: { quote: Q
   const styles = useStyles();
   const commands = useQuoteCommands(quote).all;
   const [uncovered, setUncovered] = useState(false);
+  const swipeable = useRef<SwipeableMethods>(null);
+  const uncover = useCallback(() => setUncovered(true), []);
+  const cover = useCallback(() => setUncovered(false), []);
 
-  const renderCommands = (swipeable: SwipeableMethods) => (
+  // The row closes when the list gives it another quote.
+  useEffect(() => {
+    const row = swipeable.current;
+    if (uncovered) return () => row?.close();
+  }, [quote.id, uncovered]);
+
+  const renderCommands = () => (
     <View style={[styles.commands, { width: commands.length * ACTION_WIDTH }]}>
       {uncovered &&
         commands.map(({ label, icon, destructive, onPress }) => (
@@ -31,7 +40,7 @@ export const SwipeableQuote = memo(function SwipeableQuote({ quote }: { quote: Q
             key={label}
             style={[styles.command, destructive && styles.destructive]}
             onPress={() => {
-              swipeable.close();
+              swipeable.current?.close();
               onPress();
             }}
           >
@@ -46,11 +55,12 @@ export const SwipeableQuote = memo(function SwipeableQuote({ quote }: { quote: Q
 
   return (
     <Swipeable
+      ref={swipeable}
       containerStyle={styles.container}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setUncovered(true)}
-      onSwipeableClose={() => setUncovered(false)}
-      renderRightActions={(_progress, _shift, swipeable) => renderCommands(swipeable)}
+      onSwipeableOpenStartDrag={uncover}
+      onSwipeableClose={cover}
+      renderRightActions={renderCommands}
     >
       <QuoteCard
         quote={quote}
