@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { makeStyles, space } from '../theme';
@@ -16,11 +16,19 @@ interface ScreenProps extends ScreenHeaderProps {
   scroll?: boolean;
   /** `false` holds the page still, as while a signature is drawn. */
   scrollEnabled?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof KeyboardAwareScrollView>>;
   children?: ReactNode;
 }
 
 /** The frame of every screen, inside the navigator or outside it. */
-export function Screen({ footer, scroll = true, scrollEnabled, children, ...header }: ScreenProps) {
+export function Screen({
+  footer,
+  scroll = true,
+  scrollEnabled,
+  scrollRef,
+  children,
+  ...header
+}: ScreenProps) {
   const styles = useStyles();
   const clearance = useBottomClearance();
   const isTab = useIsTab();
@@ -35,6 +43,7 @@ export function Screen({ footer, scroll = true, scrollEnabled, children, ...head
       <SyncNotice />
       {scroll ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           style={styles.body}
           contentContainerStyle={styles.scrolled}
           bottomOffset={footerHeight + space.grid}

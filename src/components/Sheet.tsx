@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import { DialogHost } from './DialogHost';
 import { confirmDiscard } from './dialogs';
 import { IconButton } from './IconButton';
 import { useBottomEdge } from './screenLayout';
+import { SheetScroll } from './SheetScroll';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -101,13 +102,7 @@ function OpenSheet({ title, subtitle, onClose, dirty, footer, scroll = true, tal
           </Stack>
           <IconButton icon="close" label={t('common.close')} color="muted" onPress={requestClose} />
         </View>
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        {scroll ? <SheetScroll>{children}</SheetScroll> : children}
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
       <DialogHost />
@@ -142,7 +137,6 @@ const useStyles = makeStyles(({ colors, raised }) => ({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
-  content: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
   footer: {
     paddingHorizontal: space.lg,
     paddingTop: space.md,

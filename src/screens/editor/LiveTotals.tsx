@@ -19,7 +19,13 @@ export function LiveTotals({ quote }: { quote: Quote }) {
   return (
     <Stack row wrap justify="space-between" gap="sm">
       {COLUMNS.map(({ figure, align }) => (
-        <Stack key={figure} gap="none" role="group" aria-label={t(`common.totals.${figure}`)}>
+        <Stack
+          key={figure}
+          style={{ flexGrow: 1 }}
+          gap="none"
+          role="group"
+          aria-label={t(`common.totals.${figure}`)}
+        >
           <Text variant="caption" color="muted" align={align}>
             {t(`common.totals.${figure}`)}
           </Text>
