@@ -25,10 +25,10 @@ const NOT_MONEY = [
   /\d+[.,]\d+ ?(?:l|[l1]itres?|ltr?s?|kg|km|kwh|m[23²l]|pts|points?)(?![a-z\d'])/g,
   /\d+[.,]\d+ ?(?:€|e|eur)? ?\/ ?[a-z1]+/g,
 ];
-const WHOLE = String.raw`[1-9]\d{0,2}(?:[ .,']\d{3})+(?= ?[.,€])|\d+`;
+const WHOLE = String.raw`[1-9]\d{0,2}(?:(?:[ .,']\d{3})+(?= ?[.,] ?\d\d(?!\d+[.,]\d))|(?: \d{3})+(?= ?€))|\d+`;
 const AMOUNT = new RegExp(
   // The digits after the cents are a misread currency sign or a VAT code, unless they start the next column.
-  String.raw`(${WHOLE})(?:(?: ?[.,] ?|[€e])(\d\d)(\d{1,2}(?![\d.,]))?(?!\d{3,}(?![\d.,]))|(?<![a-z]\d) ?(?:€|eur(?:os?)?\b)(?! ?\d))`,
+  String.raw`(${WHOLE})(?:(?: ?[.,] ?|[€e])(\d\d)(\d{1,2}(?![\d.,]))?(?!\d{3,}(?![\d.,]))|(?: ?€|(?<=\d\d) ?eur(?:os?)?\b)(?! ?\d))`,
   'g',
 );
 const MINUS_BEFORE = /(?:^|[^-\d.])(?<!- )[-−–][€£$]? ?$/;
@@ -42,7 +42,7 @@ export const ratesIn = (text: string): number[] =>
 /** Every way to read the amounts in folded text. Two readings of one amount share their `end`. */
 export function amountsIn(folded: string): PrintedAmount[] {
   const digits = folded
-    .replace(/(?<=\d[.,]\d?o?)o(?![a-df-np-z])|(?<![a-z])o(?=[.,]\d\d)/g, '0')
+    .replace(/(?<=\d[.,](?: ?\d|o)?)o(?![a-df-np-z])|(?<![a-z])o(?=[.,]\d\d)/g, '0')
     .replace(/\s/g, ' ');
   const text = NOT_MONEY.reduce(
     (rest, pattern) => rest.replace(pattern, (found) => '#'.repeat(found.length)),
@@ -59,7 +59,7 @@ export function amountsIn(folded: string): PrintedAmount[] {
       const amount = { value: toCents(whole, decimals ?? (clear ? '00' : '')), negative, clear, start, end };
       const afterSpace = whole.slice(whole.indexOf(' ') + 1);
       if (!decimals) return clear ? [amount] : [amount, { ...amount, value: toCents(whole, '00') }];
-      return afterSpace === whole
+      return afterSpace === whole || afterSpace.startsWith('0')
         ? [amount]
         : [amount, { ...amount, value: toCents(afterSpace, decimals), clear: false }];
     })

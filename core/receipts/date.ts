@@ -3,6 +3,7 @@ import { parseDay } from '../calendar/parse';
 import { fold } from '../text/search';
 import { boxesAbove, spanOf, type Row } from './rows';
 import { bestOf } from './scoring';
+import type { Found } from './types';
 import { anyOf } from './words';
 
 const MONTHS = [
@@ -49,7 +50,7 @@ const OF_PURCHASE = anyOf(
 const PLAIN_LABEL = anyOf('date, le, du, datum');
 const DEADLINE = anyOf(
   `echeance, jusqu*, avant, valable, validite, limite, expir*, garanti*, echange*, a partir, a payer, a regler, payable, prochain*,
-  prelev*, due, until, before, valid, by, loi, decret`,
+  prelev*, due, until, before, valid, pay by, return by, loi, decret`,
 );
 const OTHER_EVENT = anyOf(
   'livr*, commande, cde, bl, bon, devis*, suivant*, periode, au, depuis, origine, initial*, sur facture, reglement, imprime, expedi*, order, deliver*',
@@ -75,7 +76,7 @@ function datesIn(folded: string, today: Day) {
 }
 
 function weightOf(label: string): number {
-  if (DEADLINE.test(label)) return -Infinity;
+  if (DEADLINE.test(label.replace(/non ?val ?able/, ''))) return -Infinity;
   if (OTHER_EVENT.test(label)) return -2;
   return OF_PURCHASE.test(label) ? 3 : PLAIN_LABEL.test(label) ? 1.5 : 0;
 }
@@ -96,7 +97,10 @@ function findDates(rows: Row[], today: Day) {
         const [own = 0, ...around] = labels.map((label = '', at) =>
           at > 0 && datesIn(fold(label), today).length > 0 ? 0 : weightOf(fold(label)),
         );
-        const weight = own || (around.find(Boolean) ?? 0);
+        // « Règlement :  le 31/05 » takes its meaning from the left; « du 1er au 31 » is a period.
+        const isBare =
+          own === 0 || (/^\W*(?:le|du)\W*$/.test(labels[0] ?? '') && Boolean(around[0]) && !isTimed);
+        const weight = /^ ?au ?\d/.test(text.slice(end)) ? -2 : isBare ? (around.find(Boolean) ?? 0) : own;
         return { day, weight: weight + (isTimed ? 2 : 0), confidence: box.confidence };
       });
     }),
@@ -104,7 +108,7 @@ function findDates(rows: Row[], today: Day) {
 }
 
 /** The day of the purchase, and not a due date, a delivery or the end of an offer. */
-export function readDate(rows: Row[], today: Day): { value: Day; sure: boolean } | null {
+export function readDate(rows: Row[], today: Day): Found<Day> | null {
   const [oldest, latest] = [addDays(today, -OLDEST_DAYS), addDays(today, 1)];
   const dates = findDates(rows, today).filter(
     ({ day, weight }) => day >= oldest && day <= latest && weight > -Infinity,

@@ -68,11 +68,12 @@ function figuresOnRow({ boxes, text }: Row, row: number): Figure[] {
     phrases.push(folded.slice(read));
   }
 
-  // « 20,00 Espèces », « Total 9,09 HT ».
+  // « 20,00  Espèces », « Total 9,09 HT ».
   const last = figures[figures.length - 1];
-  const roleAfter = roleOf(phrases.find(hasWords) ?? '');
-  if (last && (!last.role || (last.role === 'total' && (roleAfter === 'net' || roleAfter === 'gross'))))
-    last.role = roleAfter;
+  const suffix = roleOf(phrases[0] ?? '');
+  const further = roleFrom(phrases);
+  if (last?.role === 'total' && (suffix === 'net' || suffix === 'gross')) last.role = suffix;
+  else if (last) last.role ??= suffix ?? (further === 'cash' || further === 'paid' ? further : null);
   return figures;
 }
 
@@ -94,6 +95,18 @@ function strandedRole(rows: Row[], byRow: Figure[][], row: number): Role | null 
   return isAlone && phrases.length === 1 && byRow[row - 1]?.length === 0 ? roleFrom(phrases) : null;
 }
 
+/** In the boxes at the foot of an invoice a heading labels one amount, unlike in a table of items or of rates. */
+function isAloneUnder(heading: Role | null, figure: Figure, byRow: Figure[][]): boolean {
+  const [onRow = [], onNextRow = []] = byRow.slice(figure.row, figure.row + 2);
+  if (onNextRow.some((next) => !next.role && overlapOf(next, figure) > 0)) return false;
+  if (heading === 'gross') return figure.rate === null;
+  const parts = onRow.map(({ value }) => value).filter(Boolean);
+  return (
+    heading !== 'total' ||
+    parts.some((part) => part * 2 < figure.value && parts.includes(figure.value - part))
+  );
+}
+
 /** Every amount on the receipt, by row. */
 export function findFigures(rows: Row[]): Figure[][] {
   const byRow = rows.map(figuresOnRow).map(withBareRate);
@@ -106,13 +119,11 @@ export function findFigures(rows: Row[]): Figure[][] {
       const above = boxesAbove(rows, row, figure, HEADING_REACH);
       const heading = above.find(({ text }) => hasWords(fold(text)));
       const columnRole = heading ? roleOf(wordsOver(figure, heading, figures)) : null;
-      // A heading over a single amount is its label, as in the boxes at the foot of an invoice.
       const isBoxed =
         heading &&
         heading === above[0] &&
-        columnRole !== 'total' &&
         !itemHeadings.has(heading) &&
-        !byRow[row + 1]?.some((next) => !next.role && overlapOf(next, figure) > 0);
+        isAloneUnder(columnRole, figure, byRow);
       return {
         ...figure,
         columnRole,

@@ -1,6 +1,6 @@
 import { fold } from '../text/search';
 import type { Figure } from './figures';
-import { ITEMS_HEADING } from './roles';
+import { ITEMS_HEADING, roleOf } from './roles';
 import { boxesAbove, type Row } from './rows';
 import type { TextBox } from './types';
 import { anyOf, lettersOf } from './words';
@@ -22,11 +22,13 @@ export const POSTCODE = /(?<!\d)\d{5} ?[a-z]{2}/;
 export const LEGAL_FORM = anyOf(
   'sarl, sas, sasu, eurl, snc, sa, ets, etablissements, scop, gmbh, ag, ltd, plc, srl, bv',
 );
-export const SIGNATURE =
-  /www|@|\.(?:fr|com)\b|capital|siret|siren|r\.?c\.?s|merci|bientot|bienvenue|magasin|thank/;
+export const LEGAL_NOTICE = /capital|sire[tn]|\br\.?c\.?s|siege ?social/;
+export const SIGNATURE = new RegExp(
+  String.raw`${LEGAL_NOTICE.source}|www|@|\.(?:fr|com)\b|(?<!com)merci|bientot|bienvenue|magasin|thank`,
+);
 
 const BUYER_HEADING = anyOf(
-  'client, facture a, facturer a, livre a, livrer a, adresse de facturation, adresse de livraison, destinataire, doit, chantier, bill to, ship to, sold to',
+  'client, facture a, facturer a, livre a, livrer a, adresse de facturation, adresse de livraison, destinataire, doit, chantier, billing address, delivery address, bill to, ship to, sold to',
 );
 
 const MOST_TOP_ROWS = 16;
@@ -50,11 +52,15 @@ export function findMentions(rows: Row[], byRow: Figure[][], buyer: string): Men
           BUYER_HEADING.test(fold(text)) && !/\d|ticket|re[cç]u|copie|exemplaire|service/i.test(text),
       );
 
+  const isLabel = ({ folded, row }: Mention) =>
+    byRow[row]?.some(({ role }) => role === 'total' && role === roleOf(folded));
+  const signsOff = (row: number) =>
+    SIGNATURE.test(fold(rows[row]?.text ?? '')) ||
+    (byRow[row]?.length === 0 && /^siege|^\w{2,4} au capital/.test(fold(rows[row + 1]?.text ?? '')));
+
   return rows
     .flatMap(({ boxes }, row) =>
       boxes.map((box) => ({ box, folded: fold(box.text), row, atTop: row < topRows })),
     )
-    .filter((mention) =>
-      mention.atTop ? !isBuyer(mention) : SIGNATURE.test(fold(rows[mention.row]?.text ?? '')),
-    );
+    .filter((mention) => (mention.atTop ? !isBuyer(mention) && !isLabel(mention) : signsOff(mention.row)));
 }

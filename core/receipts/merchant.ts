@@ -1,117 +1,88 @@
 import type { ExpenseCategory } from '../records/expense';
 import { fold } from '../text/search';
 import { findChain } from './findChain';
-import { ADDRESS, LEGAL_FORM, POSTCODE, SIGNATURE, type Mention } from './header';
+import { ADDRESS, LEGAL_FORM, LEGAL_NOTICE, POSTCODE, SIGNATURE, type Mention } from './header';
+import { couldBeName, GREETING, isAddress, nameIn, tidyName } from './names';
 import { boxesAbove, overlapOf, type Row } from './rows';
 import { bestOf, medianOf, weigh } from './scoring';
+import type { Found } from './types';
 import { anyOf, lettersOf } from './words';
 
-const GREETING =
-  /^.*?(?:bienvenue (?:chez|a|au|dans votre)|welcome to|a bientot chez|visite chez|vendu par|emetteur|vendeur ?:)\W+/;
-const AFTER_NAME =
-  / [-–—•|·] |\W*(?:\b(?:au |avec )?capital|\bsiret|\bsiren|\br\.?c\.?s\b|\bvous (?:remercie|souhaite|accueille)|\btel\b|, ?\d| ?\((?:[a-z]{2}|\d))/;
-const NOT_A_NAME = anyOf(
-  `factur*, ticket, recu, duplicata, justificatif, avoir, devis, note, bon de, original, copie, exemplaire, page, date, client, caiss*, vendeur,
-  vente, table, couvert, commande, numero, reference, ref, code, echeance, tel, telephone, fax, email, mail, www, http*, naf, ape, tva, iban,
-  ouvert*, horaire, lundi, samedi, dimanche, bienvenue, bonjour, merci, bientot, valable, encaissement, carte bancaire, cb, comptant, paye, payee, acquitte*, sans contact, a emporter,
-  conserver, prix, total, montant, adresse, reglement, monsieur, madame, mme, credit agricole, credit mutuel, banque, societe generale, bnp, lcl, cic,
-  invoice, receipt, cash bill, copy, welcome, thank*, order, rechnung, quittung`,
-);
+type Candidate = Mention & { name: string };
+
 const TRADE_ONLY = anyOf(
   'restaurant, bar, brasserie, cafe, tabac, hotel, pizzeria, creperie, boulangerie, patisserie, traiteur, quincaillerie, materiaux, station, service, france, et',
   'g',
 );
-const SMALL_WORDS = /^(?:de|du|des|la|le|les|et|au|aux|en|sur|à|d|l|s|of|and|the)$/;
-const LONGEST_NAME = 60;
 const SURE_SCORE = 5;
+const SMALLEST_PRINT = 0.4;
 const LEGIBLE = 0.9;
+/** In heights of its text, the width from which a page is a sheet rather than a till roll. */
+const SHEET_WIDTH = 30;
 
-/** The phrase without its greeting, its legal details or its decoration. */
-function nameIn({ box, folded }: Mention): string {
-  const start = GREETING.exec(folded)?.[0].length ?? 0;
-  const length = folded.slice(start).search(AFTER_NAME);
-  return box.text
-    .slice(start, length < 0 ? undefined : start + length)
-    .replace(/[_*=#~"]+|\s+/g, ' ')
-    .replace(/^[^\wÀ-ÿ]+|[^\wÀ-ÿ)]+$/g, '');
+function measurePage(rows: Row[]) {
+  const boxes = rows.filter(({ page }) => page === 0).flatMap((row) => row.boxes);
+  const textHeight = medianOf(boxes.map(({ height }) => height));
+  const left = Math.min(...boxes.map(({ x, width }) => x - width / 2));
+  const right = Math.max(...boxes.map(({ x, width }) => x + width / 2));
+  return { textHeight, left, width: right - left, isSheet: right - left > SHEET_WIDTH * textHeight };
 }
 
-const isAddress = (folded: string): boolean =>
-  POSTCODE.test(folded) ||
-  folded.search(ADDRESS) === 0 ||
-  /^\d+(?:,|\W*(?:bis|ter)? ?(?:rue|av))/.test(folded) ||
-  (ADDRESS.test(folded) && /\d/.test(folded));
-
-function couldBeName(name: string): boolean {
-  const letters = name.replace(/[^a-z]/g, '').length;
-
-  return (
-    letters >= 3 &&
-    letters >= lettersOf(name).length * 0.65 &&
-    name.length <= LONGEST_NAME &&
-    !isAddress(name) &&
-    !NOT_A_NAME.test(name) &&
-    !/[@:]|^[^(]*\)|\.(?:fr|com)\b/.test(name) &&
-    lettersOf(name.replace(LEGAL_FORM, '')) !== ''
-  );
+/** How much it reads like a name, and whether the rest of the receipt repeats it. */
+function weighWording({ box, folded: phrase, name }: Candidate, echoes: Mention[]): number {
+  const folded = fold(name);
+  return weigh([
+    [GREETING.test(phrase), 3],
+    [echoes.length > 0, 1],
+    [echoes.some((echo) => SIGNATURE.test(echo.folded)), 1.5],
+    [LEGAL_FORM.test(folded), 0.5],
+    // A drawn logo reads badly.
+    [box.confidence < LEGIBLE && echoes.length === 0, Math.max(-2.5, 12 * (box.confidence - LEGIBLE))],
+    [lettersOf(folded).length <= 4, -1.5],
+    [/\b\d/.test(folded), -1],
+    [folded.split(' ').length > 6, -2],
+    [lettersOf(folded.replace(TRADE_ONLY, '')) === '', -4],
+  ]);
 }
 
-/** Capitals as in a title, and letters for the digits that OCR put inside words. */
-function tidy(name: string): string {
-  const isMixedCase = /[a-z]{2}/.test(name) && /[A-Z]/.test(name);
-  return name.replace(/[\wÀ-ÿ]+/g, (printed, at: number) => {
-    const word =
-      /^[^\d]*[01][^\d]*$/.test(printed) && printed.length > 3
-        ? printed.replace('0', 'o').replace('1', 'i')
-        : printed;
-    const lower = word.toLowerCase();
-    if (isMixedCase) return word;
-    if (at > 0 && SMALL_WORDS.test(lower)) return lower;
-    if ((LEGAL_FORM.test(lower) && lower.length <= 4) || !/[aeiouyà-ÿ]/.test(lower))
-      return word.toUpperCase();
-    return lower.charAt(0).toUpperCase() + lower.slice(1);
-  });
+/** A seller's name is large, comes first, and stands over an address or opens the legal notice. */
+function weighPlace(
+  { box, row, atTop, folded, name }: Candidate,
+  rank: number,
+  rows: Row[],
+  page: ReturnType<typeof measurePage>,
+): number {
+  const under = rows
+    .slice(row + 1, row + 7)
+    .flatMap(({ boxes }) => boxes.filter((other) => overlapOf(other, box) > 0).map(({ text }) => fold(text)));
+  const [next = '', further = ''] = [folded.slice(name.length), ...under].filter((text) => text.length > 4);
+  const isSigned = [folded, ...under].some((text) => LEGAL_NOTICE.test(text));
+  const isInEnvelopeWindow = box.x - box.width / 2 > page.left + 0.4 * page.width;
+  return weigh([
+    [atTop, 3 / (1 + rank)],
+    [atTop && box.confidence > LEGIBLE, Math.min(1, 2 * (box.height / page.textHeight - 1))],
+    [isAddress(next), POSTCODE.test(next) && !ADDRESS.test(next) ? 0.5 : 2.5],
+    [!isAddress(next) && isAddress(further) && box.confidence > LEGIBLE, 1.5],
+    [atTop && boxesAbove(rows, row, box, row).some(({ text }) => isAddress(fold(text))), -2.5],
+    [!atTop && isSigned, 1],
+    // An invoice shows its buyer's name and address too, but only the seller signs it.
+    [page.isSheet && isSigned, LEGAL_NOTICE.test(folded) ? 5 : 3],
+    [page.isSheet && !isSigned && isInEnvelopeWindow, -3],
+  ]);
 }
 
-/** A seller's name is large, comes first, stands over an address and is repeated in the small print. */
 function independentName(mentions: Mention[], rows: Row[]) {
-  const usualHeight = medianOf(rows.flatMap(({ boxes }) => boxes.map(({ height }) => height)));
+  const page = measurePage(rows);
   const candidates = mentions
-    .filter(
-      ({ atTop, folded }) =>
-        atTop || GREETING.test(folded) || /capital|remercie|siret|r\.?c\.?s/.test(folded),
-    )
     .map((mention) => ({ ...mention, name: nameIn(mention) }))
-    .filter(({ name }) => couldBeName(fold(name)));
+    .filter(({ name, box }) => box.height > SMALLEST_PRINT * page.textHeight && couldBeName(fold(name)));
 
-  const scored = candidates.map(({ box, row, atTop, name }, rank) => {
-    const folded = fold(name);
-    const letters = lettersOf(folded.replace(LEGAL_FORM, ''));
-    const echoes = mentions.filter(
-      (other) => other.box !== box && letters.length >= 5 && lettersOf(other.folded).includes(letters),
-    );
-    const [below = '', further = ''] = mentions
-      .filter((other) => other.row > row && other.row <= row + 4 && overlapOf(other.box, box) > 0)
-      .map((other) => other.folded);
-    const isInAddress = boxesAbove(rows, row, box, row).some(({ text }) => isAddress(fold(text)));
-    const score = weigh([
-      [atTop, 3 / (1 + rank)],
-      [atTop && box.confidence > LEGIBLE, Math.min(1, 2 * (box.height / usualHeight - 1))],
-      [isAddress(below), POSTCODE.test(below) && !ADDRESS.test(below) ? 0.5 : 2.5],
-      [!isAddress(below) && isAddress(further) && box.confidence > LEGIBLE, 1.5],
-      [GREETING.test(fold(box.text)), 2],
-      [atTop && isInAddress && echoes.length === 0, -3],
-      [/\b\d/.test(folded), -1],
-      [echoes.length > 0, 1],
-      [!atTop || echoes.some((echo) => SIGNATURE.test(echo.folded)), 1.5],
-      [LEGAL_FORM.test(folded), 0.5],
-      // A drawn logo reads badly.
-      [box.confidence < LEGIBLE && echoes.length === 0, 12 * (box.confidence - LEGIBLE)],
-      [letters.length <= 4, -1.5],
-      [folded.split(' ').length > 6, -2],
-      [lettersOf(folded.replace(TRADE_ONLY, '')) === '', -4],
-    ]);
-    return { name, confidence: box.confidence, score };
+  const scored = candidates.map((candidate, rank) => {
+    const letters = lettersOf(fold(candidate.name).replace(LEGAL_FORM, ''));
+    const repeats = (other: string) =>
+      Math.min(letters.length, other.length) >= 5 && (other.includes(letters) || letters.includes(other));
+    const echoes = mentions.filter(({ box, folded }) => box !== candidate.box && repeats(lettersOf(folded)));
+    return { ...candidate, score: weighWording(candidate, echoes) + weighPlace(candidate, rank, rows, page) };
   });
   return bestOf(
     scored.filter(({ score }) => score > 0),
@@ -122,9 +93,11 @@ function independentName(mentions: Mention[], rows: Row[]) {
 export function readMerchant(
   mentions: Mention[],
   rows: Row[],
-): { value: string; sure: boolean; category?: ExpenseCategory } | null {
+): (Found<string> & { category?: ExpenseCategory }) | null {
   const known = findChain(mentions);
   if (known) return { value: known.chain.name, sure: known.atTop, category: known.chain.category };
   const own = independentName(mentions, rows);
-  return own ? { value: tidy(own.name), sure: own.score >= SURE_SCORE && own.confidence > LEGIBLE } : null;
+  return own
+    ? { value: tidyName(own.name), sure: own.score >= SURE_SCORE && own.box.confidence > LEGIBLE }
+    : null;
 }

@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { anyOf } from './words';
 
 /** What the words beside an amount say that it is. The first role whose words appear wins. */
@@ -43,8 +44,22 @@ const QUALIFIER = anyOf(
 const RUN_TOGETHER =
   /(t[o0]ta[l1i]|montant|prix|base|dont|net|mt)(?=h\.?t|t\.?[tvui]\.?[ac]|eur|a ?payer|du\b)/g;
 
+/** A drywall stud, a straight-edge and a pipe reducer are goods. */
+const GOODS =
+  /(?:montants?|regle|reduction) (?:m ?\d\d|[479][08]\b|placo|stil|acier|bois|alu|macon|pvc|laiton|cuivre)/;
+const BARE_NET = anyOf('net, nette');
+/** No other word is one letter away from these. */
+const OFTEN_MISREAD = ['total', 'montant', 'especes', 'bancaire'];
+
+const respell = (word: string): string => OFTEN_MISREAD.find((known) => distance(known, word) === 1) ?? word;
+const firstRole = (label: string) => PATTERNS.find(({ pattern }) => pattern.test(label))?.role;
+
 export function roleOf(foldedLabel: string): Role | null {
-  if (!/[a-z]/.test(foldedLabel)) return null;
+  if (!/[a-z]/.test(foldedLabel) || GOODS.test(foldedLabel)) return null;
   const label = foldedLabel.replace(QUALIFIER, ' ').replace(RUN_TOGETHER, '$1 ');
-  return PATTERNS.find(({ pattern }) => pattern.test(label))?.role ?? null;
+  return (
+    firstRole(label) ??
+    firstRole(label.replace(/[a-z]{4,}/g, respell)) ??
+    (BARE_NET.test(label) ? 'net' : null)
+  );
 }

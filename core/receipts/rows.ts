@@ -13,7 +13,7 @@ export type Span = Pick<TextBox, 'x' | 'width'>;
 /** Two boxes share a row when their levels differ by less than this share of their height. */
 const SAME_ROW = 0.45;
 /** They are one phrase when the gap between them is less than this share. */
-const SAME_PHRASE = 0.4;
+export const SAME_PHRASE = 0.7;
 
 /** Paper curls, so the slope is taken around each box, mostly from the long lines that show it best. */
 function slopeAround(box: TextBox, page: TextPage): number {

@@ -18,6 +18,19 @@ export const amountsBeforeDeposit = (figures: Figure[]): number[] =>
     .filter(({ value }) => value > 0)
     .flatMap((deposit) => withRole(figures, 'due', 'balance').map(({ value }) => value + deposit.value));
 
+/** A total, less the discount printed just under it. Rounding cash to 5 cents goes either way. */
+export const amountsAfterDiscount = (figures: Figure[]): number[] =>
+  withRole(figures, 'discount')
+    .filter(({ value }) => value > 0)
+    .flatMap((discount) =>
+      withRole(figures, 'total', 'gross')
+        .filter(({ row }) => row === discount.row - 1)
+        .flatMap(({ value }) => [
+          value - discount.value,
+          ...(discount.value < 3 ? [value + discount.value] : []),
+        ]),
+    );
+
 /** What the last amounts of the rows above the first total come to. */
 export function sumOfItems(byRow: Figure[][]): number {
   const lasts = byRow.flatMap(

@@ -2,7 +2,8 @@ import { distance } from 'fastest-levenshtein';
 import type { Figure } from './figures';
 import type { Role } from './roles';
 import { weigh } from './scoring';
-import { amountsBeforeDeposit, settledAmounts, sumOfItems } from './sums';
+import { amountsAfterDiscount, amountsBeforeDeposit, settledAmounts, sumOfItems } from './sums';
+import type { Found } from './types';
 import { isExact, proofsOf, type VatProof } from './vatProofs';
 import { anyOf } from './words';
 
@@ -114,11 +115,11 @@ export function readTotal(
   byRow: Figure[][],
   proofs: VatProof[],
   foldedText: string,
-): { value: number; figures: Figure[]; sure: boolean } | null {
+): (Found<number> & { figures: Figure[] }) | null {
   const all = byRow.flat();
   const sums = {
     taxed: proofs.filter((proof) => isExact(proof) && !proof.assumed).map(({ gross }) => gross),
-    paid: [...settledAmounts(all), ...amountsBeforeDeposit(all)],
+    paid: [...settledAmounts(all), ...amountsBeforeDeposit(all), ...amountsAfterDiscount(all)],
     items: sumOfItems(byRow),
   };
   const labels = proofs.length === 0 && WITHOUT_VAT.test(foldedText) ? { ...LABELS, net: ENOUGH } : LABELS;

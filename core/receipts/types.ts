@@ -18,6 +18,12 @@ export interface TextBox {
 
 export type TextPage = TextBox[];
 
+/** A field's value, and whether something else on the receipt bears it out. */
+export interface Found<Value> {
+  value: Value;
+  sure: boolean;
+}
+
 export type ReceiptField = 'merchant' | 'date' | 'totalTtc' | 'vat';
 
 /** A field that was not found is `null`. With no total, every field is. */

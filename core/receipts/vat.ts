@@ -3,6 +3,7 @@ import { withRole, type Figure } from './figures';
 import { roleOf } from './roles';
 import type { Row } from './rows';
 import { bestOf, sumOf } from './scoring';
+import type { Found } from './types';
 import { isMoney, isPlausible, proofsOf, type VatProof } from './vatProofs';
 
 const LEGIBLE = 0.9;
@@ -13,9 +14,9 @@ export function readVat(
   proofs: VatProof[],
   figures: Figure[],
   rows: Row[],
-): { value: number; sure: boolean } | null {
+): Found<number> | null {
   const proof = bestOf(proofsOf(total, proofs), ({ vat, slack }) => (vat > 0 ? -slack : -Infinity));
-  const stated = withRole(figures, 'vat').filter(({ value }) => value > 0);
+  const stated = withRole(figures, 'vat').filter(({ value }) => value > 0 && isPlausible(value, total));
   if (proof && (proof.vat > 0 || stated.length === 0)) return { value: proof.vat, sure: true };
 
   // Its label or its decimal point was misread, yet it is what separates the two totals.

@@ -1,43 +1,34 @@
 import { fold } from '../text/search';
 
-/** What OCR makes of a letter in a till's typeface. */
-const LOOK_ALIKES: Record<string, string> = {
-  b: '[b8]',
-  i: '[i1l]',
-  l: '[l1i]',
-  o: '[o0]',
-  s: '[s5]',
-  u: '[uv]',
-  v: '[vu]',
-};
-const SHORT_WORD = 4;
+// What OCR makes of a letter in a till's typeface.
+const LIKE_LETTERS: Record<string, string> = { i: '[il]', l: '[il]', u: '[uv]', v: '[uv]' };
+const LIKE_DIGITS: Record<string, string> = { b: '8', i: '1', l: '1', o: '0', s: '5' };
+const SHORT_WORD = 2;
 const LONG_WORD = 8;
 
 export const lettersOf = (text: string): string => fold(text).replace(/[^a-z0-9]/g, '');
 
 export const listOf = (phrases: string): string[] => phrases.trim().split(/\s*,\s*/);
 
+const wordPattern = (word: string): string =>
+  [...word]
+    .map((letter, at) => {
+      const gap = at > 0 ? '\\.? ?' : '';
+      if (word.length <= SHORT_WORD) return gap + letter;
+      const printed = gap + (LIKE_LETTERS[letter] ?? letter);
+      return at > 0 && letter in LIKE_DIGITS ? `(?:${printed}|${LIKE_DIGITS[letter]})` : printed;
+    })
+    .join('');
+
 function phrasePattern(phrase: string): string {
-  const words = fold(phrase)
-    .split(/[^a-z0-9]+/)
-    .filter(Boolean);
-  const pattern = words
-    .map((word) =>
-      [...word]
-        // A short word made only of look-alike digits would match a number.
-        .map((letter, at) =>
-          at === 0 && word.length <= SHORT_WORD && letter !== 'v' ? letter : (LOOK_ALIKES[letter] ?? letter),
-        )
-        .join('\\.? ?'),
-    )
-    .join('[^a-z0-9]{0,3}');
+  const words = fold(phrase).match(/[a-z0-9]+/g) ?? [];
   // OCR drops spaces, and a long word is safe to find inside a run of letters.
-  const [isLongFirst, isLongLast] = [words[0], words[words.length - 1]].map(
+  const [startsLong, endsLong] = [words[0], words[words.length - 1]].map(
     (word = '') => word.length >= LONG_WORD,
   );
-  return (
-    (isLongFirst ? '' : '(?<![a-z])') + pattern + (isLongLast || phrase.endsWith('*') ? '' : '[sx]?(?![a-z])')
-  );
+  const start = startsLong ? '' : '(?<![a-z])';
+  const end = endsLong || phrase.endsWith('*') ? '' : '[sx]?(?![a-z])';
+  return start + words.map(wordPattern).join('[^a-z0-9]{0,3}') + end;
 }
 
 /**

@@ -168,4 +168,103 @@ Frais d'expédition                      5,00 €                   6,00 €    
                                           20 %                 219,75 €       43,95 €
                                       Total                    219,75 €       43,95 €`,
   ),
+
+  pricedByTheHundred: invoice(
+    ['Würth', '2026-04-08', 343.8, 57.3, 'materials'],
+    `
+                                                          WURTH
+SARL PLOMBERIE DURAND                          Würth France - Z.I. Ouest - 67158 Erstein
+4 rue des Prés
+#Facture
+N° de client     N° de facture    Date          Date de commande
+88412            4410998812       08.04.2026    02.04.2026
+Pos  Article    Désignation            Quantité    Prix/100      Valeur EUR
+1    0170 4 40  Vis ASSY 4x40               500       18,40           92,00
+2    0892 313   Silicone neutre              12    1.525,00          183,00
+Frais de port EUR    Valeur nette EUR    TVA %     TVA EUR     Montant total EUR
+11,50                286,50              20,00     57,30       343,80
+Payable jusqu'au 08.05.2026 sans déduction`,
+  ),
+
+  rateTableBesideTotals: invoice(
+    ['Ets Guillou', '2026-04-30', 2156.47, 359.41, 'materials'],
+    `
+#Ets GUILLOU                                        DUPONT RENOVATION
+Négoce de matériaux                                 12 allée des Pins
+ZI de Kergaradec                                    29200 BREST
+29850 GOUESNOU
+#Facture
+NUMERO      DATE        REFERENCE
+FA004412    30/04/26    Chantier Le Bihan
+Référence   Désignation                  Qté      Px unitaire   Remise   Montant HT
+LDV200      Laine de verre 200mm       120,00           9,80      10%     1 058,40
+OSB18       Dalle OSB 18mm              61,00          12,11                738,66
+Code     Base       Taux     Montant      Total HT   Escompte   Total TTC   Acompte   NET A PAYER
+C20    1 797,06      20%      359,41
+                                          1 797,06       0,00    2 156,47      0,00      2 156,47
+Total  1 797,06               359,41
+Conditions de règlement :   le 31/05/26    LCR     2 156,47`,
+  ),
+
+  sellerInTheFooter: invoice(
+    ['Aciers du Forez', '2026-04-30', 600, 100, 'materials'],
+    `
+                                                    METALLERIE BLANC
+                                                    12 allée des Pins
+                                                    42000 SAINT ETIENNE
+FACTURE N° 5512 du 30/04/2026
+Désignation                  Qté      PU HT      Montant
+Tube acier 40x40              20      25,00       500,00
+                                  Total HT        500,00
+                                  TVA 20%         100,00
+                                  Net à payer     600,00
+ACIERS DU FOREZ - SAS au capital de 80 000 euros - SIRET 123 456 824 00012
+www.aciersduforez.example`,
+  ),
+
+  reverseCharge: invoice(
+    ['SARL Terrassement Roux', '2026-04-30', 3200, 0, 'other'],
+    `
+SARL TERRASSEMENT ROUX
+5 chemin du Bas
+Facture F-88   Date : 30/04/2026
+Désignation                       Total HT
+Fouilles en rigole               3 200,00 €
+Total HT                         3 200,00 €
+TVA 0 %                              0,00 €
+Total TTC                        3 200,00 €
+Autoliquidation`,
+  ),
+
+  retention: invoice(
+    ['Alu Concept', '2026-04-30', 12000, 2000, 'materials'],
+    `
+ALU CONCEPT
+5 chemin du Bas
+Facture F-88   Date : 30/04/2026
+Désignation                       Total HT
+Fenêtre alu                     10 000,00 €
+Total HT                        10 000,00 €
+TVA 20 %                         2 000,00 €
+Total TTC                       12 000,00 €
+Retenue de garantie 5 %            600,00 €
+Net à payer                     11 400,00 €`,
+  ),
+
+  deliveryNotes: invoice(
+    ['Chausson Matériaux', '2026-04-30', 540, 90, 'materials'],
+    `
+CHAUSSON MATERIAUX
+Facture 88 du 30/04/2026
+Désignation                       Montant HT
+BL 1 du 03/04/2026
+Ciment                               200,00
+Total du BL 1                        200,00
+BL 2 du 13/04/2026
+Sable                                250,00
+Total du BL 2                        250,00
+TOTAL HT     450,00
+TVA           90,00
+TOTAL TTC    540,00`,
+  ),
 };

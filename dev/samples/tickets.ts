@@ -273,4 +273,89 @@ DONT TVA 20%                      36,00
 CARTE BANCAIRE                   216,00
 29/10/2026 07:18`,
   ),
+
+  goodsNamedLikeLabels: ticket(
+    ['La Plateforme du Bâtiment', '2026-03-02', 127.08, 21.18, 'materials'],
+    `
+#  LA PLATEFORME
+#   DU BATIMENT
+Dépôt de Pantin
+Client : 1004471 EURL BATI SUD
+FACTURE COMPTANT N° 0021-448170
+Date : 02/03/2026  Heure : 06:48
+Code   Libellé          Qté   PU HT   Total HT
+10221  MONTANT M48 2,50M  20   2,95    59,00
+10230  RAIL R48 3M        10   2,70    27,00
+55871  REGLE ALU 2M        1  19,90    19,90
+Nombre d'articles                         31
+Total H.T.                            105,90
+T.V.A.                                 21,18
+Total T.T.C.                          127,08
+Règlement : Carte bleue               127,08
+Cumul achats HT 2026                4 812,50`,
+  ),
+
+  unmannedPump: ticket(
+    ['E.Leclerc', '2026-01-09', 70.01, 11.67, 'fuel'],
+    `
+CARTE BANCAIRE EMV
+CREDIT MUTUEL
+A0000000421010
+CB
+le 09/01/26 a 07:12:55
+E.LECLERC DAC VL
+29000 QUIMPER
+MONTANT REEL=
+70.01 EUR
+Pour information :
+459.24 FRF
+No pompe = 3
+Carburant = GO
+Quantite = 42.20 L
+Prix unit. = 1.659 EUR
+TVA 20.00% = 11.67 EUR`,
+  ),
+
+  rateWithoutAmount: ticket(
+    ['Boulangerie Martin', '2026-02-03', 8.5, null, 'meals'],
+    `
+BOULANGERIE MARTIN
+3 rue Neuve
+03/02/2026 12:01
+FORMULE SANDWICH   8,50
+TOTAL              8,50
+TVA 10,00 incluse
+ESPECES           10,00
+RENDU              1,50`,
+  ),
+
+  twoCards: ticket(
+    ['Carrefour Market', '2026-02-03', 21.35, 2.48, 'meals'],
+    `
+Carrefour
+market
+SANDWICH JAMBON      3,95
+SALADE CESAR         5,40
+PILES LR6           12,00
+3 ARTICLE(S)  TOTAL A PAYER  21,35
+Total éligible TR            9,35
+CARTE TRD CB                 9,35
+CB EMV SANS CONTACT         12,00
+Taux TVA   Total produits   Dont TVA
+5.50%           9,35         0,48
+20.00%         12,00         2,00
+03.02.26 12:20 4412 3 0081`,
+  ),
+
+  quantityBesideAmount: ticket(
+    ['Brico Cash', '2026-02-03', 125.4, 20.9, 'materials'],
+    `
+BRICO CASH
+03/02/2026 10:10
+OSB 12MM  2 100,00
+VIS 1 25,40
+TOTAL 3 125,40
+CB 125,40
+TVA 20% 104,50 20,90 125,40`,
+  ),
 };

@@ -11,8 +11,9 @@ const MOST_TRIALS = 12;
 const DECISIVE_LEAD = 15;
 /** The recogniser's time goes by a line's width; it still reads characters this narrow, for their height. */
 const NARROWEST_PITCH = 0.36;
-/** More than an invoice holds: it bounds the time that one page can take. */
-const MOST_LINES = 600;
+/** In line heights, about 4,000 characters: it bounds the time that one page can take. */
+const MOST_TEXT = 1500;
+const LINES_AT_EACH_END = 15;
 const SURE = 0.9;
 const NOISE = 0.5;
 
@@ -55,15 +56,24 @@ async function readCarefully(read: Reader, line: Strip, pitch: number): Promise<
   return confidenceOf(slow) > confidenceOf(quick) ? slow : quick;
 }
 
+/** Of a crowded page, the top, the bottom, then the shortest lines: the rest is descriptions and terms of sale. */
+function worthReading(lines: Strip[]): Strip[] {
+  const lengthOf = ({ length, thickness }: Strip) => length / thickness;
+  const middle = lines.slice(LINES_AT_EACH_END, -LINES_AT_EACH_END).sort((a, b) => lengthOf(a) - lengthOf(b));
+  const ends = [...lines.slice(0, LINES_AT_EACH_END), ...lines.slice(LINES_AT_EACH_END + middle.length)];
+  let room = MOST_TEXT;
+  return [...ends, ...middle].filter((line) => (room -= lengthOf(line)) > 0);
+}
+
 export async function readImage(photo: GreyImage): Promise<TextPage> {
   const models = await loadModels();
   const { image, lines, angle } = await locateText(models.detector, photo);
   const read: Reader = (line, stretch) => readLine(models, image, line, stretch);
-  const alongPage = lines.filter((line) => Math.cos(line.angle - angle) > Math.SQRT1_2).slice(0, MOST_LINES);
+  const alongPage = lines.filter((line) => Math.cos(line.angle - angle) > Math.SQRT1_2);
   const { upsideDown, pitch } = await sampleText(read, alongPage);
 
   const page: TextPage = [];
-  for (const line of alongPage) {
+  for (const line of worthReading(alongPage)) {
     const found = await readCarefully(read, upsideDown ? turnedOver(line) : line, pitch);
     if (meanConfidence(found) < NOISE) continue;
     page.push({

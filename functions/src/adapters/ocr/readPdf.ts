@@ -1,13 +1,10 @@
 import { amountsIn } from '../../../../core/receipts/amounts';
-import { extendBox } from '../../../../core/receipts/rows';
+import { extendBox, SAME_PHRASE } from '../../../../core/receipts/rows';
 import type { TextBox, TextPage } from '../../../../core/receipts/types';
 import { fold } from '../../../../core/text/search';
 import { onPage } from './greyImage';
 import { mapPdfPages, type Glyph } from './pdfDocument';
 import { readImage } from './readImage';
-
-/** A gap wider than this share of the text's height parts two columns. */
-const WIDEST_SPACE = 0.7;
 
 function boxOf({ character, left, top, right, bottom, angle }: Glyph): TextBox {
   // Italics count as a slight turn, so only quarter turns are undone.
@@ -34,7 +31,7 @@ function joinGlyphs(glyphs: Glyph[]): TextPage {
     }
     const run = page.at(-1);
     const gap = run ? next.x - next.width / 2 - (run.x + run.width / 2) : Infinity;
-    if (run && Math.abs(gap) < WIDEST_SPACE * run.height && Math.abs(next.y - run.y) < run.height / 2) {
+    if (run && Math.abs(gap) < SAME_PHRASE * run.height && Math.abs(next.y - run.y) < run.height / 2) {
       extendBox(run, next, space);
     } else page.push(next);
     space = '';
