@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { declineQuote, markQuoteShared } from '../../../core/api/documents';
-import { convertQuote, recordPayment } from '../../../core/api/invoices';
+import { convertQuote, creditInvoice, invoiceDeposit, recordPayment } from '../../../core/api/invoices';
 import { DAY_MS, parisDay } from '../../../core/calendar/days';
 import { cents, percentOf, sumCents } from '../../../core/money/amounts';
 import { mediaKey, type OwnerMediaKind } from '../../../core/records/media';
@@ -32,8 +32,12 @@ function draftOf({ title, client, quantities, vatRate = 10, terms }: Job, id: st
   return sampleQuote({ id, createdAt, title, lines, locale: 'fr', client: CLIENTS[client], ...terms });
 }
 
-async function payShareOfBalance({ account, call, clock }: DevAccount, quoteId: string, percent: number) {
-  const { invoiceId } = await call(convertQuote, { quoteId });
+/** `percent` is of the balance. */
+async function pay(
+  { account, call, clock }: DevAccount,
+  { invoiceId }: { invoiceId: string },
+  percent = 100,
+) {
   const { totals } = await account.require('invoices', invoiceId);
   const paid = sumCents((await account.list('payments', { invoiceId })).map(({ amount }) => amount));
   const amount = percentOf(cents(totals.ttc - paid), percent);
@@ -55,9 +59,13 @@ const STEPS: Record<Step, (painter: DevAccount, quoteId: string, job: Job) => Pr
   declined: ({ call }, quoteId) => call(declineQuote, { quoteId }),
   signed: (painter, quoteId) => signAs(painter, quoteId),
   expired: ({ services }) => expireQuotes(services),
+  depositPaid: async (painter, quoteId) =>
+    pay(painter, await painter.call(invoiceDeposit, { quoteId, percent: 30 })),
+  credited: async ({ call }, quoteId) => call(creditInvoice, await call(convertQuote, { quoteId })),
   invoiced: ({ call }, quoteId) => call(convertQuote, { quoteId }),
-  partPaid: (painter, quoteId) => payShareOfBalance(painter, quoteId, 40),
-  paid: (painter, quoteId) => payShareOfBalance(painter, quoteId, 100),
+  // Converting again returns the invoice that the quote already has.
+  partPaid: async (painter, quoteId) => pay(painter, await painter.call(convertQuote, { quoteId }), 40),
+  paid: async (painter, quoteId) => pay(painter, await painter.call(convertQuote, { quoteId })),
 };
 
 /** Five months of a painter's work, played through the real handlers so that numbers, hashes and balances agree. */

@@ -4,7 +4,17 @@ import type { CATALOGUE } from './catalogue';
 import type { CLIENTS } from './clients';
 
 export type Step =
-  'drafted' | 'sent' | 'viewed' | 'declined' | 'expired' | 'signed' | 'invoiced' | 'partPaid' | 'paid';
+  | 'drafted'
+  | 'sent'
+  | 'viewed'
+  | 'declined'
+  | 'expired'
+  | 'signed'
+  | 'depositPaid'
+  | 'credited'
+  | 'invoiced'
+  | 'partPaid'
+  | 'paid';
 
 export interface Job {
   title: string;
@@ -26,8 +36,17 @@ export const JOBS: Job[] = [
     title: 'Ravalement de la façade sur rue',
     client: 'garnier',
     quantities: { scaffolding: 1, cleaning: 1, siloxane: 3, facade: 84, shutter: 6 },
-    daysAgo: { drafted: 124, sent: 123, viewed: 123, signed: 115, invoiced: 84, partPaid: 80, paid: 62 },
-    terms: { expectedDuration: '8 jours' },
+    daysAgo: {
+      drafted: 124,
+      sent: 123,
+      viewed: 123,
+      signed: 115,
+      depositPaid: 107,
+      invoiced: 84,
+      partPaid: 80,
+      paid: 62,
+    },
+    terms: { depositPercent: 30, expectedDuration: '8 jours' },
   },
   {
     title: 'Volets de la maison',
@@ -46,7 +65,7 @@ export const JOBS: Job[] = [
     title: 'Chambre d’enfant',
     client: 'fontaine',
     quantities: { protection: 1, velvet: 1, walls: 24, wallpaper: 9 },
-    daysAgo: { drafted: 48, sent: 48, viewed: 48, signed: 44, invoiced: 27, paid: 20 },
+    daysAgo: { drafted: 48, sent: 48, viewed: 48, signed: 44, credited: 28, invoiced: 27, paid: 20 },
   },
   {
     title: 'Boutique et devanture',
@@ -82,9 +101,15 @@ export const JOBS: Job[] = [
     terms: { siteAddress: '7 rue des Tanneurs\n44000 Nantes' },
   },
   {
+    title: 'Cuisine, murs et plafond',
+    client: 'leGoff',
+    quantities: { protection: 1, velvet: 1, matt: 1, walls: 27, ceiling: 12 },
+    daysAgo: { drafted: 0, sent: 0, signed: 0 },
+  },
+  {
     title: 'Entrée et couloir',
     client: 'fontaine',
     quantities: { protection: 1, velvet: 1, stripping: 31, walls: 31, door: 3 },
-    daysAgo: { drafted: 1 },
+    daysAgo: { drafted: 0 },
   },
 ];
