@@ -1,6 +1,6 @@
 import { fold } from '../text/search';
 import type { Figure } from './figures';
-import { ITEMS_HEADING, roleOf } from './roles';
+import { ITEMS_HEADING } from './roles';
 import { boxesAbove, type Row } from './rows';
 import type { TextBox } from './types';
 import { anyOf, lettersOf } from './words';
@@ -32,13 +32,14 @@ const BUYER_HEADING = anyOf(
 );
 
 const MOST_TOP_ROWS = 16;
+const MOST_MENTIONS = 100;
 
 /** The phrases at the top and in the small print, without the items or the buyer's name and address. */
 export function findMentions(rows: Row[], byRow: Figure[][], buyer: string): Mention[] {
   const firstItem = rows.findIndex(
     ({ text }, row) =>
       ITEMS_HEADING.test(fold(text)) ||
-      byRow[row]?.some(({ role, clear }) => clear && role !== 'aside' && row > 2),
+      byRow[row]?.some(({ role, clear }) => clear && (!role || role === 'total')),
   );
   const topRows = Math.min(MOST_TOP_ROWS, firstItem < 0 ? rows.length : firstItem);
   const buyerLetters = lettersOf(fold(buyer).replace(LEGAL_FORM, ''));
@@ -52,8 +53,6 @@ export function findMentions(rows: Row[], byRow: Figure[][], buyer: string): Men
           BUYER_HEADING.test(fold(text)) && !/\d|ticket|re[cç]u|copie|exemplaire|service/i.test(text),
       );
 
-  const isLabel = ({ folded, row }: Mention) =>
-    byRow[row]?.some(({ role }) => role === 'total' && role === roleOf(folded));
   const signsOff = (row: number) =>
     SIGNATURE.test(fold(rows[row]?.text ?? '')) ||
     (byRow[row]?.length === 0 && /^siege|^\w{2,4} au capital/.test(fold(rows[row + 1]?.text ?? '')));
@@ -62,5 +61,6 @@ export function findMentions(rows: Row[], byRow: Figure[][], buyer: string): Men
     .flatMap(({ boxes }, row) =>
       boxes.map((box) => ({ box, folded: fold(box.text), row, atTop: row < topRows })),
     )
-    .filter((mention) => (mention.atTop ? !isBuyer(mention) && !isLabel(mention) : signsOff(mention.row)));
+    .filter((mention) => (mention.atTop ? !isBuyer(mention) : signsOff(mention.row)))
+    .slice(0, MOST_MENTIONS);
 }

@@ -4,7 +4,7 @@ import { anyOf } from './words';
 export const GREETING =
   /^.*?(?:bienvenue (?:chez|a|au|dans votre)|welcome to|a bientot chez|visite chez|vendu ?par|emetteur|fournisseur)\W+/;
 const AFTER_NAME =
-  / ?[-–—−•|·] |\W*(?:(?:\bau |\bavec )?capital|\bsiret|\bsiren|\br\.?c\.?s\b|\bvous (?:remercie|souhaite|accueille)|\btel\b|, ?\d|\((?:[a-z]{2}|\d))/;
+  / ?[-–—−•|·](?= |\d|sarl|sas|eurl)|\W*(?:(?:au ?|avec ?)?capital|\bsiret|\bsiren|\br\.?c\.?s\b|\bvous (?:remercie|souhaite|accueille)|\btel\b|, ?\d|\((?:[a-z]{2}|\d))/;
 const NOT_A_NAME = anyOf(
   `factur*, ticket, recu, duplicata, justificatif, avoir, devis, note, bon de, original, copie, exemplaire, page, date, client, caiss*, vendeur,
   vente, table, couvert, commande, numero, reference, ref, code, echeance, tel, telephone, fax, email, mail, www, http*, naf, ape, tva, iban, siege,

@@ -15,6 +15,10 @@ const SAME_ROW = 0.45;
 /** They are one phrase when the gap between them is less than this share. */
 export const SAME_PHRASE = 0.7;
 
+/** No printed row holds more, though a PDF's text layer can, and would be slow to read. */
+const MOST_PHRASES = 30;
+const LONGEST_PHRASE = 300;
+
 /** Paper curls, so the slope is taken around each box, mostly from the long lines that show it best. */
 function slopeAround(box: TextBox, page: TextPage): number {
   let slopes = 0;
@@ -64,7 +68,7 @@ function joinPhrases(boxes: TextBox[]): TextBox[] {
       extendBox(last, box, ' ');
     else phrases.push(box);
   }
-  return phrases;
+  return phrases.slice(-MOST_PHRASES).map((box) => ({ ...box, text: box.text.slice(0, LONGEST_PHRASE) }));
 }
 
 /** The rows of every page, top to bottom. Each box's `y` is corrected for the page's slope. */

@@ -1,11 +1,15 @@
 import { withRole, type Figure } from './figures';
 import { sumOf } from './scoring';
 
+const MOST_PAYMENTS = 10;
+
 /** Tendered − change, for one payment or for all of them together. */
 export function settledAmounts(figures: Figure[]): number[] {
   const payments = [
     ...new Map(withRole(figures, 'cash', 'paid').map(({ row, value }) => [row, value])).values(),
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .slice(-MOST_PAYMENTS);
   const changes = withRole(figures, 'change').filter(({ value }) => value > 0);
   const together = payments.length > 1 ? [sumOf(payments)] : [];
   if (changes.length === 0) return together;
