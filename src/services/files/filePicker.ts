@@ -8,6 +8,7 @@ import type { FilePicker, ImageOptions, Picked } from './types';
 
 const JPEG_QUALITY = 0.8;
 const CANCELLED: Picked = { status: 'cancelled' };
+const DENIED: Picked = { status: 'denied' };
 
 const unsupported = (cause: unknown): never => {
   throw new AppError('unsupportedFile', {}, { cause });
@@ -41,10 +42,12 @@ export function createFilePicker(readBytes: (uri: string) => Promise<Uint8Array>
 
   return {
     async takePhoto(options) {
-      if (!(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
-      return reencodeAll(
-        (await launchCameraAsync({ mediaTypes: ['images'] }).catch(unsupported)).assets,
-        options,
+      if (!(await requestCameraPermissionsAsync()).granted) return DENIED;
+      return launchCameraAsync({ mediaTypes: ['images'] }).then(
+        ({ assets }) => reencodeAll(assets, options),
+        // Up to Android 9, opening the camera also asks for the storage permission.
+        (error: { code?: string }) =>
+          error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? DENIED : unsupported(error),
       );
     },
 

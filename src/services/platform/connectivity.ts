@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Connectivity } from './types';
 
@@ -7,5 +8,7 @@ export function netInfoConnectivity(): Connectivity {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const online = createStore(() => true);
   NetInfo.addEventListener(({ isConnected }) => online.setState(isConnected !== false));
+  // iOS reports no change that happens while the app is in the background.
+  AppState.addEventListener('change', (state) => state === 'active' && void NetInfo.refresh());
   return { isOnline: online.getState, subscribe: online.subscribe };
 }

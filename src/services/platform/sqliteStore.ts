@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { DeviceStore } from './types';
 
+const AMONG_KEYS = 'key IN (SELECT value FROM json_each(?))';
 const UNDER_PREFIX = 'key >= ? AND key < ?';
 const boundsOf = (prefix: string) => [prefix, `${prefix}\uffff`];
 
@@ -29,7 +30,7 @@ export function sqliteStore(): DeviceStore {
     async get(keys) {
       const database = await opening;
       const rows = await database.getAllAsync<{ key: string; value: string }>(
-        'SELECT key, value FROM entries WHERE key IN (SELECT value FROM json_each(?))',
+        `SELECT key, value FROM entries WHERE ${AMONG_KEYS}`,
         JSON.stringify(keys),
       );
       const values = new Map(rows.map(({ key, value }) => [key, value]));
@@ -46,10 +47,15 @@ export function sqliteStore(): DeviceStore {
     write: (rows) =>
       inTurn((database) =>
         database.withTransactionAsync(async () => {
-          for (const [key, value] of rows) {
-            if (value === null) await database.runAsync('DELETE FROM entries WHERE key = ?', key);
-            else await database.runAsync('INSERT OR REPLACE INTO entries VALUES (?, ?)', key, value);
-          }
+          // A statement costs three trips to native code, so all the rows travel as one JSON array.
+          await database.runAsync(
+            'INSERT OR REPLACE INTO entries SELECT value ->> 0, value ->> 1 FROM json_each(?)',
+            JSON.stringify(rows.filter(([, value]) => value !== null)),
+          );
+          await database.runAsync(
+            `DELETE FROM entries WHERE ${AMONG_KEYS}`,
+            JSON.stringify(rows.filter(([, value]) => value === null).map(([key]) => key)),
+          );
         }),
       ),
     clear: (prefix) =>
