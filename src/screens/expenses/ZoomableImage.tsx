@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, View, type NativeScrollEvent } from 'react-native';
+import { Image, ScrollView, View, type ImageSize, type NativeScrollEvent } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '../../components/IconButton';
 import { makeStyles, radius } from '../../theme';
@@ -57,7 +57,17 @@ export function ZoomableImage({ uri, label, action, buttons }: ZoomableImageProp
   const [paneWidth, setPaneWidth] = useState(0);
   const [aspectRatio, setAspectRatio] = useState(1);
   const [zoom, setZoom] = useState(1);
-  useEffect(() => void Image.getSize(uri, (width, height) => setAspectRatio(width / height)), [uri]);
+  // Android's `getSize` refuses a `data:` address, and a browser's `onLoad` gives no size.
+  const takeShape = (image?: ImageSize) => image && setAspectRatio(image.width / image.height);
+  useEffect(
+    () =>
+      void Image.getSize(
+        uri,
+        (width, height) => takeShape({ width, height }),
+        () => {},
+      ),
+    [uri],
+  );
 
   const zoomBy = (factor: number) =>
     setZoom((now) => Math.min(ZOOM.most, Math.max(ZOOM.least, now * factor)));
@@ -76,6 +86,7 @@ export function ZoomableImage({ uri, label, action, buttons }: ZoomableImageProp
                 accessible
                 accessibilityLabel={label}
                 source={{ uri }}
+                onLoad={({ nativeEvent }) => takeShape(nativeEvent.source)}
                 style={{
                   width: paneWidth * zoom,
                   height: (paneWidth * zoom) / aspectRatio,
