@@ -87,8 +87,9 @@ test('check 6: a signed quote is accepted, locked, and shows who signed and when
   await button(page, 'Have client sign').click();
   await expect(page.getByRole('heading', { name: 'Good for approval' })).toBeVisible();
 
-  await drawSignature(page, 2);
   await button(page, 'Confirm').click();
+  await expect(button(page, 'Clear')).toBeInViewport({ ratio: 1 });
+  await drawSignature(page, 2);
   await expect(page.getByRole('alert')).toContainText('signature');
   await button(page, 'Clear').click();
   await drawSignature(page);
@@ -117,6 +118,9 @@ test('a draft is numbered only once signed, and ink does not outlive an edit', a
   const app = await start({ account });
   await openQuote(page);
   await button(page, 'Have client sign').click();
+  await button(page, 'Read the quote and its terms').click();
+  await expect(preview(page)).toContainText('Withdrawal form');
+  await button(page, 'Close').click();
   await drawSignature(page);
   await account.put('quotes', { ...(await stored()), lines: [sampleLine('Paint the walls', 3, 100)] });
   await expect(page.getByRole('alert')).toContainText('changed');

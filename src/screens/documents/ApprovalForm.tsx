@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import * as z from 'zod';
 import { approvalSchema, signQuote } from '../../../core/api/documents';
 import { documentName } from '../../../core/documents/model';
@@ -17,7 +18,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormText } from '../../components/fields/FormFields';
-import { FieldError } from '../../components/fields/TextField';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -42,6 +42,7 @@ export function ApprovalForm({ sources, snapshot, hasChanged }: ApprovalFormProp
   const { t } = useTranslation();
   const { sha256 } = useServices();
   const sign = useQuoteCall(signQuote, sources);
+  const page = useRef<KeyboardAwareScrollViewRef>(null);
   const [isDrawing, setDrawing] = useState(false);
   const [isReading, setReading] = useState(false);
   const words = QUOTE_WORDING[snapshot.locale];
@@ -61,18 +62,19 @@ export function ApprovalForm({ sources, snapshot, hasChanged }: ApprovalFormProp
     mutationFn: async (approval: z.output<typeof formSchema>) =>
       sign({ ...approval, contentHash: await sha256(signedContent(snapshot)) }),
   });
-  const submit = handleSubmit((approval) => signing.mutate(approval));
+  const submit = () =>
+    handleSubmit(
+      (approval) => signing.mutate(approval),
+      () => page.current?.scrollToEnd(),
+    )();
 
-  // In the footer, since the pad may be out of view.
-  const missingInk = formState.errors.signatureBase64?.message;
   const footer = (
     <>
       {hasChanged && !formState.isDirty && (
         <Banner alert tone="warning" message={t('errors.contentChanged')} />
       )}
       <ErrorNotice error={signing.error} />
-      {!!missingInk && <FieldError error={missingInk} />}
-      <Button icon="check" label={t('common.confirm')} loading={signing.isPending} onPress={() => submit()} />
+      <Button icon="check" label={t('common.confirm')} loading={signing.isPending} onPress={submit} />
     </>
   );
 
@@ -130,8 +132,9 @@ export function ApprovalForm({ sources, snapshot, hasChanged }: ApprovalFormProp
         <Controller
           control={control}
           name="signatureBase64"
-          render={({ field }) => (
+          render={({ field, fieldState }) => (
             <SignatureField
+              error={fieldState.error?.message}
               onDrawingChange={setDrawing}
               onChange={(signature) => field.onChange(signature ? fromByteArray(signature.bytes) : '')}
             />
