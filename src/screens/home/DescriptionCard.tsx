@@ -7,10 +7,11 @@ import { makeStyles, space, typography, useTheme } from '../../theme';
 import type { Dictation } from './dictation/useDictation';
 import { Understood } from './Understood';
 
-const heightOf = (lines: number) => lines * typography.body.lineHeight + 2 * space.md;
+const LINE = typography.body.lineHeight;
+const heightOf = (lines: number) => lines * LINE + 2 * space.md;
 const [LEAST_HEIGHT, MOST_HEIGHT] = [heightOf(2), heightOf(8)];
 /** Leaves what was understood in view. */
-const LIVE_HEIGHT = heightOf(4);
+const LIVE_LINES = 4;
 
 interface DescriptionCardProps {
   label: string;
@@ -76,10 +77,12 @@ export function DescriptionCard({
 const useStyles = makeStyles(({ colors }) => ({
   card: { borderWidth: 1.5, borderColor: colors.card },
   focused: { borderColor: colors.accent },
-  live: { minHeight: LEAST_HEIGHT, maxHeight: LIVE_HEIGHT },
-  words: { ...typography.body, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.md },
+  live: { minHeight: 2 * LINE, maxHeight: LIVE_LINES * LINE, marginVertical: space.md },
+  words: { ...typography.body, paddingHorizontal: space.lg },
   input: {
     maxHeight: MOST_HEIGHT,
+    paddingTop: space.md,
+    paddingBottom: space.md,
     color: colors.text,
     textAlignVertical: 'top',
     outlineStyle: 'solid',
