@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { mergeLines } from '../../../core/drafting/mergeLines';
+import { isFlaggedOnLine } from '../../../core/quotes/lines';
 import type { Quote } from '../../../core/records/quote';
-import type { QuoteLine } from '../../../core/records/quoteLine';
 import type { Proposal } from './generation';
 
 /** Fields that change together. */
@@ -13,8 +13,6 @@ const EDITABLE = [
   ['discountPercent'],
 ] as const;
 
-const assumes = (lines: QuoteLine[], text: string) => lines.some(({ assumption }) => assumption === text);
-
 /** Brings a new reading into a quote. Whatever the user has changed since the last one stays. */
 export function mergeProposal(quote: Quote, last: Proposal, next: Proposal): Quote {
   const untouched = EDITABLE.filter((fields) =>
@@ -25,7 +23,9 @@ export function mergeProposal(quote: Quote, last: Proposal, next: Proposal): Quo
     ...quote,
     ...Object.fromEntries(untouched.map((field) => [field, next[field]])),
     lines,
-    assumptions: next.assumptions.filter((text) => assumes(lines, text) || !assumes(next.lines, text)),
+    assumptions: next.assumptions.filter(
+      (text) => isFlaggedOnLine(text, lines) || !isFlaggedOnLine(text, next.lines),
+    ),
     reviewed: false,
   };
 }

@@ -59,6 +59,13 @@ test('further work adds to the original text, once, and leaves stated figures al
   expect(after.lines.filter(({ type, qty }) => type === 'labour' && qty === 12_000)).toHaveLength(1);
 });
 
+test('an assumption that the user has settled stays settled', async () => {
+  const { quote, edit, add } = await drafted('repaint the walls');
+  expect(quote.assumptions).not.toEqual([]);
+  await edit({ lines: quote.lines.map((line) => ({ ...line, assumption: '' })), assumptions: [] });
+  expect((await add('tile 12 m² of floor')).assumptions).toEqual([]);
+});
+
 test('words that are not understood are refused, and change nothing', async () => {
   const { quote, add, answer, read } = await drafted('repaint the walls');
   await expect(answer(quote.questions[0], 'hard to say')).rejects.toThrow('answerUnclear');
