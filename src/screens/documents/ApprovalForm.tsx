@@ -79,7 +79,7 @@ export function ApprovalForm({ sources, snapshot, hasChanged }: ApprovalFormProp
   );
 
   return (
-    <Screen title={t('documents.sign.title')} scrollEnabled={!isDrawing} footer={footer}>
+    <Screen title={t('documents.sign.title')} scrollRef={page} scrollEnabled={!isDrawing} footer={footer}>
       <QuoteSummary snapshot={snapshot} />
       <Button
         variant="secondary"
