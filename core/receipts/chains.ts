@@ -51,6 +51,6 @@ export const CHAINS: Chain[] = [
 
 /** Also plain words or surnames: these name a chain only when they stand alone at the top. */
 export const EVERYDAY_SPELLINGS = new Set(
-  listOf(`Total, BP, Eni, Elan, Vito, AREA, Indigo, Leclerc, Casino, Netto, Cora, Action, Orange, Quick, Paul, La Poste, Tout Faire,
+  listOf(`Total, BP, Eni, Elan, Vito, AREA, Indigo, Leclerc, Casino, Netto, Cora, Action, Orange, SFR, Quick, Paul, La Poste, Tout Faire,
   Aubade, Barillet, Larivière, Litt, Sider, Speedy, 4 Murs, Point Vert`),
 );

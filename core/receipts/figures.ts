@@ -2,6 +2,7 @@ import { fold } from '../text/search';
 import { amountsIn, ratesIn, USUAL_RATES, type PrintedAmount } from './amounts';
 import { ITEMS_HEADING, roleOf, type Role } from './roles';
 import { boxesAbove, overlapOf, spanOf, type Row, type Span } from './rows';
+import { bestOf } from './scoring';
 import type { TextBox } from './types';
 
 /** An amount, with what the layout says of it. */
@@ -88,6 +89,14 @@ function withBareRate(figures: Figure[]): Figure[] {
     : figures;
 }
 
+/** « Total  4,81  24,06  28,87 » closes a table: the label is that of the largest column. */
+function withColumnTotals(figures: Figure[]): Figure[] {
+  const [first, ...rest] = figures;
+  if (first?.role !== 'total' || rest.length < 2 || rest.some(({ role }) => role)) return figures;
+  const largest = bestOf(figures, ({ value }) => value);
+  return figures.map((figure) => ({ ...figure, role: figure === largest ? 'total' : null }));
+}
+
 /** A label with no amount beside it, such as a large « TOTAL », names an amount alone on the next row. */
 function strandedRole(rows: Row[], byRow: Figure[][], row: number): Role | null {
   const isAlone = new Set(byRow[row]?.map(({ x }) => x)).size === 1 && !hasWords(fold(rows[row]?.text ?? ''));
@@ -109,7 +118,7 @@ function isAloneUnder(heading: Role | null, figure: Figure, byRow: Figure[][]): 
 
 /** Every amount on the receipt, by row. */
 export function findFigures(rows: Row[]): Figure[][] {
-  const byRow = rows.map(figuresOnRow).map(withBareRate);
+  const byRow = rows.map(figuresOnRow).map(withBareRate).map(withColumnTotals);
   const itemHeadings = new Set(
     rows.filter(({ text }) => ITEMS_HEADING.test(fold(text))).flatMap(({ boxes }) => boxes),
   );

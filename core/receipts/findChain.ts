@@ -16,7 +16,7 @@ type Spelling = (typeof SPELLINGS)[number];
 
 const LOGO_ROWS = 4;
 /** « Café du Carrefour », « face à Lidl ». */
-const LANDMARK = /\b(?:du|de la|face|face a|pres de|derriere|parking|galerie)\W*$/;
+const LANDMARK = /\b(?:du|de la|face|face a|pres de|derriere|parking|galerie|gare)\W*$/;
 
 /** A logo may take two rows, lose a letter, or gain one from its emblem. */
 function isLogoOf({ letters, isEveryday }: Spelling, logo: string): boolean {

@@ -95,8 +95,12 @@ export function readMerchant(
   rows: Row[],
 ): (Found<string> & { category?: ExpenseCategory }) | null {
   const known = findChain(mentions);
-  if (known) return { value: known.chain.name, sure: known.atTop, category: known.chain.category };
   const own = independentName(mentions, rows);
+  // Small print also names neighbours and partners: a supermarket, a car park, a carrier.
+  const isPassing =
+    known && !known.atTop && known.chain.category === 'other' && own && own.score >= SURE_SCORE;
+  if (known && !isPassing)
+    return { value: known.chain.name, sure: known.atTop, category: known.chain.category };
   return own
     ? { value: tidyName(own.name), sure: own.score >= SURE_SCORE && own.box.confidence > LEGIBLE }
     : null;

@@ -33,6 +33,10 @@ describe('total', () => {
     ['Tonal  12.50e', 1250],
     ['TOTAL ------ 12,50', 1250],
     ['Net à payer  135 €', 13500],
+    ['Net à payer sans escompte  96,00', 9600],
+    ['Vis  60,00\nClous  40,00\nSous-total TTC  100,00\nLivraison  12,50\nTotal  112,50', 11250],
+    ['Taux  TVA   HT     TTC\nTotal  4,81  24,06  28,87', 2887],
+    ['Vis  60,00\nClous  40,00\nSous-total  100,00\nPort  10,00\nTotal  110,00', 11000],
   ])('%s', (text, total) => {
     expect(read(text).totalTtc).toBe(total);
   });
@@ -54,6 +58,8 @@ describe('total', () => {
     ['a digit that the VAT contradicts', 'TOTAL HT  87,10\nTVA 20%  17,42\nTOTAL TTC  104,57'],
     ['a digit that the change contradicts', 'TOTAL  28,40\nESPECES  50,00\nRENDU  26,60'],
     ['a digit that the card payment contradicts', 'TOTAL  48,77\nCB  43,77'],
+    ['a misread total paid with two cards', TICKETS.twoCards.text.replace('21,35', '26,35')],
+    ['a misread total under delivery notes', INVOICES.deliveryNotes.text.replace('540,00', '545,00')],
     ['nothing', ''],
   ])('every field stays empty for %s', (_, text) => {
     expect(read(text)).toEqual(EMPTY_READING);
@@ -108,6 +114,7 @@ describe('merchant', () => {
     ['CAFE DU CARREFOUR\n2 rue Neuve', 'Cafe du Carrefour'],
     ['AU BON CLOU\nCentre commercial Auchan', 'Au Bon Clou'],
     ['ACTION PLOMBERIE\n8 avenue Leclerc', 'Action Plomberie'],
+    ['BOIS DU JURA\nboisdujura@sfr.fr', 'Bois du Jura'],
     ['TICKET DE CAISSE', null],
   ])('%j is %s', (header, merchant) => {
     expect(withTotal(header).merchant).toBe(merchant);

@@ -13,11 +13,13 @@ const ROLE_WORDS = {
   change: 'rendu, a rendre, monnaie, trop percu, change, ruckgeld, zuruck',
   deposit: 'acompte, arrhes, deja regle, deja paye, deja verse, deposit',
   balance: 'reste, restant, solde, balance',
+  subtotal: `sous total, s total, ss total, sub total, total produit, total marchandise, total bl, total du bl, total du bon,
+    total chantier, total du chantier, total rayon, total page, zwischensumme`,
   gross: `ttc, tic, itc, tvac, tva incl*, tva comprise, toutes taxes, taxes comprises, taxes incluses, incl, inclusive,
     including, inc vat, inc gst, with tax, with vat, with gst, inkl, gross, brutto`,
   net: 'ht, htva, hors tax*, hors tva, base, assiette, excl*, ex vat, before tax, taxable, netto*',
   vat: 'tva, iva, taxe, tax, vat, gst, mwst, ust, btw',
-  subtotal: 'sous total, s total, ss total, sub total, zwischensumme',
+
   due: `a payer, a regler, total du, montant du, a rembourser, a deduire, a votre credit, total general, amount due,
     total due, to pay, payable, grand total, rounded, nett, zu zahlen`,
   cash: 'espece, esp, liquide, numeraire, recu, percu, remis, donne, verse, cash, tender*, gegeben',
@@ -38,7 +40,8 @@ export const ITEMS_HEADING = anyOf('designation, description, libelle, qte, quan
 /** « Total après remise » is a total. */
 const QUALIFIER = anyOf(
   `apres remise, apres reduction, apres escompte, remise deduite, remise incluse, port inclus, port compris, avec port,
-  livraison incluse, livraison comprise, frais inclus, after discount, after rounding, after adj*, moyen de`,
+  livraison incluse, livraison comprise, frais inclus, after discount, after rounding, after adj*, moyen de,
+  sans escompte, avant escompte, note de frais`,
   'g',
 );
 const RUN_TOGETHER =
@@ -52,7 +55,12 @@ const BARE_NET = anyOf('net, nette');
 const OFTEN_MISREAD = ['total', 'montant', 'especes', 'bancaire'];
 
 const respell = (word: string): string => OFTEN_MISREAD.find((known) => distance(known, word) === 1) ?? word;
-const firstRole = (label: string) => PATTERNS.find(({ pattern }) => pattern.test(label))?.role;
+
+function firstRole(label: string): Role | undefined {
+  const [first, second] = PATTERNS.filter(({ pattern }) => pattern.test(label)).map(({ role }) => role);
+  // « Sous-total TTC » is only a subtotal, but « sous-total HT » is surely before tax.
+  return first === 'subtotal' && second === 'net' ? second : first;
+}
 
 export function roleOf(foldedLabel: string): Role | null {
   if (!/[a-z]/.test(foldedLabel) || GOODS.test(foldedLabel)) return null;

@@ -35,14 +35,14 @@ export const amountsAfterDiscount = (figures: Figure[]): number[] =>
         ]),
     );
 
-/** What the last amounts of the rows above the first total come to. */
-export function sumOfItems(byRow: Figure[][]): number {
+/** What the last amounts of the rows above the first total come to, without then with those that may be extras. */
+export function sumsOfItems(byRow: Figure[][]): number[] {
   const lasts = byRow.flatMap(
     (figures) => figures.find(({ x }) => x === figures[figures.length - 1]?.x) ?? [],
   );
-  const [firstTotal] = withRole(lasts, 'subtotal', 'total', 'gross', 'due');
-  const items = lasts.filter(
-    ({ role, row }) => row < (firstTotal?.row ?? 0) && (!role || role === 'discount'),
-  );
-  return sumOf(items.map(({ value, negative, role }) => (negative || role ? -value : value)));
+  const [firstTotal] = withRole(lasts, 'total', 'gross', 'due');
+  const above = lasts.filter(({ row }) => row < (firstTotal?.row ?? 0));
+  const items = above.filter(({ role }) => !role || role === 'discount');
+  const sum = sumOf(items.map(({ value, negative, role }) => (negative || role ? -value : value)));
+  return [sum, sum + sumOf(withRole(above, 'aside').map(({ value }) => value))];
 }

@@ -1,8 +1,8 @@
 import { distance } from 'fastest-levenshtein';
-import type { Figure } from './figures';
+import { withRole, type Figure } from './figures';
 import type { Role } from './roles';
 import { weigh } from './scoring';
-import { amountsAfterDiscount, amountsBeforeDeposit, settledAmounts, sumOfItems } from './sums';
+import { amountsAfterDiscount, amountsBeforeDeposit, settledAmounts, sumsOfItems } from './sums';
 import type { Found } from './types';
 import { isExact, proofsOf, type VatProof } from './vatProofs';
 import { anyOf } from './words';
@@ -30,6 +30,7 @@ interface Candidate {
   value: number;
   figures: Figure[];
   proofs: VatProof[];
+  label: number;
   payment: number;
   /** A label or a payment points to it. */
   named: boolean;
@@ -40,7 +41,7 @@ interface Candidate {
 interface Sums {
   taxed: number[];
   paid: number[];
-  items: number;
+  items: number[];
 }
 
 const strongest = (weights: Weights, figures: Figure[]): number =>
@@ -59,13 +60,14 @@ function weighAmounts(all: Figure[], allProofs: VatProof[], sums: Sums, labels: 
     const arithmetic = weigh([
       [proofs.length > 0, proofs.some(isExact) ? SUM : ROUGH_SUM],
       [sums.paid.includes(value), SUM],
-      [sums.items === value, ROUGH_SUM],
+      [sums.items.includes(value), ROUGH_SUM],
       [figures.some(({ row }) => row !== figures[0]?.row), REPEATED],
     ]);
     return {
       value,
       figures,
       proofs,
+      label,
       payment,
       named: label + payment >= 1,
       score: label + payment + arithmetic,
@@ -97,7 +99,7 @@ function seemsMisread(
   rivals: Candidate[],
   sums: Sums,
 ): boolean {
-  const computed = [...sums.taxed, ...sums.paid, sums.items];
+  const computed = [...sums.taxed, ...sums.paid, ...sums.items];
   if (payment > 0 || proofs.some(isExact) || computed.includes(value)) return false;
   const digits = String(value);
   const isLegible =
@@ -120,7 +122,7 @@ export function readTotal(
   const sums = {
     taxed: proofs.filter((proof) => isExact(proof) && !proof.assumed).map(({ gross }) => gross),
     paid: [...settledAmounts(all), ...amountsBeforeDeposit(all), ...amountsAfterDiscount(all)],
-    items: sumOfItems(byRow),
+    items: sumsOfItems(byRow),
   };
   const labels = proofs.length === 0 && WITHOUT_VAT.test(foldedText) ? { ...LABELS, net: ENOUGH } : LABELS;
   const candidates = weighAmounts(all, proofs, sums, labels).filter(({ score }) => score >= ROUGH_SUM);
@@ -128,13 +130,17 @@ export function readTotal(
     .filter((part) => !isBeforeTax(part, proofs) && !candidates.some((whole) => isPartOf(part, whole)))
     .sort((a, b) => b.score - a.score || b.value - a.value);
   if (!best || best.score < ENOUGH || seemsMisread(best, rivals, sums)) return null;
-  // With the total out of the picture, an item's own VAT adds up too.
-  if (
-    !best.named &&
-    all.some(({ value, clear, role }) => clear && value > best.value && role !== 'aside' && role !== 'cash')
-  )
-    return null;
 
-  const { value, figures, score } = best;
-  return { value, figures, sure: score >= CERTAIN && score - (rivals[0]?.score ?? 0) >= CLEAR_LEAD };
+  const { value, figures, score, named, label } = best;
+  const larger = all.filter(
+    (other) => other.clear && other.value > value && other.role !== 'aside' && other.role !== 'cash',
+  );
+  const isOutdone = withRole(larger, 'due', 'gross').length > 0;
+  // When the total is misread or out of the picture, one item, one rate or one payment adds up too.
+  if ((!named && larger.length > 0) || (label < ENOUGH && isOutdone)) return null;
+  return {
+    value,
+    figures,
+    sure: score >= CERTAIN && score - (rivals[0]?.score ?? 0) >= CLEAR_LEAD && !isOutdone,
+  };
 }
