@@ -48,11 +48,13 @@ export function totalRows(content: DocumentContent, deductions: AmountRow[] = []
     { label: words.discount(formatPercent(discountPercent, locale)), amount: totals.discount },
     ...deductions,
   ].filter(({ amount }) => amount !== 0);
+  const isExempt = vatMode === 'exempt';
+  const subtotal = isExempt ? words.subtotalWithoutVat : words.subtotal;
   const rates = vatMode === 'standard' ? totals.rates : [];
   return [
-    ...(reductions.length > 0 ? [{ label: words.subtotal, amount: sumCents(lines.map(lineTotal)) }] : []),
+    ...(reductions.length > 0 ? [{ label: subtotal, amount: sumCents(lines.map(lineTotal)) }] : []),
     ...reductions.map(({ label, amount }) => ({ label, amount: cents(-amount) })),
-    { label: words.totalHt, amount: totals.ht, strong: true },
+    ...(isExempt ? [] : [{ label: words.totalHt, amount: totals.ht, strong: true }]),
     ...rates.map(({ rate, base, vat }) => ({
       label: words.vatOn(formatPercent(rate, locale), formatMoney(base, locale)),
       amount: vat,

@@ -64,6 +64,12 @@ describe('a quote', () => {
     );
   });
 
+  test('without VAT, goes from the discount straight to one total', () => {
+    expect(printed({ discountPercent: 5 }, { vatMode: 'exempt' })).toContain(
+      'Sous-total 200,00 € Remise de 5 % -10,00 € Total net 190,00 €',
+    );
+  });
+
   test.each([
     ['exempt', 'TVA non applicable, art. 293 B du CGI'],
     ['reverseCharge', 'Autoliquidation'],

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { cents } from '../../core/money/amounts';
 import type { Totals, VatMode } from '../../core/money/totals';
 import { useFormat } from '../i18n/useFormat';
+import { totalLabel, vatWording } from '../i18n/vatWording';
 import { ChalkLine } from './ChalkLine';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -19,32 +20,33 @@ export function TotalRow({ label, value, main }: { label: string; value: string;
   );
 }
 
-/** Before tax, VAT by rate and with tax. Put it on a card. */
+/** Before tax, VAT by rate and with tax; without VAT, the total alone. Put it on a card. */
 export function TotalsBlock({ totals, vatMode = 'standard' }: { totals: Totals; vatMode?: VatMode }) {
   const { t } = useTranslation();
   const { money, percent } = useFormat();
+  const isDiscounted = totals.discount !== 0;
+  const isTaxable = vatMode !== 'exempt';
   return (
     <Stack gap="sm">
-      {totals.discount !== 0 && (
+      {isDiscounted && (
         <>
-          <TotalRow label={t('common.totals.lines')} value={money(cents(totals.ht + totals.discount))} />
+          <TotalRow
+            label={t('common.totals.lines', vatWording(vatMode))}
+            value={money(cents(totals.ht + totals.discount))}
+          />
           <TotalRow label={t('common.totals.discount')} value={money(cents(-totals.discount))} />
         </>
       )}
-      <TotalRow label={t('common.totals.ht')} value={money(totals.ht)} />
-      {vatMode === 'standard' ? (
+      {isTaxable && <TotalRow label={t('common.totals.ht')} value={money(totals.ht)} />}
+      {vatMode === 'standard' &&
         totals.rates.map(({ rate, vat }) => (
           <TotalRow key={rate} label={t('common.totals.vatAt', { rate: percent(rate) })} value={money(vat)} />
-        ))
-      ) : (
-        <TotalRow label={t('common.totals.vat')} value={t(`common.totals.${vatMode}`)} />
+        ))}
+      {vatMode === 'reverseCharge' && (
+        <TotalRow label={t('common.totals.vat')} value={t('common.totals.reverseCharge')} />
       )}
-      <ChalkLine />
-      <TotalRow
-        main
-        label={t(vatMode === 'standard' ? 'common.totals.ttc' : 'common.totals.net')}
-        value={money(totals.ttc)}
-      />
+      {(isDiscounted || isTaxable) && <ChalkLine />}
+      <TotalRow main label={t(totalLabel(vatMode))} value={money(totals.ttc)} />
     </Stack>
   );
 }

@@ -16,6 +16,8 @@ export function useBusiness() {
   return { business: record ?? BLANK_BUSINESS, ready };
 }
 
+export const useVatMode = () => useBusiness().business.vatMode;
+
 export function useIsNewBusiness(): boolean {
   const { record, ready } = useRecord('business', SINGLETON_ID);
   return usePulled('business').pulled && ready && !record;

@@ -82,7 +82,7 @@ export const fr = {
     FollowUps: { title: 'Relances', hint: 'Les devis restés sans réponse' },
     Catalogue: { title: 'Catalogue', hint: 'Vos prestations et vos prix' },
     BusinessProfile: { title: 'Profil de l’entreprise', hint: 'Coordonnées, SIRET, TVA, mentions' },
-    Branding: { title: 'Image de marque', hint: 'Modèle, couleur, logo, signature' },
+    Branding: { title: 'Style des documents', hint: 'Modèle, couleur, logo, signature' },
     Numbering: { title: 'Numérotation', hint: 'Numéros des devis et des factures' },
     language: 'Langue',
     theme: 'Thème',

@@ -6,7 +6,7 @@ export const fr = {
   likelyTypo: 'Ce SIRET semble comporter une faute de frappe. Vérifiez chaque chiffre.',
   needed: {
     title: 'Encore quelques informations',
-    message: 'Un devis doit porter les cinq premières. Le reste peut attendre.',
+    message: 'Un devis doit porter vos nom, adresse, téléphone, e-mail et SIRET. Le reste peut attendre.',
   },
   onboarding: {
     title: 'Présentez votre entreprise',
@@ -25,7 +25,7 @@ export const fr = {
     phone: 'Téléphone',
     email: 'E-mail',
     registrationNo: 'SIRET',
-    vatMode: 'Régime de TVA',
+    vatMode: 'Facturez-vous la TVA ?',
     defaultVat: 'Taux par défaut',
     vatNo: 'N° de TVA',
     legalForm: 'Forme juridique',
@@ -42,6 +42,7 @@ export const fr = {
     email: 'Les réponses de vos clients arrivent à cette adresse.',
     registrationNo: '14 chiffres, avec ou sans espaces.',
     vatNo: 'Proposé d’après votre SIRET.',
+    vatNo_exempt: 'Seulement si les impôts vous en ont attribué un.',
     ownerName: 'Imprimés avec la mention « EI ».',
     capital: 'Par exemple 5 000 €.',
     registryCity: 'Seulement si vous êtes inscrit au registre du commerce.',
@@ -52,14 +53,14 @@ export const fr = {
   },
   adapt: { termsText: 'Adapter les conditions types', legalText: 'Adapter les mentions types' },
   vatMode: {
-    standard: 'Je facture la TVA',
-    exempt: 'Sans TVA (franchise)',
+    standard: 'Oui',
+    exempt: 'Non',
     reverseCharge: 'Autoliquidation',
   },
   vatModeHint: {
     standard:
       '10 % pour rénover un logement de plus de deux ans, 20 % dans le neuf. Modifiable sur chaque devis.',
-    exempt: 'Vos documents porteront « TVA non applicable, art. 293 B du CGI ».',
+    exempt: 'Franchise en base : vos documents porteront « TVA non applicable, art. 293 B du CGI ».',
     reverseCharge: 'Pour la sous-traitance : c’est le donneur d’ordre qui déclare la TVA.',
   },
   files: {
@@ -125,7 +126,7 @@ export const en: typeof fr = {
   likelyTypo: 'This SIRET looks mistyped. Check each digit.',
   needed: {
     title: 'A few details first',
-    message: 'A quote must carry the first five. The rest can wait.',
+    message: 'A quote must carry your name, address, phone, email and SIRET. The rest can wait.',
   },
   onboarding: {
     title: 'Introduce your business',
@@ -144,7 +145,7 @@ export const en: typeof fr = {
     phone: 'Phone',
     email: 'Email',
     registrationNo: 'Registration number (SIRET)',
-    vatMode: 'VAT scheme',
+    vatMode: 'Do you charge VAT?',
     defaultVat: 'Default rate',
     vatNo: 'VAT number',
     legalForm: 'Legal form',
@@ -161,6 +162,7 @@ export const en: typeof fr = {
     email: 'Your clients’ replies go to this address.',
     registrationNo: '14 digits, with or without spaces.',
     vatNo: 'Suggested from your SIRET.',
+    vatNo_exempt: 'Only if the tax office gave you one.',
     ownerName: 'Printed with the letters “EI”.',
     capital: 'For example €5,000.',
     registryCity: 'Only if you are on the trade register.',
@@ -170,7 +172,7 @@ export const en: typeof fr = {
     defaultText: 'If you leave this empty, the standard text is printed.',
   },
   adapt: { termsText: 'Adapt the standard terms', legalText: 'Adapt the standard notices' },
-  vatMode: { standard: 'I charge VAT', exempt: 'No VAT (franchise)', reverseCharge: 'Reverse charge' },
+  vatMode: { standard: 'Yes', exempt: 'No', reverseCharge: 'Reverse charge' },
   vatModeHint: {
     standard:
       '10% for work on a home over two years old, 20% for new builds. You can change it on each quote.',

@@ -58,13 +58,13 @@ export const fr = {
   },
   totals: {
     lines: 'Sous-total HT',
+    lines_exempt: 'Sous-total',
     discount: 'Remise',
     ht: 'Total HT',
     vat: 'TVA',
     vatAt: 'TVA {{rate}}',
     ttc: 'Total TTC',
     net: 'Total net',
-    exempt: 'Non applicable',
     reverseCharge: 'Autoliquidation',
   },
   discard: {
@@ -154,13 +154,13 @@ export const en: typeof fr = {
   },
   totals: {
     lines: 'Subtotal',
+    lines_exempt: 'Subtotal',
     discount: 'Discount',
     ht: 'Total before tax',
     vat: 'VAT',
     vatAt: 'VAT {{rate}}',
     ttc: 'Total with tax',
-    net: 'Total',
-    exempt: 'Not applicable',
+    net: 'Net total',
     reverseCharge: 'Reverse charge',
   },
   discard: {

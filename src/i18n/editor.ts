@@ -6,6 +6,7 @@ export const fr = {
   quoteTitlePrompt: 'Objet du devis',
   transcript: 'Votre description',
   beforeTax: '{{amount}} HT',
+  beforeTax_exempt: '{{amount}}',
   client: {
     choose: 'Choisir le client',
     search: 'Rechercher un client',
@@ -115,6 +116,7 @@ export const en: typeof fr = {
   quoteTitlePrompt: 'Title of the quote',
   transcript: 'Your description',
   beforeTax: '{{amount}} before tax',
+  beforeTax_exempt: '{{amount}}',
   client: {
     choose: 'Choose a client',
     search: 'Search clients',

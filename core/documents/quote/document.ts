@@ -17,7 +17,11 @@ export const depositTotals = ({ rates }: Totals, percent: number): Totals =>
     }),
   );
 
-export function depositRows({ totals, depositPercent, locale }: QuoteSnapshot): AmountRow[] {
+export function depositRows({
+  totals,
+  depositPercent,
+  locale,
+}: Pick<QuoteSnapshot, 'totals' | 'depositPercent' | 'locale'>): AmountRow[] {
   if (depositPercent === 0) return [];
   const words = QUOTE_WORDING[locale];
   const deposit = depositTotals(totals, depositPercent).ttc;

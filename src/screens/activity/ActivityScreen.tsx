@@ -9,9 +9,11 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { useToday } from '../../components/useToday';
+import { useVatMode } from '../../data/business';
 import { useInvoices } from '../../data/invoices';
 import { useQuotes } from '../../data/quotes';
 import { useFormat } from '../../i18n/useFormat';
+import { vatWording } from '../../i18n/vatWording';
 import type { ScreenProps, StackParams } from '../../navigation/routes';
 import { ActivityChart } from './ActivityChart';
 
@@ -20,6 +22,7 @@ const UNKNOWN = '–';
 export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
   const { t } = useTranslation();
   const { money, percent } = useFormat();
+  const vatMode = useVatMode();
   const today = useToday();
   const [period, setPeriod] = useState(() => periodOf('month', today));
   const { quotes, ready } = useQuotes();
@@ -40,7 +43,7 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
               tone="money"
               label={t('activity.quotedAmount')}
               value={money(quotedAmount)}
-              detail={t('activity.beforeTax')}
+              detail={t('activity.beforeTax', vatWording(vatMode))}
               onPress={opening('quoted')}
             />
             <FigureTile

@@ -3,6 +3,7 @@ import type { Business } from '../../../core/records/business';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { toast } from '../../components/toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
@@ -13,7 +14,7 @@ import { EssentialFields } from './EssentialFields';
 import { LegalFormFields } from './LegalFormFields';
 import { TermsFields } from './TermsFields';
 import { useProfileForm } from './useProfileForm';
-import { VatFields } from './VatFields';
+import { VatFields, VatNumberField } from './VatFields';
 
 type Props = ScreenProps<'BusinessProfile'>;
 
@@ -43,7 +44,11 @@ function ProfileEditor({ business, route, navigation }: Props & { business: Busi
     >
       {then && <Banner title={t('business.needed.title')} message={t('business.needed.message')} />}
       <EssentialFields control={control} />
-      <VatFields control={control} />
+      <Section title={t('common.totals.vat')}>
+        <VatFields control={control}>
+          <VatNumberField control={control} />
+        </VatFields>
+      </Section>
       <LegalFormFields control={control} />
       <CoverFields control={control} />
       <TermsFields control={control} />

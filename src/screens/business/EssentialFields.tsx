@@ -1,28 +1,20 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { compact, hasSiretChecksum, vatNumberOf } from '../../../core/business/identifiers';
+import { compact, hasSiretChecksum } from '../../../core/business/identifiers';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { FormText } from '../../components/fields/FormFields';
 import { EMAIL_INPUT } from '../../components/fields/inputKinds';
 import { TextField } from '../../components/fields/TextField';
 import type { ProfileSectionProps } from './useProfileForm';
-
-const suggestedVatNo = (typed: string): string =>
-  hasSiretChecksum(compact(typed)) ? vatNumberOf(compact(typed)) : '';
+import { useVatNoSuggestion } from './useVatNoSuggestion';
 
 function RegistrationField({ control }: ProfileSectionProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'registrationNo' });
   const { ref, value, onChange } = field;
-  const { value: vatNo, onChange: setVatNo } = useController({ control, name: 'vatNo' }).field;
+  const suggestVatNo = useVatNoSuggestion(control);
   const siret = compact(value);
-
-  function type(typed: string) {
-    // The suggestion follows the SIRET until the user writes a VAT number of their own.
-    if (vatNo === '' || vatNo === suggestedVatNo(value)) setVatNo(suggestedVatNo(typed));
-    onChange(typed);
-  }
 
   return (
     <>
@@ -32,7 +24,10 @@ function RegistrationField({ control }: ProfileSectionProps) {
         hint={t('business.hints.registrationNo')}
         inputMode="numeric"
         value={value}
-        onChange={type}
+        onChange={(registrationNo) => {
+          suggestVatNo({ registrationNo });
+          onChange(registrationNo);
+        }}
         error={fieldState.error?.message}
       />
       {siret.length === 14 && !hasSiretChecksum(siret) && (

@@ -51,8 +51,9 @@ function Onboarding() {
         </Text>
         <Text color="muted">{t('business.onboarding.message')}</Text>
       </Stack>
-      <EssentialFields control={control} />
+      {/* First, since a scheme left unseen would put VAT on every quote. */}
       <VatFields control={control} />
+      <EssentialFields control={control} />
     </Screen>
   );
 }

@@ -66,7 +66,9 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>) {
           hasItems ? (
             <>
               <SearchBox label={t('catalogue.search')} value={query} onChange={setQuery} />
-              {query === '' && <Button {...starter} variant="dashed" compact />}
+              {query === '' && (
+                <Button {...starter} label={t('catalogue.starter.more')} variant="dashed" compact />
+              )}
             </>
           ) : undefined
         }

@@ -15,6 +15,7 @@ import { useBusiness } from '../../data/business';
 import { useCatalogActions } from '../../data/catalogItems';
 import { newId } from '../../data/ids';
 import { useFormat } from '../../i18n/useFormat';
+import { vatWording } from '../../i18n/vatWording';
 import { TypeChoice, UnitChoice, VatChoice } from './ItemChoices';
 
 /** Edits `item`, or adds one when there is none. */
@@ -75,7 +76,12 @@ export function ItemSheet({ item, onClose }: { item?: CatalogItem; onClose: () =
       <Controller control={control} name="type" render={({ field }) => <TypeChoice {...field} />} />
       <Stack gap="sm">
         <Stack row align="flex-start">
-          <FormMoney grow control={control} name="unitPrice" label={t('catalogue.unitPrice')} />
+          <FormMoney
+            grow
+            control={control}
+            name="unitPrice"
+            label={t('catalogue.unitPrice', vatWording(business.vatMode))}
+          />
           <FormText
             grow
             control={control}

@@ -5,7 +5,9 @@ import { priceSchema } from '../../../core/records/fields';
 import { Card } from '../../components/Card';
 import { MoneyField } from '../../components/fields/NumberFields';
 import { ToggleRow } from '../../components/ToggleRow';
+import { useVatMode } from '../../data/business';
 import { useFormat } from '../../i18n/useFormat';
+import { vatWording } from '../../i18n/vatWording';
 
 /** The price typed for a ticked job; `undefined` while it is not ticked. */
 export type TickedPrice = Cents | null | undefined;
@@ -19,6 +21,7 @@ interface StarterRowProps {
 export function StarterRow({ job, price, onChange }: StarterRowProps) {
   const { t } = useTranslation();
   const { money } = useFormat();
+  const vatMode = useVatMode();
   return (
     <Card>
       <ToggleRow
@@ -30,7 +33,7 @@ export function StarterRow({ job, price, onChange }: StarterRowProps) {
       />
       {price !== undefined && (
         <MoneyField
-          label={t('catalogue.starter.pricePer', { unit: job.unit })}
+          label={t('catalogue.starter.pricePer', { unit: job.unit, ...vatWording(vatMode) })}
           aria-label={t('catalogue.starter.priceOf', { name: job.name })}
           value={price}
           onChange={onChange}

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { lineTotal } from '../../../core/money/totals';
+import { lineTotal, type VatMode } from '../../../core/money/totals';
 import { filledFromCatalogue } from '../../../core/quotes/catalogue';
 import { editLine, valuesOfLine, withLine, withoutLine, type LineValues } from '../../../core/quotes/lines';
 import type { Quote } from '../../../core/records/quote';
@@ -16,6 +16,7 @@ import { Stack } from '../../components/Stack';
 import { useCatalogItems } from '../../data/catalogItems';
 import { useQuoteActions } from '../../data/quotes';
 import { useFormat } from '../../i18n/useFormat';
+import { vatWording } from '../../i18n/vatWording';
 import { TypeChoice, UnitChoice, VatChoice } from '../catalogue/ItemChoices';
 import { CataloguePriceActions } from './CataloguePriceActions';
 import { CatalogueSuggestions } from './CatalogueSuggestions';
@@ -34,11 +35,11 @@ interface LineSheetProps {
   quote: Quote;
   /** A new line joins the quote once it has a description. */
   line: QuoteLine;
-  chargesVat: boolean;
+  vatMode: VatMode;
   onClose: () => void;
 }
 
-export function LineSheet({ quote, line: opened, chargesVat, onClose }: LineSheetProps) {
+export function LineSheet({ quote, line: opened, vatMode, onClose }: LineSheetProps) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { update } = useQuoteActions();
@@ -86,7 +87,7 @@ export function LineSheet({ quote, line: opened, chargesVat, onClose }: LineShee
     <Sheet
       tall
       title={t(isNew ? 'editor.line.new' : 'editor.line.edit')}
-      subtitle={t('editor.beforeTax', { amount: money(lineTotal(line)) })}
+      subtitle={t('editor.beforeTax', { amount: money(lineTotal(line)), ...vatWording(vatMode) })}
       dirty={form.unsaved}
       onClose={() => form.dismiss(onClose)}
       footer={
@@ -126,15 +127,23 @@ export function LineSheet({ quote, line: opened, chargesVat, onClose }: LineShee
           onPick={(item) => replace(filledFromCatalogue(line, item))}
         />
       )}
-      <Figures control={form.control} locale={quote.locale} />
+      <Figures control={form.control} locale={quote.locale} vatMode={vatMode} />
       <CataloguePriceActions line={line} items={items} onChange={replace} onError={setFailure} />
       {(line.aiGenerated || line.priceOrigin === 'catalogue') && <LineReasons line={line} />}
-      <Classification control={form.control} chargesVat={chargesVat} />
+      <Classification control={form.control} chargesVat={vatMode === 'standard'} />
     </Sheet>
   );
 }
 
-const Figures = memo(function Figures({ control, locale }: { control: Control<LineValues>; locale: Locale }) {
+const Figures = memo(function Figures({
+  control,
+  locale,
+  vatMode,
+}: {
+  control: Control<LineValues>;
+  locale: Locale;
+  vatMode: VatMode;
+}) {
   const { t } = useTranslation();
   return (
     <Stack gap="sm">
@@ -149,7 +158,11 @@ const Figures = memo(function Figures({ control, locale }: { control: Control<Li
           selectTextOnFocus
         />
         <Stack style={{ flex: 1.5 }}>
-          <FormMoney control={control} name="unitPrice" label={t('catalogue.unitPrice')} />
+          <FormMoney
+            control={control}
+            name="unitPrice"
+            label={t('catalogue.unitPrice', vatWording(vatMode))}
+          />
         </Stack>
       </Stack>
       <Controller

@@ -6,20 +6,18 @@ import type { Quote } from '../../../core/records/quote';
 import { Menu } from '../../components/Menu';
 import { MissingRecord } from '../../components/MissingRecord';
 import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
-import { Text } from '../../components/Text';
 import { useToday } from '../../components/useToday';
 import { useBusiness } from '../../data/business';
 import { useOnline } from '../../data/online';
-import { useQuote, useQuoteActions, useQuoteTotals, useQuoteVatMode } from '../../data/quotes';
-import { useFormat } from '../../i18n/useFormat';
+import { useQuote, useQuoteActions, useQuoteVatMode } from '../../data/quotes';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { QuoteActions } from '../documents/QuoteActions';
 import { useQuoteCommands } from '../quotes/useQuoteCommands';
 import { ClientPicker } from './ClientPicker';
 import { LineSheet } from './LineSheet';
+import { GrandTotal } from './LiveTotals';
 import { QuotePage } from './QuotePage';
 import { TermsSheet } from './TermsSheet';
 import { useEditorSheet, type SheetOpeners } from './useEditorSheet';
@@ -55,7 +53,7 @@ function Editor({ quote, pending }: { quote: Quote; pending: boolean }) {
     <>
       <QuoteFrame quote={pageQuote} pending={pending && !sheet} open={open} />
       {sheet?.name === 'line' && (
-        <LineSheet quote={quote} line={sheet.line} chargesVat={vatMode === 'standard'} onClose={close} />
+        <LineSheet quote={quote} line={sheet.line} vatMode={vatMode} onClose={close} />
       )}
       {sheet?.name === 'terms' && <TermsSheet quote={quote} onClose={close} />}
       {sheet?.name === 'client' && <ClientPicker quote={quote} onClose={close} />}
@@ -73,11 +71,9 @@ const QuoteFrame = memo(function QuoteFrame({
   open: SheetOpeners;
 }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
   const navigation = useAppNavigation();
   const online = useOnline();
   const today = useToday();
-  const totals = useQuoteTotals(quote);
   const vatMode = useQuoteVatMode(quote);
   const commands = useQuoteCommands(quote, () => navigation.goBack());
   const waiting = online ? 'editor.saving' : 'editor.savedOnPhone';
@@ -95,14 +91,7 @@ const QuoteFrame = memo(function QuoteFrame({
       }
       footer={
         <>
-          <Stack row justify="space-between">
-            <Text variant="strong" color="muted">
-              {t(vatMode === 'standard' ? 'common.totals.ttc' : 'common.totals.net')}
-            </Text>
-            <Text variant="figure" color="money">
-              {money(totals.ttc)}
-            </Text>
-          </Stack>
+          <GrandTotal quote={quote} />
           <QuoteActions quote={quote} />
         </>
       }

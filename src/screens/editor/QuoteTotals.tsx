@@ -7,7 +7,7 @@ import type { Quote } from '../../../core/records/quote';
 import type { QuoteLine } from '../../../core/records/quoteLine';
 import { Card } from '../../components/Card';
 import { toast } from '../../components/toast';
-import { TotalsBlock } from '../../components/TotalsBlock';
+import { TotalRow, TotalsBlock } from '../../components/TotalsBlock';
 import { useQuoteTotals } from '../../data/quotes';
 import { useFormat } from '../../i18n/useFormat';
 import { VatChoice } from '../catalogue/ItemChoices';
@@ -15,7 +15,7 @@ import { useQuoteEditing } from './useQuoteEditing';
 
 export function QuoteTotals({ quote, vatMode }: { quote: Quote; vatMode: VatMode }) {
   const { t } = useTranslation();
-  const { percent } = useFormat();
+  const { locale, money, percent } = useFormat();
   const { change } = useQuoteEditing(quote.id);
   const totals = useQuoteTotals(quote);
   const shared = sharedVatRate(quote.lines);
@@ -44,6 +44,9 @@ export function QuoteTotals({ quote, vatMode }: { quote: Quote; vatMode: VatMode
         />
       )}
       <TotalsBlock totals={totals} vatMode={vatMode} />
+      {depositRows({ ...quote, totals, locale }).map(({ label, amount }) => (
+        <TotalRow key={label} label={label} value={money(amount)} />
+      ))}
     </Card>
   );
 }
