@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { makeStyles, radius, space, tintOf, useTheme, type Tone } from '../theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -34,6 +34,13 @@ export function Banner({
 }: BannerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (alert && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
+  }, [alert, title, message]);
+
   return (
     <View
       role={alert ? 'alert' : undefined}

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +18,7 @@ import { duration, makeStyles, radius, size, space } from '../theme';
 import { DialogHost } from './DialogHost';
 import { confirmDiscard } from './dialogs';
 import { IconButton } from './IconButton';
+import { modalClosing, modalTurn } from './modalTurns';
 import { useBottomEdge } from './screenLayout';
 import { SheetScroll } from './SheetScroll';
 import { Stack } from './Stack';
@@ -55,13 +57,17 @@ function OpenSheet({ title, subtitle, onClose, dirty, footer, scroll = true, tal
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const bottomEdge = useBottomEdge();
+  const keyboardTop = useKeyboardState(({ isVisible, height }) => (isVisible ? height + space.md : 0));
   const sheet = useRef<ComponentRef<typeof RBSheet>>(null);
   const drop = useSharedValue<number>(space.grid);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
   useEffect(() => {
-    sheet.current?.open();
-    drop.set(withTiming(0, { duration: duration.quick }));
+    void modalTurn().then(() => {
+      sheet.current?.open();
+      drop.set(withTiming(0, { duration: duration.quick }));
+    });
+    return () => void modalClosing();
   }, [drop]);
 
   async function requestClose() {
@@ -85,10 +91,10 @@ function OpenSheet({ title, subtitle, onClose, dirty, footer, scroll = true, tal
         navigationBarTranslucent: true,
         onRequestClose: requestClose,
       }}
-      // Edge to edge, Android no longer resizes the window for the keyboard.
-      customAvoidingViewProps={{ behavior: 'padding' }}
+      // It follows React Native's keyboard events, which on Android watch only the app's main window.
+      customAvoidingViewProps={{ behavior: undefined, enabled: false }}
     >
-      <Animated.View style={[styles.panel, { paddingBottom: bottomEdge }, rising]}>
+      <Animated.View style={[styles.panel, { paddingBottom: Math.max(bottomEdge, keyboardTop) }, rising]}>
         <View style={styles.header}>
           <Stack grow gap="none">
             <Text role="heading" variant="heading">

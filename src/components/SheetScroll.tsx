@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 import { space } from '../theme';
 
 /** A sheet's body. When the keyboard shrinks it, the field being typed in comes to its top. */
@@ -8,15 +9,15 @@ export function SheetScroll({ children }: { children: ReactNode }) {
   const content = useRef<View>(null);
 
   const revealField = useCallback(() => {
-    if (!Keyboard.isVisible() || !content.current) return;
+    if (!KeyboardController.isVisible() || !content.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top) =>
       scroll.current?.scrollTo({ y: Math.max(0, top - space.section) }),
     );
   }, []);
 
-  // iOS resizes the sheet before the keyboard is up, and Android after.
+  // Also sent when another field takes the focus, which resizes nothing.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', revealField);
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', revealField);
     return () => subscription.remove();
   }, [revealField]);
 

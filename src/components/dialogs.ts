@@ -3,6 +3,7 @@ import { i18n } from '../i18n';
 import type { Tone } from '../theme';
 import type { ButtonVariant } from './Button';
 import type { IconName } from './Icon';
+import { modalClosing, modalTurn } from './modalTurns';
 
 interface Question<Choice extends string> {
   title: string;
@@ -24,12 +25,13 @@ export const useDialogs = create<{ question: OpenQuestion | null; hosts: string[
 }));
 
 /** Resolves with the choice made, or `null` when the dialog is dismissed. */
-export function ask<Choice extends string>(question: Question<Choice>): Promise<Choice | null> {
+export async function ask<Choice extends string>(question: Question<Choice>): Promise<Choice | null> {
+  await modalTurn();
   useDialogs.getState().question?.answer(null);
   return new Promise((resolve) => {
     const answer = (choice: string | null) => {
       useDialogs.setState({ question: null });
-      resolve(choice as Choice | null);
+      resolve(modalClosing().then(() => choice as Choice | null));
     };
     useDialogs.setState({ question: { ...question, answer } });
   });

@@ -36,6 +36,8 @@ export function useListProps() {
       keyboardShouldPersistTaps: 'handled' as const,
       initialNumToRender: 8,
       windowSize: 5,
+      // On by default on Android, where a field that scrolls out of view would lose the focus.
+      removeClippedSubviews: false,
     }),
     [clearance],
   );

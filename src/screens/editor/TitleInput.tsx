@@ -34,7 +34,8 @@ export function TitleInput({ value, locked, onChange }: TitleInputProps) {
         value={value}
         onChangeText={(title) => onChange(title.replace(/\n/g, ' '))}
         onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
-        style={[styles.input, { height: Math.max(size.header, textHeight) }]}
+        // With a fixed height, iOS would never report that the text has grown.
+        style={[styles.input, { minHeight: Math.max(size.header, textHeight) }]}
       />
       {!locked && (
         <View style={styles.pencil}>
