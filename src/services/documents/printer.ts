@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { AppError } from '../../../core/api/errors';
+import { withDeadline } from '../platform/deadline';
 import type { Printer } from './types';
 
 /** In points; the default is US Letter. Only iOS reads `margins`: Android takes the document's own. */
@@ -8,17 +8,11 @@ const A4 = { width: 595, height: 842, margins: { top: 40, right: 0, bottom: 45, 
 const TIMEOUT_MS = 30_000;
 
 /** The system's web view can stall without an error. */
-const layOut = (html: string) =>
-  new Promise<File>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new AppError('timeout')), TIMEOUT_MS);
-    printToFileAsync({ html, ...A4, textZoom: 100 })
-      .then(({ uri }) => resolve(new File(uri)), reject)
-      .finally(() => clearTimeout(timer));
-  });
+const layOut = (html: string) => withDeadline(printToFileAsync({ html, ...A4, textZoom: 100 }), TIMEOUT_MS);
 
 export const printer: Printer = {
   async toPdf(html) {
-    const file = await layOut(html);
+    const file = new File((await layOut(html)).uri);
     return file.bytes().finally(() => file.delete());
   },
 

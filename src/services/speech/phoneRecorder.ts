@@ -1,11 +1,13 @@
 import { toByteArray } from 'base64-js';
 import { File, Paths } from 'expo-file-system';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { withDeadline } from '../platform/deadline';
 import { loudness } from './loudness';
 import type { Recorder } from './types';
 
 /** Five minutes come to 9.6 MB, just inside the limit on uploads. */
 const FORMAT = { sampleRate: 16_000, channels: 1, bitsPerSample: 16, wavFile: 'dictation.wav' };
+const STOP_LIMIT_MS = 10_000;
 
 export const phoneRecorder: Recorder = {
   requestPermission: async () =>
@@ -22,7 +24,8 @@ export const phoneRecorder: Recorder = {
     AudioRecord.start();
 
     return async () => {
-      await AudioRecord.stop();
+      // Android never answers once its recording thread has failed.
+      await withDeadline(AudioRecord.stop(), STOP_LIMIT_MS);
       const file = new File(Paths.document, FORMAT.wavFile);
       return file.base64().finally(() => file.delete());
     };

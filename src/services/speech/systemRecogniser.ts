@@ -5,7 +5,7 @@ import type { DictationProblem, Recogniser } from './types';
 const LANGUAGES: Record<Locale, string> = { fr: 'fr-FR', en: 'en-GB' };
 const LOUDEST_VOLUME = 10;
 
-const PROBLEMS: Record<ExpoSpeechRecognitionErrorCode, DictationProblem | null> = {
+const PROBLEMS: Record<ExpoSpeechRecognitionErrorCode | 'too-many-requests', DictationProblem | null> = {
   aborted: null,
   'no-speech': null,
   'speech-timeout': null,
@@ -20,6 +20,8 @@ const PROBLEMS: Record<ExpoSpeechRecognitionErrorCode, DictationProblem | null> 
   busy: 'failed',
   client: 'failed',
   unknown: 'failed',
+  // Android sends this one, which the library's types leave out.
+  'too-many-requests': 'failed',
 };
 
 export const createSystemRecogniser = (speech: typeof ExpoSpeechRecognitionModule): Recogniser => ({
