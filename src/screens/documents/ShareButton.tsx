@@ -13,6 +13,7 @@ import {
 import { renderDocument } from '../../../core/documents/render';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { modalClosing } from '../../components/modalTurns';
 import { Row, RowGroup } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { toast } from '../../components/toast';
@@ -53,14 +54,21 @@ export function ShareButton({
   const { sharing, printer } = useServices();
   const [isOpen, setOpen] = useState(false);
 
+  // iOS can answer while its own sheet is still up, and ours could not close from under it.
+  function closeFirst() {
+    setOpen(false);
+    return modalClosing();
+  }
+
   const sharePdf = (name: string, content: Uint8Array) =>
-    sharing.shareFile({ name, content, mimeType: 'application/pdf' });
+    closeFirst().then(() => sharing.shareFile({ name, content, mimeType: 'application/pdf' }));
 
   const ways: Record<Way, (() => Promise<void>) | undefined> = {
     link:
       fetchLink &&
       (async () => {
         const { link } = await fetchLink();
+        await closeFirst();
         const outcome = await sharing.shareText(`${model.kind} – ${model.content.business.name}\n${link}`);
         if (outcome !== 'cancelled') await onShared?.();
         if (outcome === 'copied') toast.success(t('documents.share.copied'));
@@ -71,11 +79,11 @@ export function ShareButton({
       await onShared?.();
     },
     download: async () => sharePdf(pdfFileName(model), await printer.toPdf(renderDocument(model, images))),
-    print: () => printer.print(renderDocument(model, images)),
+    print: () => closeFirst().then(() => printer.print(renderDocument(model, images))),
   };
   const share = useMutation({
     mutationFn: async (way: Way) => ways[way]?.(),
-    onSuccess: () => setOpen(false),
+    onError: (error) => !isOpen && toast.error(error),
   });
 
   async function open() {
@@ -90,6 +98,7 @@ export function ShareButton({
         variant="secondary"
         icon="share-variant-outline"
         label={t('common.share')}
+        loading={share.isPending && !isOpen}
         onPress={open}
       />
       <Sheet visible={isOpen} title={documentName(model)} subtitle={note} onClose={() => setOpen(false)}>
