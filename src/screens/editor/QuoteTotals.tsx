@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { depositRows } from '../../../core/documents/quote/document';
 import type { VatRate } from '../../../core/money/amounts';
 import type { VatMode } from '../../../core/money/totals';
 import { sharedVatRate } from '../../../core/quotes/lines';
