@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -23,7 +22,7 @@ const ThemedStatusBar = () => <StatusBar style={useTheme().dark ? 'light' : 'dar
 
 function Interface() {
   const { locale, theme } = usePreferences();
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font });
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
 
   useLayoutEffect(() => void i18n.changeLanguage(locale), [locale]);
 

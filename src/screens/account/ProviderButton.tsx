@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, Text } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Glyph } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { Provider } from '../../services/account/types';
 import { radius, size, space, typography, useTheme } from '../../theme';
@@ -41,12 +41,7 @@ interface ProviderButtonProps {
 export function ProviderButton({ provider, busy, ...props }: ProviderButtonProps) {
   const { t } = useTranslation();
   const { fill, edge, label } = providerButtonColors[provider][useTheme().dark ? 'dark' : 'light'];
-  const logo =
-    provider === 'google' ? (
-      <GoogleLogo />
-    ) : (
-      <MaterialCommunityIcons aria-hidden name="apple" size={24} color={label} />
-    );
+  const logo = provider === 'google' ? <GoogleLogo /> : <Glyph name="apple" size={24} color={label} />;
   return (
     <Touchable
       {...props}
