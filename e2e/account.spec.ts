@@ -8,6 +8,7 @@ import { DAY_MS } from '../core/calendar/days';
 import { createAccount } from '../dev/accounts/createAccount';
 import { sampleClient, sampleExpense, sampleQuote, sampleSubscription } from '../dev/accounts/samples';
 import { signAs } from '../dev/documents/signing';
+import { storedKeys } from './support/device';
 import { button, field, figure, radio, tab } from './support/locators';
 import { expect, test } from './support/test';
 
@@ -19,20 +20,6 @@ async function signIn(page: Page, email: string) {
   await page.getByLabel('Or any email').fill(email);
   await button(page, 'Use this email').click();
 }
-
-/** The keys of everything that the browser's databases hold. */
-const storedKeys = (page: Page) =>
-  page.evaluate(async () => {
-    const result = <Value>(request: IDBRequest<Value>) =>
-      new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const keys = [];
-    for (const { name = '' } of await indexedDB.databases()) {
-      const database = await result(indexedDB.open(name));
-      for (const store of database.objectStoreNames)
-        keys.push(await result(database.transaction(store).objectStore(store).getAllKeys()));
-    }
-    return keys.join();
-  });
 
 test('check 12: a cancelled and expired plan gets the Paywall, and Restore re-checks it', async ({
   start,

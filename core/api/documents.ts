@@ -18,22 +18,16 @@ export interface PdfFile {
 
 const quoteInput = z.object({ quoteId: idSchema });
 const letterInput = quoteInput.extend(letterSchema.shape);
+const mailing = (name: string) =>
+  defineEndpoint()({ name, host: 'documents', input: letterInput, cumulative: true });
 
 /** Issues the quote if need be. It becomes sent once the mail server has accepted the message. */
-export const sendQuote = defineEndpoint()({ name: 'sendQuote', host: 'documents', input: letterInput });
+export const sendQuote = mailing('sendQuote');
 
 /** Reminds the client of the revision that they already have. */
-export const followUpQuote = defineEndpoint()({
-  name: 'followUpQuote',
-  host: 'documents',
-  input: letterInput,
-});
+export const followUpQuote = mailing('followUpQuote');
 
-export const sendSignedQuote = defineEndpoint()({
-  name: 'sendSignedQuote',
-  host: 'documents',
-  input: letterInput,
-});
+export const sendSignedQuote = mailing('sendSignedQuote');
 
 /** Issues the quote if need be, for the share sheet. `markQuoteShared` follows unless the user backs out. */
 export const issueQuoteLink = defineEndpoint<{ link: string }>()({

@@ -29,6 +29,7 @@ export const generateQuote = defineEndpoint<{ quoteId: string }>()({
 /** Reads the original text again with one more answer or further work, and merges the result into the draft. */
 export const rerunQuote = defineEndpoint<{ addedLines: number }>()({
   name: 'rerunQuote',
+  cumulative: true,
   host: 'reading',
   input: z.discriminatedUnion('kind', [
     z.object({

@@ -15,6 +15,8 @@ interface EndpointDeclaration<Input extends z.ZodType> {
   withoutPlan?: boolean;
   /** Running it twice does no harm, so its result is not kept for a retry. */
   repeatable?: boolean;
+  /** Each run adds something, such as a payment or an email, so the phone keeps its request id over a restart. */
+  cumulative?: boolean;
 }
 
 /** One call from the app to the server, declared once for both. */

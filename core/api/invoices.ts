@@ -43,6 +43,7 @@ export const recordPayment = defineEndpoint()({
   input: paymentSchema
     .pick({ invoiceId: true, date: true, method: true })
     .extend({ amount: priceSchema.refine((amount) => amount > 0, 'notPositive') }),
+  cumulative: true,
 });
 
 export const reversePayment = defineEndpoint()({
@@ -55,6 +56,7 @@ export const sendInvoice = defineEndpoint()({
   name: 'sendInvoice',
   host: 'documents',
   input: invoiceInput.extend({ ...letterSchema.shape, reminder: z.boolean().default(false) }),
+  cumulative: true,
 });
 
 export const getInvoicePdf = defineEndpoint<PdfFile>()({

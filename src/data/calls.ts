@@ -9,14 +9,16 @@ import { newId } from './ids';
 
 interface Options<Input> {
   onProgress?: ProgressListener;
-  /** For a request that must keep its id across a restart: the caller stores it with the input. */
+  /** For a caller that stores the request's id with its input. */
   requestId?: (input: Input) => string;
+  /** What a cumulative call acts on. Once that has changed, the same input is a new request. */
+  about?: unknown;
 }
 
 /** Trying the same input again after a failure reuses the request id, so the server acts once. */
 export function useCall<Called extends Endpoint>(
   endpoint: Called,
-  { onProgress, requestId }: Options<InputOf<Called>> = {},
+  { onProgress, requestId, about }: Options<InputOf<Called>> = {},
 ): UseMutationResult<OutputOf<Called>, AppError, InputOf<Called>> {
   const engine = useEngine();
   const unanswered = useRef<{ input: InputOf<Called>; id: string }>(null);
@@ -24,6 +26,7 @@ export function useCall<Called extends Endpoint>(
     // An input may hold a whole file.
     gcTime: 0,
     async mutationFn(input) {
+      if (endpoint.cumulative) return engine.callOnce(endpoint, input, about);
       const earlier = unanswered.current;
       const id = requestId?.(input) ?? (earlier && equal(earlier.input, input) ? earlier.id : newId());
       unanswered.current = { input, id };

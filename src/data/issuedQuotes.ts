@@ -9,6 +9,7 @@ import { useBusiness } from './business';
 import { useCall } from './calls';
 import { useMedia } from './media';
 import { useRecord, useWriter } from './records';
+import { contentOf } from './sync/edits';
 
 export interface QuoteFile extends QuoteSources {
   acceptance: Acceptance | null;
@@ -39,7 +40,8 @@ export function useQuoteFile(quote: Quote): QuoteFile {
 export function useQuoteCall<Called extends Endpoint>(endpoint: Called, { quote, business }: QuoteSources) {
   const { whenSynced } = useWriter();
   const { whenUploaded } = useMedia();
-  const { mutateAsync } = useCall(endpoint);
+  // Sending recomputes the totals, which must not make its own retry look new.
+  const { mutateAsync } = useCall(endpoint, { about: { ...contentOf(quote), totals: null } });
   return async (input?: Omit<InputOf<Called>, 'quoteId'>) => {
     await Promise.all([
       whenSynced('quotes', quote.id),

@@ -1,5 +1,6 @@
 import type { Endpoint, InputOf, OutputOf } from '../../../core/api/endpoint';
 import { AppError } from '../../../core/api/errors';
+import { DAY_MS } from '../../../core/calendar/days';
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '../../../core/records/collections';
 import { withDeadline } from '../../services/platform/deadline';
 import { resultOf } from '../../services/platform/reply';
@@ -12,6 +13,7 @@ import type {
 } from '../../services/platform/types';
 import { neverStored } from './cache';
 import { editKey, type WritableCollection } from './edits';
+import { KeptInput } from './keptInput';
 import { collectionOfFile, holdsFile, MediaLibrary } from './media';
 import { Outbox } from './outbox';
 import { isRefusal } from './queue';
@@ -20,6 +22,8 @@ import { UnsentWork } from './unsentWork';
 import { CollectionView } from './view';
 
 const REFRESH_LIMIT_MS = 15_000;
+/** Any later, the same letter or amount is meant as a new one. */
+const RETRY_WINDOW_MS = DAY_MS;
 
 export interface EngineOptions extends Pick<
   PlatformServices,
@@ -35,6 +39,7 @@ export class SyncEngine {
   readonly storage: Storage;
   readonly media: MediaLibrary;
   readonly unsent: UnsentWork;
+  readonly kept: KeptInput;
   /** The outbox and the cursors have been read from the device. */
   readonly opened: Promise<void>;
   isOpen = false;
@@ -50,6 +55,7 @@ export class SyncEngine {
     const storage = new Storage(deviceStore, accountScope(uid));
     const views = COLLECTION_NAMES.map((name) => [name, new CollectionView(name, backend.database, storage)]);
     this.storage = storage;
+    this.kept = new KeptInput(storage);
     this.views = Object.fromEntries(views);
     this.media = new MediaLibrary({
       uid,
@@ -127,6 +133,22 @@ export class SyncEngine {
     return resultOf(reply);
   }
 
+  /** Until it is known to have succeeded, the same call keeps its request id: on any screen, and after a restart. */
+  async callOnce<Called extends Endpoint>(
+    endpoint: Called,
+    input: InputOf<Called>,
+    about?: unknown,
+  ): Promise<OutputOf<Called>> {
+    await this.opened;
+    const slot = { key: `${endpoint.name}/${JSON.stringify(input)}`, about };
+    const requestId = this.kept.get<string>(slot) ?? this.options.newId();
+    this.kept.set(slot, requestId, RETRY_WINDOW_MS);
+    await this.storage.flush();
+    const result = await this.call(endpoint, input, { requestId });
+    this.kept.forget(slot);
+    return result;
+  }
+
   /** Stops all traffic. The account's data stays on the device. */
   async close(): Promise<void> {
     await Promise.all([this.opened, this.lastChange]);
@@ -137,7 +159,7 @@ export class SyncEngine {
 
   private async open() {
     const views = Object.values(this.views);
-    const parts = [this.outbox, this.media, this.unsent, ...views.map(({ pull }) => pull)];
+    const parts = [this.outbox, this.media, this.unsent, this.kept, ...views.map(({ pull }) => pull)];
     await Promise.all(parts.map((part) => part.load()));
 
     const { connectivity } = this.options;

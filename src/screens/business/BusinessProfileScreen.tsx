@@ -22,8 +22,8 @@ function ProfileEditor({ business, route, navigation }: Props & { business: Busi
   const { t } = useTranslation();
   const { update } = useBusinessActions();
   const then = route.params?.then;
-  const { control, handleSubmit, formState } = useProfileForm(business, { mustBeComplete: !!then });
-  const leave = useDiscardGuard(formState.isDirty);
+  const { control, handleSubmit, formState, forget } = useProfileForm(business, { mustBeComplete: !!then });
+  const leave = useDiscardGuard(formState.isDirty, { onLeave: forget });
 
   const save = handleSubmit(async (profile) => {
     await update(profile);

@@ -15,19 +15,31 @@ import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useToday } from '../../components/useToday';
 import { useCall } from '../../data/calls';
+import { useKeptForm } from '../../data/keptInput';
 import { useCounter } from '../../data/numbering';
+
+function FirstNumberForm({ series, next }: { series: Series; next: number }) {
+  const { t } = useTranslation();
+  const choose = useCall(chooseFirstNumber);
+  const form = useForm({ resolver: zodResolver(chooseFirstNumber.input), values: { series, next } });
+  useKeptForm({ key: `numbering/${series}`, about: next }, form);
+  const save = form.handleSubmit((choice) =>
+    choose.mutate(choice, { onSuccess: () => toast.success(t('common.saved')) }),
+  );
+  return (
+    <>
+      <FormInteger control={form.control} name="next" label={t('business.numbering.startAt')} />
+      <ErrorNotice error={choose.error} />
+      {form.formState.isDirty && (
+        <Button compact label={t('common.save')} loading={choose.isPending} onPress={() => void save()} />
+      )}
+    </>
+  );
+}
 
 function SeriesCard({ series, year }: { series: Series; year: number }) {
   const { t } = useTranslation();
   const { next, started, ready } = useCounter(series, year);
-  const choose = useCall(chooseFirstNumber);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(chooseFirstNumber.input),
-    values: { series, next },
-  });
-  const save = handleSubmit((choice) =>
-    choose.mutate(choice, { onSuccess: () => toast.success(t('common.saved')) }),
-  );
   const name = t(`business.numbering.series.${series}`);
 
   return (
@@ -39,13 +51,7 @@ function SeriesCard({ series, year }: { series: Series; year: number }) {
         <Text variant="figure">{documentNumber(series, year, next)}</Text>
       </Stack>
       {started && <Badge icon="lock-outline" label={t('business.numbering.started', { year })} />}
-      {ready && !started && (
-        <FormInteger control={control} name="next" label={t('business.numbering.startAt')} />
-      )}
-      <ErrorNotice error={choose.error} />
-      {formState.isDirty && (
-        <Button compact label={t('common.save')} loading={choose.isPending} onPress={() => void save()} />
-      )}
+      {ready && !started && <FirstNumberForm series={series} next={next} />}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BLANK_BUSINESS } from '../../../core/records/business';
+import { BLANK_BUSINESS, type Business } from '../../../core/records/business';
 import { Button } from '../../components/Button';
 import { confirmDiscard } from '../../components/dialogs';
 import { Screen } from '../../components/Screen';
@@ -20,11 +20,14 @@ function Onboarding() {
     control,
     handleSubmit,
     formState: { isDirty },
+    forget,
   } = useProfileForm(BLANK_BUSINESS);
+
+  const finish = (profile: Partial<Business>) => update(profile).then(forget);
 
   async function skip() {
     // A blank profile records, on every phone, that the question was asked.
-    if (!isDirty || (await confirmDiscard())) await update({});
+    if (!isDirty || (await confirmDiscard())) await finish({});
   }
 
   return (
@@ -41,7 +44,7 @@ function Onboarding() {
       footer={
         <Button
           label={t('business.saveAndContinue')}
-          onPress={() => void handleSubmit(update)().catch(toast.error)}
+          onPress={() => void handleSubmit(finish)().catch(toast.error)}
         />
       }
     >

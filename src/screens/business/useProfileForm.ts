@@ -7,6 +7,7 @@ import {
   type ProfileForm,
 } from '../../../core/business/profileForm';
 import type { Business } from '../../../core/records/business';
+import { useKeptForm } from '../../data/keptInput';
 import { useSession } from '../../data/session';
 
 export interface ProfileSectionProps {
@@ -15,8 +16,9 @@ export interface ProfileSectionProps {
 
 export function useProfileForm(business: Business, { mustBeComplete = false } = {}) {
   const { email } = useSession();
-  return useForm<ProfileForm, unknown, Profile>({
+  const form = useForm<ProfileForm, unknown, Profile>({
     resolver: zodResolver(mustBeComplete ? completeProfileFormSchema : profileFormSchema),
     defaultValues: { ...business, email: business.email || (email ?? '') },
   });
+  return { ...form, forget: useKeptForm({ key: 'profile' }, form) };
 }

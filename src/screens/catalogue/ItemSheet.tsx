@@ -14,6 +14,7 @@ import { toast } from '../../components/toast';
 import { useBusiness } from '../../data/business';
 import { useCatalogActions } from '../../data/catalogItems';
 import { newId } from '../../data/ids';
+import { useKeptForm } from '../../data/keptInput';
 import { useFormat } from '../../i18n/useFormat';
 import { vatWording } from '../../i18n/vatWording';
 import { TypeChoice, UnitChoice, VatChoice } from './ItemChoices';
@@ -33,15 +34,23 @@ export function ItemSheet({ item, onClose }: { item?: CatalogItem; onClose: () =
     vatRate: business.defaultVat,
     priceBookKey: null,
   }));
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(catalogItemSchema),
     defaultValues: item ?? blank,
   });
-  const save = handleSubmit((values) => catalogue.save([values]).then(onClose, setRefusal));
+  const { control, handleSubmit, formState } = form;
+  const forget = useKeptForm({ key: `catalogItem/${item?.id ?? 'new'}` }, form);
+
+  function close() {
+    forget();
+    onClose();
+  }
+
+  const save = handleSubmit((values) => catalogue.save([values]).then(close, setRefusal));
 
   function remove(removed: CatalogItem) {
     catalogue.remove(removed.id);
-    onClose();
+    close();
     toast.undo(t('catalogue.deleted'), () => catalogue.save([removed]).catch(toast.error));
   }
 
@@ -49,7 +58,7 @@ export function ItemSheet({ item, onClose }: { item?: CatalogItem; onClose: () =
     <Sheet
       title={t(item ? 'catalogue.edit' : 'catalogue.new')}
       dirty={Object.keys(formState.dirtyFields).length > 0}
-      onClose={onClose}
+      onClose={close}
       footer={
         <>
           <ErrorNotice error={refusal} />

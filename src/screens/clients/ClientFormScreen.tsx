@@ -9,6 +9,7 @@ import { toast } from '../../components/toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useUpgradePrompt } from '../../components/useUpgradePrompt';
 import { useClient, useClientActions } from '../../data/clients';
+import { useKeptForm } from '../../data/keptInput';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClientFields, useClientForm } from './ClientFields';
 
@@ -16,8 +17,10 @@ function ClientForm({ client }: { client: Client | null }) {
   const { t } = useTranslation();
   const actions = useClientActions();
   const promptUpgrade = useUpgradePrompt();
-  const { control, handleSubmit, formState } = useClientForm(client);
-  const leave = useDiscardGuard(formState.isDirty);
+  const form = useClientForm(client);
+  const { control, handleSubmit, formState } = form;
+  const forget = useKeptForm({ key: `client/${client?.id ?? 'new'}` }, form);
+  const leave = useDiscardGuard(formState.isDirty, { onLeave: forget });
 
   const save = handleSubmit(async (details) => {
     try {

@@ -25,6 +25,7 @@ import { ToggleRow } from '../../components/ToggleRow';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useDocumentImages } from '../../data/documentImages';
 import { useQuoteCall } from '../../data/issuedQuotes';
+import { useKeptForm } from '../../data/keptInput';
 import { useServices } from '../../services';
 import { DocumentView } from './DocumentView';
 import { QuoteSummary } from './QuoteSummary';
@@ -47,7 +48,7 @@ export function ApprovalForm({ sources, snapshot, hasChanged }: ApprovalFormProp
   const [isReading, setReading] = useState(false);
   const words = QUOTE_WORDING[snapshot.locale];
 
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       signerName: snapshot.recipient?.name ?? '',
@@ -57,10 +58,14 @@ export function ApprovalForm({ sources, snapshot, hasChanged }: ApprovalFormProp
       keepsReplacedParts: false,
     },
   });
-  useDiscardGuard(formState.isDirty);
+  const { control, handleSubmit, formState } = form;
+  const content = signedContent(snapshot);
+  const forget = useKeptForm({ key: `approval/${sources.quote.id}`, about: content }, form);
+  useDiscardGuard(formState.isDirty, { onLeave: forget });
   const signing = useMutation({
     mutationFn: async (approval: z.output<typeof formSchema>) =>
-      sign({ ...approval, contentHash: await sha256(signedContent(snapshot)) }),
+      sign({ ...approval, contentHash: await sha256(content) }),
+    onSuccess: forget,
   });
   const submit = () =>
     handleSubmit(
@@ -135,6 +140,7 @@ export function ApprovalForm({ sources, snapshot, hasChanged }: ApprovalFormProp
           render={({ field, fieldState }) => (
             <SignatureField
               error={fieldState.error?.message}
+              pngBase64={field.value}
               onDrawingChange={setDrawing}
               onChange={(signature) => field.onChange(signature ? fromByteArray(signature.bytes) : '')}
             />

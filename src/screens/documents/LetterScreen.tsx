@@ -1,7 +1,10 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRoute } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Letter } from '../../../core/api/documents';
+import { letterSchema, type Letter } from '../../../core/api/documents';
 import { documentName, type DocumentModel } from '../../../core/documents/model';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -10,8 +13,9 @@ import { Row, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useKeptForm } from '../../data/keptInput';
 import { useFormat } from '../../i18n/useFormat';
-import { useLetterForm } from './useLetterForm';
 
 interface LetterScreenProps {
   title: string;
@@ -28,14 +32,18 @@ export function LetterScreen({ title, model, prepared, send, onSent, notice }: L
   const { t } = useTranslation();
   const { money } = useFormat();
   const { business, totals } = model.content;
-  const { control, handleSubmit, finish } = useLetterForm(title, prepared);
+  const form = useForm({ resolver: zodResolver(letterSchema), defaultValues: prepared });
+  const { control, handleSubmit, formState } = form;
+  const key = `letter/${JSON.stringify([useRoute().params, title])}`;
+  const forget = useKeptForm({ key, about: [prepared.to, totals.ttc] }, form);
+  const leave = useDiscardGuard(formState.isDirty, { onLeave: forget });
   const sending = useMutation({ mutationFn: (letter: Letter) => send(letter) });
 
   const submit = handleSubmit((letter) =>
     sending.mutate(letter, {
       onSuccess() {
         toast.success(t('documents.letter.sent', { email: letter.to }));
-        finish(onSent);
+        leave(onSent);
       },
     }),
   );

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { hasEnoughInk } from '../../../core/documents/signature';
 import type { MediaFile } from '../../../core/records/media';
 import { Button } from '../../components/Button';
@@ -13,6 +13,8 @@ import type { Drawing, SignaturePadHandle } from '../../services/documents/types
 import { makeStyles, radius, space, useTheme } from '../../theme';
 
 interface SignatureFieldProps {
+  /** A signature that was drawn before this pad opened shows in its place, until it is cleared. */
+  pngBase64?: string;
   /** After each stroke: the PNG, or `null` while there is too little ink to be a signature. */
   onChange: (signature: MediaFile | null) => void;
   /** Lets the screen stop scrolling while a finger is down. */
@@ -20,13 +22,14 @@ interface SignatureFieldProps {
   error?: string;
 }
 
-export function SignatureField({ onChange, onDrawingChange, error }: SignatureFieldProps) {
+export function SignatureField({ pngBase64, onChange, onDrawingChange, error }: SignatureFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { SignaturePad } = useServices();
   const pad = useRef<SignaturePadHandle>(null);
   const [ink, setInk] = useState<'none' | 'little' | 'enough'>('none');
+  const isRestored = ink === 'none' && !!pngBase64;
 
   function takeDrawing({ strokes, pngUri }: Drawing) {
     const isSignature = hasEnoughInk(strokes);
@@ -49,12 +52,20 @@ export function SignatureField({ onChange, onDrawingChange, error }: SignatureFi
         style={[styles.pad, !!error && styles.wrong]}
       >
         <View style={styles.baseline} />
-        <SignaturePad
-          ref={pad}
-          inkColor={colors.ink}
-          onStrokeStart={() => onDrawingChange?.(true)}
-          onStrokeEnd={takeDrawing}
-        />
+        {isRestored ? (
+          <Image
+            source={{ uri: `data:image/png;base64,${pngBase64}` }}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <SignaturePad
+            ref={pad}
+            inkColor={colors.ink}
+            onStrokeStart={() => onDrawingChange?.(true)}
+            onStrokeEnd={takeDrawing}
+          />
+        )}
       </View>
       <Stack row>
         <Stack grow>
@@ -62,7 +73,7 @@ export function SignatureField({ onChange, onDrawingChange, error }: SignatureFi
             <FieldError error={error} />
           ) : (
             <Text variant="small" color="muted">
-              {t(`documents.signature.${ink}`)}
+              {t(`documents.signature.${isRestored ? 'enough' : ink}`)}
             </Text>
           )}
         </Stack>

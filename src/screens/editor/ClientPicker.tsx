@@ -32,7 +32,14 @@ export function ClientPicker({ quote, onClose }: { quote: Quote; onClose: () => 
   }
 
   if (written)
-    return <RecipientSheet recipient={written} onChoose={choose} onClose={() => setWritten(null)} />;
+    return (
+      <RecipientSheet
+        quoteId={quote.id}
+        recipient={written}
+        onChoose={choose}
+        onClose={() => setWritten(null)}
+      />
+    );
 
   const name = query.trim();
   const oneOff = ready && !clients.some(({ id }) => id === quote.clientId) ? quote.recipient : null;

@@ -6,24 +6,36 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Sheet } from '../../components/Sheet';
 import { useUpgradePrompt } from '../../components/useUpgradePrompt';
 import { useClientActions } from '../../data/clients';
+import { useKeptForm } from '../../data/keptInput';
 import { ClientFields, useClientForm } from '../clients/ClientFields';
 
 interface RecipientSheetProps {
+  quoteId: string;
   recipient: Recipient;
   /** `clientId` is `null` for a one-off recipient, who stays out of the directory. */
   onChoose: (recipient: Recipient, clientId: string | null) => void;
   onClose: () => void;
 }
 
-export function RecipientSheet({ recipient, onChoose, onClose }: RecipientSheetProps) {
+export function RecipientSheet({ quoteId, recipient, onChoose, onClose }: RecipientSheetProps) {
   const { t } = useTranslation();
   const clients = useClientActions();
   const promptUpgrade = useUpgradePrompt();
   const [failure, setFailure] = useState<unknown>(null);
-  const { control, handleSubmit, formState } = useClientForm(recipient);
+  const form = useClientForm(recipient);
+  const { control, handleSubmit, formState } = form;
+  const forget = useKeptForm({ key: `recipient/${quoteId}` }, form);
+
+  function close() {
+    forget();
+    onClose();
+  }
 
   const save = handleSubmit(async (details) => {
-    const choose = (clientId: string | null) => onChoose(recipientSchema.parse(details), clientId);
+    function choose(clientId: string | null) {
+      forget();
+      onChoose(recipientSchema.parse(details), clientId);
+    }
     try {
       choose((await clients.create(details)).id);
     } catch (error) {
@@ -37,7 +49,7 @@ export function RecipientSheet({ recipient, onChoose, onClose }: RecipientSheetP
       tall
       title={t('editor.client.new')}
       dirty={formState.isDirty}
-      onClose={onClose}
+      onClose={close}
       footer={
         <>
           <ErrorNotice error={failure} />

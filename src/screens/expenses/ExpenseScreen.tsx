@@ -44,14 +44,17 @@ function ExpenseEditor({ saved, captured }: { saved: Expense | null; captured: s
 
   const scan = useReceiptReading(saved ? null : receiptKey);
   const initial = expenseForm(saved ?? { date: captured ? null : today });
-  const { form, onMerchantTyped } = useExpenseForm(initial, scan.reading, expenses);
-  const leave = useDiscardGuard(
-    form.formState.isDirty || receiptKey !== (saved?.receiptKey ?? null),
+  const formKey = `expense/${saved?.id ?? receiptKey ?? 'new'}`;
+  const { form, forget, onMerchantTyped } = useExpenseForm(formKey, initial, scan.reading, expenses);
+  const leave = useDiscardGuard(form.formState.isDirty || receiptKey !== (saved?.receiptKey ?? null), {
     mayLeave,
-  );
+    onLeave: forget,
+  });
 
   function replaceReceipt(key: string | null) {
     if (unsavedReceipt) media.remove(unsavedReceipt);
+    // What was typed for a new expense moves to its new receipt.
+    if (!saved) forget();
     setReceiptKey(key);
   }
 

@@ -10,9 +10,11 @@ import {
 import { lastCategoryFor } from '../../../core/receipts/history';
 import type { ReceiptReading } from '../../../core/receipts/types';
 import type { Expense } from '../../../core/records/expense';
+import { useKeptForm } from '../../data/keptInput';
 
 /** A reading, and the category last given to the merchant, fill only what the user has not set. */
 export function useExpenseForm(
+  key: string,
   defaultValues: ExpenseForm,
   reading: ReceiptReading | undefined,
   history: Expense[],
@@ -22,6 +24,7 @@ export function useExpenseForm(
     resolver: zodResolver(expenseFormSchema),
   });
   const setByUser = useRef(new Set<string | undefined>());
+  const forget = useKeptForm({ key }, form, (field) => setByUser.current.add(field));
 
   function suggest(values: Partial<ExpenseForm>) {
     for (const [field, value] of Object.entries(values)) {
@@ -51,5 +54,5 @@ export function useExpenseForm(
     [form],
   );
 
-  return { form, onMerchantTyped: () => setByUser.current.has('merchant') && suggestLastCategory() };
+  return { form, forget, onMerchantTyped: () => setByUser.current.has('merchant') && suggestLastCategory() };
 }

@@ -20,7 +20,7 @@ export function AddWorkButton({ quote }: { quote: Quote }) {
         onPress={() => setOpen(true)}
         style={styles.button}
       />
-      {open && <AddWorkSheet quoteId={quote.id} onClose={() => setOpen(false)} />}
+      {open && <AddWorkSheet quote={quote} onClose={() => setOpen(false)} />}
     </View>
   );
 }

@@ -1,10 +1,12 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Quote } from '../../../core/records/quote';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Sheet } from '../../components/Sheet';
 import { toast } from '../../components/toast';
 import { useRerunQuote } from '../../data/drafting';
+import { useKeptState } from '../../data/keptInput';
 import { DictationNotice } from './dictation/DictationNotice';
 import { Microphone } from './dictation/Microphone';
 import { DescriptionCard } from './DescriptionCard';
@@ -12,23 +14,28 @@ import { useDictation } from './dictation/useDictation';
 import { closeQuestions } from './questions/openQuestions';
 
 /** Opens already listening, since a microphone button opened it. */
-export function AddWorkSheet({ quoteId, onClose }: { quoteId: string; onClose: () => void }) {
+export function AddWorkSheet({ quote, onClose }: { quote: Quote; onClose: () => void }) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const [text, setText] = useKeptState({ key: `moreWork/${quote.id}`, about: quote.transcript }, '');
   const dictation = useDictation(text, setText);
   const rerun = useRerunQuote();
 
   const listen = useEffectEvent(dictation.start);
   useEffect(() => void listen(), []);
 
+  function close() {
+    setText('');
+    onClose();
+  }
+
   function add() {
     // New questions wait in the editor: iOS cannot show a second sheet over this one.
     closeQuestions();
     rerun.mutate(
-      { kind: 'addition', quoteId, text },
+      { kind: 'addition', quoteId: quote.id, text },
       {
         onSuccess({ addedLines: count }) {
-          onClose();
+          close();
           toast.success(count > 0 ? t('home.addWork.added', { count }) : t('home.addWork.updated'));
         },
       },
@@ -40,7 +47,7 @@ export function AddWorkSheet({ quoteId, onClose }: { quoteId: string; onClose: (
       title={t('home.addWork.title')}
       subtitle={t('home.addWork.subtitle')}
       dirty={text.trim() !== ''}
-      onClose={onClose}
+      onClose={close}
       footer={
         <Button
           icon="creation"

@@ -21,13 +21,14 @@ const resolver = zodResolver(convertQuote.input.pick({ completedOn: true }));
 function ConvertSheet({ quote, deposit, onClose }: { quote: Quote; deposit?: Invoice; onClose: () => void }) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { completedOn: useToday() } });
+  const form = useForm({ resolver, defaultValues: { completedOn: useToday() } });
   const convert = useQuoteCall(convertQuote, useQuoteFile(quote));
   return (
     <IssueSheet
+      quoteId={quote.id}
       kind="final"
       amount={totalsAfterDeposit(quote.totals, deposit).ttc}
-      handleSubmit={handleSubmit}
+      form={form}
       issue={convert}
       onClose={onClose}
     >
@@ -39,7 +40,7 @@ function ConvertSheet({ quote, deposit, onClose }: { quote: Quote; deposit?: Inv
           })}
         />
       )}
-      <FormDate control={control} name="completedOn" label={t('invoices.issue.completedOn')} />
+      <FormDate control={form.control} name="completedOn" label={t('invoices.issue.completedOn')} />
     </IssueSheet>
   );
 }

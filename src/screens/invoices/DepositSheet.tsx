@@ -13,22 +13,23 @@ const resolver = zodResolver(invoiceDeposit.input.pick({ percent: true }));
 
 export function DepositSheet({ quote, onClose }: { quote: Quote; onClose: () => void }) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver,
     defaultValues: { percent: quote.depositPercent || USUAL_PERCENT },
   });
-  const percent = useWatch({ control, name: 'percent' }) || 0;
+  const percent = useWatch({ control: form.control, name: 'percent' }) || 0;
   const issue = useQuoteCall(invoiceDeposit, useQuoteFile(quote));
   return (
     <IssueSheet
+      quoteId={quote.id}
       kind="deposit"
       amount={depositTotals(quote.totals, percent).ttc}
-      handleSubmit={handleSubmit}
+      form={form}
       issue={issue}
       onClose={onClose}
     >
       <FormPercent
-        control={control}
+        control={form.control}
         name="percent"
         label={t('invoices.deposit.share')}
         hint={t('invoices.deposit.hint')}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
-import type { FieldValues, UseFormHandleSubmit } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_DAYS_TO_PAY } from '../../../core/api/invoices';
 import type { Cents } from '../../../core/money/amounts';
@@ -10,41 +10,53 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TotalRow } from '../../components/TotalsBlock';
+import { useKeptForm, useKeptState } from '../../data/keptInput';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const USUAL_TERMS = [0, 8, 30, 45, 60];
 
-interface IssueSheetProps<Terms extends FieldValues> {
+interface IssueSheetProps<Typed extends FieldValues, Terms> {
+  quoteId: string;
   kind: 'final' | 'deposit';
   amount: Cents;
-  handleSubmit: UseFormHandleSubmit<Terms>;
+  form: UseFormReturn<Typed, unknown, Terms>;
   issue: (terms: Terms & { daysToPay: number }) => Promise<{ invoiceId: string }>;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The last look before an invoice takes its number. */
-export function IssueSheet<Terms extends FieldValues>({
+export function IssueSheet<Typed extends FieldValues, Terms>({
+  quoteId,
   kind,
   amount,
-  handleSubmit,
+  form,
   issue,
   onClose,
   children,
-}: IssueSheetProps<Terms>) {
+}: IssueSheetProps<Typed, Terms>) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const navigation = useAppNavigation();
-  const [daysToPay, setDaysToPay] = useState(DEFAULT_DAYS_TO_PAY[kind]);
+  const key = `invoice/${kind}/${quoteId}`;
+  const forget = useKeptForm({ key }, form);
+  const [daysToPay, setDaysToPay] = useKeptState({ key: `${key}/days` }, DEFAULT_DAYS_TO_PAY[kind]);
+
+  function close() {
+    forget();
+    setDaysToPay(DEFAULT_DAYS_TO_PAY[kind]);
+    onClose();
+  }
+
   const issuing = useMutation({
     mutationFn: (terms: Terms) => issue({ ...terms, daysToPay }),
     onSuccess({ invoiceId }) {
-      onClose();
+      close();
       navigation.navigate('Invoice', { invoiceId });
     },
   });
-  const submit = handleSubmit((terms) => issuing.mutate(terms));
+  const submit = form.handleSubmit((terms) => issuing.mutate(terms));
 
   const footer = (
     <>
@@ -54,7 +66,7 @@ export function IssueSheet<Terms extends FieldValues>({
     </>
   );
   return (
-    <Sheet title={t(`invoices.kinds.${kind}`)} onClose={onClose} footer={footer}>
+    <Sheet title={t(`invoices.kinds.${kind}`)} onClose={close} footer={footer}>
       {children}
       <ChoiceChips
         label={t('invoices.issue.terms')}

@@ -15,6 +15,8 @@ import { Sheet } from '../../components/Sheet';
 import { toast } from '../../components/toast';
 import { useToday } from '../../components/useToday';
 import { useCall } from '../../data/calls';
+import { useKeptForm } from '../../data/keptInput';
+import { useReader } from '../../data/records';
 import { BalanceStrip } from './BalanceStrip';
 import { CoolingOffNotice } from './CoolingOffNotice';
 
@@ -26,7 +28,8 @@ const FIELD_AT_FAULT: Partial<Record<ErrorCode, 'amount' | 'date'>> = {
 export function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
   const { t } = useTranslation();
   const recording = useCall(recordPayment);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { read } = useReader();
+  const form = useForm({
     resolver: zodResolver(recordPayment.input),
     defaultValues: {
       invoiceId: invoice.id,
@@ -35,13 +38,21 @@ export function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose: 
       method: 'transfer',
     },
   });
+  const { control, handleSubmit, setError, formState } = form;
+  const forget = useKeptForm({ key: `payment/${invoice.id}`, about: invoice.paid }, form);
   const { value: method, onChange: setMethod } = useController({ control, name: 'method' }).field;
+
+  function close() {
+    forget();
+    onClose();
+  }
 
   const submit = handleSubmit((payment) =>
     recording.mutate(payment, {
-      onSuccess() {
-        onClose();
-        toast.success(t('invoices.payment.recorded'));
+      async onSuccess() {
+        close();
+        const wasCounted = (await read('invoices', invoice.id))?.paid === invoice.paid;
+        toast.success(t(wasCounted ? 'invoices.payment.alreadyRecorded' : 'invoices.payment.recorded'));
       },
       onError({ code }) {
         const field = FIELD_AT_FAULT[code];
@@ -65,7 +76,7 @@ export function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose: 
       title={t('invoices.payment.record')}
       subtitle={joined(invoice.number, invoice.recipient?.name ?? null)}
       dirty={formState.isDirty}
-      onClose={onClose}
+      onClose={close}
       footer={footer}
     >
       <Card>

@@ -23,6 +23,7 @@ export const nextId = () => `id${++lastId}`;
 export class TestPhone {
   readonly rows = new Map<string, string>();
   readonly files = new Map<string, Uint8Array>();
+  readonly requestIds: string[] = [];
   engine: SyncEngine;
   isFull = false;
   fate = (): Fate => 'delivered';
@@ -140,7 +141,10 @@ export class TestPhone {
           server.changed.subscribe(() => server.preferences && next(server.preferences)),
         writePreferences: (choice) => request(() => server.setPreferences(choice)),
       },
-      call: ((endpoint, input) => request(() => server.call(endpoint, input))) as CallFunction,
+      call: ((endpoint, input, { requestId }) => {
+        this.requestIds.push(requestId);
+        return request(() => server.call(endpoint, input));
+      }) as CallFunction,
       mediaStore: server.media,
     };
   }

@@ -13,6 +13,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useRerunQuote } from '../../../data/drafting';
+import { useKeptState } from '../../../data/keptInput';
 import { useQuoteActions } from '../../../data/quotes';
 import { size } from '../../../theme';
 import { DictationNotice } from '../dictation/DictationNotice';
@@ -27,9 +28,7 @@ export function QuestionSheet({ quote, question }: { quote: Quote; question: Que
   const quotes = useQuoteActions();
   const rerun = useRerunQuote();
   const [total] = useState(quote.questions.length);
-  const [own, setOwn] = useState({ questionId: question.id, text: '' });
-  const text = own.questionId === question.id ? own.text : '';
-  const setText = (typed: string) => setOwn({ questionId: question.id, text: typed });
+  const [text, setText] = useKeptState({ key: `answer/${quote.id}/${question.id}` }, '');
   const dictation = useDictation(text, setText);
   const talkButton = useTalkButton(dictation);
 
@@ -41,6 +40,11 @@ export function QuestionSheet({ quote, question }: { quote: Quote; question: Que
   function send(answer: string) {
     haptics.tick();
     rerun.mutate({ kind: 'answer', quoteId: quote.id, questionId: question.id, answer });
+  }
+
+  function close() {
+    setText('');
+    closeQuestions();
   }
 
   function skip() {
@@ -58,7 +62,7 @@ export function QuestionSheet({ quote, question }: { quote: Quote; question: Que
         total,
       })}
       dirty={text.trim() !== ''}
-      onClose={closeQuestions}
+      onClose={close}
       footer={
         <Stack row>
           <Button grow variant="secondary" label={t('common.skip')} disabled={busy} onPress={skip} />
