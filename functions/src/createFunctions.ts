@@ -8,6 +8,7 @@ import { runDailyJobs } from './daily';
 import { HANDLERS } from './handlers';
 import { CALL_TIMEOUT_SECONDS } from './http/once';
 import { serveCalls } from './http/serveCalls';
+import { mediaJobs } from './media';
 import { createPublicFunctions } from './public';
 import { quoteJobs } from './quotes';
 import type { Runtime, ServerServices } from './services';
@@ -44,7 +45,7 @@ export function createFunctions(
         timeoutSeconds: 1800,
         retryCount: 3,
       },
-      () => runDailyJobs([...quoteJobs, ...billingJobs, ...accountJobs], runtime.services()),
+      () => runDailyJobs([...quoteJobs, ...billingJobs, ...accountJobs, ...mediaJobs], runtime.services()),
     ),
     ...createPublicFunctions(runtime),
     ...createNotificationFunctions(runtime),

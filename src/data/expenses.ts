@@ -9,9 +9,7 @@ import { isMediaOfKind } from '../../core/records/media';
 import { useEngine } from './context';
 import { useHeldFiles, useMedia } from './media';
 import { useRecord, useRecords, useWriter } from './records';
-
-/** Longer than any offer to undo. */
-const RECEIPT_GRACE_MS = 60_000;
+import { UNDO_GRACE_MS } from './sync/media';
 
 /** Newest first. */
 export function useExpenses() {
@@ -39,7 +37,7 @@ export function useExpenseActions() {
     remove(expense: Expense): () => void {
       const { id, receiptKey } = expense;
       writer.remove('expenses', id);
-      if (receiptKey) media.remove(receiptKey, { afterMs: RECEIPT_GRACE_MS });
+      if (receiptKey) media.remove(receiptKey, { afterMs: UNDO_GRACE_MS });
       return () => {
         writer.save('expenses', expense);
         if (receiptKey) media.cancelRemoval(receiptKey);

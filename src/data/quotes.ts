@@ -10,6 +10,7 @@ import { useEngine } from './context';
 import { newId } from './ids';
 import { usePreferences } from './preferences';
 import { useRecord, useRecords } from './records';
+import { UNDO_GRACE_MS } from './sync/media';
 
 export type QuoteChange = Partial<QuoteContent> | ((quote: Quote) => Partial<QuoteContent>);
 
@@ -59,7 +60,10 @@ export function useQuoteActions() {
 
   return useMemo(() => {
     const latest = (id: string) => engine.view('quotes').get(id) as Quote | null;
-    const remove = (id: string) => engine.remove('quotes', id);
+    function remove(id: string): void {
+      for (const key of latest(id)?.photoKeys ?? []) engine.media.remove(key, { afterMs: UNDO_GRACE_MS });
+      engine.remove('quotes', id);
+    }
     function save(quote: Quote, change: Partial<QuoteContent> = {}): Quote {
       const edited = editQuote(quote, change, { vatMode });
       engine.save('quotes', edited);

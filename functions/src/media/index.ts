@@ -3,6 +3,7 @@ import { deleteMedia, getMedia, putMedia } from '../../../core/api/media';
 import { isMediaOfKind } from '../../../core/records/media';
 import { handle } from '../http/handler';
 import { inspectFile } from './inspectFile';
+import { emptyTrash, trashFile } from './trash';
 
 function requireOwnerKey(key: string): void {
   if (isMediaOfKind(key, 'issued')) throw new AppError('forbidden');
@@ -22,8 +23,10 @@ export const mediaHandlers = [
     return { base64: Buffer.from(file.bytes).toString('base64'), type: file.type };
   }),
 
-  handle(deleteMedia, async ({ key }, { media }) => {
+  handle(deleteMedia, async ({ key }, call) => {
     requireOwnerKey(key);
-    await media.delete(key);
+    await trashFile(call, key);
   }),
 ];
+
+export const mediaJobs = [emptyTrash];

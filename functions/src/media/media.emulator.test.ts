@@ -2,8 +2,12 @@ import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { deleteMedia, getMedia, putMedia } from '../../../core/api/media';
+import { DAY_MS } from '../../../core/calendar/days';
 import { LIMITS } from '../../../core/limits';
+import { BLANK_BUSINESS } from '../../../core/records/business';
+import { anExpense, aQuote } from '../../../dev/harness/records';
 import { testAccount } from '../../../dev/harness/testAccount';
+import { emptyTrash } from './trash';
 
 const pdfOf = (size) => Buffer.concat([Buffer.from('%PDF-'), randomBytes(size - 5)]).toString('base64');
 const pngOf = async (width, height) =>
@@ -23,8 +27,27 @@ test('a file at the size limit comes back whole, to its owner alone, and is dele
   expect((await owner.call(getMedia, { key })).base64 === base64).toBe(true);
 
   await owner.call(deleteMedia, { key });
+  owner.clock.now += 30 * DAY_MS;
+  await emptyTrash(owner.services);
   await expect(owner.call(getMedia, { key })).rejects.toThrow('notFound');
   expect(await owner.account.root.collection('mediaChunks').listDocuments()).toEqual([]);
+});
+
+test('a deleted file stays if another phone brings its record back within 30 days', async () => {
+  const { call, clock, media, put, services } = await testAccount();
+  const keys = ['receipt_1', 'photo_1', 'logo_1'];
+  for (const key of keys) {
+    await call(putMedia, { key, base64: pdfOf(50) });
+    await call(deleteMedia, { key });
+  }
+  clock.now += 29 * DAY_MS;
+  await emptyTrash(services);
+  await put('expenses', anExpense({ receiptKey: 'receipt_1' }));
+  await put('quotes', aQuote({ photoKeys: ['photo_0', 'photo_1'] }));
+  await put('business', { ...BLANK_BUSINESS, logoKey: 'logo_1' });
+  clock.now += DAY_MS;
+  await emptyTrash(services);
+  for (const key of keys) expect(await media.get(key), key).not.toBeNull();
 });
 
 test('the type comes from the bytes, and a key is written once', async () => {

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { LIMITS } from '../../../core/limits';
 import { anExpense } from '../../../dev/harness/records';
+import { CACHE_BYTES } from './localFiles';
 import { TestPhone } from './testing/phone';
 import { MemoryServer } from './testing/server';
 
@@ -83,6 +84,23 @@ test('a receipt goes with its expense, unless the deletion loses to an edit from
   phone.setOnline(true);
   await settle();
   expect([...server.media.files.keys()]).toEqual([keys.edited]);
+});
+
+test('past 200 MB the least recently opened files leave the phone, unless the server lacks them', async () => {
+  const large = { ...photo, bytes: new Uint8Array(CACHE_BYTES / 20) };
+  const isOnPhone = (key) => phone.files.has(`owner/${key}`);
+  const [held, reopened, forgotten] = [await add({ hold: true }), await add(), await add()];
+  phone.setOnline(false);
+  for (let count = 0; count < 25; count++) await add({}, large);
+  expect(phone.files.size).toBe(28);
+
+  phone.setOnline(true);
+  await settle();
+  await phone.engine.media.read(reopened);
+  await add();
+  expect([held, reopened, forgotten].map(isOnPhone)).toEqual([true, true, false]);
+  expect(phone.files.size).toBe(22);
+  expect((await Promise.all([phone.engine.media.read(forgotten), settle()]))[0]).toEqual(photo);
 });
 
 test('a file past the limit, or with no room on the phone, is refused', async () => {

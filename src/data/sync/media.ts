@@ -1,17 +1,15 @@
 import { AppError } from '../../../core/api/errors';
 import type { Instant } from '../../../core/calendar/days';
 import { LIMITS } from '../../../core/limits';
-import {
-  isMediaOfKind,
-  mediaKey,
-  type MediaFile,
-  type MediaType,
-  type OwnerMediaKind,
-} from '../../../core/records/media';
+import { isMediaOfKind, mediaKey, type MediaFile, type OwnerMediaKind } from '../../../core/records/media';
 import type { DeviceFiles, MediaStore } from '../../services/platform/types';
+import { LocalFiles } from './localFiles';
 import { Queue, type Job } from './queue';
 import { Signal } from './signal';
 import type { Storage } from './storage';
+
+/** Longer than any offer to undo. */
+export const UNDO_GRACE_MS = 60_000;
 
 export interface Transfer extends Job {
   action: 'upload' | 'delete';
@@ -46,10 +44,12 @@ export class MediaLibrary {
   readonly queue: Queue<Transfer>;
   readonly progress = new Map<string, number>();
   held: HeldFile[] = [];
+  private readonly local: LocalFiles;
   private loading?: Promise<void>;
 
   constructor(private readonly options: MediaOptions) {
-    const { storage } = options;
+    const { uid, storage, deviceFiles } = options;
+    this.local = new LocalFiles(uid, storage, deviceFiles);
     this.queue = new Queue({
       storage,
       folder: 'transfers',
@@ -89,7 +89,7 @@ export class MediaLibrary {
 
   /** An export passes `keep: false`, so that years of files do not fill the phone. */
   readonly read = async (key: string, { keep = true } = {}): Promise<MediaFile> => {
-    const local = await this.readLocal(key);
+    const local = await this.local.read(key);
     if (local) return local;
     const file = await this.options.mediaStore.get(key);
     // The server still has it if the phone has no room.
@@ -101,7 +101,7 @@ export class MediaLibrary {
   readonly remove = (key: string, { afterMs = 0 } = {}): void => {
     if (this.isHeld(key)) {
       this.setHeld(key, null);
-      return void this.forget(key);
+      return void this.local.remove(key);
     }
     this.queue.postpone(key, afterMs);
     this.queue.set({ key, action: 'delete', refusal: null });
@@ -129,23 +129,17 @@ export class MediaLibrary {
     this.changed.emit();
   }
 
-  private async keep(key: string, { bytes, type }: MediaFile) {
-    const { uid, deviceFiles, storage } = this.options;
-    await deviceFiles.write(uid, key, bytes);
-    storage.put(`fileTypes/${key}`, type);
+  /** Never drops a file that the server lacks, nor the logo and signature that a preview needs offline. */
+  private async makeRoom() {
+    await this.load();
+    await this.local.trim(
+      (key) => collectionOfFile(key) !== 'business' && !this.isHeld(key) && !this.queue.jobs.has(key),
+    );
   }
 
-  private async forget(key: string) {
-    const { uid, deviceFiles, storage } = this.options;
-    storage.put(`fileTypes/${key}`, null);
-    await deviceFiles.remove(uid, key);
-  }
-
-  private async readLocal(key: string): Promise<MediaFile | null> {
-    const { uid, deviceFiles, storage } = this.options;
-    const [type] = await storage.get<MediaType>([`fileTypes/${key}`]);
-    const bytes = type && (await deviceFiles.read(uid, key));
-    return type && bytes ? { bytes, type } : null;
+  private async keep(key: string, file: MediaFile) {
+    await this.makeRoom();
+    await this.local.write(key, file);
   }
 
   private async send(key: string) {
@@ -155,9 +149,9 @@ export class MediaLibrary {
     if (action === 'delete') {
       if (await isInUse(key)) return this.cancelRemoval(key);
       await mediaStore.delete(key);
-      if (isStillWanted()) await this.forget(key);
+      if (isStillWanted()) await this.local.remove(key);
     } else {
-      const file = await this.readLocal(key);
+      const file = await this.local.read(key);
       if (file) await this.put(key, file);
     }
     if (isStillWanted()) this.queue.delete(key);

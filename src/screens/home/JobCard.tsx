@@ -7,15 +7,13 @@ import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useJobInput, type JobInput } from '../../data/jobInput';
 import { useMedia } from '../../data/media';
+import { UNDO_GRACE_MS } from '../../data/sync/media';
 import { LIMITS } from '../../../core/limits';
 import { space } from '../../theme';
 import { DescriptionCard } from './DescriptionCard';
 import type { Dictation } from './dictation/useDictation';
 import { PhotoStrip } from './photos/PhotoStrip';
 import type { SitePhotos } from './photos/useSitePhotos';
-
-/** Longer than the offer to undo stays on screen. */
-const KEPT_FOR_UNDO_MS = 15_000;
 
 interface JobCardProps {
   dictation: Dictation;
@@ -36,7 +34,7 @@ export function JobCard({ dictation, photos, locked }: JobCardProps) {
       text: part.text ? '' : text,
       photoKeys: photoKeys.filter((key) => !part.photoKeys.includes(key)),
     }));
-    part.photoKeys.forEach((key) => media.remove(key, { afterMs: KEPT_FOR_UNDO_MS }));
+    part.photoKeys.forEach((key) => media.remove(key, { afterMs: UNDO_GRACE_MS }));
     toast.undo(message, () => {
       part.photoKeys.forEach(media.cancelRemoval);
       change((since) => ({
