@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import { cents, percentOf, shareOf, sumCents, type Cents, type Thousandths } from './amounts';
 
 export const VAT_MODES = ['standard', 'exempt', 'reverseCharge'] as const;
@@ -28,6 +29,10 @@ export interface Totals {
 
 export const lineTotal = (line: Pick<PricedLine, 'qty' | 'unitPrice'>): Cents =>
   shareOf(line.unitPrice, line.qty, 1000);
+
+/** Neither a discount nor the lack of VAT may hide an amount that no record can hold. */
+export const isPastLimit = ({ ht, discount, ttc }: Totals): boolean =>
+  Math.max(ttc, ht + discount) > LIMITS.amountCents;
 
 export function totalsOfRates(rates: RateTotal[], discount: Cents = cents(0)): Totals {
   const ht = sumCents(rates.map(({ base }) => base));

@@ -1,5 +1,6 @@
 import { AppError } from '../api/errors';
 import { LIMITS } from '../limits';
+import { isPastLimit } from '../money/totals';
 import type { Business } from '../records/business';
 import { quoteTermsSchema, type Quote, type QuoteContent } from '../records/quote';
 import { quoteTotals } from './drafts';
@@ -22,8 +23,7 @@ export function editQuote(
   const edited = { ...quote, ...change };
   if (edited.lines.length > LIMITS.quoteLines) throw new AppError('tooManyLines');
   const totals = quoteTotals(edited, business);
-  if (Math.max(totals.ttc, totals.ht + totals.discount) > LIMITS.amountCents)
-    throw new AppError('amountTooLarge');
+  if (isPastLimit(totals)) throw new AppError('amountTooLarge');
   return { ...edited, totals, assumptions: unsettledAssumptions(quote, edited) };
 }
 

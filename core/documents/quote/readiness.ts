@@ -1,5 +1,6 @@
 import type { ErrorCode } from '../../api/errors';
 import { LIMITS } from '../../limits';
+import { isPastLimit } from '../../money/totals';
 import { isPreparedByAi } from '../../quotes/drafts';
 import { missingProfileFields } from '../../records/business';
 import type { QuoteSnapshot } from '../../records/issuedQuote';
@@ -17,7 +18,7 @@ export function obstaclesTo(quote: Quote, snapshot: QuoteSnapshot, wasGenerated 
     tooManyLines: lines.length > LIMITS.quoteLines,
     descriptionNeeded: lines.some(({ description }) => description.trim() === ''),
     priceNeeded: quote.lines.some(({ priceOrigin }) => priceOrigin === 'needed'),
-    amountTooLarge: Math.max(totals.ttc, totals.ht + totals.discount) > LIMITS.amountCents,
+    amountTooLarge: isPastLimit(totals),
     recipientNeeded: recipient === null,
     reviewNeeded: !quote.reviewed && (wasGenerated || isPreparedByAi(quote)),
   } satisfies Partial<Record<ErrorCode, boolean>>;

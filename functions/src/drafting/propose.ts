@@ -2,6 +2,7 @@ import { AppError } from '../../../core/api/errors';
 import type { JobSheet } from '../../../core/drafting/jobSheet';
 import { priceJob } from '../../../core/drafting/priceJob';
 import { LIMITS } from '../../../core/limits';
+import { isPastLimit } from '../../../core/money/totals';
 import { quoteTotals } from '../../../core/quotes/drafts';
 import type { Business } from '../../../core/records/business';
 import { BLANK_RECIPIENT, recipientOf } from '../../../core/records/client';
@@ -53,7 +54,9 @@ export async function propose(job: Job, earlier: JobSheet | null, call: Call, si
 /** Totals a generated quote, and refuses one that the app could not open or save. */
 export function totalled(quote: Quote, business: Business): Quote {
   if (quote.lines.length > LIMITS.quoteLines) throw new AppError('tooManyLines');
-  const checked = quoteSchema.safeParse({ ...quote, totals: quoteTotals(quote, business) });
+  const totals = quoteTotals(quote, business);
+  if (isPastLimit(totals)) throw new AppError('amountTooLarge');
+  const checked = quoteSchema.safeParse({ ...quote, totals });
   if (checked.success) return checked.data;
   const isTooLarge = checked.error.issues.some(({ message }) => message === 'tooLarge');
   throw new AppError(isTooLarge ? 'amountTooLarge' : 'generationFailed', {}, { cause: checked.error });

@@ -1,6 +1,6 @@
 import { AppError } from '../../../core/api/errors';
 import { reviseQuote } from '../../../core/api/reviseQuote';
-import { LIMITS } from '../../../core/limits';
+import { isPastLimit } from '../../../core/money/totals';
 import { quoteTotals } from '../../../core/quotes/drafts';
 import { isLocked } from '../../../core/quotes/states';
 import { handle } from '../http/handler';
@@ -16,7 +16,7 @@ export const revisionHandlers = [
       ]);
       if (isLocked(quote)) throw new AppError('quoteLocked');
       const totals = quoteTotals(content, business);
-      if (totals.ttc > LIMITS.amountCents) throw new AppError('amountTooLarge');
+      if (isPastLimit(totals)) throw new AppError('amountTooLarge');
       transaction.put('quotes', { ...quote, ...content, totals }, lastWrites);
     }),
   ),

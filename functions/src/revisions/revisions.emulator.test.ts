@@ -46,6 +46,9 @@ test('a revision may reach ten million euros, and no more', async () => {
   await expect(revise({ lines: [line(10_000_000), line(0.01)] })).rejects.toMatchObject({
     code: 'amountTooLarge',
   });
+  await expect(revise({ lines: [line(10_000_000), line(1)], discountPercent: 100 })).rejects.toThrow(
+    'amountTooLarge',
+  );
   await expect(revise({ lines: [line(10_000_000)] })).resolves.toBeNull();
 });
 
