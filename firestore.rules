@@ -4,6 +4,11 @@ rules_version = '2';
 // Field lists and lengths mirror core/records; rules/ has the tests that keep them in step.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // Holds nothing but its expiry. A phone that has lost its session asks here whether to erase its copy.
+    match /deletedAccounts/{uid} {
+      allow get;
+    }
+
     match /users/{uid} {
       function isOwner() {
         return request.auth != null && request.auth.uid == uid;
@@ -150,7 +155,28 @@ service cloud.firestore {
             && (data.priceBookKey == null || isText(data.priceBookKey, 120));
         }
 
-        allow create, update: if isOwnersNextRevision(id) && (isTombstone() || isCatalogItem(after()));
+        function isCounted() {
+          let tally = /databases/$(database)/documents/users/$(uid)/tallies/catalogItems;
+          return before().get('deleted', true) == false
+            || (getAfter(tally).data.itemId == id
+              && getAfter(tally).data.count == (exists(tally) ? get(tally).data.count : 0) + 1);
+        }
+
+        allow create, update: if isOwnersNextRevision(id)
+          && (isTombstone() || (isCatalogItem(after()) && isCounted()));
+      }
+
+      // Rules cannot count, so the write that adds or deletes an item also moves this tally by one.
+      match /tallies/catalogItems {
+        function growth() {
+          let item = /databases/$(database)/documents/users/$(uid)/catalogItems/$(after().itemId);
+          return (getAfter(item).data.deleted ? 0 : 1) - (exists(item) && !get(item).data.deleted ? 1 : 0);
+        }
+
+        allow create, update: if isOwner()
+          && changesOnly(['count', 'itemId']) && isId(after().itemId)
+          && after().count == before().get('count', 0) + growth()
+          && after().count <= 5000;
       }
 
       match /expenses/{id} {
@@ -189,7 +215,7 @@ service cloud.firestore {
             && (data.recipient == null || data.recipient is map)
             && data.createdAt is int && isText(data.title, 200) && isLocale(data.locale)
             && (data.vatMode == null || isVatMode(data.vatMode))
-            && isList(data.lines, 300) && data.totals is map && isText(data.transcript, 20000)
+            && isList(data.lines, 300) && isAmount(data.totals.ttc) && isText(data.transcript, 20000)
             && isList(data.photoKeys, 6) && isList(data.photoFindings, 60)
             && isList(data.assumptions, 300) && isList(data.questions, 3) && data.reviewed is bool
             && isText(data.siteAddress, 300)

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { sampleQuote } from '../dev/accounts/samples';
+import { LIMITS } from '../core/limits';
+import { sampleQuote, sampleSubscription } from '../dev/accounts/samples';
 import { button, field } from './support/locators';
 import { expect, test } from './support/test';
 
@@ -49,6 +50,42 @@ test('an edit of a quote that was signed meanwhile is kept as a new draft', asyn
   await button(page, 'Keep as a new draft').click();
   await expect(field(page, 'Title')).toHaveValue('Too late');
   await expect.poll(titlesOn(app)).toEqual(['Bedroom repaint', 'Too late']);
+});
+
+test('an edit that a lapsed plan refused is seen from the Paywall, and leaves at renewal', async ({
+  start,
+  page,
+}) => {
+  const app = await start({ records: { quotes: [sampleQuote()] } });
+  await openDraft(page);
+  await app.setSwitches({ airplaneMode: true });
+  await field(page, 'Title').fill('On the last day');
+  await app.add({ subscription: [sampleSubscription({ status: 'canceled' })] });
+  await app.setSwitches({ airplaneMode: false });
+
+  await expect(button(page, 'Subscribe to Pro')).toBeVisible();
+  await button(page, '1 change was refused').click();
+  await expect(page.getByText('On the last day')).toBeVisible();
+  await expect(page.getByText('leaves as soon as you subscribe again')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Subscribe to Pro').click();
+  await expect.poll(titlesOn(app)).toEqual(['On the last day']);
+});
+
+test('an item for a catalogue that another phone has filled is refused with its cause', async ({
+  start,
+  page,
+}) => {
+  const app = await start();
+  await app.account.ref('tallies', 'catalogItems').set({ count: LIMITS.catalogItems, itemId: 'last' });
+  await page.getByRole('tab', { name: 'More' }).click();
+  await button(page, /^Catalogue/).click();
+  await button(page, 'Add an item').click();
+  await field(page, 'Name').fill('One too many');
+  await field(page, 'Price before tax').fill('1');
+  await button(page, 'Save').click();
+  await button(page, '1 change was refused').click();
+  await expect(page.getByText('The catalogue holds 5,000 items at most.')).toBeVisible();
 });
 
 test('a write whose reply was lost is not repeated after a restart, even over a later edit', async ({

@@ -12,6 +12,7 @@ import {
 import { describe, test } from 'vitest';
 import { COLLECTION_NAMES } from '../core/records/collections';
 import { sampleSubscription } from '../dev/accounts/samples';
+import { firestoreDatabase } from '../src/services/platform/database';
 import { newAccount, OWNER_RECORDS, stored, tombstone } from './testing/accounts';
 
 const LAPSED_PLANS = [
@@ -55,14 +56,20 @@ describe.each(COLLECTION_NAMES)('%s', (name) => {
   });
 
   test(name in OWNER_RECORDS ? 'is edited by its owner' : 'is written only by the server', async () => {
-    const { owner, seed } = await newAccount({ status: 'trialing' });
+    const { owner, seed, uid } = await newAccount({ status: 'trialing' });
     await seed({ [path]: stored(record) });
     const editing = name in OWNER_RECORDS ? assertSucceeds : assertFails;
     const addingOrRemoving = ['catalogItems', 'quotes', 'expenses'].includes(name)
       ? assertSucceeds
       : assertFails;
     await editing(owner.set(path, stored(record, 2)));
-    await addingOrRemoving(owner.set(`${name}/new`, stored({ ...record, id: 'new' })));
+    const added = { id: 'new', rev: 1, record: { ...record, id: 'new' } };
+    const database = firestoreDatabase(owner.db, uid);
+    await addingOrRemoving(
+      database
+        .write(name, added, { deviceId: 'a', writeId: 'w' }, 1)
+        .catch(({ cause }) => Promise.reject(cause)),
+    );
     await addingOrRemoving(owner.set(path, tombstone(record.id, name in OWNER_RECORDS ? 3 : 2)));
   });
 });
@@ -113,4 +120,11 @@ test('media and the server’s own records are closed, to the owner too', async 
     await assertFails(getDoc(doc(owner.db, path)));
     await assertFails(setDoc(doc(owner.db, path), { uid }));
   }
+});
+
+test('anyone who has an account’s id may ask if it was deleted, but nobody lists or writes those notices', async () => {
+  const { owner, signedOut, uid } = await newAccount();
+  await assertSucceeds(getDoc(doc(signedOut.db, 'deletedAccounts', uid)));
+  await assertFails(getDocs(collection(owner.db, 'deletedAccounts')));
+  await assertFails(setDoc(doc(owner.db, 'deletedAccounts', uid), {}));
 });

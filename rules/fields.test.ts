@@ -100,6 +100,13 @@ describe('a quote', () => {
     await assertFails(owner.set(path, withLines(LIMITS.quoteLines + 1)));
     await assertSucceeds(owner.set(path, withLines(LIMITS.quoteLines)));
   });
+
+  test('may total ten million euros, and no more', async () => {
+    const { owner } = await newAccount();
+    const totalling = (ttc) => stored({ ...draft, totals: { ...draft.totals, ttc } }, 2);
+    await assertFails(owner.set(path, totalling(LIMITS.amountCents + 1)));
+    await assertSucceeds(owner.set(path, totalling(LIMITS.amountCents)));
+  });
 });
 
 test('records with every optional field set stay within the rules’ budget of expressions', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '../../core/records/collections';
 import type { ThemeChoice, User } from '../../core/records/user';
 import type { Locale } from '../../core/text/locale';
+import { DELETION_NOTICES, DELETIONS } from '../../functions/src/accounts/deletion';
 import type { ServerServices } from '../../functions/src/services';
 import { emulatorAdmin } from '../functions/admin';
 import { devServerServices } from '../functions/services';
@@ -77,9 +78,13 @@ export async function createAccount(options: AccountOptions = {}): Promise<DevAc
 
 /** Creates those that are missing, so that a deleted one is back at the next start. */
 export async function createTestLogins(): Promise<void> {
-  const { users } = await emulatorAdmin().auth.getUsers(TEST_LOGINS.map(({ email }) => ({ email })));
+  const { auth, db } = emulatorAdmin();
+  const { users } = await auth.getUsers(TEST_LOGINS.map(({ email }) => ({ email })));
   const isMissing = (login: Identity) => !users.some(({ email }) => email === login.email);
   // Usage is monthly, so the account at its limit is put back there at every start.
   const due = TEST_LOGINS.filter((login) => isMissing(login) || login.profile === 'atLimit');
+  // Unlike a real account, a test login comes back under the same id.
+  for (const name of [DELETIONS, DELETION_NOTICES])
+    await Promise.all(due.map(({ sub }) => db.collection(name).doc(sub).delete()));
   await Promise.all(due.map((identity) => createAccount({ identity, profile: identity.profile })));
 }

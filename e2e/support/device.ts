@@ -16,4 +16,6 @@ export const storedKeys = (page: Page) =>
   });
 
 export const wholeAccountCached = (page: Page) =>
-  expect.poll(async () => (await storedKeys(page)).match(/\/cursors\//g)?.length).toBe(COLLECTION_NAMES.length);
+  expect
+    .poll(async () => (await storedKeys(page)).match(/\/cursors\//g)?.length)
+    .toBe(COLLECTION_NAMES.length);

@@ -33,8 +33,12 @@ export const fr = {
     photo: 'Photo de chantier',
     receipt: 'Justificatif',
   },
-  signedMeanwhile:
-    'Ce devis a été signé avant l’arrivée de votre modification. La version signée ne change plus.',
+  refused: {
+    quoteLocked:
+      'Ce devis a été signé avant l’arrivée de votre modification. La version signée ne change plus.',
+    planRequired:
+      'Votre abonnement a pris fin avant l’envoi. Cette modification reste sur ce téléphone et partira dès votre réabonnement.',
+  },
   keepAsDraft: 'Garder en nouveau brouillon',
   discard: {
     action: 'Abandonner',
@@ -85,7 +89,11 @@ export const en: typeof fr = {
     photo: 'Site photo',
     receipt: 'Receipt',
   },
-  signedMeanwhile: 'This quote was signed before your change arrived. The signed version no longer changes.',
+  refused: {
+    quoteLocked: 'This quote was signed before your change arrived. The signed version no longer changes.',
+    planRequired:
+      'Your subscription ended before this was sent. It stays on this phone, and leaves as soon as you subscribe again.',
+  },
   keepAsDraft: 'Keep as a new draft',
   discard: {
     action: 'Discard',

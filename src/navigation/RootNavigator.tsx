@@ -1,7 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { SubscriptionScreen } from '../screens/account/SubscriptionScreen';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
@@ -24,55 +20,40 @@ import { InvoiceScreen } from '../screens/invoices/InvoiceScreen';
 import { InvoicePreviewScreen } from '../screens/invoices/InvoicePreviewScreen';
 import { SendInvoiceScreen } from '../screens/invoices/SendInvoiceScreen';
 import { UnsentWorkScreen } from '../screens/sync/UnsentWorkScreen';
-import { useTheme } from '../theme';
-import { navigationTheme } from '../theme/adapters';
-import type { StackParams } from './routes';
+import { Root, RootStack } from './RootStack';
 import { Tabs } from './Tabs';
-
-const Root = createStackNavigator<StackParams>();
 
 /** With Metro's inline requires, `getComponent` loads a screen's code when it is first opened. */
 export function RootNavigator() {
-  const theme = useTheme();
-  const navigatorTheme = useMemo(() => navigationTheme(theme), [theme]);
-  const reducedMotion = useReducedMotion();
   return (
-    <NavigationContainer theme={navigatorTheme} documentTitle={{ enabled: false }}>
-      <Root.Navigator
-        screenOptions={{
-          headerShown: false,
-          cardStyle: { flex: 1 },
-          animation: reducedMotion ? 'none' : undefined,
-        }}
-      >
-        <Root.Screen name="Tabs" component={Tabs} />
-        <Root.Screen name="Quote" getComponent={() => QuoteScreen} />
-        <Root.Screen name="QuotePreview" getComponent={() => QuotePreviewScreen} />
-        <Root.Screen name="SendQuote" getComponent={() => SendQuoteScreen} />
-        <Root.Screen
-          name="SignQuote"
-          getComponent={() => SignQuoteScreen}
-          options={{ gestureEnabled: false }}
-        />
-        <Root.Screen name="FollowUps" getComponent={() => FollowUpsScreen} />
-        <Root.Screen name="Invoice" getComponent={() => InvoiceScreen} />
-        <Root.Screen name="InvoicePreview" getComponent={() => InvoicePreviewScreen} />
-        <Root.Screen name="SendInvoice" getComponent={() => SendInvoiceScreen} />
-        <Root.Screen name="Activity" getComponent={() => ActivityScreen} />
-        <Root.Screen name="ActivityRecords" getComponent={() => ActivityRecordsScreen} />
-        <Root.Screen name="Client" getComponent={() => ClientScreen} />
-        <Root.Screen name="ClientForm" getComponent={() => ClientFormScreen} />
-        <Root.Screen name="Expense" getComponent={() => ExpenseScreen} />
-        <Root.Screen name="ExpenseExport" getComponent={() => ExpenseExportScreen} />
-        <Root.Screen name="Catalogue" getComponent={() => CatalogueScreen} />
-        <Root.Screen name="CatalogueStarter" getComponent={() => CatalogueStarterScreen} />
-        <Root.Screen name="BusinessProfile" getComponent={() => BusinessProfileScreen} />
-        <Root.Screen name="Branding" getComponent={() => BrandingScreen} />
-        <Root.Screen name="Numbering" getComponent={() => NumberingScreen} />
-        <Root.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
-        <Root.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
-        <Root.Screen name="UnsentWork" getComponent={() => UnsentWorkScreen} />
-      </Root.Navigator>
-    </NavigationContainer>
+    <RootStack>
+      <Root.Screen name="Tabs" component={Tabs} />
+      <Root.Screen name="Quote" getComponent={() => QuoteScreen} />
+      <Root.Screen name="QuotePreview" getComponent={() => QuotePreviewScreen} />
+      <Root.Screen name="SendQuote" getComponent={() => SendQuoteScreen} />
+      <Root.Screen
+        name="SignQuote"
+        getComponent={() => SignQuoteScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Root.Screen name="FollowUps" getComponent={() => FollowUpsScreen} />
+      <Root.Screen name="Invoice" getComponent={() => InvoiceScreen} />
+      <Root.Screen name="InvoicePreview" getComponent={() => InvoicePreviewScreen} />
+      <Root.Screen name="SendInvoice" getComponent={() => SendInvoiceScreen} />
+      <Root.Screen name="Activity" getComponent={() => ActivityScreen} />
+      <Root.Screen name="ActivityRecords" getComponent={() => ActivityRecordsScreen} />
+      <Root.Screen name="Client" getComponent={() => ClientScreen} />
+      <Root.Screen name="ClientForm" getComponent={() => ClientFormScreen} />
+      <Root.Screen name="Expense" getComponent={() => ExpenseScreen} />
+      <Root.Screen name="ExpenseExport" getComponent={() => ExpenseExportScreen} />
+      <Root.Screen name="Catalogue" getComponent={() => CatalogueScreen} />
+      <Root.Screen name="CatalogueStarter" getComponent={() => CatalogueStarterScreen} />
+      <Root.Screen name="BusinessProfile" getComponent={() => BusinessProfileScreen} />
+      <Root.Screen name="Branding" getComponent={() => BrandingScreen} />
+      <Root.Screen name="Numbering" getComponent={() => NumberingScreen} />
+      <Root.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
+      <Root.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+      <Root.Screen name="UnsentWork" getComponent={() => UnsentWorkScreen} />
+    </RootStack>
   );
 }

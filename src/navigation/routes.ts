@@ -43,6 +43,7 @@ export type StackParams = {
   Subscription: { suggested?: Plan } | undefined;
   DeleteAccount: undefined;
   UnsentWork: undefined;
+  Paywall: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

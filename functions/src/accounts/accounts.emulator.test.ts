@@ -56,7 +56,7 @@ test('deleting removes everything of one account and nothing of another', async 
 
   stores.apple.authorizationCodes.add('code');
   await user.call(deleteAccount, { appleAuthorizationCode: 'code' });
-  expect(await tracesOf(user)).toEqual(['deletions']);
+  expect(await tracesOf(user)).toEqual(['deletedAccounts', 'deletions']);
   expect(stores.apple.revokedTokens).toEqual(['refresh-code']);
   expect(await tracesOf(other)).toEqual(before);
 });
@@ -67,19 +67,19 @@ test('a retry succeeds, even though Apple refuses its used code', async () => {
   await expect(user.call(deleteAccount, { appleAuthorizationCode: 'used' })).resolves.toBeNull();
 });
 
-test('the daily job finishes an interrupted deletion, then forgets the account', async () => {
+test('the daily job finishes an interrupted deletion, then keeps only the notice for other phones', async () => {
   const user = await busyAccount();
   vi.spyOn(user.services.db, 'recursiveDelete').mockRejectedValueOnce(new Error('interrupted'));
   await expect(user.call(deleteAccount, WITHOUT_APPLE)).rejects.toMatchObject({ code: 'internal' });
   expect(await tracesOf(user)).toContain('clients');
 
   await finishDeletions(user.services);
-  expect(await tracesOf(user)).toEqual(['deletions']);
+  expect(await tracesOf(user)).toEqual(['deletedAccounts', 'deletions']);
 
   await user.put('clients', sampleClient());
   user.clock.now += DAY_MS;
   await finishDeletions(user.services);
-  expect(await tracesOf(user)).toEqual([]);
+  expect(await tracesOf(user)).toEqual(['deletedAccounts']);
 });
 
 test('another phone cannot bring the account back, and its purchase can be restored to a new one', async () => {
@@ -91,7 +91,7 @@ test('another phone cannot bring the account back, and its purchase can be resto
     () => user.validate(user.proof),
   ])
     await expect(attempt()).rejects.toMatchObject({ code: 'unauthenticated' });
-  expect(await tracesOf(user)).toEqual(['deletions']);
+  expect(await tracesOf(user)).toEqual(['deletedAccounts', 'deletions']);
 
   const returning = await stores.customer();
   expect(await returning.validate(user.proof)).toMatchObject({ status: 'active' });

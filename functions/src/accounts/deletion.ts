@@ -1,20 +1,26 @@
+import { DAY_MS } from '../../../core/calendar/days';
 import { SINGLETON_ID } from '../../../core/records/business';
 import { BUYERS, CLAIMS } from '../billing/claims';
 import type { DailyJob } from '../daily';
+import { MEDIA_TRASH } from '../media/trash';
 import type { ServerServices } from '../services';
 import { Account } from '../store/account';
 import { forEachDocument } from '../store/forEachDocument';
 import { isUserNotFound } from './requireUser';
 
-const DELETIONS = 'deletions';
+export const DELETIONS = 'deletions';
+
+/** Tells the account's other phones to erase their copy. It holds nothing but the account's random id. */
+export const DELETION_NOTICES = 'deletedAccounts';
+const NOTICE_LIFE_MS = 365 * DAY_MS;
 
 /** What an account has outside `users/{uid}`. Each document there names it in `uid`. */
-const SHARED_COLLECTIONS = ['publicLinks', BUYERS, CLAIMS];
+const SHARED_COLLECTIONS = ['publicLinks', BUYERS, CLAIMS, MEDIA_TRASH];
 
 /** Longer than an ID token and the call that it started can last. */
 const LAST_WRITE_MS = 2 * 3_600_000;
 
-async function erase({ db, auth }: ServerServices, uid: string): Promise<void> {
+async function erase({ db, auth, now }: ServerServices, uid: string): Promise<void> {
   const account = new Account(db, uid);
   await auth.deleteUser(uid).catch((error) => isUserNotFound(error) || Promise.reject(error));
   // Without a plan, neither the rules nor the functions let another phone add records.
@@ -22,6 +28,10 @@ async function erase({ db, auth }: ServerServices, uid: string): Promise<void> {
   for (const collection of SHARED_COLLECTIONS)
     await forEachDocument(db.collection(collection).where('uid', '==', uid), ({ ref }) => ref.delete());
   await db.recursiveDelete(account.root);
+  await db
+    .collection(DELETION_NOTICES)
+    .doc(uid)
+    .set({ expiresAt: new Date(now() + NOTICE_LIFE_MS) });
 }
 
 /** Notes the request first, so that the daily job finishes whatever is interrupted. */

@@ -59,7 +59,13 @@ export async function deliver(
   try {
     const reply = await callFor(backend, edit, version.record, stamp);
     if (reply) resultOf(reply);
-    else await backend.database.write(collection, version, stamp);
+    else
+      await backend.database.write(
+        collection,
+        version,
+        stamp,
+        Number(!!version.record) - Number(!!base.record),
+      );
     const change = reply?.changes.find((other) => other.collection === collection && other.id === id);
     const stored = change ? { ...version, record: change.record } : version;
     return { stored, current: stored };

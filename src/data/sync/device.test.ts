@@ -11,7 +11,10 @@ let phone: TestPhone;
 
 async function launch() {
   let report;
-  const sessions = { watch: (listener) => ((report = listener), () => undefined) };
+  const sessions = {
+    watch: (listener) => ((report = listener), () => undefined),
+    end: async () => report(null),
+  };
   const device = new Device({ ...phone.newProcess(), sessions }, nextId, { locale: 'fr', theme: 'system' });
   device.start();
   await settle();
@@ -67,6 +70,16 @@ test('wiping an account leaves no trace of it on the device', async () => {
   ]);
   await Promise.all([device.wipe(user.uid), settle()]);
   expect(JSON.stringify([...phone.rows, ...phone.files])).not.toContain('owner');
+});
+
+test('an account that was deleted elsewhere is wiped, long after its session ended', async () => {
+  await (await launchWithUnsentDraft()).firebaseReports(null);
+  await launch();
+  expect(JSON.stringify([...phone.rows])).toContain('outbox');
+  server.isDeleted = true;
+  server.changed.emit();
+  await settle();
+  expect(JSON.stringify([...phone.rows])).not.toContain('owner');
 });
 
 test('a choice made signed out holds across a restart, then reaches the account and follows it', async () => {

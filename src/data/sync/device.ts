@@ -16,6 +16,8 @@ export class Device {
   engine: SyncEngine | null = null;
 
   private readonly storage: Storage;
+  /** The accounts that have a copy on this phone, each with the end of the watch for its deletion. */
+  private readonly accounts = new Map<string, Unsubscribe>();
   private unfollow?: Unsubscribe;
   private lastStep: Promise<unknown> = Promise.resolve();
 
@@ -31,16 +33,22 @@ export class Device {
   /** The last account opens from the device at once; Firebase confirms or ends its session later. */
   start(): Unsubscribe {
     void this.inTurn(async () => {
-      const [[last]] = await Promise.all([
+      const [[last], uids] = await Promise.all([
         this.storage.get<SignedInUser>(['session']),
+        this.storage.list<string>('accounts'),
         this.preferences.load(),
       ]);
       if (last) await this.switchTo(last);
+      uids.forEach((uid) => this.wipeOnceDeleted(uid));
     });
     const unwatch = this.services.sessions.watch((user) => void this.inTurn(() => this.switchTo(user)));
     return () => {
       unwatch();
-      void this.inTurn(() => this.closeAccount());
+      void this.inTurn(() => {
+        this.accounts.forEach((unwatchAccount) => unwatchAccount());
+        this.accounts.clear();
+        return this.closeAccount();
+      });
     };
   }
 
@@ -50,7 +58,22 @@ export class Device {
       if (this.session.uid === uid) await this.switchTo(null);
       await new Storage(this.services.deviceStore, accountScope(uid)).erase();
       await this.services.deviceFiles.clear(uid);
+      this.accounts.get(uid)?.();
+      this.accounts.delete(uid);
+      this.storage.put(`accounts/${uid}`, null);
+      await this.storage.flush();
     });
+
+  /** Only the server's word will do: a session also ends for reasons that must cost nobody their unsent work. */
+  private wipeOnceDeleted(uid: string) {
+    if (this.accounts.has(uid)) return;
+    const { backendFor, sessions } = this.services;
+    const unwatch = backendFor(uid).database.watchDeletion(
+      () => void sessions.end(uid).finally(() => this.wipe(uid)),
+    );
+    this.accounts.set(uid, unwatch);
+    this.storage.put(`accounts/${uid}`, uid);
+  }
 
   private inTurn(step: () => Promise<void>) {
     const done = this.lastStep.then(step);
@@ -67,6 +90,7 @@ export class Device {
       const backend = this.services.backendFor(user.uid);
       this.engine = new SyncEngine({ ...this.services, uid: user.uid, backend, newId: this.newId });
       this.unfollow = this.preferences.follow(backend.database);
+      this.wipeOnceDeleted(user.uid);
     }
     if (!equal(session, this.session)) this.session = session;
     this.storage.put('session', user);

@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
 import { isLocked } from '../../../core/quotes/states';
+import { BLANK_BUSINESS } from '../../../core/records/business';
 import type { CollectionName } from '../../../core/records/collections';
 import { quoteContentSchema, type Quote, type QuoteContent } from '../../../core/records/quote';
 import type { AnyRecord, Version } from '../../services/platform/types';
@@ -68,7 +69,8 @@ export function resolve({ collection, base, record: mine }: Edit, theirs: AnyRec
 
   const quote = asQuote(collection, mine);
   if (quote) return { action: 'keepBoth', quote };
-  const before: Record<string, unknown> = base.record ?? {};
+  // A phone that has no profile yet starts from the blank one, whose empty fields are not the user's changes.
+  const before: Record<string, unknown> = base.record ?? (collection === 'business' ? BLANK_BUSINESS : {});
   const myChanges = Object.entries(mine).filter(([field, value]) => !equal(value, before[field]));
   return { action: 'send', record: { ...theirs, ...Object.fromEntries(myChanges) } };
 }

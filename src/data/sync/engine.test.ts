@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { BLANK_BUSINESS } from '../../../core/records/business';
 import { recipientOf } from '../../../core/records/client';
 import { aClient, anExpense, aQuote } from '../../../dev/harness/records';
 import { TestPhone } from './testing/phone';
@@ -144,6 +145,14 @@ describe('when the server has moved on', () => {
     expect(server.list('quotes')).toMatchObject([{ title: 'mine', number: 'Q-2027-0001', status: 'viewed' }]);
   });
 
+  test('a phone that had no profile yet does not blank the one filled in elsewhere', async () => {
+    await whileOffline(() => {
+      phone.engine.save('business', { ...BLANK_BUSINESS, template: 'C' });
+      server.put('business', 'current', { ...BLANK_BUSINESS, name: 'Atelier Bleu' });
+    });
+    expect(server.list('business')).toMatchObject([{ name: 'Atelier Bleu', template: 'C' }]);
+  });
+
   test('an edit wins over a deletion, in either order', async () => {
     await whileOffline(async () => {
       await type('mine');
@@ -180,7 +189,7 @@ describe('a refusal', () => {
     await type('lapsed');
     await settle();
     const { unsent } = phone.engine;
-    expect(unsent.reasonFor(unsent.items()[0].refusal)).toBe('planRequired');
+    expect(unsent.reasonFor(unsent.items()[0], unsent.items()[0].refusal)).toBe('planRequired');
     expect(await phone.engine.read('quotes', 'q')).toMatchObject({ title: 'lapsed' });
 
     server.hasPlan = true;

@@ -82,9 +82,12 @@ export class UnsentWork {
     return this.counted.status;
   };
 
-  /** The rules give no reason, but the phone knows when the plan has lapsed. */
-  readonly reasonFor = ({ code }: Refusal): Refusal['code'] =>
-    code === 'forbidden' && !this.isEntitled() ? 'planRequired' : code;
+  /** The rules give no reason, but the phone knows when the plan has lapsed, and what else they refuse. */
+  readonly reasonFor = (item: UnsentItem, { code }: Refusal): Refusal['code'] => {
+    if (code !== 'forbidden') return code;
+    if (!this.isEntitled()) return 'planRequired';
+    return isEdit(item) && item.collection === 'catalogItems' && !item.base.record ? 'catalogueFull' : code;
+  };
 
   readonly retry = (item: UnsentItem): void => this.queueOf(item).retry(item.key);
 

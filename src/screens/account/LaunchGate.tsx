@@ -4,9 +4,9 @@ import { useAccess } from '../../data/access';
 import { useRegistration } from '../../data/account';
 import { usePendingDeletion } from '../../data/deletion';
 import { useSession } from '../../data/session';
+import { PaywallNavigator } from '../../navigation/PaywallNavigator';
 import { OnboardingGate } from '../business/OnboardingGate';
 import { DeletingScreen } from './DeletingScreen';
-import { PaywallScreen } from './PaywallScreen';
 import { PlanUnknownScreen } from './PlanUnknownScreen';
 import { SignInScreen } from './SignInScreen';
 import { Splash } from './Splash';
@@ -27,7 +27,7 @@ function PlanGate({ children }: { children: ReactNode }) {
   return (
     <Decided>
       {access === 'granted' && (hasSeenPaywall ? <OnboardingGate>{children}</OnboardingGate> : children)}
-      {access === 'refused' && <PaywallScreen />}
+      {access === 'refused' && <PaywallNavigator />}
       {access === 'unreachable' && <PlanUnknownScreen />}
     </Decided>
   );

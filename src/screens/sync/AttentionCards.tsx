@@ -17,6 +17,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { space } from '../../theme';
 import { useDescription } from './useDescription';
 
+/** From the Paywall, neither a quote nor the plans screen can be opened. */
+const useIsBehindPaywall = () => useAppNavigation().getState().routeNames.includes('Paywall');
+
 function AttentionCard({
   message,
   children,
@@ -39,7 +42,8 @@ export function RefusalCard({ item, refusal }: { item: UnsentItem; refusal: Refu
   const describe = useDescription();
   const promptUpgrade = useUpgradePrompt();
   const { retry, discard, keepAsDraft, reasonFor } = useUnsentWork();
-  const reason = reasonFor(refusal);
+  const isBehindPaywall = useIsBehindPaywall();
+  const reason = reasonFor(item, refusal);
   const isQuoteEdit = isEdit(item) && item.collection === 'quotes' && !!item.record && !!item.base.record;
 
   function openAsDraft() {
@@ -56,12 +60,14 @@ export function RefusalCard({ item, refusal }: { item: UnsentItem; refusal: Refu
   return (
     <AttentionCard
       {...describe(item)}
-      message={t(reason === 'quoteLocked' ? 'sync.signedMeanwhile' : `errors.${reason}`)}
+      message={t(
+        reason === 'quoteLocked' || reason === 'planRequired' ? `sync.refused.${reason}` : `errors.${reason}`,
+      )}
     >
-      {isQuoteEdit && (
+      {isQuoteEdit && !isBehindPaywall && (
         <Button compact icon="content-copy" label={t('sync.keepAsDraft')} onPress={openAsDraft} />
       )}
-      {reason === 'limitReached' && (
+      {reason === 'limitReached' && !isBehindPaywall && (
         <Button
           compact
           label={t('common.upgrade.seePlans')}
@@ -81,6 +87,7 @@ export function ConflictCard({ copyId, originalId }: ConflictCopy) {
   const navigation = useAppNavigation();
   const { dismissConflictCopy } = useUnsentWork();
   const { quote } = useQuote(copyId);
+  const isBehindPaywall = useIsBehindPaywall();
   const open = (quoteId: string) => () => navigation.push('Quote', { quoteId });
   return (
     <AttentionCard
@@ -89,10 +96,12 @@ export function ConflictCard({ copyId, originalId }: ConflictCopy) {
       subtitle={t('sync.kind.quotes')}
       message={t('sync.conflict.message')}
     >
-      <Stack row gap="sm">
-        <Button compact grow variant="tonal" label={t('sync.conflict.mine')} onPress={open(copyId)} />
-        <Button compact grow variant="tonal" label={t('sync.conflict.theirs')} onPress={open(originalId)} />
-      </Stack>
+      {!isBehindPaywall && (
+        <Stack row gap="sm">
+          <Button compact grow variant="tonal" label={t('sync.conflict.mine')} onPress={open(copyId)} />
+          <Button compact grow variant="tonal" label={t('sync.conflict.theirs')} onPress={open(originalId)} />
+        </Stack>
+      )}
       <Button
         compact
         variant="secondary"

@@ -4,6 +4,7 @@ import {
   deleteField,
   doc,
   FieldPath,
+  increment,
   limit,
   onSnapshot,
   orderBy,
@@ -96,7 +97,7 @@ export function firestoreDatabase(firestore: Firestore, uid: string): Database {
         return { ...decode(name, snapshot), lastWrites: snapshot.get('lastWrites') ?? {} };
       }),
 
-    write: (name, version, { deviceId, writeId }) =>
+    write: (name, version, { deviceId, writeId }, growth = 0) =>
       request(async (transaction) => {
         const fields = encode(name, version);
         transaction.set(
@@ -104,6 +105,12 @@ export function firestoreDatabase(firestore: Firestore, uid: string): Database {
           { ...fields, lastWrites: { [deviceId]: writeId } },
           { mergeFields: [...Object.keys(fields), new FieldPath('lastWrites', deviceId)] },
         );
+        if (name === 'catalogItems' && growth !== 0)
+          transaction.set(
+            doc(user, 'tallies', name),
+            { count: increment(growth), itemId: version.id },
+            { merge: true },
+          );
       }),
 
     watchPreferences: (watcher) =>
@@ -118,5 +125,8 @@ export function firestoreDatabase(firestore: Firestore, uid: string): Database {
 
     writePreferences: (preferences) =>
       request(async (transaction) => void transaction.update(user, preferences)),
+
+    watchDeletion: (onDeleted) =>
+      onSnapshot(doc(firestore, 'deletedAccounts', uid), (notice) => notice.exists() && onDeleted()),
   };
 }

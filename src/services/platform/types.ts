@@ -15,6 +15,8 @@ export interface SignedInUser {
 export interface Sessions {
   /** Silent until Firebase has restored its session, which can take long on a poor network. */
   watch(listener: (user: SignedInUser | null) => void): Unsubscribe;
+  /** Signs out, if the session is this account's. */
+  end(uid: string): Promise<void>;
 }
 
 export interface Connectivity {
@@ -71,11 +73,13 @@ export interface Watcher<Value> {
 export interface Database {
   watch(collection: CollectionName, since: Instant, watcher: Watcher<ChangePage>): Unsubscribe;
   read(collection: CollectionName, id: string): Promise<Version & { lastWrites: Record<string, string> }>;
-  /** Succeeds only if `version.rev` follows the stored revision. */
-  write(collection: CollectionName, version: Version, stamp: WriteStamp): Promise<void>;
+  /** Succeeds only if `version.rev` follows the stored revision. `growth` is 1 if it adds a record, -1 if it deletes one. */
+  write(collection: CollectionName, version: Version, stamp: WriteStamp, growth?: number): Promise<void>;
   /** Silent until the server has created the user's record. */
   watchPreferences(watcher: Watcher<Preferences>): Unsubscribe;
   writePreferences(preferences: Partial<Preferences>): Promise<void>;
+  /** Works without a session. */
+  watchDeletion(onDeleted: () => void): Unsubscribe;
 }
 
 export type ProgressListener = (fraction: number) => void;

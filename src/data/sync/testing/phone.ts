@@ -140,6 +140,8 @@ export class TestPhone {
         watchPreferences: ({ next }) =>
           server.changed.subscribe(() => server.preferences && next(server.preferences)),
         writePreferences: (choice) => request(() => server.setPreferences(choice)),
+        watchDeletion: (onDeleted) =>
+          server.changed.subscribe(() => server.isDeleted && process.alive && onDeleted()),
       },
       call: ((endpoint, input, { requestId }) => {
         this.requestIds.push(requestId);

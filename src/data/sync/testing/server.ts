@@ -25,6 +25,7 @@ export class MemoryServer {
   readonly log: (Stored & WriteStamp)[] = [];
   preferences: Preferences | null = null;
   hasPlan = true;
+  isDeleted = false;
   clientLimit = Infinity;
   reads = 0;
   /** How long before its commit a write is stamped. */
