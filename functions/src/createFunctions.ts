@@ -5,6 +5,7 @@ import { accountJobs } from './accounts';
 import { billingJobs } from './billing';
 import { createNotificationFunctions } from './billing/notifications';
 import { runDailyJobs } from './daily';
+import { draftingJobs } from './drafting';
 import { HANDLERS } from './handlers';
 import { CALL_TIMEOUT_SECONDS } from './http/once';
 import { serveCalls } from './http/serveCalls';
@@ -45,7 +46,11 @@ export function createFunctions(
         timeoutSeconds: 1800,
         retryCount: 3,
       },
-      () => runDailyJobs([...quoteJobs, ...billingJobs, ...accountJobs, ...mediaJobs], runtime.services()),
+      () =>
+        runDailyJobs(
+          [...quoteJobs, ...billingJobs, ...accountJobs, ...mediaJobs, ...draftingJobs],
+          runtime.services(),
+        ),
     ),
     ...createPublicFunctions(runtime),
     ...createNotificationFunctions(runtime),

@@ -12,6 +12,9 @@ const POLL_MS = 200;
 const MOST_POLLS = 300;
 const KEPT_DAYS = 7;
 
+/** When Firestore may drop what is kept of this call under `requests`. */
+export const expiryOf = ({ now }: Call): Date => new Date(now + KEPT_DAYS * DAY_MS);
+
 interface StoredRequest {
   startedAt: Instant;
   outcome?: { json: string; touched: Pick<RecordChange, 'collection' | 'id'>[] };
@@ -33,7 +36,7 @@ async function replay(
 export async function once(name: string, call: Call, work: () => Promise<unknown>): Promise<unknown> {
   const { account, services } = call;
   const ref = account.ref('requests', `${name}_${call.requestId}`);
-  const claim = () => ({ startedAt: services.now(), expiresAt: new Date(call.now + KEPT_DAYS * DAY_MS) });
+  const claim = () => ({ startedAt: services.now(), expiresAt: expiryOf(call) });
 
   for (let poll = 0; !(await wins(ref.create(claim()))); poll++) {
     const document = await ref.get();

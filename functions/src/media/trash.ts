@@ -7,14 +7,15 @@ import { Account } from '../store/account';
 import { forEachDocument } from '../store/forEachDocument';
 
 export const MEDIA_TRASH = 'mediaTrash';
-const KEPT_DAYS = 30;
+/** How long another phone's offline edit has to bring a deleted record back whole. */
+export const TRASH_MS = 30 * DAY_MS;
 
-/** The file stays readable meanwhile: another phone's offline edit may yet bring back the record that it was for. */
+/** The file stays readable until the trash is emptied. */
 export async function trashFile({ account: { uid }, now, services }: Call, key: string): Promise<void> {
   await services.db
     .collection(MEDIA_TRASH)
     .doc(`${uid}_${key}`)
-    .set({ uid, key, dueAt: now + KEPT_DAYS * DAY_MS });
+    .set({ uid, key, dueAt: now + TRASH_MS });
 }
 
 async function isInUse(account: Account, key: string): Promise<boolean> {

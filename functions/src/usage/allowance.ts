@@ -3,6 +3,7 @@ import { monthOf } from '../../../core/calendar/days';
 import { hasRoom, type Allowance } from '../../../core/plans/plans';
 import type { Usage } from '../../../core/records/subscription';
 import type { Call } from '../http/handler';
+import { expiryOf } from '../http/once';
 import type { Transaction } from '../store/transaction';
 import { keepPace } from './pace';
 
@@ -17,21 +18,30 @@ export async function withAllowance<Result>(
   allowance: Exclude<Allowance, 'clients'>,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const id = monthOf(call.today);
-  const usageIn = async (transaction: Transaction): Promise<Usage> =>
+  const usageIn = async (transaction: Transaction, id: string): Promise<Usage> =>
     (await transaction.get('usage', id)) ?? { id, aiQuotes: 0, receiptScans: 0 };
+  // A call that the platform killed gives nothing back, so its retry takes the unit over.
+  const reservation = call.account.ref('requests', `${allowance}_${call.requestId}`);
 
-  await call.account.transact(async (transaction) => {
-    const [usage] = await Promise.all([usageIn(transaction), keepPace(transaction, call, 'reads')]);
+  const month = await call.account.transact(async (transaction) => {
+    const [usage, earlier] = await Promise.all([
+      usageIn(transaction, monthOf(call.today)),
+      transaction.read<{ month: string }>(reservation),
+      keepPace(transaction, call, 'reads'),
+    ]);
+    if (earlier) return earlier.month;
     requireRoom(call, allowance, usage[allowance]);
     transaction.put('usage', { ...usage, [allowance]: usage[allowance] + 1 });
+    transaction.write(reservation, { month: usage.id, expiresAt: expiryOf(call) });
+    return usage.id;
   });
   try {
     return await work();
   } catch (error) {
     await call.account.transact(async (transaction) => {
-      const usage = await usageIn(transaction);
+      const usage = await usageIn(transaction, month);
       transaction.put('usage', { ...usage, [allowance]: Math.max(0, usage[allowance] - 1) });
+      transaction.write(reservation, null);
     });
     throw error;
   }

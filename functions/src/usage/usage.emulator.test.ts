@@ -22,8 +22,8 @@ async function accountThatUsed(aiQuotes, plan = 'essential') {
   await user.put('usage', { id: '2027-01', aiQuotes, receiptScans: 0 });
   return {
     clock: user.clock,
-    generate: (fails = false) =>
-      runCall(spend, user.uid, { requestId: randomUUID(), input: fails }, user.services),
+    generate: (fails = false, requestId = randomUUID(), handler = spend) =>
+      runCall(handler, user.uid, { requestId, input: fails }, user.services),
     used: async () => (await user.account.get('usage', '2027-01')).aiQuotes,
   };
 }
@@ -40,6 +40,17 @@ test('a failure is free', async () => {
   const { generate, used } = await accountThatUsed(29);
   expect((await generate(true)).error.code).toBe('notAJob');
   expect(await used()).toBe(29);
+});
+
+test('the retry of a killed call pays nothing more, even for the last unit', async () => {
+  const { generate, used } = await accountThatUsed(29);
+  const killed = handle(spend.endpoint, (_, call) =>
+    withAllowance(call, 'aiQuotes', () => new Promise(() => {})),
+  );
+  void generate(false, 'request', killed);
+  await expect.poll(used, { timeout: 20_000 }).toBe(30);
+  expect((await generate(false, 'request')).result).toBe('done');
+  expect(await used()).toBe(30);
 });
 
 test('the allowance comes back at midnight in Paris', async () => {
