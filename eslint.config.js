@@ -1,6 +1,7 @@
 const { builtinModules } = require('node:module');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const hermes = require('./eslint.hermes');
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', '**/testing.ts'];
 
@@ -78,6 +79,12 @@ module.exports = defineConfig([
   forbidImports(['functions/**/*.ts'], noApp),
   forbidImports(['core/**'], noServer, noApp, noPlatform),
 
+  {
+    files: ['index.ts', '{core,modules,src}/**'],
+    ignores: TESTS,
+    plugins: { hermes },
+    rules: { 'hermes/supported': 'error' },
+  },
   {
     files: ['core/**'],
     ignores: TESTS,
