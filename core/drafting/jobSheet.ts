@@ -63,6 +63,8 @@ export interface Task {
   scope: Scope;
   /** An old one is taken out first. */
   replaces: boolean;
+  /** A step that the price book counts in the task before it. It is a line only if the catalogue prices both. */
+  isPart: boolean;
   /** Said in the plural, so that with no number the count is worth asking. */
   isSeveral: boolean;
   /** Added together. With none, pricing assumes a usual size and may ask. */
@@ -104,6 +106,7 @@ export const blankTask = (): Task => ({
   place: '',
   scope: 'supplyAndFit',
   replaces: false,
+  isPart: false,
   isSeveral: false,
   measures: [],
   price: null,

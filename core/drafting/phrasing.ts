@@ -3,7 +3,7 @@ import type { Locale } from '../text/locale';
 
 const fr = {
   perPair: 'la paire',
-  clientSupplied: 'fourniture par le client',
+  fitting: 'pose',
   including: (list: string) => `, y compris ${list}`,
   listing: (list: string) => `\u00a0: ${list}`,
   and: ' et ',
@@ -24,6 +24,7 @@ const fr = {
   askLength: (work: string) => `${work}\u00a0: quelle longueur, en mètres\u00a0?`,
   askVolume: (work: string) => `${work}\u00a0: quel volume, ou quelles dimensions\u00a0?`,
   askCount: (work: string) => `${work}\u00a0: combien faut-il en compter\u00a0?`,
+  askExtent: (work: string) => `${work}\u00a0: quelle quantité (nombre, longueur ou surface)\u00a0?`,
   askTime: (work: string) => `${work}\u00a0: combien de temps, en heures ou en jours\u00a0?`,
   askHeight: (work: string) => `${work}\u00a0: quelle hauteur, en mètres\u00a0?`,
   askCondition: 'Sur cette photo, dans quel état est le support\u00a0?',
@@ -39,7 +40,7 @@ const fr = {
 
 const en: typeof fr = {
   perPair: 'per pair',
-  clientSupplied: 'supplied by the client',
+  fitting: 'installation',
   including: (list) => `, including ${list}`,
   listing: (list) => `: ${list}`,
   and: ' and ',
@@ -59,6 +60,7 @@ const en: typeof fr = {
   askLength: (work) => `${work}: what length, in metres?`,
   askVolume: (work) => `${work}: what volume, or what dimensions?`,
   askCount: (work) => `${work}: how many?`,
+  askExtent: (work) => `${work}: how much of it (number, length or area)?`,
   askTime: (work) => `${work}: how many hours or days?`,
   askHeight: (work) => `${work}: what height, in metres?`,
   askCondition: 'In this photo, what condition is the surface in?',

@@ -78,6 +78,10 @@ function isPaidByNeighbour(
   const own = costings[position];
   if (!own?.work || own.task.price) return false;
   const { work, task } = own;
+  let whole = position;
+  while (costings[whole]?.task.isPart) whole -= 1;
+  if (task.isPart && (!entries[position] || !entries[whole] || entries[position] === entries[whole]))
+    return true;
   return [-2, -1, 1, 2].some((offset) => {
     const [neighbour, entry] = [costings[position + offset], entries[position + offset]];
     if (!neighbour || !entry || neighbour.task.price || neighbour.work === work || entry.item.priceBookKey)

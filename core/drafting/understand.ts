@@ -31,7 +31,8 @@ function measureOf(task: Task, locale: Locale): string {
 /** The tasks and measures in a text so far: cheap enough to run while the user talks or types. */
 export function understand(text: string, locale: Locale): UnderstoodTask[] {
   return readText(text, locale, [])
-    .tasks.filter(
+    .tasks.filter(({ isPart }) => !isPart)
+    .filter(
       ({ scope, sourceWords }, index, tasks) =>
         scope !== 'supplyOnly' ||
         ![tasks[index - 1], tasks[index + 1]].some((other) => other?.sourceWords === sourceWords),

@@ -14,6 +14,18 @@ export const PLAIN_ACTIONS: ReadonlySet<string> = new Set([
   'connect',
 ]);
 
+export const WAYS_OF_FITTING: ReadonlySet<string> = new Set([
+  'plant',
+  'craft',
+  'cut',
+  'dig',
+  'blow',
+  'spray',
+  'clad',
+  'rebuild',
+  'plaster',
+]);
+
 /** What work is done on. Naming one asks for nothing by itself. */
 export const SURFACES: ReadonlySet<string> = new Set([
   'wall',
@@ -26,48 +38,67 @@ export const SURFACES: ReadonlySet<string> = new Set([
   'slope',
 ]);
 
+/** Actions whose noun is also their result, which can be removed or repaired: « piquer l'enduit ». */
+export const COATINGS: ReadonlySet<string> = new Set([
+  'skim',
+  'waterproof',
+  'insulate',
+  'paint',
+  'stain',
+  'varnish',
+]);
+
+export const FAULTS = ['broken', 'faulty', 'leaking', 'leak'];
+
 /** The words that every trade uses. The idea `named` marks a thing whose own name is worth printing. */
 export const BUILDING_WORDS: Vocabulary = {
   actions: {
     want: [
-      'faut|faudra|faudrait|falloir|veut|veulent|voudrait|voudraient|voudrais|voudrions|souhaiter|souhaiterais|souhaiterions|aimerait|aimerais|aimerions|aimeraient|besoin|prévoir|prévois|prévoit|chiffrer|compter|mettre|faire|passer|demander|devis pour|partir sur|part sur|pars sur|appliquer|application|finir|terminer|refermer|fermer',
+      'faut|faudra|faudrait|falloir|veut|veulent|voudrait|voudraient|voudrais|voudrions|souhaiter|souhaiterais|souhaiterions|aimerait|aimerais|aimerions|aimeraient|besoin|prévoir|prévois|prévoit|chiffrer|compter|mettre|faire|passer|demander|devis pour|partir sur|part sur|pars sur|appliquer|application|finir|terminer|refermer en|amener|apporter|apport',
       'want|need|would like|d like|require|allow|allow for|quote for|price for|price up|put|do|get|give|go with|go for|looking for|apply|finish|use|sort|sort out',
     ],
-    take: ['', 'take|taken|pull|come'],
+    take: ['', 'take|taken|pull'],
     fit: [
-      'poser|pose|reposer|repose|installer|installation|instal|install|mise en place|mettre en place|ajouter|ajout|rajouter|rajout|remettre|tirer|tirage|dérouler|équiper|implanter|encastrer|coller|intégrer|étaler|mise en œuvre',
-      'fit|install|installation|lay|laid|relay|put in|put down|add|run in|run a|run new|refit|roll out|go in|go down|stick|spread',
+      'poser|pose|reposer|repose|installer|installation|instal|install|mise en place|mettre en place|ajouter|ajout|rajouter|rajout|remettre|tirer|tirage|dérouler|équiper|implanter|encastrer|coller|intégrer|étaler|mise en œuvre|pose + mes|pose et mes|pose + mise en service|pose et mise en service|remise en place|remettre en place',
+      'fit|install|installation|lay|laid|relay|put in|put down|add|run in|run a|run new|refit|roll out|go down|stick|spread|fit and commission|install and commission|install + commission|installation and commissioning|fitting and commissioning|going in',
     ],
     supply: ['fournir|fourniture|fourn|livrer', 'supply|provide|deliver'],
     'fit supply': [
       'fourniture et pose|fournir et poser|fourni posé|fournie posée|fourni et posé|fournie et posée|fournis et pose|fourniture pose|fourniture + pose|fourniture et installation|f+p|f&p|f/p|fp|f et p',
-      'supply and fit|supply & fit|supply + fit|supply and install|supply & install|supply and installation|supply and lay|supply & lay|supply + lay|supply and hang|supply and fix|supplied and fitted|supplied & fitted|supplied + fitted|supplied and laid|supplied + laid|supplied and installed|s+f|s&f|s/f|s+l|s&i',
+      'supply and fit|supply & fit|supply + fit|supply and install|supply & install|supply and installation|supply and lay|supply & lay|supply + lay|supply and hang|supply and fix|supplied and fitted|supplied & fitted|supplied + fitted|supplied and laid|supplied + laid|supplied and installed|s+f|s&f|s/f|s+l|s&i|supply + fix|supply + hang|supplied and fixed|made and fitted|make and fit|supplied and applied|supply and apply|supply and erect',
     ],
     replace: [
       'remplacer|remplacement|changer|changement|rempl|remplt|rplt|remp|chgt|chgmt|échanger|échange|renouveler|transformer|transformation',
       'replace|replacement|change|swap|swap out|renew|upgrade|switch out|convert|repl|change over',
     ],
     redo: [
-      'refaire|réfection|rénover|rénovation|réno|remettre à neuf|remise à neuf|moderniser|recouvrir|réhabiliter',
+      'refaire|réfection|rénover|rénovation|réno|remettre à neuf|remise à neuf|moderniser|recouvrir|réhabiliter|couvrir',
       'redo|redone|re-do|renovate|renovation|refurbish|refurb|refurbishment|do up|revamp|recover|re-cover',
     ],
     build: [
-      'créer|création|construire|construction|réaliser|réalisation|fabriquer|fabrication|bâtir|édifier|élever|couler|coulage|aménager|aménagement|façonner|confectionner|confection|maçonner',
+      'créer|création|construire|construction|réaliser|réalisation|fabriquer|fabrication|bâtir|édifier|élever|couler|coulage|aménager|aménagement|façonner|confectionner|confection|maçonner|élévation|pose et fabrication',
       'build|built|create|construct|construction|make|form|erect|pour|cast|fabricate|make up',
     ],
-    hang: ['accrocher|accrochage|fixer|fixation|suspendre', 'hang|hung|mount|wall-mount|put up|fix up'],
+    hang: [
+      'accrocher|accrochage|fixer|fixation|suspendre',
+      'hang|hung|mount|wall-mount|put up|fix up|fix them to|fix it to|fix to|screw to|anchor',
+    ],
     assemble: ['monter|montage|assembler|assemblage', 'assemble|assembly|put together'],
     connect: [
-      'raccorder|raccordement|brancher|branchement|alimenter|câbler|rebrancher',
-      'connect|connection|plumb in|wire in|wire up|hook up|reconnect',
+      'raccorder|raccordement|brancher|branchement|alimenter|câbler|rebrancher|piquage sur|repiquage sur|se piquer sur|me repique sur|repiquer sur',
+      'connect|connection|plumb in|wire in|wire up|hook up|reconnect|tee off|tee into|spur off',
     ],
     remove: [
-      'déposer|dépose|enlever|enlèvement|retirer|retrait|démonter|démontage|arracher|arrachage|virer|supprimer|suppression|décoller|décollage|décollement|casser|démolir|démolition|démol|dégager|ôter|faire sauter|faire tomber|péter|détruire|piquer|piquage|piocher|piochage|décroûter|décroûtage|curer|curage',
-      'remove|removal|take out|take up|take off|take down|taken out|taken up|taken off|taken down|rip|rip out|rip up|rip off|strip|strip out|strip off|lift|pull up|pull out|pull down|tear out|tear down|knock down|knock out|demolish|demolition|dismantle|break up|break out|get rid of|hack off|hack|chip off|come out|come off|come up|steam off|disconnect|uplift|grub out|grub up|dig up',
+      'déposer|dépose|enlever|enlèvement|retirer|retrait|démonter|démontage|arracher|arrachage|virer|supprimer|suppression|décoller|décollage|décollement|casser|démolir|démolition|démol|dégager|ôter|faire sauter|faire tomber|péter|détruire|piocher|piochage|décroûter|décroûtage|neutraliser|neutralisation|sortir l’ancien|sortir l’ancienne|désinstaller|aspirer|débrancher|bazarder|mettre à nu|piquer|piquage',
+      'remove|removal|take out|take up|take off|take down|taken out|taken up|taken off|taken down|rip|rip out|rip up|rip off|strip|strip out|strip off|lift|pull up|pull out|pull down|tear out|tear down|knock down|knock out|demolish|demolition|dismantle|break up|break out|get rid of|hack off|hack|chip off|come out|come off|come up|steam off|disconnect|uplift|grub out|grub up|dig up|bag up|decommission|suck out|vacuum out|smash out|knock off the|chisel off|cap off|cut away|scrape up|take away the old|ditch',
+    ],
+    'remove superseded': [
+      'à la place du|à la place de|à la place des|à la place d|en remplacement du|en remplacement de|en remplacement des|en remplacement d',
+      'in place of',
     ],
     repair: [
       'réparer|réparation|répar|dépanner|dépannage|reprendre|reprise|remettre en état|remise en état|restaurer|restauration|refixer|recoller|resceller|rescellement|consolider|redresser|rafistoler|colmater|retaper',
-      'repair|mend|fix|patch|patch up|make good|restore|restoration|refix|rebed|re-bed|reset|resecure|secure|straighten|overhaul|reinstate',
+      'repair|mend|fix|patch|patch up|restore|restoration|refix|rebed|re-bed|reset|resecure|secure|straighten|overhaul|reinstate',
     ],
     rebuild: [
       'remonter|remontage|reconstruire|reconstruction|rebâtir',
@@ -76,7 +107,7 @@ export const BUILDING_WORDS: Vocabulary = {
     strengthen: ['renforcer|renforcement|renfort|moiser|moisage', 'strengthen|reinforce|sister'],
     move: ['déplacer|décaler|déporter|bouger|déménager', 'move|relocate|shift|reposition|resite|reroute'],
     clean: [
-      'nettoyer|nettoyage|nett|laver|lavage|décrasser|brosser|brossage|dégraisser|dégriser|dégrisage',
+      'nettoyer|nettoyage|nett|laver|lavage|décrasser|brosser|brossage|dégraisser|dégriser|dégrisage|dégraissage',
       'clean|clean out|clean down|wash|scrub|brush off|brush down',
     ],
     'clean pressure': [
@@ -106,15 +137,16 @@ export const BUILDING_WORDS: Vocabulary = {
     ],
   },
   things: {
-    wall: ['mur|pan de mur|murs intérieurs', 'wall|feature wall'],
+    wall: ['mur|pan de mur|murs intérieurs|maçonnerie|soubassement', 'wall|feature wall|masonry'],
     ceiling: ['plafond|plaf|plfd|plafd', 'ceiling|clg|ceil|the sealing'],
     floor: ['sol|par terre|revêtement de sol', 'floor|flr|flooring|floor covering|subfloor'],
     roof: ['toit|toiture|couverture', 'roof|roofing|roof covering|rooves'],
     facade: [
-      'façade|pignon|mur extérieur|murs ext|soubassement',
+      'façade|pignon|mur extérieur|murs ext',
       'facade|gable|gable end|gable wall|outside wall|exterior wall|external wall|frontage|front of the house|outside of the house',
     ],
-    terrace: ['terrasse|plage de piscine|tour de piscine|patio', 'terrace|patio|pool surround'],
+    terrace: ['terrasse|plage de piscine|tour de piscine|patio', 'terrace|pool surround'],
+    'terrace paving': ['', 'patio'],
     path: [
       'allée|chemin|cheminement|accès garage|trottoir|descente de garage',
       'path|pathway|footpath|drive|driveway|track|walkway',
@@ -142,12 +174,15 @@ export const BUILDING_WORDS: Vocabulary = {
       'oak|hardwood|ipe|teak|walnut|iroko|bamboo',
     ],
     hardwood: ['', ''],
-    manMade: ['MDF|médium|mélaminé|contreplaqué', 'MDF|melamine'],
+    manMade: [
+      'MDF|médium|mélaminé|contreplaqué|médium à peindre|MDF à peindre|prépeint',
+      'MDF|melamine|primed MDF',
+    ],
     pvc: ['PVC|plastique', 'PVC|uPVC|plastic'],
-    aluminium: ['aluminium|alu', 'aluminium|aluminum|alu|ali|ally'],
+    aluminium: ['aluminium≈alu', 'aluminium≈aluminum≈alu≈ali≈ally'],
     metal: [
       'métal|métallique|acier|fer|fer forgé|inox|galva|galvanisé|corten',
-      'metal|steel|iron|wrought iron|stainless|stainless steel|galvanised|corten',
+      'metal|steel|iron|wrought iron|stainless|stainless steel|galvanised|corten|galv',
     ],
     castIron: ['fonte', 'cast iron'],
     zinc: ['zinc', 'zinc'],
@@ -159,9 +194,9 @@ export const BUILDING_WORDS: Vocabulary = {
     ],
     glass: ['verre|vitré|verre trempé', 'glass|glazed'],
     lime: ['chaux|chaux-chanvre', 'lime|lime mortar'],
-    resin: ['résine|époxy|polyuréthane sol', 'resin|epoxy'],
+    resin: ['résine|époxy', 'resin|epoxy'],
     clay: ['terre cuite', 'terracotta|clay'],
-    electric: ['électrique|élec|motorisé', 'electric|electrical|elec|motorised|powered'],
+    electric: ['électrique≈élec|motorisé', 'electric≈electrical≈elec|motorised|powered'],
     manual: ['manuel|à manivelle', 'manual'],
     gas: ['gaz|propane', 'gas|LPG|propane'],
     fuelOil: ['fioul|fuel|mazout', 'oil|oil-fired|fuel oil'],
@@ -173,24 +208,27 @@ export const BUILDING_WORDS: Vocabulary = {
     wallHung: ['suspendu', 'wall-hung|suspended|wall-mounted'],
     recessed: ['encastré|encastrable', 'recessed|built-in|concealed|flush-mounted|integrated'],
     surfaceMounted: ['en saillie|en applique|apparent', 'surface-mounted|surface mount|exposed'],
-    double: ['double', 'double|dbl|twin'],
+    double: ['double', 'double≈dbl|twin'],
     single: ['', 'single'],
-    thermostatic: ['thermostatique|thermo', 'thermostatic'],
+    thermostatic: ['thermostatique≈thermo', 'thermostatic'],
     smart: ['connecté|sans fil|programmable|wifi', 'smart|wireless|programmable|wifi'],
     bespoke: ['sur mesure', 'bespoke|made to measure|custom|custom-made|purpose-made'],
-    glued: ['collé|pose collée|collé en plein', 'glued|glued down|glue down|bonded|stuck down'],
+    glued: ['collé≈pose collée≈collé en plein', 'glued≈glued down≈glue down≈bonded≈stuck down'],
     floating: ['flottant|clipsable|clipsé|à clipser|clic', 'floating|click'],
-    moistureProof: ['hydro|H1', 'moisture-resistant|MR'],
+    moistureProof: [
+      'hydro|H1|plaque verte|hydrofugé|hydrofuge',
+      'moisture-resistant|MR|green board|moisture board',
+    ],
     acoustic: ['phonique|acoustique', 'acoustic'],
     fireproof: ['coupe-feu|ignifugé|réfractaire', 'fire-rated|fireproof|refractory'],
     decorative: ['décoratif|déco', 'decorative'],
     colour: [
-      'blanc|blanche|blanc cassé|noir|gris|anthracite|gris anthracite|beige|bleu|vert|rouge|jaune|taupe|crème|marron|ton pierre|ocre|clair|foncé|incolore|chromé|couleur',
-      'white|off-white|black|grey|gray|anthracite|beige|blue|green|red|yellow|cream|brown|magnolia|chrome|brass|dark|colour',
+      'blanc≈blanche|blanc cassé|noir|gris|anthracite|gris anthracite|beige|bleu|vert|rouge|jaune|taupe|crème|marron|ton pierre|ocre|clair|foncé|incolore|chromé|rose|vert sauge|vert d’eau|terracotta',
+      'white|off-white|black|grey|gray|anthracite|beige|blue|green|red|yellow|cream|brown|magnolia|chrome|brass|dark',
     ],
     named: [
-      'milieu de gamme|haut de gamme|entrée de gamme|extra-plat|antidérapant|antigel|rectifié|demi-ronde|vertical|horizontal|LED|monophasé|triphasé|réversible|oscillo-battant|fibré|lessivable|graphité|taloché|gratté|stéatite|naturel|étanche|thermique|européen|isoplane|alvéolaire|postformé|A2P|2P+T|pose droite|sans bride|assorti|imitation parquet|imitation bois|imitation pierre|imitation béton|effet béton|effet bois|anti-humidité|kraft|à condensation|condensation|instantané|lisse|fixe|quart tournant|droit',
-      'mid-range|top of the range|budget|low-profile|non-slip|anti-slip|frost-proof|rectified|half-round|vertical|horizontal|LED|single-phase|3 phase|reversible|tilt and turn|washable|natural|weatherproof|thermal|close-coupled|rimless|matching|wood effect|stone effect|oak effect|freestanding|condensing|ledge and brace|ledged and braced|panelled|anti-snap|heavy duty|breathable|tongue and groove|t&g|flexible|straight|dimmable|keyed alike',
+      'milieu de gamme|haut de gamme|entrée de gamme|extra-plat|antidérapant|antigel|rectifié|demi-ronde|vertical|horizontal|LED|monophasé|triphasé|réversible|oscillo-battant|fibré|lessivable|graphité|taloché|gratté|stéatite|naturel|étanche|thermique|européen|isoplane|alvéolaire|postformé|A2P|2P+T|pose droite|sans bride|assorti|imitation parquet|imitation bois|imitation pierre|imitation béton|effet béton|effet bois|kraft|à condensation|condensation|instantané|lisse|fixe|quart tournant|droit|dépose totale|pose en rénovation|pose en réno|en rénovation|en réno|pose en applique|pose en tunnel|ingélif|anti-condensation|racines nues|enroulable|anti-humidité|ballon intégré|ECS intégrée|ballon incorporé',
+      'mid-range|top of the range|low-profile|non-slip|anti-slip|frost-proof|rectified|half-round|vertical|horizontal|LED|single-phase|3 phase|reversible|tilt and turn|washable|natural|weatherproof|thermal|close-coupled|rimless|matching|wood effect|stone effect|oak effect|freestanding|condensing|ledge and brace|ledged and braced|panelled|anti-snap|heavy duty|breathable|tongue and groove|t&g|flexible|straight|dimmable|keyed alike|bare root|reclaimed|quarter turn',
     ],
   },
   states: {
@@ -202,17 +240,18 @@ export const BUILDING_WORDS: Vocabulary = {
       'complete|full|completely|throughout|whole house|top to bottom',
     ],
     broken: [
-      'cassé|HS|mort|foutu|percé|fendu|fêlé|pourri|abîmé|endommagé|usé|rouillé|fissuré|vermoulu|effondré|écroulé|tombé|arraché|manquant|grillé|brisé|descellé|décollé|envolé|fatigué|noirci|moisi|écaillé|cloqué|lâché|hors service|dégradé|sonnent creux|déplacé|glissé',
-      'broken|dead|cracked|rotten|rotted|damaged|worn|rusty|rusted|shot|knackered|blown|collapsed|fallen|missing|smashed|split|loose|slipped|perished|wormy|came down|gone|mouldy|flaking|peeling|misted|failed|had it|packed up|packed in|chipped|snapped',
+      'cassé|HS|mort|foutu|percé|fendu|fêlé|pourri|abîmé|endommagé|usé|rouillé|fissuré|vermoulu|effondré|écroulé|tombé|arraché|manquant|grillé|brisé|descellé|décollé|envolé|fatigué|noirci|moisi|écaillé|cloqué|lâché|hors service|dégradé|sonnent creux|déplacé|glissé|embué|gelé|éclaté',
+      'broken|dead|cracked|rotten|rotted|damaged|worn|rusty|rusted|shot|knackered|blown|collapsed|fallen|missing|smashed|split|loose|slipped|perished|wormy|came down|gone|mouldy|flaking|peeling|misted|failed|had it|packed up|packed in|chipped|snapped|come down|wrecked|ruined|past it|falling apart|leaning|sagging|frozen|come away|come loose|come off the wall|hanging off',
     ],
     faulty: [
-      'en panne|panne|bloqué|coincé|grippé|frotte|frottent|ferme mal|ferment mal|ferme plus|ne ferme plus|marche plus|marche pas|ne marche plus|fonctionne plus|ne fonctionne plus|ne fonctionne pas|chauffe plus|ne chauffe plus|remonte plus|défectueux|grince|disjoncte|saute|démarre plus',
-      'faulty|stuck|jammed|sticking|sticks|rubbing|rubs|catching|binding|not working|won’t work|doesn’t work|stopped working|won’t close|won’t shut|playing up|tripping|trips|squeaky|creaking|breakdown',
+      'en panne|panne|bloqué|coincé|grippé|frotte|frottent|ferme mal|ferment mal|ferme plus|ne ferme plus|marche plus|marche pas|ne marche plus|fonctionne plus|ne fonctionne plus|ne fonctionne pas|chauffe plus|ne chauffe plus|remonte plus|défectueux|grince|disjoncte|saute|démarre plus|coulisse mal|dur à fermer|voilé|plus d’eau chaude|fait plus d’eau chaude|pas d’eau chaude|plus de chauffage|plus de courant|répond plus|ne répond plus|s’allume plus|ne s’allume plus|s’ouvre plus|ne s’ouvre plus|tourne plus|tourne dans le vide|fait du bruit|entartré|déraillé|descend plus|ne descend plus|ne remonte plus|ne ferme pas|ferme pas|chauffe pas|ne chauffe pas',
+      'faulty|stuck|jammed|sticking|sticks|rubbing|rubs|catching|binding|not working|won’t work|doesn’t work|stopped working|won’t close|won’t shut|playing up|tripping|trips|squeaky|creaking|breakdown|seized|noisy|won’t start|won’t lock|won’t open|won’t turn|stiff|dropped|no hot water|no heating|no power|losing pressure|not heating|not closing|not locking|won’t fire|won’t heat|off its track|furred up',
     ],
     leaking: [
       'fuit|fuient|fuyard|goutte|qui coule|fuyant|suinte',
       'leaking|leaky|dripping|drips|weeping|keeps running',
     ],
+    superseded: ['', ''],
     pressure: ['haute pression|HP', 'high pressure'],
   },
 };

@@ -17,18 +17,20 @@ export const CUES = {
     ',|(|)|virgule|mais|donc|alors|parce que|parce qu|car|vu que|puisque|du coup|ou|si|quand',
     ',|(|)|comma|but|so|because|cos|since|or|if|when|once|though',
   ],
+  or: ['ou', 'or'],
+  therefore: ['donc', 'so'],
   colon: [':|->|=>|→', ':|->|=>|→|colon'],
   with: ['avec|équipé de|muni de|av', 'with|w/|c/w|complete with'],
   subject: [
-    'je|j|on|il|ils|elle|nous|tu|vous|ça|ca|qui',
-    'I|we|you|they|he|she|it|that|which|I’ll|we’ll|I’m|we’re|I’d|we’d|they’d|she’d|he’d|let’s|please|to be',
+    'je|j|on|il|ils|elle|nous|tu|vous|ça|ca|qui|c’est moi qui|c’est nous qui',
+    'I|we|you|they|he|she|it|that|which|I’ll|we’ll|I’m|we’re|I’d|we’d|they’d|she’d|he’d|let’s|please|to be|they’re|you’re|they’ll|she’ll|he’ll',
   ],
   pronoun: ['le|la|les|l|en', 'it|them|ones|those|these'],
   toDo: ['à|pour', 'to|to be|for'],
 
   // What introduces a noun
   definite: [
-    'le|la|les|l|ce|cet|cette|ces|du|au|aux|mon|ma|mes|notre|nos|votre|vos|son|sa|ses|leur|tous les|toutes les|tout le|toute la|chaque',
+    'le|la|les|l|ce|cet|cette|ces|du|au|aux|mon|ma|mes|notre|nos|votre|vos|son|sa|ses|leur|tous les|toutes les|tout le|toute la|chaque|tout l|toute l|ttes les|ts les|tte la|tt le|tt l|ttes|tous|toutes',
     'the|this|these|those|my|our|your|his|her|their|its|all|all the|both|every',
   ],
   indefinite: ['un|une|des|du|quelques|plusieurs', 'a|an|some|another|a few|several|any'],
@@ -38,8 +40,8 @@ export const CUES = {
   madeOf: ['en|type|façon|style|finition|imitation|aspect', 'in|using|type'],
   at: ['à|@', 'at|@'],
   locative: [
-    'dans|ds|sur|sous|à|au|aux|vers|chez|entre|contre|derrière|devant|depuis|jusqu|jusque|près|autour|au-dessus|au-dessous|en dessous|à côté|le long|en face|au pied|au niveau|au fond|au bout|au bord|en haut|en bas|à travers|par|via|pour|avant|suite|suite à|à cause|côté|à la place du|à la place de|à la place des|au lieu|en remplacement du|en remplacement de|en remplacement des|comme|accès',
-    'in|on|onto|into|at|to|from|for|under|underneath|beneath|below|over|above|behind|beside|by|near|next to|between|around|round|along|across|through|thru|against|inside the|outside the|opposite|before|after|off|up to|down to|in front|on top|instead of|in place of|to replace the|to match|where|via|like|due to|because of|access',
+    'dans|ds|sur|sous|à|au|aux|vers|chez|entre|contre|derrière|devant|depuis|jusqu|jusque|près|autour|au-dessus|au-dessous|en dessous|à côté|le long|en face|au pied|au niveau|au fond|au bout|au bord|en haut|en bas|à travers|par|via|pour|avant|suite|suite à|à cause|côté|comme|accès|en comptant|autour de|à proximité|près de',
+    'in|on|onto|into|at|to|from|for|under|underneath|beneath|below|over|above|behind|beside|by|near|next to|between|around|round|along|across|through|thru|against|inside the|outside the|opposite|before|after|off|up to|down to|in front|on top|to match|where|via|like|due to|because of|access|counting|down the|up the|past|towards|throughout the|alongside|beyond|out of',
   ],
   readyFor: ['prêt à|prête à|prêt pour|prête pour|sur|sous|en vue de', 'ready for|ready to|on|over|under'],
   purpose: ['pour|afin de|concernant|au sujet de', 'for|to|about|regarding'],
@@ -48,7 +50,7 @@ export const CUES = {
   // What describes the site rather than asks for work
   is: [
     'est|sont|était|étaient|sera|seront|fait|font|mesure|mesurent|date|semble|a été|ont été',
-    'is|are|was|were|s|measures|measuring|looks|seems|has been|have been',
+    'is|are|was|were|s|measures|measuring|looks|seems|has been|have been|has|have|had',
   ],
   thereIs: [
     'il y a|y a|ya|c’est|ce sont|on a|j’ai|y en a|il y en a|j’en ai|nous avons',
@@ -59,28 +61,37 @@ export const CUES = {
     'old|existing|current|currently|original|ancient|tired|dated',
   ],
   new: ['neuf|neuve|nouveau|nouvel|nouvelle|à neuf', 'new|brand new|fresh'],
+  already: ['déjà|ont|avait|avaient|nu|nue', 'already|bare'],
   sound: [
-    'déjà|existe|bon état|très bon état|sain|saine|nickel|ok|propre|prêt|prête|impeccable|dispo|disponible|conforme|est bon|est bonne|sont bons|sont bonnes|récent|récente|plan|plane|nu|nue|correct|correcte|ras',
-    'already|sound|fine|ok|good condition|good nick|good order|is good|are good|ready|bare|in place|recent|done|alright|all right',
+    'déjà|existe|bon état|très bon état|sain|saine|nickel|ok|propre|prêt|prête|impeccable|dispo|disponible|conforme|est bon|est bonne|sont bons|sont bonnes|récent|récente|plan|plane|nu|nue|correct|correcte|ras|sur place|en attente|bonne état|en état|tient bien|solide|suffisant|a été fait|ont été faits|a été refait',
+    'already|sound|fine|ok|good condition|good nick|good order|is good|are good|ready|bare|in place|recent|done|alright|all right|solid enough|good enough|adequate|tested fine|serviceable',
   ],
 
   // What rules work out
   not: [
-    'pas|sans|hors|sauf|ni|aucun|aucune|rien|à part|excepté|pas besoin|inutile|on garde|je garde|ils gardent|il garde|elle garde|garder|on conserve|conserver|on laisse|je laisse|laisser|en gardant|en conservant|on réutilise|s’occupe de|s’occupe du|s’occupe des|s’occupent de|se charge de|se charge du|client fera|cliente fera|client fait|ils feront',
-    'no|not|t|without|w/o|excluding|excl|except|apart from|nor|neither|nothing|never|leave|keep|keeping|reuse|reusing|re-use|dont|doesnt|isnt|wont|ignore|leaving|no need',
+    'pas|sans|hors|sauf|ni|aucun|aucune|rien|à part|excepté|pas besoin|inutile|on garde|je garde|ils gardent|il garde|elle garde|garder|on conserve|conserver|on laisse|je laisse|laisser|en gardant|en conservant|on réutilise|s’occupe de|s’occupe du|s’occupe des|s’occupent de|se charge de|se charge du|client fera|cliente fera|client fait|ils feront|après changement|après remplacement|après pose|après le changement|après la pose|suite au changement|suite changement|suite au remplacement|suite à la pose|hésite entre|hésitent entre|hésitait entre|hésitaient entre|plutôt que|au lieu',
+    'no|not|t|without|w/o|excluding|excl|except|apart from|nor|neither|nothing|never|leave|keep|keeping|reuse|reusing|re-use|dont|doesnt|isnt|wont|ignore|leaving|no need|rather than|instead of|torn between',
   ],
   /** Denies the verb before it. */
-  notAfterVerb: ['pas|ni|rien|aucun|aucune', 'nothing|no'],
+  notAfterVerb: ['pas|ni|rien|aucun|aucune', ''],
   ruledOut: [
-    'on y touche pas|on n’y touche pas|j’y touche pas|je n’y touche pas|ne pas toucher|pas touche|c’est pas moi|ce n’est pas moi|pas pour moi|c’est pas nous|pas mon lot|hors lot|hors devis|non compris|non comprise|non inclus|non incluse|pas compris|pas comprise|non prévu|exclu|exclue|on le laisse|on la laisse|on les laisse|on le garde|on la garde|on les garde|je le laisse|je la laisse|je les laisse|je le garde|je la garde|je les garde|ils le gardent|ils la gardent|ils les gardent|elle le garde|elle la garde|elle les garde|il le garde|il la garde|il les garde|conservé|reste en place|restent|reste tel quel|reste comme|s’en occupe|s’en occupent|s’en charge|s’en chargent|lui-même|elle-même|eux-mêmes|nous-mêmes|moi-même|par le maçon|par le plombier|par l’électricien|par le peintre|par le carreleur|par le menuisier|par le couvreur|par le plaquiste|par un autre|par autre|par d’autres|c’est le peintre|c’est le plombier|c’est l’électricien|c’est le maçon|c’est le carreleur|plus tard|l’année prochaine|l’an prochain|on verra|je le fais pas|je la fais pas|je les fais pas|on le fait pas|on la fait pas|on les fait pas|il en veut pas|elle en veut pas|ils en veulent pas|qui la fait|qui le fait|qui les fait|la fera|le fera|les fera|la feront',
-    'stays|stay|staying|is not me|s not me|not mine|not my job|not included|excluded|by others|by other|by the plumber|by the electrician|by the builder|by the painter|someone else|somebody else|themselves|himself|herself|ourselves|next year|later on|at a later date|can wait|retained|remains|untouched|as is|not needed|not required|is doing|s doing',
+    'on y touche pas|on n’y touche pas|j’y touche pas|je n’y touche pas|ne pas toucher|pas touche|c’est pas moi|ce n’est pas moi|pas pour moi|c’est pas nous|pas mon lot|hors lot|hors devis|non compris|non comprise|non inclus|non incluse|pas compris|pas comprise|non prévu|exclu|exclue|on le laisse|on la laisse|on les laisse|on le garde|on la garde|on les garde|je le laisse|je la laisse|je les laisse|je le garde|je la garde|je les garde|ils le gardent|ils la gardent|ils les gardent|elle le garde|elle la garde|elle les garde|il le garde|il la garde|il les garde|conservé|reste en place|restent|reste tel quel|reste comme|s’en occupe|s’en occupent|s’en charge|s’en chargent|lui-même|elle-même|eux-mêmes|nous-mêmes|moi-même|par un autre|par autre|par d’autres|plus tard|l’année prochaine|l’an prochain|on verra|je le fais pas|je la fais pas|je les fais pas|on le fait pas|on la fait pas|on les fait pas|il en veut pas|elle en veut pas|ils en veulent pas|qui la fait|qui le fait|qui les fait|la fera|le fera|les fera|la feront|par le client|par la cliente|par les clients|par client|par le propriétaire|par le proprio|c’est pas pour nous|c’est pas pour moi|pas pour nous|pas à moi|pas à faire|à leur charge|on n’en parle pas|attendra|attendront|plus tard|dans un second temps|à part|autre devis|devis séparé|reste|en l’état|offert|offerte|gratuit|gratuite|cadeau|non nécessaire|pas nécessaire|non concerné|non concernée|pas concerné|pas concernée|non demandé|à ne pas faire|déjà fait|déjà faite|en option|pas prévu|pas au programme|hors prestation|par ailleurs',
+    'stays|stay|staying|is not me|s not me|not mine|not my job|not included|excluded|by others|by other|someone else|somebody else|themselves|himself|herself|ourselves|next year|later on|at a later date|can wait|retained|remains|untouched|as is|not needed|not required|is doing|s doing|by client|by the client|by customer|by the customer|by owner|by the owner|by the owners|s not us|separate quote|another time|another day|for later|as they are|as it is|will keep|are keeping|free of charge|for free|no charge|waived|not necessary|not wanted|not part of|already done|n/a|out of scope|on hold',
+  ],
+  someoneElse: [
+    'maçon|plombier|électricien|peintre|carreleur|menuisier|couvreur|plaquiste|chauffagiste|cuisiniste|terrassier|charpentier|façadier|beau-frère|collègue|confrère|autre entreprise|autre artisan|autre boîte',
+    'plumber|electrician|sparky|builder|painter|decorator|plasterer|roofer|tiler|carpenter|chippy|joiner|kitchen fitter|brother-in-law|other firm|another firm',
+  ],
+  person: [
+    'dame|monsieur|mari|femme|fils|fille|père|frère|gendre|voisin|voisine|locataire|copain|agriculteur|paysan|jardinier|eux|lui',
+    'lady|chap|husband|wife|son|daughter|dad|brother|neighbour|tenant|landlord|farmer|friend|gardener|he|she|she’ll|he’ll|they’re|they’ll',
   ],
   cancel: [
     'laisse tomber|on laisse tomber|oublie|on oublie|annule|abandonné|ne pas chiffrer|le chiffre pas|la chiffre pas|les chiffre pas|le compte pas|les compte pas|le mets pas|les mets pas|finalement non|enlève ça',
     'forget|scrap|scratch|cancel|cancelled|dropped|do not quote|don’t quote|don’t price|never mind|leave that out|leave it out|leave that off|take that off|skip the|drop the',
   ],
   correction: [
-    'non|pardon|enfin|plutôt|attends|attend|attendez|en fait|finalement|je veux dire|je me trompe|je me suis trompé|je corrige|correction|rectification|je rectifie|oups|excuse|autant pour moi|disons',
+    'non|pardon|enfin|plutôt|attends|attendez|en fait|finalement|je veux dire|je me trompe|je me suis trompé|je corrige|correction|rectification|je rectifie|oups|excuse|autant pour moi|disons',
     'sorry|actually|I mean|make that|make it|hang on|hold on|wait|tell a lie|correction|rather|scratch that|scrap that|oops|my mistake|call it|nope',
   ],
 
@@ -90,8 +101,17 @@ export const CUES = {
     'labour only|labor only|fit only|fitting only|fix only|install only|installation only|lay only|laying only|just fitting|just the fitting|only fitting|just labour|just my labour|just the labour|only my labour|only labour|just my time|nothing to buy|nothing to supply|no materials|no parts|not supplying|excluding materials',
   ],
   clientSupplies: [
-    'fourni par|fournie par|fourni client|fournie client|fourniture client|fourniture par|stock client|matériel client|acheté|a acheté|ont acheté|achète|achètent|ont commandé|a commandé|déjà commandé|fait livrer|déjà livré|déjà sur place|du client|de la cliente|des clients|client fournit|cliente fournit|clients fournissent|il fournit|elle fournit|ils fournissent|qui fournit|qui fournissent|qui le fournit|qui la fournit|qui les fournit|qui les fournissent|il a déjà|elle a déjà|ils ont déjà|client a déjà|cliente a déjà|l’a déjà|les a déjà|les ont déjà|l’ont déjà|elle a le|il a le|ils ont le|elle a les|il a les|ils ont les|client a le|client a la|client a les|à la charge du client|à sa charge|à leur charge|dans les cartons',
-    'supplied by|provided by|bought|purchased|buying|has ordered|ve ordered|already ordered|customer supplied|client supplied|owner supplied|customer supplies|client supplies|owner supplies|customer supplying|client supplying|owner supplying|customer to supply|client to supply|they supply|they’re supplying|s supplying|is supplying|are supplying|s providing|is providing|customer has|client has|owner has|customer’s own|client’s own|clients own|their own|her own|his own|customer’s got|client’s got|they’ve got the|she’s got the|he’s got the|they have the|she has the|he has the|already got|already has|already have|already on site|on site already|already delivered',
+    'fourni par|fournie par|fourni client|fournie client|fourniture client|fourniture par|stock client|matériel client|acheté|a acheté|ont acheté|achète|achètent|ont commandé|a commandé|déjà commandé|fait livrer|déjà livré|déjà sur place|du client|de la cliente|des clients|client fournit|cliente fournit|clients fournissent|il fournit|elle fournit|ils fournissent|qui fournit|qui fournissent|qui le fournit|qui la fournit|qui les fournit|qui les fournissent|l’a déjà|les a déjà|les ont déjà|l’ont déjà|elle a le|il a le|ils ont le|elle a les|il a les|ils ont les|client a le|client a la|client a les|à la charge du client|à sa charge|à leur charge|dans les cartons|m’a donné|m’a fourni|m’ont donné|m’ont fourni|me fournit|me les fournit|me le fournit|a le sien|a la sienne|a les siens|de récup|récupéré par|commandé par|livré par|déjà là|déjà chez|est sur place|sont sur place|en stock chez|qu’il a|qu’elle a|qu’ils ont|elle a la|il a la|ils ont la|elle l’a|il l’a|ils l’ont|ils les ont|elle les a|il les a|il a déjà le|il a déjà la|il a déjà les|elle a déjà le|elle a déjà la|elle a déjà les|ils ont déjà le|ils ont déjà la|ils ont déjà les|ils ont déjà l|elle a déjà l|il a déjà l|client a déjà le|client a déjà la|client a déjà les|cliente a déjà le|cliente a déjà la|cliente a déjà les|a déjà tout|ont déjà tout|cliente a le|cliente a la|cliente a les',
+    'supplied by|provided by|bought|purchased|buying|has ordered|ve ordered|already ordered|customer supplied|client supplied|owner supplied|customer supplies|client supplies|owner supplies|customer supplying|client supplying|owner supplying|customer to supply|client to supply|they supply|they’re supplying|s supplying|is supplying|are supplying|s providing|is providing|customer has|client has|owner has|customer’s own|client’s own|clients own|their own|her own|his own|customer’s got|client’s got|they’ve got the|she’s got the|he’s got the|they have the|she has the|he has the|already on site|on site already|already delivered|gave me|given me|they’ve got them|she’s got them|he’s got them|they’ve got it|she’s got it|he’s got it|they’ve got their|she’s got her|he’s got his|they’ve got all|client provides|customer provides|owner provides|they’re providing|client to provide|free issue|spares in|has spares|have spares|s on site|are on site|is on site|ve already got|she’s already got|he’s already got|they already have|she already has|he already has|client already has|customer already has|theirs|hers|materials on site|tiles on site|2nd fix only',
+  ],
+  speaker: [
+    'je|j|j’ai|moi|mes soins|nos soins|c’est moi qui|c’est nous qui',
+    'I|we|I’m|we’re|I’ve got|by me|by us',
+  ],
+  both: ['', 'both|all'],
+  everything: [
+    'tout|tout le matériel|le reste|tout le reste|a déjà tout|ont déjà tout',
+    'everything|it all|all the materials|everything else|the rest',
   ],
   client: [
     'client|cliente|clt|propriétaire|proprio',
@@ -134,16 +154,22 @@ export const CUES = {
   ],
   lumpSum: [
     'forfait|forfaitaire|au forfait|ft|fft|prix ferme|prix global',
-    'lump sum|flat|flat rate|flat fee|fixed|fixed price|fixed fee|forfait',
+    'lump sum|flat|flat rate|flat fee|fixed|fixed price|fixed fee|forfait|lump',
   ],
   allIn: [
     'tout compris|tt compris|tout inclus|le tout|pour le tout|l’ensemble|pour l’ensemble|la totale|global|une seule ligne',
     'all in|all inclusive|the lot|for the lot|the whole thing|the whole job|the whole lot|for everything|for the job|one line',
   ],
   priced: [
-    'prix|tarif|je prends|je lui prends|je leur prends|vends|facture|facturé|annoncé|coûte|coût|PU|montant|budget',
-    'price|priced|rate|day rate|hourly rate|daily rate|charge|charging|quoted|told them|told her|told him|cost|sell|selling|fee',
+    'prix|tarif|je prends|je lui prends|je leur prends|vends|facture|facturé|annoncé|coûte|coût|PU|montant|on s’est mis d’accord|je lui ai dit|je leur ai dit|convenu|je suis à|je le fais à|je la fais à|je les fais à|ça fera|ça vaut|vendu',
+    'price|priced|rate|day rate|hourly rate|daily rate|charge|charging|quoted|told them|told her|told him|cost|sell|selling|fee|agreed|shook hands on|I said|comes to|that’ll be|it’ll be|going to be|settled on',
   ],
+  notMyPrice: [
+    'budget|a eu un devis|ont eu un devis|autre devis à|concurrent|prix d’achat|l’a payé|les a payés|l’ont payé|a coûté|prime|aide|franchise de',
+    'budget|had a quote|were quoted|was quoted|been quoted|cost price|paid|grant|excess',
+  ],
+  intermediateVat: ['taux intermédiaire|TVA intermédiaire|TVA rénovation|TVA réno', 'intermediate rate'],
+  standardVat: ['taux normal|taux plein|TVA normale|TVA pleine', 'standard rate|full VAT|standard VAT'],
   dayRate: ['tarif journalier|prix de journée', 'day rate|daily rate'],
   hourRate: ['taux horaire|tarif horaire', 'hourly rate'],
   per: ['/|par|le|la|l|du|au', '/|per|a|an|the'],
@@ -151,6 +177,7 @@ export const CUES = {
     'chacun|chacune|chaque|pièce|pce|l’unité|l’un|l’une|unitaire|par côté|par pan|de chaque côté',
     'each|ea|apiece|a piece|a pop|a go|a time|a side|per side|each side',
   ],
+  forEach: ['par|chaque|/', 'per|each|every|/'],
   deposit: [
     'acompte|accompte|à la commande|à la signature|arrhes',
     'deposit|up front|upfront|in advance|on order',
@@ -163,8 +190,8 @@ export const CUES = {
   length: ['long|longueur|lg|linéaire|de développé', 'long|length|run|in length|span'],
   width: ['large|largeur|larg|de rampant|d’ouverture|de passage', 'wide|width|across|in width|up the slope'],
   height: [
-    'haut|hauteur|hsp|htr|sous plafond|hauteur sous plafond|hauteur de plafond|de haut sous plafond|à l’égout|à la gouttière|plafond à',
-    'high|height|tall|going up|ceiling height|in height|to the eaves|at the eaves|to eaves|floor to ceiling|to the ceiling',
+    'haut|hauteur|hsp|htr|sous plafond|hauteur sous plafond|hauteur de plafond|de haut sous plafond|à l’égout|à la gouttière|mi-hauteur',
+    'high|height|tall|going up|ceiling height|in height|to the eaves|at the eaves|to eaves|floor to ceiling|to the ceiling|half height',
   ],
   heightMark: ['h|HT', 'h|HT'],
   depth: ['profondeur|profond|prof', 'deep|depth'],
@@ -201,6 +228,19 @@ export const CUES = {
     'côté|pan|versant|face|tronçon|bande de|morceau|zone|partie|pente',
     'side|slope|pitch|face|elevation|section|stretch|runs of|lengths of|strips of|area',
   ],
+  bothSides: [
+    '2 faces|les 2 faces|des 2 côtés|les 2 côtés|de chaque côté|recto verso',
+    'both sides|both faces|each side|either side',
+  ],
+  perSide: ['par côté|par pan|de chaque côté', 'a side|per side|each side'],
+  frontAndBack: [
+    'devant et derrière|avant et arrière|avant + arrière|av + ar|av et ar|av/ar|à l’avant et à l’arrière',
+    'front and back|front + back|front & back|front and rear|front + rear|front & rear|back and front',
+  ],
+  theOther: [
+    'l’autre|le second|la seconde|le deuxième|la deuxième|la troisième',
+    'the other|the other one|the second|the third',
+  ],
   longSide: ['grand côté|côté long|dans la longueur', 'long side|longer side'],
   shortSide: [
     'petit côté|côté court|le fond|dans la largeur',
@@ -211,8 +251,8 @@ export const CUES = {
     'men|man|guys|lads|people|workers|of us|blokes',
   ],
   about: [
-    'environ|env|à peu près|dans les|~|en gros|approx|approximativement|grosso modo|bon|bonne|petit|petite|grand|grande|gros|grosse|autre|seul|seule|beau|belle|simple|juste|seulement|encore|bien',
-    'about|approx|approximately|roughly|~|circa|say|maybe|good|small|little|big|large|other|more|extra|additional|further|whole|entire|just|only|nice|decent',
+    'environ|env|à peu près|~|en gros|approx|approximativement|grosso modo|bon|bonne|petit|petite|grand|grande|gros|grosse|autre|seul|seule|beau|belle|simple|juste|seulement|encore|bien',
+    'about|approx|approximately|roughly|~|circa|say|maybe|good|small|little|big|large|other|more|extra|additional|further|whole|entire|just|only|nice|decent|odd|or so|ish',
   ],
   filler: [
     'euh|heu|bah|ben|hein|voilà|quoi|ah|oh|hum|bref|ouais|tu vois|en gros|genre|on va dire',
@@ -222,8 +262,8 @@ export const CUES = {
 
   /** Signs that a text is about something else than a job. */
   offTopic: [
-    'allô|bisous|bises|chéri|chérie|comment je|comment on|comment faire|comment ça|où est|où sont|appli|application|logo|mot de passe|abonnement|mes devis|mes factures|la facture|assurance|comptable|urssaf|impôts|banque|rappel|rappeler|penser à|pense à|ne pas oublier|rdv|rendez-vous|test|essai|ça enregistre|baguette|courses|manger|déjeuner|dîner|resto|apéro|match|vacances|météo|anniversaire|dentiste|médecin|en retard|j’arrive|relancer|virement|payé|contrôle technique|vidange du camion|gasoil|liste de courses|café',
-    'testing|recording|reminder|remind me|remember to|don’t forget|note to self|how do I|how can I|where is|where do I|app|logo|password|subscription|my quotes|invoice|insurance|accountant|receipts|bank|dinner|lunch|pub|pint|milk|shopping|football|weather|birthday|dentist|doctor|running late|love you|see you|voicemail|call me|call back|chase|paid|MOT|diesel|coffee|sandwich',
+    'allô|bisous|bises|chéri|chérie|comment je|comment on|comment faire|comment ça|où est|où sont|appli|application|logo|mot de passe|abonnement|mes devis|mes factures|la facture|assurance|comptable|urssaf|impôts|banque|rappel|rappeler|penser à|pense à|ne pas oublier|rdv|rendez-vous|test|essai|ça enregistre|baguette|courses|manger|déjeuner|dîner|resto|apéro|match|météo|anniversaire|dentiste|médecin|en retard|j’arrive|relancer|virement|contrôle technique|vidange du camion|gasoil|liste de courses|café|racheter|fournisseur demain|code portail|digicode est|attention au chien|clés sous|clé sous',
+    'testing|recording|reminder|remind me|remember to|don’t forget|note to self|how do I|how can I|where is|where do I|app|logo|password|subscription|my quotes|invoice|insurance|accountant|receipts|bank|dinner|lunch|pub|pint|milk|shopping|football|weather|birthday|dentist|doctor|running late|love you|see you|voicemail|call me|call back|chase|MOT|diesel|coffee|sandwich|hiya|it’s only me|quiz|traffic|on my way|ring me|ring you|call you|pick up|on the way|tell him|tell her|gate code|key under|beware of',
   ],
 } as const satisfies Words;
 

@@ -11,15 +11,15 @@ const FRENCH_ENDINGS: readonly (readonly [infinitive: string, endings: string])[
   ['oyer', 'oie oient oye oyez oyons'],
   ['eler', 'ele elle ellent elez elons'],
   ['ger', 'ge gez geons gent gera gerai gerait'],
-  ['er', 'e ez ons ent era erai erait'],
+  ['er', 'e ez iez ons ent era erai erait'],
   ['vrir', 'vre vrez vrent'],
   ['ir', 'i is it ie issez issons issent ira'],
-  ['indre', 'ins int inte ignez ignons ignent indra'],
+  ['indre', 'ins int inte igne ignez ignons ignent indra'],
   ['prendre', 'prend prenez prenons prennent'],
   ['dre', 'd dez dons dent du due'],
-  ['mettre', 'met mets mettez mettons mettent mettra mettrai mettrait'],
+  ['mettre', 'met mets mette mettiez mettez mettons mettent mettra mettrai mettrait'],
   ['ttre', 't ttez ttons ttu'],
-  ['faire', 'fais fait faites faisons font fera ferai ferait'],
+  ['faire', 'fais fait fasse fassiez faites faisons font fera ferai ferait'],
   ['uire', 'uis uit uisez uisons'],
 ];
 
@@ -46,4 +46,7 @@ export const agreements = (adjective: string): string[] => [
 ];
 
 export const isParticiple = (written: string, language: Locale): boolean =>
-  (language === 'fr' ? /(ée?s?|ees?|[^a]ie?s?|inte?s?|ue?s?)$/i : /([^e]ed|laid|built|hung)$/i).test(written);
+  (language === 'fr'
+    ? /(ée?s?|ees?|[^a]ie?s?|inte?s?|ue?s?)$/i
+    : /([^eb]ed|bbed|laid|built|hung|dug|taken|done)$/i
+  ).test(written);

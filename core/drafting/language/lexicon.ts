@@ -34,6 +34,8 @@ export interface Lexicon {
   openings: ReadonlySet<string>;
 }
 
+const LINKING_WORDS = new Set(['de', 'd', 'du', 'a', 'aux', 'en', 'of', 's']);
+
 const SECTIONS = [
   ['actions', 'action'],
   ['things', 'thing'],
@@ -51,17 +53,30 @@ const tradeWords = lazy((): [WordKind, Words][] => [
   ['place', PLACES],
 ]);
 
-const kinds = lazy(
-  () => new Map(tradeWords().flatMap(([kind, words]) => Object.keys(words).map((idea) => [idea, kind]))),
-);
+// An idea is of the kind of the section where it has its own key, or else leads one.
+const kinds = lazy(() => {
+  const keys = tradeWords().flatMap(([kind, words]) =>
+    Object.keys(words).map((key) => ({ kind, ideas: key.split(' ') })),
+  );
+  return new Map(
+    keys.sort((a, b) => b.ideas.length - a.ideas.length).map(({ kind, ideas }) => [ideas[0], kind]),
+  );
+});
 
 export const kindOfIdea = (idea: string): WordKind | undefined => kinds().get(idea);
 
-const meaningsIn = (kind: WordKind, words: Words, language: Locale): Meaning[] =>
+const meaningsIn = (kind: WordKind, words: Words, language: Locale) =>
   Object.entries(words).flatMap(([key, [fr, en]]) => {
     const ideas = key.split(' ').filter(Boolean);
     const spellings = (language === 'fr' ? fr : en).split('|').filter(Boolean);
-    return spellings.map((spelling) => ({ kind, ideas, spelling }));
+    return spellings.flatMap((variants) =>
+      variants
+        .split('≈')
+        .map((written, _, [spelling = written]) => ({
+          meaning: { kind, ideas, spelling },
+          keys: tokenize(written, language).map(({ key }) => key),
+        })),
+    );
   });
 
 function inflectionsOf({ kind }: Meaning, word: string, language: Locale): string[] {
@@ -87,11 +102,15 @@ export const lexiconOf = lazy((language: Locale): Lexicon => {
     ['unit', MEASURE_WORDS],
     ['everyday', { '': EVERYDAY_WORDS }],
   ];
-  const spelt = sources
-    .flatMap(([kind, words]) => meaningsIn(kind, words, language))
-    .map((meaning) => ({ meaning, keys: tokenize(meaning.spelling, language).map(({ key }) => key) }));
+  const spelt = sources.flatMap(([kind, words]) => meaningsIn(kind, words, language));
   for (const { keys, meaning } of spelt) add(keys, meaning);
   for (const { keys, meaning } of spelt) {
+    // « Porte de garage » is often typed « porte garage ».
+    const clipped = keys.filter(
+      (key, index) => index === 0 || index === keys.length - 1 || !LINKING_WORDS.has(key),
+    );
+    if (clipped.length < keys.length && isTradeWord(meaning) && !entries.has(clipped.join(' ')))
+      add(clipped, meaning);
     const inflected = { ...meaning, isConjugated: meaning.kind === 'action' || meaning.kind === 'everyday' };
     for (const form of inflectionsOf(meaning, keys[0] ?? '', language))
       add([baseForm(form, language), ...keys.slice(1)], inflected);

@@ -24,6 +24,7 @@ export const MEASURE_WORDS = {
   inch: ['pouces', 'inch|inches|"'],
   h: ['h|heure|hr|hrs', 'h|hour|hr|hrs|man hour'],
   minute: ['minute|min|mn', 'minute|min'],
+  quarterHour: ['quart d’heure', 'quarters of an hour'],
   day: ['jour|journée|j|jr|jrs', 'day|man day|full day'],
   week: ['semaine|sem', 'week|wk|wks'],
   t: ['tonne', 'tonne|ton'],
@@ -44,7 +45,7 @@ export const MEASURE_WORDS = {
   coats: ['couches|c|passes|cches', 'coats|cts|layers'],
   rows: ['rangées|rangs', 'rows'],
   modules: ['modules', 'modules|way'],
-  outlets: ['départs|sorties|boucles', 'ports|loops|zones'],
+  outlets: ['départs|boucles', 'ports|loops|zones'],
   points: ['points|pts', 'point|pt|lever'],
   gang: ['', 'gang'],
   bag: ['sacs|big bag', 'bags|bulk bag|sacks'],
@@ -54,7 +55,7 @@ export const MEASURE_WORDS = {
   ],
   /** A number that measures nothing of the job. */
   other: [
-    'ans|année|mois|degrés|°|ème|eme|er|ère|e étage|étages|km|bars|places|feux|niveaux',
+    'ans|année|mois|degrés|°|ème|eme|er|ère|e étage|étages|km|bars|feux|niveaux',
     'years|yrs|year old|months|degrees|°|th|st|nd|rd|storey|storeys|floors|km|miles|am|pm|o’clock|seater',
   ],
 } as const satisfies Words;

@@ -6,53 +6,75 @@ import { joinSounds, soundOf } from './sounds';
 
 // Below these lengths, too many ordinary words resemble a trade word.
 const SHORTEST_SOUND = { fr: 4, en: 5 };
+const SHORTEST_LOOSE_SOUND = 7;
 const SHORTEST_TYPO = 6;
-const LONG_WORD = 10;
+const SHORTEST_CLIPPING = 4;
 
-const tradeEntries = (language: Locale) =>
-  [...lexiconOf(language).entries].filter(([, senses]) => senses.some(isTradeWord));
+type Shelves = Map<string, [word: string, senses: Senses][]>;
+
+const shelfOf = (word: string, length = word.length) => `${word[0]}${length}`;
+
+/** The trade words by initial and length, so that a search compares a few dozen and not thousands. */
+function shelve(language: Locale, write: (keys: string[]) => string): Shelves {
+  const shelves: Shelves = new Map();
+  for (const [key, senses] of lexiconOf(language).entries) {
+    const [first] = senses;
+    if (!first || !isTradeWord(first) || first.isConjugated || first.ideas[0] === 'want') continue;
+    const word = write(key.split(' '));
+    append(shelves, shelfOf(word), [word, senses]);
+  }
+  return shelves;
+}
+
+const bySpelling = lazy((language: Locale) => shelve(language, (keys) => keys.join('')));
 
 const bySound = lazy((language: Locale) => {
   const sound = lazy((word: string) => soundOf(word, language));
-  const entries = tradeEntries(language).filter(
-    ([, [first]]) => !first?.isConjugated && first?.kind !== 'state',
-  );
-  return new Map(entries.reverse().map(([key, senses]) => [joinSounds(key.split(' ').map(sound)), senses]));
+  return shelve(language, (keys) => joinSounds(keys.map(sound)));
 });
 
-/** The trade word that these sounds make together, if any. */
-export function heardAs(sounds: readonly string[], language: Locale): Senses | undefined {
+const near = (shelves: Shelves, word: string, offsets: readonly number[]) =>
+  offsets.flatMap((offset) => shelves.get(shelfOf(word, word.length + offset)) ?? []);
+
+/** The trade word that these sounds make together, or nearly do if `loosely`. */
+export function heardAs(sounds: readonly string[], language: Locale, loosely = false): Senses | undefined {
   const sound = joinSounds(sounds);
-  return sound.length >= SHORTEST_SOUND[language] + Math.min(sounds.length - 1, 1)
-    ? bySound(language).get(sound)
-    : undefined;
+  if (sound.length < SHORTEST_SOUND[language] + Math.min(sounds.length - 1, 1)) return undefined;
+  const exact = bySound(language)
+    .get(shelfOf(sound))
+    ?.find(([candidate]) => candidate === sound);
+  if (exact ?? !(loosely && sound.length >= SHORTEST_LOOSE_SOUND)) return exact?.[1];
+  // A word that only has a sound more at its end is a trade word and the next word.
+  return near(bySound(language), sound, [0, 1, -1]).find(
+    ([candidate]) => distance(sound, candidate) === 1 && !sound.startsWith(candidate),
+  )?.[1];
 }
-
-const shelfOf = (word: string, length: number) => `${word[0]}${length}`;
-
-const byInitialAndLength = lazy((language: Locale) => {
-  const shelves = new Map<string, [string, Senses][]>();
-  for (const entry of tradeEntries(language)) {
-    const word = entry[0].replace(/ /g, '');
-    append(shelves, shelfOf(word, word.length), [word, entry[1]]);
-  }
-  return shelves;
-});
 
 const lettersOf = (word: string) => [...word].sort().join('');
 
-/** The trade word that is one slip of the finger away, or two for a long word. */
+/** The trade word that is one slip of the finger away: a letter changed, added, left out or swapped. */
 export function mistypedAs(word: string, language: Locale): Senses | undefined {
   if (word.length < SHORTEST_TYPO) return undefined;
-  let twoAway: Senses | undefined;
-  for (const length of [word.length + 1, word.length, word.length - 1, word.length + 2]) {
-    for (const [candidate, senses] of byInitialAndLength(language).get(shelfOf(word, length)) ?? []) {
-      const slips = distance(word, candidate);
-      // One letter changed in a short word is more often another word than a typo.
-      if (slips <= 1 && (length > word.length || word.length > SHORTEST_TYPO || slips === 0)) return senses;
-      if (slips === 2 && (word.length >= LONG_WORD || lettersOf(word) === lettersOf(candidate)))
-        twoAway ??= senses;
-    }
+  let swapped: Senses | undefined;
+  for (const [candidate, senses] of near(bySpelling(language), word, [0, 1, -1])) {
+    const slips = distance(word, candidate);
+    // One letter changed in a short word is more often another word than a typo.
+    if (slips === 0 || (slips === 1 && Math.max(word.length, candidate.length) > SHORTEST_TYPO))
+      return senses;
+    if (slips === 2 && lettersOf(word) === lettersOf(candidate)) swapped ??= senses;
   }
-  return twoAway;
+  return swapped;
+}
+
+/** « scarif », « désemb »: the one trade word that begins so. */
+export function clippedFrom(word: string, language: Locale): Senses | undefined {
+  if (
+    word.length < SHORTEST_CLIPPING + (language === 'en' || word.endsWith('o') ? 1 : 0) ||
+    /[aeiuy]$/.test(word)
+  )
+    return undefined;
+  const [first, ...others] = near(bySpelling(language), word, [2, 3, 4, 5, 6, 7]).filter(
+    ([candidate, [sense]]) => candidate.startsWith(word) && !/[ -]/.test(sense?.spelling ?? ''),
+  );
+  return others.every(([, [sense]]) => sense?.ideas[0] === first?.[1][0]?.ideas[0]) ? first?.[1] : undefined;
 }

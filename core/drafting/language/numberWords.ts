@@ -7,10 +7,25 @@ interface Reading {
   next: number;
 }
 
+// There are never many of these, so « trois mètres cinquante deux couches » holds no 52.
+const FEW_OF = /^(couches?|vantaux|battants|rangees|faces|pans|coats?|sides)$/;
+
 /** The largest number that can still be added after this one: « soixante » takes « douze ». */
 function roomAfter(value: number, language: Locale): number {
   if (language === 'fr' && (value === 60 || value === 80)) return 19;
   return value >= 20 || (language === 'fr' && value === 10) ? 9 : 0;
+}
+
+/** In « trois mètres vingt deux mètres cinquante de haut », « deux » begins the height. */
+function startsNextFigure(tokens: readonly Token[], from: number, at: number, language: Locale): boolean {
+  const wordAt = (index: number) => NUMBER_WORDS[language].get(tokens[index]?.folded ?? '') ?? 0;
+  const isMetres = (index: number) => /^met(re|er)s?$/.test(tokens[index]?.folded ?? '');
+  const tens = wordAt(isMetres(at + 1) ? at + 2 : at + 1);
+  const isDecimalPart = isMetres(from - 1) || wordAt(from - 1) > 0;
+  return (
+    FEW_OF.test(tokens[at + 1]?.folded ?? '') ||
+    (isDecimalPart && wordAt(at) <= 3 && (isMetres(at + 1) || (tens >= 4 && tens < 100)))
+  );
 }
 
 function readWhole(tokens: readonly Token[], from: number, language: Locale): Reading | null {
@@ -30,7 +45,7 @@ function readWhole(tokens: readonly Token[], from: number, language: Locale): Re
     const at = linked ? next + 1 : next;
     const isEighty = language === 'fr' && wordAt(at) === 4 && wordAt(at + 1) === 20;
     const value = isEighty ? 80 : wordAt(at);
-    if (value === undefined) break;
+    if (value === undefined || (next > from && startsNextFigure(tokens, from, at, language))) break;
     if (value === 1000 && thousands === 0) [thousands, rest, room] = [(rest || 1) * 1000, 0, 999];
     else if (value === 100 && rest < 100) [rest, room] = [(rest || 1) * 100, 99];
     else if (
@@ -75,7 +90,11 @@ function isOrdinaryWord(
 export function joinNumberWords(tokens: readonly Token[], text: string, language: Locale): Token[] {
   const joined: Token[] = [];
   for (let index = 0, token = tokens[0]; token; token = tokens[index]) {
-    const reading = readNumber(tokens, index, language);
+    const isArticle =
+      token.folded === 'a' &&
+      language === 'en' &&
+      /^(hundred|thousand)$/.test(tokens[index + 1]?.folded ?? '');
+    const reading = readNumber(tokens, isArticle ? index + 1 : index, language);
     if (
       !reading ||
       (reading.next === index + 1 && isOrdinaryWord(token, tokens[index + 1], tokens[index - 1]))

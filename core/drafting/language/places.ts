@@ -28,7 +28,7 @@ export const PLACES: Words = {
   ],
   garage: ['garage|box', 'garage'],
   cellar: ['cave|sous-sol|vide sanitaire', 'cellar|basement|crawl space|crawlspace'],
-  loft: ['combles|grenier|combles perdus', 'loft|attic|roof space|loft room|loft rm|grenier'],
+  loft: ['combles|grenier|combles perdus', 'loft|attic|roof space|loft room|loft rm|grenier|hayloft'],
   workshop: ['atelier|entrepôt|hangar|réserve', 'workshop|warehouse'],
   outbuilding: [
     'grange|dépendance|annexe|extension|appentis|écurie|préau',
@@ -36,7 +36,7 @@ export const PLACES: Words = {
   ],
   conservatory: ['véranda|loggia', 'conservatory|veranda|sun room'],
   balcony: ['balcon', 'balcony'],
-  upstairs: ['étage', 'upstairs|first floor|top floor|second floor'],
+  upstairs: ['étage', 'upstairs|first floor|top floor|second floor|third floor|fourth floor'],
   downstairs: ['rez-de-chaussée|rdc', 'downstairs|ground floor'],
   garden: [
     'jardin|terrain|parcelle|verger|potager|pré|champ|parc',
@@ -45,7 +45,7 @@ export const PLACES: Words = {
   yard: ['cour|parking|courette', 'courtyard|yard|car park|parking area|parking'],
   shop: ['magasin|boutique|local|commerce|restaurant|boulangerie', 'shop|restaurant|premises'],
   home: [
-    'maison|appartement|studio|logement|pavillon|villa|longère|gîte|immeuble|chalet|appart',
+    'maison|appartement|studio|logement|pavillon|villa|longère|gîte|immeuble|chalet|appart|T1|T2|T3|T4|T5|F2|F3|F4|duplex',
     'house|apartment|cottage|bungalow|farmhouse|gite|property|studio|villa|the flat|whole flat',
   ],
   room: ['pièce|salle', 'room|rm'],

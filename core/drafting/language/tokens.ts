@@ -19,18 +19,22 @@ export interface Token extends Span {
 
 const LETTER = 'A-Za-zÀ-ÖÙ-öù-ÿŒœ\\u0300-\\u036f';
 // A space groups thousands only where it can't be two numbers: « 1 450 € », but « 2 200 litres ».
-const SPACED_THOUSANDS = String.raw`\d{1,3}(?:[\u00a0\u202f]\d{3}| 000| \d{3}(?=(?:,\d\d)? ?(?:€|eur|ht\b|ttc|hors t|m2|m²)))(?:,\d\d)?(?!\d)`;
+const SPACED_THOUSANDS = String.raw`\b(?:\d{1,3}(?:[\u00a0\u202f]\d{3}| 000)|\d\d? \d{3}(?=(?:,\d\d)? ?(?:€|eur|ht\b|ttc|hors t|m2|m²)))(?:,\d\d)?(?!\d)`;
 const TOKEN = new RegExp(
-  String.raw`${SPACED_THOUSANDS}|\d{1,12}(?:,\d{3}\.\d+|[.,]\d{1,6})?|mm?(?:[²³]|[23](?!\d))|[cm]?m(?=x ?\d)|[${LETTER}]+|[-=]>|\n|\S`,
+  String.raw`${SPACED_THOUSANDS}|\d{1,12}(?:,\d{3}\.\d+|\.\d{3},\d+|[.,]\d{1,6})?|mm?(?:[²³]|[23](?!\d))|[cm]?m(?=x ?\d)|[${LETTER}]+|[-=]>|\n|\S`,
   'gi',
 );
+const SAME_AS: Record<Locale, Partial<Record<string, string>>> = {
+  fr: { '\n': '.', '&': 'et' },
+  en: { '\n': '.', '&': 'and' },
+};
 const WORD = new RegExp(`^[${LETTER}]`);
 
 export const isWord = (text: string): boolean => WORD.test(text);
 
 function valueOf(digits: string, language: Locale): number {
   const grouped = language === 'en' ? /^[1-9]\d{0,2},\d{3}(\.|$)/ : /^[1-9]\d{0,2}\.\d{3}$/;
-  const ungrouped = grouped.test(digits) || /,.*\./.test(digits) ? digits.replace(/[.,]/, '') : digits;
+  const ungrouped = grouped.test(digits) || /[.,].*[.,]/.test(digits) ? digits.replace(/[.,]/, '') : digits;
   return Number(ungrouped.replace(/\s/g, '').replace(',', '.'));
 }
 
@@ -48,14 +52,17 @@ export function tokenize(text: string, language: Locale): Token[] {
     if (raw.length === 1 && isSilent(raw, start, text, tokens.at(-1))) continue;
     const value = /^\d/.test(raw) ? valueOf(raw, language) : null;
     const folded = /^[ -~]*$/.test(raw) ? raw.toLowerCase() : fold(raw);
-    const key = value === null ? (raw === '\n' ? '.' : baseForm(folded, language)) : String(value);
+    const key =
+      value === null
+        ? (raw.length === 1 && SAME_AS[language][raw]) || baseForm(folded, language)
+        : String(value);
     tokens.push({ raw, folded, key, value, start, end: start + raw.length });
   }
   return tokens;
 }
 
 const TELLTALE_WORDS: Record<Locale, RegExp> = {
-  fr: /\b(les?|la|des?|du|une?|et|dans|pour|avec|sur|faut|pas|est|murs?|poser?|peinture|changer|remplacer|repeindre)\b/gi,
+  fr: /\b(les?|la|des?|du|une?|et|dans|avec|sur|faut|pas|est|murs?|poser?|peinture|changer|remplacer|repeindre)\b/gi,
   en: /\b(the|and|of|with|in|to|for|is|new|walls?|fit|paint|repaint|replace|supply|install)\b/gi,
 };
 

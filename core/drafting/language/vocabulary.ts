@@ -1,4 +1,7 @@
-/** French spellings, then English ones, each separated by `|`. Plurals and conjugations are derived. */
+/**
+ * French spellings, then English ones, each separated by `|`. Plurals and conjugations are derived.
+ * In `laine de verre≈ldv`, the second is understood and the first is printed.
+ */
 export type Spellings = readonly [fr: string, en: string];
 
 /** Spellings by idea. A key of several ideas is for words that say them all: `'remove wallpaper'`. */

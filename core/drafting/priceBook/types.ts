@@ -39,6 +39,8 @@ export interface WorkEntry extends Wording {
   waste?: number;
   supplies?: readonly Supply[];
   shape?: Shape;
+  /** « Des deux côtés » doubles it, as it does a render and not a partition. */
+  perFace?: true;
   /** The quantity assumed when none is said. For counted work, when several are meant. */
   usual?: number;
   /** The size that the price is for. Another size scales it. */

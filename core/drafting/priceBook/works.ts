@@ -28,6 +28,7 @@ const removalOf = (work: Work): Work => ({
   labour: removalPrice(work),
   shape: work.shape,
   usual: work.usual,
+  covers: work.unit === 'u' ? work.covers : undefined,
 });
 
 /** The work written in the trade files. */

@@ -2,6 +2,7 @@ import { fold } from '../../text/search';
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
 import { allInPrice, isSiteCost, workOf, type Work } from '../priceBook/works';
+import { coveredBy } from '../reading/matchWork';
 import type { Entry } from './catalogueIndex';
 import type { Meaning } from './meaning';
 
@@ -72,9 +73,20 @@ export function likeness(entry: Entry, task: Meaning): number | null {
   const telling = [...ideas].filter((idea) => kindOfIdea(idea) && idea !== 'named');
   const shared = countOf(telling, (idea) => task.ideas.has(idea));
   const strange = countOf(unknownWords, (word) => !task.words.has(word));
-  if (strange > shared) return null;
+  if (strange > shared + 1) return null;
   const unasked = countOf(telling, (idea) => !task.ideas.has(idea) && !PLAIN_ACTIONS.has(idea));
-  return figures + shared + countOf(words, (word) => task.words.has(word)) / 2 - 0.7 * unasked - strange;
+  const qualities = countOf(
+    telling,
+    (idea) => task.ideas.has(idea) && kindOfIdea(idea) !== 'thing' && !PLAIN_ACTIONS.has(idea),
+  );
+  return (
+    figures +
+    shared +
+    qualities +
+    countOf(words, (word) => task.words.has(word)) / 2 -
+    0.7 * unasked -
+    strange
+  );
 }
 
 /** The work that an item prices. In « ponçage + vernis » it is the last step, which includes the others. */
@@ -82,39 +94,51 @@ export function workOfItem({ item, unit, meaning }: Entry): Work | null {
   const steps = meaning.works.filter((work) => work.unit === unit && !isSiteCost(work));
   return (
     workOf(item.priceBookKey?.split(':')[0] ?? null) ??
-    (unit === 'u' ? steps.find(({ removes }) => !removes) : steps.at(-1)) ??
+    steps.find(({ product }) => product) ??
+    (unit === 'u' ? steps[0] : steps.at(-1)) ??
     meaning.works[0] ??
     null
   );
 }
 
+const OPERATIONS = ['remove', 'repair', 'clean', 'paint', 'service', 'move'];
+
 /** Whether an item is for this work: the same, or a more general form of it, as "Paint labour" is for a ceiling. */
 export function isForWork(entry: Entry, work: Work, task: Meaning): boolean {
   const its = workOfItem(entry);
   if (its === work) return true;
-  if (!its) return isInSameWords(entry, task);
-  const ratio = entry.item.type === 'labour' ? its.labour / work.labour : allInPrice(its) / allInPrice(work);
   const { ideas, subjects } = entry.meaning;
-  const isGeneral = [...ideas].every(
+  const named = new Set(work.when.split(/[ ,|]+/));
+  const isAboutIt =
+    subjects.some(({ idea }) => !SURFACES.has(idea) && !OPERATIONS.includes(idea) && named.has(idea)) ||
+    (subjects.length > 0 && subjects.every(({ idea }) => named.has(idea)));
+  const isSameOperation = OPERATIONS.every((action) =>
+    ideas.has(action) && !its?.covers?.includes(action)
+      ? named.has(action)
+      : !(named.has(action) && task.ideas.has(action) && !work.product),
+  );
+  const saysNoMore = [...ideas].every(
     (idea) =>
       task.ideas.has(idea) ||
       PLAIN_ACTIONS.has(idea) ||
+      coveredBy(work).has(idea) ||
       !['thing', 'action', 'state'].includes(kindOfIdea(idea) ?? ''),
   );
-  const isAboutIt = subjects.some(
-    ({ idea }) => !SURFACES.has(idea) && work.when.split(/[ ,|]+/).includes(idea),
-  );
-  const isSameOperation = ['remove', 'repair'].every(
-    (action) => work.when.includes(action) === its.when.includes(action),
-  );
-  return (
+  const isGeneralForm = !entry.item.priceBookKey && isAboutIt && isSameOperation && saysNoMore;
+  if (!its)
+    return isInSameWords(entry, task) || (isGeneralForm && entry.unit === work.unit && !ideas.has(''));
+  const ratio = entry.item.type === 'labour' ? its.labour / work.labour : allInPrice(its) / allInPrice(work);
+  // Kindred work, such as a dry lining and internal wall insulation, with the same material named.
+  const isKindred =
     !entry.item.priceBookKey &&
-    its.trade === work.trade &&
-    ratio > 0.6 &&
-    ratio < 1.6 &&
-    isGeneral &&
-    isAboutIt &&
-    isSameOperation
+    isSameOperation &&
+    saysNoMore &&
+    its.shape === work.shape &&
+    subjects.some(({ idea }) => task.ideas.has(idea) && coveredBy(its).has(idea)) &&
+    countOf(subjects, ({ idea }) => task.ideas.has(idea)) > 1;
+  return (
+    (isGeneralForm || isKindred) &&
+    (its.unit === work.unit ? ratio > 0.55 && ratio < 1.8 : its.trade === work.trade)
   );
 }
 

@@ -10,7 +10,7 @@ import { shorten } from '../reading/ownWords';
 import { unitLabel, type Unit } from '../units';
 import type { CatalogueIndex } from './catalogueIndex';
 import type { TaskCatalogue } from './matchCatalogue';
-import { quantityOf, USUAL_HEIGHT } from './quantity';
+import { convertedTime, quantityOf, USUAL_HEIGHT } from './quantity';
 
 /** A task with all that pricing it needs. */
 export interface Costing {
@@ -52,7 +52,10 @@ export const quantityText = (value: number, unit: Unit, locale: Locale): string 
 /** The task's quantity in a unit: as measured, or else assumed. */
 export function extentOf({ task, work, locale, usual }: Costing, unit: Unit): Extent {
   const text = phrasing(locale);
-  const measured = unit === 'lot' ? null : quantityOf(task.measures, unit, work?.shape);
+  const measured =
+    unit === 'lot'
+      ? null
+      : (quantityOf(task.measures, unit, work?.shape) ?? convertedTime(task.measures, unit));
   if (!measured) {
     if (unit === 'lot' || (unit === 'u' && (!task.isSeveral || usual(unit) === 1)))
       return { value: 1, unit, workings: '', assumption: task.assumption, missing: null };

@@ -12,10 +12,10 @@ import { quantityOf } from './quantity';
 
 const WHOLE_UNITS: readonly (Unit | null)[] = ['u', 'lot', null];
 
-function best(entries: readonly Entry[], task: Meaning): Entry | undefined {
+function best(entries: readonly Entry[], task: Meaning, work: Work | null): Entry | undefined {
   const scored = entries.flatMap((entry) => {
     const score = likeness(entry, task);
-    return score === null ? [] : [{ entry, score }];
+    return score === null ? [] : [{ entry, score: score + (workOfItem(entry) === work ? 1.5 : 0) }];
   });
   return scored.sort((a, b) => b.score - a.score)[0]?.entry;
 }
@@ -60,7 +60,7 @@ export function catalogueFor(task: Task, work: Work | null, index: CatalogueInde
     isWanted: (entry: Entry) => boolean,
   ) => {
     const entries = index.isEmpty ? [] : index.closestTo(words, accepts).filter(isWanted);
-    return entries.length > 0 ? best(entries, meaning()) : undefined;
+    return entries.length > 0 ? best(entries, meaning(), work) : undefined;
   };
 
   return {

@@ -8,8 +8,8 @@ import { absorb } from '../reading/absorb';
 import { setAsideExclusions } from '../reading/exclusions';
 import { groupPhrases } from '../reading/groupPhrases';
 import { thingsIn, tradeActionsIn, type Mention } from '../reading/mentions';
+import { isIncluded } from '../reading/phrases';
 import { phrasesOf } from '../reading/readText';
-import { isIncluded } from '../reading/statedPrices';
 import type { Term } from '../reading/term';
 import type { Unit } from '../units';
 

@@ -3,6 +3,9 @@ import type { Shape } from '../priceBook/types';
 import type { Unit } from '../units';
 
 export const USUAL_HEIGHT = 2.5;
+export const HOURS_PER_DAY = 8;
+// Of soil, sand or rubble.
+const TONNES_PER_M3 = 1.5;
 
 export interface Quantity {
   value: number;
@@ -44,6 +47,12 @@ function fromDimensions({ length, width, height }: Dimensions, unit: Unit, shape
 function fromMeasure(measure: Measure, unit: Unit, shape?: Shape): Quantity | null {
   if (!('value' in measure))
     return fromDimensions(measure, unit, measure.times < 0 && shape === 'walls' ? 'upright' : shape);
+  if (measure.unit === 't' && unit === 'm3')
+    return {
+      value: measure.value / TONNES_PER_M3,
+      sum: `${figure(measure.value)} t ÷ ${TONNES_PER_M3}`,
+      assumesHeight: false,
+    };
   return measure.unit === unit
     ? { value: measure.value, sum: figure(measure.value), assumesHeight: false }
     : null;
@@ -67,7 +76,15 @@ export function quantityOf(measures: readonly Measure[], unit: Unit, shape?: Sha
     .join('');
   return {
     value,
-    sum: /[×+−]/.test(sum) ? sum : '',
+    sum: /[×+−÷]/.test(sum) ? sum : '',
     assumesHeight: terms.some((term) => term.assumesHeight),
   };
+}
+
+/** Days as hours for an hourly rate, and hours as days for a day rate. */
+export function convertedTime(measures: readonly Measure[], unit: Unit): Quantity | null {
+  const time = unit === 'h' || unit === 'day' ? quantityOf(measures, unit === 'h' ? 'day' : 'h') : null;
+  if (!time) return null;
+  const value = unit === 'h' ? time.value * HOURS_PER_DAY : time.value / HOURS_PER_DAY;
+  return { ...time, value, sum: `${figure(time.value)} ${unit === 'h' ? '×' : 'h ÷'} ${HOURS_PER_DAY} h` };
 }

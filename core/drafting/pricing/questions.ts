@@ -35,6 +35,7 @@ function questionOn(id: string, { costing, missing }: DraftLine): Question {
       photoKey: null,
     };
   }
+  if (missing === 'lot') return { id, text: text.askExtent(name), likelyAnswers: [], photoKey: null };
   const ask =
     {
       m2: text.askArea,
@@ -72,7 +73,7 @@ export function measureQuestions(lines: readonly DraftLine[]): Question[] {
       cost: costOf(affected),
       main: affected.reduce((a, b) => (costOf([b]) > costOf([a]) ? b : a)),
     }))
-    .filter(({ cost }) => cost > least)
+    .filter(({ cost }) => cost >= least)
     .sort((a, b) => b.cost - a.cost)
     .map(({ id, main }) => questionOn(id, main));
 }

@@ -19,10 +19,9 @@ import {
   type Extent,
 } from './line';
 import { isLabourOnly } from './matchCatalogue';
-import { quantityOf } from './quantity';
+import { HOURS_PER_DAY, quantityOf } from './quantity';
 import { scaled, sizedKey, sizeRatio, supplyLines } from './supplyLines';
 
-const HOURS_PER_DAY = 8;
 // A stated price this many times above or below the estimate is flagged.
 const UNUSUAL_PRICE_FACTOR = 10;
 
@@ -197,7 +196,11 @@ export function taskLines(
   if (task.price) return [statedLine(costing, task.price, entry)];
   if (!work) {
     if (entry) return [itemLine(costing, entry)];
-    const extent = extentOf(costing, unitOfTask(costing) ?? 'lot');
+    const unit = unitOfTask(costing);
+    const extent = {
+      ...extentOf(costing, unit ?? 'lot'),
+      ...(!unit && task.isSeveral && { missing: 'lot' as const }),
+    };
     const rate =
       extent.unit === 'h' || extent.unit === 'day' ? costing.catalogue.rate(extent.unit) : undefined;
     const price = rate

@@ -39,7 +39,7 @@ function withSize(task: Task, unit: Unit, phrases: readonly Phrase[], locale: Lo
     quantityOf(candidate, wanted, work?.shape) !== null;
   if (isFloorArea && (work?.shape === 'walls' || work?.shape === 'perimeter'))
     return { ...task, ...fromFloorArea(measures, locale) };
-  if (gives(measures)) return { ...task, measures };
+  if (gives(measures) || (unit === 'lot' && measures.length > 0)) return { ...task, measures };
 
   // A lone figure is the missing width if a length was said before, and otherwise the quantity itself.
   const figure = lastFigure(phrases);
@@ -54,7 +54,7 @@ function withSize(task: Task, unit: Unit, phrases: readonly Phrase[], locale: Lo
       ? { ...task, measures: [{ value: value * 8, unit, times: 1 }] }
       : task;
   return value > 0 && figure?.type !== 'price'
-    ? { ...task, measures: [...task.measures, { value, unit, times: 1 }] }
+    ? { ...task, measures: [...task.measures, { value, unit: unit === 'lot' ? 'u' : unit, times: 1 }] }
     : task;
 }
 

@@ -1,19 +1,19 @@
 import type { Locale } from '../../text/locale';
 import { spellFigure } from './figures';
-import { between, isA, isArticle, says, type Figure, type Scalar, type Term } from './term';
+import { between, gap, isA, isArticle, says, type Figure, type Scalar, type Term } from './term';
 
 // How far a speaker goes, in terms, before giving the right value, and how far back the wrong one may be.
 const AHEAD = 9;
 const BEHIND = 16;
-
-const gap = (a: number, b: number) => Math.abs(Math.log((a || 0.1) / (b || 0.1)));
 
 function correctSides(sides: readonly Scalar[], right: Scalar): Scalar[] {
   const distance = (side: Scalar) =>
     right.axis && side.axis === right.axis ? -1 : gap(side.value, right.value);
   const wrong = sides.reduce((best, side) => (distance(side) <= distance(best) ? side : best));
   return sides.map((side) =>
-    side === wrong ? { value: right.value, unit: right.unit ?? side.unit, axis: side.axis } : side,
+    side === wrong
+      ? { value: right.value, unit: right.unit ?? side.unit, axis: side.axis ?? right.axis }
+      : side,
   );
 }
 
@@ -57,10 +57,11 @@ function isCorrection(terms: readonly Term[], index: number): boolean {
   if (says(term, 'correction'))
     return !says(previous, 'and') && !(term?.raw === 'non' && isA(following, 'state', 'unknown'));
   if (term?.raw.toLowerCase() !== 'no') return false;
+  const saysBetter =
+    terms.slice(index + 1, index + 4).find((word) => !isA(word, 'everyday') && !says(word, 'about'))?.kind ===
+    'figure';
   return (
-    isA(following, 'figure') ||
-    says(following, 'correction', 'thereIs', 'subject', 'comma') ||
-    says(previous, 'correction')
+    saysBetter || says(following, 'correction', 'thereIs', 'subject', 'comma') || says(previous, 'correction')
   );
 }
 
@@ -69,7 +70,13 @@ function correctFigure(terms: Term[], index: number, dropped: Set<Term>, languag
     .filter((term) => !dropped.has(term))
     .reverse();
   const ahead = terms.slice(index + 1, index + 1 + AHEAD);
-  const right = ahead.find(({ figure }) => figure);
+  // « non, ils ont deux voitures, cinq sur cinq »: a reason can come first.
+  const figures = ahead.filter(({ figure }) => figure);
+  const isReason =
+    (figures[0]?.figure?.type === 'bare' || figures[0]?.figure?.type === 'count') &&
+    isA(ahead[ahead.indexOf(figures[0]) + 1], 'everyday', 'unknown') &&
+    ahead[ahead.indexOf(figures[0]) + 1]?.plural;
+  const right = figures[isReason ? 1 : 0];
   if (!right?.figure) return false;
   const aside = ahead.slice(0, ahead.indexOf(right));
   const isNewSubject = (term: Term) =>
@@ -118,7 +125,13 @@ export function applyCorrections(said: readonly Term[], language: Locale): Term[
   const terms = [...said];
   const dropped = new Set<Term>();
   said.forEach((term, index) => {
-    if (dropped.has(term) || !isCorrection(said, index)) return;
+    // « Murs : non. »
+    const isVerdict =
+      /^non?$/i.test(term.raw) &&
+      (!said[index + 1] || says(said[index + 1], 'stop')) &&
+      between(said, index - 2, index).some((word) => isA(word, 'thing', 'action'));
+    if (isVerdict) terms[index] = { ...term, ideas: ['ruledOut'] };
+    if (isVerdict || dropped.has(term) || !isCorrection(said, index)) return;
     dropped.add(term);
     if (!correctFigure(terms, index, dropped, language)) correctWord(terms, index, dropped);
   });

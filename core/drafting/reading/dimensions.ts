@@ -10,6 +10,7 @@ const SMALLEST_IN_CENTIMETRES = 15;
 // In metres: nothing sold by the piece for a wall or a floor is longer, and no layer is thicker.
 const LONGEST_PRODUCT = 1.25;
 const THICKEST_LAYER = 0.45;
+const TALLEST_FENCE = 2.5;
 
 function inMetres(sides: readonly Scalar[], isLarge: boolean): number[] {
   return sides.map(({ value, unit, axis }, index) => {
@@ -41,8 +42,24 @@ function isProductSize(sides: readonly Scalar[], metres: readonly number[], isLa
   const isFormat =
     second >= SMALLEST_IN_CENTIMETRES &&
     (first >= 20 || first <= second) &&
-    (first < 30 || Math.max(first, second) <= 125);
+    (first < 30 ||
+      Math.max(first, second) <= 125 ||
+      first === second ||
+      (first % 100 === 0 && second % 300 === 0 && second > first));
   return !isLarge && (isFormat || (first >= 30 && Math.max(...metres) <= LONGEST_PRODUCT));
+}
+
+/** Beside a long run, a short length is a fence's height or a spacing, and is not added to it. */
+function runsOf(boxes: readonly Box[], work: Work): Box[] {
+  const shortest = work.trade.surface === 'ground' ? TALLEST_FENCE : 1;
+  const longest = Math.max(...boxes.map(({ length }) => length));
+  return boxes
+    .filter(({ length, times }) => times < 0 || length > shortest || length * 4 > longest)
+    .map((box) =>
+      work.shape === 'perimeter' && box.width && Math.min(box.length, box.width) <= shortest
+        ? { ...box, length: Math.max(box.length, box.width), width: null }
+        : box,
+    );
 }
 
 /** Builds rooms and surfaces from lengths as they come: « 4 sur 3 », then « 2,50 de haut ». */
@@ -51,13 +68,16 @@ export class BoxBuilder {
   /** The last height or thickness said, which holds for the boxes that have none. */
   height: number | null = null;
 
+  private lastAxis: Scalar['axis'] = null;
+
   constructor(private readonly work: Work | null) {}
 
   /** Returns whether the figure is a measure of the job. */
   add(sides: readonly Scalar[], times: number, isLarge: boolean): boolean {
     const metres = inMetres(sides, isLarge);
     const needsThickness = this.work?.unit === 'm3';
-    if (isProductSize(sides, metres, isLarge)) {
+    const isTooShort = this.work?.unit === 'm' && isLarge && sides.length === 1 && sides[0]?.unit === 'cm';
+    if (isTooShort || isProductSize(sides, metres, isLarge)) {
       if (sides.length === 1 && !this.work?.shape) this.height ??= metres[0] ?? null;
       return needsThickness && sides.length === 1;
     }
@@ -90,7 +110,11 @@ export class BoxBuilder {
     );
   }
 
-  private lastAxis: Scalar['axis'] = null;
+  /** « 11 m devant, 9 derrière, soit 20 m »: a total replaces the runs that it adds up. */
+  restate(total: number): void {
+    const sum = this.boxes.reduce((metres, { length, times }) => metres + length * times, 0);
+    if (Math.abs(sum - total) < 0.01) this.boxes.length = 0;
+  }
 
   private setHeight(height: number, axis: Scalar['axis']): void {
     const last = this.boxes.at(-1);
@@ -103,6 +127,7 @@ export class BoxBuilder {
   }
 
   finish(): Box[] {
+    if (this.work?.unit === 'm') return runsOf(this.boxes, this.work);
     return this.boxes.map((box) => ({ ...box, height: box.height ?? (box.times > 0 ? this.height : null) }));
   }
 }

@@ -1,16 +1,19 @@
 import { SURFACES } from '../language/buildingWords';
-import { hasFigure, matchIn, type Group } from './group';
+import { groupSays, hasFigure, isCounted, matchIn, type Group } from './group';
+import { coveredBy } from './matchWork';
 import {
   actionsIn,
+  articleIn,
   firmActionsIn,
   hasIdea,
+  isNewThing,
   thingsIn,
   tradeActionsIn,
   unknownsIn,
   type Mention,
 } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
-import { isA, isVerbToBe, says } from './term';
+import { isA, isArticle, isVerbToBe, says } from './term';
 
 const REACH = 4;
 
@@ -48,10 +51,20 @@ export function isDescribed(phrase: Phrase): boolean {
   const hasVerbToBe = own.terms.some(
     (term, index) => isVerbToBe(term) && index > 0 && !says(terms[index - 1], 'subject', 'client'),
   );
-  if (hasVerbToBe || phraseSays(own, 'sound', 'minus')) return true;
-  if (actionsIn(mentions).length > 0) return false;
+  // « ils ont changé les fenêtres »
+  const isPast = mentions.some(
+    ({ kind, role, term }) =>
+      kind === 'action' &&
+      role === 'setting' &&
+      term.start < (thingsIn(mentions)[0]?.term.start ?? 0) &&
+      isArticle(terms[terms.indexOf(term) + 1]),
+  );
+  if (hasVerbToBe || isPast || phraseSays(own, 'sound', 'minus')) return true;
+  // "The radiators need…" something else.
+  if (actionsIn(mentions).length > 0)
+    return terms.at(-1)?.ideas.includes('want') === true && !says(terms.at(-2), 'toDo');
   return (
-    phraseSays(own, 'old') ||
+    (phraseSays(own, 'old') && !phraseSays(own, 'new')) ||
     (phraseSays(own, 'thereIs') &&
       !phraseSays(own, 'purpose', 'new') &&
       !hasFigure([phrase], 'amount', 'count', 'size'))
@@ -59,42 +72,65 @@ export function isDescribed(phrase: Phrase): boolean {
 }
 
 const isTopic = (group: Group) =>
-  firmActionsIn(group.mentions).length === 0 && !hasFigure(group.phrases, 'price');
+  firmActionsIn(group.mentions).every(({ idea }) => idea === 'redo') && !hasFigure(group.phrases, 'price');
 
 /** Whether an action is what was meant for the thing named just before, which then needs no line of its own. */
 function settles(action: Group, topic: Group): boolean {
   if (
     !isTopic(topic) ||
-    phraseSays(topic.lead, 'new') ||
+    groupSays(topic, 'new', 'clientSupplies') ||
     (actionsIn(topic.mentions).length > 0 && phraseSays(topic.lead, 'indefinite'))
   )
     return false;
   const { lead } = action;
-  if (phraseSays(lead, 'old', 'included') || ['with', 'and', 'plus', 'next'].includes(lead.link))
+  if (hasIdea(topic.mentions, 'redo'))
+    return !hasIdea(lead.mentions, 'remove') && ['none', 'comma', 'colon'].includes(lead.link);
+  if (
+    phraseSays(lead, 'old', 'included') ||
+    ['with', 'and', 'plus', 'next'].includes(
+      (topic.phrases.findLast(({ mentions }) => unknownsIn(mentions).length > 0) ?? lead).link,
+    )
+  )
     return !topic.isWork;
   return !hasIdea(lead.mentions, 'remove') || lead.link !== 'comma' || hasIdea(topic.mentions, 'broken');
 }
 
+const isAccessory = ({ lead, mentions }: Group, others: readonly Group[]) =>
+  lead.link === 'with' ||
+  others
+    .slice(-REACH)
+    .some(
+      (other) =>
+        other.lead !== lead &&
+        other.match &&
+        coveredBy(other.match.work).has(thingsIn(mentions)[0]?.idea ?? ''),
+    );
+
 /** An action with no object takes the one said just after (« poncer et peindre les volets ») or before. */
 export function borrowObject(group: Group, earlier: readonly Group[], following: readonly Phrase[]): void {
   const isBareVerb = ({ terms }: Phrase) => isA(terms.at(-1), 'action') || says(terms.at(-1), 'away');
-  const chain = [group.lead, ...following];
-  const object = chain.find((phrase, index) => !isBareVerb(phrase) || (index > 0 && phrase.link === 'stop'));
-  if (object && object !== group.lead && object.link !== 'stop' && actionsIn(object.mentions).length > 0) {
+  const chain = [group.lead, ...following.filter(({ sentence }) => sentence === group.lead.sentence)];
+  const object = chain.find((phrase) => !isBareVerb(phrase));
+  if (object && object !== group.lead && actionsIn(object.mentions).length > 0) {
     const nouns = nounsOf(object.mentions);
     if (borrow(group, nouns, nouns)) return;
   }
 
+  // In « portail : décapage, peinture », only the later step tells what the work is.
+  const laterSteps = chain
+    .slice(1)
+    .filter(isBareVerb)
+    .flatMap(({ mentions }) => tradeActionsIn(mentions));
   for (const [distance, topic] of earlier.slice(-REACH).reverse().entries()) {
+    if (hasIdea(group.mentions, 'remove') && isAccessory(topic, earlier)) continue;
     // What a scene only locates (« sur la toiture ») can be the object too.
+    const isOnlyLocated = !topic.isWork && thingsIn(topic.mentions).length === 0;
     const nouns = nounsOf(topic.mentions).map((noun): Mention =>
-      topic.isWork || thingsIn(topic.mentions).length > 0 || noun.kind !== 'thing'
-        ? noun
-        : { ...noun, role: 'main' },
+      isOnlyLocated && noun.kind === 'thing' ? { ...noun, role: 'main' } : noun,
     );
     const surfaces = nouns.filter(({ idea }) => SURFACES.has(idea));
-    if (borrow(group, nouns, nouns)) {
-      if (distance === 0 && settles(group, topic)) settleTopics(group, earlier);
+    if (borrow(group, nouns, nouns) || borrow(group, [...nouns, ...laterSteps], nouns)) {
+      if (distance === 0 && !group.match?.work.product && settles(group, topic)) settleTopics(group, earlier);
       return;
     }
     if (borrow(group, surfaces, surfaces) || (topic.isWork && thingsIn(topic.mentions).length > 0)) return;
@@ -110,6 +146,20 @@ function settleTopics(action: Group, earlier: readonly Group[]): void {
   shareBackwards(action, topic.lead, earlier.slice(-REACH, -1));
 }
 
+/** « Les volets, il y en a dix, des persiennes à repeindre »: a topic named again with its action. */
+export function resumeTopic(group: Group, earlier: readonly Group[]): void {
+  const topic = earlier.at(-1);
+  const isSameThing = topic && thingsIn(topic.mentions)[0]?.idea === thingsIn(group.mentions)[0]?.idea;
+  if (
+    isSameThing &&
+    !(topic.isWork && hasIdea(group.mentions, 'remove')) &&
+    settles(group, topic) &&
+    group.lead.link !== 'stop' &&
+    !hasFigure([group.lead], 'count')
+  )
+    settleTopics(group, earlier);
+}
+
 /** « Murs et plafond à repeindre »: the action said last is also for the things listed before. */
 export function shareBackwards(action: Group, from: Phrase, earlier: readonly Group[]): void {
   const actions = firmActionsIn(action.mentions);
@@ -117,9 +167,10 @@ export function shareBackwards(action: Group, from: Phrase, earlier: readonly Gr
   for (const topic of earlier.slice(-REACH).reverse()) {
     const [thing] = thingsIn(topic.mentions);
     const isListed =
-      link === 'and'
-        ? !hasFigure(topic.phrases, 'amount') || SURFACES.has(thing?.idea ?? '')
-        : link !== 'stop' && SURFACES.has(thing?.idea ?? '');
+      link !== 'stop' &&
+      (SURFACES.has(thing?.idea ?? '') ||
+        action.lead.link === 'colon' ||
+        (link === 'and' && !hasFigure(topic.phrases, 'amount')));
     if (
       !thing ||
       !isTopic(topic) ||
@@ -137,7 +188,8 @@ function isAlsoRemoved(phrase: Phrase, following: readonly Phrase[]): boolean {
   if (phraseSays(phrase, 'old')) return true;
   const isNewProduct =
     phrase.mentions.some(({ kind }) => kind === 'quality') ||
-    (phraseSays(phrase, 'indefinite') && !phraseSays(phrase, 'of'));
+    (phraseSays(phrase, 'indefinite') && !phraseSays(phrase, 'of')) ||
+    phrase.terms[0]?.figure?.value === 1;
   const isFittedLater = following.some(({ mentions }) => hasIdea(actionsIn(mentions), 'fit', 'build'));
   return (
     !isNewProduct &&
@@ -154,7 +206,10 @@ export function borrowAction(group: Group, earlier: readonly Group[], following:
   const things = lead.mentions.filter(({ kind }) => kind === 'thing');
   const source = earlier
     .slice(-REACH)
-    .findLast(({ isWork, mentions }) => isWork || actionsIn(mentions).length > 0);
+    .findLast(
+      ({ isWork, mentions }) =>
+        (isWork || actionsIn(mentions).length > 0) && !hasIdea(mentions, 'superseded'),
+    );
   if (
     !source ||
     (isDescribed(lead) && !phraseSays(lead, 'old')) ||
@@ -162,7 +217,11 @@ export function borrowAction(group: Group, earlier: readonly Group[], following:
   )
     return;
 
-  if (things.every(({ idea }) => SURFACES.has(idea)) && !group.match) {
+  if (
+    things.every(({ idea }) => SURFACES.has(idea)) &&
+    (group.match?.used.length ?? 0) <= 1 &&
+    !isNewThing(lead)
+  ) {
     const others = source.mentions.filter(
       ({ idea, kind }) => !SURFACES.has(idea) && kind !== 'place' && kind !== 'unknown',
     );
@@ -179,11 +238,28 @@ export function borrowAction(group: Group, earlier: readonly Group[], following:
     (lead.link !== 'with' &&
       hasIdea(source.mentions, 'paint') &&
       !lead.mentions.some(
-        ({ kind, idea }) => kind === 'quality' && !['wood', 'colour', 'sheen'].includes(idea),
+        ({ kind, idea }) =>
+          kind === 'quality' && !['wood', 'metal', 'castIron', 'colour', 'sheen'].includes(idea),
       ));
   if (!isHeading && (!isListed || (hasIdea(source.mentions, 'remove') && !isAlsoRemoved(lead, following))))
     return;
   const actions = firmActionsIn(source.mentions);
+  // Painting or removing is done to what is there: « une terrasse » and « parquet 20 m² » are new.
+  const isNewWork =
+    group.match &&
+    ((isNewThing(lead) &&
+      !says(articleIn(lead), 'of') &&
+      (lead.link === 'none' || lead.link === 'next' || !isCounted(group))) ||
+      (group.match.work.unit === 'm2' &&
+        hasFigure([lead], 'amount') &&
+        !says(articleIn(lead), 'definite') &&
+        !phraseSays(lead, 'old')));
+  if (
+    (isNewWork || (group.match && hasIdea(lead.mentions, 'leaking', 'faulty'))) &&
+    !isHeading &&
+    tradeActionsIn(actions).length > 0
+  )
+    return;
   if (actions.length === 0 || !borrow(group, actions, tradeActionsIn(actions).length > 0 ? actions : things))
     return;
   if (isHeading) source.isWork = false;

@@ -1,6 +1,6 @@
-import { actionsIn, firmActionsIn, thingsIn, tradeActionsIn } from './mentions';
+import { actionsIn, firmActionsIn, isFirmAction, thingsIn, tradeActionsIn } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
-import { isA, isArticle, isFigure, says } from './term';
+import { figuresOf, isA, isArticle, isFigure, says } from './term';
 
 const namesWork = ({ terms }: Phrase) =>
   terms.some(
@@ -12,13 +12,88 @@ const namesWork = ({ terms }: Phrase) =>
 const isBareNoun = ({ terms, mentions }: Phrase) =>
   actionsIn(mentions).length === 0 && !terms.some(({ figure }) => figure);
 
-const subjectOf = ({ mentions }: Phrase) => (thingsIn(mentions)[0] ?? tradeActionsIn(mentions)[0])?.idea;
+const subjectOf = ({ mentions }: Phrase) =>
+  (thingsIn(mentions)[0] ?? tradeActionsIn(mentions)[0])?.term.spelling;
 
 /** « …non, pas le plafond » takes back what was said; « pas le plafond de la cave » only narrows it. */
 function takesBack(phrase: Phrase): boolean {
   if (phraseSays(phrase, 'cancel')) return true;
   const words = phrase.terms.filter((term) => !isA(term, 'cue'));
   return words.length === 1 && phraseSays(phrase, 'definite') && firmActionsIn(phrase.mentions).length === 0;
+}
+
+/** "No skirting or doors", « sans dépose et évacuation » */
+function continuesDenial(phrase: Phrase, previous: Phrase): boolean {
+  if (
+    !phraseSays(previous, 'not') ||
+    phraseSays(phrase, 'subject', 'thereIs') ||
+    phrase.terms.some(({ figure }) => figure)
+  )
+    return false;
+  if (phrase.opening.some((term) => says(term, 'or'))) return true;
+  const isParallel =
+    phrase.terms.some(isArticle) === phraseSays(previous, 'definite') && !phraseSays(phrase, 'indefinite');
+  return phrase.link === 'and' && isBareNoun(phrase) && isParallel;
+}
+
+/** « le client pose le parquet », "the farmer's digging the trench" */
+function isDoneByClient({ terms }: Phrase): boolean {
+  const at = terms.findIndex((term) => term.kind === 'action');
+  const verb = terms[at];
+  const before = terms
+    .slice(0, Math.max(at, 0))
+    .filter((term) => !says(term, 'is', 'toDo', 'pronoun', 'sound') && !/^(will|qui)$/.test(term.raw));
+  const isDoing =
+    verb &&
+    (isFirmAction(verb)
+      ? !verb.ideas.includes('supply') && !/(er|ir|re|age|tion|ment)$/.test(verb.raw)
+      : /^(faire|do)$/.test(verb.spelling) && !isA(terms[at + 1], 'action'));
+  return (
+    !!isDoing &&
+    says(before.at(-1), 'client', 'person') &&
+    !before.some((term) => says(term, 'locative', 'of'))
+  );
+}
+
+function isRuledOut(phrase: Phrase): boolean {
+  if (phraseSays(phrase, 'cancel')) return true;
+  const isSomeoneElses =
+    phraseSays(phrase, 'someoneElse') &&
+    !phraseSays(phrase, 'labour', 'priced') &&
+    !phrase.terms.some(({ figure }) => figure);
+  return (
+    (phraseSays(phrase, 'ruledOut') || isSomeoneElses || isDoneByClient(phrase)) &&
+    !phraseSays(phrase, 'clientSupplies')
+  );
+}
+
+/** « Le plafond, on n'y touche pas »: a denial that names nothing is about the phrase before it. */
+function reachesBack(phrase: Phrase, previous: Phrase): boolean {
+  if (phraseSays(phrase, 'cancel')) return !namesWork(phrase);
+  if (!['none', 'comma', 'colon'].includes(phrase.link) || thingsIn(phrase.mentions).length > 0) return false;
+  const isTopic = isBareNoun(previous) && !previous.terms.some((term) => isA(term, 'state'));
+  if (!isRuledOut(phrase))
+    return (
+      isTopic &&
+      phrase.link !== 'comma' &&
+      phrase.terms.every((term) => isA(term, 'cue', 'action')) &&
+      says(previous.terms[0], 'definite')
+    );
+  const isAboutThem =
+    phraseSays(phrase, 'someoneElse') && !phraseSays(phrase, 'ruledOut', 'thereIs', 'locative', 'pronoun');
+  return (
+    !namesWork(phrase) &&
+    !(isAboutThem || phraseSays(phrase, 'already')) &&
+    (isTopic || !previous.terms.some((term) => isA(term, 'thing', 'figure')))
+  );
+}
+
+/** « 54 m² sauf la salle de bains (4 m²) »: a smaller area after an exception comes off the one before. */
+function isTakenOff(before: Phrase | undefined, after: Phrase | undefined): boolean {
+  const [whole, part] = [before, after].map(
+    (phrase) => figuresOf(phrase?.terms ?? [], 'amount').at(-1)?.value ?? 0,
+  );
+  return !!part && part < (whole ?? 0) && !!after && !namesWork(after);
 }
 
 /** Parts the phrases that rule work out from those that ask for it. */
@@ -28,44 +103,26 @@ export function setAsideExclusions(phrases: readonly Phrase[]): { asked: Phrase[
   phrases.forEach((phrase, index) => {
     const previous = phrases[index - 1];
     const subject = subjectOf(phrase);
-    const rulesOut =
-      phraseSays(phrase, 'cancel') ||
-      (phraseSays(phrase, 'ruledOut') && !phraseSays(phrase, 'clientSupplies'));
-    const continuesList =
-      previous &&
-      excluded.has(previous) &&
-      phraseSays(previous, 'not') &&
-      !phraseSays(phrase, 'subject', 'thereIs') &&
-      !phrase.terms.some(({ figure }) => figure) &&
-      (phrase.opening.some(({ raw }) => /^o[ru]$/i.test(raw)) ||
-        (phrase.link === 'and' &&
-          isBareNoun(phrase) &&
-          phrase.terms.some(isArticle) === phraseSays(previous, 'definite') &&
-          !phraseSays(phrase, 'indefinite')));
-    if (!rulesOut && !continuesList && !phraseSays(phrase, 'not')) {
+    if (
+      !isRuledOut(phrase) &&
+      !phraseSays(phrase, 'not') &&
+      !(previous && continuesDenial(phrase, previous))
+    ) {
       lastAbout.set(subject, phrase);
       return;
     }
-    excluded.add(phrase);
-    if (
-      previous &&
-      !namesWork(phrase) &&
-      (phraseSays(phrase, 'cancel') ||
-        (['none', 'comma', 'colon'].includes(phrase.link) &&
-          ((isBareNoun(previous) &&
-            !previous.terms.some((term) => isA(term, 'state')) &&
-            (rulesOut || phrase.terms.every((term) => isA(term, 'cue', 'action')))) ||
-            (rulesOut && !previous.terms.some((term) => isA(term, 'thing', 'figure'))))))
-    ) {
-      excluded.add(previous);
-    }
+    if (previous && reachesBack(phrase, previous)) excluded.add(previous);
     const earlier = subject && takesBack(phrase) ? lastAbout.get(subject) : undefined;
     if (earlier) excluded.add(earlier);
+    excluded.add(phrase);
   });
 
   // A rate or "labour only" said in the same breath still holds.
-  const asked = phrases.map((phrase) => {
+  const asked = phrases.map((phrase, index): Phrase => {
     if (!excluded.has(phrase)) return phrase;
+    const denial = phrase.terms.find((term) => says(term, 'not'));
+    if (denial && isTakenOff(phrases[index - 1], phrases[index + 1]))
+      return { ...phrase, terms: [{ ...denial, ideas: ['minus'] }], mentions: [] };
     const terms = phrase.terms.filter(
       (term) => isFigure(term, 'vat', 'deposit', 'discount') || says(term, 'fitOnly', 'exVat', 'incVat'),
     );

@@ -2,11 +2,20 @@ import { formatNumber } from '../../money/format';
 import type { Locale } from '../../text/locale';
 import { lexiconOf } from '../language/lexicon';
 import { MEASURE_WORDS, METRES, SQUARE_METRES, type MeasureWord } from '../language/measureWords';
+import { settleBareNumbers } from './bareNumbers';
 import { readPrice, readRate, type FigureReading, type Site } from './moneyFigures';
 import { readScalar, settleHeightMarks, unitOf } from './scalars';
-import { AXES, isA, isFigure, says, touches, type Figure, type Scalar, type Term } from './term';
+import { AXES, isA, says, touches, type Figure, type Scalar, type Term } from './term';
+
+const NAMED_RATES: Partial<Record<string, number>> = { noVat: 0, intermediateVat: 10, standardVat: 20 };
 
 const isLength = ({ unit }: Scalar) => unit === null || unit === 'inch' || unit in METRES;
+
+/** « tubage de 150 sur 9 m », « 1,50 m sur 65 ml »: a product's size, then how far it runs. */
+const isRunOf = (size: Scalar, run: Scalar, link: Term | undefined) =>
+  link?.raw === 'sur' &&
+  (run.unit === 'linearMetre' ||
+    (!size.unit && !size.axis && run.unit === 'm' && !run.axis && size.value >= 60));
 
 function readSize({ scalar, terms }: Site, language: Locale): FigureReading | null {
   if (!isLength(scalar)) return null;
@@ -15,7 +24,17 @@ function readSize({ scalar, terms }: Site, language: Locale): FigureReading | nu
   while (says(terms[next], 'by') && sides.length < 3) {
     const at = says(terms[next + 1], ...AXES, 'about') ? next + 2 : next + 1;
     const side = readScalar(terms, at, next, language);
-    if (!side || !isLength(side)) break;
+    if (!side || !isLength(side) || isRunOf(scalar, side, terms[next])) break;
+    // « sur 3 murs »
+    if (
+      terms[next]?.raw === 'sur' &&
+      !side.unit &&
+      Number.isInteger(side.value) &&
+      scalar.value > 3 * side.value &&
+      terms[side.next]?.plural &&
+      !isA(terms[side.next], 'everyday')
+    )
+      break;
     sides.push(side);
     next = side.next;
   }
@@ -41,7 +60,8 @@ function readSize({ scalar, terms }: Site, language: Locale): FigureReading | nu
 function figureOfUnit(value: number, unit: MeasureWord): Figure {
   const area = SQUARE_METRES[unit];
   if (area) return { type: 'amount', value: value * area, unit: 'm2' };
-  if (unit === 'minute') return { type: 'amount', value: value / 60, unit: 'h' };
+  if (unit === 'minute' || unit === 'quarterHour')
+    return { type: 'amount', value: value / (unit === 'minute' ? 60 : 4), unit: 'h' };
   if (unit === 'm3' || unit === 'h' || unit === 'day' || unit === 'week' || unit === 't')
     return { type: 'amount', value, unit };
   if (unit === 'u' || unit === 'pair') return { type: 'count', value, noun: null, inPairs: unit === 'pair' };
@@ -76,6 +96,18 @@ function endOfReference(terms: readonly Term[], from: number): number | null {
         (says(first, 'labelMark') && isA(terms[next], 'thing') && terms[next]?.plural));
     if (next && !isQuantity) return next;
   }
+  // « chambre 2 »
+  const isRoomNumber =
+    isA(terms[from - 1], 'place') && !terms[from - 1]?.plural && /^[1-6]$/.test(first?.raw ?? '');
+  if (
+    isRoomNumber &&
+    (touches(terms[from - 1], first) ||
+      says(second, 'colon', 'same') ||
+      (isA(second, 'number') &&
+        terms[from - 1]?.ideas[0] === 'bedroom' &&
+        (says(third, 'by') ? (second?.value ?? 0) < 10 : !says(third, 'of'))))
+  )
+    return from + 1;
   if (!touches(first, second)) return null;
   const isLetters = (term: Term | undefined) =>
     isA(term, 'unknown', 'everyday') && /^[a-z]+$/i.test(term?.raw ?? '');
@@ -100,47 +132,6 @@ export function spellFigure(figure: Figure, language: Locale): string {
   };
   if (figure.type === 'size') return figure.sides.map(spell).join(' × ');
   return spell({ value: figure.value, unit: figure.type === 'rating' ? figure.unit : null });
-}
-
-/** The noun that a whole number counts: « 3 grandes fenêtres », "two 600 mm base units". */
-function countedNoun(terms: readonly Term[], index: number, language: Locale): Term | null {
-  let noun: Term | null = null;
-  for (const term of terms.slice(index + 1, index + 8)) {
-    const isNoun =
-      isA(term, 'thing', 'place') ||
-      says(term, 'side', 'longSide', 'shortSide', 'worker') ||
-      (isA(term, 'action') && term.plural);
-    if (isNoun && (language === 'fr' || term.plural)) return noun?.plural ? noun : term;
-    if (
-      isNoun ||
-      (term.kind === 'unknown' && !noun?.plural && (language === 'en' ? !noun || term.plural : !noun))
-    )
-      noun = term;
-    else if (
-      !isA(term, 'quality', 'state', 'unknown') &&
-      !says(term, 'about', 'old', 'new') &&
-      !(language === 'en' && (term.participle || isA(term, 'everyday') || isFigure(term, 'size', 'rating')))
-    )
-      break;
-  }
-  return noun;
-}
-
-function withCount(term: Term, index: number, terms: readonly Term[], language: Locale): Term {
-  const { figure } = term;
-  if (figure?.type !== 'bare' || !Number.isInteger(figure.value) || figure.value === 0) return term;
-  const noun = countedNoun(terms, index, language);
-  const previous = terms[index - 1];
-  // « rails de 48 BA13 », "a 600 vanity": a size, since what follows is not several of anything.
-  const isSize =
-    !noun?.plural &&
-    figure.value > 1 &&
-    (says(previous, 'madeOf', 'indefinite') ||
-      (figure.value >= 15 && (says(previous, 'of') || isA(previous, 'thing', 'quality'))) ||
-      figure.value >= 100);
-  return noun && !isSize
-    ? { ...term, figure: { type: 'count', value: figure.value, noun, inPairs: false } }
-    : term;
 }
 
 /** A rating can choose the work (« 32 A »). A reference is looked up with 0 for each number: « 0G0 » is a cable. */
@@ -168,14 +159,17 @@ export function readFigures(words: readonly Term[], text: string, language: Loca
     const site = scalar && { scalar, before, terms };
     const reading: FigureReading | null = reference
       ? {
-          figure: { type: 'rating', value: 0, unit: says(first, 'labelMark') ? 'other' : null },
+          figure: {
+            type: 'rating',
+            value: 0,
+            unit: says(first, 'labelMark') || reference === index + 1 ? 'other' : null,
+          },
           next: reference,
         }
       : site && (readRate(site) ?? readPrice(site) ?? readSize(site, language) ?? readPlainNumber(site));
     if (!reading) {
-      before.push(
-        says(first, 'noVat') ? { ...first, kind: 'figure', figure: { type: 'vat', value: 0 } } : first,
-      );
+      const value = first.ideas.map((idea) => NAMED_RATES[idea]).find((rate) => rate !== undefined);
+      before.push(value === undefined ? first : { ...first, kind: 'figure', figure: { type: 'vat', value } });
       index += 1;
       continue;
     }
@@ -196,5 +190,5 @@ export function readFigures(words: readonly Term[], text: string, language: Loca
     });
     index = free = next;
   }
-  return before.map((term, index) => withCount(term, index, before, language));
+  return settleBareNumbers(before, language);
 }

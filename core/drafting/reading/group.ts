@@ -1,10 +1,11 @@
+import { SURFACES } from '../language/buildingWords';
 import type { Cue } from '../language/grammar';
 import { VAGUE_PLACES } from '../language/places';
 import type { Work } from '../priceBook/works';
 import type { Unit } from '../units';
 import { matchWork, type Surroundings, type WorkMatch } from './matchWork';
 import type { Mention } from './mentions';
-import { phraseSays, type Phrase } from './phrases';
+import { phraseSays, startOf, type Phrase } from './phrases';
 import { figuresOf, isFigure, type Figure, type Term } from './term';
 
 /** The phrases about one piece of work, or about a scene: a room or what stands there. */
@@ -16,14 +17,25 @@ export interface Group {
   match: WorkMatch | null;
   /** False for a scene. True with no match for work that the price book lacks. */
   isWork: boolean;
+  /** Priced as the nearest kind of work, but described as it was said. */
+  inOwnWords?: boolean;
   /** Other work that this one's price includes. */
   includes: Group[];
+  /** Steps or parts that were named, and that the price book counts in this work. */
+  parts: Group[];
   /** The ideas said shortly before and after, and a unit known from elsewhere. */
   around: Surroundings;
 }
 
 export const workIn = (group: Group | undefined): Work | null =>
   group?.isWork ? (group.match?.work ?? null) : null;
+
+/** Whether its work is counted or done as a whole, not measured. */
+export const isCounted = ({ match }: Group): boolean =>
+  match?.work.unit === 'u' || match?.work.unit === 'lot';
+
+export const surfaceIn = ({ mentions }: Group): string | undefined =>
+  mentions.find(({ idea }) => SURFACES.has(idea))?.idea;
 
 export const termsOf = ({ phrases }: Pick<Group, 'phrases'>): Term[] => phrases.flatMap(({ terms }) => terms);
 
@@ -78,6 +90,5 @@ export const matchIn = (
   });
 
 export function mergeInto(host: Group, guest: Group): void {
-  const position = ({ terms, opening }: Phrase) => (terms[0] ?? opening[0])?.start ?? 0;
-  host.phrases = [...host.phrases, ...guest.phrases].sort((a, b) => position(a) - position(b));
+  host.phrases = [...host.phrases, ...guest.phrases].sort((a, b) => startOf(a) - startOf(b));
 }

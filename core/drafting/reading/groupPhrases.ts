@@ -1,8 +1,10 @@
 import { SURFACES } from '../language/buildingWords';
+import { kindOfIdea } from '../language/lexicon';
 import { isSiteCost } from '../priceBook/works';
 import type { Unit } from '../units';
-import { borrowAction, borrowObject, isDescribed, shareBackwards } from './ellipsis';
-import { areApart, hasFigure, matchIn, mergeInto, placesIn, workIn, type Group } from './group';
+import { borrowAction, borrowObject, isDescribed, resumeTopic, shareBackwards } from './ellipsis';
+import { areApart, givesTime, hasFigure, matchIn, mergeInto, placesIn, workIn, type Group } from './group';
+import { coveredBy, patternsOf, type WorkMatch } from './matchWork';
 import {
   actionsIn,
   firmActionsIn,
@@ -14,11 +16,23 @@ import {
 } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
 import { isA, says, type Term } from './term';
-import { asksForWork } from './unknownWork';
+import { asksForWork, isMeasuredItem, matchLoosely } from './unknownWork';
 
 // In phrases: how far a word colours its neighbours, and how long one piece of work can be talked about.
 const NEARBY = 8;
 const LONGEST_GROUP = 40;
+
+/** « Murs, 2 couches » is painting, and so is what is listed with it. */
+function impliedAction(match: WorkMatch | null, { mentions }: Phrase): Mention[] {
+  const ideas = (match ? patternsOf(match.work)[0] : [])?.map((slot) => slot.ideas[0] ?? '') ?? [];
+  const idea = ideas.find(
+    (candidate) => kindOfIdea(candidate) === 'action' && match?.work.trade.actions?.[candidate],
+  );
+  const term = match?.used.at(-1)?.term;
+  return idea && term && !hasIdea(mentions, idea) && coveredBy(match.work).has('sheen')
+    ? [{ idea, kind: 'action', role: 'main', term }]
+    : [];
+}
 
 function startGroup(phrases: readonly Phrase[], index: number, lead: Phrase, units: readonly Unit[]): Group {
   const nearby = phrases.slice(Math.max(0, index - NEARBY), index + NEARBY);
@@ -27,6 +41,7 @@ function startGroup(phrases: readonly Phrase[], index: number, lead: Phrase, uni
     phrases: [lead],
     mentions: lead.mentions,
     includes: [],
+    parts: [],
     around: {
       ideas: new Set(nearby.flatMap(({ mentions }) => mentions.map(({ idea }) => idea))),
       units: new Set(units),
@@ -36,6 +51,7 @@ function startGroup(phrases: readonly Phrase[], index: number, lead: Phrase, uni
   return {
     ...group,
     match,
+    mentions: [...lead.mentions, ...impliedAction(match, lead)],
     isWork:
       match !== null &&
       (!isDescribed(lead) || match.used.some(({ kind, idea }) => kind === 'state' && idea !== 'outdoor')),
@@ -72,6 +88,7 @@ function actOnTopic(topic: Group, action: Phrase): void {
   const hasObject = thingsIn(mentions).length + unknownsIn(mentions).length > 0;
   const match = matchIn(topic, mentions);
   Object.assign(topic, { mentions, match, isWork: match !== null || hasObject });
+  if (!match) matchLoosely(topic, undefined);
 }
 
 /** Reads a phrase that has an action and no object. Returns whether it is work of its own. */
@@ -80,7 +97,7 @@ function completeAction(group: Group, groups: readonly Group[], following: reado
   const current = groups.at(-1);
   const refits =
     hasIdea(current?.mentions ?? [], 'remove') &&
-    hasIdea(lead.mentions, 'fit', 'redo', 'replace') &&
+    hasIdea(lead.mentions, 'fit', 'hang', 'build', 'redo', 'replace', 'new') &&
     !hasFigure([lead], 'price') &&
     following[0]?.link !== 'instead';
   if (tradeActionsIn(lead.mentions).length > 0 || refits) borrowObject(group, groups, following);
@@ -93,7 +110,7 @@ function completeAction(group: Group, groups: readonly Group[], following: reado
         ({ isWork, mentions, lead: said }) =>
           isWork ||
           (thingsIn(mentions).length + unknownsIn(mentions).length > 0 && !phraseSays(said, 'sound')),
-      ) ?? current;
+      ) ?? (phraseSays(lead, 'pronoun', 'toDo') && !phraseSays(lead, 'readyFor') ? current : undefined);
   const isFree = topic && firmActionsIn(topic.mentions).length === 0;
   if (
     isFree &&
@@ -105,9 +122,10 @@ function completeAction(group: Group, groups: readonly Group[], following: reado
   }
   if (group.match) return true;
   group.isWork =
-    asksForWork(lead, current, following) &&
-    (!current?.isWork ||
-      (tradeActionsIn(lead.mentions).length > 0 && current.match !== null && lead.link !== 'none'));
+    isMeasuredItem(lead, current) ||
+    (asksForWork(lead, current, following) &&
+      (!current?.isWork ||
+        (tradeActionsIn(lead.mentions).length > 0 && current.match !== null && lead.link !== 'none')));
   return (
     group.isWork ||
     !current ||
@@ -117,16 +135,33 @@ function completeAction(group: Group, groups: readonly Group[], following: reado
   );
 }
 
+/** « …et les angles, 12 ml à 6,50 € »: a second quantity with its own price is never a detail of the first. */
+function isPricedApart({ lead }: Group, current: Group): boolean {
+  const hasBoth = (phrases: Phrase[]) =>
+    hasFigure(phrases, 'price') && hasFigure(phrases, 'amount', 'size', 'count');
+  return (
+    hasBoth([lead]) &&
+    hasBoth(current.phrases) &&
+    actionsIn(lead.mentions).length === 0 &&
+    !givesTime(lead) &&
+    !phraseSays(lead, 'labour', 'materials', 'total')
+  );
+}
+
 /** Reads a phrase that has an object. Returns whether it starts a group. */
 function completeObject(group: Group, groups: readonly Group[], following: readonly Phrase[]): boolean {
   const { lead } = group;
   const current = groups.at(-1);
   const [thing] = thingsIn(lead.mentions);
-  const [action] = firmActionsIn(lead.mentions);
+  const [action] = firmActionsIn(group.match?.used.length === 1 ? lead.mentions : group.mentions);
   if (lead.link === 'instead' && current && group.match) supersede(current, group);
-  else if (thing && actionsIn(lead.mentions).length === 0) borrowAction(group, groups, following);
-  else if (thing && action && action.term.start > thing.term.start) shareBackwards(group, lead, groups);
-  if (group.match) return true;
+  else if (thing && !action && (actionsIn(lead.mentions).length === 0 || phraseSays(lead, 'definite')))
+    borrowAction(group, groups, following);
+  else if (thing && action) {
+    resumeTopic(group, groups);
+    if (action.term.start > thing.term.start) shareBackwards(group, lead, groups);
+  }
+  if (group.match || matchLoosely(group, current)) return true;
 
   // Further steps of unknown work stay on its line.
   const continues =
@@ -180,9 +215,14 @@ export function groupPhrases(phrases: readonly Phrase[], units: readonly Unit[] 
       current?.mentions.some(({ idea }) => SURFACES.has(idea)) &&
       !isSiteCost(workIn(current));
 
+    const isAnother =
+      phraseSays(phrase, 'same') &&
+      current?.mentions.some(({ idea, role }) => role !== 'main' && idea === thingsIn(mentions)[0]?.idea);
+    const isAlternative =
+      current?.isWork && phrase.opening.some((term) => says(term, 'or')) && !hasFigure([phrase], 'price');
     if (
       current &&
-      phraseSays(phrase, 'minus') &&
+      (isAnother || isAlternative || phraseSays(phrase, 'minus')) &&
       firmActionsIn(mentions).length === 0 &&
       current.phrases.length < LONGEST_GROUP
     ) {
@@ -197,7 +237,19 @@ export function groupPhrases(phrases: readonly Phrase[], units: readonly Unit[] 
     else if (group.match) borrowObject(group, groups, []);
     else if (isOtherSurface) borrowAction(group, groups, following);
 
-    if (starts || (isOtherSurface && group.isWork) || !current || current.phrases.length >= LONGEST_GROUP)
+    if (!starts && current && isPricedApart(group, current)) {
+      const isElsewhere = placesIn([phrase]).length > 0;
+      groups.push({
+        ...group,
+        isWork: true,
+        ...(isElsewhere && { mentions: current.mentions, match: current.match }),
+      });
+    } else if (
+      starts ||
+      (isOtherSurface && group.isWork) ||
+      !current ||
+      current.phrases.length >= LONGEST_GROUP
+    )
       groups.push(group);
     else if (firmActionsIn(mentions).length === 0 && setsScene(group, current)) groups.push(group);
     else current.phrases.push(phrase);

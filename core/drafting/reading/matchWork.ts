@@ -47,7 +47,8 @@ const SAME_UNIT_BONUS = 0.8;
 const PRODUCT_BONUS = 1.6;
 
 function weightOf({ kind, idea, role }: Mention): number {
-  if (kind === 'action') return PLAIN_ACTIONS.has(idea) ? PRODUCT_BONUS + 0.1 : role === 'main' ? 3 : 0;
+  if (kind === 'action')
+    return PLAIN_ACTIONS.has(idea) ? PRODUCT_BONUS + 0.1 : role === 'setting' ? 0 : ROLE_WEIGHTS[role];
   if (kind === 'thing' || kind === 'place') return ROLE_WEIGHTS[role];
   return role === 'setting' ? 0 : 1.5;
 }
@@ -82,7 +83,9 @@ export function matchWork(mentions: readonly Mention[], around: Surroundings): W
   }
   const required = [
     ...tradeActionsIn(mentions).slice(0, 1),
-    ...(thing && !SURFACES.has(thing.idea) ? [thing] : []),
+    ...thingsIn(mentions)
+      .filter(({ idea }) => !SURFACES.has(idea))
+      .slice(0, 1),
   ];
   const wantsProduct = hasIdea(actionsIn(mentions), 'fit', 'replace', 'supply');
 

@@ -1,11 +1,13 @@
 import type { Amount, Measure } from '../jobSheet';
-import { SURFACES } from '../language/buildingWords';
 import type { Work } from '../priceBook/works';
+import { quantityOf } from '../pricing/quantity';
+import { countsAlone, countsOfWork, timesOf, withoutSubtotals, type SaidAmount } from './counts';
 import { BoxBuilder, type Box } from './dimensions';
+import type { Group } from './group';
 import { hasIdea, type Mention } from './mentions';
 import { isOpening, usualOpening } from './openings';
 import { phraseSays, type Phrase } from './phrases';
-import { between, isA, isFigure, isVerbToBe, says, type Term } from './term';
+import { between, isA, isFigure, isVerbToBe, says, type Figure, type Term } from './term';
 
 export interface Measured {
   measures: Measure[];
@@ -15,91 +17,148 @@ export interface Measured {
   isFloorArea: boolean;
 }
 
-type Counted = Amount & { times: number; isTotal: boolean };
-
 export const isAmount = (measure: Measure): measure is Amount & { times: number } => 'value' in measure;
 
-const isNoun = (term: Term) => isA(term, 'thing', 'place');
+const nounBefore = (terms: readonly Term[], index: number) =>
+  between(terms, index - 6, index).findLast((term) => isA(term, 'thing', 'place'));
+const isUpright = (work: Work | null) => work?.shape === 'walls' || work?.shape === 'upright';
 
-/** « deux pans de 12 × 5 », "2 men x 6 h": how many times a measure counts. */
-function timesOf(terms: readonly Term[], index: number): number {
-  const before = between(terms, index - 7, index);
-  const at = before.findLastIndex((term) => isFigure(term, 'count', 'amount', 'size') || says(term, 'stop'));
-  const count = before[at]?.figure;
-  const after = terms.slice(index + 1, index + 4);
-  const own = terms[index]?.figure;
-  const trailing = after.find(({ figure }) => figure)?.figure;
-  const isTime = own?.type === 'amount' && (own.unit === 'h' || own.unit === 'day');
-  if (
-    trailing?.type === 'count' &&
-    (isTime ? says(trailing.noun ?? undefined, 'worker') : says(after[0], 'times'))
-  )
-    return trailing.value;
-  if (says(after[0], 'each') && /côté|side/.test(after[0]?.spelling ?? '') && count?.type !== 'count')
-    return 2;
-  if (count?.type !== 'count' || says(after[0], 'total')) return 1;
-  if (isTime) return says(count.noun ?? undefined, 'worker') ? count.value : 1;
-  const link = before.slice(at + 1).filter(({ start }) => start > (count.noun?.start ?? 0));
-  if ([...link, ...after.slice(0, 2)].some((term) => says(term, 'each'))) return count.value;
-  const isDirect = !link.some((term) => isNoun(term) || says(term, 'total', 'locative'));
-  const isRoomSize = count.noun?.ideas[0] === 'wall' && count.value === 4 && !says(link.at(-1), 'of');
-  return isDirect &&
-    !isRoomSize &&
-    (link.some((term) => says(term, 'of')) || (own?.type === 'size' && own.sides.length > 1))
-    ? count.value
-    : 1;
-}
-
-/** Keeps « 6 + 7 + 13 = 26 m² » from counting twice. */
-function withoutSubtotals(amounts: readonly Counted[]): Measure[] {
-  return [...new Set(amounts.map(({ unit }) => unit))].flatMap((unit) => {
-    const all = amounts.filter((amount) => amount.unit === unit);
-    const added = all.filter(({ times }) => times > 0);
-    const sum = (terms: Counted[]) => terms.reduce((total, { value, times }) => total + value * times, 0);
-    const sumsOthers = (amount: Counted, among: Counted[]) =>
-      Math.abs(2 * amount.value * amount.times - sum(among)) < 0.01;
-    const net =
-      all.length > added.length
-        ? added.find((amount) => added.length > 1 && sumsOthers(amount, all))
-        : undefined;
-    const total = added.findLast(
-      (amount, index) =>
-        (added.length > 2 && sumsOthers(amount, added) && (amount.isTotal || index === 0)) ||
-        (amount.isTotal && index > 0 && amount.value >= sum(added.slice(0, index))),
-    );
-    const kept = net ? [net] : total ? all.filter((amount) => amount === total || amount.times < 0) : all;
-    return kept.map(({ value, times }) => ({ value, unit, times }));
+/** The figure at `index`, as this work and the words around it make it: "ceiling's 2.4" is a height. */
+function figureAt(terms: readonly Term[], index: number, work: Work | null): Figure | null {
+  const [previous, figure, next] = [terms[index - 1], terms[index]?.figure ?? null, terms[index + 1]?.figure];
+  const length = (value: number, axis: 'height' | null): Figure => ({
+    type: 'size',
+    value,
+    sides: [{ value, unit: 'm', axis }],
   });
+  if (
+    figure?.type === 'size' &&
+    figure.sides.length === 1 &&
+    !figure.sides[0]?.axis &&
+    says(previous, 'at')
+  ) {
+    // « faïence à 2 m » is a height, and « le tableau est à 5 m » a mere distance.
+    return isUpright(work) ? length(figure.value, 'height') : null;
+  }
+  const isOfCeiling = between(terms, index - 2, index).some(({ ideas }) => ideas[0] === 'ceiling');
+  if (
+    figure &&
+    isOfCeiling &&
+    figure.value >= 2 &&
+    figure.value <= 4.5 &&
+    (figure.type === 'bare' || (figure.type === 'size' && figure.sides.length === 1))
+  )
+    return length(figure.value, 'height');
+  // « 20 x 45 € »
+  if (
+    figure?.type === 'count' &&
+    !figure.noun &&
+    next?.type === 'price' &&
+    (work?.unit === 'm2' || work?.unit === 'm')
+  )
+    return { type: 'amount', value: figure.value, unit: work.unit };
+  // « séjour 32 + chambre 12 », with no unit anywhere
+  const isOfRoom =
+    between(terms, index - 2, index).some((term) => isA(term, 'place')) &&
+    !isA(previous, 'thing') &&
+    !says(previous, 'madeOf');
+  if (
+    figure?.type === 'bare' &&
+    work?.unit === 'm2' &&
+    isOfRoom &&
+    figure.value > 4 &&
+    figure.value < 300 &&
+    !terms.some((term) => isFigure(term, 'amount'))
+  )
+    return { type: 'amount', value: figure.value, unit: 'm2' };
+  // « deux murs, 4,20 et 3,60 sur 2,50 de haut »
+  const isLength =
+    figure?.type === 'bare' &&
+    !Number.isInteger(figure.value) &&
+    figure.value < 12 &&
+    (next?.type === 'size' || work?.unit === 'm') &&
+    !says(previous, 'madeOf');
+  return isLength ? length(figure.value, null) : figure;
 }
 
-/** « les deux grands côtés et le fond » of a plot. */
+/** « la chambre fait 12 m² », « 30 m² au sol » */
+function isAreaOfFloor(terms: readonly Term[], index: number, phrase: Phrase): boolean {
+  if (
+    terms.slice(index + 1, index + 3).some(({ ideas }) => ideas[0] === 'floor') &&
+    says(terms[index + 1], 'locative', 'of')
+  )
+    return true;
+  const isLinked = between(terms, index - 2, index).some((word) => says(word, 'of') || isVerbToBe(word));
+  const isOfWalls =
+    hasIdea(phrase.mentions, 'wall') &&
+    (phrase.terms.some(isVerbToBe) || terms[index + 2]?.ideas[0] === 'wall');
+  return isA(nounBefore(terms, index), 'place') && isLinked && !isOfWalls;
+}
+
+/** « un mur de 4 sur 2,50 » is one wall, where « une chambre de 4 sur 3 » is a room. */
+function standUp(
+  box: Box | undefined,
+  work: Work | null,
+  noun: Term | undefined,
+  terms: readonly Term[],
+): void {
+  if (
+    !box ||
+    work?.shape !== 'walls' ||
+    box.height !== null ||
+    box.width === null ||
+    (box.width > 3.5 && box.times === 1)
+  )
+    return;
+  const wall = terms.find(({ ideas }) => ideas[0] === 'wall');
+  const isOfRoom = isA(noun, 'place') || noun?.ideas[0] === 'ceiling' || noun?.ideas[0] === 'floor';
+  const isOneFace =
+    box.times < 0 || (wall && !wall.plural) || (!isOfRoom && (box.times > 1 || (noun && !noun.plural)));
+  if (isOneFace) Object.assign(box, { height: box.width, width: null });
+}
+
+/** « les deux grands côtés et le fond » of a plot, or "both sides" of a path. */
 function chosenSides(terms: readonly Term[], { length, width }: Box): Measure[] {
   return terms.flatMap((term, index) => {
-    if (!says(term, 'longSide', 'shortSide') || width === null) return [];
-    const value = says(term, 'longSide') ? Math.max(length, width) : Math.min(length, width);
-    return [{ value, unit: 'm', times: terms[index - 1]?.figure?.value ?? (term.plural ? 2 : 1) }];
+    if (!says(term, 'longSide', 'shortSide', 'bothSides') || width === null) return [];
+    const value = says(term, 'shortSide') ? Math.min(length, width) : Math.max(length, width);
+    const count = terms[index - 1]?.figure;
+    return [
+      {
+        value,
+        unit: 'm',
+        times: count?.type === 'count' ? count.value : term.plural || says(term, 'bothSides') ? 2 : 1,
+      },
+    ];
   });
 }
 
-/** Whether a number with no noun after it counts the work: « …et trois dans le salon », "so that's three". */
-function countsAlone(
+function combine(
   terms: readonly Term[],
-  index: number,
-  phrase: Phrase,
-  subject: Term | undefined,
-): boolean {
-  const [previous, term, following] = [terms[index - 1], terms[index], terms[index + 1]];
-  const value = term?.figure?.value ?? 0;
-  if (!Number.isInteger(value) || value > 99 || value === 0) return false;
-  const opens =
-    phrase.terms.find((word) => !says(word, 'about', 'indefinite') && !isA(word, 'action', 'place')) === term;
-  if (opens) return value < 30 || says(following, 'locative');
-  return (
-    says(previous, 'thereIs', 'total') ||
-    says(following, 'total') ||
-    previous?.ideas.includes('want') === true ||
-    (previous === subject && subject?.plural === true && value < 15)
-  );
+  work: Work | null,
+  builder: BoxBuilder,
+  stated: Measure[],
+  openings: Measure[],
+): Measure[] {
+  const boxes = builder.finish();
+  const sides = work?.shape === 'perimeter' && boxes[0] ? chosenSides(terms, boxes[0]) : [];
+  if (sides.length > 0) return sides;
+  const area = quantityOf(stated, 'm2');
+  // With « 4 sur 3, soit 12 m² » the area stands for the dimensions, unless they are of different rooms.
+  if (area && work?.unit !== 'm' && terms.filter((term) => term.kind === 'place').length < 2) {
+    const needsVolume = builder.height && !quantityOf(stated, 'm3');
+    return needsVolume
+      ? [...stated, { value: area.value * (builder.height ?? 0), unit: 'm3', times: 1 }]
+      : stated;
+  }
+  // Likewise a run that is stated stands for the room that it goes round.
+  const runs = work?.unit === 'm' ? boxes.filter(({ width, times }) => width === null && times > 0) : [];
+  const isDeducted = stated.some(({ times }) => times < 0) || boxes.length === 0 || runs.length > 0;
+  return [
+    ...boxes.filter(({ width }) => runs.length === 0 || width === null),
+    ...(isDeducted ? [] : openings),
+    ...stated,
+  ];
 }
 
 /** The measures in the phrases of one piece of work, or of a scene. */
@@ -109,133 +168,89 @@ export function readMeasures(
   mentions: readonly Mention[],
 ): Measured {
   const terms = phrases.flatMap((phrase) => phrase.terms);
-  const subjects = mentions.filter(
-    ({ kind, role }) =>
-      (role === 'main' && kind !== 'place') ||
-      (kind === 'thing' &&
-        work?.when.includes(mentions.find((m) => m.kind === 'thing')?.idea ?? ' ') &&
-        !mentions.some((m) => m.kind === 'thing' && m.role === 'main')),
-  );
+  const counts = countsOfWork(terms, work, mentions);
+  const isCountedWork = work?.unit === 'u' || work?.unit === 'lot';
   const builder = new BoxBuilder(work);
-  const amounts: Counted[] = [];
+  const amounts: SaidAmount[] = [];
   const openings: Measure[] = [];
   const used = new Set<Term>();
-  const isCountedWork = work?.unit === 'u' || work?.unit === 'lot';
   let isFloorArea = false;
   let index = -1;
 
   phrases.forEach((phrase, position) => {
-    const isHole =
-      work?.shape !== undefined &&
-      !hasIdea(mentions, 'door', 'window') &&
-      isOpening(phrase, phrases[position - 1]);
     const previous = phrases[position - 1];
-    const continuesDeduction =
-      previous !== undefined &&
-      phraseSays(previous, 'minus') &&
-      !previous.terms.some((term) => isFigure(term, 'amount', 'size'));
-    const isStatedApart = amounts.some(({ times }) => times < 0);
-    if (
-      isHole &&
-      !isStatedApart &&
-      !phrase.terms.some(
-        (term) => isFigure(term, 'amount') || (term.figure?.type === 'size' && term.figure.sides.length > 1),
-      )
-    )
-      openings.push(usualOpening(phrase));
+    const isMeasured = (said: Phrase) => said.terms.some((term) => isFigure(term, 'amount', 'size'));
+    const isHole =
+      work?.shape !== undefined && !hasIdea(mentions, 'door', 'window') && isOpening(phrase, previous);
+    if (isHole && !isMeasured(phrase)) openings.push(usualOpening(phrase));
+    // « moins la piscine (8 × 4) »
+    let isDeducted = previous !== undefined && phraseSays(previous, 'minus') && !isMeasured(previous);
+
     for (const term of phrase.terms) {
-      const { figure } = term;
       index += 1;
+      isDeducted ||= says(term, 'minus');
+      const figure = figureAt(terms, index, work);
       if (!figure) continue;
-      const before = between(terms, index - 6, index);
-      const noun = before.findLast(isNoun);
       const isTaken =
-        continuesDeduction ||
-        phrase.terms.some(
-          (word) => says(word, 'minus') && (word.start < term.start || word === phrase.terms.at(-1)),
-        ) ||
+        isDeducted ||
+        says(phrase.terms.at(-1), 'minus') ||
         (isHole && (figure.type !== 'amount' || figure.value < 10));
       const times = (isTaken ? -1 : 1) * timesOf(terms, index);
       const isTotal =
         (says(terms[index + 1], 'total') && !isA(terms[index + 2], 'figure')) ||
-        before.slice(-2).some((word) => says(word, 'total')) ||
-        phrase.opening.some(({ raw }) => /^(so|donc)$/i.test(raw));
-      const count = (value: number) => {
-        amounts.push({ value, unit: 'u', times: 1, isTotal });
-        used.add(term);
-      };
+        between(terms, index - 2, index).some((word) => says(word, 'total', 'thereIs')) ||
+        phrase.opening.some((word) => says(word, 'therefore'));
 
       if (figure.type === 'amount') {
         amounts.push({ value: figure.value, unit: figure.unit, times, isTotal });
         used.add(term);
-        const isOfRoom =
-          isA(noun, 'place') &&
-          before.slice(-2).some((word) => says(word, 'of') || isVerbToBe(word)) &&
-          !(hasIdea(phrase.mentions, 'wall') && phraseSays(phrase, 'is'));
-        isFloorArea ||=
-          figure.unit === 'm2' &&
-          (isOfRoom ||
-            (terms.slice(index + 1, index + 3).some(({ ideas }) => ideas[0] === 'floor') &&
-              says(terms[index + 1], 'locative', 'of')));
+        isFloorArea ||= figure.unit === 'm2' && isAreaOfFloor(terms, index, phrase);
       } else if (figure.type === 'size') {
+        const noun = nounBefore(terms, index);
         const isLarge =
-          (work?.trade.surface === 'ground' && (work?.unit === 'm' || (work?.usual ?? 0) >= 80)) ||
-          ((noun === terms[index - 1] || says(terms[index - 1], 'is')) && noun?.ideas[0] === 'garden');
-        const isDistance =
-          says(terms[index - 1], 'at') && figure.sides.length === 1 && !figure.sides[0]?.axis;
-        const sides =
-          isDistance && work?.shape?.match(/walls|upright/)
-            ? figure.sides.map((side) => ({ ...side, axis: 'height' as const }))
-            : figure.sides;
-        if ((!isDistance || sides !== figure.sides) && builder.add(sides, times, isLarge) && !isCountedWork)
-          used.add(term);
-        standUp(builder.boxes.at(-1), work, noun);
-      } else if (figure.type === 'count' && !isHole) {
-        const counted = figure.noun;
-        const isSubject =
-          !counted ||
-          subjects.some(
-            (subject) =>
-              subject.term.start === counted.start ||
-              (subject.idea !== '' && subject.idea === counted.ideas[0] && !SURFACES.has(subject.idea)),
-          );
-        if (isSubject || (!work && isA(counted, 'unknown', 'thing') && position === 0)) count(figure.value);
+          noun?.ideas[0] === 'garden' ||
+          (work?.trade.surface === 'ground' && (work.unit === 'm' || (work.usual ?? 0) >= 80));
+        if (isTotal && work?.unit === 'm') builder.restate(figure.value);
+        if (builder.add(figure.sides, times, isLarge) && !isCountedWork) used.add(term);
+        standUp(builder.boxes.at(-1), work, noun, between(terms, index - 8, index));
       } else if (
-        figure.type === 'bare' &&
-        (isCountedWork || !work) &&
-        countsAlone(terms, index, phrase, noun)
-      )
-        count(figure.value);
+        figure.type === 'bare'
+          ? (isCountedWork || !work) && countsAlone(phrase, term)
+          : counts.has(term) && !isHole
+      ) {
+        amounts.push({ value: figure.value, unit: 'u', times: 1, isTotal });
+        used.add(term);
+      }
     }
   });
 
-  const stated = withoutSubtotals(amounts);
-  const boxes = builder.finish();
-  const area = stated.find((measure) => isAmount(measure) && measure.unit === 'm2' && measure.times > 0);
-  const sides = work?.shape === 'perimeter' && boxes[0] ? chosenSides(terms, boxes[0]) : [];
-  // With « 4 sur 3, soit 12 m² » the area stands for the dimensions, unless they are of different rooms.
-  const isRestated = area && work?.unit !== 'm' && terms.filter((term) => term.kind === 'place').length < 2;
-  const volume =
-    area && isAmount(area) && builder.height && !amounts.some(({ unit }) => unit === 'm3')
-      ? [{ value: area.value * builder.height, unit: 'm3' as const, times: area.times }]
-      : [];
-  const geometry =
-    sides.length > 0 ? sides : isRestated ? volume : [...boxes, ...(boxes.length > 0 ? openings : [])];
-  return { measures: [...geometry, ...stated], used, isFloorArea };
+  if (work?.unit === 'u' && amounts.length === 0 && terms.some((term) => says(term, 'frontAndBack')))
+    amounts.push({ value: 2, unit: 'u', times: 1, isTotal: false });
+  const measures = combine(terms, work, builder, withoutSubtotals(amounts), openings);
+  const faces =
+    work?.perFace &&
+    terms.some((term) => says(term, 'bothSides')) &&
+    measures.every(({ times }) => times === 1)
+      ? 2
+      : 1;
+  return {
+    measures: measures.map((measure) =>
+      isAmount(measure) ? measure : { ...measure, times: measure.times * faces },
+    ),
+    used,
+    isFloorArea,
+  };
 }
 
-/** « un mur de 4 sur 2,50 » is one wall, where « une chambre de 4 sur 3 » is a room. */
-function standUp(box: Box | undefined, work: Work | null, noun: Term | undefined): void {
-  if (
-    !box ||
-    work?.shape !== 'walls' ||
-    box.height !== null ||
-    box.width === null ||
-    (isA(noun, 'place') && box.times > 0)
-  )
-    return;
-  const isOneFace =
-    box.times !== 1 ||
-    (noun !== undefined && !noun.plural && noun.ideas[0] !== 'ceiling' && noun.ideas[0] !== 'floor');
-  if (isOneFace) Object.assign(box, { height: box.width, width: null });
+/** Whether a group says how much of its work there is. */
+export function hasQuantity({ match, phrases, mentions, lead }: Group): boolean {
+  if (!match) return false;
+  const { unit, shape } = match.work;
+  const isOne =
+    unit === 'u' && phraseSays(lead, 'indefinite') && !phraseSays(lead, 'several', 'thereIs', 'of');
+  return (
+    isOne ||
+    quantityOf(readMeasures(phrases, match.work, mentions).measures, unit === 'lot' ? 'u' : unit, shape) !==
+      null
+  );
 }

@@ -1,5 +1,5 @@
 import type { Locale } from '../../text/locale';
-import { BUILDING_WORDS, PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { BUILDING_WORDS, COATINGS, PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
 import { isA, isArticle, isFigure, says, type Term } from './term';
 
@@ -33,7 +33,7 @@ export const precedesNoun = (term: Term | undefined, language: Locale): boolean 
   isFigure(term, 'count') ||
   (language === 'en' &&
     (isA(term, 'quality', 'state', 'place') ||
-      says(term, 'client') ||
+      says(term, 'client', 'sound') ||
       isFigure(term, 'rating') ||
       (isA(term, 'unknown', 'everyday') && !term?.plural) ||
       (isA(term, 'action') && term?.participle === true)));
@@ -56,6 +56,7 @@ export function startOfNounGroup(terms: readonly Term[], index: number, language
   while (
     precedesNoun(terms[start - 1], language) &&
     !isArticle(terms[start]) &&
+    !(language === 'fr' && says(terms[start - 1], 'old', 'new') && isA(terms[start - 2], 'thing')) &&
     !(isFigure(terms[start], 'count') && !isA(terms[start - 1], 'cue'))
   )
     start -= 1;
@@ -86,16 +87,34 @@ function roleOfNoun(terms: readonly Term[], index: number, roles: readonly Role[
   if (says(lead, 'madeOf') && isBare && !isA(terms[index], 'place')) return 'modifier';
   if (isTopic) return 'main';
   if (isStartOfRun(terms, start)) return 'setting';
-  if (says(lead, 'locative') || (isBare && isA(lead, 'thing') && roles[start - 1] === 'setting'))
+  if (
+    says(lead, 'locative') ||
+    (lead?.raw === '/' && isA(terms[start - 2], 'place')) ||
+    (isBare && isA(lead, 'thing') && roles[start - 1] === 'setting')
+  )
     return 'setting';
   if (language === 'en' && isA(terms[index + 1], 'thing') && !terms[index]?.plural) return 'modifier';
   if (!says(lead, 'of') && (language === 'en' || !isBare)) return 'main';
 
   const owner = ownerOf(terms, says(lead, 'of') ? start - 1 : start);
-  if (says(terms[owner], 'locative') || (roles[owner] === 'setting' && !isA(terms[owner], 'place')))
+  if (
+    says(terms[owner], 'locative') ||
+    (roles[owner] === 'setting' &&
+      (isA(terms[owner], 'thing') || (!isA(terms[owner], 'place') && isArticle(terms[owner - 1]))))
+  )
     return 'setting';
   const isNoun = isA(terms[owner], 'thing') || (isA(terms[owner], 'unknown') && says(lead, 'of'));
   return isNoun ? 'modifier' : 'main';
+}
+
+/** « dépose de l'étanchéité », "strip the old paint" */
+export function isOldCoating(before: readonly Term[], term: Term | undefined): boolean {
+  const verb = before.findLast((word) => !isArticle(word) && !says(word, 'of', 'old') && !isA(word, 'state'));
+  return (
+    COATINGS.has(term?.ideas[0] ?? '') &&
+    !/(er|ir|[di]re|ing)$/.test(term?.raw ?? '') &&
+    ['remove', 'repair', 'scrape'].includes(verb?.ideas[0] ?? '')
+  );
 }
 
 function roleOfAction(
@@ -109,7 +128,17 @@ function roleOfAction(
   const isSpokenOf =
     says(following, 'is') ||
     (language === 'fr' && says(following, 'old') && !isA(terms[index + 2], 'thing', 'place', 'action'));
-  if (says(lead, 'readyFor', 'old') || (isSpokenOf && !terms.some((term) => isFigure(term, 'price'))))
+  if (language === 'fr' && says(lead, 'already') && /(ait|is|it|int|ert)e?s?$/.test(terms[index]?.raw ?? ''))
+    return 'setting';
+  if (isOldCoating(before, terms[index])) return 'modifier';
+  if (
+    says(lead, 'readyFor', 'old') ||
+    (says(lead, 'clientSupplies') &&
+      !isArticle(following) &&
+      !isA(following, 'thing', 'figure') &&
+      !PLAIN_ACTIONS.has(terms[index]?.ideas.at(-1) ?? '')) ||
+    (isSpokenOf && !terms.some((term) => isFigure(term, 'price')))
+  )
     return 'setting';
   if (
     !terms[index]?.participle ||
@@ -127,7 +156,9 @@ function roleOfAction(
       ? 'main'
       : 'setting';
   return !isA(following, 'thing', 'quality') &&
-    (isA(lead, 'thing', 'place', 'unknown') || (!lead && continuesRequest))
+    (isA(lead, 'thing', 'place', 'unknown') ||
+      isFigure(lead, 'size', 'amount') ||
+      (!lead && (continuesRequest || isArticle(following) || isA(following, 'figure'))))
     ? 'main'
     : 'setting';
 }
@@ -194,6 +225,8 @@ export function mentionsIn(terms: readonly Term[], language: Locale, continuesRe
     const role = isA(term, 'quality', 'state')
       ? roleOfAdjective(terms, index, roles, language)
       : (roles[index] ?? 'setting');
+    // « 30 m² au sol » says how the room was measured.
+    if (term.ideas[0] === 'floor' && role !== 'main' && isFigure(terms[index - 2], 'amount')) return [];
     if (term.kind === 'unknown')
       return role === 'main' && isUnknownObject(terms, index, language)
         ? [{ idea: '', kind: 'unknown', role, term }]
@@ -204,16 +237,21 @@ export function mentionsIn(terms: readonly Term[], language: Locale, continuesRe
         position > 0 &&
         kind !== 'action' &&
         (term.kind !== 'action' || kind !== 'thing' || SURFACES.has(idea));
+      // « allée gravillonnée »
+      const isFinish =
+        term.participle &&
+        kind === 'thing' &&
+        term.kind === 'action' &&
+        roles[index - 1] === 'main' &&
+        isA(terms[index - 1], 'thing');
+      const isBackdrop =
+        (isImplied && SURFACES.has(idea) && term.kind === 'thing') ||
+        (kind === 'place' && role === 'modifier');
       return {
         idea,
         kind,
         term,
-        role:
-          isImplied && role === 'main'
-            ? 'modifier'
-            : kind === 'place' && role === 'modifier'
-              ? 'setting'
-              : role,
+        role: isBackdrop ? 'setting' : (isImplied && role === 'main') || isFinish ? 'modifier' : role,
       };
     });
   });
@@ -232,6 +270,33 @@ export const tradeActionsIn = (mentions: readonly Mention[]): Mention[] =>
 
 export const firmActionsIn = (mentions: readonly Mention[]): Mention[] =>
   actionsIn(mentions).filter(({ idea }) => !isWeak(idea));
+
+/** The article before what a phrase is about. « Du » and « des » are both kinds, and a count is neither. */
+export function articleIn({
+  terms,
+  mentions,
+}: {
+  terms: readonly Term[];
+  mentions: readonly Mention[];
+}): Term | undefined {
+  const subject = (thingsIn(mentions)[0] ?? unknownsIn(mentions)[0])?.term;
+  const before = terms.slice(0, subject ? terms.indexOf(subject) : 0);
+  const lead = before.findLast(
+    (term) => isArticle(term) || isA(term, 'action') || isFigure(term, 'count', 'amount') || says(term, 'of'),
+  );
+  return isArticle(lead) ? lead : undefined;
+}
+
+/** « un », "a", "some": something that is not there yet. */
+export const isNewThing = (phrase: Parameters<typeof articleIn>[0]): boolean => {
+  const article = articleIn(phrase);
+  const opens = article === phrase.terms[0] || says(phrase.terms[0], 'of');
+  return (
+    (says(article, 'indefinite') && (opens || !says(article, 'of'))) ||
+    (opens && says(phrase.terms[0], 'of')) ||
+    phrase.terms.some((term) => says(term, 'new'))
+  );
+};
 
 export const hasIdea = (mentions: readonly Mention[], ...ideas: string[]): boolean =>
   mentions.some(({ idea }) => ideas.includes(idea));

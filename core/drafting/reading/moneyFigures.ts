@@ -75,7 +75,13 @@ export function readRate({ scalar, before, terms }: Site): FigureReading | null 
     continuesRates ||
     (isPercent && (!isSlope || says(lead, 'incVat', 'exVat')) && !says(lead, 'plus'));
   const followsTax = says(lead, 'incVat', 'exVat') && says(before.at(-1), 'at') && isBreak(following);
-  return isVat || followsTax ? { figure: { type: 'vat', value }, next } : null;
+  // Nothing else is « tout en 5,5 ».
+  const isReducedRate =
+    value === 5.5 &&
+    isBreak(following) &&
+    says(before.at(-1), 'at', 'madeOf', 'of') &&
+    !before.slice(-3).some((term) => term.figure ?? isA(term, 'thing'));
+  return isVat || followsTax || isReducedRate ? { figure: { type: 'vat', value }, next } : null;
 }
 
 // After a price, « pièce » is no room.
@@ -101,7 +107,11 @@ function readPriceTerms(
       (!says(term, 'definite') ||
         (!isA(terms[at + 2], 'number', 'quality', 'thing') &&
           !says(terms[at + 2], 'is', 'of', 'at', 'thereIs')));
-    if (says(term, 'exVat', 'incVat') && includesVat === null) includesVat = says(term, 'incVat');
+    // "inc 20% VAT"
+    const namesRate =
+      isA(following, 'number') && terms.slice(at + 2, at + 4).some((word) => says(word, 'vat'));
+    if (namesRate && says(term, 'including', 'with')) includesVat = true;
+    else if (says(term, 'exVat', 'incVat') && includesVat === null) includesVat = says(term, 'incVat');
     else if (per) break;
     else if (unit) [per, at] = [unit, at + 1];
     else if (at === from && unitOf(term) === 'm2' && unitOf(terms[at - 1]) === 'euro') per = 'm2';
@@ -132,30 +142,78 @@ export function readPrice({ scalar, before, terms }: Site): FigureReading | null
   const { per, includesVat, next } = readPriceTerms(terms, scalar.next);
   const following = terms[scalar.next];
   const inEuros = scalar.unit === 'euro' || unitOf(before.at(-1)) === 'euro';
+  const isCeilingHeight = leadOf(before)?.ideas[0] === 'ceiling' && scalar.value < 4.5;
   const measuresSomething =
     scalar.axis !== null ||
-    isA(following, 'thing', 'place') ||
+    isCeilingHeight ||
+    (isA(following, 'thing', 'place') && !(isEach(following) && !following?.plural && scalar.value >= 5)) ||
     (says(following, 'by') && isA(terms[scalar.next + 1], 'number'));
+  const followsShare =
+    before.at(-1)?.ideas.some((idea) => idea === 'supply' || idea === 'fit') &&
+    scalar.value >= 15 &&
+    (isBreak(following) || isA(following, 'action'));
+  const isRateOfAmount =
+    says(before.at(-1), 'times') &&
+    (isFigure(before.at(-2), 'amount') || before.at(-2)?.raw.endsWith('ml')) &&
+    scalar.value >= 8;
+  // "480 for the tank and 260 to fit it", "boiler service one twenty"
+  const isForSomething =
+    scalar.value >= 20 &&
+    !says(before.at(-1), 'of', 'madeOf', 'indefinite', 'definite') &&
+    ((says(following, 'purpose') &&
+      (says(terms[scalar.next + 1], 'definite', 'labour', 'materials') ||
+        isA(terms[scalar.next + 1], 'action')) &&
+      !isA(before.at(-1), 'quality') &&
+      !isA(terms[scalar.next + 2], 'place')) ||
+      (scalar.joined && isBreak(following)));
   const isAnnounced =
+    followsShare ||
+    isForSomething ||
+    isRateOfAmount ||
     says(leadOf(before), 'lumpSum', 'priced', 'labour', 'materials') ||
     says(following, 'allIn') ||
     (says(before.at(-1), 'at') && !isFigure(before.at(-2), 'bare'));
   const isQualified =
     includesVat !== null ||
     (per !== null &&
+      scalar.value !== 1 &&
       (per !== 'u' ||
-        (scalar.value >= 5 && (isEach(following) || !says(following, 'definite', 'by') || isAnnounced))));
+        (scalar.value >= 5 &&
+          (isEach(following) ||
+            !says(following, 'definite', 'by') ||
+            isAnnounced ||
+            (isBreak(terms[next]) && isBreak(before.at(-1)))))));
   if (
     !inEuros &&
     (measuresSomething ||
       !(isQualified || (isAnnounced && (scalar.value > 4 || !Number.isInteger(scalar.value)))))
   )
     return null;
+  if (
+    before.slice(-4).some((term) => says(term, 'notMyPrice')) ||
+    says(terms[says(terms[next], 'of') ? next + 1 : next], 'notMyPrice')
+  )
+    return { figure: { type: 'rating', value: scalar.value, unit: 'other' }, next };
+  const isPerHalfDay =
+    says(terms[next], 'per') && says(terms[next + 1], 'half') && unitOf(terms[next + 2]) === 'day';
+  if (isPerHalfDay)
+    return {
+      figure: {
+        type: 'price',
+        value: scalar.value * 2,
+        per: 'day',
+        includesVat,
+        item: null,
+        mayBeCents: false,
+      },
+      next: next + 3,
+    };
   const figure: Price = {
     type: 'price',
     value: scalar.value,
     per: per ?? perNamedBefore(before),
     includesVat,
+    item: terms.slice(scalar.next, next).find((term) => isA(term, 'thing'))?.ideas[0] ?? null,
     mayBeCents: scalar.joined,
   };
   return { figure, next };

@@ -98,7 +98,15 @@ export function tidyWording({ group, used }: Piece, text: string, language: Loca
           (term) =>
             (isTelling(term) && !isA(term, 'place') && language === 'en') || term.start >= Math.min(...head),
         );
-    const terms = phrase.terms.slice(Math.max(0, from), phrase.terms.findLastIndex(isTelling) + 1);
+    const last = phrase.terms.findLastIndex(
+      (term, index) =>
+        isTelling(term) ||
+        (term.kind === 'everyday' &&
+          term.raw.length > 3 &&
+          (says(phrase.terms[index - 1], 'of', 'definite', 'locative') ||
+            (language === 'en' && isA(phrase.terms[index - 1], 'unknown')))),
+    );
+    const terms = phrase.terms.slice(Math.max(0, from), last + 1);
     const isLeftOut = (term: Term | undefined) =>
       term !== undefined && (used.has(term) || isFigure(term, 'price', 'vat'));
     terms.forEach((term, index) => {

@@ -11,9 +11,9 @@ export interface Parties extends Pick<JobSheet, 'client' | 'siteAddress'> {
 }
 
 const TITLES = /^(monsieur|madame|mademoiselle|mr|mme|mlle|mrs|ms|miss|dr|docteur|famille)$/;
-const STREETS = /^(rue|avenue|av|boulevard|bd|impasse|route|quai|lotissement|residence|lieu|faubourg|cours)$/;
+const STREETS = /^(rue|avenue|av|boulevard|bd|impasse|route|quai|lotissement|residence|lieu|faubourg)$/;
 // These are also things to build, so they are a street only when a name follows.
-const LANES = /^(chemin|allee|place|square|passage)$/;
+const LANES = /^(chemin|allee|place)$/;
 const ENGLISH_STREETS = /^(street|road|lane|avenue|close)$/;
 const PARTICLES = /^(de|du|des|la|le|les|l|d|saint|sainte|st|sur|en)$/;
 const CONTACT =

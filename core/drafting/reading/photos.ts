@@ -16,10 +16,11 @@ const AWKWARD = /diffic|etroit|exigu|encombr|compliq|awkward|tight|narrow|hard|c
 
 /** The surfaces whose price assumes that they are sound. */
 const finishesIn = (tasks: readonly Task[]) =>
-  tasks.filter(({ workKey, scope }) => {
+  tasks.filter(({ workKey, scope, isPart }) => {
     const work = workOf(workKey);
     const preparation = Object.values(work?.trade.preparation ?? {});
     return (
+      !isPart &&
       work?.unit === 'm2' &&
       (work.product ?? work.supplies) &&
       scope !== 'supplyOnly' &&

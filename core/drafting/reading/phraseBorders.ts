@@ -1,7 +1,7 @@
 import type { Locale } from '../../text/locale';
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
-import { isFirmAction, namesThing, startOfNounGroup } from './mentions';
-import { isA, isArticle, isFigure, says, type Term } from './term';
+import { isFirmAction, isOldCoating, namesThing, startOfNounGroup } from './mentions';
+import { isA, isArticle, isBreak, isFigure, isVerbToBe, says, type Term } from './term';
 
 /** A term, with the phrase so far and the few terms after it. */
 export interface Cursor {
@@ -16,7 +16,7 @@ const LONGEST_PHRASE = 40;
 
 const isCost = (term: Term | undefined) => says(term, 'labour', 'materials');
 const isSurface = (term: Term | undefined) => SURFACES.has(term?.ideas[0] ?? '');
-const isQuantity = (term: Term) => isFigure(term, 'amount', 'price', 'size', 'count');
+const isQuantity = (term: Term | undefined) => isFigure(term, 'amount', 'price', 'size', 'count');
 const isPrice = (term: Term | undefined) => isFigure(term, 'price');
 
 export const isContent = (term: Term): boolean =>
@@ -28,7 +28,7 @@ export const isPlainAction = (term: Term): boolean =>
 /** Where the noun group that is being said began: at its article, or at « 20 m de ». */
 function startOfNoun({ said, language }: Cursor): number {
   const start = startOfNounGroup(said, said.length, language);
-  const hasOf = says(said[start - 1], 'of');
+  const hasOf = says(said[start - 1], 'of') && !isArticle(said[start - 1]);
   const at = hasOf ? start - 2 : start - 1;
   const leadsNoun =
     hasOf ||
@@ -47,10 +47,27 @@ function borderAtPlace(cursor: Cursor): number | null {
   const isSecondPlace =
     lastPlace >= 0 && head.slice(lastPlace).some((term) => isA(term, 'figure', 'thing', 'action'));
   if (says(lead, 'of')) return null;
-  if (says(lead, 'locative')) return isSecondPlace ? start - 1 : null;
+  if (says(lead, 'locative', 'minus')) return isSecondPlace ? start - 1 : null;
   const isNewSubject =
     isArticle(said[start]) && !isA(lead, 'action') && head.some((term) => isA(term, 'figure', 'thing'));
   return isSecondPlace || isNewSubject ? start : null;
+}
+
+/** « on abat deux arbres du gazon sur 60 m² »: between two quantities, « du » is an article. */
+function startsPartitive(head: readonly Term[], ahead: readonly Term[]): boolean {
+  const isComplete =
+    head.some(isQuantity) &&
+    head.some((word) => namesThing(word) || (isA(word, 'action') && !isPlainAction(word)));
+  const next = ahead.find(
+    (word) => isQuantity(word) || isBreak(word) || isA(word, 'action') || says(word, 'subject'),
+  );
+  const followsItsMeasure = isQuantity(head.at(-2));
+  return (
+    says(head.at(-1), 'of') &&
+    isArticle(head.at(-1)) &&
+    isComplete &&
+    (followsItsMeasure || isFigure(next, 'amount', 'size'))
+  );
 }
 
 function borderAtThing(cursor: Cursor): number | null {
@@ -59,12 +76,30 @@ function borderAtThing(cursor: Cursor): number | null {
   const [head, lead] = [said.slice(0, start), said[start - 1]];
   if (says(lead, 'minus') || (says(lead, 'several') && says(ahead[0], 'new') && head.some(namesThing)))
     return start - 1;
+  if (language === 'en' && says(ahead[0], 'pronoun') && !says(ahead[0], 'thereIs') && isA(lead, 'thing'))
+    return said.length;
+  if (
+    isArticle(said[start]) &&
+    (says(ahead[0], 'is') || (says(ahead[0], 'sound', 'ruledOut') && !isA(lead, 'action'))) &&
+    !says(lead, 'of', 'locative') &&
+    head.some(isContent)
+  )
+    return start;
+  if (startsPartitive(head, ahead)) return start - 1;
+  // « un désembouage cinq robinets »
+  if (language === 'fr' && isA(lead, 'action') && says(head.at(-2), 'indefinite') && start < said.length)
+    return start;
   if (
     says(lead, 'of', 'madeOf', 'locative') ||
     (isA(lead, 'action') && !head.some((word) => word.kind === 'thing'))
   )
     return null;
-  if (head.some(isPrice) && !says(said[start + 1], 'of')) return start;
+  // « 28 € le grillage », "75 labour": the noun says what the price is for.
+  const explainsPrice =
+    isPrice(lead) &&
+    !ahead.slice(0, 2).some((next) => next.figure || says(next, 'included', 'and')) &&
+    (isCost(term) || (says(said[start], 'definite') && head.filter(isContent).length === 1));
+  if (head.some(isPrice) && !says(said[start + 1], 'of')) return explainsPrice ? null : start;
 
   const isIntroduced = said
     .slice(start)
@@ -72,17 +107,16 @@ function borderAtThing(cursor: Cursor): number | null {
   const lastThing = head.findLastIndex((word) => namesThing(word) || isCost(word));
   if (lastThing < 0) {
     // « ragréage 20 m² une barre de seuil », but « dépose 20 m² carrelage »
-    const from = head.findIndex(
+    const isComplete = head.some(
       (word) =>
-        isA(word, 'unknown') ||
-        (isA(word, 'place') && isIntroduced) ||
-        (isA(word, 'action') && !isPlainAction(word)),
+        isQuantity(word) ||
+        isA(word, 'quality') ||
+        (language === 'en' && says(word, 'pronoun') && word !== head[0]),
     );
-    const isComplete = from >= 0 && head.slice(from).some(isQuantity);
-    return isComplete &&
-      (isIntroduced || (!isSurface(term) && head.slice(from).some((word) => isA(word, 'place'))))
-      ? start
-      : null;
+    const hasOtherObject =
+      head.some(isFirmAction) &&
+      head.some((word) => isA(word, 'place') || (language === 'en' && says(word, 'pronoun')));
+    return isComplete && !isSurface(term) && (isIntroduced || hasOtherObject) ? start : null;
   }
   const isCompound =
     isA(lead, 'thing') &&
@@ -93,7 +127,8 @@ function borderAtThing(cursor: Cursor): number | null {
     isA(lead, 'thing') && ((isSurface(term) && isSurface(lead)) || (language === 'en' && !isCompound));
   return isIntroduced ||
     isListed ||
-    lead?.raw === '/' ||
+    says(lead, 'old', 'new', 'sound') ||
+    (lead?.raw === '/' && isA(head.at(-2), 'thing')) ||
     head.slice(lastThing).some(isQuantity) ||
     isCost(term)
     ? start
@@ -103,14 +138,39 @@ function borderAtThing(cursor: Cursor): number | null {
 function borderAtAction({ said, term, ahead, language }: Cursor): number | null {
   const content = said.filter(isContent);
   const previous = said.at(-1);
-  if (term.participle || (says(previous, 'readyFor') && !says(previous, 'subject'))) return null;
+  if (
+    says(isArticle(previous) ? said.at(-2) : previous, 'readyFor') ||
+    (says(previous, 'clientSupplies') && /\b(the|les?|la|their|her|his)$/.test(previous?.raw ?? '')) ||
+    isOldCoating(said, term)
+  )
+    return null;
+  // "two doors will need trimming"
+  if (
+    term.ideas.includes('want') &&
+    !content.some(isFirmAction) &&
+    isA(ahead[0], 'action') &&
+    language === 'en' &&
+    !isArticle(ahead[1]) &&
+    !isA(ahead[1], 'thing')
+  )
+    return null;
+  // "a block wall 10 m by 1.2 rendered one side"
+  if (term.participle)
+    return language === 'en' &&
+      !isPlainAction(term) &&
+      isFigure(previous, 'size', 'amount') &&
+      content.some(namesThing)
+      ? said.length
+      : null;
+  if (says(previous, 'away')) return said.length;
   if (
     content.every(
       (word) =>
         isPlainAction(word) ||
         word.kind === 'place' ||
-        isFigure(word, 'rating', 'count') ||
-        (says(previous, 'of') && word.figure),
+        (isFigure(word, 'rating', 'count') && !isArticle(ahead[0])) ||
+        (says(previous, 'of') && word.figure) ||
+        (language === 'en' && word === previous && word.kind === 'unknown'),
     )
   )
     return null;
@@ -122,7 +182,10 @@ function borderAtAction({ said, term, ahead, language }: Cursor): number | null 
     if (
       isLinked ||
       (!hasObject &&
-        (previous?.ideas.includes('want') || (language === 'en' && isA(previous, 'thing', 'quality'))))
+        (previous?.ideas.includes('want') ||
+          (language === 'en' &&
+            isA(previous, 'thing', 'quality') &&
+            !(isQuantity(ahead[0]) && content.some(isQuantity)))))
     )
       return null;
   }
@@ -135,13 +198,25 @@ function borderAtAction({ said, term, ahead, language }: Cursor): number | null 
   const border = says(said[start - 1], 'purpose') ? start - 1 : start;
   // « 35 € la pose » says what the price is for.
   const explainsPrice =
-    border < said.length &&
+    (border < said.length || isBreak(ahead[0])) &&
     said.slice(Math.max(0, border - 1)).some(isPrice) &&
     (isPlainAction(term) || content.length === 1);
   return explainsPrice &&
     !ahead.slice(0, 2).some((next) => isPrice(next) || (says(next, 'of') && content.length > 1))
     ? null
     : border;
+}
+
+/** « …abattre trois acacias le bois reste »: what stays, or is described, is only the last noun. */
+function startOfLastSubject(said: readonly Term[]): number | null {
+  const start = said.findLastIndex((word) => says(word, 'definite', 'everything'));
+  const isFree =
+    !says(said[start], 'of', 'locative') &&
+    !says(said[start - 1], 'of', 'locative', 'per') &&
+    !isA(said[start - 1], 'action');
+  return start >= said.length - 4 && isFree && said.slice(0, Math.max(start, 0)).some(isContent)
+    ? start
+    : null;
 }
 
 /** A negation covers the few words after it, and no more. */
@@ -152,8 +227,35 @@ function endsNegation({ said, term }: Cursor): boolean {
   const startsAfresh =
     term.figure !== null ||
     says(term, 'madeOf') ||
-    (term.kind === 'action' && !term.participle && !says(said.at(-1), 'toDo', 'of'));
+    (term.kind === 'action' && !term.participle && !says(said.at(-1), 'toDo', 'of', 'definite'));
   return (says(term, 'subject', 'thereIs') && !says(term, 'pronoun')) || (isComplete && startsAfresh);
+}
+
+/** « …est déjà passé », "…is fine": a remark is over when a verb, a subject or a noun of its own follows. */
+function endOfRemark(cursor: Cursor): number | null {
+  const { said, term } = cursor;
+  const start = term.kind === 'thing' ? startOfNoun(cursor) : said.length;
+  const last = said[start - 1];
+  const startsClause =
+    term.kind === 'thing'
+      ? start < said.length
+      : says(term, 'subject', 'thereIs') || (term.kind === 'action' && !term.participle);
+  const isRemark = said
+    .slice(0, start)
+    .some((word) => says(word, 'is', 'thereIs', 'sound', 'someoneElse', 'not', 'offTopic', 'person'));
+  const isClosed =
+    (isA(last, 'everyday', 'unknown') && (last?.raw.length ?? 0) > 3) ||
+    last?.participle ||
+    last?.plural ||
+    (says(last, 'sound', 'away') && !says(last, 'already'));
+  return startsClause &&
+    isRemark &&
+    isClosed &&
+    !isA(last, 'action', 'state') &&
+    !says(last, 'locative', 'of', 'not', 'clientSupplies') &&
+    !says(term, 'pronoun')
+    ? start
+    : null;
 }
 
 /** How many of the phrase's terms stay in it if the term starts a new one, or `null` if it doesn't. */
@@ -162,8 +264,10 @@ export function borderAt(cursor: Cursor): number | null {
   const here = said.length;
   if (here >= LONGEST_PHRASE || endsNegation(cursor)) return here;
   const content = said.filter(isContent);
-  if (content.length === 0) return null;
+  const afterRemark = endOfRemark(cursor);
+  if (afterRemark !== null || content.length === 0) return afterRemark;
   if (says(said.at(-1), 'ruledOut', 'included') && !says(term, 'ruledOut')) return here;
+  if (says(term, 'ruledOut') || isVerbToBe(term)) return startOfLastSubject(said);
   if (says(term, 'not', 'cancel'))
     return says(term, 'notAfterVerb') &&
       content.every(({ kind }) => kind === 'action') &&
@@ -172,6 +276,10 @@ export function borderAt(cursor: Cursor): number | null {
       : here;
   if (says(term, 'subject', 'thereIs'))
     return says(term, 'toDo') || (says(term, 'pronoun') && isA(said.at(-1), 'action')) ? null : here;
+  if (says(term, 'someoneElse'))
+    return says(said[startOfNoun(cursor) - 1], 'locative', 'of', 'clientSupplies')
+      ? null
+      : startOfNoun(cursor);
   if (says(term, 'same'))
     return says(ahead[0], 'locative') && ahead.slice(0, 4).some((next) => isA(next, 'place', 'thing'))
       ? here

@@ -1,9 +1,9 @@
 import type { Locale } from '../../text/locale';
 import type { Cue } from '../language/grammar';
 import { ROOM_LIKE } from '../language/places';
-import { actionsIn, mentionsIn, precedesNoun, type Mention } from './mentions';
+import { actionsIn, isFirmAction, mentionsIn, precedesNoun, type Mention } from './mentions';
 import { borderAt, isContent, isPlainAction, type Cursor } from './phraseBorders';
-import { isA, isArticle, isFigure, says, type Term } from './term';
+import { between, isA, isArticle, isFigure, says, type Term } from './term';
 
 /** How a phrase follows the one before, from the closest to the most separate. */
 const LINKS = ['none', 'with', 'comma', 'colon', 'instead', 'and', 'plus', 'next', 'stop'] as const;
@@ -22,10 +22,20 @@ export interface Phrase {
 export const phraseSays = ({ terms }: Pick<Phrase, 'terms'>, ...cues: Cue[]): boolean =>
   terms.some((term) => says(term, ...cues));
 
+export const startOf = ({ terms, opening }: Phrase): number => (terms[0] ?? opening[0])?.start ?? 0;
+
+/** « dépose comprise », "including the frame" */
+export const isIncluded = (phrase: Phrase): boolean =>
+  phraseSays(phrase, 'included') || phrase.opening.some((term) => says(term, 'including'));
+
 /** « remplacer la baignoire par une douche » */
-function introducesReplacement({ said, term, ahead, language }: Cursor): boolean {
-  const verb = says(term, 'replacedBy') && said.find(({ ideas }) => ideas.includes('replace'));
-  if (!verb || (says(ahead[0], 'definite') && !says(ahead[0], 'indefinite'))) return false;
+function introducesReplacement({ said, term, ahead, language }: Cursor, verb: Term | undefined): boolean {
+  if (!says(term, 'replacedBy') || !verb?.ideas.includes('replace')) return false;
+  if (
+    (!said.includes(verb) && term.raw !== 'par') ||
+    (says(ahead[0], 'definite') && !says(ahead[0], 'indefinite'))
+  )
+    return false;
   const noun = ahead.find(
     (next) => !precedesNoun(next, language) && !says(next, 'indefinite', 'of') && !isFigure(next, 'size'),
   );
@@ -35,11 +45,13 @@ function introducesReplacement({ said, term, ahead, language }: Cursor): boolean
   );
 }
 
-function linkAt(cursor: Cursor): Link | null {
+function linkAt(cursor: Cursor, lastVerb: Term | undefined): Link | null {
   const { said, term, ahead } = cursor;
   const [following] = ahead;
-  if (introducesReplacement(cursor)) return 'instead';
-  const isAfterVerb = isA(said.at(-1), 'action') && !said.some((word) => isA(word, 'thing', 'figure'));
+  if (introducesReplacement(cursor, lastVerb)) return 'instead';
+  const isAfterVerb =
+    isA(said.at(-1), 'action') &&
+    !said.some((word) => isA(word, 'thing', 'figure') || (says(word, 'pronoun') && says(said[0], 'subject')));
   // « la pose avec la mise en service », « repeindre aussi la porte »
   if (
     isAfterVerb &&
@@ -82,10 +94,18 @@ function continuesSetting({ link, terms }: Phrase, previous: Phrase | undefined)
   return isLeftOpen || (phraseSays(previous, 'minus') && previous.mentions.at(-1)?.role === 'setting');
 }
 
-/** "Take the old tiles off" is a removal. */
-function joinParticle(terms: Term[]): Term[] {
-  if (!terms.some((term) => says(term, 'away'))) return terms;
-  return terms.map((term) => (term.ideas.includes('take') ? { ...term, ideas: ['remove'] } : term));
+/** "Take the old tiles off" is a removal, and so is "a heat pump replacing the boiler". */
+function withRemovals({ terms, link }: Phrase, next: Phrase | undefined): Term[] {
+  const isTakenAway = (term: Term) => term.ideas.includes('take') && terms.some((word) => says(word, 'away'));
+  const isReplaced = (term: Term) =>
+    term === terms[0] && term.raw === 'replacing' && link === 'none' && next?.link !== 'instead';
+  return terms.map((term) =>
+    isReplaced(term)
+      ? { ...term, ideas: ['remove', 'superseded'] }
+      : isTakenAway(term)
+        ? { ...term, ideas: ['remove'] }
+        : term,
+  );
 }
 
 export function splitPhrases(terms: readonly Term[], language: Locale): Phrase[] {
@@ -103,7 +123,10 @@ export function splitPhrases(terms: readonly Term[], language: Locale): Phrase[]
 
   terms.forEach((term, index) => {
     const cursor = { said: current.terms, term, ahead: terms.slice(index + 1, index + 8), language };
-    const link = linkAt(cursor);
+    const link = linkAt(
+      cursor,
+      between(terms, index - 16, index).findLast((word) => isFirmAction(word) || says(word, 'stop')),
+    );
     if (link) {
       open(link);
       current.opening.push(term);
@@ -121,8 +144,10 @@ export function splitPhrases(terms: readonly Term[], language: Locale): Phrase[]
   const said = phrases.filter((phrase) => phrase.terms.length > 0);
   said.forEach((phrase, index) => {
     const previous = said[index - 1];
-    const continuesRequest = actionsIn(previous?.mentions ?? []).some(({ term }) => term.participle);
-    phrase.terms = joinParticle(phrase.terms);
+    const continuesRequest =
+      actionsIn(previous?.mentions ?? []).some(({ term }) => term.participle) ||
+      (phrase.link === 'none' && isA(previous?.terms.at(-1), 'figure'));
+    phrase.terms = withRemovals(phrase, said[index + 1]);
     phrase.mentions = mentionsIn(phrase.terms, language, continuesRequest);
     if (continuesSetting(phrase, previous)) for (const mention of phrase.mentions) mention.role = 'setting';
   });

@@ -4,18 +4,18 @@ import { joinNumberWords } from '../language/numberWords';
 import { languageOf, tokenize, type Token } from '../language/tokens';
 import { absorb } from './absorb';
 import { applyCorrections } from './corrections';
+import { isJob } from './evidence';
 import { setAsideExclusions } from './exclusions';
 import { readFigures } from './figures';
-import { hasFigure } from './group';
 import { groupPhrases } from './groupPhrases';
-import { firmActionsIn } from './mentions';
 import { sourceOf } from './ownWords';
 import { readParties } from './parties';
-import { phraseSays, splitPhrases, type Phrase } from './phrases';
+import { splitPhrases, type Phrase } from './phrases';
 import { recognise } from './recognise';
 import { settleScenes } from './scenes';
-import { foldIntoPrices, splitJobWideCosts } from './sharedPrices';
-import { isQuantified, measureGroups, type Piece } from './sharing';
+import { foldIntoPrices } from './allInPrices';
+import { splitJobWideCosts } from './sharedPrices';
+import { measureGroups } from './sharing';
 import { writeTasks } from './tasks';
 import { figuresOf } from './term';
 import { readVatRates } from './vatRates';
@@ -28,36 +28,13 @@ export function phrasesOf(text: string, language: Locale, tokens = tokensOf(text
   return splitPhrases(applyCorrections(terms, language), language);
 }
 
-/** A phone call or a reminder can name a door or a sum too. There, only work that is plainly asked for counts. */
-function isJob(pieces: readonly Piece[], phrases: readonly Phrase[]): boolean {
-  const doubts = phrases.filter((phrase) => phraseSays(phrase, 'offTopic')).length;
-  const evidence = pieces.map((piece) => {
-    const { group, work } = piece;
-    const isAskedFor =
-      firmActionsIn(group.mentions).some(({ idea }) => idea !== 'unknownAction') ||
-      group.match?.used.some(({ kind }) => kind === 'state');
-    return [
-      work,
-      work && isAskedFor,
-      isAskedFor,
-      isQuantified(piece) && work,
-      hasFigure(group.phrases, 'price'),
-    ].filter(Boolean).length;
-  });
-  return (
-    doubts === 0 ||
-    Math.max(0, ...evidence) >= Math.min(doubts + 1, 3) ||
-    evidence.filter(Boolean).length > doubts + 1
-  );
-}
-
 /** Reads one text, stage by stage. */
 export function readText(text: string, locale: Locale, clients: JobDescription['clients']): JobSheet {
   const language = languageOf(text, locale);
   const { client, siteAddress, rest } = readParties(tokensOf(text, language), text, language, clients);
   const said = phrasesOf(text, language, rest);
   const { asked: phrases, excluded } = setAsideExclusions(said);
-  const groups = settleScenes(absorb(groupPhrases(phrases)));
+  const groups = absorb(settleScenes(absorb(groupPhrases(phrases))));
   const pieces = splitJobWideCosts(
     measureGroups(groups),
     groups.filter(({ isWork }) => !isWork),
@@ -66,7 +43,10 @@ export function readText(text: string, locale: Locale, clients: JobDescription['
   const terms = phrases.flatMap((phrase) => phrase.terms);
   return {
     ...blankSheet(),
-    tasks: isJob(pieces, said)
+    tasks: isJob(
+      pieces.map(({ group }) => group),
+      said,
+    )
       ? writeTasks(foldIntoPrices(pieces), { text, language, locale, phrases, vatRates: byPiece })
       : [],
     exclusions: excluded.map((phrase) => sourceOf([phrase], text)),

@@ -22,6 +22,7 @@ const COUNTED_BY_ARTICLE: readonly (MeasureWord | null)[] = [
   'm2',
   'm3',
   'h',
+  'quarterHour',
   'day',
   'week',
   't',
@@ -51,7 +52,10 @@ export function settleHeightMarks(terms: readonly Term[]): Term[] {
     const value = isA(terms[at], 'number') ? (terms[at]?.value ?? 0) : 0;
     const unit = unitOf(terms[at + 1]);
     const precedesHeight =
-      value > 0 && (unit === 'cm' || (value < 13 && (unit === 'm' || (!unit && !Number.isInteger(value)))));
+      value > 0 &&
+      (unit === 'cm' ||
+        (term.raw.length === 1 && !unit && value >= 80 && !touches(terms[index - 1], term)) ||
+        (value < 13 && (unit === 'm' || (!unit && !Number.isInteger(value)))));
     const followsLength = term.raw.length === 1 && (unitOf(terms[index - 1]) ?? '') in METRES;
     return precedesHeight || followsLength ? { ...term, kind: 'cue', ideas: ['height'] } : term;
   });
@@ -65,13 +69,17 @@ function readValue(
   const term = terms[from];
   const single = (value: number) => ({ value, next: from + 1, joined: false });
   if (term?.kind !== 'number') {
+    if (unitOf(term) && says(terms[from + 1], 'andAHalf')) return { ...single(1), next: from };
     const at = says(terms[from + 1], 'about') ? from + 2 : from + 1;
     if (!COUNTED_BY_ARTICLE.includes(unitOf(terms[at]))) return null;
     if (says(term, 'half')) return single(0.5);
     return says(term, 'indefinite') && !says(term, 'several', 'of') ? { ...single(1), next: at } : null;
   }
-  const second = wholeNumberAt(terms, from + 1, 10);
   const after = terms[from + 2];
+  // "two four high"
+  const tenths = term.value < 4 && says(after, 'height') ? wholeNumberAt(terms, from + 1, 1) : null;
+  if (tenths && tenths < 10) return { value: term.value + tenths / 10, next: from + 2, joined: false };
+  const second = wholeNumberAt(terms, from + 1, 10);
   const standsAlone = isA(after, 'thing') || (isA(after, 'unit') && unitOf(after) !== 'euro');
   if (second === null || standsAlone || !Number.isInteger(term.value)) return single(term.value);
   if (language === 'fr')
@@ -120,6 +128,11 @@ export function readScalar(
   };
 
   addHalf();
+  // « deux demi-journées »
+  if (says(terms[next], 'half') && isA(terms[next + 1], 'unit')) [value, next] = [value / 2, next + 1];
+  // "two and a half grand"
+  if (terms[next]?.raw === 'grand' && language === 'en')
+    return { value: value * 1000, unit: 'euro', axis: null, joined: false, next: next + 1 };
   if (says(terms[next], 'about') && isA(terms[next + 1], 'unit')) next += 1;
   // In "3 €40" the sign belongs to the second number.
   const signsNext =

@@ -1,16 +1,21 @@
+import { FAULTS, SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
+import { isDescribed } from './ellipsis';
+import { isIncidental } from './evidence';
 import {
   areApart,
   givesTime,
   groupSays,
   hasFigure,
+  matchIn,
   mergeInto,
   placesIn,
+  surfaceIn,
   termsOf,
   workIn,
   type Group,
 } from './group';
-import { firmActionsIn, hasIdea, thingsIn } from './mentions';
+import { firmActionsIn, hasIdea, thingsIn, type Mention } from './mentions';
 import { isA, isFigure, says } from './term';
 
 const REACH = 12;
@@ -62,28 +67,22 @@ function continues(scene: Group, previous: Group, next: Group | undefined): bool
 }
 
 /** A broken thing that nothing else deals with is the job: « le chauffe-eau est HS ». */
-function needsWork(scene: Group, others: readonly Group[]): boolean {
+function needsWork(scene: Group, next: Group | undefined, others: readonly Group[]): boolean {
   const [thing] = thingsIn(scene.mentions);
   if (!scene.match || !thing || firmActionsIn(scene.mentions).length > 0 || scene.match.work.overall)
     return false;
   const work = others.filter((group) => group.isWork && !isSiteCost(workIn(group)));
-  const isFaulty = scene.phrases.some(({ mentions }) =>
-    hasIdea(mentions, 'broken', 'faulty', 'leaking', 'leak', 'crack', 'hole'),
-  );
+  const isFaulty = scene.phrases.some(({ mentions }) => hasIdea(mentions, ...FAULTS, 'crack', 'hole'));
   if (work.length === 0)
     return (
       isFaulty ||
       (hasFigure(scene.phrases, 'amount', 'size', 'price', 'rating') && !groupSays(scene, 'sound'))
     );
-  return (
-    isFaulty &&
-    !work.some(
-      (group) =>
-        hasIdea(group.mentions, thing.idea) ||
-        !group.match ||
-        workIn(group)?.trade === scene.match?.work.trade,
-    )
-  );
+  const isRemedied =
+    next?.isWork &&
+    !['and', 'plus', 'next'].includes(next.phrases[0]?.link ?? '') &&
+    !groupSays(scene, 'new');
+  return isFaulty && !isRemedied && !work.some((group) => hasIdea(group.mentions, thing.idea));
 }
 
 /** « Deux jours à 300 € pour… » */
@@ -93,12 +92,51 @@ const announcesCost = (scene: Group) =>
   !groupSays(scene, 'labour', 'priced') &&
   (hasFigure(scene.phrases, 'price') || scene.phrases.some(givesTime));
 
+/** « Plafond acoustique 40 m² »: a measured item that no other work uses is work after all, whatever its words. */
+function isUnclaimedItem(scene: Group, others: readonly Group[]): boolean {
+  const { lead, phrases } = scene;
+  const words = lead.terms.filter((term) => isA(term, 'thing', 'quality', 'unknown'));
+  const isItem =
+    hasFigure(phrases, 'price') ||
+    (words.length > 1 &&
+      words[0] === lead.terms[0] &&
+      !isDescribed(lead) &&
+      !groupSays(scene, 'subject', 'minus'));
+  return (
+    isItem &&
+    isMeasured(scene) &&
+    !phrases.some(givesTime) &&
+    others.every(
+      (other) =>
+        !other.isWork ||
+        (isMeasured(other) && other.lead.sentence !== lead.sentence && !hasFigure(phrases, 'price')),
+    )
+  );
+}
+
+/** « Le balcon fait 7 m², je pose du carrelage »: the scene tells which tiling it is. */
+function refineFrom(scene: Group, group: Group): void {
+  if (!group.match || placesIn(group.phrases).length > 0 || surfaceIn(group)) return;
+  const firstFigure = scene.lead.terms.find(({ figure }) => figure)?.start ?? Infinity;
+  const backdrop = scene.mentions
+    .filter(({ kind, idea, term }) => (kind === 'place' || SURFACES.has(idea)) && term.start < firstFigure)
+    .map((mention): Mention => ({ ...mention, role: 'setting' }));
+  const match = matchIn(group, [...group.mentions, ...backdrop]);
+  if (match?.used.some((mention) => backdrop.includes(mention)))
+    Object.assign(group, { match, mentions: [...group.mentions, ...backdrop] });
+}
+
 /** Joins each scene to the work that it belongs to, and leaves those that set up what follows. */
 export function settleScenes(groups: readonly Group[]): Group[] {
   const kept: Group[] = [];
   groups.forEach((group, index) => {
     const previous = kept.at(-1);
-    group.isWork ||= needsWork(group, groups.slice(Math.max(0, index - REACH), index + REACH));
+    const around = groups.slice(Math.max(0, index - REACH), index + REACH).filter((other) => other !== group);
+    if (group.isWork && isIncidental(group, previous, around)) group.isWork = false;
+    group.isWork ||= needsWork(group, groups[index + 1], around);
+    if (!group.isWork && isUnclaimedItem(group, around)) Object.assign(group, { isWork: true, match: null });
+    const scene = kept.slice(-4).findLast(({ isWork }) => !isWork);
+    if (group.isWork && scene) refineFrom(scene, group);
     if (group.isWork && previous && announcesCost(previous)) mergeInto(group, kept.pop() ?? previous);
     if (
       group.isWork ||

@@ -1,16 +1,15 @@
 import { isSiteCost, workOf } from '../priceBook/works';
-import { givesTime, groupSays, hasFigure, termsOf, type Group } from './group';
+import { givesTime, hasFigure, type Group } from './group';
 import { isAmount, readMeasures } from './measures';
-import { hasIdea, thingsIn } from './mentions';
+import { thingsIn } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
-import { isQuantified, type Piece } from './sharing';
-import { isIncluded, shareOf } from './statedPrices';
+import type { Piece } from './sharing';
+import { shareOf } from './statedPrices';
 import { figuresOf } from './term';
 
 export const LABOUR = 'site.labour';
 export const MATERIALS = 'site.materials';
 
-const isPriced = ({ group }: Piece) => hasFigure(group.phrases, 'price');
 export const isTimed = ({ measures }: Pick<Piece, 'measures'>): boolean =>
   measures.some((measure) => isAmount(measure) && (measure.unit === 'h' || measure.unit === 'day'));
 
@@ -23,6 +22,8 @@ function pieceFor(workKey: string, phrases: Phrase[], from: Group): Piece {
     phrases,
     mentions: [],
     includes: [],
+    parts: [],
+    inOwnWords: false,
     isWork: true,
     match: work && { work, used: [] },
   };
@@ -48,7 +49,10 @@ export function splitJobWideCosts(pieces: readonly Piece[], scenes: readonly Gro
     {
       key: LABOUR,
       opens: (phrase: Phrase) =>
-        (phraseSays(phrase, 'labour') && shareOf(phrase, false) === 'labour') || givesTime(phrase),
+        ((phraseSays(phrase, 'labour') ||
+          figuresOf(phrase.terms, 'price').some(({ per }) => !per || per === 'lot')) &&
+          shareOf(phrase, false) === 'labour') ||
+        givesTime(phrase),
     },
     {
       key: MATERIALS,
@@ -76,8 +80,15 @@ export function splitJobWideCosts(pieces: readonly Piece[], scenes: readonly Gro
       (position === 0 ||
         position < tasks.length - 1 ||
         (key === LABOUR && tasks.slice(0, position).some(isTimed)));
+    const pricesItsProduct =
+      !run.some((phrase) => phraseSays(phrase, 'labour') || givesTime(phrase) || phrase.link === 'stop') &&
+      hasFigure(
+        group.phrases.filter((phrase) => !run.includes(phrase)),
+        'price',
+      );
     if (
       isItsOwn ||
+      (key === LABOUR && pricesItsProduct) ||
       (pieces.length === 0 && !hasFigure(run, 'price') && !run.some((phrase) => phraseSays(phrase, 'labour')))
     )
       return [];
@@ -88,59 +99,4 @@ export function splitJobWideCosts(pieces: readonly Piece[], scenes: readonly Gro
     return [pieceFor(key, run, group)];
   });
   return [...pieces, ...costs];
-}
-
-/** Whether the price said for `host` also pays for `piece`, which has none. */
-function isPaidWith(piece: Piece, host: Piece, isOnlyPrice: boolean): boolean {
-  if (
-    piece.group.phrases
-      .slice(0, 2)
-      .some((phrase) => isIncluded(phrase) && (phrase === piece.group.lead || phrase.link === 'and'))
-  )
-    return true;
-  if (isSiteCost(host.work)) return false;
-  const [price] = figuresOf(termsOf(host.group), 'price');
-  const isBefore = (piece.group.lead.terms[0]?.start ?? 0) < (host.group.lead.terms[0]?.start ?? 0);
-  const isLump = !price?.per || price.per === 'lot';
-  if (isOnlyPrice && isBefore && isLump && groupSays(host.group, 'allIn') && (price?.value ?? 0) > 150)
-    return true;
-  // « ponçage + vitrification 40 m² à 36 € »: steps named in one breath, with one measure.
-  const isOneBreath = piece.group.lead.sentence === host.group.lead.sentence && isBefore;
-  const hasOneMeasure =
-    piece.measuredIn === host.measuredIn ||
-    (!isQuantified(piece) &&
-      !isQuantified(host) &&
-      piece.work?.unit === host.work?.unit &&
-      piece.work?.trade === host.work?.trade);
-  return (
-    isOneBreath &&
-    hasOneMeasure &&
-    !isTimed(piece) &&
-    !(hasIdea(piece.group.mentions, 'remove') && thingsIn(piece.group.lead.mentions).length > 0)
-  );
-}
-
-/** Puts the work that a stated price includes on that price's line. */
-export function foldIntoPrices(pieces: readonly Piece[]): Piece[] {
-  const priced = pieces.filter(isPriced);
-  const folded = new Set<Piece>();
-  for (let index = pieces.length - 1; index >= 0; index--) {
-    const [piece, next] = [pieces[index], pieces[index + 1]];
-    if (!piece || isPriced(piece)) continue;
-    const before = pieces.slice(Math.max(0, index - 4), index).findLast(isPriced);
-    const after = priced.length === 1 ? priced[0] : pieces.slice(index + 1, index + 4).find(isPriced);
-    // In « dépose et liteaux inclus » the last word is for both.
-    const isListedAsIncluded =
-      next &&
-      folded.has(next) &&
-      next.group.lead.link === 'and' &&
-      before?.group.includes.includes(next.group);
-    const host = isListedAsIncluded
-      ? before
-      : [before, after].find((candidate) => candidate && isPaidWith(piece, candidate, priced.length === 1));
-    if (!host) continue;
-    host.group.includes.unshift(piece.group);
-    folded.add(piece);
-  }
-  return pieces.filter((piece) => !folded.has(piece));
 }

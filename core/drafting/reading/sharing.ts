@@ -1,11 +1,10 @@
-import type { Measure } from '../jobSheet';
-import { SURFACES } from '../language/buildingWords';
 import { isSiteCost, type Work } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
-import { areApart, groupSays, placesIn, workIn, type Group } from './group';
+import { areApart, groupSays, isCounted, placesIn, surfaceIn, workIn, type Group } from './group';
 import { isAmount, readMeasures, type Measured } from './measures';
 import { hasIdea, thingsIn } from './mentions';
-import type { Phrase } from './phrases';
+import { startOf, type Phrase } from './phrases';
+import { multiplyByRooms } from './perRoom';
 import { repeatsElsewhere } from './scenes';
 import { says, type Term } from './term';
 
@@ -26,55 +25,58 @@ const REACH = 5;
 export const isQuantified = ({ measures, work }: Pick<Piece, 'measures' | 'work'>): boolean =>
   work ? quantityOf(measures, work.unit, work.shape) !== null : measures.length > 0;
 
-const SAME_SURFACE: Partial<Record<string, string>> = {
-  facade: 'wall',
-  terrace: 'ground',
-  path: 'ground',
-  slope: 'roof',
-};
-
-function surfaceOf({ group, work }: Pick<Piece, 'group' | 'work'>): string | undefined {
-  const named = group.mentions.find(({ idea }) => SURFACES.has(idea))?.idea;
-  if (work?.shape === 'walls' || work?.shape === 'upright') return 'wall';
-  return named ? (SAME_SURFACE[named] ?? named) : work?.trade.surface;
+/** Whether the work is on a wall, or `undefined` for work that can be on anything. */
+function isOnWall({ group, work }: Piece): boolean | undefined {
+  const surface = surfaceIn(group) ?? work?.trade.surface;
+  if (surface === 'wall' || surface === 'facade' || (work?.shape === 'walls' && work.usual)) return true;
+  return surface ? false : undefined;
 }
+
+const isStep = ({ lead, mentions }: Group) =>
+  thingsIn(lead.mentions).length === 0 || hasIdea(mentions, 'remove');
 
 /** Whether a task with no measure can be on what another measured. */
 function canShare(piece: Piece, source: Piece): boolean {
-  const [own, other] = [piece.group, source.group];
-  if (groupSays(own, 'same') && piece.work?.unit !== 'u') return true;
+  const [{ group: own, work }, { group: other, work: measured }] = [piece, source];
+  if (!work) return false;
+  // A measure that ran on into the next thing named, which has no use for it.
+  if (isCounted(other) && work.unit !== 'u')
+    return other.lead.link === 'none' && startOf(other.lead) > startOf(own.lead);
+  if (isCounted(own) && measured?.unit !== 'u') return false;
+  if (groupSays(own, 'same') && work.unit !== 'u') return true;
   if (piece.scene !== source.scene || areApart(own.phrases, other.phrases)) return false;
-  const isStep = (group: Group) =>
-    thingsIn(group.lead.mentions).length === 0 || hasIdea(group.mentions, 'remove');
-  const hasSameObject = thingsIn(own.mentions).some(({ idea }) => hasIdea(other.mentions, idea));
-  if (piece.work?.unit === 'u') return hasSameObject || own.lead.link === 'instead';
-  const [here, there] = [surfaceOf(piece), surfaceOf(source)];
-  if (piece.work?.unit === 'm' && source.work?.unit !== 'm')
-    return piece.work.shape === 'perimeter' && (here !== 'ground' || groupSays(own, 'allRound'));
-  if (piece.work?.unit === 'm' || (here === 'ground' && there === 'ground')) {
+
+  const isSameTrade = work.trade === measured?.trade;
+  const hasSameObject = thingsIn(own.mentions).some(({ idea }) => hasIdea(thingsIn(other.mentions), idea));
+  const goesWithIt = hasSameObject || own.lead.link === 'instead' || other.lead.link === 'instead';
+  if (work.unit === 'u') {
+    // « abattre 2 sapins + dessouchage », « 5 radiateurs avec têtes thermostatiques »
+    const isForEach =
+      thingsIn(own.lead.mentions).every(({ term }) => term.plural) &&
+      ['with', 'plus', 'and'].includes(own.lead.link);
     return (
-      hasSameObject ||
-      isStep(own) ||
-      isStep(other) ||
-      own.lead.link === 'with' ||
-      !piece.work?.usual ||
-      !source.work?.usual
+      (goesWithIt && (isStep(own) || isStep(other))) ||
+      (isSameTrade && isForEach && (work.usual ?? 1) > 1 && startOf(own.lead) > startOf(other.lead))
     );
   }
-  const isLevel = (surface?: string) => surface === 'floor' || surface === 'ceiling' || surface === 'ground';
+  const isLayer =
+    goesWithIt || isStep(own) || isStep(other) || own.lead.link === 'with' || !work.usual || !measured?.usual;
+  if (work.unit === 'm') {
+    if (measured?.unit === 'm') return isLayer;
+    const goesRound =
+      work.shape === 'perimeter' &&
+      (work.trade.surface !== 'ground' || groupSays(own, 'allRound', 'bothSides'));
+    return (
+      goesRound || (isSameTrade && measured?.shape === 'upright' && !hasIdea(own.mentions, 'repair', 'crack'))
+    );
+  }
+  if (isSameTrade && work.trade.surface === 'ground') return isLayer;
+  const [here, there] = [isOnWall(piece), isOnWall(source)];
   const isRoom =
     source.isFloorArea ||
-    source.measures.some(
-      (measure) =>
-        !isAmount(measure) && measure.width !== null && measure.times > 0 && source.work?.shape !== 'upright',
-    );
-  return (
-    !here ||
-    !there ||
-    here === there ||
-    (isLevel(here) && isLevel(there)) ||
-    (isRoom && piece.work?.shape !== 'upright' && here !== 'roof' && there !== 'roof')
-  );
+    (measured?.shape !== 'upright' &&
+      source.measures.some((measure) => !isAmount(measure) && measure.width !== null));
+  return here === undefined || there === undefined || here === there || (isRoom && work.shape !== 'upright');
 }
 
 function borrow(piece: Piece, phrases: readonly Phrase[], owner: Group): boolean {
@@ -118,10 +120,7 @@ function shareMeasures(pieces: readonly Piece[]): void {
       (work?.unit !== 'u' || thingsIn(group.mentions).some(({ idea }) => hasIdea(scene.mentions, idea))) &&
       borrow(piece, scene.phrases, scene);
     const fromWork = (source: Piece) =>
-      work !== null &&
-      isQuantified(source) &&
-      source.work?.unit !== 'lot' &&
-      (source.work?.unit === 'u') === (work.unit === 'u') &&
+      (isQuantified(source) || isCounted(source.group)) &&
       canShare(piece, source) &&
       borrow(
         piece,
@@ -129,7 +128,9 @@ function shareMeasures(pieces: readonly Piece[]): void {
         source.measuredIn === source.scene?.phrases ? source.scene : source.group,
       );
     const before = pieces.slice(Math.max(0, index - REACH), index).reverse();
-    if (!before.some(fromWork) && !fromScene()) pieces.slice(index + 1, index + REACH).some(fromWork);
+    if (before.some(fromWork) || fromScene() || pieces.slice(index + 1, index + REACH).some(fromWork)) return;
+    // Steps that wait for the same measure are in the same place, and so share one question.
+    if (piece.places.length === 0 && before[0] && canShare(piece, before[0])) piece.places = before[0].places;
   });
 }
 
@@ -191,5 +192,6 @@ export function measureGroups(groups: readonly Group[]): Piece[] {
     });
   });
   shareMeasures(pieces);
+  multiplyByRooms(pieces, groups);
   return pieces;
 }

@@ -1,12 +1,12 @@
 import type { Scope, StatedPrice } from '../jobSheet';
-import { allInPrice } from '../priceBook/works';
+import { allInPrice, isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import type { Unit } from '../units';
-import { hasFigure, termsOf } from './group';
+import { givesTime, hasFigure, isCounted, termsOf } from './group';
 import { actionsIn, hasIdea } from './mentions';
-import { phraseSays, type Phrase } from './phrases';
+import { isIncluded, phraseSays, type Phrase } from './phrases';
 import type { Piece } from './sharing';
-import { figuresOf, isFigure, says, type Price, type Term } from './term';
+import { figuresOf, gap, isA, isFigure, says, type Price, type Term } from './term';
 
 /** What a price is for, when the speaker tells fitting from supplies. */
 export type Share = 'labour' | 'supplies';
@@ -18,9 +18,6 @@ export interface PricedPart {
 }
 
 const USUAL_RATES: Partial<Record<Unit, number>> = { h: 50, day: 380, week: 400 };
-
-export const isIncluded = (phrase: Phrase): boolean =>
-  phraseSays(phrase, 'included') || phrase.opening.some((term) => says(term, 'including'));
 
 export function shareOf(phrase: Phrase, isLead: boolean): Share | null {
   const actions = actionsIn(phrase.mentions);
@@ -38,27 +35,40 @@ export function shareOf(phrase: Phrase, isLead: boolean): Share | null {
   return isLabour ? 'labour' : 'supplies';
 }
 
-/** "Tip run 40": where prices are being given, a number that ends an item is its price. */
+/** "Tip run 40": where prices are being given, a number that measures nothing and is near the going rate is one. */
 function barePrice({ group, used, work }: Piece, pricesAreGiven: boolean): PricedPart[] {
-  return group.phrases.flatMap((phrase): PricedPart[] => {
-    const [previous, last] = [phrase.terms.at(-2), phrase.terms.at(-1)];
-    if (
-      last?.figure?.type !== 'bare' ||
-      used.has(last) ||
-      last.figure.value < 15 ||
-      says(previous, 'of', 'madeOf', 'indefinite', 'definite', 'locative')
-    )
-      return [];
-    const { value } = last.figure;
-    const isPlausible = !work || value >= allInPrice(work) / 4;
-    const isExpected =
-      pricesAreGiven ||
-      (work?.unit === 'lot' && value < allInPrice(work) * 4) ||
-      (isFigure(previous, 'amount') && value >= 100) ||
-      (!previous && phrase.link === 'colon');
-    const price: Price = { type: 'price', value, per: null, includesVat: null, mayBeCents: false };
-    return isPlausible && isExpected ? [{ price, phrase, share: null }] : [];
-  });
+  const estimate = work ? allInPrice(work) : 0;
+  return group.phrases.flatMap((phrase) =>
+    phrase.terms.flatMap((term, index): PricedPart[] => {
+      const [previous, following, value] = [
+        phrase.terms[index - 1],
+        phrase.terms[index + 1],
+        term.figure?.value ?? 0,
+      ];
+      if (!isFigure(term, 'bare') || used.has(term) || value < Math.max(15, estimate / 4)) return [];
+      // « en 200 », « de 1985 », « laine 160 »: a size or a year.
+      const isSize =
+        says(previous, 'of', 'madeOf', 'indefinite', 'definite') ||
+        isA(following, 'thing', 'quality', 'unknown') ||
+        isFigure(following, 'amount', 'size') ||
+        (isA(previous, 'thing', 'quality') && work !== null && !isCounted(group) && !isSiteCost(work));
+      const isFee = work !== null && (work.unit === 'lot' || isSiteCost(work)) && value < estimate * 4;
+      const isExpected =
+        pricesAreGiven ||
+        isFee ||
+        (isFigure(previous, 'amount') && value >= 100) ||
+        (!previous && phrase.link === 'colon');
+      return isExpected && !isSize
+        ? [
+            {
+              price: { type: 'price', value, per: null, includesVat: null, item: null, mayBeCents: false },
+              phrase,
+              share: null,
+            },
+          ]
+        : [];
+    }),
+  );
 }
 
 /** The prices said for a piece of work: one for all of it, or one each for fitting and supplies. */
@@ -86,8 +96,24 @@ export function pricedParts(piece: Piece, pricesAreGiven: boolean): PricedPart[]
       return { price, phrase, share: price.per === 'h' || price.per === 'day' ? 'labour' : share };
     }),
   );
-  const [first, second] = parts.length > 0 ? parts : barePrice(piece, pricesAreGiven).slice(-1);
-  if (!first || !second) return first ? [first] : [];
+  const lacksPrice =
+    parts.length === 0 || (parts.length === 1 && (parts[0]?.share !== null || phrases.some(givesTime)));
+  const bare = lacksPrice ? barePrice(piece, pricesAreGiven).slice(-1) : [];
+  const [first, second] = [
+    ...parts,
+    ...bare.map((part): PricedPart => ({
+      ...part,
+      share: givesTime(part.phrase) && parts.length > 0 ? 'labour' : null,
+    })),
+  ];
+  if (!first) return [];
+  // « circulateur 245 €, 2 h de main-d'œuvre »
+  const isLabourApart = phrases.some(
+    (phrase) =>
+      phrase !== first.phrase && givesTime(phrase) && phraseSays(phrase, 'labour') && !isIncluded(phrase),
+  );
+  if (!second)
+    return [isLabourApart && first.phrase === lead && !first.share ? { ...first, share: 'supplies' } : first];
   // « 45 € le m², soit 900 € »
   const isRestated =
     (first.share === second.share && !hasIdea(first.phrase.mentions, 'fit')) ||
@@ -104,11 +130,9 @@ export function pricedParts(piece: Piece, pricesAreGiven: boolean): PricedPart[]
   ];
 }
 
-const gap = (a: number, b: number) => Math.abs(Math.log(a / b));
-
 /** With no « par m² » or « forfait », a price is per unit or a lump sum, whichever is nearer the going rate. */
 export function settlePrice(
-  { price, phrase }: PricedPart,
+  { price, phrase, share }: PricedPart,
   piece: Piece,
   allIncludeVat: boolean,
 ): StatedPrice {
@@ -129,6 +153,7 @@ export function settlePrice(
   const goingRate = (per: Unit | undefined) =>
     work && per === work.unit ? allInPrice(work) : USUAL_RATES[per ?? 'lot'];
 
+  const includesVat = price.includesVat ?? allIncludeVat;
   let per: Unit = price.per === 'pair' || price.per === 'leaf' ? 'u' : (price.per ?? 'lot');
   // On site « du mètre » is often a square metre.
   if (per === 'm' && work?.unit === 'm2' && !(work.shape === 'upright' && quantityOf(measures, 'm')))
@@ -141,7 +166,12 @@ export function settlePrice(
         ? 1
         : (work?.usual ?? 1);
     const isAt = says(terms[position - 1], 'at');
-    const isLump = phraseSays(phrase, 'lumpSum') || (phraseSays(phrase, 'total', 'allIn') && !isAt);
+    const isLump =
+      phraseSays(phrase, 'lumpSum') ||
+      (!unit && work?.unit === 'h' && !isAt) ||
+      (phraseSays(phrase, 'total', 'allIn') && !isAt);
+    if (share === 'supplies' && !unit && phraseSays(phrase, 'materials'))
+      return { euros: price.value, per, includesVat };
     const lean = isAt ? 2 : isLump ? -2 : 0;
     const isPerUnit = rate ? gap(price.value, rate) < gap(price.value, rate * quantity) + lean : isAt;
     if (isPerUnit || (quantity === 1 && !isLump)) per = unit ?? work?.unit ?? 'lot';
@@ -149,7 +179,7 @@ export function settlePrice(
   const rate = goingRate(per);
   const inCents =
     price.mayBeCents && rate !== undefined && gap(price.value / 100, rate) < gap(price.value, rate);
-  return { euros: price.value / (inCents ? 100 : 1), per, includesVat: price.includesVat ?? allIncludeVat };
+  return { euros: price.value / (inCents ? 100 : 1), per, includesVat };
 }
 
 export const SCOPE_OF_SHARE: Record<Share, Scope> = { labour: 'fitOnly', supplies: 'supplyOnly' };

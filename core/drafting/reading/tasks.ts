@@ -7,13 +7,13 @@ import { isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import { groupSays, hasFigure, termsOf, workIn } from './group';
 import { isAmount, readMeasures } from './measures';
-import { hasIdea, thingsIn } from './mentions';
+import { actionsIn, articleIn, firmActionsIn, hasIdea, thingsIn } from './mentions';
 import { detailsOf, placeOf, sourceOf, tidyWording } from './ownWords';
-import { phraseSays, type Phrase } from './phrases';
+import { isIncluded, phraseSays, type Phrase } from './phrases';
 import { isTimed, LABOUR, MATERIALS } from './sharedPrices';
 import { isQuantified, type Piece } from './sharing';
 import { pricedParts, SCOPE_OF_SHARE, settlePrice, type PricedPart } from './statedPrices';
-import { figuresOf, isA, says } from './term';
+import { between, figuresOf, isA, says } from './term';
 
 /** What holds for the whole of one text. */
 export interface Setting {
@@ -35,20 +35,44 @@ function scopeOf({ group }: Piece): Scope {
     terms
       .slice(Math.max(0, owned - 3), owned + 2)
       .some(
-        (term) => says(term, 'client') || (says(term, 'theirs') && term.start < (terms[owned]?.start ?? 0)),
+        (term) =>
+          says(term, 'client') ||
+          (says(term, 'old') && !hasIdea(group.mentions, 'replace')) ||
+          (says(term, 'theirs') && term === articleIn(group.lead)),
       );
-  const isBoughtByMe = (phrase: Phrase) =>
-    /^(j|je|I|we|moi|nous|me|us|mes)$/i.test(
-      phrase.terms.find((term) => says(term, 'subject', 'thereIs'))?.raw.split(/['’]/)[0] ??
-        phrase.terms.at(-1)?.raw ??
-        '',
-    );
   const isSupplied = group.phrases.some(
     (phrase) =>
       phraseSays(phrase, 'fitOnly') ||
-      (phraseSays(phrase, 'clientSupplies') && (!isBoughtByMe(phrase) || phrase === group.lead)),
+      (phraseSays(phrase, 'clientSupplies') && (!phraseSays(phrase, 'speaker') || phrase === group.lead)),
   );
-  return isTheirs || isSupplied ? 'fitOnly' : 'supplyAndFit';
+  // « dépose et repose des radiateurs »
+  const isPutBack =
+    /^(repose|refit|rehang)/.test(terms[0]?.spelling ?? '') &&
+    ['and', 'none'].includes(group.lead.link) &&
+    !phraseSays(group.lead, 'new') &&
+    (!phraseSays(group.lead, 'indefinite') || phraseSays(group.lead, 'of'));
+  return isTheirs || isPutBack || isSupplied ? 'fitOnly' : 'supplyAndFit';
+}
+
+/** "Fit 12 sockets and 6 switches, customer supplying" is said of the whole list. */
+function scopeInList(piece: Piece, following: readonly Piece[]): Scope {
+  const isForList = following.some(({ group, work }) => {
+    const remark = group.phrases.find(
+      (phrase) => phraseSays(phrase, 'clientSupplies', 'fitOnly') && !phraseSays(phrase, 'speaker'),
+    );
+    const isGeneral =
+      remark &&
+      remark !== group.lead &&
+      thingsIn(remark.mentions).length === 0 &&
+      (remark.opening.some(({ raw }) => raw !== '(') || phraseSays(remark, 'fitOnly'));
+    return (
+      isGeneral &&
+      work?.trade === piece.work?.trade &&
+      group.lead.sentence === piece.group.lead.sentence &&
+      firmActionsIn(group.lead.mentions).length === 0
+    );
+  });
+  return isForList && !hasIdea(piece.group.mentions, 'supply') ? 'fitOnly' : scopeOf(piece);
 }
 
 /** Walls and skirtings of a room known only by its floor area are those of a square one. */
@@ -77,20 +101,17 @@ function baseTask(piece: Piece, { text, language, locale, vatRates }: Setting): 
   return {
     ...blankTask(),
     workKey: work?.key ?? null,
-    wording: work ? '' : tidyWording(piece, text, language),
+    wording: work && !group.inOwnWords ? '' : tidyWording(piece, text, language),
     details: work ? detailsOf(piece, language === locale) : '',
     includes: group.includes.flatMap((other) => {
       const included = workIn(other);
       return included ? uncapitalise(shortName(included, locale)) : [];
     }),
     place: work ? placeOf(piece.places, language, locale) : '',
-    scope: scopeOf(piece),
-    replaces: hasIdea(group.mentions, 'replace'),
-    isSeveral:
-      subject?.plural === true &&
-      !/[sx]$/.test(
-        subject.spelling.split(' ')[language === 'fr' ? 0 : subject.spelling.split(' ').length - 1] ?? '',
-      ),
+    replaces:
+      hasIdea(group.mentions, 'replace') ||
+      group.phrases.some(({ mentions }) => hasIdea(actionsIn(mentions), 'replace', 'remove')),
+    isSeveral: says(articleIn(group.lead), 'several') || subject?.plural === true,
     measures,
     vatRate: vatRates.get(piece) ?? null,
     sourceWords: sourceOf(
@@ -123,6 +144,27 @@ function inLeaves(task: Task, { group }: Piece, part: PricedPart | undefined, lo
   };
 }
 
+function partsOf(piece: Piece, whole: Task, setting: Setting): Task[] {
+  return piece.group.parts.map((group) => {
+    const work = workIn(group);
+    const part = baseTask(
+      {
+        ...piece,
+        group,
+        work,
+        measuredIn: group.phrases,
+        ...readMeasures(group.phrases, work, group.mentions),
+      },
+      setting,
+    );
+    return {
+      ...part,
+      isPart: true,
+      measures: isQuantified({ measures: part.measures, work }) ? part.measures : whole.measures,
+    };
+  });
+}
+
 interface JobTerms {
   pricesAreGiven: boolean;
   allIncludeVat: boolean;
@@ -130,13 +172,13 @@ interface JobTerms {
   rates: PricedPart[];
 }
 
-function tasksOf(piece: Piece, setting: Setting, job: JobTerms): Task[] {
+function tasksOf(piece: Piece, scope: Scope, setting: Setting, job: JobTerms): Task[] {
   const own = pricedParts(piece, job.pricesAreGiven);
   const rate = job.rates.find(
     ({ price }) => (price.per === 'h' || price.per === 'day') && quantityOf(piece.measures, price.per),
   );
   const parts = rate && !own.some(({ share }) => share !== 'supplies') ? [rate, ...own] : own;
-  const base = inLeaves(baseTask(piece, setting), piece, parts[0], setting.locale);
+  const base = inLeaves({ ...baseTask(piece, setting), scope }, piece, parts[0], setting.locale);
   const priced = parts.map((part): Task => {
     const apart =
       parts.length > 1 ? readMeasures([part.phrase], piece.work, piece.group.mentions).measures : [];
@@ -149,6 +191,18 @@ function tasksOf(piece: Piece, setting: Setting, job: JobTerms): Task[] {
       [apart, ...(parts.length > 1 && !isTimed(piece) ? [others] : [])].find((candidate) =>
         isQuantified({ measures: candidate, work: piece.work }),
       ) ?? base.measures;
+    // « 25 sacs à 18,90 € »
+    const packs = figuresOf(part.phrase.terms, 'rating').find(
+      ({ unit }) => unit === 'bag' || unit === 'pack',
+    );
+    if (packs && (part.price.per ?? 'u') === 'u') {
+      return {
+        ...base,
+        measures: [{ value: packs.value, unit: 'u', times: 1 }],
+        scope: 'supplyOnly',
+        price: settlePrice({ ...part, price: { ...part.price, per: 'u' } }, piece, job.allIncludeVat),
+      };
+    }
     const spatial =
       part.share === 'supplies' ? measures.filter((measure) => !isTimed({ measures: [measure] })) : measures;
     const price = settlePrice(part, { ...piece, measures: spatial }, job.allIncludeVat);
@@ -156,15 +210,18 @@ function tasksOf(piece: Piece, setting: Setting, job: JobTerms): Task[] {
     return { ...base, measures: spatial, price, scope: share ? SCOPE_OF_SHARE[share] : base.scope };
   });
   const [only, second] = priced;
-  if (!only) return [base];
+  // Scaffolding that the client provides is no work.
+  if (!only)
+    return isSiteCost(piece.work) && phraseSays(piece.group.lead, 'clientSupplies')
+      ? []
+      : [base, ...partsOf(piece, base, setting)];
   if (second || only.scope === base.scope || base.scope !== 'supplyAndFit' || isSiteCost(piece.work))
     return priced;
 
   // With a price for one share only, the other is estimated if it was asked for.
   const isFitted =
-    termsOf(piece.group).some(
-      (term) => isA(term, 'action') && !term.ideas.every((idea) => idea === 'supply'),
-    ) || isTimed(piece);
+    !hasIdea(piece.group.lead.mentions, 'supply') ||
+    termsOf(piece.group).some(({ ideas }) => ideas.includes('fit'));
   if (only.scope === 'supplyOnly') return isFitted ? [{ ...base, scope: 'fitOnly' }, only] : priced;
   const isSupplied =
     termsOf(piece.group).some(({ ideas }) => ideas.includes('supply')) ||
@@ -181,9 +238,12 @@ function deductJobWideCosts(
   locale: Locale,
 ): Task[] {
   const [labour, materials] = [LABOUR, MATERIALS].map((key) => tasks.find(({ workKey }) => workKey === key));
+  const verb = labour && pieces.get(labour)?.group.lead.terms.find(({ ideas }) => ideas.includes('fit'));
+  if (verb) labour.includes.push(phrasing(locale).fitting);
   return tasks.flatMap((task): Task[] => {
     const piece = pieces.get(task);
     if (!piece || isSiteCost(piece.work) || !(labour ?? materials)) return [task];
+    if (task.isPart) return [];
     const { work } = piece;
     if (!labour)
       return task.price ? [task] : task.scope === 'supplyOnly' ? [] : [{ ...task, scope: 'fitOnly' }];
@@ -201,12 +261,28 @@ function deductJobWideCosts(
   });
 }
 
+/** « Le client fournit tout », or "Labour only." as a sentence of its own. */
+function suppliesEverything(phrase: Phrase): boolean {
+  const at = phrase.terms.findIndex((term) => says(term, 'clientSupplies', 'fitOnly'));
+  if (at < 0 || phraseSays(phrase, 'speaker')) return false;
+  const namesNothing = !phrase.terms.some((term) => isA(term, 'thing', 'action'));
+  const isAlone =
+    phraseSays(phrase, 'materials') || (phrase.link === 'stop' && phraseSays(phrase, 'fitOnly'));
+  return (
+    between(phrase.terms, at - 1, at + 3).some((term) => says(term, 'everything', 'allIn')) ||
+    (namesNothing && isAlone)
+  );
+}
+
 export function writeTasks(pieces: readonly Piece[], setting: Setting): Task[] {
   const { phrases, locale } = setting;
   const job: JobTerms = {
     pricesAreGiven:
-      hasFigure(phrases, 'price') || phrases.some((phrase) => phraseSays(phrase, 'exVat', 'incVat')),
-    allIncludeVat: phrases.some((phrase) => phraseSays(phrase, 'incVat')),
+      hasFigure(phrases, 'price') ||
+      phrases.some((phrase) => phraseSays(phrase, 'exVat', 'incVat', 'priced', 'allIn', 'lumpSum')),
+    allIncludeVat: phrases.some(
+      (phrase) => phraseSays(phrase, 'incVat') || (phraseSays(phrase, 'vat') && isIncluded(phrase)),
+    ),
     rates: phrases
       .flatMap((phrase) =>
         figuresOf(phrase.terms, 'price')
@@ -215,17 +291,13 @@ export function writeTasks(pieces: readonly Piece[], setting: Setting): Task[] {
       )
       .slice(0, 4),
   };
-  // « Le client fournit tout » names no product, so it is for every task.
-  const clientSuppliesAll = phrases.some(
-    (phrase) =>
-      phraseSays(phrase, 'clientSupplies', 'fitOnly') &&
-      !phrase.terms.some((term) => isA(term, 'thing', 'action')) &&
-      (phraseSays(phrase, 'materials', 'allIn') ||
-        phrase.terms.some(({ raw }) => /^(tout|everything|all)$/i.test(raw)) ||
-        (phrase.link === 'stop' && phraseSays(phrase, 'fitOnly'))),
-  );
+  const clientSuppliesAll = phrases.some(suppliesEverything);
   const sources = new Map(
-    pieces.flatMap((piece) => tasksOf(piece, setting, job).map((task) => [task, piece] as const)),
+    pieces.flatMap((piece, index) =>
+      tasksOf(piece, scopeInList(piece, pieces.slice(index + 1, index + 4)), setting, job).map(
+        (task) => [task, piece] as const,
+      ),
+    ),
   );
   const tasks = [...sources.keys()].filter(
     (task) => !clientSuppliesAll || task.scope !== 'supplyOnly' || task.price,

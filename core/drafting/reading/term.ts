@@ -19,6 +19,8 @@ export interface Price {
   value: number;
   per: Unit | 'pair' | 'leaf' | null;
   includesVat: boolean | null;
+  /** The thing named in "85 a door". */
+  item: string | null;
   /** Said as "twelve fifty", which is 1250 or 12.50. */
   mayBeCents: boolean;
 }
@@ -67,6 +69,9 @@ export const isBreak = (term: Term | undefined): boolean =>
 
 export const touches = (left: Span | undefined, right: Span | undefined): boolean =>
   left !== undefined && left.end === right?.start;
+
+/** How far apart two figures are, in proportion: 0.7 when one is twice the other. */
+export const gap = (a: number, b: number): number => Math.abs(Math.log((a || 0.1) / (b || 0.1)));
 
 /** The terms from `from` up to `to`, where `from` may fall before the start. */
 export const between = (terms: readonly Term[], from: number, to: number): Term[] =>

@@ -1,8 +1,30 @@
-import { SURFACES } from '../language/buildingWords';
-import { hasFigure, type Group } from './group';
-import { actionsIn, firmActionsIn, hasIdea, thingsIn, unknownsIn } from './mentions';
+import { BUILDING_WORDS, FAULTS, SURFACES, WAYS_OF_FITTING } from '../language/buildingWords';
+import { allInPrice, workOf } from '../priceBook/works';
+import { hasFigure, matchIn, unitsIn, type Group } from './group';
+import type { WorkMatch } from './matchWork';
+import { actionsIn, firmActionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
 import { isA, says } from './term';
+
+/** « …, soudure à chaud 30 ml, … »: an item of a typed list, after another that has its own measure. */
+export function isMeasuredItem({ terms, link, opening }: Phrase, current: Group | undefined): boolean {
+  const isMeasured = terms.some(
+    ({ figure }) =>
+      (figure?.type === 'amount' && figure.unit !== 'h' && figure.unit !== 'day') ||
+      (figure?.type === 'size' && figure.sides[0]?.unit === 'linearMetre'),
+  );
+  const isItem =
+    ['comma', 'plus'].includes(link) &&
+    opening.at(-1)?.raw !== '(' &&
+    isA(terms[0], 'unknown', 'thing', 'action') &&
+    terms.some((term) => isA(term, 'unknown', 'action', 'everyday'));
+  return (
+    isMeasured &&
+    isItem &&
+    current?.isWork === true &&
+    (hasFigure(current.phrases, 'amount', 'size') || current.match?.work.unit === 'u')
+  );
+}
 
 /** Whether a phrase that names no work of the price book still asks for some. */
 export function asksForWork(
@@ -15,11 +37,9 @@ export function asksForWork(
   const hasObject = objects.length > 0 || terms.some((term) => isA(term, 'unknown', 'thing', 'place'));
   const givesReason = current?.isWork === true && link !== 'stop' && says(terms[0], 'purpose');
   if (firmActionsIn(mentions).length > 0) return hasObject && !givesReason;
-  if (
-    objects.every(({ idea }) => SURFACES.has(idea)) ||
-    phraseSays(phrase, 'is', 'sound', 'old', 'included', 'clientSupplies', 'minus')
-  )
-    return false;
+  if (phraseSays(phrase, 'is', 'sound', 'old', 'included', 'clientSupplies', 'minus')) return false;
+  if (isMeasuredItem(phrase, current)) return true;
+  if (objects.every(({ idea }) => SURFACES.has(idea))) return false;
 
   if (
     terms.find((term) => isA(term, 'place', 'thing', 'unknown'))?.kind === 'place' &&
@@ -38,7 +58,10 @@ export function asksForWork(
     Math.max(
       0,
       [...rest, null].findIndex(
-        (next) => !next || next.terms.some((term) => isA(term, 'thing', 'action') && !term.participle),
+        (next) =>
+          !next ||
+          (phraseSays(next, 'subject', 'thereIs') && !isIntroduced) ||
+          next.terms.some((term) => isA(term, 'thing', 'action') && !term.participle),
       ),
     ),
   );
@@ -56,12 +79,87 @@ export function asksForWork(
     (link === 'stop' || opening.some(({ raw }) => raw !== '-'))
   )
     return true;
+  const isLineOfList =
+    current?.isWork === true &&
+    terms.length <= 3 &&
+    terms.every((term) => !isA(term, 'everyday') && term.raw === term.raw.toLowerCase()) &&
+    opening.some(({ raw }) => raw === '\n');
   if (link === 'stop' || link === 'next')
     return (
+      isLineOfList ||
       isCounted ||
       hasIdea(mentions, 'broken', 'faulty') ||
       hasFigure([phrase], 'amount', 'size') ||
       (link === 'next' && isIntroduced)
     );
   return current?.isWork === true && link === 'and' && isIntroduced;
+}
+
+/** « Changer les roulettes de la baie »: work on an unknown part is a repair of the whole. */
+function repairOfWhole(group: Group, current: Group | undefined): WorkMatch | null {
+  const action = actionsIn(group.mentions).find(
+    ({ idea }) => ['replace', 'repair', 'rebuild', 'redo'].includes(idea) || phraseSays(group.lead, 'new'),
+  );
+  const faulty =
+    current && hasIdea(current.mentions, ...FAULTS) && firmActionsIn(current.mentions).length === 0
+      ? thingsIn(current.mentions)[0]
+      : undefined;
+  const whole =
+    group.mentions.find(({ kind, role }) => kind === 'thing' && role === 'modifier') ??
+    faulty ??
+    group.mentions.find(({ kind, role }) => kind === 'thing' && role === 'setting');
+  const match =
+    action && whole
+      ? matchIn(group, [
+          { ...whole, role: 'main' },
+          { ...action, idea: 'repair' },
+        ])
+      : null;
+  return match && ['u', 'lot'].includes(match.work.unit) && !match.work.product ? match : null;
+}
+
+/** "Flush the system", « rejointoyer le donjon, 40 m² »: a trade's own verb tells the work, whatever its object. */
+function workOfVerb(group: Group): WorkMatch | null {
+  const actions = tradeActionsIn(group.mentions).filter(({ idea }) => !BUILDING_WORDS.actions?.[idea]);
+  const match = matchIn(group, [...actions, ...group.mentions.filter(({ kind }) => kind === 'quality')]);
+  return match &&
+    actions.length > 0 &&
+    (match.work.unit === 'lot' || unitsIn(group.phrases).has(match.work.unit))
+    ? match
+    : null;
+}
+
+/** « Planter un piquet de terre », "cut in the insulation": these verbs are only a way of fitting a product. */
+function workOfProduct(group: Group): WorkMatch | null {
+  const actions = tradeActionsIn(group.mentions);
+  const match = actions.every(({ idea }) => WAYS_OF_FITTING.has(idea))
+    ? matchIn(
+        group,
+        group.mentions.filter((mention) => !actions.includes(mention)),
+      )
+    : null;
+  return match?.work.product && !phraseSays(group.lead, 'old') ? match : null;
+}
+
+/** « Refixer la tringle »: an unmeasured repair to an ordinary fitting. */
+function smallRepair(group: Group): WorkMatch | null {
+  const [thing] = thingsIn(group.mentions);
+  const fitting = thing && matchIn(group, [thing])?.work;
+  const work = workOf('handyman.smallRepair');
+  const isSmall =
+    fitting &&
+    fitting.unit !== 'm2' &&
+    allInPrice(fitting) < 500 &&
+    !hasFigure(group.phrases, 'amount', 'size');
+  return work && isSmall && hasIdea(actionsIn(group.mentions), 'repair', 'adjust', 'tighten')
+    ? { work, used: [thing] }
+    : null;
+}
+
+/** Gives work that is only partly known the nearest estimate, and leaves it in the speaker's words. */
+export function matchLoosely(group: Group, current: Group | undefined): boolean {
+  const match =
+    repairOfWhole(group, current) ?? workOfVerb(group) ?? workOfProduct(group) ?? smallRepair(group);
+  if (match) Object.assign(group, { match, isWork: true, inOwnWords: true });
+  return match !== null;
 }

@@ -9,6 +9,8 @@ export const electrical: Trade = {
       'rewire|re-wire|bring up to standard',
     ],
     makeSafe: ['mise en sécurité|mettre en sécurité', 'make safe'],
+    'detect wiring': ['', 'fault finding|EICR|electrical inspection|electrical safety check'],
+    label: ['repérer|repérage|étiqueter|étiquetage', 'label|trace and label'],
   },
   things: {
     socket: [
@@ -17,7 +19,7 @@ export const electrical: Trade = {
     ],
     dataSocket: [
       'RJ45|prise RJ45|prise réseau|prise ethernet|prise internet|prise informatique|prise téléphone',
-      'RJ45|data point|data socket|network point|network socket|ethernet|ethernet socket|ethernet point|RJ45 socket|phone socket',
+      'RJ45|data point|data socket|network point|network socket|ethernet|ethernet socket|ethernet point|RJ45 socket|phone socket|cat 6 point|cat 6 socket',
     ],
     tvSocket: [
       'prise TV|prise télé|prise d’antenne|prise antenne',
@@ -33,29 +35,29 @@ export const electrical: Trade = {
       'point lumineux|point d’éclairage|point de centre|DCL|point lumière|PL|pt lumineux|pts lumineux',
       'light point|lighting point|ceiling point',
     ],
-    light: [
-      'luminaire|lustre|suspension|plafonnier|lampe|éclairage|lumière|réglette|néon|hublot',
-      'light|light fitting|pendant|chandelier|lamp|lighting|ceiling light|pendant light|strip light|batten light|fluorescent|light fixture|LED batten',
+    'light named': [
+      'luminaire|lustre|suspension|plafonnier|lampe|éclairage|lumière|réglette|néon|hublot|rail de spots|balise|balisage|guirlande|tube fluo|tube fluorescent|tube néon|tube LED',
+      'light|light fitting|pendant|chandelier|lamp|lighting|ceiling light|pendant light|strip light|batten light|fluorescent|light fixture|LED batten|track light|step light|festoon|fluorescent tube|LED tube',
     ],
     wallLight: ['applique', 'wall light|sconce|wall lamp'],
-    floodlight: [
+    'floodlight named': [
       'projecteur|borne lumineuse|lampadaire|lanterne|borne d’éclairage',
       'floodlight|flood light|security light|bollard light|lantern|PIR light',
     ],
     spotlight: ['spot|downlight', 'spotlight|downlight|down light|downlighter|spot light|spots|LED spot'],
     ledPanel: ['dalle LED|pavé LED|panneau LED|dalle lumineuse', 'LED panel|panel light'],
     ledStrip: ['ruban LED|bandeau LED|bande LED', 'LED strip|LED tape|under cabinet lighting'],
-    sensor: [
+    'sensor named': [
       'détecteur|détecteur de mouvement|détecteur de présence|minuterie|cellule',
-      'sensor|motion sensor|PIR|motion detector|timer',
+      'sensor|motion sensor|motion detector|timer|PIR sensor',
     ],
     consumerUnit: [
       'tableau|tableau électrique|tableau élec|TGBT|coffret électrique|armoire électrique|tableau de répartition|boîte à fusibles',
       'consumer unit|fuse board|fuseboard|fuse box|fusebox|distribution board|electrical panel|breaker panel|tableau|CU|main board',
     ],
     subBoard: [
-      'tableau divisionnaire|tableau secondaire|sous-tableau|coffret',
-      'sub board|sub panel|garage board|secondary board',
+      'tableau divisionnaire|tableau secondaire|sous-tableau|coffret|petit tableau|mini tableau|coffret divisionnaire',
+      'sub board|sub panel|garage board|secondary board|little board|small board|mini consumer unit|garage unit',
     ],
     breaker: ['disjoncteur|fusible|disj|porte-fusible', 'breaker|circuit breaker|MCB|fuse|MCBs'],
     rcd: [
@@ -68,18 +70,19 @@ export const electrical: Trade = {
       'contactor|off-peak contactor',
     ],
     circuit: [
-      'circuit|ligne dédiée|ligne spécialisée|circuit spécialisé|circuit dédié|ligne|alimentation|alim|alimentation électrique|prise spécialisée|sortie de câble',
-      'circuit|dedicated circuit|radial|spur|fused spur|ring main|feed|power supply|power',
+      'circuit|ligne dédiée|ligne spécialisée|circuit spécialisé|circuit dédié|ligne|alimentation|alim|alimentation électrique|prise spécialisée|sortie de câble|sortie hotte|circuit spé|alim spé',
+      'circuit|dedicated circuit|radial|spur|fused spur|ring main|feed|power supply',
     ],
     cooker: [
-      'plaque de cuisson|plaque à induction|plaque induction|induction|four|cuisinière|table de cuisson',
-      'cooker|hob|oven|induction hob',
+      'plaque de cuisson|plaque à induction|plaque induction|induction|cuisinière|table de cuisson',
+      'cooker|hob|induction hob',
     ],
+    oven: ['four', 'oven'],
     cable: [
       'câble|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC|0G0',
       'cable|wire|armoured cable|SWA|twin and earth|armoured|cabling|0G0',
     ],
-    trunking: [
+    'trunking named': [
       'goulotte|moulure électrique|tube IRL|IRL|tube IRO|chemin de câbles|plinthe électrique',
       'trunking|conduit|cable tray',
     ],
@@ -88,21 +91,26 @@ export const electrical: Trade = {
       'wiring|electrics|electrical installation',
     ],
     earthing: [
-      'mise à la terre|prise de terre|piquet de terre|liaison équipotentielle|barrette de terre',
-      'earth rod|earthing|earth spike|earth stake|grounding|ground rod|bonding|earth bonding',
+      'mise à la terre|prise de terre|piquet de terre|barrette de terre',
+      'earth rod|earthing|earth spike|earth stake|grounding|ground rod',
     ],
+    bonding: [
+      'liaison équipotentielle|équipotentielle|liaison équipo',
+      'bonding|earth bonding|equipotential bonding',
+    ],
+    bollard: ['borne', 'bollard'],
     evCharger: [
-      'borne de recharge|wallbox|wall box|borne|IRVE|chargeur voiture',
+      'borne de recharge|wallbox|wall box|IRVE|chargeur voiture',
       'EV charger|car charger|wallbox|wall box|charging point|charge point|charger|charging station',
     ],
     evSocket: ['prise renforcée|green up|greenup|prise green up', 'EV socket|green up'],
     ventilation: [
-      'VMC|ventilation|v.m.c|simple flux|VMC simple flux|groupe VMC|caisson VMC',
-      'VMC|MEV|ventilation|mechanical ventilation|ventilation system',
+      'VMC|ventilation|v.m.c|simple flux|VMC simple flux|groupe VMC|caisson VMC|VMI',
+      'VMC|MEV|ventilation|mechanical ventilation|ventilation system|PIV',
     ],
     heatRecovery: ['double flux|VMC double flux', 'MVHR|heat recovery'],
     extractor: ['extracteur|aérateur|extracteur d’air', 'extractor fan|extractor|extraction fan|fan'],
-    vent: [
+    'vent named': [
       'bouche|bouche d’extraction|entrée d’air|grille d’aération|grille de ventilation|aération',
       'vent|air vent|air brick|trickle vent|extract point',
     ],
@@ -111,26 +119,48 @@ export const electrical: Trade = {
       'détecteur de fumée|DAAF|détecteur de monoxyde|détecteur fumée|détecteur incendie',
       'smoke alarm|smoke detector|heat alarm|CO alarm|carbon monoxide alarm|carbon monoxide detector|fire alarm|heat detector',
     ],
-    intercom: [
-      'visiophone|interphone|portier vidéo|vidéophone|digicode',
+    'intercom named': [
+      'visiophone|interphone|portier vidéo|vidéophone|digicode|portier|portier audio',
       'intercom|video entry|entryphone|door entry|video doorbell|keypad|entry phone',
     ],
     doorbell: ['sonnette|carillon', 'doorbell|door bell|chime'],
-    alarm: ['alarme|centrale d’alarme|système d’alarme', 'alarm|burglar alarm|intruder alarm|alarm system'],
+    alarm: [
+      'alarme|centrale d’alarme|système d’alarme|sirène',
+      'alarm|burglar alarm|intruder alarm|alarm system|siren|bell box',
+    ],
     emergencyLight: [
       'BAES|bloc de secours|bloc autonome|éclairage de sécurité|éclairage de secours|bloc secours',
       'emergency light|emergency lighting|exit sign',
     ],
     ceilingFan: ['ventilateur de plafond|brasseur d’air|ventilateur', 'ceiling fan'],
-    aerial: ['antenne|parabole', 'aerial|satellite dish|TV aerial|dish|starlink'],
+    'aerial named': ['antenne|parabole', 'aerial|satellite dish|TV aerial|dish|starlink'],
     dataCabinet: [
-      'coffret de communication|baie de brassage|coffret VDI|tableau de communication',
+      'coffret de communication|baie de brassage|coffret VDI|tableau de communication|baie informatique|baie réseau',
       'patch panel|data cabinet|network cabinet',
     ],
     solarPanel: [
       'panneau solaire|panneau photovoltaïque|photovoltaïque|capteur solaire',
       'solar panel|PV panel|solar PV',
     ],
+    'electricPart named': [
+      'prise triphasée|prise tri|prise de sol|boîtier de sol|prise rasoir|prise camping-car|arrêt d’urgence|boîte de dérivation|horloge programmable|inverseur de source|compteur d’énergie|sous-compteur électrique',
+      '3 phase socket|floor box|floor socket|shaver socket|shaver point|hook-up|commando socket|junction box|isolator|changeover switch|time clock|energy meter',
+    ],
+    electricStrike: [
+      'gâche électrique|ventouse électromagnétique|serrure électrique|lecteur de badge|contrôle d’accès|vigik',
+      'electric strike|maglock|mag lock|electric lock|access control|fob reader',
+    ],
+    'homeAutomation named': [
+      'domotique|module domotique|box domotique|commande centralisée|centralisation|point d’accès wifi|borne wifi',
+      'home automation|smart hub|access point|wifi access point',
+    ],
+    'battery named': [
+      'onduleur|batterie de stockage|groupe électrogène',
+      'inverter|storage battery|generator',
+    ],
+    serviceDuct: ['GTL|gaine technique logement|goulotte GTL', 'GTL'],
+    'switch named': ['commande de volet|commande volets|inverseur de volet', 'shutter switch'],
+    'circuit cooker': ['', 'cooker point|cooker outlet|cooker circuit|hob circuit'],
   },
   qualities: {
     named: [
@@ -148,7 +178,7 @@ export const electrical: Trade = {
       product: 20,
       removal: 0,
       usual: 5,
-      covers: 'cable trunking chase duct',
+      covers: 'cable trunking chase duct wiring',
     },
     switch: {
       when: 'switch',
@@ -159,7 +189,7 @@ export const electrical: Trade = {
       product: 17,
       removal: 0,
       usual: 3,
-      covers: 'cable',
+      covers: 'cable wiring',
     },
     twoWay: {
       when: 'twoWay',
@@ -170,10 +200,10 @@ export const electrical: Trade = {
       product: 38,
       removal: 0,
       usual: 2,
-      covers: 'cable switch',
+      covers: 'cable switch wiring',
     },
     dimmer: {
-      when: 'dimmer',
+      when: 'dimmer, dimmer switch',
       fr: 'interrupteur variateur',
       en: 'dimmer switch',
       unit: 'u',
@@ -190,7 +220,7 @@ export const electrical: Trade = {
       labour: 85,
       product: 25,
       usual: 4,
-      covers: 'cable',
+      covers: 'cable wiring',
     },
     spotlight: {
       when: 'spotlight, light recessed',
@@ -201,7 +231,7 @@ export const electrical: Trade = {
       product: 22,
       removal: 5,
       usual: 6,
-      covers: 'cable drill',
+      covers: 'cable drill wiring',
     },
     light: {
       when: 'light',
@@ -212,6 +242,7 @@ export const electrical: Trade = {
       product: 65,
       removal: 10,
       usual: 3,
+      covers: 'wiring',
     },
     wallLight: {
       when: 'wallLight',
@@ -222,9 +253,10 @@ export const electrical: Trade = {
       product: 55,
       removal: 10,
       usual: 2,
+      covers: 'wiring',
     },
     outdoorLight: {
-      when: 'floodlight, light|wallLight outdoor|garden|terrace|sensor',
+      when: 'floodlight, light|wallLight outdoor|garden|terrace|sensor, bollard ~path|light|floodlight',
       fr: 'éclairage extérieur (applique ou projecteur), câblage compris',
       en: 'outside light or floodlight, including wiring',
       unit: 'u',
@@ -232,7 +264,7 @@ export const electrical: Trade = {
       product: 70,
       removal: 10,
       usual: 2,
-      covers: 'sensor cable',
+      covers: 'sensor cable foamBoard wiring',
     },
     consumerUnit: {
       when: 'consumerUnit, consumerUnit wiring, board ~rcd|breaker|socket|circuit|modules|rows',
@@ -244,7 +276,7 @@ export const electrical: Trade = {
       removal: 100,
       usual: 1,
       size: [2, 'rows'],
-      covers: 'breaker rcd circuit contactor wiring',
+      covers: 'breaker rcd circuit contactor wiring label',
     },
     subBoard: {
       when: 'subBoard',
@@ -296,7 +328,7 @@ export const electrical: Trade = {
       usual: 1,
     },
     cookerCircuit: {
-      when: 'circuit|socket 32amp, circuit|socket 32amp cooker|panel, circuit panel',
+      when: 'circuit|socket 32amp, circuit|socket 32amp cooker|panel, circuit panel, panel|cooker 32amp, circuit cooker',
       fr: 'circuit spécialisé 32 A pour plaque de cuisson',
       en: '32 A cooker or hob circuit',
       unit: 'u',
@@ -306,17 +338,17 @@ export const electrical: Trade = {
       covers: 'cable breaker cooker',
     },
     circuit: {
-      when: 'circuit, circuit cooker|washingMachine|waterHeater, socket cooker',
+      when: 'circuit, circuit washingMachine|waterHeater|oven, socket oven, circuit cookerHood',
       fr: 'ligne d’alimentation dédiée (circuit spécialisé)',
       en: 'dedicated circuit',
       unit: 'u',
       labour: 120,
       product: 50,
       usual: 2,
-      covers: 'cable breaker',
+      covers: 'cable breaker wiring',
     },
     cable: {
-      when: 'cable, circuit|duct',
+      when: 'cable, circuit',
       fr: 'câble électrique',
       en: 'electric cable',
       unit: 'm',
@@ -336,7 +368,7 @@ export const electrical: Trade = {
       usual: 10,
     },
     pointMove: {
-      when: 'socket|switch|light|lightPoint|wallLight|tvSocket move',
+      when: 'socket|switch|light|lightPoint|wallLight|tvSocket move|travel',
       fr: 'Déplacement de prise, d’interrupteur ou de point lumineux',
       en: 'Moving a socket, switch or light',
       unit: 'u',
@@ -345,7 +377,7 @@ export const electrical: Trade = {
       covers: 'chase',
     },
     boardMove: {
-      when: 'consumerUnit move',
+      when: 'consumerUnit move|travel',
       fr: 'Déplacement du tableau électrique',
       en: 'Moving the consumer unit',
       unit: 'u',
@@ -400,7 +432,7 @@ export const electrical: Trade = {
       overall: true,
     },
     faultFinding: {
-      when: 'wiring|socket|light|breaker|rcd|circuit|consumerUnit|switch faulty|detect, socket|light|circuit|consumerUnit|switch repair, detect faulty, wiring|consumerUnit service',
+      when: 'wiring|socket|light|breaker|rcd|circuit|consumerUnit|switch faulty|detect, socket|light|circuit|consumerUnit|switch repair, detect faulty, wiring|consumerUnit service, detect|service electric',
       fr: 'Recherche de panne et dépannage électrique',
       en: 'Electrical fault finding and repair',
       unit: 'lot',
@@ -418,7 +450,7 @@ export const electrical: Trade = {
       covers: 'cable',
     },
     evCharger: {
-      when: 'evCharger',
+      when: 'evCharger, bollard',
       fr: 'borne de recharge pour véhicule électrique, protections comprises',
       en: 'electric vehicle charger, with its protective devices',
       unit: 'u',
@@ -439,7 +471,7 @@ export const electrical: Trade = {
       covers: 'breaker rcd circuit',
     },
     ventilation: {
-      when: 'ventilation, motor ventilation',
+      when: 'ventilation, motor ventilation, cabinet|outdoorUnit|motor ~ventilation',
       fr: 'VMC simple flux, gaines et bouches comprises',
       en: 'mechanical extract ventilation (VMC), with ducts and vents',
       unit: 'u',
@@ -477,7 +509,7 @@ export const electrical: Trade = {
       product: 85,
       removal: 15,
       usual: 1,
-      covers: 'duct drill sensor vent',
+      covers: 'duct drill sensor vent wiring',
     },
     vent: {
       when: 'vent',
@@ -604,6 +636,68 @@ export const electrical: Trade = {
       labour: 330,
       product: 520,
       usual: 8,
+    },
+    duct: { when: 'duct', fr: 'gaine', en: 'duct', unit: 'm', labour: 8, product: 6, usual: 8 },
+    accessory: {
+      when: 'electricPart',
+      fr: 'appareillage électrique spécial, câblage compris',
+      en: 'special electrical accessory, including wiring',
+      unit: 'u',
+      labour: 90,
+      product: 65,
+      usual: 2,
+      covers: 'cable wiring',
+    },
+    electricStrike: {
+      when: 'electricStrike',
+      fr: 'gâche électrique ou contrôle d’accès',
+      en: 'electric strike or access control',
+      unit: 'u',
+      labour: 130,
+      product: 110,
+      usual: 1,
+    },
+    homeAutomation: {
+      when: 'homeAutomation',
+      fr: 'équipement domotique ou réseau',
+      en: 'home automation or network device',
+      unit: 'u',
+      labour: 85,
+      product: 120,
+      usual: 2,
+    },
+    battery: {
+      when: 'battery',
+      fr: 'équipement de production ou de stockage d’électricité',
+      en: 'power conversion or storage unit',
+      unit: 'u',
+      labour: 450,
+      product: 1900,
+      usual: 1,
+    },
+    serviceDuct: {
+      when: 'serviceDuct',
+      fr: 'gaine technique logement (GTL)',
+      en: 'service trunking (GTL)',
+      unit: 'u',
+      labour: 150,
+      product: 130,
+      usual: 1,
+    },
+    bonding: {
+      when: 'bonding',
+      fr: 'Liaison équipotentielle',
+      en: 'Equipotential bonding',
+      unit: 'u',
+      labour: 130,
+      usual: 1,
+    },
+    labelling: {
+      when: 'circuit|consumerUnit label, label',
+      fr: 'Repérage et étiquetage des circuits',
+      en: 'Tracing and labelling of circuits',
+      unit: 'lot',
+      labour: 140,
     },
   },
 };

@@ -8,6 +8,8 @@ export const handyman: Trade = {
       'débarrasser|débarras|vider|ramasser|ramassage|désencombrer',
       'clear|clear out|clearance|tidy|tidy up|empty',
     ],
+    boardUp: ['fermeture provisoire|mise en sécurité provisoire|barricader', 'board up'],
+    extract: ['extraction|extraire', 'extract'],
   },
   things: {
     lock: [
@@ -19,11 +21,11 @@ export const handyman: Trade = {
       'multipoint lock|multi-point lock|multipoint|3 point lock|5 point lock',
     ],
     cylinder: ['cylindre|barillet|canon', 'cylinder|barrel|euro cylinder|lock barrel|lock cylinder'],
-    bolt: [
-      'verrou|targette|loquet|cadenas|entrebâilleur|chaîne de sécurité|barre de sécurité',
-      'bolt|padlock|door chain|security chain|hasp|window lock|deadbolt',
+    'bolt named': [
+      'verrou|targette|loquet|cadenas|entrebâilleur|chaîne de sécurité|barre de sécurité|butée de porte|butoir',
+      'bolt|padlock|door chain|security chain|hasp|window lock|deadbolt|chain|door stop',
     ],
-    key: ['clé|clef|double de clé|badge', 'key|spare key|fob'],
+    key: ['clé|clef|badge', 'key|fob'],
     remote: ['télécommande', 'remote|remote control|handset'],
     keySafe: ['boîte à clés|coffre à clés', 'key safe|key box|keysafe|lock box|lockbox'],
     safe: ['coffre-fort', 'safe'],
@@ -32,15 +34,18 @@ export const handyman: Trade = {
       'cornière anti-pince|cornière|anti-pince|protège-cylindre',
       'anti-jemmy bar|london bar|door reinforcer',
     ],
-    handle: [
+    'handle named': [
       'poignée|béquille|crémone|bouton de porte|espagnolette',
       'handle|door handle|knob|door knob|ironmongery|door furniture',
     ],
-    hinge: ['charnière|paumelle|gond|penture|ferrure|arrêt de volet', 'hinge'],
+    'hinge named': ['charnière|paumelle|gond|penture|ferrure|arrêt de volet', 'hinge'],
     doorCloser: ['ferme-porte|groom', 'door closer|closer'],
-    peephole: ['judas|œilleton|heurtoir', 'peephole|spy hole|door viewer|spyhole|door knocker|knocker'],
+    'peephole named': [
+      'judas|œilleton|heurtoir',
+      'peephole|spy hole|door viewer|spyhole|door knocker|knocker',
+    ],
     letterbox: ['boîte aux lettres|BAL|boîte à lettres', 'letterbox|letter box|mailbox|post box|postbox'],
-    grille: [
+    'grille named': [
       'grille|grille de défense|barreau|barreaudage',
       'security grille|window bar|grille|security bar',
     ],
@@ -64,22 +69,31 @@ export const handyman: Trade = {
       'store|store enrouleur|store vénitien|store occultant',
       'blind|roller blind|venetian blind|blackout blind',
     ],
-    mirror: [
+    'mirror named': [
       'miroir|glace|armoire de toilette|armoire à pharmacie',
       'mirror|bathroom cabinet|mirror cabinet|medicine cabinet',
     ],
-    picture: [
+    'picture named': [
       'cadre|patère|porte-manteau|porte-serviettes|horloge|tableau blanc|dérouleur|accessoire',
       'picture|picture frame|coat hook|coat rack|clock|artwork|whiteboard|toilet roll holder|towel ring|house sign|house number',
     ],
-    grabBar: [
-      'barre d’appui|barre de maintien|siège de douche|poignée de maintien',
-      'grab rail|grab bar|shower seat|grab handle',
+    'grabBar named': [
+      'barre d’appui|barre de maintien|siège de douche|poignée de maintien|siège rabattable|strapontin',
+      'grab rail|grab bar|shower seat|grab handle|fold down seat',
     ],
     cookerHood: ['hotte|hotte aspirante', 'cooker hood|extractor hood|hood|range hood'],
     bulb: ['ampoule', 'bulb|light bulb|lightbulb'],
     stairGate: ['barrière de sécurité|barrière bébé', 'stair gate|baby gate|safety gate'],
     washingLine: ['étendoir|corde à linge|séchoir', 'washing line|clothes line|rotary dryer|airer'],
+    spareKey: [
+      'clé supplémentaire|double de clé|clé en plus|double des clés|clé sup',
+      'spare key|extra key|additional key',
+    ],
+    panicBar: ['barre anti-panique|antipanique', 'panic bar|push bar'],
+    windowFilm: [
+      'film solaire|film occultant|film dépoli|film anti-effraction|vitrophanie',
+      'window film|frosted film|privacy film',
+    ],
   },
   states: {
     slammed: [
@@ -109,7 +123,7 @@ export const handyman: Trade = {
       covers: 'key door frontDoor open drill',
     },
     cylinder: {
-      when: 'cylinder',
+      when: 'cylinder, cylinder door',
       fr: 'cylindre de serrure (barillet)',
       en: 'lock cylinder (barrel)',
       unit: 'u',
@@ -117,10 +131,10 @@ export const handyman: Trade = {
       product: 65,
       removal: 0,
       usual: 2,
-      covers: 'key',
+      covers: 'key door',
     },
     lock: {
-      when: 'lock',
+      when: 'lock, lock door',
       fr: 'serrure',
       en: 'door lock',
       unit: 'u',
@@ -128,7 +142,7 @@ export const handyman: Trade = {
       product: 95,
       removal: 0,
       usual: 2,
-      covers: 'key cylinder',
+      covers: 'key cylinder door',
     },
     multipointLock: {
       when: 'multipointLock, lock points',
@@ -172,7 +186,7 @@ export const handyman: Trade = {
       covers: 'key',
     },
     keys: {
-      when: 'key, key cut|craft',
+      when: 'spareKey|key, spareKey|key cut|craft',
       fr: 'Clé supplémentaire',
       en: 'Spare key',
       unit: 'u',
@@ -180,7 +194,7 @@ export const handyman: Trade = {
       usual: 3,
     },
     handle: {
-      when: 'handle',
+      when: 'handle, handle door',
       fr: 'poignée',
       en: 'handle',
       unit: 'u',
@@ -188,6 +202,7 @@ export const handyman: Trade = {
       product: 28,
       removal: 0,
       usual: 4,
+      covers: 'door',
     },
     hinge: {
       when: 'hinge, hinge repair|adjust|craft',
@@ -322,7 +337,7 @@ export const handyman: Trade = {
       covers: 'drawer door mirror shelf furniture',
     },
     furnitureMove: {
-      when: 'furniture|wardrobe move|remove',
+      when: 'furniture|wardrobe move|travel|remove',
       fr: 'Déplacement ou démontage de meubles',
       en: 'Moving or dismantling of furniture',
       unit: 'lot',
@@ -389,7 +404,7 @@ export const handyman: Trade = {
       covers: 'duct',
     },
     appliance: {
-      when: 'cooker|washingMachine fit|replace, cooker connect',
+      when: 'cooker|oven|washingMachine fit|replace, cooker|oven connect',
       fr: 'Pose et raccordement d’appareil électroménager',
       en: 'Fitting and connection of kitchen appliance',
       unit: 'u',
@@ -431,6 +446,57 @@ export const handyman: Trade = {
       unit: 'm3',
       labour: 50,
       usual: 6,
+    },
+    panicBar: {
+      when: 'panicBar',
+      fr: 'barre anti-panique',
+      en: 'panic bar',
+      unit: 'u',
+      labour: 150,
+      product: 240,
+      usual: 1,
+    },
+    windowFilm: {
+      when: 'windowFilm',
+      fr: 'film pour vitrage',
+      en: 'window film',
+      unit: 'm2',
+      labour: 30,
+      product: 25,
+      waste: 10,
+      usual: 3,
+    },
+    boardingUp: {
+      when: 'boardUp, boardUp window|door|frontDoor|backDoor|glazing',
+      fr: 'Fermeture provisoire d’une ouverture',
+      en: 'Boarding up of door or window',
+      unit: 'u',
+      labour: 140,
+      usual: 1,
+    },
+    keyExtraction: {
+      when: 'key remove|broken, extract',
+      fr: 'Extraction de clé cassée',
+      en: 'Extraction of broken key',
+      unit: 'lot',
+      labour: 80,
+      covers: 'key',
+    },
+    windowCleaning: {
+      when: 'glazing|window|patioDoor clean',
+      fr: 'Nettoyage de vitres',
+      en: 'Window cleaning',
+      unit: 'u',
+      labour: 9,
+      usual: 10,
+    },
+    smallRepair: {
+      when: '',
+      fr: 'Petite réparation, fournitures comprises',
+      en: 'Small repair, materials included',
+      unit: 'u',
+      labour: 50,
+      usual: 2,
     },
   },
 };

@@ -25,11 +25,11 @@ export const landscaping: Trade = {
     mow: ['tondre|tonte|tondeuse|passer la tondeuse', 'mow|mowing|grass cutting'],
     prune: [
       'tailler|taille|rabattre|rabattage|étêter|étêtage|recéper',
-      'prune|trim|cut back|clip|reduce|top and side',
+      'prune|trim|cut back|clip|reduce|top and side|reduction',
     ],
     lop: [
-      'élaguer|élagage|ébrancher|émonder',
-      'lop|crown reduce|crown reduction|crown lift|pollard|deadwood|thin out',
+      'élaguer|élagage|ébrancher|émonder|éclaircir|éclaircissage|taille douce|taille sanitaire|réduction de couronne',
+      'lop|crown reduce|crown reduction|crown lift|pollard|deadwood|thin out|thin|crown thin',
     ],
     fell: ['abattre|abattage', 'fell|cut down|chop down|section fell'],
     strim: [
@@ -41,7 +41,7 @@ export const landscaping: Trade = {
     sow: ['semer|semis|engazonner|engazonnement|ressemer|regarnir|regarnissage', 'sow|seed|reseed|overseed'],
     scarify: ['scarifier|scarification|aérer', 'scarify|aerate|scarification'],
     till: [
-      'motoculteur|retourner la terre|labourer|bêcher|fraiser|fraisage|rotavator',
+      'motoculteur|retourner la terre|labourer|bêcher|fraiser|fraisage|rotavator|bêchage|labour',
       'rotavate|rotovate|till|cultivate|dig over',
     ],
     grade: [
@@ -55,6 +55,13 @@ export const landscaping: Trade = {
     'fit turf': ['', 'turf|returf'],
     'fit paver': ['paver', 'pave'],
     'fit gravel': ['gravillonner|gravillonnage', ''],
+    feed: [
+      'fertiliser|fertilisation|engrais|amender|terreautage',
+      'fertilise|fertiliser|top dress|weed and feed',
+    ],
+    dredge: ['curer|curage', 'dredge'],
+    brace: ['haubaner|haubanage', 'brace|cable brace'],
+    split: ['fendre|fendage|débiter|débitage', 'log splitting|split logs|log up'],
   },
   things: {
     lawn: ['pelouse|gazon|herbe|prairie', 'lawn|grass|grass seed'],
@@ -69,8 +76,8 @@ export const landscaping: Trade = {
     hedge: ['haie', 'hedge|hedging|hedgerow'],
     shrub: ['arbuste|plante|plant|vivace|buisson|végétaux|fleur|graminée', 'shrub|plant|bush|perennial|whip'],
     'shrub named': [
-      'laurier|thuya|photinia|rosier|lavande|buis|troène|charmille|hortensia|cyprès|éléagnus|glycine|tuya',
-      'laurel|leylandii|conifer|rose|lavender|privet|photinia|hornbeam|hydrangea|wisteria|yew',
+      'laurier|thuya≈tuya|photinia|rosier|lavande|buis|troène|charmille|hortensia|cyprès|éléagnus|glycine|bambous',
+      'laurel|leylandii|conifer|rose|lavender|privet|photinia|hornbeam|hydrangea|wisteria|yew|bamboos',
     ],
     tree: ['arbre|fruitier|arbre fruitier|branche|tronc', 'tree|fruit tree|branch|limb|trunk'],
     'tree named': [
@@ -82,19 +89,25 @@ export const landscaping: Trade = {
       'ronce|broussaille|friche|roncier|herbe haute|talus|ortie',
       'bramble|scrub|undergrowth|nettle|long grass|overgrowth',
     ],
-    ivy: ['lierre|vigne vierge', 'ivy|creeper'],
+    'ivy named': ['lierre|vigne vierge', 'ivy|creeper'],
     weeds: ['mauvaise herbe', 'weeds'],
     leaves: ['feuille morte|feuilles', 'leaves|leaf'],
-    flowerBed: ['massif de fleurs|parterre|plate-bande|massifs|rocaille', 'flower bed|flowerbed|border|beds'],
-    raisedBed: ['carré potager|jardinière|bac potager|bac à fleurs|traverse', 'raised bed|planter|sleeper'],
-    mulch: [
+    flowerBed: [
+      'massif de fleurs|parterre|plate-bande|massifs|rocaille|massif de vivaces|massif d’arbustes|massif fleuri|massif arbustif|un massif',
+      'flower bed|flowerbed|border|beds|planting bed|shrub bed',
+    ],
+    'raisedBed named': [
+      'carré potager|jardinière|bac potager|bac à fleurs|traverse',
+      'raised bed|planter|sleeper',
+    ],
+    'mulch named': [
       'paillage|paillis|écorce|copeau|BRF|pouzzolane',
       'mulch|bark|bark chipping|wood chippings|bark mulch',
     ],
     soil: ['terre végétale|terre|terreau|compost', 'topsoil|top soil|soil|compost|ground|earth'],
     geotextile: [
-      'géotextile|bidim|toile de paillage|feutre|géo',
-      'geotextile|weed membrane|weed fabric|landscape fabric|terram|weed matting',
+      'géotextile|bidim|toile de paillage|feutre|géo|bâche de paillage|toile tissée',
+      'geotextile|weed membrane|weed fabric|landscape fabric|terram|weed matting|weed control fabric|weed control membrane|weed suppressing membrane',
     ],
     gravel: [
       'gravier|gravillon|galet|stabilisé|castine|calcaire concassé',
@@ -109,11 +122,12 @@ export const landscaping: Trade = {
     pedestal: ['plot', 'pedestal'],
     tarmac: ['enrobé|macadam|goudronnage', 'tarmac|asphalt'],
     edging: ['bordure|bordurette', 'edging|kerb|kerbstone|edging stone|lawn edging'],
-    decking: ['lame de terrasse|caillebotis|deck', 'decking|deck|deck board|decking board'],
+    decking: ['caillebotis|deck', 'decking|deck'],
+    'decking board': ['lame de terrasse', 'deck board|decking board'],
     fence: ['clôture|barrière', 'fence|fencing'],
     meshFence: [
       'grillage|grillage souple|simple torsion|grillage à moutons|barbelé',
-      'chain link|chainlink|wire fence|stock fence|stock fencing|wire mesh|wire netting|sheep netting',
+      'chain link|chainlink|wire fence|stock fence|stock fencing|wire mesh|wire netting|sheep netting|post and wire|post + wire',
     ],
     rigidFence: [
       'panneau rigide|grillage rigide|clôture rigide|panneau de grillage|treillis rigide',
@@ -123,12 +137,12 @@ export const landscaping: Trade = {
       'palissade|panneau bois|ganivelle|panneau occultant',
       'fence panel|close board|closeboard|feather edge|featheredge|picket|panel fence|lap panel|panel fencing',
     ],
-    railFence: ['lisse en bois|clôture équestre|clôture normande', 'post and rail|ranch fencing'],
+    railFence: ['lisse en bois|clôture équestre|clôture normande', 'post and rail|ranch fencing|post + rail'],
     post: [
       'poteau|piquet|jambe de force|plaque de soubassement',
       'post|fence post|gravel board|stake|concrete post|postcrete',
     ],
-    privacyScreen: [
+    'privacyScreen named': [
       'occultant|brise-vue|lame occultante|kit occultant|kit d’occultation|occultation|canisse|latte occultante|lamelle',
       'privacy screen|privacy slat|screening|trellis',
     ],
@@ -139,17 +153,34 @@ export const landscaping: Trade = {
       'irrigation|sprinkler|watering system',
     ],
     dripLine: ['goutte-à-goutte', 'drip line|drip irrigation|soaker hose'],
-    shed: [
+    'shed named': [
       'abri de jardin|abri|cabanon|cabane|serre|chalet de jardin',
       'shed|garden shed|greenhouse|summer house|summerhouse|log store',
     ],
-    pergola: ['pergola|tonnelle|carport|gloriette', 'pergola|gazebo|carport|car port|arbour'],
+    'pergola named': ['pergola|tonnelle|carport|gloriette', 'pergola|gazebo|carport|car port|arbour'],
     waterButt: ['récupérateur d’eau|récupérateur|cuve de récupération', 'water butt|rainwater tank'],
     boulesCourt: [
       'terrain de pétanque|boulodrome|terrain de boules|piste de pétanque',
       'boules court|petanque court|boules pitch|petanque pitch',
     ],
     pond: ['bassin|mare', 'pond'],
+    'gardenStructure named': [
+      'poulailler|composteur|portique|abri bûches|bûcher|arche de jardin|passerelle|ponton|hôtel à insectes|bac à sable',
+      'chicken coop|hen house|compost bin|compost bay|climbing frame|garden arch|footbridge|jetty|sandpit|tree house|playhouse|bin store',
+    ],
+    gravelGrid: [
+      'stabilisateur de gravier|dalle alvéolée|nidagravel|dalle gazon|dalle stabilisatrice',
+      'gravel grid|grass grid|ground grid',
+    ],
+    robotMower: ['robot de tonte|robot tondeuse', 'robot mower'],
+    'pest named': [
+      'chenille processionnaire|nid de guêpes|nid de frelons|gui',
+      'processionary caterpillar|wasp nest|hornet nest|mistletoe',
+    ],
+    ditch: ['fossé|rigole', 'ditch'],
+    electricFence: ['clôture électrique', 'electric fence|electric fencing'],
+    fountain: ['fontaine|cascade', 'fountain|water feature'],
+    sleeperEdge: ['traverse paysagère|retenue de terre', 'sleeper wall|sleeper edging'],
   },
   works: {
     mowing: {
@@ -196,7 +227,7 @@ export const landscaping: Trade = {
       covers: 'tree cut',
     },
     felling: {
-      when: 'tree fell|cut|remove, fell, shrub fell',
+      when: 'tree fell|cut|remove, fell, shrub fell, remove wood ~garden|tree|stump|lop|shred',
       fr: 'Abattage d’arbre, débitage compris',
       en: 'Tree felling, cut into logs',
       unit: 'u',
@@ -231,7 +262,7 @@ export const landscaping: Trade = {
       usual: 5,
     },
     strimming: {
-      when: 'strim, scrub, scrub strim|clear|cut|remove|clean, strim lawn',
+      when: 'strim, scrub, scrub strim|clear|cut|remove|clean, strim lawn, scrub prune|mow',
       fr: 'Débroussaillage',
       en: 'Strimming and brush clearing',
       unit: 'm2',
@@ -256,7 +287,7 @@ export const landscaping: Trade = {
       overall: true,
     },
     ivy: {
-      when: 'ivy remove|cut|clear|prune',
+      when: 'ivy remove|cut|clear|prune, ivy',
       fr: 'Arrachage de lierre',
       en: 'Removal of ivy',
       unit: 'm2',
@@ -323,7 +354,7 @@ export const landscaping: Trade = {
       usual: 5,
     },
     hedgePlanting: {
-      when: 'hedge plant, hedge',
+      when: 'hedge plant, hedge, hedge shrub plant',
       fr: 'Plantation de haie, plants et amendement compris',
       en: 'Hedge planting, including plants and compost',
       unit: 'm',
@@ -372,7 +403,7 @@ export const landscaping: Trade = {
     },
     mulch: { when: 'mulch', fr: 'paillage', en: 'mulch', unit: 'm2', labour: 4, product: 7 },
     geotextile: {
-      when: 'geotextile, membrane ~gravel|mulch|artificialGrass|decking|hardcore|flowerBed',
+      when: 'geotextile, membrane ~gravel|mulch|artificialGrass|decking|hardcore|flowerBed, sheet ~mulch|hedge|shrub|gravel, sheet scrub|flowerBed',
       fr: 'géotextile',
       en: 'geotextile weed membrane',
       unit: 'm2',
@@ -466,7 +497,7 @@ export const landscaping: Trade = {
       covers: 'sleeper pedestal board joist framing decking',
     },
     terraceCleaning: {
-      when: 'clean terrace|path|paving|paver|decking|slab|yard, clean pressure, clean pressure terrace|path|paving|paver|decking|slab|yard',
+      when: 'clean terrace|path|paving|paver|decking|slab|yard, clean pressure, clean pressure terrace|path|paving|paver|decking|slab|yard, clean ~terrace|decking, demoss terrace|path|paving|paver|yard',
       fr: 'Nettoyage de terrasse ou d’allée à haute pression',
       en: 'Pressure washing (cleaning) of patio, deck or drive',
       unit: 'm2',
@@ -592,7 +623,7 @@ export const landscaping: Trade = {
       covers: 'post hinge lock',
     },
     gateMotor: {
-      when: 'gate motorise, motor gate, motorise ~gate',
+      when: 'gate motorise, motor gate, motorise ~gate, motor ~gate',
       fr: 'motorisation de portail',
       en: 'gate motor (automation)',
       unit: 'u',
@@ -673,6 +704,116 @@ export const landscaping: Trade = {
       en: 'Chipping of branches',
       unit: 'lot',
       labour: 160,
+    },
+    deckBoard: {
+      when: 'board replace|repair ~terrace|decking, decking repair|broken, decking replace broken, decking board replace',
+      fr: 'Remplacement de lames de terrasse',
+      en: 'Replacement of decking boards',
+      unit: 'u',
+      labour: 42,
+      usual: 5,
+    },
+    structure: {
+      when: 'gardenStructure',
+      fr: 'équipement de jardin',
+      en: 'garden structure',
+      unit: 'u',
+      labour: 240,
+      product: 380,
+      usual: 1,
+    },
+    structureMove: {
+      when: 'gardenStructure|shed move|travel',
+      fr: 'Déplacement d’un équipement de jardin',
+      en: 'Moving a garden structure',
+      unit: 'u',
+      labour: 180,
+      usual: 1,
+    },
+    gravelGrid: {
+      when: 'gravelGrid',
+      fr: 'dalles stabilisatrices',
+      en: 'ground reinforcement grids',
+      unit: 'm2',
+      labour: 7,
+      product: 16,
+      waste: 5,
+    },
+    robotMower: {
+      when: 'robotMower',
+      fr: 'robot de tonte, câble périphérique compris',
+      en: 'robot mower, with boundary wire',
+      unit: 'u',
+      labour: 380,
+      product: 1400,
+      usual: 1,
+    },
+    pest: {
+      when: 'pest, pest remove|treat|cut|clear',
+      fr: 'Enlèvement de nids ou de parasites',
+      en: 'Removal of nests or parasites',
+      unit: 'lot',
+      labour: 150,
+    },
+    ditch: {
+      when: 'ditch, ditch dig|remove|clear|clean, ditch|pond dredge',
+      fr: 'Creusement ou curage de fossé',
+      en: 'Digging or clearing of ditch',
+      unit: 'm',
+      labour: 11,
+      usual: 40,
+    },
+    feeding: {
+      when: 'feed, feed lawn',
+      fr: 'Fertilisation de pelouse',
+      en: 'Lawn feeding',
+      unit: 'm2',
+      labour: 0.35,
+    },
+    bracing: {
+      when: 'brace, brace tree',
+      fr: 'Haubanage d’arbre',
+      en: 'Cable bracing of tree',
+      unit: 'u',
+      labour: 320,
+      usual: 1,
+    },
+    logSplitting: {
+      when: 'split',
+      fr: 'Débitage et fendage du bois',
+      en: 'Cutting and splitting of logs',
+      unit: 'lot',
+      labour: 160,
+    },
+    electricFence: {
+      when: 'electricFence',
+      fr: 'clôture électrique, piquets compris',
+      en: 'electric fence, with posts',
+      unit: 'm',
+      labour: 3,
+      product: 3.5,
+      shape: 'perimeter',
+      usual: 200,
+      covers: 'post',
+    },
+    fountain: {
+      when: 'fountain',
+      fr: 'fontaine de jardin',
+      en: 'garden fountain',
+      unit: 'u',
+      labour: 280,
+      product: 520,
+      usual: 1,
+      covers: 'pump',
+    },
+    sleeperEdge: {
+      when: 'sleeperEdge',
+      fr: 'bordure ou retenue en traverses',
+      en: 'sleeper edging or wall',
+      unit: 'm',
+      labour: 32,
+      product: 34,
+      usual: 10,
     },
   },
 };

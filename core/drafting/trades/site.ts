@@ -31,7 +31,7 @@ export const site: Trade = {
     skip: ['benne', 'skip|dumpster'],
     scaffold: ['échafaudage|échaf|échaff|échafaud', 'scaffold|scaffolding|scaff'],
     tower: ['échafaudage roulant|tour roulante', 'scaffold tower|tower|tower scaffold|access tower'],
-    lift: [
+    'lift named': [
       'nacelle|camion nacelle|monte-matériaux|monte-charge|grue|manitou',
       'cherry picker|access platform|MEWP|hoist|crane|telehandler|scissor lift',
     ],
@@ -39,7 +39,7 @@ export const site: Trade = {
       'mini-pelle|minipelle|pelleteuse|pelle|tractopelle|engin|mini-pelle avec chauffeur|pelle avec chauffeur',
       'digger|mini digger|excavator|dumper|JCB|digger + driver|digger and driver|digger with driver|digger and operator|digger & driver',
     ],
-    machine: [
+    'machine named': [
       'ponceuse|bétonnière|marteau-piqueur|plaque vibrante|rogneuse|déshumidificateur|pompe à béton|camion pompe',
       'floor sander|sander|cement mixer|whacker|wacker plate|chipper|stump grinder|dehumidifier|concrete pump',
     ],
@@ -59,6 +59,14 @@ export const site: Trade = {
       'majoration|majoration de nuit|supplément nuit|supplément week-end|supplément dimanche|tarif de nuit|supplément urgence|astreinte',
       'out of hours|surcharge|emergency rate|weekend rate|night rate|emergency charge',
     ],
+    makingGood: [
+      'finitions|raccords de peinture|raccord de peinture|raccords d’enduit|retouches',
+      'make good|making good|touch up|touching up|snagging',
+    ],
+    siteSetUp: [
+      'installation de chantier|mise en place du chantier|amenée et repli',
+      'site set-up|site setup',
+    ],
   },
   works: {
     labour: { when: '', fr: 'Main-d’œuvre', en: 'Labour', unit: 'h', labour: 48, usual: 4 },
@@ -71,7 +79,7 @@ export const site: Trade = {
     },
     travel: { when: 'travel', fr: 'Déplacement', en: 'Travel and call-out charge', unit: 'lot', labour: 45 },
     waste: {
-      when: 'dispose, rubble|tip, rubble|tip dispose|remove|clear',
+      when: 'dispose, rubble|tip, rubble|tip dispose|remove|clear, rubble ~remove|dispose|tip|skip, dispose ~remove|replace|rubble',
       fr: 'Évacuation des gravats et déchets en déchetterie',
       en: 'Waste removal and disposal at the tip',
       unit: 'lot',
@@ -154,7 +162,7 @@ export const site: Trade = {
       usual: 1,
     },
     protection: {
-      when: 'protect, protect floor|furniture|parquet|carpet|stairs',
+      when: 'protect, protect floor|furniture|parquet|carpet|stairs, siteSetUp',
       fr: 'Protection des sols et du mobilier',
       en: 'Protection of floors and furniture',
       unit: 'lot',
@@ -195,6 +203,13 @@ export const site: Trade = {
       en: 'Emergency or out-of-hours surcharge',
       unit: 'lot',
       labour: 80,
+    },
+    makingGood: {
+      when: 'makingGood',
+      fr: 'Raccords et finitions',
+      en: 'Making good and finishing',
+      unit: 'lot',
+      labour: 90,
     },
   },
 };

@@ -1,0 +1,82 @@
+import { FAULTS, SURFACES } from '../language/buildingWords';
+import { isSiteCost } from '../priceBook/works';
+import { areApart, hasFigure, isCounted, workIn, type Group } from './group';
+import { coveredBy } from './matchWork';
+import { hasQuantity } from './measures';
+import { actionsIn, firmActionsIn, hasIdea, thingsIn, tradeActionsIn } from './mentions';
+import { isIncluded } from './phrases';
+import { says } from './term';
+
+const opensWithColon = (group: Group) =>
+  group.phrases[0]?.opening.some((term) => says(term, 'colon')) === true;
+
+/** « WC : », "shower enclosure - ": a bare name before the work that is done there. */
+function isLabel(group: Group, next: Group, listed: readonly Group[]): boolean {
+  const { lead, phrases, mentions, match } = group;
+  const listsItsParts =
+    match &&
+    listed.some(
+      (part) =>
+        part.lead.sentence === lead.sentence &&
+        [...thingsIn(part.lead.mentions), ...tradeActionsIn(part.lead.mentions)].some(
+          ({ idea }) => coveredBy(match.work).has(idea) || ['remove', 'dig'].includes(idea),
+        ),
+    );
+  if (phrases.length > 1 || (hasQuantity(group) && (listsItsParts || hasQuantity(next) || isCounted(group))))
+    return false;
+  if (!group.match) return opensWithColon(next);
+  if (firmActionsIn(mentions).length > 0 || lead.terms.length > 2) return false;
+  const { link, opening } = next.phrases[0] ?? next.lead;
+  const isRunOn =
+    (link === 'none' && firmActionsIn(next.mentions).length > 0) ||
+    (link === 'plus' && opening[0]?.raw !== '+');
+  return opensWithColon(next) || (lead.link === 'stop' && lead.terms.length === 1 && isRunOn);
+}
+
+/** « Refaire le sol », or a bare « peinture », before what that means in detail. */
+function isTheme(group: Group, next: Group): boolean {
+  const [action] = tradeActionsIn(group.mentions);
+  if (action && group.match)
+    return (
+      thingsIn(group.mentions).length === 0 &&
+      !hasQuantity(group) &&
+      hasIdea(next.lead.mentions, action.idea) &&
+      workIn(next) !== workIn(group)
+    );
+  return (
+    !group.match &&
+    group.mentions.every(
+      ({ kind, idea, role }) =>
+        role !== 'main' || kind === 'action' || kind === 'place' || (!action && SURFACES.has(idea)),
+    )
+  );
+}
+
+/** « Le WC fuit, faut changer le mécanisme »: the fault, before its remedy. */
+function isSymptom(group: Group, next: Group): boolean {
+  const isFault =
+    firmActionsIn(group.mentions).length === 0 &&
+    hasIdea(group.mentions, ...FAULTS) &&
+    !hasFigure(group.phrases, 'count');
+  const isRemedy =
+    ['none', 'comma', 'colon'].includes(next.phrases[0]?.link ?? '') && actionsIn(next.mentions).length > 0;
+  return isFault && isRemedy;
+}
+
+/** Whether a group only introduces the work after it, and so needs no line. */
+export function isHeading(group: Group, after: readonly Group[]): boolean {
+  const listed = after.filter(
+    (next) => next.isWork && !isSiteCost(workIn(next)) && !areApart(group.phrases, next.phrases),
+  );
+  const [next] = listed;
+  if (!next || hasFigure(group.phrases, 'price')) return false;
+  if (workIn(group)?.overall)
+    return (
+      listed.length > 1 ||
+      opensWithColon(next) ||
+      (workIn(next)?.unit === 'm2' && !hasQuantity(next) && !isIncluded(next.lead))
+    );
+  return (
+    isTheme(group, next) || isSymptom(group, next) || (next === after[0] && isLabel(group, next, listed))
+  );
+}
