@@ -14,6 +14,9 @@ test('the profile points out a mistyped SIRET, suggests the VAT number, and numb
   await field(page, 'Registration number (SIRET)').fill('123 456 782 00001');
   await expect(shown(page, /looks mistyped/)).toBeVisible();
   await field(page, 'Registration number (SIRET)').fill('123 456 782 00010');
+  await radio(page, 'No').click();
+  await expect(field(page, /^VAT number/)).toHaveValue('');
+  await radio(page, 'Yes').click();
   await app.expectAccessible();
   await button(page, 'Save').click();
   await expect

@@ -51,3 +51,11 @@ test('every field that a document lacks is named at once', () => {
     registrationNo: 'invalidRegistrationNo',
   });
 });
+
+test.each([
+  [' 0639981234', '06 39 98 12 34'],
+  ['06.39.98.12.34', '06.39.98.12.34'],
+  ['+447700900123', '+447700900123'],
+])('the phone number %s is kept as %s', (phone, kept) => {
+  expect(profileFormSchema.parse({ ...BLANK_BUSINESS, phone }).phone).toBe(kept);
+});

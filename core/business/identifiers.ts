@@ -1,6 +1,10 @@
 /** An identifier as it is stored: without the spaces, dots and dashes that people type, in capitals. */
 export const compact = (typed: string): string => typed.replace(/[\s.-]/g, '').toUpperCase();
 
+/** A French number typed in one block gets its pairs. Any other is left as it was written. */
+export const pairedPhone = (typed: string): string =>
+  /^0\d{9}$/.test(typed) ? typed.replace(/\d\d(?=\d)/g, '$& ') : typed;
+
 const digitSum = (digits: string): number => [...digits].reduce((sum, digit) => sum + Number(digit), 0);
 
 const passesLuhn = (digits: string): boolean =>

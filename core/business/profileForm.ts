@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { businessSchema, REQUIRED_PROFILE_FIELDS } from '../records/business';
-import { compact, isIban } from './identifiers';
+import { compact, isIban, pairedPhone } from './identifiers';
 
 const { shape } = businessSchema;
 const identifier = (schema: z.ZodType<string, string>) => z.string().transform(compact).pipe(schema);
@@ -16,6 +16,7 @@ export const profileFormSchema = businessSchema
     accentHex: true,
   })
   .extend({
+    phone: shape.phone.transform(pairedPhone),
     registrationNo: identifier(shape.registrationNo),
     vatNo: identifier(shape.vatNo.regex(/^(FR[A-Z\d]{2}\d{9})?$/, 'invalidVatNo')),
     iban: identifier(shape.iban.refine((iban) => iban === '' || isIban(iban), 'invalidIban')),

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { AppError } from '../../core/api/errors';
 import { hasRoom } from '../../core/plans/plans';
 import { SINGLETON_ID } from '../../core/records/business';
-import type { Client, ClientDetails } from '../../core/records/client';
+import type { Client, ClientDetails, Recipient } from '../../core/records/client';
 import { fold, searchMatcher, searchTextOnce } from '../../core/text/search';
 import { useEngine } from './context';
 import { newId } from './ids';
@@ -30,19 +30,30 @@ export function useClient(id: string | null | undefined) {
 /** The server checks the plan's limit and the invoices too; checking here answers at once, also offline. */
 export function useClientActions() {
   const { read, readAll, save, remove } = useEngine();
+
+  /** Rejects with `limitReached`. */
+  async function create(details: ClientDetails): Promise<Client> {
+    const [subscription, clients] = await Promise.all([
+      read('subscription', SINGLETON_ID),
+      readAll('clients'),
+    ]);
+    if (subscription && !hasRoom(subscription.plan, 'clients', clients.length)) {
+      throw new AppError('limitReached', { allowance: 'clients', plan: subscription.plan });
+    }
+    const client = { ...details, id: newId(), createdAt: Date.now() };
+    save('clients', client);
+    return client;
+  }
+
   return {
-    /** Rejects with `limitReached`. */
-    async create(details: ClientDetails): Promise<Client> {
-      const [subscription, clients] = await Promise.all([
-        read('subscription', SINGLETON_ID),
-        readAll('clients'),
-      ]);
-      if (subscription && !hasRoom(subscription.plan, 'clients', clients.length)) {
-        throw new AppError('limitReached', { allowance: 'clients', plan: subscription.plan });
-      }
-      const client = { ...details, id: newId(), createdAt: Date.now() };
-      save('clients', client);
-      return client;
+    create,
+
+    /** Resolves to `null` when the directory is full, or holds several people of that name. */
+    async findOrCreate(recipient: Recipient): Promise<Client | null> {
+      const clients = await readAll('clients');
+      const [found, namesake] = clients.filter(({ name }) => fold(name) === fold(recipient.name));
+      if (found) return namesake ? null : found;
+      return create({ ...recipient, notes: '' }).catch(() => null);
     },
 
     save: (client: Client) => save('clients', client),

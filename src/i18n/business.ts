@@ -11,7 +11,13 @@ export const fr = {
   onboarding: {
     title: 'Présentez votre entreprise',
     message: 'Ces informations figureront en tête de vos devis. Tout le reste peut attendre.',
-    prompt: 'Une minute, avant votre premier envoi',
+  },
+  prompts: {
+    essentials: { title: 'Présentez votre entreprise', hint: 'Une minute, avant votre premier envoi' },
+    notices: {
+      title: 'Complétez votre profil',
+      hint: 'Statut, assurance, médiateur : vos devis doivent les mentionner',
+    },
   },
   sections: {
     legal: 'Statut',
@@ -32,7 +38,7 @@ export const fr = {
     ownerName: 'Vos prénom et nom',
     capital: 'Capital social',
     registryCity: 'Ville du RCS',
-    insurance: 'Assurance décennale',
+    insurance: 'Assurance professionnelle',
     mediator: 'Médiateur de la consommation',
     validityDays: 'Validité des devis, en jours',
     termsText: 'Conditions de règlement',
@@ -46,7 +52,8 @@ export const fr = {
     ownerName: 'Imprimés avec la mention « EI ».',
     capital: 'Par exemple 5 000 €.',
     registryCity: 'Seulement si vous êtes inscrit au registre du commerce.',
-    insurance: 'Assureur, n° de contrat et zone couverte. L’attestation est jointe à vos e-mails.',
+    insurance:
+      'Décennale ou RC pro : assureur, n° de contrat et zone couverte. L’attestation est jointe à vos e-mails.',
     mediator: 'Nom, adresse et site. Obligatoire pour travailler avec des particuliers.',
     iban: 'Imprimé sur vos factures.',
     defaultText: 'Si ce champ reste vide, le texte type est imprimé.',
@@ -131,7 +138,13 @@ export const en: typeof fr = {
   onboarding: {
     title: 'Introduce your business',
     message: 'These details head your quotes. Everything else can wait.',
-    prompt: 'One minute, before your first send',
+  },
+  prompts: {
+    essentials: { title: 'Introduce your business', hint: 'One minute, before your first send' },
+    notices: {
+      title: 'Complete your profile',
+      hint: 'Legal status, insurance, mediator: your quotes must name them',
+    },
   },
   sections: {
     legal: 'Legal status',

@@ -11,7 +11,7 @@ export const fr = {
     document: 'Aperçu du document',
     layout: 'Présentation',
     sheet: 'Page A4',
-    reading: 'Sur téléphone',
+    reading: 'Lecture',
   },
   share: {
     link: 'Partager le lien',
@@ -19,7 +19,7 @@ export const fr = {
     download: 'Télécharger le PDF',
     print: 'Imprimer',
     copied: 'Lien copié',
-    marksSent: 'Le partager le date d’aujourd’hui et le marque comme envoyé.',
+    marksSent: 'Une fois partagé, le devis est daté du jour et marqué comme envoyé.',
   },
   letter: {
     to: 'E-mail du destinataire',
@@ -98,7 +98,7 @@ export const fr = {
     copyOwed: {
       title: 'Exemplaire du client',
       message: 'Remettez au client le devis signé, avec ses conditions.',
-      action: 'Envoyer l’exemplaire signé',
+      action: 'Envoyer le devis signé',
     },
   },
   decline: {
@@ -108,7 +108,7 @@ export const fr = {
   events: {
     issued: 'Numéroté',
     emailed: 'Envoyé par e-mail',
-    emailFailed: 'E-mail non parti',
+    emailFailed: 'Échec de l’envoi',
     shared: 'Partagé',
     viewed: 'Ouvert par le client',
     followedUp: 'Relance envoyée',

@@ -16,6 +16,8 @@ export const fr = {
     none: 'Retirer le client de ce devis',
     oneOff: 'Pour ce devis seulement',
     editOneOff: 'Modifier {{name}}',
+    noAddress: 'Adresse à compléter',
+    complete: 'Compléter ses coordonnées',
     empty: 'Les clients que vous ajoutez apparaîtront ici.',
   },
   review: {
@@ -126,6 +128,8 @@ export const en: typeof fr = {
     none: 'Remove the client from this quote',
     oneOff: 'For this quote only',
     editOneOff: 'Edit {{name}}',
+    noAddress: 'Address to add',
+    complete: 'Add their details',
     empty: 'The clients that you add will appear here.',
   },
   review: {

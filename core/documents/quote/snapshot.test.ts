@@ -99,3 +99,11 @@ test.each([
     obstacles,
   );
 });
+
+test('learning the client’s email by sending makes no new version', () => {
+  const issued = {
+    ...sent.issued,
+    snapshot: { ...snapshot, recipient: { ...snapshot.recipient, email: '' } },
+  };
+  expect(outgoingSnapshot({ ...sent, issued }, LATER)).toBe(issued.snapshot);
+});

@@ -69,9 +69,16 @@ export function isEditedSince(quote: Quote, { snapshot, clientId }: IssuedQuote)
 }
 
 /** Whether anything printed differs from the last revision, the profile and the client included. */
-const isOutdated = ({ issued, ...sources }: QuoteSources): boolean =>
-  issued !== null &&
-  signedContent(freshSnapshot(sources, issued.snapshot.issueDate)) !== signedContent(issued.snapshot);
+function isOutdated({ issued, client, ...sources }: QuoteSources): boolean {
+  if (!issued) return false;
+  const { issueDate, recipient } = issued.snapshot;
+  // An email that was only learnt by sending makes no new version.
+  const asKnown = client && recipient?.email === '' ? { ...client, email: '' } : client;
+  return (
+    signedContent(freshSnapshot({ ...sources, client: asKnown }, issueDate)) !==
+    signedContent(issued.snapshot)
+  );
+}
 
 /** What the preview shows and a signature binds: the copy that the client has, until the quote is edited. */
 export function shownSnapshot(sources: QuoteSources, today: Day): QuoteSnapshot {

@@ -4,18 +4,20 @@ import { Row, RowGroup } from '../../components/Row';
 import { useBusiness } from '../../data/business';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-/** Shows until the profile has what a document needs. */
+/** Asks for what a document needs, then for the notices that onboarding let wait. */
 export function ProfilePrompt() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { business, ready } = useBusiness();
-  if (!ready || missingProfileFields(business).length === 0) return null;
+  const lacking =
+    missingProfileFields(business).length > 0 ? 'essentials' : business.legalForm === null && 'notices';
+  if (!ready || !lacking) return null;
   return (
     <RowGroup>
       <Row
         icon="office-building-outline"
-        title={t('business.onboarding.title')}
-        subtitle={t('business.onboarding.prompt')}
+        title={t(`business.prompts.${lacking}.title`)}
+        subtitle={t(`business.prompts.${lacking}.hint`)}
         onPress={() => navigation.navigate('BusinessProfile')}
       />
     </RowGroup>

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { pairedPhone } from '../../../core/business/identifiers';
 import {
   BLANK_RECIPIENT,
   CLIENT_KINDS,
@@ -13,9 +14,11 @@ import { Segmented } from '../../components/Segmented';
 import { Stack } from '../../components/Stack';
 
 // A consumer's form hides the company's fields, so they must not reach a document unseen.
-const formSchema = clientDetailsSchema.transform((details) =>
-  details.kind === 'business' ? details : { ...details, company: '', registrationNo: '', vatNo: '' },
-);
+const formSchema = clientDetailsSchema
+  .extend({ phone: clientDetailsSchema.shape.phone.transform(pairedPhone) })
+  .transform((details) =>
+    details.kind === 'business' ? details : { ...details, company: '', registrationNo: '', vatNo: '' },
+  );
 
 export const useClientForm = (initial?: Partial<ClientDetails> | null) =>
   useForm<ClientDetails>({

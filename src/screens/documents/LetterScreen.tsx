@@ -5,16 +5,19 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { letterSchema, type Letter } from '../../../core/api/documents';
-import { documentName, type DocumentModel } from '../../../core/documents/model';
+import type { DocumentModel } from '../../../core/documents/model';
+import type { Client } from '../../../core/records/client';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormText } from '../../components/fields/FormFields';
+import { EMAIL_INPUT } from '../../components/fields/inputKinds';
 import { Row, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useKeptForm } from '../../data/keptInput';
+import { useClientActions } from '../../data/clients';
 import { useFormat } from '../../i18n/useFormat';
 
 interface LetterScreenProps {
@@ -22,15 +25,18 @@ interface LetterScreenProps {
   /** The document that goes with the letter. */
   model: DocumentModel;
   prepared: Letter;
+  /** A client who has no email yet keeps the one that the letter goes to. */
+  client: Client | null;
   send: (letter: Letter) => Promise<unknown>;
   /** Where to go once it is sent; back, unless given. */
   onSent?: () => void;
   notice?: ReactNode;
 }
 
-export function LetterScreen({ title, model, prepared, send, onSent, notice }: LetterScreenProps) {
+export function LetterScreen({ title, model, prepared, client, send, onSent, notice }: LetterScreenProps) {
   const { t } = useTranslation();
   const { money } = useFormat();
+  const clients = useClientActions();
   const { business, totals } = model.content;
   const form = useForm({ resolver: zodResolver(letterSchema), defaultValues: prepared });
   const { control, handleSubmit, formState } = form;
@@ -44,6 +50,7 @@ export function LetterScreen({ title, model, prepared, send, onSent, notice }: L
       onSuccess() {
         toast.success(t('documents.letter.sent', { email: letter.to }));
         leave(onSent);
+        if (client?.email === '') clients.save({ ...client, email: letter.to });
       },
     }),
   );
@@ -65,7 +72,7 @@ export function LetterScreen({ title, model, prepared, send, onSent, notice }: L
       <RowGroup>
         <Row
           icon="paperclip"
-          title={documentName(model)}
+          title={model.content.number ?? model.kind}
           subtitle={t(
             `documents.letter.${business.insuranceCertificateKey ? 'attachedWithCertificate' : 'attached'}`,
           )}
@@ -80,9 +87,8 @@ export function LetterScreen({ title, model, prepared, send, onSent, notice }: L
         control={control}
         name="to"
         label={t('documents.letter.to')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT}
+        autoFocus={prepared.to === ''}
       />
       <FormText control={control} name="subject" label={t('documents.letter.subject')} />
       <FormText

@@ -5,12 +5,14 @@ import { quoteDocument } from '../../../core/documents/quote/document';
 import { shownSnapshot } from '../../../core/documents/quote/snapshot';
 import { isAwaitingAnswer } from '../../../core/quotes/states';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useToday } from '../../components/useToday';
 import { useDocumentImages } from '../../data/documentImages';
 import { useQuoteCall, type QuoteFile } from '../../data/issuedQuotes';
 import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { DocumentView } from './DocumentView';
 import { QuoteGate } from './QuoteGate';
 import { ShareButton } from './ShareButton';
@@ -27,6 +29,7 @@ export function QuotePreviewScreen({ route }: ScreenProps<'QuotePreview'>) {
 
 function Preview({ file }: { file: QuoteFile }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const today = useToday();
   const { clearWay, goTo } = useQuoteSteps(file);
   const { quote, acceptance } = file;
@@ -49,7 +52,21 @@ function Preview({ file }: { file: QuoteFile }) {
     </Stack>
   );
   return (
-    <Screen title={t('documents.preview.title')} scroll={false} footer={footer}>
+    <Screen
+      title={t('documents.preview.title')}
+      scroll={false}
+      footer={footer}
+      actions={
+        quote.sentAt === null &&
+        !acceptance && (
+          <IconButton
+            icon="palette-outline"
+            label={t('business.branding.title')}
+            onPress={() => navigation.navigate('Branding')}
+          />
+        )
+      }
+    >
       <DocumentView model={model} images={images} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { joined } from '../../../core/documents/heading';
 import { depositRows } from '../../../core/documents/quote/document';
 import { lineTotal } from '../../../core/money/totals';
+import { LINE_TYPES } from '../../../core/records/catalogItem';
 import type { QuoteSnapshot } from '../../../core/records/issuedQuote';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -17,6 +18,7 @@ export function QuoteSummary({ snapshot }: { snapshot: QuoteSnapshot }) {
   const { t } = useTranslation();
   const { money, quantity, longDay } = useFormat();
   const { business, recipient, number, title, lines, totals, vatMode, validUntil } = snapshot;
+  const asPrinted = LINE_TYPES.flatMap((type) => lines.filter((line) => line.type === type));
   return (
     <Card>
       <Stack gap="xs">
@@ -31,7 +33,7 @@ export function QuoteSummary({ snapshot }: { snapshot: QuoteSnapshot }) {
         </Text>
       </Stack>
       <Divider />
-      {lines.slice(0, LINES_SHOWN).map((line, index) => (
+      {asPrinted.slice(0, LINES_SHOWN).map((line, index) => (
         <Stack key={index} row align="baseline">
           <Stack grow gap="none">
             <Text>{line.description}</Text>

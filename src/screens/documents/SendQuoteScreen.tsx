@@ -5,6 +5,7 @@ import { followUpQuote, sendQuote, sendSignedQuote } from '../../../core/api/doc
 import { quoteDocument } from '../../../core/documents/quote/document';
 import { quoteLetter, type Occasion } from '../../../core/documents/quote/letters';
 import { outgoingSnapshot } from '../../../core/documents/quote/snapshot';
+import { lastEmailedTo } from '../../../core/quotes/recipient';
 import { isLocked } from '../../../core/quotes/states';
 import { Banner } from '../../components/Banner';
 import { useToday } from '../../components/useToday';
@@ -40,11 +41,14 @@ function QuoteLetter({ file, followUp }: { file: QuoteFile; followUp: boolean })
     return quote.sentAt !== null && snapshot !== issued?.snapshot ? 'revised' : 'first';
   });
 
+  const lastEmailed = snapshot === issued?.snapshot ? lastEmailedTo(quote) : undefined;
+
   return (
     <LetterScreen
       title={t(`documents.send.${occasion}`)}
       model={quoteDocument(snapshot, {})}
-      prepared={quoteLetter(snapshot, occasion, file.client?.email)}
+      prepared={quoteLetter(snapshot, occasion, file.client?.email || lastEmailed)}
+      client={file.client}
       send={useQuoteCall(ENDPOINTS[occasion], file)}
       onSent={
         followUp ? undefined : () => navigation.dispatch(StackActions.popTo('Quote', { quoteId: quote.id }))

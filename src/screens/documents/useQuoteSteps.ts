@@ -2,10 +2,13 @@ import { useTranslation } from 'react-i18next';
 import type { Day } from '../../../core/calendar/days';
 import { obstaclesTo, type Obstacle } from '../../../core/documents/quote/readiness';
 import { outgoingSnapshot, shownSnapshot, type QuoteSources } from '../../../core/documents/quote/snapshot';
+import { newlyNamedClient } from '../../../core/quotes/recipient';
 import { isLocked } from '../../../core/quotes/states';
+import { recipientOf } from '../../../core/records/client';
 import { confirm } from '../../components/dialogs';
 import { toast } from '../../components/toast';
 import { useToday } from '../../components/useToday';
+import { useClientActions } from '../../data/clients';
 import { useQuoteActions } from '../../data/quotes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -25,10 +28,19 @@ export function useQuoteSteps(sources: QuoteSources) {
   const navigation = useAppNavigation();
   const today = useToday();
   const { update } = useQuoteActions();
+  const clients = useClientActions();
   const quoteId = sources.quote.id;
+
+  /** Done before issuing, since a signed quote can no longer be tied to a client. */
+  async function fileNamedClient() {
+    const named = newlyNamedClient(sources.quote);
+    const client = named && (await clients.findOrCreate(named));
+    if (client) update(quoteId, { clientId: client.id, recipient: recipientOf(client) });
+  }
 
   /** Resolves to whether the way is clear, after helping the user past the first obstacle. */
   async function clearWay(step: Step): Promise<boolean> {
+    if (step !== 'QuotePreview') await fileNamedClient();
     const obstacle = obstacleBefore(step, sources, today);
     if (obstacle === 'reviewNeeded') {
       const reviewed = await confirm({

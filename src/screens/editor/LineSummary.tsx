@@ -7,11 +7,11 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 
-const ESTIMATE = { name: 'estimate', tone: 'neutral', icon: 'approximately-equal' } as const;
+const ESTIMATE = { name: 'estimate', tone: 'neutral' } as const;
 const PRICE_BADGES = {
-  catalogue: { name: 'catalogue', tone: 'money', icon: 'tag-outline' },
-  stated: { name: 'stated', tone: 'info', icon: 'message-outline' },
-  needed: { name: 'needed', tone: 'danger', icon: 'alert-circle-outline' },
+  catalogue: { name: 'catalogue', tone: 'money' },
+  stated: { name: 'stated', tone: 'info' },
+  needed: { name: 'needed', tone: 'danger' },
   priceBook: ESTIMATE,
   model: ESTIMATE,
   manual: null,
@@ -31,25 +31,23 @@ export function LineSummary({ line, showsVat, flagged }: LineSummaryProps) {
   const badge = flagged && PRICE_BADGES[line.priceOrigin];
   return (
     <>
-      <Stack row align="flex-start">
-        <Stack grow>
-          <Text variant="strong" color={line.description ? 'text' : 'danger'}>
-            {line.description || t('editor.lines.undescribed')}
+      <Text variant="strong" color={line.description ? 'text' : 'danger'}>
+        {line.description || t('editor.lines.undescribed')}
+      </Text>
+      <Stack row gap="sm">
+        <Stack row wrap grow gap="xs">
+          <Text variant="small" color="muted">
+            {`${quantity(line.qty)} ${line.unit}`}
+            {priced && ` × ${money(line.unitPrice)}`}
+            {showsVat && ` · ${t('common.totals.vatAt', { rate: percent(line.vatRate) })}`}
           </Text>
+          {!!badge && <Badge label={t(`editor.badge.${badge.name}`)} tone={badge.tone} />}
         </Stack>
         {priced && (
           <Text variant="figureSmall" color="money">
             {money(lineTotal(line))}
           </Text>
         )}
-      </Stack>
-      <Stack row wrap gap="xs" justify="space-between">
-        <Text variant="small" color="muted">
-          {`${quantity(line.qty)} ${line.unit}`}
-          {priced && ` × ${money(line.unitPrice)}`}
-          {showsVat && ` · ${t('common.totals.vatAt', { rate: percent(line.vatRate) })}`}
-        </Text>
-        {!!badge && <Badge label={t(`editor.badge.${badge.name}`)} tone={badge.tone} icon={badge.icon} />}
       </Stack>
       {flagged && line.assumption !== '' && (
         <Stack row gap="xs" align="flex-start">

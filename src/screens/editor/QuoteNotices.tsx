@@ -3,8 +3,8 @@ import { isPreparedByAi } from '../../../core/quotes/drafts';
 import { isFlaggedOnLine } from '../../../core/quotes/lines';
 import type { Quote } from '../../../core/records/quote';
 import type { QuoteLine } from '../../../core/records/quoteLine';
-import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { haptics } from '../../components/haptics';
 import { Row, RowGroup } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -24,21 +24,14 @@ export function LockedNotice({ quote }: { quote: Quote }) {
   );
 }
 
-export function ReviewNotice({ quote, onConfirm }: { quote: Quote; onConfirm: () => void }) {
+export function ReviewNotice({ quote }: { quote: Quote }) {
   const { t } = useTranslation();
-  if (!isPreparedByAi(quote)) return null;
-  if (quote.reviewed)
-    return quote.number === null && <Badge tone="money" icon="check" label={t('editor.review.confirmed')} />;
+  if (!isPreparedByAi(quote) || quote.reviewed) return null;
 
   const count = quote.lines.filter(
     ({ priceOrigin }) => priceOrigin === 'priceBook' || priceOrigin === 'model',
   ).length;
   const assumptions = quote.assumptions.filter((text) => !isFlaggedOnLine(text, quote.lines));
-
-  function confirm() {
-    haptics.success();
-    onConfirm();
-  }
 
   return (
     <Banner
@@ -46,13 +39,27 @@ export function ReviewNotice({ quote, onConfirm }: { quote: Quote; onConfirm: ()
       icon="creation"
       title={t('editor.review.title')}
       message={count > 0 ? t('editor.review.estimates', { count }) : t('editor.review.hint')}
-      actions={[{ label: t('editor.review.confirm'), icon: 'check', onPress: confirm }]}
     >
       {assumptions.map((assumption) => (
         <Text key={assumption} variant="small">{`• ${assumption}`}</Text>
       ))}
     </Banner>
   );
+}
+
+/** It comes after the lines and totals that it vouches for. */
+export function ReviewButton({ quote, onConfirm }: { quote: Quote; onConfirm: () => void }) {
+  const { t } = useTranslation();
+  if (!isPreparedByAi(quote)) return null;
+  if (quote.reviewed)
+    return quote.number === null && <Banner tone="money" title={t('editor.review.confirmed')} />;
+
+  function confirm() {
+    haptics.success();
+    onConfirm();
+  }
+
+  return <Button variant="tonal" icon="check" label={t('editor.review.confirm')} onPress={confirm} />;
 }
 
 export function UnpricedNotice({ quote, onOpen }: { quote: Quote; onOpen: (line: QuoteLine) => void }) {

@@ -23,7 +23,7 @@ import { QuoteInvoices } from '../invoices/QuoteInvoices';
 import { LineRow } from './LineRow';
 import { linesOf, rowsOf, type EditorRow } from './lineRows';
 import { QuoteHeading } from './QuoteHeading';
-import { LockedNotice, ReviewNotice, UnpricedNotice } from './QuoteNotices';
+import { LockedNotice, ReviewButton, ReviewNotice, UnpricedNotice } from './QuoteNotices';
 import { QuoteTotals } from './QuoteTotals';
 import { TermsRow } from './TermsRow';
 import type { SheetOpeners } from './useEditorSheet';
@@ -74,19 +74,15 @@ export const QuotePage = memo(function QuotePage({ quote, vatMode, open }: Quote
 
   const header = (
     <Stack>
-      <QuoteHeading
-        quote={quote}
-        onRename={(title) => editing.change({ title })}
-        onChooseClient={open.client}
-      />
+      <QuoteHeading quote={quote} onRename={(title) => editing.change({ title })} open={open} />
       <QuoteProgress quote={quote} />
       <QuoteInvoices quote={quote} />
       {locked ? (
         <LockedNotice quote={quote} />
       ) : (
         <>
+          <ReviewNotice quote={quote} />
           <DraftAssistant quote={quote} />
-          <ReviewNotice quote={quote} onConfirm={() => editing.change({ reviewed: true })} />
           <UnpricedNotice quote={quote} onOpen={open.line} />
         </>
       )}
@@ -124,6 +120,7 @@ export const QuotePage = memo(function QuotePage({ quote, vatMode, open }: Quote
       )}
       {count > 0 && <QuoteTotals quote={quote} vatMode={vatMode} />}
       <TermsRow quote={quote} onPress={open.terms} />
+      <ReviewButton quote={quote} onConfirm={() => editing.change({ reviewed: true })} />
       <QuotePhotos quote={quote} />
       {quote.transcript !== '' && (
         <Section title={t('editor.transcript')}>

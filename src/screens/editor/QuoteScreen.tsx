@@ -19,8 +19,10 @@ import { ClientPicker } from './ClientPicker';
 import { LineSheet } from './LineSheet';
 import { GrandTotal } from './LiveTotals';
 import { QuotePage } from './QuotePage';
+import { RecipientSheet } from './RecipientSheet';
 import { TermsSheet } from './TermsSheet';
 import { useEditorSheet, type SheetOpeners } from './useEditorSheet';
+import { useQuoteEditing } from './useQuoteEditing';
 
 export function QuoteScreen({ route, navigation }: ScreenProps<'Quote'>) {
   const { t } = useTranslation();
@@ -43,6 +45,7 @@ function Editor({ quote, pending }: { quote: Quote; pending: boolean }) {
   const { business } = useBusiness();
   const vatMode = useQuoteVatMode(quote);
   const { sheet: asked, open, close } = useEditorSheet(business.defaultVat);
+  const { change } = useQuoteEditing(quote.id);
   const sheet = isLocked(quote) ? null : asked;
 
   // The page under a sheet waits for it to close, so that a keystroke costs the same at 3 lines as at 300.
@@ -56,6 +59,16 @@ function Editor({ quote, pending }: { quote: Quote; pending: boolean }) {
         <LineSheet quote={quote} line={sheet.line} vatMode={vatMode} onClose={close} />
       )}
       {sheet?.name === 'terms' && <TermsSheet quote={quote} onClose={close} />}
+      {sheet?.name === 'recipient' && quote.recipient && (
+        <RecipientSheet
+          recipient={quote.recipient}
+          onChoose={(recipient, clientId) => {
+            change({ recipient, clientId });
+            close();
+          }}
+          onClose={close}
+        />
+      )}
       {sheet?.name === 'client' && <ClientPicker quote={quote} onClose={close} />}
     </>
   );

@@ -10,7 +10,7 @@ import type { QuoteLine } from '../../../core/records/quoteLine';
 import { toast } from '../../components/toast';
 import { newId } from '../../data/ids';
 
-type EditorSheet = { name: 'client' | 'terms' } | { name: 'line'; line: QuoteLine };
+type EditorSheet = { name: 'client' | 'recipient' | 'terms' } | { name: 'line'; line: QuoteLine };
 
 export type SheetOpeners = ReturnType<typeof useEditorSheet>['open'];
 
@@ -20,6 +20,7 @@ export function useEditorSheet(defaultVat: VatRate) {
   const open = useMemo(
     () => ({
       client: () => setSheet({ name: 'client' }),
+      recipient: () => setSheet({ name: 'recipient' }),
       terms: () => setSheet({ name: 'terms' }),
       line: (line: QuoteLine) => setSheet({ name: 'line', line }),
       newLine({ lines, locale }: Quote) {

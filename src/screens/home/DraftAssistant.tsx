@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Quote } from '../../../core/records/quote';
-import { Row, RowGroup } from '../../components/Row';
+import { Button } from '../../components/Button';
 import { canRerun } from './canRerun';
 import { openQuestions, useOpenQuestions } from './questions/openQuestions';
 import { QuestionSheet } from './questions/QuestionSheet';
@@ -14,13 +14,13 @@ export function DraftAssistant({ quote }: { quote: Quote }) {
   if (!question || !canRerun(quote)) return null;
   return (
     <View>
-      <RowGroup>
-        <Row
-          icon="chat-question-outline"
-          title={t('home.questions.waiting', { count: quote.questions.length })}
-          onPress={() => openQuestions(quote.id)}
-        />
-      </RowGroup>
+      <Button
+        compact
+        variant="secondary"
+        icon="chat-question-outline"
+        label={t('home.questions.waiting', { count: quote.questions.length })}
+        onPress={() => openQuestions(quote.id)}
+      />
       {isOpen && <QuestionSheet quote={quote} question={question} />}
     </View>
   );

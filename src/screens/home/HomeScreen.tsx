@@ -14,6 +14,7 @@ import { ProfilePrompt } from '../business/ProfilePrompt';
 import { DictationNotice } from './dictation/DictationNotice';
 import { Microphone } from './dictation/Microphone';
 import { useDictation } from './dictation/useDictation';
+import { useIsRereading } from './dictation/useIsRereading';
 import { JobCard } from './JobCard';
 import { useSitePhotos } from './photos/useSitePhotos';
 import { RecentQuotes } from './RecentQuotes';
@@ -26,6 +27,7 @@ export function HomeScreen() {
   const isShort = useWindowDimensions().height < SHORT_PHONE;
   const { text, change } = useJobInput();
   const dictation = useDictation(text, (spoken) => change(() => ({ text: spoken })));
+  const isRereading = useIsRereading(dictation);
   const photos = useSitePhotos();
   const { generate, generating, failure, enterByHand, startBlank } = useStartQuote();
 
@@ -61,17 +63,24 @@ export function HomeScreen() {
       footer={text.trim() !== '' && !dictation.busy && nextStep}
       scrollEnabled={!dictation.held}
     >
-      <Stack gap="xs" style={!isShort && styles.greeting}>
-        <Text role="heading" aria-level={2} variant={isShort ? 'heading' : 'title'} align="center">
-          {t('home.title')}
-        </Text>
-        {!isShort && (
-          <Text color="muted" align="center">
-            {t('home.subtitle')}
+      {!isRereading && (
+        <Stack gap="xs" style={!isShort && styles.greeting}>
+          <Text role="heading" aria-level={2} variant={isShort ? 'heading' : 'title'} align="center">
+            {t('home.title')}
           </Text>
-        )}
-      </Stack>
-      <Microphone dictation={dictation} size={isShort ? 96 : 136} disabled={generating} />
+          {!isShort && (
+            <Text color="muted" align="center">
+              {t('home.subtitle')}
+            </Text>
+          )}
+        </Stack>
+      )}
+      <Microphone
+        dictation={dictation}
+        size={isRereading ? 64 : isShort ? 96 : 136}
+        terse={isRereading}
+        disabled={generating}
+      />
       <DictationNotice dictation={dictation} />
       {photos.denied && (
         <PermissionNotice

@@ -19,6 +19,7 @@ function InvoiceLetter({ invoice, reminder }: { invoice: Invoice; reminder: bool
       title={t(reminder ? 'invoices.remind' : `invoices.send.${invoice.kind}`)}
       model={invoiceDocument(invoice)}
       prepared={invoiceLetter(invoice, reminder, client?.email)}
+      client={client}
       send={(letter) => sending.mutateAsync({ ...letter, invoiceId: invoice.id, reminder })}
     />
   );

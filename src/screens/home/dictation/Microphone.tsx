@@ -12,7 +12,7 @@ import type { Dictation } from './useDictation';
 import { useTalkButton } from './useTalkButton';
 import { VibratingLine } from './VibratingLine';
 
-const DIAL_MARGIN = 28;
+const WIDEST_DIAL_MARGIN = 28;
 const HALO_MARGIN = 7;
 
 const clock = (seconds: number) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
@@ -31,11 +31,13 @@ interface MicrophoneProps {
   dictation: Dictation;
   /** The button's diameter. */
   size: number;
+  /** Leaves out how to dictate hands-free. */
+  terse?: boolean;
   disabled?: boolean;
 }
 
 /** The large button on its chalk line, ringed by the five minutes that it can record. */
-export function Microphone({ dictation, size, disabled }: MicrophoneProps) {
+export function Microphone({ dictation, size, terse, disabled }: MicrophoneProps) {
   const { active, hasWords, held, level, listeningSince, transcribing } = dictation;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,7 +46,8 @@ export function Microphone({ dictation, size, disabled }: MicrophoneProps) {
   const seconds = useSecondsSince(listeningSince);
   const [width, setWidth] = useState(0);
   const swelling = useAnimatedStyle(() => ({ transform: [{ scale: 1 + 0.08 * level.get() }] }));
-  const height = size + 2 * (DIAL_MARGIN + 2);
+  const dialMargin = Math.min(WIDEST_DIAL_MARGIN, Math.round(size / 3));
+  const height = size + 2 * (dialMargin + 2);
   const halo = size + 2 * HALO_MARGIN;
 
   return (
@@ -58,7 +61,7 @@ export function Microphone({ dictation, size, disabled }: MicrophoneProps) {
             <Dial
               x={width / 2}
               y={height / 2}
-              radius={size / 2 + DIAL_MARGIN}
+              radius={size / 2 + dialMargin}
               progress={seconds / LIMITS.speechSeconds}
             />
             <VibratingLine width={width} y={height / 2} level={level} vibrating={active} />
@@ -97,9 +100,11 @@ export function Microphone({ dictation, size, disabled }: MicrophoneProps) {
           {t(`home.dictation.${transcribing ? 'transcribing' : hasWords ? 'holdToAdd' : 'hold'}`)}
         </Text>
       )}
-      <Text variant="small" color="muted" align="center">
-        {t(`home.dictation.${!active ? 'tap' : held ? 'release' : 'tapToStop'}`)}
-      </Text>
+      {(active || !terse) && (
+        <Text variant="small" color="muted" align="center">
+          {t(`home.dictation.${!active ? 'tap' : held ? 'release' : 'tapToStop'}`)}
+        </Text>
+      )}
     </View>
   );
 }

@@ -66,13 +66,23 @@ export function QuestionSheet({ quote, question }: { quote: Quote; question: Que
       footer={
         <Stack row>
           <Button grow variant="secondary" label={t('common.skip')} disabled={busy} onPress={skip} />
-          <Button
-            grow
-            label={t('home.questions.send')}
-            loading={rerun.isPending}
-            disabled={!canSend}
-            onPress={() => send(text)}
-          />
+          {text === '' && quote.questions.length > 1 ? (
+            <Button
+              grow
+              variant="secondary"
+              label={t('home.questions.skipAll')}
+              disabled={busy}
+              onPress={closeQuestions}
+            />
+          ) : (
+            <Button
+              grow
+              label={t('home.questions.send')}
+              loading={rerun.isPending}
+              disabled={!canSend}
+              onPress={() => send(text)}
+            />
+          )}
         </Stack>
       }
     >
