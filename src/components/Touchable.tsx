@@ -6,11 +6,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** A button, unless given another role, that shows when it is pressed or disabled. */
 export function Touchable({ style, ...props }: TouchableProps) {
+  // A busy button cannot be pressed either, but its label has to stay readable.
+  const isDimmed = props.disabled && !props['aria-busy'];
   return (
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
     />
   );
 }

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
+import { space } from '../../theme';
 
 const ESTIMATE = { name: 'estimate', tone: 'neutral' } as const;
 const PRICE_BADGES = {
@@ -35,7 +36,7 @@ export function LineSummary({ line, showsVat, flagged }: LineSummaryProps) {
         {line.description || t('editor.lines.undescribed')}
       </Text>
       <Stack row gap="sm">
-        <Stack row wrap grow gap="xs">
+        <Stack row wrap grow gap="xs" style={{ columnGap: space.sm }}>
           <Text variant="small" color="muted">
             {`${quantity(line.qty)} ${line.unit}`}
             {priced && ` × ${money(line.unitPrice)}`}

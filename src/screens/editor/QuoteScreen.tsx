@@ -61,6 +61,7 @@ function Editor({ quote, pending }: { quote: Quote; pending: boolean }) {
       {sheet?.name === 'terms' && <TermsSheet quote={quote} onClose={close} />}
       {sheet?.name === 'recipient' && quote.recipient && (
         <RecipientSheet
+          quoteId={quote.id}
           recipient={quote.recipient}
           onChoose={(recipient, clientId) => {
             change({ recipient, clientId });

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
 import { quoteContentSchema } from '../../../core/records/quote';
 import { Icon } from '../../components/Icon';
 import { makeStyles, radius, size, space, typography, useTheme } from '../../theme';
@@ -18,9 +17,12 @@ export function TitleInput({ value, locked, onChange }: TitleInputProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const [textHeight, setTextHeight] = useState(0);
   return (
     <View>
+      {/* An unseen copy gives the field the height of its words. */}
+      <Text aria-hidden style={[styles.input, styles.unseen]}>
+        {value || ' '}
+      </Text>
       <TextInput
         aria-label={t('editor.quoteTitle')}
         aria-disabled={locked}
@@ -33,9 +35,7 @@ export function TitleInput({ value, locked, onChange }: TitleInputProps) {
         placeholderTextColor={colors.placeholder}
         value={value}
         onChangeText={(title) => onChange(title.replace(/\n/g, ' '))}
-        onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
-        // With a fixed height, iOS would never report that the text has grown.
-        style={[styles.input, { minHeight: Math.max(size.header, textHeight) }]}
+        style={[styles.input, StyleSheet.absoluteFill]}
       />
       {!locked && (
         <View style={styles.pencil}>
@@ -58,6 +58,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopRightRadius: radius.card,
     outlineColor: colors.accent,
   },
+  unseen: { minHeight: size.header, opacity: 0 },
   pencil: {
     position: 'absolute',
     right: space.lg,

@@ -75,9 +75,9 @@ export function JobCard({ dictation, photos, locked }: JobCardProps) {
           onPress={() => photos.add('chooseImages')}
         />
         <Text variant="small" color="muted" style={styles.count}>
-          {photoKeys.length > 0
+          {photoKeys.length > 0 && !photos.adding
             ? t('home.photos.count', { count: photoKeys.length })
-            : t('home.photos.title')}
+            : t(photos.adding ? 'common.loading' : 'home.photos.title')}
         </Text>
         {(text !== '' || photoKeys.length > 0) && (
           <Button
