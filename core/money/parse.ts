@@ -31,9 +31,11 @@ function parseScaled(typed: string, locale: Locale, decimals: number, largest: n
   const parts = shape.exec(text);
   if (!parts || !/\d/.test(text)) return refuse('notANumber');
 
-  const fraction = (parts[parts.length - 1] ?? '').replace(/0+$/, '');
-  if (fraction.length > decimals) return refuse('tooManyDecimals');
-  const size = Number((parts[1] ?? '').replace(/\D/g, '') + fraction.padEnd(decimals, '0'));
+  const fraction = parts[parts.length - 1] ?? '';
+  if (/[1-9]/.test(fraction.slice(decimals))) return refuse('tooManyDecimals');
+  const size = Number(
+    (parts[1] ?? '').replace(/\D/g, '') + fraction.slice(0, decimals).padEnd(decimals, '0'),
+  );
   if (size > largest) return refuse('tooLarge');
   return { ok: true, value: /^[-−]/.test(signed) && size > 0 ? -size : size };
 }
