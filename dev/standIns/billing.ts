@@ -27,7 +27,7 @@ function proofOf(plan: Plan, status: Subscription['status'], accountToken: strin
 }
 
 async function reachStore() {
-  await applySwitch('billing');
+  await Promise.all([applySwitch('billing'), getAuth().authStateReady()]);
   if (useSwitches.getState().airplaneMode || !navigator.onLine) throw new AppError('storeUnavailable');
   return useSwitches.getState();
 }
