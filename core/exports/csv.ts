@@ -24,8 +24,8 @@ export function csvFile(rows: Cell[][], locale: Locale): Uint8Array {
     rows.map((row) => row.map((cell) => cellText(cell, locale))),
     {
       delimiter: locale === 'fr' ? ';' : ',',
-      // A spreadsheet set to another language splits on another mark, which must not start a new cell.
-      quotes: (value: string) => /[;,\t]/.test(value) && !/^-?\d+,\d\d$/.test(value),
+      // LibreOffice splits on all three marks by default, which would cut « 12,50 » in two.
+      quotes: (value: string) => /[;,\t]/.test(value),
     },
   );
   return strToU8(`${BYTE_ORDER_MARK}${text}\r\n`);

@@ -33,9 +33,9 @@ describe('the expense CSV', () => {
     expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
     expect(linesOf(bytes)).toEqual([
       'Date;Fournisseur;Catégorie;Total TTC;TVA',
-      '2026-03-04;Point.P;Matériaux;1234,50;205,75',
-      '2026-03-20;Point.P;Matériaux;-12,50;-2,08',
-      '2026-04-01;"Café ""Chez Léa""; Nantes";Repas;18,50;',
+      '2026-03-04;Point.P;Matériaux;"1234,50";"205,75"',
+      '2026-03-20;Point.P;Matériaux;"-12,50";"-2,08"',
+      '2026-04-01;"Café ""Chez Léa""; Nantes";Repas;"18,50";',
     ]);
   });
 
