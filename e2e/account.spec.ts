@@ -196,6 +196,7 @@ test('a lapsed user exports everything, and a deletion finishes after a restart'
   const [{ signatureKey }] = JSON.parse(strFromU8(files['records/acceptances.json']));
   expect(files).toHaveProperty([`files/${signatureKey}.png`]);
   expect(JSON.parse(strFromU8(files['records/expenses.json']))).toEqual([expense]);
+  expect(JSON.parse(strFromU8(files['records/user.json']))).toEqual((await app.account.root.get()).data());
   expect(receipt.equals(files['files/receipt_1.png'])).toBe(true);
   expect(await storedKeys(page)).toContain(app.uid);
 

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { idSchema } from '../records/fields';
-import { userSchema } from '../records/user';
+import { userSchema, type User } from '../records/user';
 import type { PdfFile } from './documents';
 import { defineEndpoint } from './endpoint';
 
-/** Completes the User record. The preferences apply only to an account that has none yet. */
-export const registerUser = defineEndpoint()({
+/** Completes the User record, and returns it. The preferences apply only to an account that has none yet. */
+export const registerUser = defineEndpoint<User>()({
   name: 'registerUser',
   host: 'api',
   input: userSchema.pick({ locale: true, theme: true }),

@@ -1,7 +1,7 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { toByteArray } from 'base64-js';
 import { useState } from 'react';
-import { exportQuotePdf } from '../../core/api/accounts';
+import { exportQuotePdf, registerUser } from '../../core/api/accounts';
 import type { PdfFile } from '../../core/api/documents';
 import { getInvoicePdf } from '../../core/api/invoices';
 import {
@@ -16,7 +16,6 @@ import { useServices } from '../services';
 import { useEngine } from './context';
 import { newId } from './ids';
 import { usePreferences } from './preferences';
-import { useSession } from './session';
 import type { SyncEngine } from './sync/engine';
 
 const mutationKey = ['exportAccount'];
@@ -64,14 +63,14 @@ export const useIsExporting = (): boolean => useIsMutating({ mutationKey }) > 0;
 export function useAccountExport() {
   const engine = useEngine();
   const { sharing } = useServices();
-  const { uid: id, email } = useSession();
   const { locale, theme } = usePreferences();
   const [progress, setProgress] = useState<ArchiveProgress>();
   const { mutate, error } = useMutation({
     mutationKey,
     async mutationFn({ name, readMe }: { name: string; readMe: string }) {
       setProgress(undefined);
-      const records = { user: { id, email, locale, theme }, ...(await allRecords(engine)) };
+      const user = await engine.call(registerUser, { locale, theme }, { requestId: newId() });
+      const records = { user, ...(await allRecords(engine)) };
       const attachments = [...(await documents(engine)), ...images(engine, records)];
       const content = accountArchive({ readMe, records, attachments }, setProgress);
       await sharing.shareFile({ name, mimeType: 'application/zip', content });

@@ -11,7 +11,7 @@ export const accountHandlers = [
   handle(registerUser, async (preferences, call) => {
     const { uid, email, providerData, metadata } = await requireUser(call);
     const { root } = call.account;
-    await root.firestore.runTransaction(async (transaction) => {
+    return root.firestore.runTransaction(async (transaction) => {
       const user: User = {
         ...preferences,
         ...(await transaction.get(root)).data(),
@@ -21,6 +21,7 @@ export const accountHandlers = [
         createdAt: Date.parse(metadata.creationTime),
       };
       transaction.set(root, user);
+      return user;
     });
   }),
 
