@@ -4,6 +4,8 @@ import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { monthOf, parisDay } from '../core/calendar/days';
 import { sampleExpense } from '../dev/accounts/samples';
+import { toPdf } from '../dev/samples/render';
+import { TICKETS } from '../dev/samples/tickets';
 import { button, field } from './support/locators';
 import { expect, test } from './support/test';
 
@@ -46,7 +48,7 @@ test('check 8: a receipt fills an editable form, and nothing is listed until it 
   expect([await app.account.count('expenses'), await storedFiles(app)]).toEqual([1, 0]);
 
   await button(page, 'Back').click();
-  await button(page, 'Keep the photo').click();
+  await button(page, 'Keep the receipt').click();
   await expect(button(page, /POINT P/)).toBeVisible();
   await expect(button(page, /Point\.P/)).toBeHidden();
   await page.reload();
@@ -172,4 +174,20 @@ test('with no camera and no scan left, a refund is typed, edited, deleted and br
   await expect(button(page, /Cedeo/)).not.toContainText('Waiting to sync');
   expect(await app.account.list('expenses')).toMatchObject([{ totalTtc: -3000, vat: -400 }]);
   await expect.poll(() => storedFiles(app)).toBeGreaterThan(0);
+});
+
+test('a PDF is shown beside its fields, and a damaged one is not kept', async ({ start, page }) => {
+  await start();
+  await openExpenses(page);
+  const buffer = Buffer.from(await toPdf(TICKETS.counter));
+  const pdf = { name: 'invoice.pdf', mimeType: 'application/pdf', buffer };
+  await choose(page, 'File', { ...pdf, buffer: buffer.subarray(0, 200) });
+  await expect(page.getByRole('alert')).toContainText('damaged', READING);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Scan a receipt')).toBeVisible();
+  await expect(button(page, /Receipt to finish/)).toBeHidden();
+
+  await choose(page, 'File', pdf);
+  await expect(field(page, 'Total with tax')).toHaveValue('104.52', READING);
+  await expect(page.getByRole('img', { name: 'Receipt' })).toHaveJSProperty('complete', true);
 });

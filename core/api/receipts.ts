@@ -12,3 +12,11 @@ export const readReceipt = defineEndpoint<ReceiptReading>()({
   host: 'reading',
   input: z.object({ base64: z.string() }),
 });
+
+/** A PDF's first pages as one JPEG, since a phone cannot draw a PDF beside a form. It counts no scan. */
+export const picturePdf = defineEndpoint<{ base64: string }>()({
+  name: 'picturePdf',
+  host: 'reading',
+  input: readReceipt.input,
+  repeatable: true,
+});

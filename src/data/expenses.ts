@@ -2,12 +2,14 @@ import { fromByteArray } from 'base64-js';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { errorCodeOf } from '../../core/api/errors';
-import { readReceipt } from '../../core/api/receipts';
+import { picturePdf, readReceipt } from '../../core/api/receipts';
 import { oldestFirst } from '../../core/expenses/summary';
 import type { Expense } from '../../core/records/expense';
 import { isMediaOfKind } from '../../core/records/media';
 import { useEngine } from './context';
+import { newId } from './ids';
 import { useHeldFiles, useMedia } from './media';
+import { useOnline } from './online';
 import { useRecord, useRecords, useWriter } from './records';
 import { UNDO_GRACE_MS } from './sync/media';
 
@@ -78,3 +80,21 @@ export function useReceiptReading(key: string | null) {
 }
 
 export type ReceiptReadingState = ReturnType<typeof useReceiptReading>;
+
+/** A PDF receipt as an image's data URI. The server draws it, so there is none offline. */
+export function usePdfPicture(key: string | null) {
+  const engine = useEngine();
+  async function draw(pdfKey: string) {
+    const pdf = { base64: fromByteArray((await engine.media.read(pdfKey)).bytes) };
+    const { base64 } = await engine.call(picturePdf, pdf, { requestId: newId() });
+    return `data:image/jpeg;base64,${base64}`;
+  }
+  const { data, isFetching } = useQuery({
+    queryKey: ['pdfPicture', key],
+    queryFn: key ? () => draw(key) : skipToken,
+    enabled: useOnline(),
+    staleTime: Infinity,
+    refetchOnWindowFocus: false,
+  });
+  return { uri: data ?? null, isDrawing: isFetching };
+}

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { readReceipt } from '../../../core/api/receipts';
+import { picturePdf, readReceipt } from '../../../core/api/receipts';
 import { LIMITS } from '../../../core/limits';
 import { EMPTY_READING } from '../../../core/receipts/readFields';
 import { testAccount } from '../../../dev/harness/testAccount';
@@ -41,6 +41,23 @@ test('reads the sample, counts one scan even when retried, and keeps neither exp
 test('a receipt with no total gives empty fields and costs no scan', async () => {
   const { scan, scansUsed } = await setUp();
   expect(await scan(await toPdf({ paper: 'till', text: 'POINT.P\nCIMENT  39,20' }))).toEqual(EMPTY_READING);
+  expect(await scansUsed()).toBe(0);
+});
+
+test.each([
+  [1, 1],
+  [2, 2],
+  [5, 3],
+])('of a PDF’s %i pages, %i are pictured, at no cost in scans', async (pages, pictured) => {
+  const { call, scansUsed } = await setUp();
+  const pdf = `%PDF-1.4
+1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
+2 0 obj<</Type/Pages/Count ${pages}/Kids[${'3 0 R '.repeat(pages)}]>>endobj
+3 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 595 842]>>endobj
+trailer<</Root 1 0 R>>`;
+  const { base64 } = await call(picturePdf, { base64: btoa(pdf) });
+  const { width, height } = await sharp(Buffer.from(base64, 'base64')).metadata();
+  expect(height / width).toBeCloseTo((pictured * 842) / 595, 1);
   expect(await scansUsed()).toBe(0);
 });
 

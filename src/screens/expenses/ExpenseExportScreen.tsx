@@ -42,8 +42,7 @@ export function ExpenseExportScreen() {
   function renderSummary() {
     if (!ready) return <Skeleton cards={1} />;
     if (chosen.length === 0) return <Banner message={t('expenses.export.nothing')} />;
-    const title =
-      'kind' in range ? format.period(range) : `${format.day(range.from)} – ${format.day(range.to)}`;
+    const title = 'kind' in range ? format.period(range) : t('expenses.export.betweenDates');
     return (
       <Card>
         <ExpenseSummary title={title} expenses={chosen} />

@@ -18,7 +18,7 @@ import { newId } from '../../data/ids';
 import { useMedia } from '../../data/media';
 import type { ScreenProps } from '../../navigation/routes';
 import { DuplicateWarning, ExpenseFormFields } from './ExpenseFormFields';
-import { needsAnotherPicture, ReadingNotice } from './ReadingNotice';
+import { isUnreadable, needsAnotherPicture, ReadingNotice } from './ReadingNotice';
 import { ReceiptCapture } from './ReceiptCapture';
 import { ReceiptPane, ReceiptUpload } from './ReceiptPane';
 import { useExpenseForm } from './useExpenseForm';
@@ -60,6 +60,10 @@ function ExpenseEditor({ saved, captured }: { saved: Expense | null; captured: s
 
   async function mayLeave() {
     if (!unsavedReceipt) return confirmDiscard();
+    if (isUnreadable(scan) && !form.formState.isDirty) {
+      media.remove(unsavedReceipt);
+      return true;
+    }
     const choice = await ask({
       icon: 'receipt-clock-outline',
       title: t('expenses.leave.title'),

@@ -11,6 +11,10 @@ import { useOnline } from '../../data/online';
 /** The rest of the bar stands for the server's reading, which reports no progress. */
 const UPLOAD_SHARE = 0.7;
 
+/** Damaged or blank, so not worth keeping for later. */
+export const isUnreadable = ({ error }: ReceiptReadingState): boolean =>
+  !!error && ['unreadableFile', 'noTextFound'].includes(errorCodeOf(error));
+
 export function needsAnotherPicture({ reading, error }: ReceiptReadingState): boolean {
   const code = error && errorCodeOf(error);
   return code ? !isTransient(code) && code !== 'limitReached' : reading?.totalTtc === null;

@@ -12,6 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { Bone } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { toast } from '../../components/toast';
+import { usePdfPicture } from '../../data/expenses';
 import { useMedia, useMediaUri, useUpload } from '../../data/media';
 import { useServices } from '../../services';
 import { size, space } from '../../theme';
@@ -40,7 +41,10 @@ export function ReceiptPane({ receiptKey, onRemove }: { receiptKey: string; onRe
   const { t } = useTranslation();
   const { sharing } = useServices();
   const media = useMedia();
-  const { uri, type, failed } = useMediaUri(receiptKey);
+  const stored = useMediaUri(receiptKey);
+  const isPdf = stored.type === 'application/pdf';
+  const picture = usePdfPicture(isPdf ? receiptKey : null);
+  const { uri } = isPdf ? picture : stored;
   const [enlarged, setEnlarged] = useState(false);
   const height = Math.max(useWindowDimensions().height * SHARE_OF_WINDOW, 3 * size.field);
   const title = t('expenses.receipt.title');
@@ -52,9 +56,9 @@ export function ReceiptPane({ receiptKey, onRemove }: { receiptKey: string; onRe
   }
   const onShare = () => share().catch(toast.error);
 
-  if (failed) return <Banner icon="cloud-off-outline" message={t('expenses.receipt.unavailable')} />;
-  if (!uri) return <Bone height={height} />;
-  if (type === 'application/pdf') {
+  if (stored.failed) return <Banner icon="cloud-off-outline" message={t('expenses.receipt.unavailable')} />;
+  if (!stored.uri || picture.isDrawing) return <Bone height={height} />;
+  if (!uri) {
     return (
       <RowGroup>
         <Row

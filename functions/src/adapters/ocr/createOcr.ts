@@ -9,18 +9,21 @@ async function readPhoto(bytes: Uint8Array): Promise<TextPage[]> {
 
 const readPdf = async (bytes: Uint8Array) => (await import('./readPdf')).readPdf(bytes);
 
+const picturePages = async (bytes: Uint8Array) => (await import('./picturePages')).picturePages(bytes);
+
 /** Nothing is loaded until the first file. */
 export function createOcr(): Ocr {
   // One file at a time: the models block the thread anyway, and memory then does not grow with the callers.
   let previous: Promise<unknown> = Promise.resolve();
-  function inTurn(read: typeof readPhoto, bytes: Uint8Array): Promise<TextPage[]> {
-    const pages = previous.then(() => read(bytes));
-    previous = pages.catch(() => null);
-    return pages;
+  function inTurn<Result>(read: (bytes: Uint8Array) => Promise<Result>, bytes: Uint8Array): Promise<Result> {
+    const result = previous.then(() => read(bytes));
+    previous = result.catch(() => null);
+    return result;
   }
 
   return {
     readPages: ({ bytes, type }) => inTurn(type === 'application/pdf' ? readPdf : readPhoto, bytes),
+    picturePages: (pdf) => inTurn(picturePages, pdf),
     readText: async (image) =>
       toRows(await inTurn(readPhoto, image))
         .map((row) => row.text)

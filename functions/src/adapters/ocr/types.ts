@@ -7,4 +7,6 @@ export interface Ocr {
   readPages(file: MediaFile): Promise<TextPage[]>;
   /** An image's text alone, a line per printed row; empty when there is none. */
   readText(image: Uint8Array): Promise<string>;
+  /** A JPEG of a PDF's first pages, one under the other. */
+  picturePages(pdf: Uint8Array): Promise<Uint8Array>;
 }
