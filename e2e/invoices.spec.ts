@@ -8,8 +8,7 @@ import { button, field, figure, radio, shown, tab } from './support/locators';
 import { expect, test } from './support/test';
 
 /** An account with a signed quote of €360. */
-async function signedJob(daysAgo = 0) {
-  const client = sampleClient();
+async function signedJob(daysAgo = 0, client = sampleClient()) {
   const quote = sampleQuote({ client, lines: [sampleLine('Paint the walls', 3, 100)] });
   const account = await createAccount({ records: { clients: [client], quotes: [quote] } });
   account.clock.now -= daysAgo * DAY_MS;
@@ -74,10 +73,31 @@ test('a deposit is deducted, a payment reversed, and a credit note lets the invo
   await button(page, 'Issue credit note').click();
   await expect(page.getByRole('heading', { name: /A-\d{4}-0001/ })).toBeVisible();
 
-  await button(page, /Signed quote/).click();
-  await expect(button(page, /€52.00 to refund/)).toBeVisible();
-  await convert(page);
+  await expect(shown(page, '€52.00 to refund')).toBeVisible();
+  await button(page, 'Refunded').click();
+  await button(page, 'Record the refund').click();
+  await expect(shown(page, '€52.00 to refund')).toBeHidden();
+  await button(page, 'Invoice again').click();
+  await button(page, 'Create invoice').click();
   await expect(page.getByRole('heading', { name: /F-\d{4}-0003/ })).toBeVisible();
+});
+
+test('a quote left to invoice is offered, and a missing address is added on the way', async ({
+  start,
+  page,
+}) => {
+  const app = await start(await signedJob(0, sampleClient({ address: '' })));
+  await tab(page, 'Quotes').click();
+  await radio(page, 'Invoices').click();
+  await button(page, '1 quote to invoice').click();
+  await button(page, /Bedroom repaint/).click();
+  await button(page, 'Convert to invoice').click();
+  await button(page, 'Client’s address').click();
+  await field(page, 'Address').fill('3 rue Haute');
+  await button(page, 'Save').click();
+  await button(page, 'Create invoice').click();
+  await expect(figure(page, 'Outstanding')).toBeVisible();
+  expect(await app.account.list('invoices')).toMatchObject([{ recipient: { address: '3 rue Haute' } }]);
 });
 
 test('an overdue invoice is found from Activity, and its reminder arrives with the PDF', async ({

@@ -181,7 +181,7 @@ test.each(['first', 'revised', 'followUp', 'signed'])(
 
 test('a file name keeps to characters that every phone accepts', () => {
   const content = snapshotOf({ number: 'F-2027-0002' });
-  expect(pdfFileName({ kind: 'Facture d’acompte', content })).toBe('Facture-d-acompte-F-2027-0002.pdf');
+  expect(pdfFileName({ kind: 'Facture d’acompte', content })).toBe('Facture-acompte-F-2027-0002.pdf');
 });
 
 test('taps are not a signature, however far apart', () => {

@@ -49,6 +49,8 @@ export interface DocumentModel {
   closing: Markup;
   /** Small print. The business's terms, notices, insurance and mediator are added. */
   clauses: Labelled[];
+  /** Leaves out the business's payment terms and legal notices. */
+  asksNoPayment?: boolean;
   annex?: Markup;
 }
 
@@ -60,4 +62,4 @@ export const documentName = ({ kind, content }: DocumentModel): string =>
   [kind, content.number].filter(Boolean).join(' ');
 
 export const pdfFileName = (model: DocumentModel): string =>
-  `${documentName(model).replace(/[^\w-]+/g, '-')}.pdf`;
+  `${documentName(model).replace(/ d’|[^\w-]+/g, '-')}.pdf`;

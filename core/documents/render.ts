@@ -30,16 +30,16 @@ export const htmlPage = ({ locale, title, css, body }: Page): string =>
 <body>${body}</body>
 </html>`.source;
 
-function smallPrint({ content, clauses }: DocumentModel) {
+function smallPrint({ content, clauses, asksNoPayment }: DocumentModel) {
   const words = WORDING[content.locale];
   const { termsText, legalText, insurance, mediator } = withDefaultTexts(content.business, content.locale);
   const offersMediation = mediator && content.recipient?.kind !== 'business';
   return facts('clauses', [
-    { label: words.terms, value: termsText },
+    { label: words.terms, value: asksNoPayment ? '' : termsText },
     ...clauses,
     { label: words.insurance, value: insurance },
     { label: words.mediator, value: offersMediation ? words.mediation(mediator) : '' },
-    { label: words.legal, value: legalText },
+    { label: words.legal, value: asksNoPayment ? '' : legalText },
   ]);
 }
 

@@ -16,6 +16,8 @@ import { isLive, settlementOf } from './balance';
 /** No payment may be taken for seven full days after a consumer signs at home (Code de la consommation, L221-10). */
 const DAYS_WITHOUT_PAYMENT = 7;
 
+const LEAST_DAYS_ONCE_PAYABLE = 7;
+
 /** What the server settles as it issues a document. */
 export interface Issue {
   id: string;
@@ -40,6 +42,13 @@ export const liveInvoice = (invoices: readonly Invoice[], kind: 'final' | 'depos
 
 export const payableFromOf = ({ snapshot, emergencyRepair, signedAt }: Acceptance): Day | null =>
   isForConsumer(snapshot) && !emergencyRepair ? addDays(parisDay(signedAt), DAYS_WITHOUT_PAYMENT + 1) : null;
+
+/** A client who may not pay yet still gets time to pay once they may. */
+export function dueDateOf(issueDate: Day, daysToPay: number, payableFrom: Day | null): Day {
+  const due = addDays(issueDate, daysToPay);
+  const earliest = payableFrom && addDays(payableFrom, Math.min(daysToPay, LEAST_DAYS_ONCE_PAYABLE));
+  return earliest && earliest > due ? earliest : due;
+}
 
 /** VAT is subtracted, not worked out again, so that both invoices add up to the quote to the cent. */
 export const totalsAfterDeposit = (totals: Totals, deposit: Invoice | undefined): Totals =>
@@ -67,7 +76,6 @@ function invoiceOf(
     business: signedWith,
   } = acceptance.snapshot;
   const payableFrom = payableFromOf(acceptance);
-  const due = addDays(issue.issueDate, daysToPay);
   const { termsText, legalText } = withDefaultTexts(signedWith, locale);
   return {
     ...issue,
@@ -82,7 +90,7 @@ function invoiceOf(
     clientId: client?.id ?? null,
     quoteId: acceptance.quoteId,
     quoteNumber: number ?? '',
-    dueDate: payableFrom && payableFrom > due ? payableFrom : due,
+    dueDate: dueDateOf(issue.issueDate, daysToPay, payableFrom),
     payableFrom,
     cancels: null,
     cancelledBy: null,
@@ -102,7 +110,7 @@ export function finalInvoice(
     lines,
     discountPercent,
     totals: totalsAfterDeposit(totals, deposit),
-    deposit: deposit ? { ...referenceTo(deposit), ht: deposit.totals.ht } : null,
+    deposit: deposit ? { ...referenceTo(deposit), ht: deposit.totals.ht, ttc: deposit.totals.ttc } : null,
     completedOn,
   });
 }

@@ -34,7 +34,7 @@ export const invoiceSchema = quoteSnapshotSchema
     quoteNumber: z.string(),
     clientId: idSchema.nullable(),
     /** The deposit invoice that `totals` is net of. */
-    deposit: referenceSchema.extend({ ht: signedAmountSchema }).nullable(),
+    deposit: referenceSchema.extend({ ht: signedAmountSchema, ttc: signedAmountSchema }).nullable(),
     /** On a credit note: the invoice that it cancels. */
     cancels: referenceSchema.nullable(),
     cancelledBy: referenceSchema.nullable(),

@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
     <Stack align="center" justify="center" gap="xl" style={styles.state}>
       <HangingSign icon={icon} />
       <Stack gap="sm" style={styles.words}>
-        <Text variant="heading" align="center">
+        <Text role="heading" aria-level={2} variant="heading" align="center">
           {title}
         </Text>
         {!!message && (

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Two to four choices on one track. The label is only spoken. */
+/** A few short choices on one track. The label is only spoken. */
 export function Segmented<Value>({ label, options, value, onChange, disabled }: ChoiceProps<Value>) {
   const styles = useStyles();
   return (

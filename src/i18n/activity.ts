@@ -4,9 +4,15 @@ export const fr = {
   beforeTax: 'Hors taxes',
   beforeTax_exempt: 'Sur la période',
   acceptanceRate: 'Taux d’acceptation',
-  acceptedOf: '{{accepted}} sur {{issued}}',
+  acceptedOf: '{{accepted}} sur {{count}}',
+  acceptedOf_zero: 'Aucun devis envoyé',
   allInvoices: 'Toutes périodes',
-  figures: { quoted: 'Devis envoyés', accepted: 'Devis acceptés', outstanding: 'À encaisser' },
+  figures: {
+    quoted: 'Devis envoyés',
+    accepted: 'Devis acceptés',
+    outstanding: 'Reste dû',
+    toInvoice: 'Devis à facturer',
+  },
   chart: 'Devis au fil du temps',
   legend: { quoted: 'Proposé {{amount}}', accepted: 'Accepté {{amount}}' },
   empty: {
@@ -14,6 +20,7 @@ export const fr = {
     quoted: 'Aucun devis envoyé sur cette période.',
     accepted: 'Aucun devis de cette période n’est encore accepté.',
     outstanding: 'Aucune facture n’attend de règlement.',
+    toInvoice: 'Tous vos devis acceptés sont facturés.',
   },
 };
 
@@ -23,9 +30,15 @@ export const en: typeof fr = {
   beforeTax: 'Before tax',
   beforeTax_exempt: 'In this period',
   acceptanceRate: 'Acceptance rate',
-  acceptedOf: '{{accepted}} of {{issued}}',
+  acceptedOf: '{{accepted}} of {{count}}',
+  acceptedOf_zero: 'No quotes sent',
   allInvoices: 'All periods',
-  figures: { quoted: 'Quotes sent', accepted: 'Quotes accepted', outstanding: 'Outstanding' },
+  figures: {
+    quoted: 'Quotes sent',
+    accepted: 'Quotes accepted',
+    outstanding: 'Outstanding',
+    toInvoice: 'Quotes to invoice',
+  },
   chart: 'Quotes over time',
   legend: { quoted: 'Quoted {{amount}}', accepted: 'Accepted {{amount}}' },
   empty: {
@@ -33,5 +46,6 @@ export const en: typeof fr = {
     quoted: 'No quote was sent in this period.',
     accepted: 'No quote from this period has been accepted yet.',
     outstanding: 'No invoice is waiting for payment.',
+    toInvoice: 'Every accepted quote has its invoice.',
   },
 };

@@ -24,7 +24,9 @@ export type StackParams = {
   InvoicePreview: { invoiceId: string };
   SendInvoice: { invoiceId: string; reminder?: boolean };
   Activity: undefined;
-  ActivityRecords: { figure: 'quoted' | 'accepted' | 'outstanding'; period: Period };
+  ActivityRecords:
+    | { figure: 'quoted' | 'accepted'; period: Period }
+    | { figure: 'outstanding' | 'toInvoice'; period?: undefined };
 
   Client: { clientId: string };
   ClientForm: { clientId?: string } | undefined;
@@ -37,7 +39,11 @@ export type StackParams = {
 
   /** `then` is where the user was going when the profile turned out to be incomplete. */
   BusinessProfile:
-    { then?: { screen: 'QuotePreview' | 'SendQuote' | 'SignQuote'; quoteId: string } } | undefined;
+    | {
+        then?: { screen: 'QuotePreview' | 'SendQuote' | 'SignQuote'; quoteId: string };
+        focus?: 'vatNo' | 'iban';
+      }
+    | undefined;
   Branding: undefined;
   Numbering: undefined;
   Subscription: { suggested?: Plan } | undefined;

@@ -1,7 +1,10 @@
+import type { Day } from '../../calendar/days';
 import { formatDay, formatLongDay } from '../../calendar/format';
+import { cents } from '../../money/amounts';
 import { formatMoney } from '../../money/format';
 import type { Invoice } from '../../records/invoice';
-import { panel, paragraphs } from '../blocks';
+import { facts, panel, paragraphs } from '../blocks';
+import { markup } from '../html';
 import type { AmountRow, DocumentModel, Labelled } from '../model';
 import { INVOICE_WORDING } from './wording';
 
@@ -15,23 +18,34 @@ export const depositDeduction = ({ deposit, locale }: Invoice): AmountRow[] =>
       ]
     : [];
 
+const demand = (sentence: string) => markup`<p class="demand">${sentence}</p>`;
+
 function closing({ locale, cancels, totals, issueDate, dueDate, payableFrom, business, number }: Invoice) {
   const words = INVOICE_WORDING[locale];
+  const day = (value: Day) => formatLongDay(value, locale).replace(/ /g, '\u00a0');
   if (cancels)
-    return panel(
-      words.cancellation,
-      paragraphs([words.cancels(cancels.number, formatLongDay(cancels.issueDate, locale))]),
-    );
-  return panel(
-    words.payment,
-    paragraphs([
-      words.payBy(formatMoney(totals.ttc, locale), formatLongDay(dueDate, locale)),
-      payableFrom !== null && payableFrom > issueDate && words.notBefore(formatLongDay(payableFrom, locale)),
-      business.iban && `IBAN ${business.iban.replace(/.{4}(?=.)/g, '$& ')}`,
-      business.bic && `BIC ${business.bic}`,
-      words.reference(number),
+    return panel(words.cancellation, [
+      demand(words.cancels(cancels.number, day(cancels.issueDate))),
+      paragraphs([words.refund]),
+    ]);
+  return panel(words.payment, [
+    demand(words.payBy(formatMoney(totals.ttc, locale), day(dueDate))),
+    paragraphs([payableFrom !== null && payableFrom > issueDate && words.notBefore(day(payableFrom))]),
+    facts('facts', [
+      { label: 'IBAN', value: business.iban.replace(/.{4}(?=.)/g, '$& ') },
+      { label: 'BIC', value: business.bic },
+      { label: words.reference, value: number },
     ]),
-  );
+  ]);
+}
+
+function mentions({ locale, totals, deposit, quoteNumber }: Invoice): string[] {
+  const words = INVOICE_WORDING[locale];
+  const money = (amount: number) => formatMoney(cents(amount), locale);
+  return [
+    deposit ? words.afterDeposit(money(totals.ttc + deposit.ttc), money(deposit.ttc)) : '',
+    totals.rates.some(({ rate }) => rate === 5.5 || rate === 10) ? words.reducedRate(quoteNumber) : '',
+  ];
 }
 
 function clauses({ locale, recipient, lines }: Invoice): Labelled[] {
@@ -47,7 +61,7 @@ function clauses({ locale, recipient, lines }: Invoice): Labelled[] {
 
 /** Payments are left out: an invoice reads the same on the day that it is issued and ten years later. */
 export function invoiceDocument(invoice: Invoice): DocumentModel {
-  const { locale, kind, totals, completedOn, quoteNumber } = invoice;
+  const { locale, kind, completedOn, quoteNumber } = invoice;
   const words = INVOICE_WORDING[locale];
   const isCredit = kind === 'credit';
   return {
@@ -64,10 +78,9 @@ export function invoiceDocument(invoice: Invoice): DocumentModel {
       { label: words.completedOn, value: completedOn ? formatLongDay(completedOn, locale) : '' },
     ],
     deductions: depositDeduction(invoice),
-    mentions: totals.rates.some(({ rate }) => rate === 5.5 || rate === 10)
-      ? [words.reducedRate(quoteNumber)]
-      : [],
+    mentions: mentions(invoice),
     closing: closing(invoice),
     clauses: isCredit ? [] : clauses(invoice),
+    asksNoPayment: isCredit,
   };
 }

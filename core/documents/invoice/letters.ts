@@ -8,7 +8,8 @@ import { INVOICE_WORDING } from './wording';
 const fr = {
   subject: (name: string) => `Votre ${name}`,
   enclosed: (name: string) => `Vous trouverez ci-joint votre ${name}.`,
-  toPay: (amount: string, day: string) => `Il reste ${amount} à régler, au plus tard le ${day}.`,
+  toPay: (amount: string, day: string) => `Le montant à régler est de ${amount}, au plus tard le ${day}.`,
+  notBefore: (day: string) => `Comme la loi le prévoit, ne le réglez pas avant le ${day}.`,
   thanks: 'Je vous remercie de votre confiance.',
   reminderSubject: (name: string) => `Rappel\u00a0: ${name}`,
   reminder: (name: string, amount: string, day: string) =>
@@ -19,7 +20,8 @@ const fr = {
 const en: typeof fr = {
   subject: (name) => `Your ${name}`,
   enclosed: (name) => `Please find your ${name} attached.`,
-  toPay: (amount, day) => `${amount} is left to pay, by ${day}.`,
+  toPay: (amount, day) => `The amount to pay is ${amount}, by ${day}.`,
+  notBefore: (day) => `As the law requires, please do not pay before ${day}.`,
   thanks: 'Thank you for your business.',
   reminderSubject: (name) => `Reminder: ${name}`,
   reminder: (name, amount, day) =>
@@ -28,16 +30,19 @@ const en: typeof fr = {
 };
 
 export function invoiceLetter(invoice: Invoice, isReminder: boolean, email?: string) {
-  const { locale, kind, number } = invoice;
+  const { locale, kind, number, issueDate, payableFrom } = invoice;
   const words = { fr, en }[locale];
   const name = `${INVOICE_WORDING[locale].kinds[kind].toLowerCase()} ${number}`;
   const outstanding = outstandingOf(invoice);
   const debt = [formatMoney(outstanding, locale), formatLongDay(invoice.dueDate, locale)] as const;
+  const mustWait = payableFrom !== null && payableFrom > issueDate && invoice.paid === 0;
+  const demand =
+    words.toPay(...debt) + (mustWait ? ` ${words.notBefore(formatLongDay(payableFrom, locale))}` : '');
   const letter = isReminder
     ? { subject: words.reminderSubject(name), body: [words.reminder(name, ...debt), words.crossed] }
     : {
         subject: words.subject(name),
-        body: [words.enclosed(name), ...(outstanding > 0 ? [words.toPay(...debt)] : []), words.thanks],
+        body: [words.enclosed(name), ...(outstanding > 0 ? [demand] : []), words.thanks],
       };
   return preparedLetter(invoice, letter, email);
 }

@@ -12,16 +12,18 @@ const fr = {
   depositLine: (percent: string, base: string, quote: string) =>
     `Acompte de ${percent} sur ${base} HT, selon le devis ${quote}`,
   depositDeducted: (number: string, day: string) => `Acompte ${number} du ${day}`,
+  afterDeposit: (whole: string, deposit: string) =>
+    `Le chantier s’élève à ${whole}, dont ${deposit} déjà facturés en acompte.`,
   reducedRate: (quote: string) =>
     `TVA à taux réduit, selon la certification du client portée sur le devis ${quote}.`,
   payment: 'Règlement',
   payBy: (amount: string, day: string) => `${amount} à régler au plus tard le ${day}.`,
   notBefore: (day: string) => `Contrat conclu hors établissement\u00a0: aucun paiement avant le ${day}.`,
-  reference: (number: string) => `Référence à rappeler\u00a0: ${number}`,
+  reference: 'Référence',
   cancellation: 'Annulation',
-  cancels: (number: string, day: string) =>
-    `Cet avoir annule en totalité la facture ${number} du ${day}. Toute somme déjà réglée sur cette facture vous est due.`,
-  earlyPayment: 'Escompte',
+  cancels: (number: string, day: string) => `Cet avoir annule en totalité la facture ${number} du ${day}.`,
+  refund: 'Toute somme déjà réglée sur cette facture vous est due.',
+  earlyPayment: 'Paiement anticipé',
   noDiscount: 'Escompte pour paiement anticipé\u00a0: néant.',
   latePayment: 'Retard de paiement',
   lateConsumer: 'Toute somme impayée à l’échéance porte intérêt au taux légal, après mise en demeure.',
@@ -43,14 +45,16 @@ const en: typeof fr = {
   services: 'Supply of services',
   depositLine: (percent, base, quote) => `${percent} deposit on ${base} before tax, under quote ${quote}`,
   depositDeducted: (number, day) => `Deposit ${number} of ${day}`,
+  afterDeposit: (whole, deposit) =>
+    `The job comes to ${whole}, of which ${deposit} was invoiced as a deposit.`,
   reducedRate: (quote) => `Reduced-rate VAT, as certified by the client on quote ${quote}.`,
   payment: 'Payment',
   payBy: (amount, day) => `${amount} to be paid by ${day}.`,
   notBefore: (day) => `Off-premises contract: no payment before ${day}.`,
-  reference: (number) => `Payment reference: ${number}`,
+  reference: 'Reference',
   cancellation: 'Cancellation',
-  cancels: (number, day) =>
-    `This credit note cancels invoice ${number} of ${day} in full. Anything already paid on that invoice is owed to you.`,
+  cancels: (number, day) => `This credit note cancels invoice ${number} of ${day} in full.`,
+  refund: 'Anything already paid on that invoice is owed to you.',
   earlyPayment: 'Early payment',
   noDiscount: 'No discount is given for early payment.',
   latePayment: 'Late payment',

@@ -62,6 +62,9 @@ h1 { line-height: 1.05; }
 
 .panel { grid-area: first; display: flex; flex-direction: column; gap: .25rem; }
 .panel + .panel { grid-area: second; margin-top: .9rem; }
+.panel:has(.demand) { align-self: start; }
+.demand { font-size: 1.1rem; font-weight: 600; }
+.panel .facts dt { width: 5.6rem; }
 .signing { display: flex; align-items: flex-end; justify-content: space-between; gap: 1rem; min-height: 4.6rem; margin-top: auto; }
 .panel + .panel .signing { min-height: 4.2rem; }
 .signature { max-width: min(14rem, 100%); max-height: 4.2rem; }

@@ -27,6 +27,7 @@ const READING = `
   .brand .name { font-size: 1.3rem; }
   h1 { flex-flow: row wrap; align-items: baseline; justify-content: space-between; }
   .kind { font-size: 2.4rem; }
+  .references { width: auto; }
   .references > div { justify-content: space-between; }
   .subject { font-size: 1.35rem; }
   .lines, .lines thead, .lines tbody { display: block; }

@@ -8,6 +8,7 @@ const CLASSIC = `
 .masthead::after { right: 0; }
 h1 { display: flex; flex-direction: column; align-items: flex-end; gap: .3rem; margin-bottom: .7rem; }
 .kind { font-size: 2.9rem; font-weight: 800; letter-spacing: -.03em; color: var(--accent-text); }
+.references { width: fit-content; margin-left: auto; }
 .references > div { display: flex; justify-content: space-between; gap: 1.4rem; }
 .client { padding: .95rem 1.2rem; border-radius: .6rem; background: var(--tint); }
 .job { padding-top: .6rem; }

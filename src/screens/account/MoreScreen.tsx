@@ -21,6 +21,7 @@ const ICONS = {
   Activity: 'chart-bar',
   FollowUps: 'bell-ring-outline',
   Catalogue: 'tag-multiple-outline',
+  ExpenseExport: 'folder-zip-outline',
   BusinessProfile: 'office-building-outline',
   Branding: 'palette-outline',
   Numbering: 'pound',
@@ -73,6 +74,7 @@ export function MoreScreen() {
           <LinkRow to="Activity" />
           <LinkRow to="FollowUps" />
           <LinkRow to="Catalogue" />
+          <LinkRow to="ExpenseExport" />
         </RowGroup>
       </Section>
       <Section title={t('account.more.business')}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { quoteFigures } from '../../../core/activity/activity';
 import { outstandingOf } from '../../../core/invoices/balance';
+import { quotesToInvoice } from '../../../core/invoices/readiness';
 import type { Invoice } from '../../../core/records/invoice';
 import type { Quote } from '../../../core/records/quote';
 import { EmptyState } from '../../components/EmptyState';
@@ -23,14 +24,15 @@ export function ActivityRecordsScreen({ route }: ScreenProps<'ActivityRecords'>)
   const { quotes } = useQuotes();
   const { invoices } = useInvoices();
   const records = useMemo((): (Quote | Invoice)[] => {
-    if (figure === 'outstanding') return invoices.filter((invoice) => outstandingOf(invoice) > 0);
-    return quoteFigures(quotes, period)[figure === 'quoted' ? 'issued' : 'accepted'];
+    if (period) return quoteFigures(quotes, period)[figure === 'quoted' ? 'issued' : 'accepted'];
+    if (figure === 'toInvoice') return quotesToInvoice(quotes, invoices);
+    return invoices.filter((invoice) => outstandingOf(invoice) > 0);
   }, [figure, period, quotes, invoices]);
 
   return (
     <Screen
       title={t(`activity.figures.${figure}`)}
-      subtitle={figure === 'outstanding' ? t('activity.allInvoices') : format.period(period)}
+      subtitle={period ? format.period(period) : t('activity.allInvoices')}
       scroll={false}
     >
       <FlatList

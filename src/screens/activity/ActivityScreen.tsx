@@ -14,7 +14,7 @@ import { useInvoices } from '../../data/invoices';
 import { useQuotes } from '../../data/quotes';
 import { useFormat } from '../../i18n/useFormat';
 import { vatWording } from '../../i18n/vatWording';
-import type { ScreenProps, StackParams } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { ActivityChart } from './ActivityChart';
 
 const UNKNOWN = '–';
@@ -29,7 +29,7 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
   const owed = useInvoices();
   const figures = useMemo(() => quoteFigures(quotes, period), [quotes, period]);
   const { issued, accepted, quotedAmount, acceptanceRate } = figures;
-  const opening = (figure: StackParams['ActivityRecords']['figure']) => () =>
+  const opening = (figure: 'quoted' | 'accepted') => () =>
     navigation.navigate('ActivityRecords', { figure, period });
 
   return (
@@ -59,7 +59,7 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
               icon="check-decagram-outline"
               label={t('activity.acceptanceRate')}
               value={acceptanceRate === null ? UNKNOWN : percent(acceptanceRate)}
-              detail={t('activity.acceptedOf', { accepted: accepted.length, issued: issued.length })}
+              detail={t('activity.acceptedOf', { accepted: accepted.length, count: issued.length })}
               onPress={opening('accepted')}
             />
             <FigureTile
@@ -68,7 +68,7 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
               label={t('activity.figures.outstanding')}
               value={owed.ready ? money(totalOutstanding(owed.invoices)) : UNKNOWN}
               detail={t('activity.allInvoices')}
-              onPress={opening('outstanding')}
+              onPress={() => navigation.navigate('ActivityRecords', { figure: 'outstanding' })}
             />
           </Stack>
           <ActivityChart period={period} figures={figures} />

@@ -18,15 +18,24 @@ import { IssueSheet } from './IssueSheet';
 
 const resolver = zodResolver(convertQuote.input.pick({ completedOn: true }));
 
-function ConvertSheet({ quote, deposit, onClose }: { quote: Quote; deposit?: Invoice; onClose: () => void }) {
+export function ConvertSheet({
+  quote,
+  deposit,
+  onClose,
+}: {
+  quote: Quote;
+  deposit?: Invoice;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const form = useForm({ resolver, defaultValues: { completedOn: useToday() } });
-  const convert = useQuoteCall(convertQuote, useQuoteFile(quote));
+  const file = useQuoteFile(quote);
+  const convert = useQuoteCall(convertQuote, file);
   return (
     <IssueSheet
-      quoteId={quote.id}
       kind="final"
+      file={file}
       amount={totalsAfterDeposit(quote.totals, deposit).ttc}
       form={form}
       issue={convert}

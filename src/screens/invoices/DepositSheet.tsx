@@ -18,11 +18,12 @@ export function DepositSheet({ quote, onClose }: { quote: Quote; onClose: () => 
     defaultValues: { percent: quote.depositPercent || USUAL_PERCENT },
   });
   const percent = useWatch({ control: form.control, name: 'percent' }) || 0;
-  const issue = useQuoteCall(invoiceDeposit, useQuoteFile(quote));
+  const file = useQuoteFile(quote);
+  const issue = useQuoteCall(invoiceDeposit, file);
   return (
     <IssueSheet
-      quoteId={quote.id}
       kind="deposit"
+      file={file}
       amount={depositTotals(quote.totals, percent).ttc}
       form={form}
       issue={issue}

@@ -13,9 +13,11 @@ import { Skeleton } from '../../components/Skeleton';
 import { useToday } from '../../components/useToday';
 import { useInvoices } from '../../data/invoices';
 import { useFormat } from '../../i18n/useFormat';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { InvoiceCard } from './InvoiceCard';
+import { ToInvoiceRow } from './ToInvoiceRow';
 
-const FILTERS = ['all', 'unpaid', 'partial', 'overdue', 'paid'] as const;
+const FILTERS = ['all', 'overdue', 'unpaid', 'partial', 'paid'] as const;
 type Filter = (typeof FILTERS)[number];
 
 const searchTextOf = searchTextOnce(({ number, quoteNumber, title, recipient }: Invoice) => [
@@ -34,6 +36,7 @@ export function InvoiceList() {
   const { t } = useTranslation();
   const { money } = useFormat();
   const today = useToday();
+  const navigation = useAppNavigation();
   const listProps = useListProps();
   const { invoices, ready } = useInvoices();
   const [query, setQuery] = useState('');
@@ -44,6 +47,7 @@ export function InvoiceList() {
     return new Map(FILTERS.map((value) => [value, found.filter((invoice) => passes(invoice, value, today))]));
   }, [invoices, query, today]);
   const shown = groups.get(filter) ?? [];
+  const outstanding = totalOutstanding(shown);
 
   const header = (
     <>
@@ -58,7 +62,8 @@ export function InvoiceList() {
         value={filter}
         onChange={setFilter}
       />
-      <SectionLabel title={t('invoices.outstanding')} detail={money(totalOutstanding(shown))} />
+      {filter === 'all' && !query && <ToInvoiceRow />}
+      {outstanding > 0 && <SectionLabel title={t('invoices.outstanding')} detail={money(outstanding)} />}
     </>
   );
   const firstUse = ready ? (
@@ -66,6 +71,10 @@ export function InvoiceList() {
       icon="receipt-text-outline"
       title={t('invoices.list.emptyTitle')}
       message={t('invoices.list.emptyMessage')}
+      action={{
+        label: t('invoices.list.seeQuotes'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Quotes', params: { list: 'quotes' } }),
+      }}
     />
   ) : (
     <Skeleton />
@@ -76,7 +85,7 @@ export function InvoiceList() {
       {...listProps}
       data={shown}
       renderItem={({ item }) => <InvoiceCard invoice={item} />}
-      ListHeaderComponent={invoices.length > 0 ? header : null}
+      ListHeaderComponent={invoices.length > 0 ? header : <ToInvoiceRow />}
       ListEmptyComponent={invoices.length > 0 ? <NoResults /> : firstUse}
     />
   );

@@ -12,10 +12,13 @@ import { Stack } from '../../components/Stack';
 import { toast } from '../../components/toast';
 import { useToday } from '../../components/useToday';
 import { useCall } from '../../data/calls';
+import { useInvoice } from '../../data/invoices';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CoolingOffNotice } from './CoolingOffNotice';
+import { InvoiceAgainButton } from './InvoiceAgainButton';
+import { InvoiceBadge } from './InvoiceBadge';
 import { InvoiceGate } from './InvoiceGate';
 import { InvoiceLinks } from './InvoiceLinks';
 import { InvoiceSummary, InvoiceTotals } from './InvoiceSummary';
@@ -56,19 +59,29 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }) {
   const [isPaying, setPaying] = useState(false);
   const invoiceId = invoice.id;
   const isOwed = outstandingOf(invoice) > 0;
-  const refund = refundDueOf(invoice);
+  const isOverdue = stateOn(invoice, today) === 'overdue';
+  const awaitsSending = invoice.sentAt === null && invoice.paid === 0 && !isOverdue;
+  // A credit note shows what is left to do about the invoice that it cancels.
+  const billed = useInvoice(invoice.cancels?.id ?? invoiceId).invoice ?? invoice;
+  const refund = refundDueOf(billed);
 
   return (
     <Screen
       title={invoice.number}
       subtitle={t(`invoices.kinds.${invoice.kind}`)}
+      actions={invoice.kind !== 'credit' && <InvoiceBadge invoice={invoice} />}
       footer={
         isOwed && (
-          <Button icon="cash-plus" label={t('invoices.payment.record')} onPress={() => setPaying(true)} />
+          <Button
+            variant={awaitsSending ? 'secondary' : 'primary'}
+            icon="cash-plus"
+            label={t('invoices.payment.record')}
+            onPress={() => setPaying(true)}
+          />
         )
       }
     >
-      {stateOn(invoice, today) === 'overdue' && (
+      {isOverdue && (
         <Banner
           tone="warning"
           title={t('invoices.late', { count: daysBetween(invoice.dueDate, today) })}
@@ -98,7 +111,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }) {
         {!invoice.cancelledBy && (
           <Button
             grow
-            variant="secondary"
+            variant={awaitsSending ? 'primary' : 'secondary'}
             icon="send-outline"
             label={t('common.send')}
             onPress={() => navigation.navigate('SendInvoice', { invoiceId })}
@@ -106,7 +119,8 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }) {
         )}
       </Stack>
       {isOwed && <CoolingOffNotice invoice={invoice} />}
-      <PaymentList invoice={invoice} />
+      <PaymentList invoice={billed} />
+      {billed.cancelledBy && <InvoiceAgainButton cancelled={billed} />}
       <InvoiceTotals invoice={invoice} />
       <InvoiceLinks invoice={invoice} />
       {isLive(invoice) && <CreditButton invoice={invoice} />}

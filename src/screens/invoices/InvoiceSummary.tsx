@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { parisDay } from '../../../core/calendar/days';
 import { depositDeduction } from '../../../core/documents/invoice/document';
 import { grandTotal, totalRows } from '../../../core/documents/amounts';
-import { isLive } from '../../../core/invoices/balance';
+import { booked, isLive } from '../../../core/invoices/balance';
 import type { Invoice } from '../../../core/records/invoice';
 import { Card } from '../../components/Card';
 import { ChalkLine } from '../../components/ChalkLine';
@@ -12,11 +12,10 @@ import { Text } from '../../components/Text';
 import { TotalRow } from '../../components/TotalsBlock';
 import { useFormat } from '../../i18n/useFormat';
 import { BalanceStrip } from './BalanceStrip';
-import { InvoiceBadge } from './InvoiceBadge';
 
 export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const { longDay } = useFormat();
+  const { longDay, money } = useFormat();
   const { recipient, title, sentAt, lastReminderAt } = invoice;
   const dates = [
     ['issued', invoice.issueDate],
@@ -26,14 +25,18 @@ export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
   ] as const;
   return (
     <Card>
-      <Stack row align="flex-start">
-        <Stack grow gap="none">
-          <Text variant="heading">{recipient?.name ?? invoice.number}</Text>
-          {!!title && <Text color="muted">{title}</Text>}
-        </Stack>
-        <InvoiceBadge invoice={invoice} />
+      <Stack gap="none">
+        <Text variant="heading">{recipient?.name ?? invoice.number}</Text>
+        {!!recipient?.company && <Text variant="label">{recipient.company}</Text>}
+        {!!title && <Text color="muted">{title}</Text>}
       </Stack>
-      {isLive(invoice) && <BalanceStrip invoice={invoice} />}
+      {isLive(invoice) ? (
+        <BalanceStrip invoice={invoice} />
+      ) : (
+        <Text variant="figureMedium" color="muted">
+          {money(booked(invoice, invoice.totals.ttc))}
+        </Text>
+      )}
       <Stack gap="xs">
         {dates.map(
           ([name, day]) =>

@@ -3,22 +3,27 @@ import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_DAYS_TO_PAY } from '../../../core/api/invoices';
+import { dueDateOf, payableFromOf } from '../../../core/invoices/issue';
 import type { Cents } from '../../../core/money/amounts';
 import { Button } from '../../components/Button';
-import { ChoiceChips } from '../../components/ChoiceChips';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { Segmented } from '../../components/Segmented';
 import { Sheet } from '../../components/Sheet';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TotalRow } from '../../components/TotalsBlock';
+import { useToday } from '../../components/useToday';
+import type { QuoteFile } from '../../data/issuedQuotes';
 import { useKeptForm, useKeptState } from '../../data/keptInput';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { MissingDetails } from './MissingDetails';
 
 const USUAL_TERMS = [0, 8, 30, 45, 60];
 
 interface IssueSheetProps<Typed extends FieldValues, Terms> {
-  quoteId: string;
   kind: 'final' | 'deposit';
+  file: QuoteFile;
   amount: Cents;
   form: UseFormReturn<Typed, unknown, Terms>;
   issue: (terms: Terms & { daysToPay: number }) => Promise<{ invoiceId: string }>;
@@ -28,8 +33,8 @@ interface IssueSheetProps<Typed extends FieldValues, Terms> {
 
 /** The last look before an invoice takes its number. */
 export function IssueSheet<Typed extends FieldValues, Terms>({
-  quoteId,
   kind,
+  file,
   amount,
   form,
   issue,
@@ -37,11 +42,13 @@ export function IssueSheet<Typed extends FieldValues, Terms>({
   children,
 }: IssueSheetProps<Typed, Terms>) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, longDay } = useFormat();
   const navigation = useAppNavigation();
-  const key = `invoice/${kind}/${quoteId}`;
+  const key = `invoice/${kind}/${file.quote.id}`;
   const forget = useKeptForm({ key }, form);
   const [daysToPay, setDaysToPay] = useKeptState({ key: `${key}/days` }, DEFAULT_DAYS_TO_PAY[kind]);
+  const today = useToday();
+  const dueDate = dueDateOf(today, daysToPay, file.acceptance && payableFromOf(file.acceptance));
 
   function close() {
     forget();
@@ -53,7 +60,7 @@ export function IssueSheet<Typed extends FieldValues, Terms>({
     mutationFn: (terms: Terms) => issue({ ...terms, daysToPay }),
     onSuccess({ invoiceId }) {
       close();
-      navigation.navigate('Invoice', { invoiceId });
+      navigation.push('Invoice', { invoiceId });
     },
   });
   const submit = form.handleSubmit((terms) => issuing.mutate(terms));
@@ -66,20 +73,28 @@ export function IssueSheet<Typed extends FieldValues, Terms>({
     </>
   );
   return (
-    <Sheet title={t(`invoices.kinds.${kind}`)} onClose={close} footer={footer}>
+    <Sheet
+      title={t(`invoices.kinds.${kind}`)}
+      subtitle={t('invoices.issue.forGood')}
+      onClose={close}
+      footer={footer}
+    >
+      <MissingDetails file={file} />
       {children}
-      <ChoiceChips
-        label={t('invoices.issue.terms')}
-        options={USUAL_TERMS.map((value) => ({
-          value,
-          label: value === 0 ? t('invoices.issue.onReceipt') : t('invoices.issue.days', { days: value }),
-        }))}
-        value={daysToPay}
-        onChange={setDaysToPay}
-      />
-      <Text variant="small" color="muted">
-        {t('invoices.issue.forGood')}
-      </Text>
+      <Stack gap="sm">
+        <Text variant="label">{t('invoices.issue.terms')}</Text>
+        <Segmented
+          label={t('invoices.issue.terms')}
+          options={USUAL_TERMS.map((value) => ({ value, label: String(value) }))}
+          value={daysToPay}
+          onChange={setDaysToPay}
+        />
+        <Text variant="small" color="muted">
+          {dueDate === today
+            ? t('invoices.issue.onReceipt')
+            : t('invoices.issue.due', { day: longDay(dueDate) })}
+        </Text>
+      </Stack>
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { reversePayment } from '../../../core/api/invoices';
 import { joined } from '../../../core/documents/heading';
 import type { Invoice, Payment, PaymentMethod } from '../../../core/records/invoice';
+import { Button } from '../../components/Button';
 import { confirm } from '../../components/dialogs';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -36,6 +37,15 @@ export function PaymentList({ invoice }: { invoice: Invoice }) {
     if (isSure) reversing.mutate({ paymentId: id }, { onError: toast.error });
   }
 
+  function reverseButton(payment: Payment) {
+    const press = { disabled: reversing.isPending, onPress: () => void reverse(payment) };
+    return reason === 'refund' ? (
+      <Button {...press} compact variant="tonal" label={t('invoices.reverse.refunded')} />
+    ) : (
+      <IconButton {...press} icon="undo-variant" color="muted" label={t('invoices.reverse.mistake.action')} />
+    );
+  }
+
   if (payments.length === 0) return null;
   return (
     <Section title={t('invoices.payment.list')}>
@@ -52,17 +62,7 @@ export function PaymentList({ invoice }: { invoice: Invoice }) {
                 t(payment.reverses ? 'invoices.reverse.entry' : `invoices.methods.${payment.method}`),
                 day(payment.date),
               )}
-              trailing={
-                stands && (
-                  <IconButton
-                    icon="undo-variant"
-                    color="muted"
-                    label={t(`invoices.reverse.${reason}.action`)}
-                    disabled={reversing.isPending}
-                    onPress={() => void reverse(payment)}
-                  />
-                )
-              }
+              trailing={stands && reverseButton(payment)}
             />
           );
         })}

@@ -8,10 +8,12 @@ import { outstandingOf } from '../../../core/invoices/balance';
 import { PAYMENT_METHODS, type Invoice } from '../../../core/records/invoice';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ChoiceChips } from '../../components/ChoiceChips';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FormDate, FormMoney } from '../../components/fields/FormFields';
+import { Segmented } from '../../components/Segmented';
 import { Sheet } from '../../components/Sheet';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useToday } from '../../components/useToday';
 import { useCall } from '../../data/calls';
@@ -84,12 +86,15 @@ export function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose: 
       </Card>
       <CoolingOffNotice invoice={invoice} />
       <FormMoney control={control} name="amount" label={t('invoices.payment.amount')} />
-      <ChoiceChips
-        label={t('invoices.payment.method')}
-        options={PAYMENT_METHODS.map((value) => ({ value, label: t(`invoices.methods.${value}`) }))}
-        value={method}
-        onChange={setMethod}
-      />
+      <Stack gap="sm">
+        <Text variant="label">{t('invoices.payment.method')}</Text>
+        <Segmented
+          label={t('invoices.payment.method')}
+          options={PAYMENT_METHODS.map((value) => ({ value, label: t(`invoices.methods.${value}`) }))}
+          value={method}
+          onChange={setMethod}
+        />
+      </Stack>
       <FormDate control={control} name="date" label={t('invoices.payment.date')} />
     </Sheet>
   );
