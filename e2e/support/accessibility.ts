@@ -5,11 +5,13 @@ const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** One line for each element that breaks a WCAG 2.2 AA rule. */
 export async function accessibilityFaults(page: Page): Promise<string[]> {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(
     (runOnly) =>
       (window as unknown as { axe: typeof axe }).axe.run({
         runOnly,
+        // It measures what the floating bar leaves in view of a row. `layoutFaults` measures the row.
+        rules: { 'target-size': { enabled: false } },
         resultTypes: ['violations'],
         iframes: false,
       }),

@@ -1,0 +1,50 @@
+import { expect, type Locator } from '@playwright/test';
+import type { Locale } from '../../core/text/locale';
+import { i18n } from '../../src/i18n';
+import type { TabParams } from '../../src/navigation/routes';
+import type { App } from '../support/app';
+import { button, tab } from '../support/locators';
+
+type Name = string | RegExp;
+
+/** Moves through the app in either language, and calls `inspect` at each stop once it has loaded. */
+export function guideThrough(app: App, locale: Locale, inspect: (stop: string) => Promise<void>) {
+  const { page } = app;
+  const t = i18n.getFixedT(locale);
+  const heading = (name: Name) => page.getByRole('heading', { name, exact: true }).last();
+  const dialogs = page.locator('[aria-modal=true]');
+
+  const press = (target: Name | Locator) =>
+    (typeof target === 'string' || target instanceof RegExp ? button(page, target).last() : target).click();
+
+  async function stopAt(stop: Name, landmark = heading(stop)) {
+    await expect(landmark).toBeVisible({ timeout: 60_000 });
+    await expect(page.getByLabel(t('common.loading')).filter({ visible: true })).toHaveCount(0);
+    await inspect(String(stop));
+  }
+
+  /** Opens a screen, sheet or dialog, does `inside` there, and comes back. */
+  async function enter(opener: Name | Locator, inside: () => Promise<unknown>) {
+    const before = await dialogs.count();
+    await press(opener);
+    await inside();
+    await ((await dialogs.count()) > before ? page.keyboard.press('Escape') : press(t('common.back')));
+    await expect(dialogs).toHaveCount(before);
+  }
+
+  return {
+    app,
+    page,
+    t,
+    press,
+    stopAt,
+    enter,
+    /** A row or card, by a part of what it says. */
+    row: (name: Name) => page.getByRole('button', { name }).first(),
+    openTab: (name: keyof TabParams) => tab(page, t(`common.tabs.${name}`)).click(),
+    visit: (opener: Name | Locator, title: Name, inside?: () => Promise<unknown>) =>
+      enter(opener, () => stopAt(title).then(inside)),
+  };
+}
+
+export type Guide = ReturnType<typeof guideThrough>;
