@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { LIMITS } from '../core/limits';
-import { sampleQuote, sampleSubscription } from '../dev/accounts/samples';
+import { sampleClient, sampleQuote, sampleSubscription } from '../dev/accounts/samples';
+import { perform, seeTyped } from './faults/steps';
 import { button, field } from './support/locators';
 import { expect, test } from './support/test';
 
@@ -33,6 +34,34 @@ test('two phones edit one draft, and both versions survive', async ({
   await button(page, 'A quote was edited on two devices').click();
   await button(page, 'My version').click();
   await expect(field(page, 'Title')).toHaveValue('From the cellar');
+});
+
+test('a form that stays open does not undo what another phone changed meanwhile', async ({ start, page }) => {
+  const client = sampleClient();
+  const app = await start({ records: { clients: [client] } });
+  await perform(page, ['Clients', /^Claire Fontaine/, 'Edit client', { Notes: 'Door code 4521' }]);
+  await app.add({ clients: [{ ...client, name: 'Claire Moreau' }] });
+  await expect(page.getByText('Claire Moreau').first()).toBeAttached();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => app.account.list('clients'))
+    .toMatchObject([{ name: 'Claire Moreau', notes: 'Door code 4521' }]);
+});
+
+test('input that came back after a restart is guarded, and gone once discarded', async ({ start, page }) => {
+  await start();
+  const typed = { Name: 'Nadia' };
+  await perform(page, ['Clients', 'New client', typed]);
+  await page.reload();
+  await perform(page, [
+    'Clients',
+    'New client',
+    seeTyped(typed),
+    'Back',
+    'Discard',
+    'New client',
+    seeTyped({ Name: '' }),
+  ]);
 });
 
 test('an edit of a quote that was signed meanwhile is kept as a new draft', async ({ start, page }) => {

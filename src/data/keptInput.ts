@@ -1,6 +1,6 @@
-import equal from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { changedFields } from '../../core/records/changes';
 import { useEngine } from './context';
 import type { Slot } from './sync/keptInput';
 
@@ -16,10 +16,8 @@ export function useKeptForm<Values extends FieldValues, Output>(
   const { kept } = useEngine();
 
   const keep = useEffectEvent((values: Values) => {
-    const changes = Object.entries(values).filter(
-      ([field, value]) => !equal(value, formState.defaultValues?.[field]),
-    );
-    if (changes.length > 0) kept.set(slot, Object.fromEntries(changes));
+    const changes = changedFields(formState.defaultValues ?? {}, values);
+    if (Object.keys(changes).length > 0) kept.set(slot, changes);
     else kept.forget(slot);
   });
 

@@ -1,6 +1,7 @@
 import equal from 'fast-deep-equal';
 import { isLocked } from '../../../core/quotes/states';
 import { BLANK_BUSINESS } from '../../../core/records/business';
+import { changedFields } from '../../../core/records/changes';
 import type { CollectionName } from '../../../core/records/collections';
 import { quoteContentSchema, type Quote, type QuoteContent } from '../../../core/records/quote';
 import type { AnyRecord, Version } from '../../services/platform/types';
@@ -70,7 +71,6 @@ export function resolve({ collection, base, record: mine }: Edit, theirs: AnyRec
   const quote = asQuote(collection, mine);
   if (quote) return { action: 'keepBoth', quote };
   // A phone that has no profile yet starts from the blank one, whose empty fields are not the user's changes.
-  const before: Record<string, unknown> = base.record ?? (collection === 'business' ? BLANK_BUSINESS : {});
-  const myChanges = Object.entries(mine).filter(([field, value]) => !equal(value, before[field]));
-  return { action: 'send', record: { ...theirs, ...Object.fromEntries(myChanges) } };
+  const before = base.record ?? (collection === 'business' ? BLANK_BUSINESS : {});
+  return { action: 'send', record: { ...theirs, ...changedFields(before, mine) } as AnyRecord };
 }

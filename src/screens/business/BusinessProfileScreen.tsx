@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Business } from '../../../core/records/business';
+import { changedFields } from '../../../core/records/changes';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -21,12 +23,13 @@ type Props = ScreenProps<'BusinessProfile'>;
 function ProfileEditor({ business, route, navigation }: Props & { business: Business }) {
   const { t } = useTranslation();
   const { update } = useBusinessActions();
+  const [opened] = useState(business);
   const then = route.params?.then;
   const { control, handleSubmit, formState, forget } = useProfileForm(business, { mustBeComplete: !!then });
   const leave = useDiscardGuard(formState.isDirty, { onLeave: forget });
 
   const save = handleSubmit(async (profile) => {
-    await update(profile);
+    await update(changedFields(opened, profile));
     if (then) return leave(() => navigation.replace(then.screen, { quoteId: then.quoteId }));
     toast.success(t('common.saved'));
     leave();

@@ -15,8 +15,11 @@ import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useBusiness } from '../../data/business';
 import { useCatalogActions, useCatalogItems } from '../../data/catalogItems';
 import { newId } from '../../data/ids';
+import { useKeptState } from '../../data/keptInput';
 import { useFormat } from '../../i18n/useFormat';
 import { StarterRow, type TickedPrice } from './StarterRow';
+
+const NONE_TICKED: Record<string, TickedPrice> = {};
 
 export function CatalogueStarterScreen() {
   const { t } = useTranslation();
@@ -34,10 +37,10 @@ export function CatalogueStarterScreen() {
   }, [items, locale]);
 
   const [chosenTrade, setChosenTrade] = useState(trades[0]?.trade);
-  const [prices, setPrices] = useState<Record<string, TickedPrice>>({});
+  const [prices, setPrices] = useKeptState({ key: 'catalogueStarter' }, NONE_TICKED);
   const priceOf = (job: PriceListItem) => prices[job.priceBookKey];
   const ticked = trades.flatMap((list) => list.items).filter((job) => priceOf(job) !== undefined);
-  const leave = useDiscardGuard(ticked.length > 0);
+  const leave = useDiscardGuard(ticked.length > 0, { onLeave: () => setPrices(NONE_TICKED) });
 
   const jobs = trades.find(({ trade }) => trade === chosenTrade)?.items ?? [];
   const allTicked = jobs.every((job) => ticked.includes(job));

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { changedFields } from '../../../core/records/changes';
 import type { Client } from '../../../core/records/client';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,6 +19,7 @@ function ClientForm({ client }: { client: Client | null }) {
   const { t } = useTranslation();
   const actions = useClientActions();
   const promptUpgrade = useUpgradePrompt();
+  const [opened] = useState(client ?? {});
   const form = useClientForm(client);
   const { control, handleSubmit, formState } = form;
   const forget = useKeptForm({ key: `client/${client?.id ?? 'new'}` }, form);
@@ -24,7 +27,7 @@ function ClientForm({ client }: { client: Client | null }) {
 
   const save = handleSubmit(async (details) => {
     try {
-      if (client) actions.save({ ...client, ...details });
+      if (client) actions.save({ ...client, ...changedFields(opened, details) });
       else await actions.create(details);
       toast.success(t('clients.saved'));
       leave();

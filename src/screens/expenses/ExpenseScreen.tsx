@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { expenseForm, type ExpenseFields } from '../../../core/expenses/form';
+import { changedFields } from '../../../core/records/changes';
 import type { Expense } from '../../../core/records/expense';
 import { Button } from '../../components/Button';
 import { ask, confirmDiscard } from '../../components/dialogs';
@@ -38,6 +39,7 @@ function ExpenseEditor({ saved, captured }: { saved: Expense | null; captured: s
   const media = useMedia();
   const actions = useExpenseActions();
   const { expenses } = useExpenses();
+  const [opened] = useState(saved ?? {});
   const [id] = useState(() => saved?.id ?? newId());
   const [receiptKey, setReceiptKey] = useState(saved ? saved.receiptKey : captured);
   const unsavedReceipt = receiptKey === saved?.receiptKey ? null : receiptKey;
@@ -79,7 +81,8 @@ function ExpenseEditor({ saved, captured }: { saved: Expense | null; captured: s
   }
 
   function save(fields: ExpenseFields) {
-    actions.save({ ...fields, id, receiptKey }, saved);
+    const typed = { ...fields, id, receiptKey };
+    actions.save(saved ? { ...saved, ...changedFields(opened, typed) } : typed, saved);
     toast.success(t('expenses.saved'));
     leave();
   }
