@@ -10,8 +10,20 @@ export const PHONE = {
 
 export const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
 
+const DISABLED_FEATURES = [
+  // The address bar's pop-ups take a second of processor time in each new window.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'PreloadTopChromeWebUI'],
+  // This list replaces Playwright's own, from which these come.
+  ...['AimEnabled', 'DestroyProfileOnBrowserClose', 'MediaRouter', 'NetworkTimeServiceQuerying'],
+  ...['OptimizationHints', 'PaintHolding', 'PreconnectToSearch'],
+];
+
 export const launchOptions = (): LaunchOptions => ({
   executablePath: findChromium(),
-  // No other name resolves, which proves that the app needs no outside network.
-  args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+  args: [
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    '--disable-quic',
+    // No other name resolves, which proves that the app needs no outside network.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
 });
