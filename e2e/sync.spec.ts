@@ -93,6 +93,7 @@ test('an edit that a lapsed plan refused is seen from the Paywall, and leaves at
   await app.setSwitches({ airplaneMode: false });
 
   await expect(button(page, 'Subscribe to Pro')).toBeVisible();
+  await expect(button(page, 'Back')).toBeHidden();
   await button(page, '1 change was refused').click();
   await expect(page.getByText('On the last day')).toBeVisible();
   await expect(page.getByText('leaves as soon as you subscribe again')).toBeVisible();

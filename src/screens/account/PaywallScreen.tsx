@@ -30,6 +30,7 @@ export function PaywallScreen() {
   return (
     <Screen
       title={<Wordmark />}
+      onBack={null}
       actions={<SignOutButton />}
       footer={<PurchaseFooter plan={plan} move="subscribe" />}
     >

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { hasEnoughInk } from '../../../core/documents/signature';
 import type { MediaFile } from '../../../core/records/media';
 import { Button } from '../../components/Button';
@@ -56,7 +56,7 @@ export function SignatureField({ pngBase64, onChange, onDrawingChange, error }: 
           <Image
             source={{ uri: `data:image/png;base64,${pngBase64}` }}
             resizeMode="contain"
-            style={StyleSheet.absoluteFill}
+            style={styles.restored}
           />
         ) : (
           <SignaturePad
@@ -92,6 +92,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.paper,
   },
+  restored: { flex: 1, margin: space.xxl },
   wrong: { borderColor: colors.danger },
   baseline: {
     position: 'absolute',
