@@ -1,4 +1,3 @@
-import eas from '../../eas.json';
 import { installedTool, type Command } from './processes';
 
 export const expoCommand = (name: string, args: string[], cwd: string, env?: Command['env']): Command => ({
@@ -7,13 +6,10 @@ export const expoCommand = (name: string, args: string[], cwd: string, env?: Com
   args: [...args, '--max-workers', '2'],
   cwd,
   env: {
-    // Exports are shaken exactly as the stores' builds are.
-    ...eas.build.base.env,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
     EXPO_NO_TYPESCRIPT_SETUP: '1',
-    ...process.env,
     ...env,
   },
 });

@@ -14,7 +14,7 @@ export interface Command {
   program: string;
   args: string[];
   cwd?: string;
-  env?: Record<string, string | undefined>;
+  env?: Record<string, string>;
 }
 
 export const installedTool = (name: string): string => inProject('node_modules/.bin', name);

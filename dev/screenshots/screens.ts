@@ -40,6 +40,6 @@ export async function captureRecords(account: DevAccount): Promise<Buffer[]> {
   await tab(page, 'More').click();
   await button(page, /^Activity/).click();
   await radio(page, 'Quarter').click();
-  await button(page, /^Previous/).click();
+  await button(page, 'Earlier period').click();
   return [quotes, await capture(page, 'light'), expenses];
 }

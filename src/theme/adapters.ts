@@ -1,11 +1,12 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin bundles the whole library for a name that it does not know, such as a type or MD3DarkTheme.
+import { DefaultTheme as base } from 'react-native-paper';
 import type { Theme } from '.';
 
-export function paperTheme({ dark, colors }: Theme, reducedMotion: boolean): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
+export function paperTheme({ dark, colors }: Theme, reducedMotion: boolean): typeof base {
   return {
     ...base,
+    dark,
     animation: { scale: reducedMotion ? 0 : 1 },
     colors: {
       ...base.colors,
