@@ -220,7 +220,7 @@ test('a quote unanswered for a week comes up on Home with a prepared follow-up',
   await start({ account });
 
   await button(page, /follow.up/i).click();
-  await button(page, /Bedroom repaint/).click();
+  await button(page, 'Follow up').click();
   await expect(field(page, 'Message')).toHaveValue(/Je reviens vers vous/);
   await button(page, 'Send').click();
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { SAMPLE_BUSINESS, sampleClient } from '../dev/accounts/samples';
 import { inbox } from '../dev/inbox/client';
-import { button, field, shown } from './support/locators';
+import { button, field, shown, tab } from './support/locators';
 import { expect, test } from './support/test';
 
 async function holdAndSay(page: Page, words: string) {
@@ -49,6 +49,23 @@ test('a client who was only named joins the directory, with the email that the q
   await button(page, 'Send again').click();
   await expect(field(page, 'Recipient’s email')).toHaveValue(email);
   await expect(field(page, 'Subject')).toHaveValue(/^Your quote –/);
+});
+
+test('a quote dictated from a client’s page is addressed to them', async ({ start, page }) => {
+  const clients = [sampleClient(), sampleClient({ name: 'Paul Porte' })];
+  const scriptedSpeech = 'repaint 20 square metres of walls';
+  const app = await start({ records: { clients }, switches: { scriptedSpeech } });
+  for (const { name } of clients) {
+    await tab(page, 'Clients').click();
+    await button(page, new RegExp(`^${name}`)).click();
+    await button(page, 'Dictate a quote').click();
+  }
+  await holdAndSay(page, scriptedSpeech);
+  await button(page, 'Generate quote').click();
+
+  await expect
+    .poll(() => app.account.list('quotes'))
+    .toMatchObject([{ clientId: clients[1].id, lines: [{ qty: 20_000 }, { type: 'supply' }] }]);
 });
 
 test('without VAT, a quote is edited with no word of tax', async ({ start, page }) => {

@@ -1,6 +1,9 @@
 /** An identifier as it is stored: without the spaces, dots and dashes that people type, in capitals. */
 export const compact = (typed: string): string => typed.replace(/[\s.-]/g, '').toUpperCase();
 
+export const groupedSiret = (digits: string): string =>
+  digits.replace(/^(\d{3})(\d{3})(\d{3})/, '$1 $2 $3 ').trim();
+
 /** A French number typed in one block gets its pairs. Any other is left as it was written. */
 export const pairedPhone = (typed: string): string =>
   /^0\d{9}$/.test(typed) ? typed.replace(/\d\d(?=\d)/g, '$& ') : typed;

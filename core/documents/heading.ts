@@ -1,3 +1,4 @@
+import { groupedSiret } from '../business/identifiers';
 import type { Business } from '../records/business';
 import type { Recipient } from '../records/client';
 import type { Locale } from '../text/locale';
@@ -15,8 +16,7 @@ const unbroken = (text: string): string => text.replace(/ /g, '\u00a0');
 /** « SIRET 732 829 320 00074 », or a SIREN when there are nine digits. */
 export function registration(number: string): string {
   const digits = number.replace(/\s/g, '');
-  const grouped = digits.replace(/^(\d{3})(\d{3})(\d{3})/, '$1 $2 $3 ').trim();
-  return digits && unbroken(`${digits.length === 9 ? 'SIREN' : 'SIRET'} ${grouped}`);
+  return digits && unbroken(`${digits.length === 9 ? 'SIREN' : 'SIRET'} ${groupedSiret(digits)}`);
 }
 
 const identifiers = ({ registrationNo, vatNo }: Business | Recipient, locale: Locale): string =>

@@ -118,9 +118,8 @@ export const fr = {
   },
   followUps: {
     title: 'Relances',
-    due_one: '{{count}} devis attend une réponse. Touchez-le : le message est prêt.',
-    due_other: '{{count}} devis attendent une réponse. Touchez-en un : le message est prêt.',
-    open: 'Ouvrir le devis {{number}}',
+    due_one: '{{count}} devis attend une réponse. Le message de relance est prêt.',
+    due_other: '{{count}} devis attendent une réponse. Les messages de relance sont prêts.',
     emptyTitle: 'Personne à relancer',
     emptyMessage: 'Un devis apparaît ici après 7 jours sans réponse, avec un message prêt à envoyer.',
   },
@@ -162,7 +161,7 @@ export const en: typeof fr = {
     first: 'Send the quote',
     revised: 'Send the update',
     followUp: 'Follow up',
-    signed: 'Send the signed quote',
+    signed: 'Send the signed copy',
     revisedNotice:
       'This version will replace the client’s. It carries today’s date, your current details and theirs.',
   },
@@ -242,9 +241,8 @@ export const en: typeof fr = {
   },
   followUps: {
     title: 'Follow-ups',
-    due_one: '{{count}} quote is waiting for an answer. Tap it: the message is ready.',
-    due_other: '{{count}} quotes are waiting for an answer. Tap one: the message is ready.',
-    open: 'Open quote {{number}}',
+    due_one: '{{count}} quote is waiting for an answer. Its follow-up is ready to send.',
+    due_other: '{{count}} quotes are waiting for an answer. Their follow-ups are ready to send.',
     emptyTitle: 'Nobody to chase',
     emptyMessage: 'A quote appears here after 7 days without an answer, with a message ready to send.',
   },

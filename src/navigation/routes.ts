@@ -40,6 +40,7 @@ export type StackParams = {
   /** `then` is where the user was going when the profile turned out to be incomplete. */
   BusinessProfile:
     | {
+        atNotices?: boolean;
         then?: { screen: 'QuotePreview' | 'SendQuote' | 'SignQuote'; quoteId: string };
         focus?: 'vatNo' | 'iban';
       }

@@ -10,23 +10,20 @@ import { Segmented } from '../../components/Segmented';
 import { Stack } from '../../components/Stack';
 import { toast } from '../../components/toast';
 import { useBusiness, useBusinessActions } from '../../data/business';
-import { useServices } from '../../services';
 import { AccentPicker } from './AccentPicker';
 import { BrandingPreview } from './BrandingPreview';
-import { BusinessFileField, useKeepPicked } from './BusinessFileField';
+import { BusinessFileField } from './BusinessFileField';
+import { LogoField } from './LogoField';
 import { SignatureSheet } from './SignatureSheet';
 
-const LOGO = { maxPixels: 512 * 512, format: 'png', limit: 1 } as const;
 /** Leaves the templates and colours in view under the page that they change. */
 const PREVIEW_SHARE_OF_SCREEN = 0.52;
 
 export function BrandingScreen() {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { filePicker } = useServices();
   const { business } = useBusiness();
   const { update } = useBusinessActions();
-  const keepLogo = useKeepPicked('logo');
   const [isSigning, setSigning] = useState(false);
   const change = (fields: Partial<Business>) => void update(fields).catch(toast.error);
 
@@ -46,11 +43,7 @@ export function BrandingScreen() {
       </Card>
       <Section title={t('business.branding.marks')}>
         <Card>
-          <BusinessFileField
-            kind="logo"
-            fileKey={business.logoKey}
-            onChoose={() => keepLogo(filePicker.chooseImages(LOGO))}
-          />
+          <LogoField />
           <Divider />
           <BusinessFileField
             kind="signature"

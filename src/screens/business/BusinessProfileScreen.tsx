@@ -1,9 +1,12 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type LayoutChangeEvent } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { Business } from '../../../core/records/business';
 import { changedFields } from '../../../core/records/changes';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
@@ -11,9 +14,11 @@ import { toast } from '../../components/toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useBusiness, useBusinessActions } from '../../data/business';
 import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme';
 import { CoverFields } from './CoverFields';
 import { EssentialFields } from './EssentialFields';
 import { LegalFormFields } from './LegalFormFields';
+import { LogoField } from './LogoField';
 import { TermsFields } from './TermsFields';
 import { useProfileForm } from './useProfileForm';
 import { VatFields, VatNumberField } from './VatFields';
@@ -28,6 +33,13 @@ function ProfileEditor({ business, route, navigation }: Props & { business: Busi
   const { control, handleSubmit, formState, forget } = useProfileForm(business, { mustBeComplete: !!then });
   const leave = useDiscardGuard(formState.isDirty, { onLeave: forget });
 
+  const page = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasOpened = useRef(false);
+  function openHere({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (!hasOpened.current) page.current?.scrollTo({ y: layout.y - space.lg, animated: false });
+    hasOpened.current = true;
+  }
+
   const save = handleSubmit(async (profile) => {
     await update(changedFields(opened, profile));
     if (then) return leave(() => navigation.replace(then.screen, { quoteId: then.quoteId }));
@@ -38,6 +50,7 @@ function ProfileEditor({ business, route, navigation }: Props & { business: Busi
   return (
     <Screen
       title={t('business.profile')}
+      scrollRef={page}
       footer={
         <Button
           label={t(then ? 'business.saveAndContinue' : 'common.save')}
@@ -47,12 +60,17 @@ function ProfileEditor({ business, route, navigation }: Props & { business: Busi
     >
       {then && <Banner title={t('business.needed.title')} message={t('business.needed.message')} />}
       <EssentialFields control={control} />
+      <Card>
+        <LogoField />
+      </Card>
       <Section title={t('common.totals.vat')}>
         <VatFields control={control}>
           <VatNumberField control={control} />
         </VatFields>
       </Section>
-      <LegalFormFields control={control} />
+      <View onLayout={route.params?.atNotices ? openHere : undefined}>
+        <LegalFormFields control={control} />
+      </View>
       <CoverFields control={control} />
       <TermsFields control={control} />
     </Screen>

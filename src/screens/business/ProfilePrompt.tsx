@@ -18,7 +18,7 @@ export function ProfilePrompt() {
         icon="office-building-outline"
         title={t(`business.prompts.${lacking}.title`)}
         subtitle={t(`business.prompts.${lacking}.hint`)}
-        onPress={() => navigation.navigate('BusinessProfile')}
+        onPress={() => navigation.navigate('BusinessProfile', { atNotices: lacking === 'notices' })}
       />
     </RowGroup>
   );

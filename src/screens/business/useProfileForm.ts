@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
+import { groupedSiret } from '../../../core/business/identifiers';
 import {
   completeProfileFormSchema,
   profileFormSchema,
@@ -18,7 +19,11 @@ export function useProfileForm(business: Business, { mustBeComplete = false } = 
   const { email } = useSession();
   const form = useForm<ProfileForm, unknown, Profile>({
     resolver: zodResolver(mustBeComplete ? completeProfileFormSchema : profileFormSchema),
-    defaultValues: { ...business, email: business.email || (email ?? '') },
+    defaultValues: {
+      ...business,
+      registrationNo: groupedSiret(business.registrationNo),
+      email: business.email || (email ?? ''),
+    },
   });
   return { ...form, forget: useKeptForm({ key: 'profile' }, form) };
 }

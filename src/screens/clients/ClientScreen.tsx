@@ -9,20 +9,25 @@ import { MissingRecord } from '../../components/MissingRecord';
 import { Screen } from '../../components/Screen';
 import { useListProps } from '../../components/screenLayout';
 import { SectionLabel } from '../../components/Section';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useClient, useClientActions } from '../../data/clients';
+import { useJobInput } from '../../data/jobInput';
 import { useQuoteActions, useQuotes } from '../../data/quotes';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ClientInvoices } from './ClientInvoices';
 import { ContactCard } from './ContactCard';
 
+const JOB_OPENING = /^Client\s?: .*\.\n/;
+
 function ClientDetail({ client }: { client: Client }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const listProps = useListProps();
   const actions = useClientActions();
+  const job = useJobInput();
   const { create } = useQuoteActions();
   const { quotes: allQuotes } = useQuotes();
   const quotes = useMemo(
@@ -33,6 +38,13 @@ function ClientDetail({ client }: { client: Client }) {
   function startQuote() {
     const quote = create({ clientId: client.id, recipient: recipientOf(client) });
     navigation.push('Quote', { quoteId: quote.id });
+  }
+
+  function describeJob() {
+    // The engine finds the client by name. An opening left for another client gives way.
+    const opening = t('clients.jobOpening', { name: client.name });
+    job.change(({ text }) => ({ text: `${opening}\n${text.replace(JOB_OPENING, '')}` }));
+    navigation.popTo('Tabs', { screen: 'Home' });
   }
 
   async function remove() {
@@ -59,7 +71,12 @@ function ClientDetail({ client }: { client: Client }) {
           />
         </>
       }
-      footer={<Button icon="plus" label={t('clients.newQuote')} onPress={startQuote} />}
+      footer={
+        <Stack row gap="sm">
+          <Button variant="secondary" label={t('home.manualQuote')} onPress={startQuote} />
+          <Button grow icon="microphone" label={t('clients.dictateQuote')} onPress={describeJob} />
+        </Stack>
+      }
     >
       <FlatList
         {...listProps}

@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { isFollowUpDue } from '../../../core/quotes/states';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { QuoteCard } from '../../components/QuoteCard';
 import { Screen } from '../../components/Screen';
 import { useListProps } from '../../components/screenLayout';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useToday } from '../../components/useToday';
 import { useQuotes } from '../../data/quotes';
-import type { ScreenProps } from '../../navigation/routes';
+import { FollowUpCard } from './FollowUpCard';
 
-export function FollowUpsScreen({ navigation }: ScreenProps<'FollowUps'>) {
+export function FollowUpsScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const { quotes, ready } = useQuotes();
@@ -42,20 +40,7 @@ export function FollowUpsScreen({ navigation }: ScreenProps<'FollowUps'>) {
             <Skeleton />
           )
         }
-        renderItem={({ item: quote }) => (
-          <QuoteCard
-            quote={quote}
-            onPress={() => navigation.navigate('SendQuote', { quoteId: quote.id, followUp: true })}
-            accessory={
-              <IconButton
-                icon="file-eye-outline"
-                color="muted"
-                label={t('documents.followUps.open', { number: quote.number })}
-                onPress={() => navigation.push('Quote', { quoteId: quote.id })}
-              />
-            }
-          />
-        )}
+        renderItem={({ item }) => <FollowUpCard quote={item} />}
       />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useFormat } from '../../i18n/useFormat';
 import { makeStyles, radius, size, space } from '../../theme';
 import { LineSummary } from './LineSummary';
 import type { QuoteEditing } from './useQuoteEditing';
@@ -36,6 +37,7 @@ export const LineRow = memo(function LineRow({
 }: LineRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { quantity } = useFormat();
   const startDrag = useReorderableDrag();
   const named = { line: line.description };
 
@@ -61,9 +63,12 @@ export const LineRow = memo(function LineRow({
           <Pressable aria-hidden tabIndex={-1} onPressIn={pickUp} style={styles.handle}>
             <Icon name="drag-vertical" color="muted" />
           </Pressable>
-          <Text variant="strong" numberOfLines={2} style={styles.name}>
-            {line.description}
-          </Text>
+          <View style={styles.name}>
+            <Text variant="label" numberOfLines={2}>
+              {line.description}
+            </Text>
+            <Text variant="caption" color="muted">{`${quantity(line.qty)} ${line.unit}`}</Text>
+          </View>
           <IconButton
             icon="arrow-up"
             label={t('editor.lines.moveUp', named)}
@@ -94,5 +99,5 @@ const useStyles = makeStyles(({ colors }) => ({
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   summary: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xs },
   handle: { width: size.target, minHeight: size.header, alignItems: 'center', justifyContent: 'center' },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: space.sm },
 }));
