@@ -1,5 +1,7 @@
-import type { Recipient } from '../records/client';
+import { recipientOf, type Client, type Recipient } from '../records/client';
 import type { Quote } from '../records/quote';
+
+export const addressedTo = (client: Client) => ({ clientId: client.id, recipient: recipientOf(client) });
 
 /** The client whom a description named, of whom nothing else is known yet. */
 export function newlyNamedClient({ number, clientId, recipient }: Quote): Recipient | null {

@@ -220,7 +220,7 @@ export const ONLINE_ACTIONS: Record<string, Action & { call: string }> = {
   'follow a quote up': {
     call: 'followUpQuote',
     given: 'sent',
-    open: ['More', /^Follow-ups/, /Bedroom repaint/],
+    open: ['More', /^Follow-ups/, 'Follow up'],
     typed: LETTER,
     submit: [SEND],
     done: { quotes: logged('issued', 'shared', 'followedUp'), mail: ONE_MAIL },

@@ -118,7 +118,7 @@ async function more({ page, t, stopAt, visit, row, openTab }: Guide) {
   await visit(row(t('account.more.FollowUps.hint')), t('documents.followUps.title'));
   await visit(row(t('account.more.Catalogue.hint')), t('catalogue.title'), async () => {
     await visit(t('catalogue.add'), t('catalogue.new'));
-    await visit(row(t('catalogue.starter.title')), t('catalogue.starter.title'));
+    await visit(row(t('catalogue.starter.more')), t('catalogue.starter.title'));
   });
   await visit(row(t('account.more.BusinessProfile.hint')), t('business.profile'));
   await visit(row(t('account.more.Branding.hint')), t('business.branding.title'), () =>

@@ -9,9 +9,11 @@ const KEY = 'jobInput';
 export interface JobInput {
   text: string;
   photoKeys: string[];
+  /** Set when the job was started from a client's page. */
+  clientId: string | null;
 }
 
-export const NO_JOB_INPUT: JobInput = { text: '', photoKeys: [] };
+export const NO_JOB_INPUT: JobInput = { text: '', photoKeys: [], clientId: null };
 
 /** `requestId` changes with the input, so a retry after a restart finds the first attempt's draft. */
 type Stored = JobInput & { requestId: string };

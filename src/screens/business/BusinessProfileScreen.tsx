@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -29,9 +29,15 @@ function ProfileEditor({ business, route, navigation }: Props & { business: Busi
   const { t } = useTranslation();
   const { update } = useBusinessActions();
   const [opened] = useState(business);
-  const then = route.params?.then;
-  const { control, handleSubmit, formState, forget } = useProfileForm(business, { mustBeComplete: !!then });
+  const { then, focus, atNotices } = route.params ?? {};
+  const { control, handleSubmit, formState, setFocus, forget } = useProfileForm(business, {
+    mustBeComplete: !!then,
+  });
   const leave = useDiscardGuard(formState.isDirty, { onLeave: forget });
+
+  useEffect(() => {
+    if (focus) setFocus(focus);
+  }, [focus, setFocus]);
 
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   const hasOpened = useRef(false);
@@ -68,7 +74,7 @@ function ProfileEditor({ business, route, navigation }: Props & { business: Busi
           <VatNumberField control={control} />
         </VatFields>
       </Section>
-      <View onLayout={route.params?.atNotices ? openHere : undefined}>
+      <View onLayout={atNotices ? openHere : undefined}>
         <LegalFormFields control={control} />
       </View>
       <CoverFields control={control} />

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { recipientOf, type Client } from '../../../core/records/client';
+import { addressedTo } from '../../../core/quotes/recipient';
+import { type Client } from '../../../core/records/client';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { QuoteCard } from '../../components/QuoteCard';
@@ -20,8 +21,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ClientInvoices } from './ClientInvoices';
 import { ContactCard } from './ContactCard';
 
-const JOB_OPENING = /^Client\s?: .*\.\n/;
-
 function ClientDetail({ client }: { client: Client }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -36,14 +35,12 @@ function ClientDetail({ client }: { client: Client }) {
   );
 
   function startQuote() {
-    const quote = create({ clientId: client.id, recipient: recipientOf(client) });
+    const quote = create(addressedTo(client));
     navigation.push('Quote', { quoteId: quote.id });
   }
 
   function describeJob() {
-    // The engine finds the client by name. An opening left for another client gives way.
-    const opening = t('clients.jobOpening', { name: client.name });
-    job.change(({ text }) => ({ text: `${opening}\n${text.replace(JOB_OPENING, '')}` }));
+    job.change(() => ({ clientId: client.id }));
     navigation.popTo('Tabs', { screen: 'Home' });
   }
 

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { Day } from '../../../core/calendar/days';
 import { obstaclesTo, type Obstacle } from '../../../core/documents/quote/readiness';
 import { outgoingSnapshot, shownSnapshot, type QuoteSources } from '../../../core/documents/quote/snapshot';
-import { newlyNamedClient } from '../../../core/quotes/recipient';
+import { addressedTo, newlyNamedClient } from '../../../core/quotes/recipient';
 import { isLocked } from '../../../core/quotes/states';
-import { recipientOf } from '../../../core/records/client';
 import { confirm } from '../../components/dialogs';
 import { toast } from '../../components/toast';
 import { useToday } from '../../components/useToday';
@@ -35,7 +34,7 @@ export function useQuoteSteps(sources: QuoteSources) {
   async function fileNamedClient() {
     const named = newlyNamedClient(sources.quote);
     const client = named && (await clients.findOrCreate(named));
-    if (client) update(quoteId, { clientId: client.id, recipient: recipientOf(client) });
+    if (client) update(quoteId, addressedTo(client));
   }
 
   /** Resolves to whether the way is clear, after helping the user past the first obstacle. */

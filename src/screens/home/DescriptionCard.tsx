@@ -20,6 +20,7 @@ interface DescriptionCardProps {
   onChange: (text: string) => void;
   dictation: Dictation;
   readOnly: boolean;
+  header?: ReactNode;
   children?: ReactNode;
 }
 
@@ -29,6 +30,7 @@ export function DescriptionCard({
   value,
   onChange,
   dictation,
+  header,
   children,
   ...input
 }: DescriptionCardProps) {
@@ -42,6 +44,7 @@ export function DescriptionCard({
 
   return (
     <Card flush style={[styles.card, focused && styles.focused]}>
+      {header}
       {dictation.busy ? (
         <ScrollView
           ref={scroller}

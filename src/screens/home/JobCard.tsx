@@ -12,6 +12,7 @@ import { LIMITS } from '../../../core/limits';
 import { space } from '../../theme';
 import { DescriptionCard } from './DescriptionCard';
 import type { Dictation } from './dictation/useDictation';
+import { JobClient } from './JobClient';
 import { PhotoStrip } from './photos/PhotoStrip';
 import type { SitePhotos } from './photos/useSitePhotos';
 
@@ -29,7 +30,7 @@ export function JobCard({ dictation, photos, locked }: JobCardProps) {
   const { text, photoKeys, change } = useJobInput();
   const busy = locked || dictation.busy;
 
-  function discard(part: JobInput, message: string) {
+  function discard(part: Omit<JobInput, 'clientId'>, message: string) {
     change(() => ({
       text: part.text ? '' : text,
       photoKeys: photoKeys.filter((key) => !part.photoKeys.includes(key)),
@@ -52,6 +53,7 @@ export function JobCard({ dictation, photos, locked }: JobCardProps) {
       onChange={(typed) => change(() => ({ text: typed }))}
       dictation={dictation}
       readOnly={locked}
+      header={<JobClient locked={locked} />}
     >
       <PhotoStrip
         photoKeys={photoKeys}

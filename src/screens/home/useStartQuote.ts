@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { errorCodeOf } from '../../../core/api/errors';
 import { LIMITS } from '../../../core/limits';
+import { addressedTo } from '../../../core/quotes/recipient';
 import { haptics } from '../../components/haptics';
 import { toast } from '../../components/toast';
 import { useUpgradePrompt } from '../../components/useUpgradePrompt';
+import { useClient } from '../../data/clients';
 import { useGenerateQuote } from '../../data/drafting';
 import { NO_JOB_INPUT, useJobInput } from '../../data/jobInput';
 import { usePreferences } from '../../data/preferences';
@@ -19,7 +21,9 @@ export function useStartQuote() {
   const promptUpgrade = useUpgradePrompt();
   const quotes = useQuoteActions();
   const { locale } = usePreferences();
-  const { text, photoKeys, requestId, change } = useJobInput();
+  const { text, photoKeys, clientId, requestId, change } = useJobInput();
+  const { client } = useClient(clientId);
+  const addressee = client && addressedTo(client);
   const { mutate, isPending, error, variables: tried } = useGenerateQuote(requestId);
   const isUnchanged = tried?.text === text && tried.photoKeys === photoKeys;
 
@@ -27,7 +31,7 @@ export function useStartQuote() {
 
   function enterByHand() {
     const fits = text.length <= LIMITS.descriptionCharacters;
-    open(quotes.create(fits ? { transcript: text, photoKeys } : {}).id);
+    open(quotes.create({ ...addressee, ...(fits && { transcript: text, photoKeys }) }).id);
     if (fits) change(() => NO_JOB_INPUT);
   }
 
@@ -37,6 +41,7 @@ export function useStartQuote() {
       { text, photoKeys, locale },
       {
         onSuccess({ quoteId }) {
+          if (addressee) quotes.update(quoteId, addressee);
           change(() => NO_JOB_INPUT);
           openQuestions(quoteId);
           // Someone who went elsewhere while a model worked is not pulled back.
