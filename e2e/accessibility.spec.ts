@@ -17,10 +17,19 @@ test.beforeEach(({ context, consoleErrors }) =>
   watchConsole(context, ['warning'], (text) => consoleErrors.push(text)),
 );
 
+test('a small target and text that runs off the side are noticed', async ({ page }) => {
+  await page.setContent(`
+    <button style="width: 44px; height: 44px">Fit</button>
+    <button style="width: 44px; height: 43px">Low</button>
+    <div style="overflow: hidden"><p style="width: 500px">Cut</p></div>
+    <div style="overflow: auto"><p style="width: 500px">Scrolled</p></div>`);
+  expect(await layoutFaults(page)).toEqual(['“Low” is 44 × 43', '“Cut” runs off the side']);
+});
+
 for (const { theme, locale, phone } of LOOKS) {
   test.describe(`axe, 44-point targets and no overflow (${theme}, ${locale})`, () => {
     test.describe.configure({ mode: 'default' });
-    test.use({ ...phone, contextOptions: { reducedMotion: 'reduce' } });
+    test.use(phone);
 
     let account: DevAccount;
     test.beforeAll(async () => {

@@ -74,7 +74,7 @@ test('a deposit is deducted, a payment reversed, and a credit note lets the invo
   await expect(page.getByRole('heading', { name: /A-\d{4}-0001/ })).toBeVisible();
 
   await expect(shown(page, '€52.00 to refund')).toBeVisible();
-  await button(page, 'Refunded').click();
+  await button(page, 'Mark refunded').click();
   await button(page, 'Record the refund').click();
   await expect(shown(page, '€52.00 to refund')).toBeHidden();
   await button(page, 'Invoice again').click();

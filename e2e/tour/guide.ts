@@ -28,7 +28,8 @@ export function guideThrough(app: App, locale: Locale, inspect: (stop: string) =
     const before = await dialogs.count();
     await press(opener);
     await inside();
-    await ((await dialogs.count()) > before ? page.keyboard.press('Escape') : press(t('common.back')));
+    const dismiss = button(dialogs.last(), t('common.close')).or(button(dialogs.last(), t('common.cancel')));
+    await press((await dialogs.count()) > before ? dismiss : t('common.back'));
     await expect(dialogs).toHaveCount(before);
   }
 

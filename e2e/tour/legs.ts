@@ -42,7 +42,7 @@ async function drafting(guide: Guide) {
     await stopAt(t('editor.client.new'));
     await press(t('common.close'));
   });
-  await visit(row(/ × /), t('editor.line.edit'));
+  await visit(row(t('editor.badge.estimate')), t('editor.line.edit'));
   await visit(t('home.addWork.open'), t('home.addWork.title'));
   await visit(row(t('editor.terms.title')), t('editor.terms.title'));
   const photo = t('home.photos.photo', { number: 1 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { space, type Tone } from '../theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 /** The most characters of the larger figure that fit half a small phone. */
 const SHORT_FIGURE = 11;
+const LEAST_WIDTH = 150;
 
 interface FigureTileProps {
   label: string;
@@ -18,10 +19,11 @@ interface FigureTileProps {
   onPress?: () => void;
 }
 
-/** Two fit side by side in a `<Stack row>`. */
+/** Two fit side by side in a `<Stack row wrap>`. With large text each takes a line, so that no figure breaks. */
 export function FigureTile({ label, value, detail, icon, tone = 'accent', onPress }: FigureTileProps) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, { flexBasis: LEAST_WIDTH * fontScale }]}>
       {icon && (
         <Stack row justify="space-between">
           <IconDisc icon={icon} tone={tone} size={32} />
@@ -50,6 +52,6 @@ export function FigureTile({ label, value, detail, icon, tone = 'accent', onPres
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch', gap: space.sm, paddingHorizontal: space.md },
+  tile: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', gap: space.sm, paddingHorizontal: space.md },
   figure: { lineHeight: space.section },
 });

@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 interface RowProps {
   title: string;
+  /** Cuts a long title short. */
+  titleLines?: number;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -27,6 +29,7 @@ interface RowProps {
 
 export function Row({
   title,
+  titleLines,
   subtitle,
   icon,
   tone,
@@ -41,7 +44,7 @@ export function Row({
     <>
       {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
       <Stack grow gap="none">
-        <Text variant="strong" color={tone === 'danger' ? 'danger' : 'text'}>
+        <Text variant="strong" numberOfLines={titleLines} color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </Text>
         {!!subtitle && (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { cents } from '../../core/money/amounts';
 import type { Totals, VatMode } from '../../core/money/totals';
 import { useFormat } from '../i18n/useFormat';
@@ -7,13 +8,21 @@ import { ChalkLine } from './ChalkLine';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-export function TotalRow({ label, value, main }: { label: string; value: string; main?: boolean }) {
+interface TotalRowProps {
+  label: string;
+  value: string;
+  main?: boolean;
+  /** No money to come, so not green. */
+  isVoid?: boolean;
+}
+
+export function TotalRow({ label, value, main, isVoid }: TotalRowProps) {
   return (
     <Stack row wrap gap="xs" justify="space-between" role="group" aria-label={label}>
       <Text variant={main ? 'subheading' : 'body'} color={main ? 'text' : 'muted'}>
         {label}
       </Text>
-      <Text variant={main ? 'figure' : 'strong'} color={main ? 'money' : 'text'}>
+      <Text variant={main ? 'figure' : 'strong'} color={main && !isVoid ? 'money' : 'text'} style={styles.value}>
         {value}
       </Text>
     </Stack>
@@ -50,3 +59,5 @@ export function TotalsBlock({ totals, vatMode = 'standard' }: { totals: Totals; 
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ value: { marginLeft: 'auto' } });

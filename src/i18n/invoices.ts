@@ -83,7 +83,7 @@ export const fr = {
   },
   reverse: {
     entry: 'Contre-passation',
-    refunded: 'Rendu',
+    refunded: 'Marquer rendu',
     message: 'Une ligne négative est ajoutée. Les deux restent dans l’historique.',
     mistake: { title: 'Annuler ce paiement de {{amount}} ?', action: 'Annuler le paiement' },
     refund: { title: 'Avez-vous rendu {{amount}} ?', action: 'Noter le remboursement' },
@@ -91,7 +91,7 @@ export const fr = {
   refund: {
     title: '{{amount}} à rembourser',
     message:
-      'Une fois la somme rendue ou reportée sur la nouvelle facture, touchez « Rendu » à côté du paiement.',
+      'Une fois la somme rendue ou reportée sur la nouvelle facture, touchez « Marquer rendu » ci-dessous.',
   },
   credit: {
     action: 'Annuler par un avoir',
@@ -180,14 +180,14 @@ export const en: typeof fr = {
   },
   reverse: {
     entry: 'Reversal',
-    refunded: 'Refunded',
+    refunded: 'Mark refunded',
     message: 'A negative entry is added. Both stay in the history.',
     mistake: { title: 'Reverse this payment of {{amount}}?', action: 'Reverse payment' },
     refund: { title: 'Have you refunded {{amount}}?', action: 'Record the refund' },
   },
   refund: {
     title: '{{amount}} to refund',
-    message: 'Once it is paid back or carried over to the new invoice, tap “Refunded” beside the payment.',
+    message: 'Once it is paid back or carried over to the new invoice, tap “Mark refunded” below.',
   },
   credit: {
     action: 'Cancel with a credit note',

@@ -14,12 +14,13 @@ import { ALLOWANCES } from './allowances';
 
 function Limits({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <Stack row align="flex-start" gap="sm">
+    <Stack row wrap align="flex-start" gap="sm">
       {ALLOWANCES.map((allowance) => {
         const limit = PLAN_LIMITS[plan][allowance];
         return (
-          <Stack key={allowance} grow gap="none">
+          <Stack key={allowance} gap="none" style={styles.limit}>
             <Text variant="figureSmall">{Number.isFinite(limit) ? limit : t('account.plans.unlimited')}</Text>
             <Text variant="caption" color="muted">
               {t(`account.plans.limit.${allowance}`)}
@@ -57,17 +58,15 @@ export function PlanCards({ chosen, current, onChoose }: PlanCardsProps) {
               onChoose(plan);
             }}
           >
-            <Stack row gap="sm">
+            <Stack row wrap gap="sm">
               <Icon
                 name={isChosen ? 'check-circle' : 'circle-outline'}
                 color={isChosen ? 'accent' : 'outline'}
               />
-              <Stack row grow wrap gap="sm">
-                <Text variant="heading">{t(`common.plan.${plan}`)}</Text>
+                              <Text variant="heading">{t(`common.plan.${plan}`)}</Text>
                 {plan === current && <Badge label={t('account.plans.current')} tone="money" />}
-              </Stack>
               {offer && (
-                <Text variant="figureSmall">
+                <Text variant="figureSmall" style={styles.price}>
                   {offer.price}
                   <Text variant="badge" color="muted">
                     {t('account.plans.perMonth')}
@@ -86,5 +85,7 @@ export function PlanCards({ chosen, current, onChoose }: PlanCardsProps) {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { gap: space.sm, paddingVertical: space.md, borderWidth: 2, borderColor: colors.card },
+  limit: { minWidth: '31%' },
+  price: { marginLeft: 'auto' },
   chosen: { borderColor: colors.action },
 }));

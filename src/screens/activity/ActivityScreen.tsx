@@ -37,7 +37,7 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
       <PeriodPicker value={period} onChange={setPeriod} />
       {ready ? (
         <>
-          <Stack row>
+          <Stack row wrap>
             <FigureTile
               icon="chart-line"
               tone="money"
@@ -54,7 +54,7 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
               onPress={opening('quoted')}
             />
           </Stack>
-          <Stack row>
+          <Stack row wrap>
             <FigureTile
               icon="check-decagram-outline"
               label={t('activity.acceptanceRate')}

@@ -101,7 +101,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }) {
         />
       )}
       <InvoiceSummary invoice={invoice} />
-      <Stack row>
+      <Stack row align="stretch">
         <Button
           grow
           variant="secondary"

@@ -60,7 +60,7 @@ export function InvoiceTotals({ invoice }: { invoice: Invoice }) {
           <TotalRow key={label} label={label} value={money(amount)} />
         ))}
         <ChalkLine />
-        <TotalRow main label={total.label} value={money(total.amount)} />
+        <TotalRow main isVoid={!isLive(invoice)} label={total.label} value={money(total.amount)} />
       </Card>
     </Section>
   );

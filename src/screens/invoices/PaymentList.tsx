@@ -40,7 +40,7 @@ export function PaymentList({ invoice }: { invoice: Invoice }) {
   function reverseButton(payment: Payment) {
     const press = { disabled: reversing.isPending, onPress: () => void reverse(payment) };
     return reason === 'refund' ? (
-      <Button {...press} compact variant="tonal" label={t('invoices.reverse.refunded')} />
+      <Button {...press} compact variant="secondary" label={t('invoices.reverse.refunded')} />
     ) : (
       <IconButton {...press} icon="undo-variant" color="muted" label={t('invoices.reverse.mistake.action')} />
     );
