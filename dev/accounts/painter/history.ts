@@ -5,7 +5,7 @@ import { DAY_MS, parisDay } from '../../../core/calendar/days';
 import { cents, percentOf, sumCents } from '../../../core/money/amounts';
 import { mediaKey, type OwnerMediaKind } from '../../../core/records/media';
 import { answerVisit } from '../../../functions/src/public/visit';
-import { expireQuotes } from '../../../functions/src/quotes/expire';
+import { expireIfDue } from '../../../functions/src/quotes/expire';
 import { signAs } from '../../documents/signing';
 import type { DevAccount } from '../createAccount';
 import { SAMPLE_BUSINESS, sampleLine, sampleQuote, sampleSubscription } from '../samples';
@@ -58,7 +58,7 @@ const STEPS: Record<Step, (painter: DevAccount, quoteId: string, job: Job) => Pr
   },
   declined: ({ call }, quoteId) => call(declineQuote, { quoteId }),
   signed: (painter, quoteId) => signAs(painter, quoteId),
-  expired: ({ services }) => expireQuotes(services),
+  expired: ({ account, clock }, quoteId) => expireIfDue(account, quoteId, clock.now),
   depositPaid: async (painter, quoteId) =>
     pay(painter, await painter.call(invoiceDeposit, { quoteId, percent: 30 })),
   credited: async ({ call }, quoteId) => call(creditInvoice, await call(convertQuote, { quoteId })),

@@ -1,4 +1,4 @@
-import { parisDay } from '../../../core/calendar/days';
+import { parisDay, type Instant } from '../../../core/calendar/days';
 import { canMove, statusOn } from '../../../core/quotes/states';
 import { QUOTE_STATUSES } from '../../../core/records/quote';
 import type { ServerServices } from '../services';
@@ -7,6 +7,14 @@ import { forEachDocument } from '../store/forEachDocument';
 import { logged } from './history';
 
 const CAN_EXPIRE = QUOTE_STATUSES.filter((status) => canMove(status, 'expired'));
+
+export const expireIfDue = (account: Account, quoteId: string, now: Instant): Promise<void> =>
+  account.transact(async (transaction) => {
+    const quote = await transaction.get('quotes', quoteId);
+    if (quote && statusOn(quote, parisDay(now)) !== quote.status) {
+      transaction.put('quotes', logged({ ...quote, status: 'expired' }, 'expired', now));
+    }
+  });
 
 export function expireQuotes({ db, now }: Pick<ServerServices, 'db' | 'now'>): Promise<void> {
   const today = parisDay(now());
@@ -18,11 +26,6 @@ export function expireQuotes({ db, now }: Pick<ServerServices, 'db' | 'now'>): P
     .select('validUntil');
 
   return forEachDocument(overdue, ({ ref }) =>
-    new Account(db, ref.parent.parent!.id).transact(async (transaction) => {
-      const quote = await transaction.get('quotes', ref.id);
-      if (quote && statusOn(quote, today) !== quote.status) {
-        transaction.put('quotes', logged({ ...quote, status: 'expired' }, 'expired', now()));
-      }
-    }),
+    expireIfDue(new Account(db, ref.parent.parent!.id), ref.id, now()),
   );
 }
