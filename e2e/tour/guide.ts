@@ -12,25 +12,26 @@ export function guideThrough(app: App, locale: Locale, inspect: (stop: string) =
   const { page } = app;
   const t = i18n.getFixedT(locale);
   const heading = (name: Name) => page.getByRole('heading', { name, exact: true }).last();
-  const dialogs = page.locator('[aria-modal=true]');
+  const dialog = page.locator('[aria-modal=true]');
 
   const press = (target: Name | Locator) =>
     (typeof target === 'string' || target instanceof RegExp ? button(page, target).last() : target).click();
 
   async function stopAt(stop: Name, landmark = heading(stop)) {
-    await expect(landmark).toBeVisible({ timeout: 60_000 });
+    await expect(landmark).toBeVisible();
     await expect(page.getByLabel(t('common.loading')).filter({ visible: true })).toHaveCount(0);
     await inspect(String(stop));
   }
 
   /** Opens a screen, sheet or dialog, does `inside` there, and comes back. */
-  async function enter(opener: Name | Locator, inside: () => Promise<unknown>) {
-    const before = await dialogs.count();
+  async function visit(opener: Name | Locator, title: Name, inside?: () => Promise<unknown>) {
     await press(opener);
-    await inside();
-    const dismiss = button(dialogs.last(), t('common.close')).or(button(dialogs.last(), t('common.cancel')));
-    await press((await dialogs.count()) > before ? dismiss : t('common.back'));
-    await expect(dialogs).toHaveCount(before);
+    await stopAt(title);
+    const isOverlay = await dialog.isVisible();
+    await inside?.();
+    const dismiss = button(dialog, t('common.close')).or(button(dialog, t('common.cancel')));
+    await press(isOverlay ? dismiss : t('common.back'));
+    await expect(heading(title)).toBeHidden();
   }
 
   return {
@@ -39,12 +40,10 @@ export function guideThrough(app: App, locale: Locale, inspect: (stop: string) =
     t,
     press,
     stopAt,
-    enter,
+    visit,
     /** A row or card, by a part of what it says. */
     row: (name: Name) => page.getByRole('button', { name }).first(),
     openTab: (name: keyof TabParams) => tab(page, t(`common.tabs.${name}`)).click(),
-    visit: (opener: Name | Locator, title: Name, inside?: () => Promise<unknown>) =>
-      enter(opener, () => stopAt(title).then(inside)),
   };
 }
 

@@ -6,6 +6,8 @@ const PICTURE = 'dev/samples/receipt.jpg';
 const QUOTE = /^Q-\d{4}-\d{4}$/;
 const INVOICE = /^F-\d{4}-\d{4}$/;
 const DOCUMENT = /^\S+ [QF]-\d{4}-\d{4}$/;
+/** What the client reads follows the quote's language, not the app's. */
+const AS_THE_QUOTE = { lng: 'fr' };
 
 async function choosePicture({ page, press }: Guide, source: string) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(source)]);
@@ -60,8 +62,8 @@ async function quotes({ app, page, t, stopAt, visit, row, openTab }: Guide) {
       visit(t('common.share'), DOCUMENT),
     );
     await visit(t('documents.actions.sendAgain'), t('documents.send.first'));
-    await visit(t('documents.actions.sign'), t('documents.sign.title'), () =>
-      visit(t('documents.sign.read'), DOCUMENT),
+    await visit(t('documents.actions.sign'), t('documents.sign.title', AS_THE_QUOTE), () =>
+      visit(t('documents.sign.read', AS_THE_QUOTE), DOCUMENT),
     );
   });
   await visit(row('Cuisine, murs et plafond'), QUOTE, async () => {

@@ -22,7 +22,11 @@ export function TotalRow({ label, value, main, isVoid }: TotalRowProps) {
       <Text variant={main ? 'subheading' : 'body'} color={main ? 'text' : 'muted'}>
         {label}
       </Text>
-      <Text variant={main ? 'figure' : 'strong'} color={main && !isVoid ? 'money' : 'text'} style={styles.value}>
+      <Text
+        variant={main ? 'figure' : 'strong'}
+        color={main && !isVoid ? 'money' : 'text'}
+        style={styles.value}
+      >
         {value}
       </Text>
     </Stack>

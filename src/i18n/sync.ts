@@ -70,7 +70,7 @@ export const en: typeof fr = {
   deviceFull:
     'This phone can store nothing more. Free some space without closing Cordeau, or what has not been sent yet will be lost.',
   upToDate: { title: 'Everything is up to date', message: 'All your work is saved to your account.' },
-  needsYou: 'Needs you',
+  needsYou: 'Needs your attention',
   waiting: 'Waiting',
   waitingHint: 'Kept on this phone, and sent as soon as the connection allows.',
   more_one: 'And {{count}} more',

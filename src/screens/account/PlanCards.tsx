@@ -63,8 +63,8 @@ export function PlanCards({ chosen, current, onChoose }: PlanCardsProps) {
                 name={isChosen ? 'check-circle' : 'circle-outline'}
                 color={isChosen ? 'accent' : 'outline'}
               />
-                              <Text variant="heading">{t(`common.plan.${plan}`)}</Text>
-                {plan === current && <Badge label={t('account.plans.current')} tone="money" />}
+              <Text variant="heading">{t(`common.plan.${plan}`)}</Text>
+              {plan === current && <Badge label={t('account.plans.current')} tone="money" />}
               {offer && (
                 <Text variant="figureSmall" style={styles.price}>
                   {offer.price}

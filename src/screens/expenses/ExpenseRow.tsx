@@ -20,7 +20,8 @@ export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expen
 
   return (
     <Row
-      title={merchant} titleLines={2}
+      title={merchant}
+      titleLines={2}
       subtitle={[format.day(date).slice(0, 'DD/MM'.length), remark].filter(Boolean).join(' · ')}
       icon={icon}
       tone={tone}
