@@ -237,7 +237,7 @@ export const ONLINE_ACTIONS: Record<string, Action & { call: string }> = {
     call: 'convertQuote',
     given: 'signed',
     open: [...QUOTE, 'Convert to invoice'],
-    entered: { by: ['45 days'], kept: [seeChosen('45 days')] },
+    entered: { by: ['45'], kept: [seeChosen('45')] },
     submit: ['Create invoice'],
     done: { invoices: [{ number: numbered('F'), rev: 1 }] },
   },
