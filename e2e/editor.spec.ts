@@ -125,6 +125,9 @@ test('an AI draft explains its lines, learns a price, is reordered and is confir
   await expect(field(sheet, 'Price before tax')).toHaveValue('24.00');
   await button(sheet, 'Done').click();
 
+  await button(page, 'Send').click();
+  await expect(field(sheet, 'Description')).toHaveValue('Mural');
+  await button(sheet, 'Close').click();
   await button(page, /1 line needs a price/).click();
   await field(sheet, 'Price before tax').fill('90');
   await button(sheet, 'Done').click();

@@ -68,12 +68,23 @@ test('a quote dictated from a client’s page is addressed to them', async ({ st
     .toMatchObject([{ clientId: clients[1].id, lines: [{ qty: 20_000 }, { type: 'supply' }] }]);
 });
 
-test('without VAT, a quote is edited with no word of tax', async ({ start, page }) => {
-  await start({ locale: 'fr', records: { business: [{ ...SAMPLE_BUSINESS, vatMode: 'exempt' }] } });
+test('without VAT, a quote is edited with no word of tax, and a kept price holds no 0 % rate', async ({
+  start,
+  page,
+}) => {
+  const app = await start({
+    locale: 'fr',
+    records: { business: [{ ...SAMPLE_BUSINESS, vatMode: 'exempt' }] },
+  });
   await field(page, 'Description du chantier').fill('repeindre 20 m² de murs à 25 € le m²');
   await button(page, 'Générer le devis').click();
   await button(page, /^Peinture des murs.*25,00/).click();
 
   await expect(page.getByRole('dialog', { name: 'Modifier la ligne' })).toContainText('Total net');
   await expect(page.locator('body')).not.toContainText(/HT|TTC|TVA/, { useInnerText: true });
+
+  await button(page, 'Enregistrer ce prix au catalogue').click();
+  await expect
+    .poll(() => app.account.list('catalogItems'))
+    .toMatchObject([{ vatRate: SAMPLE_BUSINESS.defaultVat }]);
 });

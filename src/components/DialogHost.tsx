@@ -1,8 +1,8 @@
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
-import { Dialog } from 'react-native-paper';
-import { radius, space } from '../theme';
+import { Modal, ScrollView } from 'react-native';
+import { Modal as Dialog } from 'react-native-paper';
+import { makeStyles, radius, space } from '../theme';
 import { Button } from './Button';
 import { useDialogs } from './dialogs';
 import { IconDisc } from './IconDisc';
@@ -12,6 +12,7 @@ import { Text } from './Text';
 /** Shows what `ask` and `confirm` ask. Each sheet has its own: iOS opens a modal only from the topmost one. */
 export function DialogHost() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const id = useId();
   const question = useDialogs((state) => (state.hosts.at(-1) === id ? state.question : null));
 
@@ -31,7 +32,12 @@ export function DialogHost() {
       aria-label={title}
       onRequestClose={dismiss}
     >
-      <Dialog visible onDismiss={dismiss} style={styles.dialog}>
+      <Dialog
+        visible
+        onDismiss={dismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        contentContainerStyle={styles.dialog}
+      >
         <ScrollView contentContainerStyle={styles.content}>
           <Stack align="center" gap="sm">
             {icon && <IconDisc icon={icon} tone={tone} size={56} />}
@@ -60,7 +66,14 @@ export function DialogHost() {
   );
 }
 
-const styles = StyleSheet.create({
-  dialog: { width: '88%', maxWidth: 400, maxHeight: '90%', alignSelf: 'center', borderRadius: radius.sheet },
-  content: { paddingHorizontal: space.xl, paddingBottom: space.xl, gap: space.xl },
-});
+const useStyles = makeStyles(({ colors }) => ({
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { padding: space.xl, gap: space.xl },
+}));

@@ -93,7 +93,7 @@ export const fr = {
     action: 'Se déconnecter',
     title: 'Vous déconnecter ?',
     message: 'Il vous faudra du réseau pour vous reconnecter.',
-    unsentTitle: 'Du travail n’est pas encore envoyé',
+    unsentTitle: 'Des modifications sont en attente',
     unsent_one:
       '{{count}} modification n’existe que sur ce téléphone. Elle ne partira que si vous vous y reconnectez avec ce compte.',
     unsent_other:

@@ -7,6 +7,7 @@ export const fr = {
   confirm: 'Confirmer',
   continue: 'Continuer',
   delete: 'Supprimer',
+  dismiss: 'Fermer la fenêtre',
   done: 'Terminé',
   download: 'Télécharger',
   duplicate: 'Dupliquer',
@@ -84,7 +85,7 @@ export const fr = {
     used: {
       aiQuotes: 'Vous avez utilisé les {{limit}} devis IA du mois inclus dans la formule {{plan}}.',
       receiptScans:
-        'Vous avez utilisé les {{limit}} lectures de tickets du mois incluses dans la formule {{plan}}.',
+        'Vous avez utilisé les {{limit}} scans de tickets du mois inclus dans la formule {{plan}}.',
       clients: 'La formule {{plan}} est limitée à {{limit}} clients.',
     },
     raises: 'La formule {{plan}} porte cette limite à {{limit}}.',
@@ -103,6 +104,7 @@ export const en: typeof fr = {
   confirm: 'Confirm',
   continue: 'Continue',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
   download: 'Download',
   duplicate: 'Duplicate',

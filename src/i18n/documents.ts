@@ -35,6 +35,7 @@ export const fr = {
     revised: 'Envoyer la mise à jour',
     followUp: 'Relancer le client',
     signed: 'Envoyer le devis signé',
+    shareInstead: 'Pas d’e-mail ? Partager par message',
     revisedNotice:
       'Cette version remplacera celle du client. Elle porte la date du jour, vos coordonnées actuelles et les siennes.',
   },
@@ -138,7 +139,7 @@ export const en: typeof fr = {
     document: 'Document preview',
     layout: 'Layout',
     sheet: 'A4 page',
-    reading: 'On a phone',
+    reading: 'Reading view',
   },
   share: {
     link: 'Share the link',
@@ -162,6 +163,7 @@ export const en: typeof fr = {
     revised: 'Send the update',
     followUp: 'Follow up',
     signed: 'Send the signed copy',
+    shareInstead: 'No email? Share it by message',
     revisedNotice:
       'This version will replace the client’s. It carries today’s date, your current details and theirs.',
   },

@@ -56,10 +56,10 @@ export const fr: Record<ErrorCode, string> = {
   emailRejected: 'Cette adresse e-mail a été refusée. Vérifiez-la.',
   emailLimitReached: `Vous avez envoyé ${LIMITS.emailsPerDay} e-mails aujourd’hui. Partagez le document ou attendez demain.`,
   clientHasInvoices: 'Ce client a des factures, à conserver : il ne peut pas être supprimé.',
-  paymentTooLarge: 'Ce paiement dépasse le reste à payer.',
+  paymentTooLarge: 'Ce paiement dépasse le reste dû.',
   invoiceCancelled: 'Cette facture a été annulée par un avoir.',
   depositDeducted: 'Cet acompte est déduit de la facture finale. Annulez d’abord celle-ci.',
-  futureDate: 'Cette date n’est pas encore passée.',
+  futureDate: 'Cette date est dans le futur.',
 };
 
 export const en: typeof fr = {

@@ -82,8 +82,8 @@ export const fr = {
     date: 'Date du paiement',
   },
   reverse: {
-    entry: 'Contre-passation',
     refunded: 'Marquer rendu',
+    entry: 'Annulé ou rendu',
     message: 'Une ligne négative est ajoutée. Les deux restent dans l’historique.',
     mistake: { title: 'Annuler ce paiement de {{amount}} ?', action: 'Annuler le paiement' },
     refund: { title: 'Avez-vous rendu {{amount}} ?', action: 'Noter le remboursement' },

@@ -10,11 +10,11 @@ export const fr = {
     conflict: 'Un devis a été modifié sur deux appareils',
     deviceFull: 'Téléphone plein : libérez de l’espace',
   },
-  title: 'Travail non envoyé',
+  title: 'Modifications en attente',
   deviceFull:
     'Ce téléphone ne peut plus rien enregistrer. Libérez de l’espace sans fermer Cordeau, sinon ce qui n’est pas encore envoyé sera perdu.',
   upToDate: { title: 'Tout est à jour', message: 'Tout votre travail est enregistré sur votre compte.' },
-  needsYou: 'À régler',
+  needsYou: 'À traiter',
   waiting: 'En attente',
   waitingHint: 'Gardé sur ce téléphone, et envoyé dès que la connexion le permet.',
   more_one: 'Et {{count}} autre',

@@ -13,7 +13,9 @@ function formattersFor(locale: Locale) {
   return {
     locale,
     money: (amount: Cents) => formatMoney(amount, locale),
-    quantity: (quantity: Thousandths) => formatQuantity(quantity, locale),
+    /** "20 m²", but "4" rather than "4 each". */
+    measure: ({ qty, unit }: { qty: Thousandths; unit: string }) =>
+      formatQuantity(qty, locale) + (unit === 'each' ? '' : ` ${unit}`),
     number: (value: number) => formatNumber(value, locale),
     percent: (percent: number) => formatPercent(percent, locale),
     day: formatDay,

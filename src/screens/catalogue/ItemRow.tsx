@@ -25,8 +25,8 @@ export function ItemRow({ item, onPress }: { item: CatalogItem; onPress: (item: 
         </Text>
         <Text variant="figureSmall" color="money">
           {money(item.unitPrice)}
-          <Text variant="caption" color="muted">{` / ${item.unit}`}</Text>
         </Text>
+        <Text variant="small" color="muted">{`/ ${item.unit}`}</Text>
       </Stack>
     </Touchable>
   );

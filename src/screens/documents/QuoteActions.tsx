@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { canMove, isAwaitingAnswer, statusOn } from '../../../core/quotes/states';
 import type { Quote } from '../../../core/records/quote';
+import type { QuoteLine } from '../../../core/records/quoteLine';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
 import { useToday } from '../../components/useToday';
@@ -11,11 +12,11 @@ import { ConvertButton } from '../invoices/ConvertButton';
 import { useQuoteSteps, type Step } from './useQuoteSteps';
 
 /** The editor's footer: the preview, then the quote's next steps, the likeliest last. */
-export function QuoteActions({ quote }: { quote: Quote }) {
+export function QuoteActions({ quote, openLine }: { quote: Quote; openLine: (line: QuoteLine) => void }) {
   const { t } = useTranslation();
   const today = useToday();
   const file = useQuoteFile(quote);
-  const { goTo } = useQuoteSteps(file);
+  const { goTo } = useQuoteSteps(file, openLine);
   const status = statusOn(quote, today);
 
   const labels: Record<Step, string> = {
@@ -44,6 +45,6 @@ export function QuoteActions({ quote }: { quote: Quote }) {
 }
 
 const styles = StyleSheet.create({
-  side: { flexShrink: 1 },
-  main: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  side: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  main: { flexGrow: 4, flexShrink: 1, paddingHorizontal: space.sm },
 });

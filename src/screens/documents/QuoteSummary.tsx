@@ -16,7 +16,7 @@ const LINES_SHOWN = 20;
 
 export function QuoteSummary({ snapshot }: { snapshot: QuoteSnapshot }) {
   const { t } = useTranslation();
-  const { money, quantity, longDay } = useFormat();
+  const { money, measure, longDay } = useFormat();
   const { business, recipient, number, title, lines, totals, vatMode, validUntil } = snapshot;
   const asPrinted = LINE_TYPES.flatMap((type) => lines.filter((line) => line.type === type));
   return (
@@ -38,7 +38,7 @@ export function QuoteSummary({ snapshot }: { snapshot: QuoteSnapshot }) {
           <Stack grow gap="none">
             <Text>{line.description}</Text>
             <Text variant="caption" color="muted">
-              {`${quantity(line.qty)} ${line.unit} × ${money(line.unitPrice)}`}
+              {`${measure(line)} × ${money(line.unitPrice)}`}
             </Text>
           </Stack>
           <Text variant="strong">{money(lineTotal(line))}</Text>

@@ -8,6 +8,7 @@ import { outgoingSnapshot } from '../../../core/documents/quote/snapshot';
 import { lastEmailedTo } from '../../../core/quotes/recipient';
 import { isLocked } from '../../../core/quotes/states';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { useToday } from '../../components/useToday';
 import { useQuoteCall, type QuoteFile } from '../../data/issuedQuotes';
 import type { ScreenProps } from '../../navigation/routes';
@@ -42,18 +43,33 @@ function QuoteLetter({ file, followUp }: { file: QuoteFile; followUp: boolean })
   });
 
   const lastEmailed = snapshot === issued?.snapshot ? lastEmailedTo(quote) : undefined;
+  const prepared = quoteLetter(snapshot, occasion, file.client?.email || lastEmailed);
+  const share = () => navigation.dispatch(StackActions.popTo('QuotePreview', { quoteId: quote.id }));
 
   return (
     <LetterScreen
       title={t(`documents.send.${occasion}`)}
       model={quoteDocument(snapshot, {})}
-      prepared={quoteLetter(snapshot, occasion, file.client?.email || lastEmailed)}
+      prepared={prepared}
       client={file.client}
       send={useQuoteCall(ENDPOINTS[occasion], file)}
       onSent={
         followUp ? undefined : () => navigation.dispatch(StackActions.popTo('Quote', { quoteId: quote.id }))
       }
-      notice={occasion === 'revised' && <Banner message={t('documents.send.revisedNotice')} />}
+      notice={
+        <>
+          {occasion === 'revised' && <Banner message={t('documents.send.revisedNotice')} />}
+          {prepared.to === '' && (
+            <Button
+              compact
+              variant="tonal"
+              icon="share-variant-outline"
+              label={t('documents.send.shareInstead')}
+              onPress={share}
+            />
+          )}
+        </>
+      }
     />
   );
 }

@@ -4,6 +4,7 @@ import { obstaclesTo, type Obstacle } from '../../../core/documents/quote/readin
 import { outgoingSnapshot, shownSnapshot, type QuoteSources } from '../../../core/documents/quote/snapshot';
 import { addressedTo, newlyNamedClient } from '../../../core/quotes/recipient';
 import { isLocked } from '../../../core/quotes/states';
+import type { QuoteLine } from '../../../core/records/quoteLine';
 import { confirm } from '../../components/dialogs';
 import { toast } from '../../components/toast';
 import { useToday } from '../../components/useToday';
@@ -22,7 +23,8 @@ export function obstacleBefore(step: Step, sources: QuoteSources, today: Day): O
   );
 }
 
-export function useQuoteSteps(sources: QuoteSources) {
+/** With `openLine`, a line that lacks its price is opened rather than pointed out. */
+export function useQuoteSteps(sources: QuoteSources, openLine?: (line: QuoteLine) => void) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
@@ -52,8 +54,10 @@ export function useQuoteSteps(sources: QuoteSources) {
       if (reviewed) update(quoteId, { reviewed });
       return reviewed;
     }
+    const unpriced = sources.quote.lines.find(({ priceOrigin }) => priceOrigin === 'needed');
     if (obstacle === 'profileIncomplete')
       navigation.navigate('BusinessProfile', { then: { screen: step, quoteId } });
+    else if (obstacle === 'priceNeeded' && unpriced && openLine) openLine(unpriced);
     else if (obstacle) toast.error(t(`errors.${obstacle}`));
     return !obstacle;
   }

@@ -5,6 +5,7 @@ import type { QuoteLine } from '../../../core/records/quoteLine';
 import { Button } from '../../components/Button';
 import { haptics } from '../../components/haptics';
 import { Stack } from '../../components/Stack';
+import { useBusiness } from '../../data/business';
 import { useCatalogActions } from '../../data/catalogItems';
 import { newId } from '../../data/ids';
 import { useFormat } from '../../i18n/useFormat';
@@ -20,6 +21,7 @@ interface CataloguePriceActionsProps {
 export function CataloguePriceActions({ line, items, onChange, onError }: CataloguePriceActionsProps) {
   const { t } = useTranslation();
   const { money } = useFormat();
+  const { business } = useBusiness();
   const catalogue = useCatalogActions();
   const counterpart = catalogueCounterpart(line, items);
   const isOwnPrice =
@@ -27,9 +29,11 @@ export function CataloguePriceActions({ line, items, onChange, onError }: Catalo
   if (counterpart ? counterpart.unitPrice === line.unitPrice : !isOwnPrice) return null;
 
   async function keepPrice() {
+    // A 0 % kept from the days without VAT would go on applying once VAT is charged.
+    const vatRate = business.vatMode === 'exempt' ? business.defaultVat : line.vatRate;
     const item = counterpart
       ? { ...counterpart, unitPrice: line.unitPrice }
-      : catalogueItemFrom(line, newId());
+      : { ...catalogueItemFrom(line, newId()), vatRate };
     await catalogue.save([item]);
     haptics.success();
     onChange(pricedFromCatalogue(line, item));

@@ -37,7 +37,7 @@ export const LineRow = memo(function LineRow({
 }: LineRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { quantity } = useFormat();
+  const { measure } = useFormat();
   const startDrag = useReorderableDrag();
   const named = { line: line.description };
 
@@ -67,7 +67,9 @@ export const LineRow = memo(function LineRow({
             <Text variant="label" numberOfLines={2}>
               {line.description}
             </Text>
-            <Text variant="caption" color="muted">{`${quantity(line.qty)} ${line.unit}`}</Text>
+            <Text variant="caption" color="muted">
+              {measure(line)}
+            </Text>
           </View>
           <IconButton
             icon="arrow-up"

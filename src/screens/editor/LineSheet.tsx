@@ -87,7 +87,11 @@ export function LineSheet({ quote, line: opened, vatMode, onClose }: LineSheetPr
     <Sheet
       tall
       title={t(isNew ? 'editor.line.new' : 'editor.line.edit')}
-      subtitle={t('editor.beforeTax', { amount: money(lineTotal(line)), ...vatWording(vatMode) })}
+      subtitle={
+        line.priceOrigin === 'needed'
+          ? t('editor.badge.needed')
+          : t('editor.beforeTax', { amount: money(lineTotal(line)), ...vatWording(vatMode) })
+      }
       dirty={form.unsaved}
       onClose={() => form.dismiss(onClose)}
       footer={
@@ -127,7 +131,12 @@ export function LineSheet({ quote, line: opened, vatMode, onClose }: LineSheetPr
           onPick={(item) => replace(filledFromCatalogue(line, item))}
         />
       )}
-      <Figures control={form.control} locale={quote.locale} vatMode={vatMode} />
+      <Figures
+        control={form.control}
+        locale={quote.locale}
+        vatMode={vatMode}
+        asksPrice={!isNew && opened.priceOrigin === 'needed'}
+      />
       <CataloguePriceActions line={line} items={items} onChange={replace} onError={setFailure} />
       {(line.aiGenerated || line.priceOrigin === 'catalogue') && <LineReasons line={line} />}
       <Classification control={form.control} chargesVat={vatMode === 'standard'} />
@@ -139,10 +148,12 @@ const Figures = memo(function Figures({
   control,
   locale,
   vatMode,
+  asksPrice,
 }: {
   control: Control<LineValues>;
   locale: Locale;
   vatMode: VatMode;
+  asksPrice: boolean;
 }) {
   const { t } = useTranslation();
   return (
@@ -161,6 +172,7 @@ const Figures = memo(function Figures({
           <FormMoney
             control={control}
             name="unitPrice"
+            autoFocus={asksPrice}
             label={t('catalogue.unitPrice', vatWording(vatMode))}
           />
         </Stack>

@@ -27,7 +27,7 @@ interface LineSummaryProps {
 
 export function LineSummary({ line, showsVat, flagged }: LineSummaryProps) {
   const { t } = useTranslation();
-  const { money, quantity, percent } = useFormat();
+  const { money, measure, percent } = useFormat();
   const priced = line.priceOrigin !== 'needed';
   const badge = flagged && PRICE_BADGES[line.priceOrigin];
   return (
@@ -38,7 +38,7 @@ export function LineSummary({ line, showsVat, flagged }: LineSummaryProps) {
       <Stack row gap="sm">
         <Stack row wrap grow gap="xs" style={{ columnGap: space.sm }}>
           <Text variant="small" color="muted">
-            {`${quantity(line.qty)} ${line.unit}`}
+            {measure(line)}
             {priced && ` × ${money(line.unitPrice)}`}
             {showsVat && ` · ${t('common.totals.vatAt', { rate: percent(line.vatRate) })}`}
           </Text>

@@ -106,7 +106,7 @@ const QuoteFrame = memo(function QuoteFrame({
       footer={
         <>
           <GrandTotal quote={quote} />
-          <QuoteActions quote={quote} />
+          <QuoteActions quote={quote} openLine={open.line} />
         </>
       }
     >

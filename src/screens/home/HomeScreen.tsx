@@ -27,9 +27,9 @@ export function HomeScreen() {
   const isShort = useWindowDimensions().height < SHORT_PHONE;
   const { text, change } = useJobInput();
   const dictation = useDictation(text, (spoken) => change(() => ({ text: spoken })));
-  const isRereading = useIsRereading(dictation);
   const photos = useSitePhotos();
   const { generate, generating, failure, enterByHand, startBlank } = useStartQuote();
+  const isRereading = useIsRereading(dictation, !!failure);
 
   const nextStep = failure ? (
     <ErrorNotice
