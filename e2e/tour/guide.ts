@@ -1,11 +1,17 @@
 import { expect, type Locator } from '@playwright/test';
-import type { Locale } from '../../core/text/locale';
+import { LOCALES, type Locale } from '../../core/text/locale';
 import { i18n } from '../../src/i18n';
 import type { TabParams } from '../../src/navigation/routes';
 import type { App } from '../support/app';
 import { button, tab } from '../support/locators';
 
 type Name = string | RegExp;
+
+// In any language, since the client's screens are in the quote's.
+const WAYS_OUT = LOCALES.flatMap((lng) =>
+  (['back', 'close', 'cancel'] as const).map((way) => i18n.t(`common.${way}`, { lng })),
+);
+const WAY_OUT = new RegExp(`^(${WAYS_OUT.join('|')})$`);
 
 /** Moves through the app in either language, and calls `inspect` at each stop once it has loaded. */
 export function guideThrough(app: App, locale: Locale, inspect: (stop: string) => Promise<void>) {
@@ -29,8 +35,7 @@ export function guideThrough(app: App, locale: Locale, inspect: (stop: string) =
     await stopAt(title);
     const isOverlay = await dialog.isVisible();
     await inside?.();
-    const dismiss = button(dialog, t('common.close')).or(button(dialog, t('common.cancel')));
-    await press(isOverlay ? dismiss : t('common.back'));
+    await press(button(isOverlay ? dialog : page, WAY_OUT).last());
     await expect(heading(title)).toBeHidden();
   }
 
