@@ -171,7 +171,7 @@ test('with no camera and no scan left, a refund is typed, edited, deleted and br
   await button(page, 'Delete expense').click();
   await expect(page.getByText('Empty the glovebox')).toBeVisible();
   await button(page, 'Undo').click();
-  await expect(button(page, /Cedeo/)).not.toContainText('Waiting to sync');
+  await expect(button(page, /Cedeo/)).not.toContainText('On this phone only');
   expect(await app.account.list('expenses')).toMatchObject([{ totalTtc: -3000, vat: -400 }]);
   await expect.poll(() => storedFiles(app)).toBeGreaterThan(0);
 });
@@ -190,4 +190,14 @@ test('a PDF is shown beside its fields, and a damaged one is not kept', async ({
   await choose(page, 'File', pdf);
   await expect(field(page, 'Total with tax')).toHaveValue('104.52', READING);
   await expect(page.getByRole('img', { name: 'Receipt' })).toHaveJSProperty('complete', true);
+});
+
+test('a receipt stopped by the scan limit is read after the upgrade', async ({ start, page }) => {
+  const usage = { id: monthOf(parisDay(Date.now())), aiQuotes: 0, receiptScans: 30 };
+  await start({ profile: 'atLimit', records: { usage: [usage] } });
+  await openExpenses(page);
+  await choose(page, 'Scan a receipt');
+  await button(page, 'Upgrade to Pro').click(READING);
+  await button(page, 'Switch to Pro').click();
+  await expect(field(page, 'Total with tax')).toHaveValue('104.52', READING);
 });

@@ -8,7 +8,7 @@ const thousandCharacters = LIMITS.descriptionCharacters / 1000;
 const thousandItems = LIMITS.catalogItems / 1000;
 
 export const fr: Record<ErrorCode, string> = {
-  offline: 'Connexion requise. Votre saisie est conservée : réessayez dès que le réseau revient.',
+  offline: 'Connexion requise. Rien n’est perdu : réessayez dès que le réseau revient.',
   timeout: 'La réponse a trop tardé. Rien n’est perdu, réessayez.',
   unavailable: 'Le service ne répond pas. Réessayez dans un instant.',
   internal: 'Un problème est survenu de notre côté. Réessayez.',
@@ -63,7 +63,7 @@ export const fr: Record<ErrorCode, string> = {
 };
 
 export const en: typeof fr = {
-  offline: 'Needs connection. Your input is kept: try again once you are back online.',
+  offline: 'Needs connection. Nothing is lost: try again once you are back online.',
   timeout: 'That took too long. Nothing is lost, so try again.',
   unavailable: 'The service is not answering. Try again in a moment.',
   internal: 'Something went wrong on our side. Try again.',

@@ -64,7 +64,6 @@ export function PlanCards({ chosen, current, onChoose }: PlanCardsProps) {
                 color={isChosen ? 'accent' : 'outline'}
               />
               <Text variant="heading">{t(`common.plan.${plan}`)}</Text>
-              {plan === current && <Badge label={t('account.plans.current')} tone="money" />}
               {offer && (
                 <Text variant="figureSmall" style={styles.price}>
                   {offer.price}
@@ -74,7 +73,12 @@ export function PlanCards({ chosen, current, onChoose }: PlanCardsProps) {
                 </Text>
               )}
             </Stack>
-            <ChalkLine thickness={1.5} color={isChosen ? 'action' : 'border'} />
+            <Stack row gap="sm">
+              <Stack grow>
+                <ChalkLine thickness={1.5} color={isChosen ? 'action' : 'border'} />
+              </Stack>
+              {plan === current && <Badge label={t('account.plans.current')} tone="money" />}
+            </Stack>
             <Limits plan={plan} />
           </Card>
         );

@@ -27,6 +27,7 @@ export function SignInScreen() {
   const { providers } = useServices().signIn;
   const online = useOnline();
   const signIn = useSignIn();
+  const needsConnection = !online || signIn.isError;
   useToastsAbove(insets.bottom);
 
   return (
@@ -50,9 +51,9 @@ export function SignInScreen() {
       <Stack style={[styles.actions, { paddingBottom: insets.bottom + space.xs }]}>
         <Stack gap="xs" style={styles.pitch}>
           <Text variant="title">{t('account.signIn.title')}</Text>
-          <Text color="muted">{t('account.signIn.message')}</Text>
+          {!needsConnection && <Text color="muted">{t('account.signIn.message')}</Text>}
         </Stack>
-        {(!online || signIn.isError) && (
+        {needsConnection && (
           <Banner alert tone="warning" icon="wifi-off" title={t('account.signIn.needsConnection')} />
         )}
         {providers.map((provider) => (

@@ -36,7 +36,7 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
 
   return (
     <Screen title={t('account.subscription.title')} footer={footer}>
-      <CurrentPlan subscription={subscription} />
+      {!suggested && <CurrentPlan subscription={subscription} />}
       <Section title={t('account.subscription.change')}>
         {isBilledElsewhere && (
           <Banner
@@ -48,6 +48,7 @@ export function SubscriptionScreen({ navigation, route }: ScreenProps<'Subscript
           {t('account.subscription.reassurance')}
         </Text>
       </Section>
+      {suggested && <CurrentPlan subscription={subscription} />}
       <StoreRows />
       <LegalLinks />
     </Screen>

@@ -7,6 +7,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { useUpgradePrompt } from '../../components/useUpgradePrompt';
 import type { ReceiptReadingState } from '../../data/expenses';
 import { useOnline } from '../../data/online';
+import { useSubscription } from '../../data/subscription';
 
 /** The rest of the bar stands for the server's reading, which reports no progress. */
 const UPLOAD_SHARE = 0.7;
@@ -23,6 +24,7 @@ export function needsAnotherPicture({ reading, error }: ReceiptReadingState): bo
 export function ReadingNotice({ reading, error, isReading, uploaded, retry }: ReceiptReadingState) {
   const { t } = useTranslation();
   const online = useOnline();
+  const plan = useSubscription().subscription?.plan;
   const promptUpgrade = useUpgradePrompt();
   const code = error && errorCodeOf(error);
 
@@ -32,6 +34,8 @@ export function ReadingNotice({ reading, error, isReading, uploaded, retry }: Re
   useEffect(() => void onFailure(), [error]);
   const onReconnect = useEffectEvent(() => code === 'offline' && retry());
   useEffect(() => void (online && onReconnect()), [online]);
+  const onPlanChange = useEffectEvent(() => code === 'limitReached' && !isReading && retry());
+  useEffect(() => void onPlanChange(), [plan]);
 
   if (isReading) {
     const title = t(uploaded < 1 ? 'expenses.reading.sending' : 'expenses.reading.reading');
