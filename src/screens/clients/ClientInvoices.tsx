@@ -15,7 +15,7 @@ export function ClientInvoices({ clientId }: { clientId: string }) {
   if (invoices.length === 0) return null;
   return (
     <>
-      <Stack row>
+      <Stack row wrap>
         <FigureTile label={t('invoices.outstanding')} value={money(totalOutstanding(invoices))} />
         <FigureTile
           label={t('invoices.received')}
