@@ -4,6 +4,7 @@ import type { Locale } from '../text/locale';
 const fr = {
   perPair: 'la paire',
   fitting: 'pose',
+  labour: (work: string) => `Main-d’œuvre\u00a0: ${work}`,
   including: (list: string) => `, y compris ${list}`,
   listing: (list: string) => `\u00a0: ${list}`,
   and: ' et ',
@@ -27,6 +28,7 @@ const fr = {
   askExtent: (work: string) => `${work}\u00a0: quelle quantité (nombre, longueur ou surface)\u00a0?`,
   askTime: (work: string) => `${work}\u00a0: combien de temps, en heures ou en jours\u00a0?`,
   askHeight: (work: string) => `${work}\u00a0: quelle hauteur, en mètres\u00a0?`,
+  askCeilingHeight: 'Quelle est la hauteur sous plafond, en mètres\u00a0?',
   askCondition: 'Sur cette photo, dans quel état est le support\u00a0?',
   conditions: ['Bon état', 'Quelques reprises', 'Très abîmé'],
   askAccess: 'Sur cette photo, comment accède-t-on à la zone de travail\u00a0?',
@@ -41,6 +43,7 @@ const fr = {
 const en: typeof fr = {
   perPair: 'per pair',
   fitting: 'installation',
+  labour: (work) => `Labour: ${work}`,
   including: (list) => `, including ${list}`,
   listing: (list) => `: ${list}`,
   and: ' and ',
@@ -63,6 +66,7 @@ const en: typeof fr = {
   askExtent: (work) => `${work}: how much of it (number, length or area)?`,
   askTime: (work) => `${work}: how many hours or days?`,
   askHeight: (work) => `${work}: what height, in metres?`,
+  askCeilingHeight: 'What is the ceiling height, in metres?',
   askCondition: 'In this photo, what condition is the surface in?',
   conditions: ['Good condition', 'Needs some repairs', 'Badly damaged'],
   askAccess: 'In this photo, how is the work area reached?',

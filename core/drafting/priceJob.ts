@@ -5,7 +5,7 @@ import type { QuoteLine } from '../records/quoteLine';
 import type { Locale } from '../text/locale';
 import type { JobSheet, Task } from './jobSheet';
 import { phrasing } from './phrasing';
-import { workOf } from './priceBook/works';
+import { MATERIALS, workOf } from './priceBook/works';
 import { indexCatalogue, type Entry } from './pricing/catalogueIndex';
 import type { Costing } from './pricing/line';
 import { catalogueFor } from './pricing/matchCatalogue';
@@ -14,7 +14,6 @@ import { sizeQuestionId, slugOf } from './pricing/sizeQuestions';
 import { itemFor, taskLines } from './pricing/taskLines';
 import { titleOf } from './pricing/title';
 import { shorten } from './reading/ownWords';
-import { MATERIALS } from './reading/sharedPrices';
 import type { Unit } from './units';
 
 export interface PricingContext {

@@ -48,20 +48,31 @@ export const COATINGS: ReadonlySet<string> = new Set([
   'varnish',
 ]);
 
+/** What can be said of a thing that is to be painted. A PVC window is more likely a new one. */
+export const PAINTABLE: ReadonlySet<string> = new Set([
+  'wood',
+  'metal',
+  'castIron',
+  'colour',
+  'sheen',
+  'named',
+]);
+
 export const FAULTS = ['broken', 'faulty', 'leaking', 'leak'];
 
 /** The words that every trade uses. The idea `named` marks a thing whose own name is worth printing. */
 export const BUILDING_WORDS: Vocabulary = {
   actions: {
     want: [
-      'faut|faudra|faudrait|falloir|veut|veulent|voudrait|voudraient|voudrais|voudrions|souhaiter|souhaiterais|souhaiterions|aimerait|aimerais|aimerions|aimeraient|besoin|prévoir|prévois|prévoit|chiffrer|compter|mettre|faire|passer|demander|devis pour|partir sur|part sur|pars sur|appliquer|application|finir|terminer|refermer en|amener|apporter|apport',
-      'want|need|would like|d like|require|allow|allow for|quote for|price for|price up|put|do|get|give|go with|go for|looking for|apply|finish|use|sort|sort out',
+      'faut|faudra|faudrait|falloir|veut|veulent|voudrait|voudraient|voudrais|voudrions|souhaiter|souhaiterais|souhaiterions|aimerait|aimerais|aimerions|aimeraient|besoin|prévoir|prévois|prévoit|chiffrer|compter|mettre|faire|passer|demander|devis pour|partir sur|part sur|pars sur|appliquer|application|finir|terminer|refermer en|amener|apporter|apport|rêve de|rêvent de|ont envie|a envie|cherchent|il lui faut|proposer|partent sur|optent pour|opte pour|a choisi|ont choisi',
+      'want|need|would like|d like|require|allow|allow for|quote for|price for|price up|put|do|get|give|go with|go for|looking for|apply|finish|use|sort|sort out|fancy|re after|s after|is after|are after|hoping for|asked for|asking for|keen on|thinking of|interested in|rang about|enquiry for|going for|they’re after|we’re after|they’d like|she’d like|he’d like|we’d like|I’d like',
     ],
     take: ['', 'take|taken|pull'],
     fit: [
-      'poser|pose|reposer|repose|installer|installation|instal|install|mise en place|mettre en place|ajouter|ajout|rajouter|rajout|remettre|tirer|tirage|dérouler|équiper|implanter|encastrer|coller|intégrer|étaler|mise en œuvre|pose + mes|pose et mes|pose + mise en service|pose et mise en service|remise en place|remettre en place',
-      'fit|install|installation|lay|laid|relay|put in|put down|add|run in|run a|run new|refit|roll out|go down|stick|spread|fit and commission|install and commission|install + commission|installation and commissioning|fitting and commissioning|going in',
+      'poser|pose|reposer|repose|installer|installation|instal|install|mise en place|mettre en place|remettre|tirer|tirage|dérouler|équiper|implanter|encastrer|coller|intégrer|étaler|mise en œuvre|pose + mes|pose et mes|pose + mise en service|pose et mise en service|remise en place|remettre en place',
+      'fit|install|installation|lay|laid|relay|put in|put down|run in|run a|run new|refit|roll out|go down|stick|spread|fit and commission|install and commission|install + commission|installation and commissioning|fitting and commissioning|going in',
     ],
+    'fit added': ['ajouter|ajout|rajouter|rajout', 'add'],
     supply: ['fournir|fourniture|fourn|livrer', 'supply|provide|deliver'],
     'fit supply': [
       'fourniture et pose|fournir et poser|fourni posé|fournie posée|fourni et posé|fournie et posée|fournis et pose|fourniture pose|fourniture + pose|fourniture et installation|f+p|f&p|f/p|fp|f et p',
@@ -89,8 +100,8 @@ export const BUILDING_WORDS: Vocabulary = {
       'connect|connection|plumb in|wire in|wire up|hook up|reconnect|tee off|tee into|spur off',
     ],
     remove: [
-      'déposer|dépose|enlever|enlèvement|retirer|retrait|démonter|démontage|arracher|arrachage|virer|supprimer|suppression|décoller|décollage|décollement|casser|démolir|démolition|démol|dégager|ôter|faire sauter|faire tomber|péter|détruire|piocher|piochage|décroûter|décroûtage|neutraliser|neutralisation|sortir l’ancien|sortir l’ancienne|désinstaller|aspirer|débrancher|bazarder|mettre à nu|piquer|piquage',
-      'remove|removal|take out|take up|take off|take down|taken out|taken up|taken off|taken down|rip|rip out|rip up|rip off|strip|strip out|strip off|lift|pull up|pull out|pull down|tear out|tear down|knock down|knock out|demolish|demolition|dismantle|break up|break out|get rid of|hack off|hack|chip off|come out|come off|come up|steam off|disconnect|uplift|grub out|grub up|dig up|bag up|decommission|suck out|vacuum out|smash out|knock off the|chisel off|cap off|cut away|scrape up|take away the old|ditch',
+      'déposer|dépose|enlever|enlèvement|retirer|retrait|démonter|démontage|arracher|arrachage|virer|supprimer|suppression|décoller|décollage|décollement|casser|démolir|démolition|démol|dégager|ôter|faire sauter|faire tomber|péter|détruire|piocher|piochage|décroûter|décroûtage|neutraliser|neutralisation|sortir l’ancien|sortir l’ancienne|désinstaller|aspirer|débrancher|bazarder|mettre à nu|piquer|piquage|sors l’ancien|sors l’ancienne|sors le vieux|sors la vieille|sort l’ancien|sort l’ancienne|sort le vieux|sort la vieille|doit partir|qui saute|qui dégage',
+      'remove|removal|take out|take up|take off|take down|taken out|taken up|taken off|taken down|rip|rip out|rip up|rip off|strip|strip out|strip off|lift|pull up|pull out|pull down|tear out|tear down|knock down|knock out|demolish|demolition|dismantle|break up|break out|get rid of|hack off|hack|chip off|come out|come off|come up|steam off|disconnect|uplift|grub out|grub up|dig up|bag up|decommission|suck out|vacuum out|smash out|knock off the|chisel off|cap off|cut away|scrape up|take away the old|ditch|has to go|have to go|needs to go|s coming out|chop out|cut out and remove',
     ],
     'remove superseded': [
       'à la place du|à la place de|à la place des|à la place d|en remplacement du|en remplacement de|en remplacement des|en remplacement d',
@@ -115,15 +126,15 @@ export const BUILDING_WORDS: Vocabulary = {
       'pressure wash|jet wash|jetwash|power wash|karcher|pressure clean|soft wash',
     ],
     adjust: [
-      'régler|réglage|ajuster|ajustage|ajustement|dégripper|graisser',
-      'adjust|adjustment|ease|realign|rehang',
+      'régler|réglage|ajuster|ajustage|ajustement|dégripper|graisser|débloquer|déblocage|graissage|décoincer',
+      'adjust|adjustment|ease|realign|rehang|free up|unstick|lubricate',
     ],
     service: [
       'entretenir|entretien|réviser|révision|maintenance|contrôler|contrôle|vérifier|vérification|visite annuelle',
-      'service|maintain|maintenance|check|check over',
+      'service|maintain|maintenance|check|check over|once over',
     ],
     treat: ['traiter|traitement|pulvériser|pulvérisation', 'treat|treatment'],
-    open: ['ouvrir|ouverture', 'open|open up|opening|gain entry'],
+    open: ['ouvrir|ouverture', 'open|open up|opening|gain entry|knock'],
     drill: ['percer|percement|perçage|carotter|carottage', 'drill|core|core drill'],
     cut: ['couper|coupe|découper|découpe|recouper|scier|tronçonner', 'cut|cut out|saw'],
     widen: [
@@ -139,7 +150,10 @@ export const BUILDING_WORDS: Vocabulary = {
   things: {
     wall: ['mur|pan de mur|murs intérieurs|maçonnerie|soubassement', 'wall|feature wall|masonry'],
     ceiling: ['plafond|plaf|plfd|plafd', 'ceiling|clg|ceil|the sealing'],
-    floor: ['sol|par terre|revêtement de sol', 'floor|flr|flooring|floor covering|subfloor'],
+    floor: [
+      'sol|par terre|revêtement de sol|revêtement de sol souple|revêtement existant|ancien revêtement',
+      'floor|flr|flooring|floor covering|subfloor',
+    ],
     roof: ['toit|toiture|couverture', 'roof|roofing|roof covering|rooves'],
     facade: [
       'façade|pignon|mur extérieur|murs ext',
@@ -220,7 +234,7 @@ export const BUILDING_WORDS: Vocabulary = {
       'moisture-resistant|MR|green board|moisture board',
     ],
     acoustic: ['phonique|acoustique', 'acoustic'],
-    fireproof: ['coupe-feu|ignifugé|réfractaire', 'fire-rated|fireproof|refractory'],
+    fireproof: ['coupe-feu≈CF|ignifugé|réfractaire', 'fire-rated|fireproof|refractory'],
     decorative: ['décoratif|déco', 'decorative'],
     colour: [
       'blanc≈blanche|blanc cassé|noir|gris|anthracite|gris anthracite|beige|bleu|vert|rouge|jaune|taupe|crème|marron|ton pierre|ocre|clair|foncé|incolore|chromé|rose|vert sauge|vert d’eau|terracotta',
@@ -251,6 +265,7 @@ export const BUILDING_WORDS: Vocabulary = {
       'fuit|fuient|fuyard|goutte|qui coule|fuyant|suinte',
       'leaking|leaky|dripping|drips|weeping|keeps running',
     ],
+    added: ['', ''],
     superseded: ['', ''],
     pressure: ['haute pression|HP', 'high pressure'],
   },

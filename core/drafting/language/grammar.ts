@@ -23,7 +23,7 @@ export const CUES = {
   with: ['avec|équipé de|muni de|av', 'with|w/|c/w|complete with'],
   subject: [
     'je|j|on|il|ils|elle|nous|tu|vous|ça|ca|qui|c’est moi qui|c’est nous qui',
-    'I|we|you|they|he|she|it|that|which|I’ll|we’ll|I’m|we’re|I’d|we’d|they’d|she’d|he’d|let’s|please|to be|they’re|you’re|they’ll|she’ll|he’ll',
+    'I|we|you|they|he|she|it|that|which|I’ll|we’ll|I’m|we’re|I’d|we’d|they’d|she’d|he’d|let’s|please|to be|you’re|they’ll|she’ll|he’ll|they’re',
   ],
   pronoun: ['le|la|les|l|en', 'it|them|ones|those|these'],
   toDo: ['à|pour', 'to|to be|for'],
@@ -63,7 +63,7 @@ export const CUES = {
   new: ['neuf|neuve|nouveau|nouvel|nouvelle|à neuf', 'new|brand new|fresh'],
   already: ['déjà|ont|avait|avaient|nu|nue', 'already|bare'],
   sound: [
-    'déjà|existe|bon état|très bon état|sain|saine|nickel|ok|propre|prêt|prête|impeccable|dispo|disponible|conforme|est bon|est bonne|sont bons|sont bonnes|récent|récente|plan|plane|nu|nue|correct|correcte|ras|sur place|en attente|bonne état|en état|tient bien|solide|suffisant|a été fait|ont été faits|a été refait',
+    'déjà|existe|bon état|très bon état|sain|saine|nickel|ok|propre|prêt|prête|impeccable|dispo|disponible|conforme|est bon|est bonne|sont bons|sont bonnes|récent|récente|plan|plane|nu|nue|correct|correcte|ras|sur place|en attente|bonne état|en état|tient bien|solide|suffisant|a été fait|ont été faits|a été refait|sèche et plane|sec et plan',
     'already|sound|fine|ok|good condition|good nick|good order|is good|are good|ready|bare|in place|recent|done|alright|all right|solid enough|good enough|adequate|tested fine|serviceable',
   ],
 
@@ -75,12 +75,13 @@ export const CUES = {
   /** Denies the verb before it. */
   notAfterVerb: ['pas|ni|rien|aucun|aucune', ''],
   ruledOut: [
-    'on y touche pas|on n’y touche pas|j’y touche pas|je n’y touche pas|ne pas toucher|pas touche|c’est pas moi|ce n’est pas moi|pas pour moi|c’est pas nous|pas mon lot|hors lot|hors devis|non compris|non comprise|non inclus|non incluse|pas compris|pas comprise|non prévu|exclu|exclue|on le laisse|on la laisse|on les laisse|on le garde|on la garde|on les garde|je le laisse|je la laisse|je les laisse|je le garde|je la garde|je les garde|ils le gardent|ils la gardent|ils les gardent|elle le garde|elle la garde|elle les garde|il le garde|il la garde|il les garde|conservé|reste en place|restent|reste tel quel|reste comme|s’en occupe|s’en occupent|s’en charge|s’en chargent|lui-même|elle-même|eux-mêmes|nous-mêmes|moi-même|par un autre|par autre|par d’autres|plus tard|l’année prochaine|l’an prochain|on verra|je le fais pas|je la fais pas|je les fais pas|on le fait pas|on la fait pas|on les fait pas|il en veut pas|elle en veut pas|ils en veulent pas|qui la fait|qui le fait|qui les fait|la fera|le fera|les fera|la feront|par le client|par la cliente|par les clients|par client|par le propriétaire|par le proprio|c’est pas pour nous|c’est pas pour moi|pas pour nous|pas à moi|pas à faire|à leur charge|on n’en parle pas|attendra|attendront|plus tard|dans un second temps|à part|autre devis|devis séparé|reste|en l’état|offert|offerte|gratuit|gratuite|cadeau|non nécessaire|pas nécessaire|non concerné|non concernée|pas concerné|pas concernée|non demandé|à ne pas faire|déjà fait|déjà faite|en option|pas prévu|pas au programme|hors prestation|par ailleurs',
-    'stays|stay|staying|is not me|s not me|not mine|not my job|not included|excluded|by others|by other|someone else|somebody else|themselves|himself|herself|ourselves|next year|later on|at a later date|can wait|retained|remains|untouched|as is|not needed|not required|is doing|s doing|by client|by the client|by customer|by the customer|by owner|by the owner|by the owners|s not us|separate quote|another time|another day|for later|as they are|as it is|will keep|are keeping|free of charge|for free|no charge|waived|not necessary|not wanted|not part of|already done|n/a|out of scope|on hold',
+    'on y touche pas|on n’y touche pas|j’y touche pas|je n’y touche pas|ne pas toucher|pas touche|c’est pas moi|ce n’est pas moi|pas pour moi|c’est pas nous|pas mon lot|hors lot|hors devis|non compris|non comprise|non inclus|non incluse|pas compris|pas comprise|non prévu|exclu|exclue|on le laisse|on la laisse|on les laisse|on le garde|on la garde|on les garde|je le laisse|je la laisse|je les laisse|je le garde|je la garde|je les garde|ils le gardent|ils la gardent|ils les gardent|elle le garde|elle la garde|elle les garde|il le garde|il la garde|il les garde|conservé|reste en place|restent|reste tel quel|reste comme|s’en occupe|s’en occupent|s’en charge|s’en chargent|lui-même|elle-même|eux-mêmes|nous-mêmes|moi-même|par un autre|par autre|par d’autres|plus tard|l’année prochaine|l’an prochain|on verra|je le fais pas|je la fais pas|je les fais pas|on le fait pas|on la fait pas|on les fait pas|il en veut pas|elle en veut pas|ils en veulent pas|qui la fait|qui le fait|qui les fait|la fera|le fera|les fera|la feront|par le client|par la cliente|par les clients|par client|par le propriétaire|par le proprio|c’est pas pour nous|c’est pas pour moi|pas pour nous|pas à moi|pas à faire|à leur charge|on n’en parle pas|attendra|attendront|plus tard|dans un second temps|à part|autre devis|devis séparé|reste|en l’état|offert|offerte|gratuit|gratuite|cadeau|non nécessaire|pas nécessaire|non concerné|non concernée|pas concerné|pas concernée|non demandé|à ne pas faire|déjà fait|déjà faite|en option|pas prévu|pas au programme|hors prestation|par ailleurs|refusé|refusée|écarté|pas retenu|non retenu|pas voulu|reporté|pas d’actualité',
+    'stays|stay|staying|is not me|s not me|not mine|not my job|not included|excluded|by others|by other|someone else|somebody else|themselves|himself|herself|ourselves|next year|later on|at a later date|can wait|retained|remains|untouched|as is|not needed|not required|is doing|s doing|by client|by the client|by customer|by the customer|by owner|by the owner|by the owners|s not us|separate quote|another time|another day|for later|as they are|as it is|will keep|are keeping|free of charge|for free|no charge|waived|not necessary|not wanted|not part of|already done|n/a|out of scope|on hold|declined|refused|turned down|postponed',
   ],
+  byClient: ['par le client|par la cliente|par les clients', 'by the client|by the customer|by the owner'],
   someoneElse: [
-    'maçon|plombier|électricien|peintre|carreleur|menuisier|couvreur|plaquiste|chauffagiste|cuisiniste|terrassier|charpentier|façadier|beau-frère|collègue|confrère|autre entreprise|autre artisan|autre boîte',
-    'plumber|electrician|sparky|builder|painter|decorator|plasterer|roofer|tiler|carpenter|chippy|joiner|kitchen fitter|brother-in-law|other firm|another firm',
+    'maçon|plombier|électricien|peintre|carreleur|menuisier|couvreur|plaquiste|chauffagiste|cuisiniste|terrassier|charpentier|façadier|beau-frère|collègue|confrère|autre entreprise|autre artisan|autre boîte|ferronnier|serrurier|vitrier|paysagiste|pisciniste|ramoneur|solier|zingueur|élagueur|fumiste|poseur|constructeur',
+    'plumber|electrician|sparky|builder|painter|decorator|plasterer|roofer|tiler|carpenter|chippy|joiner|kitchen fitter|brother-in-law|other firm|another firm|glazier|locksmith|landscaper|groundworker|scaffolder|blacksmith|main contractor',
   ],
   person: [
     'dame|monsieur|mari|femme|fils|fille|père|frère|gendre|voisin|voisine|locataire|copain|agriculteur|paysan|jardinier|eux|lui',
@@ -88,7 +89,7 @@ export const CUES = {
   ],
   cancel: [
     'laisse tomber|on laisse tomber|oublie|on oublie|annule|abandonné|ne pas chiffrer|le chiffre pas|la chiffre pas|les chiffre pas|le compte pas|les compte pas|le mets pas|les mets pas|finalement non|enlève ça',
-    'forget|scrap|scratch|cancel|cancelled|dropped|do not quote|don’t quote|don’t price|never mind|leave that out|leave it out|leave that off|take that off|skip the|drop the',
+    'forget|scrap|scratch|cancel|cancelled|dropped|do not quote|don’t quote|don’t price|never mind|leave that out|leave it out|leave that off|take that off|skip the',
   ],
   correction: [
     'non|pardon|enfin|plutôt|attends|attendez|en fait|finalement|je veux dire|je me trompe|je me suis trompé|je corrige|correction|rectification|je rectifie|oups|excuse|autant pour moi|disons',
@@ -101,8 +102,8 @@ export const CUES = {
     'labour only|labor only|fit only|fitting only|fix only|install only|installation only|lay only|laying only|just fitting|just the fitting|only fitting|just labour|just my labour|just the labour|only my labour|only labour|just my time|nothing to buy|nothing to supply|no materials|no parts|not supplying|excluding materials',
   ],
   clientSupplies: [
-    'fourni par|fournie par|fourni client|fournie client|fourniture client|fourniture par|stock client|matériel client|acheté|a acheté|ont acheté|achète|achètent|ont commandé|a commandé|déjà commandé|fait livrer|déjà livré|déjà sur place|du client|de la cliente|des clients|client fournit|cliente fournit|clients fournissent|il fournit|elle fournit|ils fournissent|qui fournit|qui fournissent|qui le fournit|qui la fournit|qui les fournit|qui les fournissent|l’a déjà|les a déjà|les ont déjà|l’ont déjà|elle a le|il a le|ils ont le|elle a les|il a les|ils ont les|client a le|client a la|client a les|à la charge du client|à sa charge|à leur charge|dans les cartons|m’a donné|m’a fourni|m’ont donné|m’ont fourni|me fournit|me les fournit|me le fournit|a le sien|a la sienne|a les siens|de récup|récupéré par|commandé par|livré par|déjà là|déjà chez|est sur place|sont sur place|en stock chez|qu’il a|qu’elle a|qu’ils ont|elle a la|il a la|ils ont la|elle l’a|il l’a|ils l’ont|ils les ont|elle les a|il les a|il a déjà le|il a déjà la|il a déjà les|elle a déjà le|elle a déjà la|elle a déjà les|ils ont déjà le|ils ont déjà la|ils ont déjà les|ils ont déjà l|elle a déjà l|il a déjà l|client a déjà le|client a déjà la|client a déjà les|cliente a déjà le|cliente a déjà la|cliente a déjà les|a déjà tout|ont déjà tout|cliente a le|cliente a la|cliente a les',
-    'supplied by|provided by|bought|purchased|buying|has ordered|ve ordered|already ordered|customer supplied|client supplied|owner supplied|customer supplies|client supplies|owner supplies|customer supplying|client supplying|owner supplying|customer to supply|client to supply|they supply|they’re supplying|s supplying|is supplying|are supplying|s providing|is providing|customer has|client has|owner has|customer’s own|client’s own|clients own|their own|her own|his own|customer’s got|client’s got|they’ve got the|she’s got the|he’s got the|they have the|she has the|he has the|already on site|on site already|already delivered|gave me|given me|they’ve got them|she’s got them|he’s got them|they’ve got it|she’s got it|he’s got it|they’ve got their|she’s got her|he’s got his|they’ve got all|client provides|customer provides|owner provides|they’re providing|client to provide|free issue|spares in|has spares|have spares|s on site|are on site|is on site|ve already got|she’s already got|he’s already got|they already have|she already has|he already has|client already has|customer already has|theirs|hers|materials on site|tiles on site|2nd fix only',
+    'fourni par|fournie par|fourni client|fournie client|fourniture client|fourniture par|stock client|matériel client|acheté|a acheté|ont acheté|achète|achètent|ont commandé|a commandé|déjà commandé|fait livrer|déjà livré|déjà sur place|du client|de la cliente|des clients|client fournit|cliente fournit|clients fournissent|il fournit|elle fournit|ils fournissent|qui fournit|qui fournissent|qui le fournit|qui la fournit|qui les fournit|qui les fournissent|l’a déjà|les a déjà|les ont déjà|l’ont déjà|elle a le|il a le|ils ont le|elle a les|il a les|ils ont les|client a le|client a la|client a les|à la charge du client|à sa charge|à leur charge|dans les cartons|m’a donné|m’a fourni|m’ont donné|m’ont fourni|me fournit|me les fournit|me le fournit|a le sien|a la sienne|a les siens|de récup|récupéré par|commandé par|livré par|déjà là|déjà chez|est sur place|sont sur place|en stock chez|qu’il a|qu’elle a|qu’ils ont|elle a la|il a la|ils ont la|elle l’a|il l’a|ils l’ont|ils les ont|elle les a|il les a|il a déjà le|il a déjà la|il a déjà les|elle a déjà le|elle a déjà la|elle a déjà les|ils ont déjà le|ils ont déjà la|ils ont déjà les|ils ont déjà l|elle a déjà l|il a déjà l|client a déjà le|client a déjà la|client a déjà les|cliente a déjà le|cliente a déjà la|cliente a déjà les|a déjà tout|ont déjà tout|cliente a le|cliente a la|cliente a les|achat client|ont pris leur|a pris son|a pris sa|a pris ses|ont pris leurs|fourn client|four client',
+    'supplied by|provided by|bought|purchased|buying|has ordered|ve ordered|already ordered|customer supplied|client supplied|owner supplied|customer supplies|client supplies|owner supplies|customer supplying|client supplying|owner supplying|customer to supply|client to supply|they supply|they’re supplying|s supplying|is supplying|are supplying|s providing|is providing|customer has|client has|owner has|customer’s own|client’s own|clients own|their own|her own|his own|customer’s got|client’s got|they’ve got the|she’s got the|he’s got the|they have the|she has the|he has the|already on site|on site already|already delivered|gave me|given me|they’ve got them|she’s got them|he’s got them|they’ve got it|she’s got it|he’s got it|they’ve got their|she’s got her|he’s got his|they’ve got all|client provides|customer provides|owner provides|they’re providing|client to provide|free issue|s on site|are on site|is on site|ve already got|she’s already got|he’s already got|they already have|she already has|he already has|client already has|customer already has|theirs|hers|materials on site|tiles on site|2nd fix only|s ordered|s ordered the|s got her own|s sourced|sourced by|ve sourced|customer’s own|owner’s own|s chosen and bought|herself bought|spares',
   ],
   speaker: [
     'je|j|j’ai|moi|mes soins|nos soins|c’est moi qui|c’est nous qui',
@@ -126,16 +127,17 @@ export const CUES = {
     'labour|labor|my time|day rate|hourly rate|daily rate',
   ],
   materials: [
-    'fournitures|matériaux|matériel|matos|quincaillerie|consommables|petites fournitures|petit matériel|visserie|pièces détachées|la machine|l’appareil|marchandise|produit',
-    'materials|mats|parts|supplies|sundries|consumables|fixings|bits and pieces|bits and bobs|hardware|the unit|the machine',
+    'fournitures|matériaux|matériel|matos|quincaillerie|consommables|petites fournitures|petit matériel|visserie|pièces détachées|la machine|l’appareil|marchandise|produit|raccords|accessoires|joints et raccords|petites pièces|fournitures diverses|petite fourniture',
+    'materials|mats|parts|supplies|sundries|consumables|fixings|bits and pieces|bits and bobs|hardware|the unit|the machine|fittings|sundry items|odds and ends',
   ],
+  theProduct: ['la machine|l’appareil', 'the unit|the machine'],
   included: [
     'compris|comprise|inclus|incluse|incl|dedans|dans le prix',
     'included|inclusive|incl|inc|thrown in|in the price',
   ],
   including: [
     'y compris|yc|y/c|incluant|comprenant|comprend|dont',
-    'including|includes|incl|inc|that’s with|to include|covers',
+    'including|includes|incl|inc|that’s with|to include',
   ],
 
   // Prices
@@ -157,8 +159,8 @@ export const CUES = {
     'lump sum|flat|flat rate|flat fee|fixed|fixed price|fixed fee|forfait|lump',
   ],
   allIn: [
-    'tout compris|tt compris|tout inclus|le tout|pour le tout|l’ensemble|pour l’ensemble|la totale|global|une seule ligne',
-    'all in|all inclusive|the lot|for the lot|the whole thing|the whole job|the whole lot|for everything|for the job|one line',
+    'tout compris|tt compris|tout inclus|le tout|pour le tout|l’ensemble|pour l’ensemble|la totale|global|une seule ligne|en une ligne|sur une ligne|sur une seule ligne|en une seule ligne',
+    'all in|all inclusive|the lot|for the lot|the whole thing|the whole job|the whole lot|for everything|for the job|one line|single line|as one line|on one line',
   ],
   priced: [
     'prix|tarif|je prends|je lui prends|je leur prends|vends|facture|facturé|annoncé|coûte|coût|PU|montant|on s’est mis d’accord|je lui ai dit|je leur ai dit|convenu|je suis à|je le fais à|je la fais à|je les fais à|ça fera|ça vaut|vendu',
@@ -208,6 +210,10 @@ export const CUES = {
     'années|numéro|n°|lot|bât|bâtiment|appt|R+|NF C|norme|tél|réf|code',
     'number|plot|block|ref|tel|code',
   ],
+  timeOfDay: [
+    'lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche|demain|hier|ce soir|vers|rdv|rendez-vous|dès',
+    'monday|tuesday|wednesday|thursday|friday|saturday|sunday',
+  ],
   minus: [
     'moins|déduire|à déduire|déduis|déduit|déduction|en déduisant|en enlevant|tu enlèves|tu retires|soustraire',
     'minus|less|deduct|deducting|knock off|subtract|take away',
@@ -254,6 +260,7 @@ export const CUES = {
     'environ|env|à peu près|~|en gros|approx|approximativement|grosso modo|bon|bonne|petit|petite|grand|grande|gros|grosse|autre|seul|seule|beau|belle|simple|juste|seulement|encore|bien',
     'about|approx|approximately|roughly|~|circa|say|maybe|good|small|little|big|large|other|more|extra|additional|further|whole|entire|just|only|nice|decent|odd|or so|ish',
   ],
+  adverb: ['juste|seulement|encore|bien', 'just|only|say|maybe'],
   filler: [
     'euh|heu|bah|ben|hein|voilà|quoi|ah|oh|hum|bref|ouais|tu vois|en gros|genre|on va dire',
     'um|umm|uh|er|erm|ah|oh|hmm|yeah|you know|basically|sort of|kind of|let me see|let me think',
@@ -262,7 +269,7 @@ export const CUES = {
 
   /** Signs that a text is about something else than a job. */
   offTopic: [
-    'allô|bisous|bises|chéri|chérie|comment je|comment on|comment faire|comment ça|où est|où sont|appli|application|logo|mot de passe|abonnement|mes devis|mes factures|la facture|assurance|comptable|urssaf|impôts|banque|rappel|rappeler|penser à|pense à|ne pas oublier|rdv|rendez-vous|test|essai|ça enregistre|baguette|courses|manger|déjeuner|dîner|resto|apéro|match|météo|anniversaire|dentiste|médecin|en retard|j’arrive|relancer|virement|contrôle technique|vidange du camion|gasoil|liste de courses|café|racheter|fournisseur demain|code portail|digicode est|attention au chien|clés sous|clé sous',
+    'allô|bisous|bises|chéri|chérie|comment je|comment on|comment faire|comment ça|où est|où sont|appli|application|logo|mot de passe|abonnement|mes devis|mes factures|la facture|assurance|comptable|urssaf|impôts|banque|rappel|rappeler|penser à|pense à|ne pas oublier|rdv|rendez-vous|test|essai|ça enregistre|baguette|courses|manger|déjeuner|dîner|resto|apéro|match|météo|anniversaire|dentiste|médecin|en retard|j’arrive|relancer|virement|contrôle technique|vidange du camion|gasoil|liste de courses|café|racheter|fournisseur demain|code portail|digicode est|attention au chien|clés sous|clé sous|je me gare|bouge pas',
     'testing|recording|reminder|remind me|remember to|don’t forget|note to self|how do I|how can I|where is|where do I|app|logo|password|subscription|my quotes|invoice|insurance|accountant|receipts|bank|dinner|lunch|pub|pint|milk|shopping|football|weather|birthday|dentist|doctor|running late|love you|see you|voicemail|call me|call back|chase|MOT|diesel|coffee|sandwich|hiya|it’s only me|quiz|traffic|on my way|ring me|ring you|call you|pick up|on the way|tell him|tell her|gate code|key under|beware of',
   ],
 } as const satisfies Words;

@@ -15,8 +15,9 @@ export type WordKind = 'action' | 'thing' | 'quality' | 'state' | 'place' | 'cue
 export interface Meaning {
   kind: WordKind;
   ideas: readonly string[];
-  /** As the vocabulary spells it. */
+  /** The form to print, and the form that it is listed under. */
   spelling: string;
+  written: string;
   /** A conjugated form, which gives way to a noun spelt the same: « la terrasse ». */
   isConjugated?: boolean;
 }
@@ -73,7 +74,7 @@ const meaningsIn = (kind: WordKind, words: Words, language: Locale) =>
       variants
         .split('≈')
         .map((written, _, [spelling = written]) => ({
-          meaning: { kind, ideas, spelling },
+          meaning: { kind, ideas, spelling, written },
           keys: tokenize(written, language).map(({ key }) => key),
         })),
     );
@@ -114,6 +115,11 @@ export const lexiconOf = lazy((language: Locale): Lexicon => {
     const inflected = { ...meaning, isConjugated: meaning.kind === 'action' || meaning.kind === 'everyday' };
     for (const form of inflectionsOf(meaning, keys[0] ?? '', language))
       add([baseForm(form, language), ...keys.slice(1)], inflected);
+    // "Pressure washing"
+    const isCompoundVerb =
+      language === 'en' && meaning.kind === 'action' && keys.length === 2 && (keys[1]?.length ?? 0) > 3;
+    for (const form of isCompoundVerb ? conjugations(keys[1] ?? '', language) : [])
+      add([...keys.slice(0, 1), form], inflected);
   }
   return { entries, openings };
 });

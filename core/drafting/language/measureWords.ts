@@ -116,5 +116,6 @@ export const NUMBER_WORDS: Record<Locale, ReadonlyMap<string, number>> = {
 
 export const FRACTIONS = {
   andAHalf: ['et demi|et demie', 'and a half'],
+  andAQuarter: ['et quart', 'and a quarter'],
   half: ['demi|demie|1/2|½|une demi', 'half|half a|half an|a half|1/2|½'],
 } as const satisfies Words;

@@ -1,8 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 import type { Locale } from '../../text/locale';
-import { append, lazy } from '../lazy';
+import { lazy } from '../lazy';
 import { isTradeWord, lexiconOf, type Senses } from './lexicon';
-import { joinSounds, soundOf } from './sounds';
+import { joinSounds, soundOfKnown } from './sounds';
 
 // Below these lengths, too many ordinary words resemble a trade word.
 const SHORTEST_SOUND = { fr: 4, en: 5 };
@@ -10,7 +10,7 @@ const SHORTEST_LOOSE_SOUND = 7;
 const SHORTEST_TYPO = 6;
 const SHORTEST_CLIPPING = 4;
 
-type Shelves = Map<string, [word: string, senses: Senses][]>;
+type Shelves = Map<string, Map<string, Senses>>;
 
 const shelfOf = (word: string, length = word.length) => `${word[0]}${length}`;
 
@@ -21,32 +21,42 @@ function shelve(language: Locale, write: (keys: string[]) => string): Shelves {
     const [first] = senses;
     if (!first || !isTradeWord(first) || first.isConjugated || first.ideas[0] === 'want') continue;
     const word = write(key.split(' '));
-    append(shelves, shelfOf(word), [word, senses]);
+    const shelf = shelves.get(shelfOf(word)) ?? new Map<string, Senses>();
+    shelves.set(shelfOf(word), shelf.set(word, shelf.get(word) ?? senses));
   }
   return shelves;
 }
 
 const bySpelling = lazy((language: Locale) => shelve(language, (keys) => keys.join('')));
 
-const bySound = lazy((language: Locale) => {
-  const sound = lazy((word: string) => soundOf(word, language));
-  return shelve(language, (keys) => joinSounds(keys.map(sound)));
-});
+const bySound = lazy((language: Locale) =>
+  shelve(language, (keys) => joinSounds(keys.map(soundOfKnown(language)))),
+);
 
 const near = (shelves: Shelves, word: string, offsets: readonly number[]) =>
-  offsets.flatMap((offset) => shelves.get(shelfOf(word, word.length + offset)) ?? []);
+  offsets.flatMap((offset) => [...(shelves.get(shelfOf(word, word.length + offset)) ?? [])]);
+
+const consonantsOf = (sound: string) => sound.replace(/[aeiou]/gi, '');
 
 /** The trade word that these sounds make together, or nearly do if `loosely`. */
 export function heardAs(sounds: readonly string[], language: Locale, loosely = false): Senses | undefined {
   const sound = joinSounds(sounds);
-  if (sound.length < SHORTEST_SOUND[language] + Math.min(sounds.length - 1, 1)) return undefined;
-  const exact = bySound(language)
-    .get(shelfOf(sound))
-    ?.find(([candidate]) => candidate === sound);
-  if (exact ?? !(loosely && sound.length >= SHORTEST_LOOSE_SOUND)) return exact?.[1];
-  // A word that only has a sound more at its end is a trade word and the next word.
+  if (
+    sound.length <
+    SHORTEST_SOUND[language] + (sounds.length > 1 && sounds.some((part) => /^.e?$/.test(part)) ? 1 : 0)
+  )
+    return undefined;
+  const exact = bySound(language).get(shelfOf(sound))?.get(sound);
+  if (exact ?? !loosely) return exact;
+  const consonants = consonantsOf(sound);
+  const isClose = (candidate: string) =>
+    (sound.length >= SHORTEST_LOOSE_SOUND && distance(sound, candidate) === 1) ||
+    (consonants.length >= 3 &&
+      distance(sound, candidate) <= consonants.length - 2 &&
+      consonantsOf(candidate) === consonants);
+  // What only has a sound more at its end is a trade word and the next word.
   return near(bySound(language), sound, [0, 1, -1]).find(
-    ([candidate]) => distance(sound, candidate) === 1 && !sound.startsWith(candidate),
+    ([candidate]) => !sound.startsWith(candidate) && isClose(candidate),
   )?.[1];
 }
 
@@ -74,7 +84,7 @@ export function clippedFrom(word: string, language: Locale): Senses | undefined 
   )
     return undefined;
   const [first, ...others] = near(bySpelling(language), word, [2, 3, 4, 5, 6, 7]).filter(
-    ([candidate, [sense]]) => candidate.startsWith(word) && !/[ -]/.test(sense?.spelling ?? ''),
+    ([candidate, [sense]]) => candidate.startsWith(word) && !/[ -]/.test(sense?.written ?? ''),
   );
   return others.every(([, [sense]]) => sense?.ideas[0] === first?.[1][0]?.ideas[0]) ? first?.[1] : undefined;
 }

@@ -40,12 +40,19 @@ function readWhole(tokens: readonly Token[], from: number, language: Locale): Re
     const linked =
       next > from &&
       (language === 'fr'
-        ? tokens[next]?.folded === 'et' && room < 20 && rest % 100 >= 20 && (wordAt(next + 1) ?? 0) % 10 === 1
+        ? tokens[next]?.folded === 'et' &&
+          room < 20 &&
+          rest % 100 >= 20 &&
+          rest % 100 < 80 &&
+          (wordAt(next + 1) ?? 0) % 10 === 1
         : tokens[next]?.folded === 'and' && room >= 99);
     const at = linked ? next + 1 : next;
     const isEighty = language === 'fr' && wordAt(at) === 4 && wordAt(at + 1) === 20;
     const value = isEighty ? 80 : wordAt(at);
-    if (value === undefined || (next > from && startsNextFigure(tokens, from, at, language))) break;
+    // « quarante une porte »: 41 would take an « et ».
+    const isArticle = language === 'fr' && value === 1 && next > from && !linked && rest !== 80;
+    if (value === undefined || isArticle || (next > from && startsNextFigure(tokens, from, at, language)))
+      break;
     if (value === 1000 && thousands === 0) [thousands, rest, room] = [(rest || 1) * 1000, 0, 999];
     else if (value === 100 && rest < 100) [rest, room] = [(rest || 1) * 100, 99];
     else if (

@@ -4,7 +4,7 @@ import type { Words } from './vocabulary';
 export const PLACES: Words = {
   bedroom: [
     'chambre|chambre d’amis|chambre parentale|chambre d’enfant|suite parentale|chbre|chb|ch|chambr',
-    'bedroom|spare room|master bedroom|guest room|box room|nursery|bedrm|bdrm',
+    'bedroom|spare room|master bedroom|guest room|box room|nursery|bedrm|bdrm|master bed|spare bed|bed 1|bed 2|bed 3',
   ],
   livingRoom: [
     'séjour|salon|pièce de vie|pièce à vivre|living|séj',
@@ -29,7 +29,7 @@ export const PLACES: Words = {
   garage: ['garage|box', 'garage'],
   cellar: ['cave|sous-sol|vide sanitaire', 'cellar|basement|crawl space|crawlspace'],
   loft: ['combles|grenier|combles perdus', 'loft|attic|roof space|loft room|loft rm|grenier|hayloft'],
-  workshop: ['atelier|entrepôt|hangar|réserve', 'workshop|warehouse'],
+  workshop: ['atelier|entrepôt|hangar|réserve', 'workshop|warehouse|hangar'],
   outbuilding: [
     'grange|dépendance|annexe|extension|appentis|écurie|préau',
     'barn|outbuilding|annexe|extension|lean-to|stable|outhouse|barn conversion',
@@ -52,7 +52,8 @@ export const PLACES: Words = {
 };
 
 /** Spellings that are not printed as they are. */
-export const PLACE_ABBREVIATIONS = /^(chbre|chb|ch|chambr|séj|sam|cuis|sdb|sde|dgt|rdc|kitch|.*rm)$/;
+export const PLACE_ABBREVIATIONS =
+  /^(chbre|chb|ch|chambr|séj|sam|cuis|sdb|sde|dgt|rdc|kitch|.*rm|.*bed( \d)?)$/;
 
 /** Too wide or too vague to tell one task's place from another's. */
 export const VAGUE_PLACES: ReadonlySet<string> = new Set(['home', 'room', 'shop']);

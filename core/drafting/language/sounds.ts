@@ -1,9 +1,11 @@
 import type { Locale } from '../../text/locale';
+import { lazy } from '../lazy';
 
 type Rules = readonly (readonly [RegExp, string])[];
 
 const FRENCH: Rules = [
   [/^(est|et|ai)$/, 'E'],
+  [/(?<=[nr])c(?=age)|(?<=^[fm]a)c(?=[ao])/, 'ss'],
   [/^([dlmst])es$/, '$1E'],
   [/(..)(er|ez|et|ai[st]?|aie)$/, '$1E'],
   [/([^aeiou])\1e$/, '$1e'],
@@ -50,6 +52,12 @@ const ENGLISH: Rules = [
 
 /** Roughly how a folded word is said, so that « par pain » can be heard as « parpaing ». */
 export const soundOf = (word: string, language: Locale): string =>
-  (language === 'fr' ? FRENCH : ENGLISH).reduce((sound, [from, to]) => sound.replace(from, to), word);
+  (language === 'fr' ? FRENCH : ENGLISH)
+    .reduce((sound, [from, to]) => sound.replace(from, to), word)
+    .replace(/(.)\1+/g, '$1');
 
-export const joinSounds = (sounds: readonly string[]): string => sounds.join('').replace(/(.)\1+/g, '$1');
+/** Remembers its answers, so it is only for words of the vocabulary. */
+export const soundOfKnown = lazy((language: Locale) => lazy((word: string) => soundOf(word, language)));
+
+export const joinSounds = (sounds: readonly string[]): string =>
+  sounds.reduce((joined, sound) => joined + (joined.at(-1) === sound[0] ? sound.slice(1) : sound), '');

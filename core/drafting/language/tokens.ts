@@ -19,7 +19,7 @@ export interface Token extends Span {
 
 const LETTER = 'A-Za-zÀ-ÖÙ-öù-ÿŒœ\\u0300-\\u036f';
 // A space groups thousands only where it can't be two numbers: « 1 450 € », but « 2 200 litres ».
-const SPACED_THOUSANDS = String.raw`\b(?:\d{1,3}(?:[\u00a0\u202f]\d{3}| 000)|\d\d? \d{3}(?=(?:,\d\d)? ?(?:€|eur|ht\b|ttc|hors t|m2|m²)))(?:,\d\d)?(?!\d)`;
+const SPACED_THOUSANDS = String.raw`(?<![\w/-])(?:\d{1,3}(?:[\u00a0\u202f]\d{3}| 000)|\d\d? \d{3}(?=(?:,\d\d)? ?(?:€|eur|ht\b|ttc|hors t|m2|m²)))(?:,\d\d)?(?!\d)`;
 const TOKEN = new RegExp(
   String.raw`${SPACED_THOUSANDS}|\d{1,12}(?:,\d{3}\.\d+|\.\d{3},\d+|[.,]\d{1,6})?|mm?(?:[²³]|[23](?!\d))|[cm]?m(?=x ?\d)|[${LETTER}]+|[-=]>|\n|\S`,
   'gi',

@@ -11,6 +11,9 @@ export interface Work extends WorkEntry {
   removes?: string;
 }
 
+export const LABOUR = 'site.labour';
+export const MATERIALS = 'site.materials';
+
 const REMOVAL_SHARE = 0.35;
 
 export const removalPrice = ({ removal, labour }: WorkEntry): number =>

@@ -3,6 +3,7 @@ import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
 import { PLAIN_ACTIONS } from '../language/buildingWords';
 import { baseForm } from '../language/inflections';
+import type { Senses } from '../language/lexicon';
 import { append, lazy } from '../lazy';
 import { exactMatch } from '../reading/lookUp';
 import { unitOfLabel, type Unit } from '../units';
@@ -14,58 +15,63 @@ export interface Entry {
   meaning: Meaning;
 }
 
-// Reading a name in full is slow, so only the names that share the most words with a task are read.
-const SHORTLIST = 8;
+// Reading a name in full is slow, so only the few names that share the most with a task are read.
+const SHORTLIST = 5;
+// Of the best name's score: below this, a name is not worth reading.
+const CUT_OFF = 0.4;
 
-/** Finds the few items of a catalogue that are worth comparing with a task. */
-export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale) {
-  const unitOf = lazy(unitOfLabel);
+/** The ideas and strange words of a text, found without parsing it. */
+function keywordReader(locale: Locale): (text: string) => Set<string> {
   const tokenOf = lazy((word: string) => ({ key: baseForm(fold(word), locale) }));
-
-  function keywordsOf(text: string): Set<string> {
+  const ideasOf = lazy((senses: Senses) =>
+    senses
+      .flatMap(({ kind, ideas }) => (kind === 'cue' ? [] : ideas))
+      .filter((idea) => !PLAIN_ACTIONS.has(idea) && idea !== 'named'),
+  );
+  return (text) => {
     const tokens = (text.match(/[a-zà-öø-ÿœ]+|\d+/gi) ?? []).map(tokenOf);
     const keywords = new Set<string>();
     for (let at = 0, token = tokens[0]; token; token = tokens[at]) {
       const match = exactMatch(tokens, at, locale);
-      if (!match) keywords.add(token.key.slice(0, 6));
-      for (const sense of match?.senses ?? []) {
-        if (sense.kind !== 'cue')
-          for (const idea of sense.ideas) if (!PLAIN_ACTIONS.has(idea)) keywords.add(idea);
-      }
+      for (const keyword of match ? ideasOf(match.senses) : [token.key.slice(0, 6)]) keywords.add(keyword);
       at += match?.length ?? 1;
     }
     return keywords;
-  }
+  };
+}
 
-  const byKeyword = new Map<string, number[]>();
-  const sizes = catalogue.map(({ name }, position) => {
-    const keywords = keywordsOf(name);
-    for (const keyword of keywords) append(byKeyword, keyword, position);
-    return keywords.size;
-  });
-  const byKey = new Map(catalogue.map((item) => [item.priceBookKey, item]));
+/** Finds the few items of a catalogue that are worth comparing with a task. */
+export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale) {
+  const unitOf = lazy(unitOfLabel);
+  const keywordsOf = keywordReader(locale);
   const entryOf = lazy((item: CatalogItem): Entry => ({
     item,
     unit: unitOf(item.unit),
     meaning: meaningOf(item.name, locale, unitOf(item.unit)),
   }));
+  const byKey = new Map(catalogue.map((item) => [item.priceBookKey, item]));
+
+  const byKeyword = new Map<string, { item: CatalogItem; unit: Unit | null; size: number }[]>();
+  for (const item of catalogue) {
+    const keywords = keywordsOf(item.name);
+    const listed = { item, unit: unitOf(item.unit), size: keywords.size };
+    for (const keyword of keywords) append(byKeyword, keyword, listed);
+  }
 
   function closestTo(text: string, accepts: (item: CatalogItem, unit: Unit | null) => boolean): Entry[] {
-    const shared = new Float32Array(catalogue.length);
+    const scores = new Map<CatalogItem, number>();
     for (const keyword of keywordsOf(text)) {
-      const positions = byKeyword.get(keyword) ?? [];
-      const rarity = Math.log(2 + catalogue.length / (positions.length + 1));
-      for (const position of positions) shared[position] = (shared[position] ?? 0) + rarity;
+      const listed = byKeyword.get(keyword) ?? [];
+      const rarity = Math.log(2 + catalogue.length / (listed.length + 1));
+      for (const { item, unit, size } of listed)
+        if (accepts(item, unit)) scores.set(item, (scores.get(item) ?? -size / 8) + rarity);
     }
-    const best: { item: CatalogItem; score: number }[] = [];
-    shared.forEach((weight, position) => {
-      const score = weight - (sizes[position] ?? 0) / 4;
-      const item = weight > 0 && score > (best[SHORTLIST - 1]?.score ?? -Infinity) && catalogue[position];
-      if (!item || !accepts(item, unitOf(item.unit))) return;
-      best.splice(best.findLastIndex((other) => other.score >= score) + 1, 0, { item, score });
-      best.length = Math.min(best.length, SHORTLIST);
-    });
-    return best.map(({ item }) => entryOf(item));
+    const least = catalogue.length > 2 * SHORTLIST ? CUT_OFF * Math.max(...scores.values()) : -Infinity;
+    return [...scores]
+      .filter(([, score]) => score >= least)
+      .sort(([, a], [, b]) => b - a)
+      .slice(0, SHORTLIST)
+      .map(([item]) => entryOf(item));
   }
 
   return {

@@ -16,23 +16,33 @@ export function statedSize({ task, work, locale }: Costing): number | undefined 
 
 /** Adds in brackets the details that a wording doesn't already give. */
 export function withDetails(wording: string, details: string): string {
-  const said = fold(wording).replace(/\s/g, '');
-  const added = details
-    .split(', ')
-    .filter((detail) => detail && !said.includes(fold(detail).replace(/\s|s$/g, '')));
-  return added.length > 0 ? `${wording} (${added.join(', ')})` : wording;
+  const said = fold(wording);
+  const isSaid = (word: string) =>
+    said.includes(/\d/.test(word) ? word : word.slice(0, Math.max(4, word.length - 2)));
+  const added = details.split(', ').filter(
+    (detail) =>
+      detail &&
+      !fold(detail)
+        .split(/[\s'-]+/)
+        .filter((word) => word.length > 2 || /\d/.test(word))
+        .every(isSaid),
+  );
+  if (added.length === 0) return wording;
+  return wording.endsWith(')')
+    ? `${wording.slice(0, -1)}, ${added.join(', ')})`
+    : `${wording} (${added.join(', ')})`;
 }
 
 export const withPlace = (wording: string, place: string): string =>
   place && !fold(wording).includes(fold(place)) ? `${wording} – ${place}` : wording;
 
 /** The description of a task's main line. */
-export function describe(costing: Costing, operation: Operation, showsDetails = true): string {
+export function describe(costing: Costing, operation: Operation): string {
   const { task, work, locale } = costing;
   const text = phrasing(locale);
   const [usualSize, sizeUnit] = work?.size ?? [];
   const size =
-    usualSize && sizeUnit && !statedSize(costing) && !task.price && (operation !== 'fit' || !work?.product)
+    usualSize && sizeUnit && !statedSize(costing) && !task.price
       ? spellFigure({ type: 'rating', value: usualSize, unit: sizeUnit }, locale)
       : '';
   const wording =
@@ -41,8 +51,5 @@ export function describe(costing: Costing, operation: Operation, showsDetails = 
     task.includes.length > 0
       ? (isSiteCost(work) ? text.listing : text.including)([...new Set(task.includes)].join(', '))
       : '';
-  return withPlace(
-    withDetails(wording, showsDetails ? `${size}, ${task.details}` : '') + includes,
-    task.place,
-  );
+  return withPlace(withDetails(wording, `${size}, ${task.details}`) + includes, task.place);
 }

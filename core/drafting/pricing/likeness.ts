@@ -2,7 +2,7 @@ import { fold } from '../../text/search';
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
 import { allInPrice, isSiteCost, workOf, type Work } from '../priceBook/works';
-import { coveredBy } from '../reading/matchWork';
+import { coveredBy, patternsOf } from '../reading/matchWork';
 import type { Entry } from './catalogueIndex';
 import type { Meaning } from './meaning';
 
@@ -108,7 +108,20 @@ export function isForWork(entry: Entry, work: Work, task: Meaning): boolean {
   const its = workOfItem(entry);
   if (its === work) return true;
   const { ideas, subjects } = entry.meaning;
-  const named = new Set(work.when.split(/[ ,|]+/));
+  // « Préparation du sol » is a gardener's or a tiler's, depending on the job.
+  const readsAsIt = patternsOf(work).some((slots) => {
+    const said = slots
+      .filter(({ nearby }) => !nearby)
+      .map((slot) => slot.ideas.find((idea) => ideas.has(idea)));
+    return (
+      slots.some(({ nearby }) => nearby) &&
+      said.every(Boolean) &&
+      subjects.every(({ idea }) => said.includes(idea))
+    );
+  });
+  if (readsAsIt && entry.unit === work.unit && !entry.item.priceBookKey && !its?.product && !its?.supplies)
+    return true;
+  const named = new Set([...work.when.split(/[ ,|]+/), work.trade.surface]);
   const isAboutIt =
     subjects.some(({ idea }) => !SURFACES.has(idea) && !OPERATIONS.includes(idea) && named.has(idea)) ||
     (subjects.length > 0 && subjects.every(({ idea }) => named.has(idea)));
@@ -120,6 +133,7 @@ export function isForWork(entry: Entry, work: Work, task: Meaning): boolean {
   const saysNoMore = [...ideas].every(
     (idea) =>
       task.ideas.has(idea) ||
+      idea === work.trade.surface ||
       PLAIN_ACTIONS.has(idea) ||
       coveredBy(work).has(idea) ||
       !['thing', 'action', 'state'].includes(kindOfIdea(idea) ?? ''),

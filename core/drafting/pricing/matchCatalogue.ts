@@ -1,9 +1,10 @@
 import type { Locale } from '../../text/locale';
+import { fold } from '../../text/search';
 import type { Task } from '../jobSheet';
 import { lazy } from '../lazy';
 import type { Supply } from '../priceBook/types';
-import { shortName, workWording } from '../priceBook/wording';
-import { isSiteCost, type Work } from '../priceBook/works';
+import { workWording } from '../priceBook/wording';
+import { isSiteCost, LABOUR, type Work } from '../priceBook/works';
 import type { Unit } from '../units';
 import type { CatalogueIndex, Entry } from './catalogueIndex';
 import { isForWork, isInSameWords, likeness, workOfItem } from './likeness';
@@ -31,93 +32,89 @@ export function isLabourOnly({ item, meaning: { ideas } }: Entry): boolean {
   );
 }
 
+/** « Pose de… » can price a product that the client brings; « … fourni posé » cannot. */
+const canLeaveOutProduct = (entry: Entry) =>
+  isLabourOnly(entry) ||
+  (!entry.meaning.ideas.has('supply') &&
+    /^(pose|install|montage|fit|lay|hang)|(ing|ion)$/i.test(entry.item.name));
+
+const subjectOfSupply = lazy((locale: Locale) =>
+  lazy((name: string) => meaningOf(name, locale).subjects[0]?.idea ?? ''),
+);
+
+function isForSupply({ meaning: { subjects } }: Entry, subject: string, task: Meaning): boolean {
+  const isInJob = (idea: string) => [subject, 'wall', 'ceiling'].includes(idea) || task.ideas.has(idea);
+  return subjects[0]?.idea === subject && subjects.every(({ idea }) => isInJob(idea));
+}
+
+/** The user's rate for an hour or a day: the one for this work or this trade, if there are several. */
+function rateFor(rates: readonly Entry[], work: Work | null, locale: Locale): Entry | undefined {
+  const general = rates.filter((entry) => {
+    const its = workOfItem(entry);
+    return its
+      ? its.key === LABOUR || (its.trade === work?.trade && !isSiteCost(its))
+      : isLabourOnly(entry) || entry.meaning.words.size === 0;
+  });
+  const trade = fold(work?.trade.name[locale] ?? '').slice(0, 5);
+  return (
+    rates.find((entry) => work && workOfItem(entry) === work) ??
+    general.find(({ item }) => trade && fold(item.name).includes(trade)) ??
+    general.sort((a, b) => a.item.name.length - b.item.name.length)[0]
+  );
+}
+
 /** Looks in the catalogue for what prices a task: by meaning and compatible unit, never by one shared word. */
 export function catalogueFor(task: Task, work: Work | null, index: CatalogueIndex, locale: Locale) {
-  const name =
-    task.wording || (work ? shortName({ ...work, [locale]: workWording(work, 'fit', locale) }, locale) : '');
+  const name = task.wording || (work ? workWording(work, 'fit', locale).split(', ')[0] : '');
   const text = [name, task.details, task.sourceWords.slice(0, 300)].join(' ; ');
   const meaning = lazy(() => meaningOf(text, locale));
-  const isMeasuredIn = (unit: Unit | null) =>
-    unit !== null && quantityOf(task.measures, unit, work?.shape) !== null;
-  const suits = (unit: Unit | null) =>
-    unit === work?.unit ||
-    isMeasuredIn(unit) ||
-    unit === 'lot' ||
-    (WHOLE_UNITS.includes(unit) && WHOLE_UNITS.includes(work?.unit ?? null)) ||
-    (!work && task.measures.length === 0) ||
-    ((unit === 'day' || unit === 'week') && isSiteCost(work));
-  const isForTask = (entry: Entry) =>
-    work
-      ? isForWork(entry, work, meaning())
-      : isInSameWords(entry, meaning()) &&
-        meaning()
-          .subjects.slice(0, 1)
-          .every(({ idea }) => entry.meaning.ideas.has(idea)) &&
-        !workOfItem(entry);
-  const find = (
+
+  const suits = lazy((unit: Unit | null) => {
+    if (unit === 'lot' || unit === work?.unit || (unit && quantityOf(task.measures, unit, work?.shape)))
+      return true;
+    if (!work) return task.measures.length === 0 || unit === null;
+    return (
+      (WHOLE_UNITS.includes(unit) && WHOLE_UNITS.includes(work.unit)) ||
+      ((unit === 'day' || unit === 'week') && isSiteCost(work))
+    );
+  });
+
+  function isForTask(entry: Entry): boolean {
+    if (work) return isForWork(entry, work, meaning());
+    const [subject] = meaning().subjects;
+    const isAlike =
+      isInSameWords(entry, meaning()) &&
+      !workOfItem(entry) &&
+      (!subject || entry.meaning.ideas.has(subject.idea));
+    return isAlike || fold(entry.item.name) === fold(task.wording);
+  }
+
+  function find(
     words: string,
     accepts: Parameters<CatalogueIndex['closestTo']>[1],
     isWanted: (entry: Entry) => boolean,
-  ) => {
+  ) {
     const entries = index.isEmpty ? [] : index.closestTo(words, accepts).filter(isWanted);
     return entries.length > 0 ? best(entries, meaning(), work) : undefined;
-  };
+  }
 
+  const hasNoSupplies = task.scope === 'fitOnly' && (work?.product ?? work?.supplies) !== undefined;
   return {
     /** The item for the work itself, with or without its supplies. */
     work: () =>
       find(
-        text,
+        `${text} ${work?.[locale] ?? ''}`,
         ({ type }, unit) => (type !== 'supply' || !work) && suits(unit),
-        (entry) =>
-          isForTask(entry) &&
-          (task.scope !== 'fitOnly' ||
-            !(work?.product ?? work?.supplies) ||
-            isLabourOnly(entry) ||
-            (!entry.meaning.ideas.has('supply') &&
-              !/pos[ée]e?s?\W*$|fitted|installed/.test(entry.item.name) &&
-              ['fit', 'hang', 'assemble'].some((idea) => entry.meaning.ideas.has(idea)))),
+        (entry) => isForTask(entry) && (!hasNoSupplies || canLeaveOutProduct(entry)),
       ),
-
     product: () => find(text, ({ type }) => type === 'supply', isForTask),
-
-    supply: (supply: Supply) => {
-      const subject = lazy(() => meaningOf(supply[locale], locale).subjects[0]?.idea);
-      return find(
+    supply: (supply: Supply) =>
+      find(
         `${supply[locale]} ${task.details}`,
         ({ type }) => type === 'supply',
-        (entry) =>
-          subject() !== undefined &&
-          entry.meaning.subjects[0]?.idea === subject() &&
-          entry.meaning.subjects
-            .slice(1)
-            .every(
-              ({ idea }) =>
-                meaning().ideas.has(idea) || idea === subject() || idea === 'wall' || idea === 'ceiling',
-            ),
-      );
-    },
-
-    /** The user's rate for an hour or a day: the one for this work or trade if there are several. */
-    rate: (unit: 'h' | 'day') => {
-      const trade = work?.trade.name[locale].slice(0, 5).toLowerCase() ?? '';
-      const rates = index
-        .pricedBy(unit)
-        .filter((entry) => !['urgent'].some((idea) => entry.meaning.ideas.has(idea)));
-      const general = rates.filter(
-        (entry) =>
-          ((entry.meaning.ideas.has('labour') ||
-            entry.meaning.words.size === 0 ||
-            entry.item.type === 'labour') &&
-            (workOfItem(entry)?.trade ?? work?.trade) === work?.trade) ||
-          entry.item.priceBookKey?.startsWith('site.labour'),
-      );
-      return (
-        rates.find((entry) => work && workOfItem(entry) === work) ??
-        general.find(({ item }) => trade && item.name.toLowerCase().includes(trade)) ??
-        general.sort((a, b) => a.meaning.words.size - b.meaning.words.size)[0]
-      );
-    },
+        (entry) => isForSupply(entry, subjectOfSupply(locale)(supply[locale]), meaning()),
+      ),
+    rate: (unit: 'h' | 'day') => rateFor(index.pricedBy(unit), work, locale),
   };
 }
 

@@ -34,7 +34,7 @@ function fromDimensions({ length, width, height }: Dimensions, unit: Unit, shape
     return width && shape === 'perimeter' ? around(length, width) : product(Math.max(length, width ?? 0));
   if (unit === 'm3') return width && height ? product(length, width, height) : null;
   if (unit !== 'm2') return null;
-  if (shape === 'walls' && width)
+  if (width && (shape === 'walls' || (shape === 'upright' && height && width >= 1)))
     return { ...around(length, width, height ?? USUAL_HEIGHT), assumesHeight: !height };
   if (shape === 'walls' || shape === 'upright') {
     return { ...product(length, height ?? width ?? USUAL_HEIGHT), assumesHeight: !height && !width };

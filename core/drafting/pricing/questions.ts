@@ -30,7 +30,8 @@ function questionOn(id: string, { costing, missing }: DraftLine): Question {
   if (missing === 'height' || !missing) {
     return {
       id,
-      text: text.askHeight(name),
+      text:
+        costing.work?.shape === 'walls' && !costing.work.waste ? text.askCeilingHeight : text.askHeight(name),
       likelyAnswers: LIKELY_HEIGHTS.map((height) => `${formatNumber(height, locale)} m`),
       photoKey: null,
     };

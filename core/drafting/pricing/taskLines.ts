@@ -2,9 +2,8 @@ import { eurosToCents } from '../../money/amounts';
 import { formatMoney, formatNumber, formatPercent } from '../../money/format';
 import type { LineType } from '../../records/catalogItem';
 import { phrasing } from '../phrasing';
-import type { Operation } from '../priceBook/wording';
-import { allInPrice, isSiteCost, removalPrice, type Work } from '../priceBook/works';
-import { LABOUR, MATERIALS } from '../reading/sharedPrices';
+import { uncapitalise, type Operation } from '../priceBook/wording';
+import { allInPrice, isSiteCost, LABOUR, MATERIALS, removalPrice, type Work } from '../priceBook/works';
 import type { Unit } from '../units';
 import type { Entry } from './catalogueIndex';
 import { describe, withDetails, withPlace } from './describe';
@@ -52,13 +51,15 @@ function operationOf({ task }: Costing): Operation {
   return task.replaces ? 'supplyAndReplace' : 'supplyAndFit';
 }
 
-/** A line that is not priced by the work's own unit still says how much work there is. */
+/** A line that is not priced by the work's own unit still says what it is for, and how much of it. */
 function withMeasure(description: string, costing: Costing, unit: Unit): string {
   const own = unitOfTask(costing);
   const measured = own && own !== unit ? quantityOf(costing.task.measures, own, costing.work?.shape) : null;
-  if (!own || !measured || measured.value === 1) return description;
+  const isTime = (unit === 'h' || unit === 'day') && !isSiteCost(costing.work);
+  const named = isTime ? phrasing(costing.locale).labour(uncapitalise(description)) : description;
+  if (!own || !measured || measured.value === 1) return named;
   return withDetails(
-    description,
+    named,
     (own === 'u' ? '× ' : '') + quantityText(Number(measured.value.toFixed(2)), own, costing.locale),
   );
 }
@@ -99,14 +100,14 @@ function itemLine(costing: Costing, { item, unit }: Entry, key?: string): DraftL
   const { task, work } = costing;
   const isPerPiece =
     !unit || (unit === 'lot' && work?.unit === 'u' && quantityOf(task.measures, 'u') !== null);
-  const extent = extentOf(costing, isPerPiece ? 'u' : unit);
+  const extent = extentOf(costing, work?.unit === 'lot' && work.product ? 'lot' : isPerPiece ? 'u' : unit);
   const value =
     extent.unit === 'u' && /\bpaires?\b|\bpair\b/i.test(`${item.unit} ${item.name}`)
       ? Math.ceil(extent.value / 2)
       : extent.value;
   const description =
     item.priceBookKey && work
-      ? describe(costing, task.replaces ? 'replace' : 'fit', !work.product)
+      ? describe(costing, task.replaces ? 'replace' : 'fit')
       : withMeasure(withPlace(item.name, task.place), costing, extent.unit);
   return makeLine(costing, {
     ...fromItem(item),
@@ -160,11 +161,7 @@ function estimatedLabour(costing: Costing, work: Work): DraftLine {
   const euros = work.product
     ? work.labour + (replaces ? removalPrice(work) : 0)
     : scaled(work.labour, sizeRatio(costing));
-  const description = describe(
-    costing,
-    replaces ? 'replace' : 'fit',
-    !work.product || task.scope === 'fitOnly',
-  );
+  const description = describe(costing, replaces ? 'replace' : 'fit');
   return (
     timeLine(costing, work, description, euros) ??
     makeLine(costing, {

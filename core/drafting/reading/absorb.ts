@@ -15,7 +15,7 @@ import {
 import { isHeading } from './headings';
 import { coveredBy } from './matchWork';
 import { hasQuantity } from './measures';
-import { actionsIn, firmActionsIn, hasIdea, thingsIn, tradeActionsIn, type Mention } from './mentions';
+import { firmActionsIn, hasIdea, thingsIn, tradeActionsIn, type Mention } from './mentions';
 import { isOpening } from './openings';
 import { isIncluded, phraseSays, startOf, type Phrase } from './phrases';
 import { says } from './term';
@@ -112,7 +112,14 @@ function standsAlone(guest: Group, host: Group): boolean {
   const isListedApart =
     !['none', 'with', 'comma', 'colon'].includes(lead.link) &&
     !host.phrases.slice(1).some(({ link }) => link === 'with');
-  return isListedApart && isCounted(host) && unitsIn([lead]).has('u');
+  const isItemised =
+    lead.link !== 'with' &&
+    !isIncluded(lead) &&
+    !host.phrases.some(({ link }) => link === 'with') &&
+    (says(lead.terms[0], 'indefinite')
+      ? !says(lead.terms[0], 'of')
+      : lead.link === 'comma' && hasFigure([lead], 'rating'));
+  return isCounted(host) && (isItemised || (isListedApart && unitsIn([lead]).has('u')));
 }
 
 /** A step or a part that the host's price includes, such as the joints of a partition. */
@@ -191,13 +198,21 @@ function findHost(guest: Group, before: readonly Group[], after: readonly Group[
     .reverse();
   const canGoAhead = (group: Group) =>
     guest.isWork &&
-    !hasFigure(guest.phrases, 'price', 'count') &&
-    (workIn(guest)?.unit === workIn(group)?.unit || thingsIn(guest.mentions).length === 0) &&
+    !hasFigure(guest.phrases, 'price') &&
+    !hasFigure([guest.lead], 'count') &&
+    (workIn(guest)?.unit === workIn(group)?.unit ||
+      (isCounted(guest) && !!workIn(group)?.product && isCounted(group)) ||
+      thingsIn(guest.mentions).length === 0) &&
     !workIn(group)?.removes &&
+    workIn(group) !== workIn(guest) &&
     !isCovered(group, guest) &&
     guest.lead.mentions.some(({ role }) => role === 'main');
   return (
-    earlier.find((group) => repeats(guest, group)) ??
+    earlier.find(
+      (group, distance) =>
+        repeats(guest, group) &&
+        (distance === 0 || placesIn(guest.phrases).length <= placesIn(group.phrases).length),
+    ) ??
     earlier.find(
       (group, distance) =>
         remarksOn(guest, group) || (distance < (hasQuantity(guest) ? 1 : 4) && isPartOf(guest, group)),

@@ -1,9 +1,9 @@
 import { allInPrice, isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
-import { groupSays, hasFigure, termsOf } from './group';
+import { groupSays, hasFigure, isCounted, termsOf } from './group';
+import { isTime } from './measures';
 import { firmActionsIn, hasIdea, thingsIn, tradeActionsIn } from './mentions';
 import { isIncluded, phraseSays } from './phrases';
-import { isTimed } from './sharedPrices';
 import { isQuantified, type Piece } from './sharing';
 import { figuresOf, gap, isFigure, says, type Price, type Term } from './term';
 
@@ -44,7 +44,7 @@ function isStepOf(piece: Piece, host: Piece): boolean {
   return (
     piece.group.lead.sentence === host.group.lead.sentence &&
     (hasOneMeasure || areUnmeasured) &&
-    !isTimed(piece) &&
+    !piece.measures.some(isTime) &&
     !isOwnRemoval
   );
 }
@@ -70,6 +70,19 @@ function paidBefore(host: Piece, price: Price, unpriced: readonly Piece[]): Piec
     !quantityOf(host.measures, counted.work?.unit ?? 'lot', host.work?.shape)
   )
     return unpriced.slice(unpriced.indexOf(counted));
+  // "Mowing and weeding, five hours at 28": work with no measure has nothing else to be priced by.
+  const unmeasured = unpriced.filter(
+    (piece) =>
+      !isCounted(piece.group) &&
+      !isQuantified(piece) &&
+      piece.work &&
+      !piece.measures.some(isTime) &&
+      piece.group.lead.sentence === host.group.lead.sentence,
+  );
+  if (host.measures.some(isTime))
+    return isSiteCost(host.work)
+      ? []
+      : unpriced.filter((piece) => steps.includes(piece) || unmeasured.includes(piece));
   if (isPerUnit) return isSiteCost(host.work) && !isAccessory ? [] : steps;
 
   // A lump sum is for the whole list if it is said so, or if it is too much for the last item alone.
@@ -92,7 +105,12 @@ function paidBefore(host: Piece, price: Price, unpriced: readonly Piece[]): Piec
     return [...unpriced];
   return isSiteCost(host.work) && !isAccessory
     ? []
-    : unpriced.filter((piece) => steps.includes(piece) || (isSaidApart(host) && sharesVerb(piece)));
+    : unpriced.filter(
+        (piece) =>
+          steps.includes(piece) ||
+          (unmeasured.includes(piece) && !isQuantified(host) && !isCounted(host.group)) ||
+          (isSaidApart(host) && sharesVerb(piece)),
+      );
 }
 
 function copyPrice(from: Piece, to: Piece): void {
@@ -114,7 +132,9 @@ function combine(host: Piece, others: readonly Piece[]): Piece {
     !per || per === 'lot' || work?.unit === per || (per === 'm' && quantityOf(measures, per) !== null);
   const rankOf = (piece: Piece) =>
     estimateOf(piece) * (suits(piece) && !isIncluded(piece.group.lead) ? 1 : 0.001);
-  const main = [...others, host].reduce((a, b) => (a.work && rankOf(b) > rankOf(a) ? b : a));
+  const main = [...others, host].reduce((a, b) =>
+    b.measures.some(isTime) || (a.work && rankOf(b) > rankOf(a)) ? b : a,
+  );
   if (main !== host) copyPrice(host, main);
   main.group.includes.push(...[...others, host].filter((piece) => piece !== main).map(({ group }) => group));
   return main;

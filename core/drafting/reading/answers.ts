@@ -9,7 +9,7 @@ import { UNITS, type Unit } from '../units';
 import { isAmount, readMeasures } from './measures';
 import type { Phrase } from './phrases';
 import { phrasesOf } from './readText';
-import { fromFloorArea } from './tasks';
+import { fromFloorArea } from './floorArea';
 
 const lastFigure = (phrases: readonly Phrase[]) =>
   phrases.flatMap(({ terms }) => terms).findLast(({ figure }) => figure)?.figure;

@@ -23,6 +23,7 @@ function countedNoun(terms: readonly Term[], index: number, language: Locale): T
     else if (
       !isA(term, 'quality', 'state', 'unknown') &&
       !says(term, 'about', 'old', 'new') &&
+      !(says(term, 'away') && !noun && !says(term, 'locative')) &&
       !(language === 'en' && (term.participle || isA(term, 'everyday') || isFigure(term, 'size', 'rating')))
     )
       break;
@@ -87,15 +88,28 @@ function withEarlierUnit(term: Term, index: number, terms: readonly Term[]): Ter
   return isOfPlace || opensItem ? inUnitOf(term, model) : term;
 }
 
-/** "4 days @ 260 + 140 paint" */
+// Diameters, thicknesses and widths that products come in.
+const USUAL_SIZES = new Set([
+  110, 120, 125, 130, 140, 145, 150, 160, 180, 200, 240, 250, 300, 400, 600, 800, 1000, 1200,
+]);
+
+/** Once a price has been said, the next need no « euros »: "4 days @ 260 + 140 paint", « …le tubage 680 ». */
 function withUnsaidCurrency(term: Term, index: number, terms: readonly Term[]): Term {
   const value = term.figure?.value ?? 0;
   const followsPrice = says(terms[index - 1], 'plus', 'and', 'comma') && isFigure(terms[index - 2], 'price');
   const noun = terms[says(terms[index + 1], 'of', 'purpose') ? index + 2 : index + 1];
-  const isPrice =
-    isFigure(term, 'bare') &&
-    value >= 15 &&
-    (says(noun, 'materials') || (followsPrice && isA(noun, 'thing', 'action') && !noun?.plural));
+  const leadsItem =
+    says(noun, 'materials') ||
+    ((followsPrice || (isBreak(terms[index - 1]) && says(terms[index + 1], 'purpose'))) &&
+      isA(noun, 'thing', 'action') &&
+      !noun?.plural);
+  const endsItem =
+    value > 100 &&
+    !USUAL_SIZES.has(value) &&
+    isA(terms[index - 1], 'thing', 'action') &&
+    !isA(terms[index + 1], 'thing', 'quality', 'unknown', 'figure') &&
+    between(terms, index - 12, index).some((word) => isFigure(word, 'price'));
+  const isPrice = isFigure(term, 'bare') && value >= 15 && (leadsItem || endsItem);
   return isPrice
     ? {
         ...term,
@@ -109,8 +123,12 @@ function withLoneArticle(term: Term, index: number, terms: readonly Term[]): Ter
   const following = terms[says(terms[index + 1], 'about') ? index + 2 : index + 1];
   const standsAlone =
     /^une?$/i.test(term.raw) &&
-    (isBreak(terms[index - 1]) || terms[index - 1]?.plural) &&
-    says(following, 'locative', 'madeOf', 'of');
+    (isBreak(terms[index - 1]) ||
+      terms[index - 1]?.plural ||
+      isA(terms[index - 1], 'figure') ||
+      says(terms[index - 1], 'correction')) &&
+    (says(following, 'locative', 'madeOf', 'of') ||
+      (isBreak(following) && says(terms[index - 1], 'correction')));
   return standsAlone ? { ...term, kind: 'figure', ideas: [], figure: { type: 'bare', value: 1 } } : term;
 }
 

@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { spellFigure } from './figures';
-import { between, gap, isA, isArticle, says, type Figure, type Scalar, type Term } from './term';
+import { between, gap, isA, isArticle, isFigure, says, type Figure, type Scalar, type Term } from './term';
 
 // How far a speaker goes, in terms, before giving the right value, and how far back the wrong one may be.
 const AHEAD = 9;
@@ -8,7 +8,9 @@ const BEHIND = 16;
 
 function correctSides(sides: readonly Scalar[], right: Scalar): Scalar[] {
   const distance = (side: Scalar) =>
-    right.axis && side.axis === right.axis ? -1 : gap(side.value, right.value);
+    right.axis && (side.axis ?? (side === sides[1] && 'width')) === right.axis
+      ? -1
+      : gap(side.value, right.value);
   const wrong = sides.reduce((best, side) => (distance(side) <= distance(best) ? side : best));
   return sides.map((side) =>
     side === wrong
@@ -56,6 +58,12 @@ function isCorrection(terms: readonly Term[], index: number): boolean {
   const [previous, term, following] = [terms[index - 1], terms[index], terms[index + 1]];
   if (says(term, 'correction'))
     return !says(previous, 'and') && !(term?.raw === 'non' && isA(following, 'state', 'unknown'));
+  if (says(term, 'filler'))
+    return (
+      isFigure(following, 'bare') ||
+      (following?.figure?.type === 'count' && following.figure.noun?.spelling === previous?.spelling) ||
+      (isFigure(following, 'amount', 'price') && isFigure(previous, 'amount', 'price'))
+    );
   if (term?.raw.toLowerCase() !== 'no') return false;
   const saysBetter =
     terms.slice(index + 1, index + 4).find((word) => !isA(word, 'everyday') && !says(word, 'about'))?.kind ===
@@ -83,7 +91,15 @@ function correctFigure(terms: Term[], index: number, dropped: Set<Term>, languag
     isA(term, 'thing') && !behind.some(({ ideas }) => ideas[0] === term.ideas[0]);
   if (aside.some((term) => isNewSubject(term) || says(term, 'next', 'plus'))) return false;
 
-  const said = right.figure;
+  // « cinq sur quatre, non, sur quatre et demi »
+  const said: Figure =
+    says(aside.at(-1), 'by') && right.figure.type === 'bare'
+      ? {
+          type: 'size',
+          value: right.figure.value,
+          sides: [{ value: right.figure.value, unit: null, axis: 'width' }],
+        }
+      : right.figure;
   const candidates = behind.flatMap((term) => {
     const figure = term.figure && corrected(term.figure, said);
     return figure ? [{ term, figure }] : [];
@@ -138,7 +154,7 @@ export function applyCorrections(said: readonly Term[], language: Locale): Term[
   // What is dropped keeps its place, so that a line's source words show the whole correction.
   return terms.reduce<Term[]>((kept, term) => {
     const last = kept.at(-1);
-    if (!dropped.has(term)) kept.push(term);
+    if (!dropped.has(term) && !says(term, 'filler')) kept.push(term);
     else if (last) kept[kept.length - 1] = { ...last, end: term.end };
     return kept;
   }, []);

@@ -59,7 +59,10 @@ export function timesOf(terms: readonly Term[], index: number): number {
   );
   const isOfOne =
     link.some((term) => says(term, 'of', 'at')) ||
-    (own?.type === 'size' && own.sides.length > 1 && !(count.noun?.ideas[0] === 'wall' && count.value === 4));
+    (own?.type === 'size' &&
+      own.sides.length > 1 &&
+      count.value <= 12 &&
+      !(count.noun?.ideas[0] === 'wall' && count.value === 4));
   return isDirect && (isOfOne || (!count.noun && link.length === 0)) ? count.value : 1;
 }
 
@@ -92,7 +95,7 @@ export function countsAlone({ terms, mentions }: Phrase, term: Term): boolean {
   const index = terms.indexOf(term);
   const [previous, following] = [terms[index - 1], terms[index + 1]];
   const value = term.figure?.value ?? 0;
-  if (!Number.isInteger(value) || value > 99 || value === 0) return false;
+  if (!Number.isInteger(value) || value > 99 || value === 0 || isFigure(following, 'size')) return false;
   const opens = terms
     .slice(0, index)
     .every(
@@ -107,8 +110,12 @@ export function countsAlone({ terms, mentions }: Phrase, term: Term): boolean {
   if (following?.plural && terms.slice(index + 2, index + 4).some((word) => isFigure(word, 'price')))
     return true;
   const followsItsNoun = isA(previous, 'thing') && previous?.plural === true && value < 15;
+  // « trois de 1000 W »
+  const countsSize =
+    value < 20 && says(following, 'of', 'madeOf') && isFigure(terms[index + 2], 'rating', 'size', 'bare');
   return (
     followsItsNoun ||
+    countsSize ||
     says(previous, 'thereIs', 'total', 'several') ||
     says(following, 'total') ||
     previous?.ideas.includes('want') === true

@@ -29,18 +29,24 @@ function inMetres(sides: readonly Scalar[], isLarge: boolean): number[] {
     const isCentimetres = isSmallAxis
       ? value >= (axis === 'thickness' ? 1 : SMALLEST_IN_CENTIMETRES)
       : value >= (isLarge ? 300 : sides.length > 1 ? 30 : 60);
-    return isCentimetres ? value / (value >= 600 ? 1000 : 100) : value;
+    const isMillimetres = value >= (axis === 'depth' || axis === 'thickness' ? 100 : 600);
+    return isCentimetres ? value / (isMillimetres ? 1000 : 100) : value;
   });
 }
 
 /** A tile's format or a board's thickness: printed on the line, and no quantity. */
-function isProductSize(sides: readonly Scalar[], metres: readonly number[], isLarge: boolean): boolean {
+function isProductSize(
+  sides: readonly Scalar[],
+  metres: readonly number[],
+  isLarge: boolean,
+  hasFormats: boolean,
+): boolean {
   if (sides.some(({ unit }) => (METRES[unit ?? ''] ?? 0) > 0.1)) return false;
   if (sides.length === 1) return !sides[0]?.axis && (metres[0] ?? 0) <= THICKEST_LAYER;
   if (sides.some(({ unit }) => unit)) return Math.max(...metres) <= LONGEST_PRODUCT;
   const [first = 0, second = 0] = sides.map(({ value }) => value);
   const isFormat =
-    second >= SMALLEST_IN_CENTIMETRES &&
+    (second >= SMALLEST_IN_CENTIMETRES || (first === second && first >= 10 && hasFormats)) &&
     (first >= 20 || first <= second) &&
     (first < 30 ||
       Math.max(first, second) <= 125 ||
@@ -74,10 +80,29 @@ export class BoxBuilder {
 
   /** Returns whether the figure is a measure of the job. */
   add(sides: readonly Scalar[], times: number, isLarge: boolean): boolean {
-    const metres = inMetres(sides, isLarge);
+    // A trench « 16 m de long, 40 de large » is not forty metres wide.
+    const isNarrow = !isLarge && (this.work?.unit === 'm' || this.work?.unit === 'm3');
+    const metres = inMetres(sides, isLarge).map((length, at) =>
+      isNarrow &&
+      !sides[at]?.unit &&
+      length >= SMALLEST_IN_CENTIMETRES &&
+      ['width', 'depth'].includes(sides[at]?.axis ?? '')
+        ? length / 100
+        : length,
+    );
     const needsThickness = this.work?.unit === 'm3';
+    // An opening or a wardrobe « de 180 x 250 » is sold by its width.
+    if (
+      this.work?.unit === 'm' &&
+      (this.work.usual ?? Infinity) <= 3 &&
+      sides.length > 1 &&
+      (metres[0] ?? 0) >= 0.5
+    ) {
+      this.boxes.push({ length: metres[0] ?? 0, width: null, height: null, times });
+      return false;
+    }
     const isTooShort = this.work?.unit === 'm' && isLarge && sides.length === 1 && sides[0]?.unit === 'cm';
-    if (isTooShort || isProductSize(sides, metres, isLarge)) {
+    if (isTooShort || isProductSize(sides, metres, isLarge, this.work?.trade.surface === 'floor')) {
       if (sides.length === 1 && !this.work?.shape) this.height ??= metres[0] ?? null;
       return needsThickness && sides.length === 1;
     }

@@ -3,18 +3,17 @@ import { isSiteCost } from '../priceBook/works';
 import { givesTime, groupSays, hasFigure, isCounted, workIn, type Group } from './group';
 import { actionsIn, articleIn, firmActionsIn, hasIdea, isNewThing } from './mentions';
 import { isIncluded, phraseSays, type Phrase } from './phrases';
+import { isRemedy } from './startGroup';
 import { isA, says } from './term';
 
 const hasFigures = ({ phrases }: Group) => hasFigure(phrases, 'amount', 'size', 'count', 'price', 'rating');
 
 const hasVerb = ({ mentions }: Group) => firmActionsIn(mentions).some(({ idea }) => idea !== 'unknownAction');
 
-const isRemedy = ({ match }: Group) =>
-  match?.used.some(({ kind, idea }) => (kind === 'state' && idea !== 'outdoor') || FAULTS.includes(idea)) ===
-  true;
+const answersFault = ({ match }: Group) => isRemedy(match) || hasIdea(match?.used ?? [], ...FAULTS);
 
 const isPlainlyAsked = (group: Group) =>
-  group.isWork && (hasVerb(group) || hasFigures(group) || isRemedy(group));
+  group.isWork && (hasVerb(group) || hasFigures(group) || answersFault(group));
 
 /** People name much that they will not touch. Beside work that is plainly asked for, a thing that is only named is not. */
 export function isIncidental(group: Group, previous: Group | undefined, others: readonly Group[]): boolean {
@@ -40,11 +39,11 @@ export function isIncidental(group: Group, previous: Group | undefined, others: 
 /** A phone call or a reminder can name a door or a sum too. There, only work that is plainly asked for counts. */
 export function isJob(groups: readonly Group[], phrases: readonly Phrase[]): boolean {
   const signs = groups.map((group) => {
-    const isAsked = hasVerb(group) || isRemedy(group);
+    const isAsked = hasVerb(group) || answersFault(group);
     const isKnown = group.match !== null;
     return [
       isKnown,
-      isKnown && isAsked,
+      isKnown && (isAsked || (isNewThing(group.lead) && actionsIn(group.mentions).length > 0)),
       isAsked,
       hasFigures(group) &&
         (isKnown || (hasFigure(group.phrases, 'amount', 'size') && !group.phrases.some(givesTime))),
@@ -64,7 +63,7 @@ export function isJob(groups: readonly Group[], phrases: readonly Phrase[]): boo
     !isChatter ||
     groups.some(
       ({ mentions, lead }) =>
-        isNewThing(lead) || actionsIn(mentions).length > 0 || hasIdea(mentions, ...FAULTS),
+        isNewThing(lead) || actionsIn(lead.mentions).length > 0 || hasIdea(mentions, ...FAULTS),
     )
   );
 }

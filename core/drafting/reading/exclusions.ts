@@ -55,6 +55,14 @@ function isDoneByClient({ terms }: Phrase): boolean {
   );
 }
 
+/** « Poser un lustre chiné par le client »: with a verb of its own, what the client does is provide it. */
+export const isBroughtByClient = (phrase: Phrase): boolean =>
+  phraseSays(phrase, 'byClient') &&
+  phrase.terms.some(
+    (term, index) => says(phrase.terms[index + 1], 'byClient') && term.participle && isA(term, 'unknown'),
+  ) &&
+  firmActionsIn(phrase.mentions).length > 0;
+
 function isRuledOut(phrase: Phrase): boolean {
   if (phraseSays(phrase, 'cancel')) return true;
   const isSomeoneElses =
@@ -63,7 +71,8 @@ function isRuledOut(phrase: Phrase): boolean {
     !phrase.terms.some(({ figure }) => figure);
   return (
     (phraseSays(phrase, 'ruledOut') || isSomeoneElses || isDoneByClient(phrase)) &&
-    !phraseSays(phrase, 'clientSupplies')
+    !phraseSays(phrase, 'clientSupplies') &&
+    !isBroughtByClient(phrase)
   );
 }
 
@@ -76,7 +85,7 @@ function reachesBack(phrase: Phrase, previous: Phrase): boolean {
     return (
       isTopic &&
       phrase.link !== 'comma' &&
-      phrase.terms.every((term) => isA(term, 'cue', 'action')) &&
+      phrase.terms.every((term) => isA(term, 'cue', 'action', 'everyday')) &&
       says(previous.terms[0], 'definite')
     );
   const isAboutThem =

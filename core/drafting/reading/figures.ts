@@ -69,6 +69,14 @@ function figureOfUnit(value: number, unit: MeasureWord): Figure {
 }
 
 function readPlainNumber({ scalar: { value, unit, next }, before, terms }: Site): FigureReading {
+  // « dimanche 23 h », « coupe-feu 1 h »
+  if (
+    unit === 'h' &&
+    before
+      .slice(-2)
+      .some((term) => (says(term, 'timeOfDay') && value >= 7) || term.ideas.includes('fireproof'))
+  )
+    return { figure: { type: 'rating', value, unit: 'other' }, next };
   if (unit) return { figure: figureOfUnit(value, unit), next };
   const count: Figure = { type: 'count', value, noun: null, inPairs: false };
   if (says(before.at(-1), 'times')) return { figure: count, next };
@@ -134,9 +142,13 @@ export function spellFigure(figure: Figure, language: Locale): string {
   return spell({ value: figure.value, unit: figure.type === 'rating' ? figure.unit : null });
 }
 
-/** A rating can choose the work (« 32 A »). A reference is looked up with 0 for each number: « 0G0 » is a cable. */
+/** A figure can choose the work (« 32 A », « du 60 x 60 »). A reference is looked up with 0 for each number: « 0G0 » is a cable. */
 function ideasOf(figure: Figure, raw: string, language: Locale): readonly string[] {
-  if (figure.type !== 'rating') return [];
+  const isFormat =
+    figure.type === 'size' &&
+    figure.sides.length === 2 &&
+    figure.sides.every(({ value, unit }) => !unit && value % 5 === 0 && value >= 20 && value <= 120);
+  if (figure.type !== 'rating') return isFormat ? ['format'] : [];
   if (figure.unit) return [figure.unit, `${figure.value}${figure.unit}`];
   return (
     lexiconOf(language).entries.get(

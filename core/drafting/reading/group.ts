@@ -4,7 +4,7 @@ import { VAGUE_PLACES } from '../language/places';
 import type { Work } from '../priceBook/works';
 import type { Unit } from '../units';
 import { matchWork, type Surroundings, type WorkMatch } from './matchWork';
-import type { Mention } from './mentions';
+import { firmActionsIn, type Mention } from './mentions';
 import { phraseSays, startOf, type Phrase } from './phrases';
 import { figuresOf, isFigure, type Figure, type Term } from './term';
 
@@ -63,8 +63,10 @@ export function areApart(a: readonly Phrase[], b: readonly Phrase[]): boolean {
   );
 }
 
-function unitSuggestedBy({ figure }: Term): Unit[] {
+function unitSuggestedBy({ figure }: Term, index: number, terms: readonly Term[]): Unit[] {
   if (figure?.type === 'amount') return [figure.unit];
+  if (figure?.type === 'bare')
+    return terms[index + 1]?.plural && terms[index + 1]?.kind === 'everyday' ? ['u'] : [];
   if (figure?.type === 'count') return figure.noun && figure.noun.kind !== 'thing' ? [] : ['u'];
   if (figure?.type === 'price')
     return figure.per && figure.per !== 'pair' && figure.per !== 'leaf' && figure.per !== 'lot'
@@ -84,10 +86,19 @@ export const matchIn = (
   group: Pick<Group, 'phrases' | 'around'>,
   mentions: readonly Mention[],
 ): WorkMatch | null =>
-  matchWork(mentions, {
-    ...group.around,
-    units: new Set([...group.around.units, ...unitsIn(group.phrases)]),
-  });
+  matchWork(mentions, { ...group.around, units: [...group.around.units, ...unitsIn(group.phrases)] });
+
+/** Gives a group the borrowed mentions if, with them, it names a kind of work that uses one. */
+export function borrow(group: Group, borrowed: readonly Mention[], mustUse: readonly Mention[]): boolean {
+  const mentions = [...group.lead.mentions, ...borrowed];
+  const match = matchIn(group, mentions);
+  const usesOwn =
+    firmActionsIn(group.lead.mentions).length > 0 ||
+    match?.used.some((mention) => !borrowed.includes(mention));
+  if (!usesOwn || !match?.used.some((mention) => mustUse.includes(mention))) return false;
+  Object.assign(group, { mentions, match, isWork: true });
+  return true;
+}
 
 export function mergeInto(host: Group, guest: Group): void {
   host.phrases = [...host.phrases, ...guest.phrases].sort((a, b) => startOf(a) - startOf(b));

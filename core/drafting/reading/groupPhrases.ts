@@ -1,151 +1,76 @@
 import { SURFACES } from '../language/buildingWords';
-import { kindOfIdea } from '../language/lexicon';
 import { isSiteCost } from '../priceBook/works';
 import type { Unit } from '../units';
-import { borrowAction, borrowObject, isDescribed, resumeTopic, shareBackwards } from './ellipsis';
-import { areApart, givesTime, hasFigure, matchIn, mergeInto, placesIn, workIn, type Group } from './group';
-import { coveredBy, patternsOf, type WorkMatch } from './matchWork';
+import { areApart, givesTime, hasFigure, matchIn, placesIn, surfaceIn, workIn, type Group } from './group';
 import {
   actionsIn,
   firmActionsIn,
   hasIdea,
+  isNewThing,
   thingsIn,
   tradeActionsIn,
   unknownsIn,
   type Mention,
 } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
-import { isA, says, type Term } from './term';
+import { forgetOldProduct, supersede } from './replacement';
+import { startGroup } from './startGroup';
+import { isA, says } from './term';
 import { asksForWork, isMeasuredItem, matchLoosely } from './unknownWork';
+import { borrowAction, shareBackwards } from './unsaidAction';
+import { borrowObject, resumeTopic } from './unsaidObject';
 
 // In phrases: how far a word colours its neighbours, and how long one piece of work can be talked about.
 const NEARBY = 8;
 const LONGEST_GROUP = 40;
 
-/** « Murs, 2 couches » is painting, and so is what is listed with it. */
-function impliedAction(match: WorkMatch | null, { mentions }: Phrase): Mention[] {
-  const ideas = (match ? patternsOf(match.work)[0] : [])?.map((slot) => slot.ideas[0] ?? '') ?? [];
-  const idea = ideas.find(
-    (candidate) => kindOfIdea(candidate) === 'action' && match?.work.trade.actions?.[candidate],
-  );
-  const term = match?.used.at(-1)?.term;
-  return idea && term && !hasIdea(mentions, idea) && coveredBy(match.work).has('sheen')
-    ? [{ idea, kind: 'action', role: 'main', term }]
-    : [];
-}
-
-function startGroup(phrases: readonly Phrase[], index: number, lead: Phrase, units: readonly Unit[]): Group {
-  const nearby = phrases.slice(Math.max(0, index - NEARBY), index + NEARBY);
-  const group = {
-    lead,
-    phrases: [lead],
-    mentions: lead.mentions,
-    includes: [],
-    parts: [],
-    around: {
-      ideas: new Set(nearby.flatMap(({ mentions }) => mentions.map(({ idea }) => idea))),
-      units: new Set(units),
-    },
-  };
-  const match = matchIn(group, lead.mentions);
-  return {
-    ...group,
-    match,
-    mentions: [...lead.mentions, ...impliedAction(match, lead)],
-    isWork:
-      match !== null &&
-      (!isDescribed(lead) || match.used.some(({ kind, idea }) => kind === 'state' && idea !== 'outdoor')),
-  };
-}
-
-/** Of what is replaced, only the quantity carries over, not the size or material. */
-function forgetOldProduct(old: Group): void {
-  const isKept = ({ kind, figure }: Term) => kind !== 'quality' && figure?.type !== 'rating';
-  old.lead.terms = old.lead.terms.filter(isKept);
-  old.lead.mentions = old.lead.mentions.filter(({ term, idea }) => isKept(term) && idea !== 'named');
-  old.mentions = old.mentions.filter(({ term }) => isKept(term));
-}
-
-/** « Remplacer la baignoire par une douche »: the first is taken out, or is just the old form of the second. */
-function supersede(old: Group, replacement: Group): void {
-  const replace = actionsIn(old.mentions).filter(({ idea }) => idea === 'replace');
-  const nouns = old.mentions.filter(({ kind }) => kind !== 'action');
-  const mentions = [...nouns, ...replace.map((action): Mention => ({ ...action, idea: 'remove' }))];
-  const match = matchIn(old, mentions);
-  if (match && !thingsIn(nouns).some(({ idea }) => hasIdea(replacement.mentions, idea))) {
-    Object.assign(old, { mentions, match, isWork: true });
-    return;
-  }
-  replacement.mentions = [...replacement.mentions, ...replace];
-  forgetOldProduct(old);
-  mergeInto(replacement, old);
-  Object.assign(old, { phrases: [], isWork: false });
-}
+const namesObject = (mentions: readonly Mention[]) =>
+  thingsIn(mentions).length + unknownsIn(mentions).length > 0;
 
 /** « Le cumulus est percé, faut le changer »: a verb with no object of its own says what to do with the topic. */
 function actOnTopic(topic: Group, action: Phrase): void {
   const mentions = [...topic.mentions.filter(({ kind }) => kind !== 'action'), ...action.mentions];
-  const hasObject = thingsIn(mentions).length + unknownsIn(mentions).length > 0;
   const match = matchIn(topic, mentions);
-  Object.assign(topic, { mentions, match, isWork: match !== null || hasObject });
+  Object.assign(topic, { mentions, match, isWork: match !== null || namesObject(mentions) });
   if (!match) matchLoosely(topic, undefined);
 }
 
-/** Reads a phrase that has an action and no object. Returns whether it is work of its own. */
+/** The last thing named, if nothing has been said yet of what to do with it. */
+function openTopic(lead: Phrase, groups: readonly Group[]): Group | undefined {
+  const named = groups
+    .slice(-3)
+    .findLast((group) => group.isWork || (namesObject(group.mentions) && !phraseSays(group.lead, 'sound')));
+  const refersBack = phraseSays(lead, 'pronoun', 'toDo') && !phraseSays(lead, 'readyFor');
+  const topic = named ?? (refersBack ? groups.at(-1) : undefined);
+  return topic && firmActionsIn(topic.mentions).length === 0 ? topic : undefined;
+}
+
+/** Reads a phrase that has an action and no object. Returns whether it starts a group. */
 function completeAction(group: Group, groups: readonly Group[], following: readonly Phrase[]): boolean {
   const { lead } = group;
-  const current = groups.at(-1);
+  const [current, next] = [groups.at(-1), following[0]];
   const refits =
     hasIdea(current?.mentions ?? [], 'remove') &&
     hasIdea(lead.mentions, 'fit', 'hang', 'build', 'redo', 'replace', 'new') &&
     !hasFigure([lead], 'price') &&
-    following[0]?.link !== 'instead';
-  if (tradeActionsIn(lead.mentions).length > 0 || refits) borrowObject(group, groups, following);
-  if (group.match && group.mentions !== lead.mentions) return true;
+    next?.link !== 'instead';
+  const isTrades = tradeActionsIn(lead.mentions).length > 0;
+  if (isTrades || refits) borrowObject(group, groups, following);
+  if (group.match) return true;
 
-  const topic =
-    groups
-      .slice(-3)
-      .findLast(
-        ({ isWork, mentions, lead: said }) =>
-          isWork ||
-          (thingsIn(mentions).length + unknownsIn(mentions).length > 0 && !phraseSays(said, 'sound')),
-      ) ?? (phraseSays(lead, 'pronoun', 'toDo') && !phraseSays(lead, 'readyFor') ? current : undefined);
-  const isFree = topic && firmActionsIn(topic.mentions).length === 0;
-  if (
-    isFree &&
-    (!group.match || (!topic.isWork && phraseSays(lead, 'pronoun') && unknownsIn(topic.mentions).length > 0))
-  ) {
-    if (!topic.isWork || tradeActionsIn(lead.mentions).length === 0 || lead.link === 'none')
-      actOnTopic(topic, lead);
+  const topic = openTopic(lead, groups);
+  if (topic) {
+    if (!topic.isWork || !isTrades || lead.link === 'none') actOnTopic(topic, lead);
     return false;
   }
-  if (group.match) return true;
-  group.isWork =
-    isMeasuredItem(lead, current) ||
-    (asksForWork(lead, current, following) &&
-      (!current?.isWork ||
-        (tradeActionsIn(lead.mentions).length > 0 && current.match !== null && lead.link !== 'none')));
-  return (
-    group.isWork ||
-    !current ||
-    (following[0]?.opening.some((term) => says(term, 'colon')) === true &&
-      lead.link === 'stop' &&
-      !hasFigure(following.slice(0, 1), 'price'))
-  );
-}
-
-/** « …et les angles, 12 ml à 6,50 € »: a second quantity with its own price is never a detail of the first. */
-function isPricedApart({ lead }: Group, current: Group): boolean {
-  const hasBoth = (phrases: Phrase[]) =>
-    hasFigure(phrases, 'price') && hasFigure(phrases, 'amount', 'size', 'count');
-  return (
-    hasBoth([lead]) &&
-    hasBoth(current.phrases) &&
-    actionsIn(lead.mentions).length === 0 &&
-    !givesTime(lead) &&
-    !phraseSays(lead, 'labour', 'materials', 'total')
-  );
+  const isApart = !current?.isWork || (isTrades && current.match !== null && lead.link !== 'none');
+  group.isWork = isMeasuredItem(lead, current) || (isApart && asksForWork(lead, current, following));
+  const isHeading =
+    lead.link === 'stop' &&
+    next !== undefined &&
+    next.opening.some((term) => says(term, 'colon')) &&
+    !hasFigure([next], 'price');
+  return group.isWork || isHeading;
 }
 
 /** Reads a phrase that has an object. Returns whether it starts a group. */
@@ -155,104 +80,121 @@ function completeObject(group: Group, groups: readonly Group[], following: reado
   const [thing] = thingsIn(lead.mentions);
   const [action] = firmActionsIn(group.match?.used.length === 1 ? lead.mentions : group.mentions);
   if (lead.link === 'instead' && current && group.match) supersede(current, group);
-  else if (thing && !action && (actionsIn(lead.mentions).length === 0 || phraseSays(lead, 'definite')))
-    borrowAction(group, groups, following);
   else if (thing && action) {
     resumeTopic(group, groups);
     if (action.term.start > thing.term.start) shareBackwards(group, lead, groups);
-  }
+  } else if (
+    thing &&
+    (actionsIn(lead.mentions).length === 0 || (phraseSays(lead, 'definite') && !isNewThing(lead)))
+  )
+    borrowAction(group, groups, following);
   if (group.match || matchLoosely(group, current)) return true;
 
   // Further steps of unknown work stay on its line.
-  const continues =
-    current?.isWork === true &&
+  const sharesVerb = group.mentions.some((mention) => current?.mentions.includes(mention));
+  if (
+    current?.isWork &&
     !current.match &&
     !hasFigure(current.phrases, 'price') &&
-    ['none', 'with'].includes(lead.link);
-  group.isWork = !continues && asksForWork(lead, current, following);
+    (['none', 'with'].includes(lead.link) || sharesVerb)
+  ) {
+    group.isWork = false;
+    return false;
+  }
+  group.isWork = asksForWork({ ...lead, mentions: group.mentions }, current, following);
   return (
     group.isWork ||
-    (!continues &&
-      (thing !== undefined ||
-        lead.link === 'stop' ||
-        (lead.link !== 'none' && phraseSays(lead, 'thereIs')) ||
-        !current?.isWork))
+    thing !== undefined ||
+    !current?.isWork ||
+    lead.link === 'stop' ||
+    (lead.link !== 'none' && phraseSays(lead, 'thereIs'))
+  );
+}
+
+/** « …et pareil au plafond » */
+function namesOtherSurface({ lead }: Group, current: Group): boolean {
+  const isOther = lead.mentions.some(({ idea }) => SURFACES.has(idea) && !hasIdea(current.mentions, idea));
+  const isListed =
+    lead.link !== 'none' && (lead.link === 'and' || phraseSays(lead, 'same') || hasFigure([lead], 'amount'));
+  return isOther && isListed && surfaceIn(current) !== undefined && !isSiteCost(workIn(current));
+}
+
+/** Fills in what a phrase leaves unsaid. Returns whether it starts a group. */
+function complete(group: Group, groups: readonly Group[], following: readonly Phrase[]): boolean {
+  const { mentions } = group.lead;
+  const current = groups.at(-1);
+  const usesNoun = group.match?.used.some(
+    ({ kind, role }) => (kind === 'thing' || kind === 'place') && role !== 'setting',
+  );
+  if (namesObject(mentions) || usesNoun) return completeObject(group, groups, following);
+  if (firmActionsIn(mentions).length > 0) return completeAction(group, groups, following);
+  if (group.match) borrowObject(group, groups, []);
+  else if (current && namesOtherSurface(group, current)) borrowAction(group, groups, following);
+  return group.isWork;
+}
+
+/** A deduction, an alternative or one more of the same: whatever it names, it is no new work. */
+function qualifies(phrase: Phrase, current: Group): boolean {
+  const subject = thingsIn(phrase.mentions)[0]?.idea;
+  const isAnother =
+    phraseSays(phrase, 'same') &&
+    current.mentions.some(({ idea, role }) => role !== 'main' && idea === subject);
+  const isAlternative =
+    current.isWork && phrase.opening.some((term) => says(term, 'or')) && !hasFigure([phrase], 'price');
+  return (
+    firmActionsIn(phrase.mentions).length === 0 && (isAnother || isAlternative || phraseSays(phrase, 'minus'))
+  );
+}
+
+/** « …et les angles, 12 ml à 6,50 € »: a second quantity with its own price is never a detail of the first. */
+function isPricedApart(phrase: Phrase, current: Group): boolean {
+  const hasBoth = (phrases: Phrase[]) =>
+    hasFigure(phrases, 'price') && hasFigure(phrases, 'amount', 'size', 'count');
+  const isShare =
+    actionsIn(phrase.mentions).length > 0 ||
+    givesTime(phrase) ||
+    phraseSays(phrase, 'labour', 'materials', 'total');
+  return (
+    hasBoth([phrase]) &&
+    hasBoth(current.phrases) &&
+    !isShare &&
+    phrase.terms.some((term) => !isA(term, 'cue', 'figure'))
   );
 }
 
 /** A phrase with a place of its own sets a new scene; any other adds to what came before. */
-function setsScene({ lead }: Group, current: Group): boolean {
-  const isHeading =
-    lead.link === 'stop' &&
-    lead.terms.some((term) => isA(term, 'thing', 'place')) &&
-    !hasFigure([lead], 'price', 'vat');
-  return (
-    isHeading ||
-    (placesIn([lead]).length > 0 &&
-      (placesIn(current.phrases).length === 0 ||
-        areApart([lead], current.phrases) ||
-        phraseSays(lead, 'same')))
+function setsScene(phrase: Phrase, current: Group): boolean {
+  const names = phrase.terms.some(
+    (term) => isA(term, 'thing', 'place') || (isA(term, 'quality') && hasFigure(current.phrases, 'price')),
   );
+  const isHeading = phrase.link === 'stop' && names && !hasFigure([phrase], 'price', 'vat');
+  const isElsewhere =
+    placesIn([phrase]).length > 0 &&
+    (placesIn(current.phrases).length === 0 ||
+      areApart([phrase], current.phrases) ||
+      phraseSays(phrase, 'same'));
+  return firmActionsIn(phrase.mentions).length === 0 && (isHeading || isElsewhere);
 }
 
-/** Gathers phrases into pieces of work and the scenes between them. */
+/** Gathers phrases into pieces of work and the scenes between them. `units` are known from elsewhere. */
 export function groupPhrases(phrases: readonly Phrase[], units: readonly Unit[] = []): Group[] {
   const groups: Group[] = [];
   phrases.forEach((phrase, index) => {
-    const group = startGroup(phrases, index, phrase, units);
-    const following = phrases.slice(index + 1, index + 5);
-    const current = groups.at(-1);
-    const { mentions } = phrase;
-    const hasObject =
-      thingsIn(mentions).length + unknownsIn(mentions).length > 0 ||
-      group.match?.used.some(
-        ({ kind, role }) => (kind === 'thing' || kind === 'place') && role !== 'setting',
-      );
-    const isOtherSurface =
-      phrase.link !== 'none' &&
-      mentions.some(({ idea }) => SURFACES.has(idea) && !hasIdea(current?.mentions ?? [], idea)) &&
-      (phraseSays(phrase, 'same') || phrase.link === 'and' || hasFigure([phrase], 'amount')) &&
-      current?.mentions.some(({ idea }) => SURFACES.has(idea)) &&
-      !isSiteCost(workIn(current));
-
-    const isAnother =
-      phraseSays(phrase, 'same') &&
-      current?.mentions.some(({ idea, role }) => role !== 'main' && idea === thingsIn(mentions)[0]?.idea);
-    const isAlternative =
-      current?.isWork && phrase.opening.some((term) => says(term, 'or')) && !hasFigure([phrase], 'price');
-    if (
-      current &&
-      (isAnother || isAlternative || phraseSays(phrase, 'minus')) &&
-      firmActionsIn(mentions).length === 0 &&
-      current.phrases.length < LONGEST_GROUP
-    ) {
+    const last = groups.at(-1);
+    const current = last && last.phrases.length < LONGEST_GROUP ? last : undefined;
+    if (current && qualifies(phrase, current)) {
       current.phrases.push(phrase);
       return;
     }
+    const group = startGroup(phrase, phrases.slice(Math.max(0, index - NEARBY), index + NEARBY), units);
     if (current && phrase.link === 'instead' && !group.match) forgetOldProduct(current);
 
-    let starts = group.isWork;
-    if (hasObject) starts = completeObject(group, groups, following);
-    else if (firmActionsIn(mentions).length > 0) starts = completeAction(group, groups, following);
-    else if (group.match) borrowObject(group, groups, []);
-    else if (isOtherSurface) borrowAction(group, groups, following);
-
-    if (!starts && current && isPricedApart(group, current)) {
-      const isElsewhere = placesIn([phrase]).length > 0;
-      groups.push({
-        ...group,
-        isWork: true,
-        ...(isElsewhere && { mentions: current.mentions, match: current.match }),
-      });
-    } else if (
-      starts ||
-      (isOtherSurface && group.isWork) ||
-      !current ||
-      current.phrases.length >= LONGEST_GROUP
-    )
-      groups.push(group);
-    else if (firmActionsIn(mentions).length === 0 && setsScene(group, current)) groups.push(group);
+    if (complete(group, groups, phrases.slice(index + 1, index + 5)) || !current) groups.push(group);
+    else if (isPricedApart(phrase, current)) {
+      const sameWork = placesIn([phrase]).length > 0 && { mentions: current.mentions, match: current.match };
+      groups.push({ ...group, isWork: true, ...sameWork });
+    } else if (setsScene(phrase, current)) groups.push(group);
     else current.phrases.push(phrase);
   });
-  return groups.filter(({ phrases: own }) => own.length > 0);
+  return groups.filter((group) => group.phrases.length > 0);
 }

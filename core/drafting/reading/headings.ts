@@ -56,10 +56,11 @@ function isTheme(group: Group, next: Group): boolean {
 function isSymptom(group: Group, next: Group): boolean {
   const isFault =
     firmActionsIn(group.mentions).length === 0 &&
-    hasIdea(group.mentions, ...FAULTS) &&
+    hasIdea(group.mentions, ...FAULTS, 'blocked') &&
     !hasFigure(group.phrases, 'count');
   const isRemedy =
-    ['none', 'comma', 'colon'].includes(next.phrases[0]?.link ?? '') && actionsIn(next.mentions).length > 0;
+    ['none', 'comma', 'colon'].includes(next.phrases[0]?.link ?? '') &&
+    (actionsIn(next.mentions).length > 0 || next.lead.opening.some((term) => says(term, 'therefore')));
   return isFault && isRemedy;
 }
 

@@ -1,9 +1,8 @@
 import type { Locale } from '../../text/locale';
-import { isTradeWord, lexiconOf, type Senses } from '../language/lexicon';
+import { isTradeWord, lexiconOf, type Senses, type WordKind } from '../language/lexicon';
 import { clippedFrom, heardAs, mistypedAs } from '../language/nearWords';
-import { soundOf } from '../language/sounds';
-import { isWord } from '../language/tokens';
-import { lazy } from '../lazy';
+import { soundOf, soundOfKnown } from '../language/sounds';
+import { isWord, type Token } from '../language/tokens';
 
 type Keyed = readonly { key: string }[];
 
@@ -29,53 +28,79 @@ export function exactMatch(tokens: Keyed, from: number, language: Locale): Match
   return match;
 }
 
+/** A token as the ear takes it. A word is strange when the vocabulary lacks it. */
+interface Heard {
+  key: string;
+  sound: string;
+  kind: WordKind | 'number' | 'strange' | 'letter' | 'mark';
+}
+
 /** « de poser » is not « déposer », nor « carrelé et » « carreler »: a small word beside a trade word is itself. */
-function readsAsWritten(words: Keyed, language: Locale): boolean {
+function readsAsWritten(words: readonly Heard[], language: Locale): boolean {
   const isTradeTerm = (from: number) => {
     const match = exactMatch(words, from, language);
     return match?.length === words.length - 1 && match.senses.some(isTradeWord);
   };
-  const isSmall = (at: number) =>
-    (words[at]?.key.length ?? 0) <= 3 ||
-    exactMatch(words.slice(at, at + 1), 0, language)?.senses[0]?.kind === 'cue';
-  return (isSmall(0) && isTradeTerm(1)) || (isSmall(words.length - 1) && isTradeTerm(0));
+  const isSmall = (word: Heard | undefined) =>
+    word !== undefined && (word.key.length <= 3 || word.kind === 'cue');
+  return (isSmall(words[0]) && isTradeTerm(1)) || (isSmall(words.at(-1)) && isTradeTerm(0));
+}
+
+/** The trade term that a few words sound like. Words that make sense as they are must sound exactly like it. */
+function mishearing(words: readonly Heard[], exact: Match | null, language: Locale): Senses | undefined {
+  const has = (kind: Heard['kind']) => words.some((word) => word.kind === kind);
+  const isStrange = has('strange');
+  if (has('mark') || (!isStrange && (words.length > 3 || has('number') || words.at(-1)?.kind === 'cue')))
+    return undefined;
+  // "stop clock"
+  const isOddPair =
+    words.length === 2 && has('everyday') && words.every(({ key, kind }) => key.length > 3 && kind !== 'cue');
+  const senses = heardAs(
+    words.map(({ sound }) => sound),
+    language,
+    isOddPair ||
+      (isStrange &&
+        ![words[0], words.at(-1)].some(
+          (word) => word?.kind === 'cue' && /^(de|d|to|of|et|and)$/.test(word.key),
+        )),
+  );
+  const addsNothing = !isStrange && senses?.[0]?.ideas === exact?.senses[0]?.ideas;
+  return !senses || senses[0]?.kind === 'state' || addsNothing || readsAsWritten(words, language)
+    ? undefined
+    : senses;
+}
+
+function nearWord({ key, sound }: Heard, language: Locale): Senses | undefined {
+  // « reponcer », "refelt"
+  const [again] = lexiconOf(language).entries.get(key.replace(/^re(?=.{4})/, '')) ?? [];
+  if (again?.kind === 'action') return [again];
+  if (again?.kind === 'thing' && language === 'en')
+    return [{ kind: 'action', ideas: ['redo', ...again.ideas], spelling: key, written: key }];
+  return heardAs([sound], language) ?? mistypedAs(key, language) ?? clippedFrom(key, language);
 }
 
 /** Looks words up as written, then as they sound, then as typos. */
-export function matcherFor(tokens: Keyed, language: Locale): (from: number) => Match | null {
-  const sound = lazy((word: string) => soundOf(word, language));
-  const nearWord = lazy((word: string) => {
-    const redone = lexiconOf(language)
-      .entries.get(word.replace(/^re(?=.{3})/, ''))
-      ?.find(({ kind }) => kind === 'action');
-    return redone
-      ? [redone]
-      : (heardAs([sound(word)], language) ?? mistypedAs(word, language) ?? clippedFrom(word, language));
+export function matcherFor(tokens: readonly Token[], language: Locale): (from: number) => Match | null {
+  const { entries } = lexiconOf(language);
+  const words = tokens.map(({ key, folded, value }): Heard => {
+    if (!isWord(folded)) return { key, sound: '', kind: 'mark' };
+    if (value !== null) return { key: folded, sound: soundOfKnown(language)(folded), kind: 'number' };
+    const kind = entries.get(key)?.[0]?.kind;
+    return {
+      key,
+      sound: kind ? soundOfKnown(language)(key) : soundOf(key, language),
+      kind: kind ?? (key.length > 2 ? 'strange' : 'letter'),
+    };
   });
 
   function misheard(from: number, exact: Match | null): Match | null {
-    for (let length = LONGEST_MISHEARING; length > (exact?.length ?? 1); length--) {
-      const words = tokens.slice(from, from + length);
-      if (words.length < length || !words.every(({ key }) => isWord(key))) continue;
-      const hasStrangeWord = words.some(({ key }) => key.length > 2 && !lexiconOf(language).entries.has(key));
-      const kinds = words.map(({ key }) => lexiconOf(language).entries.get(key)?.[0]?.kind);
-      // "stop clock"
-      const isOddPair =
-        length === 2 &&
-        kinds.includes('everyday') &&
-        !kinds.includes('cue') &&
-        words.every(({ key }) => key.length > 3);
-      if (length > 3 && !hasStrangeWord) continue;
-      const senses = heardAs(
-        words.map(({ key }) => sound(key)),
-        language,
-        hasStrangeWord || isOddPair,
-      );
-      const endsInSmallWord = exactMatch(words, length - 1, language)?.senses[0]?.kind === 'cue';
-      const isPlausible =
-        hasStrangeWord || (!endsInSmallWord && senses?.[0]?.ideas !== exact?.senses[0]?.ideas);
-      if (senses && senses[0]?.kind !== 'state' && isPlausible && !readsAsWritten(words, language))
-        return { senses, length };
+    for (
+      let length = Math.min(LONGEST_MISHEARING, words.length - from);
+      length > (exact?.length ?? 1);
+      length--
+    ) {
+      const senses = mishearing(words.slice(from, from + length), exact, language);
+      if (senses) return { senses, length };
     }
     return null;
   }
@@ -89,9 +114,11 @@ export function matcherFor(tokens: Keyed, language: Locale): (from: number) => M
       if (rival && rival.length > 1 && rival.senses.some(isTradeWord))
         return exactMatch(tokens.slice(from, last), 0, language);
     }
-    const key = tokens[from]?.key ?? '';
-    const match = misheard(from, exact) ?? exact;
-    const senses = match || !isWord(key) ? undefined : nearWord(key);
-    return senses ? { senses, length: 1 } : match;
+    const heard = misheard(from, exact);
+    // « la veau lige » is « la volige » before it is « lave-linge ».
+    if (heard && !(exact?.senses[0]?.ideas.includes('definite') && misheard(from + 1, null))) return heard;
+    const word = words[from];
+    const senses = !exact && word?.kind === 'strange' ? nearWord(word, language) : undefined;
+    return senses ? { senses, length: 1 } : exact;
   };
 }

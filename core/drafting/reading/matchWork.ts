@@ -17,8 +17,8 @@ export interface WorkMatch {
 
 /** What is said around a phrase. */
 export interface Surroundings {
-  ideas: ReadonlySet<string>;
-  units: ReadonlySet<Unit>;
+  isNear: (idea: string) => boolean;
+  units: readonly Unit[];
 }
 
 export const patternsOf = lazy(({ when }: Work): Slot[][] =>
@@ -53,7 +53,7 @@ function weightOf({ kind, idea, role }: Mention): number {
   return role === 'setting' ? 0 : 1.5;
 }
 
-function fill(slots: readonly Slot[], strongest: ReadonlyMap<string, Mention>, nearby: ReadonlySet<string>) {
+function fill(slots: readonly Slot[], strongest: ReadonlyMap<string, Mention>, { isNear }: Surroundings) {
   const used: Mention[] = [];
   let score = 0;
   for (const slot of slots) {
@@ -63,7 +63,7 @@ function fill(slots: readonly Slot[], strongest: ReadonlyMap<string, Mention>, n
       if (mention && !used.includes(mention) && (!best || weightOf(mention) > weightOf(best))) best = mention;
     }
     if (best) used.push(best);
-    else if (!slot.nearby || !slot.ideas.some((idea) => nearby.has(idea))) return null;
+    else if (!slot.nearby || !slot.ideas.some(isNear)) return null;
     score += best ? weightOf(best) : NEARBY_WEIGHT;
   }
   return used[0]?.role === 'setting' ? null : { used, score };
@@ -74,8 +74,8 @@ function fill(slots: readonly Slot[], strongest: ReadonlyMap<string, Mention>, n
  * object: painting a gate is not fitting one, and is better left unknown than priced as that.
  */
 export function matchWork(mentions: readonly Mention[], around: Surroundings): WorkMatch | null {
-  const [thing] = thingsIn(mentions);
-  if (!thing && unknownsIn(mentions).length > 0) return null;
+  if (unknownsIn(mentions).length > 0 && !thingsIn(mentions).some(({ term }) => term.kind === 'thing'))
+    return null;
   const strongest = new Map<string, Mention>();
   for (const mention of mentions) {
     const known = strongest.get(mention.idea);
@@ -92,14 +92,14 @@ export function matchWork(mentions: readonly Mention[], around: Surroundings): W
   let best: (WorkMatch & { score: number }) | null = null;
   for (const head of strongest.keys()) {
     for (const { work, slots, rank } of patternsByHead().get(head) ?? []) {
-      const filled = fill(slots, strongest, around.ideas);
+      const filled = fill(slots, strongest, around);
       if (!filled || !required.every(({ idea }) => hasIdea(filled.used, idea) || coveredBy(work).has(idea)))
         continue;
       const isFitted =
         wantsProduct &&
         (work.product ?? work.supplies) &&
         !filled.used.some(({ idea, kind }) => PLAIN_ACTIONS.has(idea) || (kind === 'state' && !work.product));
-      const bonus = (around.units.has(work.unit) ? SAME_UNIT_BONUS : 0) + (isFitted ? PRODUCT_BONUS : 0);
+      const bonus = (around.units.includes(work.unit) ? SAME_UNIT_BONUS : 0) + (isFitted ? PRODUCT_BONUS : 0);
       const score = filled.score + bonus - rank / 1e5;
       if (!best || score > best.score) best = { work, used: filled.used, score };
     }

@@ -3,7 +3,7 @@ import type { Work } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import { countsAlone, countsOfWork, timesOf, withoutSubtotals, type SaidAmount } from './counts';
 import { BoxBuilder, type Box } from './dimensions';
-import type { Group } from './group';
+import { hasFigure, type Group } from './group';
 import { hasIdea, type Mention } from './mentions';
 import { isOpening, usualOpening } from './openings';
 import { phraseSays, type Phrase } from './phrases';
@@ -18,6 +18,9 @@ export interface Measured {
 }
 
 export const isAmount = (measure: Measure): measure is Amount & { times: number } => 'value' in measure;
+
+export const isTime = (measure: Measure): boolean =>
+  isAmount(measure) && (measure.unit === 'h' || measure.unit === 'day');
 
 const nounBefore = (terms: readonly Term[], index: number) =>
   between(terms, index - 6, index).findLast((term) => isA(term, 'thing', 'place'));
@@ -68,7 +71,7 @@ function figureAt(terms: readonly Term[], index: number, work: Work | null): Fig
     isOfRoom &&
     figure.value > 4 &&
     figure.value < 300 &&
-    !terms.some((term) => isFigure(term, 'amount'))
+    !terms.slice(0, index + 2).some((term) => isFigure(term, 'amount'))
   )
     return { type: 'amount', value: figure.value, unit: 'm2' };
   // « deux murs, 4,20 et 3,60 sur 2,50 de haut »
@@ -88,7 +91,8 @@ function isAreaOfFloor(terms: readonly Term[], index: number, phrase: Phrase): b
     says(terms[index + 1], 'locative', 'of')
   )
     return true;
-  const isLinked = between(terms, index - 2, index).some((word) => says(word, 'of') || isVerbToBe(word));
+  const link = between(terms, index - 3, index).findLast((word) => !says(word, 'about'));
+  const isLinked = says(link, 'of') || isVerbToBe(link);
   const isOfWalls =
     hasIdea(phrase.mentions, 'wall') &&
     (phrase.terms.some(isVerbToBe) || terms[index + 2]?.ideas[0] === 'wall');
@@ -143,6 +147,10 @@ function combine(
   const boxes = builder.finish();
   const sides = work?.shape === 'perimeter' && boxes[0] ? chosenSides(terms, boxes[0]) : [];
   if (sides.length > 0) return sides;
+  const [room] = boxes;
+  if (work?.unit === 'm' && !work.shape && room?.width && terms.some((term) => says(term, 'allRound'))) {
+    return [room.length, room.width].map((value) => ({ value, unit: 'm', times: 2 }));
+  }
   const area = quantityOf(stated, 'm2');
   // With « 4 sur 3, soit 12 m² » the area stands for the dimensions, unless they are of different rooms.
   if (area && work?.unit !== 'm' && terms.filter((term) => term.kind === 'place').length < 2) {
@@ -215,10 +223,12 @@ export function readMeasures(
         standUp(builder.boxes.at(-1), work, noun, between(terms, index - 8, index));
       } else if (
         figure.type === 'bare'
-          ? (isCountedWork || !work) && countsAlone(phrase, term)
+          ? (isCountedWork || !work || hasFigure([phrase], 'price')) && countsAlone(phrase, term)
           : counts.has(term) && !isHole
       ) {
-        amounts.push({ value: figure.value, unit: 'u', times: 1, isTotal });
+        // « une quinzaine de tuiles, mets quinze »
+        const isRestated = figure.type === 'bare' && terms[index - 1]?.ideas.includes('want') === true;
+        amounts.push({ value: figure.value, unit: 'u', times: 1, isTotal: isTotal || isRestated });
         used.add(term);
       }
     }

@@ -63,6 +63,10 @@ export function startOfNounGroup(terms: readonly Term[], index: number, language
   return start;
 }
 
+/** « pour cacher la descente » */
+export const givesPurpose = (terms: readonly Term[], start: number): boolean =>
+  isA(terms[start - 1], 'everyday', 'unknown') && says(terms[start - 2], 'purpose');
+
 /** « du portail au garage » */
 function isStartOfRun(terms: readonly Term[], start: number): boolean {
   const to = terms.findIndex(({ spelling }) => /^(à|au|jusqu)$/.test(spelling));
@@ -86,7 +90,7 @@ function roleOfNoun(terms: readonly Term[], index: number, roles: readonly Role[
       );
   if (says(lead, 'madeOf') && isBare && !isA(terms[index], 'place')) return 'modifier';
   if (isTopic) return 'main';
-  if (isStartOfRun(terms, start)) return 'setting';
+  if (isStartOfRun(terms, start) || givesPurpose(terms, start)) return 'setting';
   if (
     says(lead, 'locative') ||
     (lead?.raw === '/' && isA(terms[start - 2], 'place')) ||
@@ -103,7 +107,9 @@ function roleOfNoun(terms: readonly Term[], index: number, roles: readonly Role[
       (isA(terms[owner], 'thing') || (!isA(terms[owner], 'place') && isArticle(terms[owner - 1]))))
   )
     return 'setting';
-  const isNoun = isA(terms[owner], 'thing') || (isA(terms[owner], 'unknown') && says(lead, 'of'));
+  const isNoun =
+    isA(terms[owner], 'thing') ||
+    (isA(terms[owner], 'unknown') && (says(lead, 'of') || isArticle(terms[owner - 1])));
   return isNoun ? 'modifier' : 'main';
 }
 
@@ -147,7 +153,7 @@ function roleOfAction(
   )
     return 'main';
 
-  // « parquet huilé » and "painted shutters" describe; "shutters painted" and « changé le WC » ask.
+  // « parquet huilé » and "painted shutters" describe; "painted the shutters" and « changé le WC » ask.
   if (says(lead, 'is', 'sound', 'thereIs')) return 'setting';
   if (language === 'fr')
     return !lead &&
@@ -156,8 +162,7 @@ function roleOfAction(
       ? 'main'
       : 'setting';
   return !isA(following, 'thing', 'quality') &&
-    (isA(lead, 'thing', 'place', 'unknown') ||
-      isFigure(lead, 'size', 'amount') ||
+    (isFigure(lead, 'size', 'amount') ||
       (!lead && (continuesRequest || isArticle(following) || isA(following, 'figure'))))
     ? 'main'
     : 'setting';
@@ -184,19 +189,25 @@ function roleOfAdjective(
 function isUnknownObject(terms: readonly Term[], index: number, language: Locale): boolean {
   const isAdjective = (term: Term) =>
     language === 'en' &&
-    (isA(term, 'quality', 'state', 'place', 'everyday') || isFigure(term, 'rating', 'size'));
+    (isA(term, 'quality', 'state', 'place', 'everyday') ||
+      isFigure(term, 'rating', 'size') ||
+      (term.kind === 'unknown' && term.participle));
   const following = terms
     .slice(index + 1)
     .find((term) => !isA(term, 'unknown', 'quality', 'state') && !isAdjective(term));
+  // French puts the noun first: « un billard ardoise ».
   if (
-    isA(following, 'thing') ||
+    (isA(following, 'thing') && !(language === 'fr' && isArticle(terms[index - 1]))) ||
     (language === 'en' && isA(terms[index + 1], 'place', 'action')) ||
-    (terms[index]?.participle && /(é|ed)e?s?$/.test(terms[index].raw))
+    (/(é|ed)e?s?$/.test(terms[index]?.raw ?? '') &&
+      !isArticle(terms[index - 1]) &&
+      !isFigure(terms[index - 1], 'count'))
   )
     return false;
   const lead = terms
     .slice(0, index)
     .findLast((term) => !isAdjective(term) && !says(term, 'about', 'old', 'new'));
+  if (terms.slice(0, index).some((term) => says(term, 'with'))) return false;
   if (!lead || isArticle(lead) || says(lead, 'of', 'purpose') || isFigure(lead, 'count')) return true;
   if (isFigure(lead, 'amount', 'size')) return terms.indexOf(lead) === 0;
   // After « peinture » comes an adjective; after « pose » or « repeindre », an object.
@@ -290,7 +301,10 @@ export function articleIn({
 /** « un », "a", "some": something that is not there yet. */
 export const isNewThing = (phrase: Parameters<typeof articleIn>[0]): boolean => {
   const article = articleIn(phrase);
-  const opens = article === phrase.terms[0] || says(phrase.terms[0], 'of');
+  const isAfterVerb = phrase.terms.some(
+    (term, index) => phrase.terms[index + 1] === article && term.ideas.includes('want'),
+  );
+  const opens = isAfterVerb || article === phrase.terms[0] || says(phrase.terms[0], 'of');
   return (
     (says(article, 'indefinite') && (opens || !says(article, 'of'))) ||
     (opens && says(phrase.terms[0], 'of')) ||

@@ -74,13 +74,13 @@ export function readRate({ scalar, before, terms }: Site): FigureReading | null 
     (says(following, 'vat') && (isPercent || value < 6)) ||
     continuesRates ||
     (isPercent && (!isSlope || says(lead, 'incVat', 'exVat')) && !says(lead, 'plus'));
-  const followsTax = says(lead, 'incVat', 'exVat') && says(before.at(-1), 'at') && isBreak(following);
+  const followsTax = (says(lead, 'incVat', 'exVat') || /VAT$/i.test(lead?.raw ?? '')) && isBreak(following);
   // Nothing else is « tout en 5,5 ».
   const isReducedRate =
     value === 5.5 &&
     isBreak(following) &&
     says(before.at(-1), 'at', 'madeOf', 'of') &&
-    !before.slice(-3).some((term) => term.figure ?? isA(term, 'thing'));
+    (isFigure(before.at(-2), 'price') || !before.slice(-3).some((term) => term.figure ?? isA(term, 'thing')));
   return isVat || followsTax || isReducedRate ? { figure: { type: 'vat', value }, next } : null;
 }
 
@@ -172,7 +172,8 @@ export function readPrice({ scalar, before, terms }: Site): FigureReading | null
     isRateOfAmount ||
     says(leadOf(before), 'lumpSum', 'priced', 'labour', 'materials') ||
     says(following, 'allIn') ||
-    (says(before.at(-1), 'at') && !isFigure(before.at(-2), 'bare'));
+    (says(before.at(-1), 'at') &&
+      !(isFigure(before.at(-2), 'bare') && scalar.value < 2.1 * (before.at(-2)?.value ?? 0)));
   const isQualified =
     includesVat !== null ||
     (per !== null &&

@@ -18,6 +18,8 @@ const areaOf = ({ mentions }: Phrase) => OPENING_AREAS[thingsIn(mentions)[0]?.id
 /** A door or window named only so that it is taken off a wall's area. */
 export function isOpening(phrase: Phrase, previous: Phrase | undefined): boolean {
   if (!areaOf(phrase) || actionsIn(phrase.mentions).length > 0 || hasFigure([phrase], 'price')) return false;
+  if (phrase.mentions.some(({ kind }) => kind === 'quality') && !phraseSays(phrase, 'minus', 'thereIs'))
+    return false;
   if (phraseSays(phrase, 'minus', 'thereIs') || phrase.link === 'with') return true;
   if (!previous || ['stop', 'next'].includes(phrase.link)) return false;
   const followsOpening = areaOf(previous) !== undefined && actionsIn(previous.mentions).length === 0;

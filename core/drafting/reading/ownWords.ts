@@ -1,15 +1,17 @@
 import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
+import { SURFACES } from '../language/buildingWords';
 import { PLACE_ABBREVIATIONS, PLACES } from '../language/places';
 import { capitalise } from '../priceBook/wording';
 import { isAbout } from './absorb';
-import { firmActionsIn, thingsIn, unknownsIn } from './mentions';
+import { termsOf } from './group';
+import { firmActionsIn, thingsIn, unknownsIn, type Mention } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
 import type { Piece } from './sharing';
-import { isA, isFigure, says, touches, type Term } from './term';
+import { between, isA, isArticle, isFigure, says, touches, type Term } from './term';
 
 const LONGEST_WORDING = 130;
-const MOST_DETAILS = 4;
+const MOST_DETAILS = 5;
 
 export function shorten(text: string, longest: number): string {
   return text.length <= longest ? text : `${text.slice(0, longest - 1).replace(/[\s,;:(]+\S*$/, '')}…`;
@@ -38,32 +40,62 @@ export function placeOf(places: readonly Term[], language: Locale, locale: Local
   return [...new Set(names)].join(', ');
 }
 
-/** The product's sizes, materials and finishes, as the vocabulary spells them. */
-export function detailsOf({ group, used, work }: Piece, withWords: boolean): string {
+/** « tôle nervurée », "pulpit steps": an unknown word right beside the thing says which one. */
+function qualifiesSubject(
+  terms: readonly Term[],
+  index: number,
+  mentions: readonly Mention[],
+  language: Locale,
+): boolean {
+  const [noun, other] =
+    language === 'fr' ? [terms[index - 1], terms[index + 1]] : [terms[index + 1], terms[index - 1]];
+  const isAlone =
+    !isA(other, 'unknown') &&
+    !(language === 'fr' && (isArticle(other) || isA(other, 'everyday')) && !says(other, 'of', 'locative'));
+  return (
+    isAlone &&
+    (terms[index]?.raw.length ?? 0) > 3 &&
+    noun?.kind === 'thing' &&
+    thingsIn(mentions).some(({ term }) => term === noun)
+  );
+}
+
+function isProductFigure(terms: readonly Term[], index: number, { used, work }: Piece): boolean {
+  const term = terms[index];
+  if (term?.figure?.type === 'rating') return term.figure.unit !== 'other' && term.figure.unit !== 'percent';
+  const isOfRoom = between(terms, index - 2, index).some((word) => isA(word, 'place')) && work?.unit !== 'u';
+  return term?.figure?.type === 'size' && !used.has(term) && !isOfRoom && !says(terms[index - 1], 'at');
+}
+
+/** The thing's own name, its sizes, materials and finishes, as the vocabulary spells them. */
+export function detailsOf(piece: Piece, language: Locale, locale: Locale): string {
+  const { group } = piece;
+  const names = (group.match?.used ?? [])
+    .filter(({ term, idea }) => term.kind === 'thing' && !SURFACES.has(idea))
+    .map(({ term }) => term);
+  const isDetail = ({ terms, mentions }: Phrase, term: Term, index: number) => {
+    if (term.figure) return isProductFigure(terms, index, piece);
+    if (language !== locale) return false;
+    if (term.kind === 'unknown') return qualifiesSubject(terms, index, mentions, language);
+    return (
+      names.includes(term) ||
+      mentions.some(
+        (mention) =>
+          mention.term === term &&
+          mention.role !== 'setting' &&
+          (term.kind === 'quality' || mention.idea === 'named'),
+      )
+    );
+  };
   const details = group.phrases
     .filter((phrase) => isAbout(phrase, group))
-    .flatMap(({ terms, mentions }) =>
-      terms.filter((term, index) => {
-        const { figure } = term;
-        if (!figure)
-          return (
-            withWords &&
-            mentions.some(
-              (mention) =>
-                mention.term === term &&
-                mention.role !== 'setting' &&
-                (term.kind === 'quality' || mention.idea === 'named'),
-            )
-          );
-        const isOfRoom =
-          terms.slice(Math.max(0, index - 2), index).some((word) => isA(word, 'place')) && work?.unit !== 'u';
-        return figure.type === 'rating'
-          ? figure.unit !== 'other' && figure.unit !== 'percent'
-          : figure.type === 'size' && !used.has(term) && !isOfRoom && !says(terms[index - 1], 'at');
-      }),
-    );
-  // Sizes matter most, so they are the last to be left out.
-  const kept = [...details].sort((a, b) => Number(!a.figure) - Number(!b.figure)).slice(0, MOST_DETAILS);
+    .flatMap((phrase) => phrase.terms.filter((term, index) => isDetail(phrase, term, index)));
+  // Names and sizes matter most, so adjectives are the first to be left out.
+  const adjectives = details.filter((term) => !term.figure && !names.includes(term));
+  const kept = [...details.filter((term) => !adjectives.includes(term)), ...adjectives].slice(
+    0,
+    MOST_DETAILS,
+  );
   return [...new Set(details.filter((term) => kept.includes(term)).map(({ spelling }) => spelling))].join(
     ', ',
   );
@@ -85,7 +117,8 @@ export function tidyWording({ group, used }: Piece, text: string, language: Loca
     ...unknownsIn(group.lead.mentions),
   ].map(({ term }) => term.start);
 
-  let wording = '';
+  const [verb] = firmActionsIn(group.mentions).filter(({ term }) => !termsOf(group).includes(term));
+  let wording = verb ? `${verb.term.spelling} ` : '';
   let previous: Term | undefined;
   for (const phrase of group.phrases.filter(
     (candidate) =>
@@ -96,7 +129,9 @@ export function tidyWording({ group, used }: Piece, text: string, language: Loca
       ? phrase.terms.findIndex((term) => !says(term, 'subject') && !term.ideas.includes('want'))
       : phrase.terms.findIndex(
           (term) =>
-            (isTelling(term) && !isA(term, 'place') && language === 'en') || term.start >= Math.min(...head),
+            isA(term, 'quality') ||
+            (isTelling(term) && !isA(term, 'place') && language === 'en') ||
+            term.start >= Math.min(...head),
         );
     const last = phrase.terms.findLastIndex(
       (term, index) =>

@@ -1,3 +1,5 @@
+import type { Task } from '../jobSheet';
+import { quantityOf } from '../pricing/quantity';
 import { termsOf, type Group } from './group';
 import type { Piece } from './sharing';
 import { figuresOf, says } from './term';
@@ -20,4 +22,28 @@ export function multiplyByRooms(pieces: readonly Piece[], groups: readonly Group
     }
     if (piece.group.lead.link !== 'and' && piece.group.lead.link !== 'plus') times = undefined;
   }
+}
+
+const sameItemOf = ({ workKey, wording, details, scope, replaces, price, vatRate, isPart }: Task) =>
+  JSON.stringify([workKey, wording, scope, replaces, price, vatRate, isPart]) + details;
+
+/** « Chambre 3 prises, séjour 5 prises » is one line of eight. */
+export function addUpRooms(tasks: readonly Task[]): Task[] {
+  return tasks.reduce<Task[]>((kept, task) => {
+    const last = kept.at(-1);
+    const areCounted =
+      last?.place &&
+      task.place &&
+      [last, task].every(({ measures, price }) => quantityOf(measures, 'u') && price?.per !== 'lot');
+    // Details given with the last of a list are for all of it.
+    if (!areCounted || !sameItemOf(task).startsWith(sameItemOf(last))) kept.push(task);
+    else
+      kept[kept.length - 1] = {
+        ...task,
+        measures: [...last.measures, ...task.measures],
+        place: [...new Set([...last.place.split(', '), task.place])].slice(0, 4).join(', '),
+        sourceWords: `${last.sourceWords} … ${task.sourceWords}`,
+      };
+    return kept;
+  }, []);
 }

@@ -7,7 +7,7 @@ import { quantityOf } from '../pricing/quantity';
 import { spellFigure } from './figures';
 import { placeOf } from './ownWords';
 import { phrasesOf } from './readText';
-import { fromFloorArea } from './tasks';
+import { fromFloorArea } from './floorArea';
 import { figuresOf, type Term } from './term';
 
 const LONGEST_TEXT = 4000;

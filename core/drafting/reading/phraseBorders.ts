@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
-import { isFirmAction, isOldCoating, namesThing, startOfNounGroup } from './mentions';
+import { givesPurpose, isFirmAction, isOldCoating, namesThing, startOfNounGroup } from './mentions';
 import { isA, isArticle, isBreak, isFigure, isVerbToBe, says, type Term } from './term';
 
 /** A term, with the phrase so far and the few terms after it. */
@@ -28,7 +28,7 @@ export const isPlainAction = (term: Term): boolean =>
 /** Where the noun group that is being said began: at its article, or at « 20 m de ». */
 function startOfNoun({ said, language }: Cursor): number {
   const start = startOfNounGroup(said, said.length, language);
-  const hasOf = says(said[start - 1], 'of') && !isArticle(said[start - 1]);
+  const hasOf = says(said[start - 1], 'of') && !isArticle(said[start - 1]) && !isArticle(said[start]);
   const at = hasOf ? start - 2 : start - 1;
   const leadsNoun =
     hasOf ||
@@ -54,7 +54,7 @@ function borderAtPlace(cursor: Cursor): number | null {
 }
 
 /** « on abat deux arbres du gazon sur 60 m² »: between two quantities, « du » is an article. */
-function startsPartitive(head: readonly Term[], ahead: readonly Term[]): boolean {
+function startsPartitive(head: readonly Term[], ahead: readonly Term[], hasArticle: boolean): boolean {
   const isComplete =
     head.some(isQuantity) &&
     head.some((word) => namesThing(word) || (isA(word, 'action') && !isPlainAction(word)));
@@ -64,9 +64,10 @@ function startsPartitive(head: readonly Term[], ahead: readonly Term[]): boolean
   const followsItsMeasure = isQuantity(head.at(-2));
   return (
     says(head.at(-1), 'of') &&
-    isArticle(head.at(-1)) &&
     isComplete &&
-    (followsItsMeasure || isFigure(next, 'amount', 'size'))
+    (isArticle(head.at(-1))
+      ? followsItsMeasure || isFigure(next, 'amount', 'size')
+      : hasArticle && followsItsMeasure)
   );
 }
 
@@ -79,13 +80,14 @@ function borderAtThing(cursor: Cursor): number | null {
   if (language === 'en' && says(ahead[0], 'pronoun') && !says(ahead[0], 'thereIs') && isA(lead, 'thing'))
     return said.length;
   if (
-    isArticle(said[start]) &&
+    (isArticle(said[start]) || (language === 'en' && isQuantity(lead))) &&
     (says(ahead[0], 'is') || (says(ahead[0], 'sound', 'ruledOut') && !isA(lead, 'action'))) &&
     !says(lead, 'of', 'locative') &&
     head.some(isContent)
   )
     return start;
-  if (startsPartitive(head, ahead)) return start - 1;
+  if (givesPurpose(said, start) || (isQuantity(lead) && says(head.at(-2), 'minus'))) return null;
+  if (startsPartitive(head, ahead, isArticle(said[start]))) return start - 1;
   // « un désembouage cinq robinets »
   if (language === 'fr' && isA(lead, 'action') && says(head.at(-2), 'indefinite') && start < said.length)
     return start;
@@ -97,8 +99,8 @@ function borderAtThing(cursor: Cursor): number | null {
   // « 28 € le grillage », "75 labour": the noun says what the price is for.
   const explainsPrice =
     isPrice(lead) &&
-    !ahead.slice(0, 2).some((next) => next.figure || says(next, 'included', 'and')) &&
-    (isCost(term) || (says(said[start], 'definite') && head.filter(isContent).length === 1));
+    !ahead.slice(0, 2).some((next) => isQuantity(next) || says(next, 'included', 'and')) &&
+    (isCost(term) || (!says(said[start], 'indefinite') && head.filter(isContent).length === 1));
   if (head.some(isPrice) && !says(said[start + 1], 'of')) return explainsPrice ? null : start;
 
   const isIntroduced = said
@@ -116,7 +118,10 @@ function borderAtThing(cursor: Cursor): number | null {
     const hasOtherObject =
       head.some(isFirmAction) &&
       head.some((word) => isA(word, 'place') || (language === 'en' && says(word, 'pronoun')));
-    return isComplete && !isSurface(term) && (isIntroduced || hasOtherObject) ? start : null;
+    return isComplete &&
+      (isIntroduced ? !isSurface(term) || !head.some(isFirmAction) : hasOtherObject && !isSurface(term))
+      ? start
+      : null;
   }
   const isCompound =
     isA(lead, 'thing') &&
@@ -267,7 +272,7 @@ export function borderAt(cursor: Cursor): number | null {
   const afterRemark = endOfRemark(cursor);
   if (afterRemark !== null || content.length === 0) return afterRemark;
   if (says(said.at(-1), 'ruledOut', 'included') && !says(term, 'ruledOut')) return here;
-  if (says(term, 'ruledOut') || isVerbToBe(term)) return startOfLastSubject(said);
+  if (says(term, 'ruledOut', 'sound') || isVerbToBe(term)) return startOfLastSubject(said);
   if (says(term, 'not', 'cancel'))
     return says(term, 'notAfterVerb') &&
       content.every(({ kind }) => kind === 'action') &&
@@ -276,10 +281,10 @@ export function borderAt(cursor: Cursor): number | null {
       : here;
   if (says(term, 'subject', 'thereIs'))
     return says(term, 'toDo') || (says(term, 'pronoun') && isA(said.at(-1), 'action')) ? null : here;
-  if (says(term, 'someoneElse'))
-    return says(said[startOfNoun(cursor) - 1], 'locative', 'of', 'clientSupplies')
-      ? null
-      : startOfNoun(cursor);
+  if (says(term, 'someoneElse')) {
+    const start = isArticle(said.at(-1)) ? here - 1 : here;
+    return says(said[start - 1], 'locative', 'of', 'clientSupplies') ? null : start;
+  }
   if (says(term, 'same'))
     return says(ahead[0], 'locative') && ahead.slice(0, 4).some((next) => isA(next, 'place', 'thing'))
       ? here

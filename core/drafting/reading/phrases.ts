@@ -51,12 +51,14 @@ function linkAt(cursor: Cursor, lastVerb: Term | undefined): Link | null {
   if (introducesReplacement(cursor, lastVerb)) return 'instead';
   const isAfterVerb =
     isA(said.at(-1), 'action') &&
-    !said.some((word) => isA(word, 'thing', 'figure') || (says(word, 'pronoun') && says(said[0], 'subject')));
+    !said.some((word) => isA(word, 'thing', 'figure') || (says(word, 'pronoun') && word !== said[0]));
   // « la pose avec la mise en service », « repeindre aussi la porte »
   if (
     isAfterVerb &&
     ((says(term, 'with') && said.filter(isContent).every(isPlainAction)) ||
-      (says(term, 'next') && !isA(following, 'action')))
+      (says(term, 'next') &&
+        (isArticle(following) || isA(following, 'figure')) &&
+        !/(age|tion|ment)$/.test(said.at(-1)?.raw ?? '')))
   )
     return null;
   if (
@@ -88,22 +90,32 @@ function continuesSetting({ link, terms }: Phrase, previous: Phrase | undefined)
     return nouns.length > 0 && nouns.every(({ ideas }) => ROOM_LIKE.has(ideas[0] ?? ''));
   const isLeftOpen =
     last.kind === 'everyday' &&
-    !isArticle(terms[0]) &&
+    isA(terms[0], 'thing', 'place', 'everyday') &&
     previous.terms.slice(-4).some((term) => says(term, 'locative')) &&
     nouns.at(-1)?.plural === true;
   return isLeftOpen || (phraseSays(previous, 'minus') && previous.mentions.at(-1)?.role === 'setting');
 }
 
 /** "Take the old tiles off" is a removal, and so is "a heat pump replacing the boiler". */
-function withRemovals({ terms, link }: Phrase, next: Phrase | undefined): Term[] {
-  const isTakenAway = (term: Term) => term.ideas.includes('take') && terms.some((word) => says(word, 'away'));
+function withPhrasalVerbs({ terms, link }: Phrase, next: Phrase | undefined): Term[] {
+  const isTakenAway = (term: Term) =>
+    (term.ideas.includes('take') || term.spelling === 'put') && terms.some((word) => says(word, 'away'));
   const isReplaced = (term: Term) =>
     term === terms[0] && term.raw === 'replacing' && link === 'none' && next?.link !== 'instead';
+  // "Bath out"
+  const [thing, last] = terms.slice(-2);
+  if (
+    last &&
+    isA(thing, 'thing') &&
+    /^(out|off)$/.test(last.raw) &&
+    !terms.some(({ kind }) => kind === 'action')
+  )
+    return [...terms.slice(0, -1), { ...last, kind: 'action', ideas: ['remove'] }];
   return terms.map((term) =>
     isReplaced(term)
       ? { ...term, ideas: ['remove', 'superseded'] }
       : isTakenAway(term)
-        ? { ...term, ideas: ['remove'] }
+        ? { ...term, ideas: [term.spelling === 'put' ? 'fit' : 'remove'] }
         : term,
   );
 }
@@ -147,7 +159,16 @@ export function splitPhrases(terms: readonly Term[], language: Locale): Phrase[]
     const continuesRequest =
       actionsIn(previous?.mentions ?? []).some(({ term }) => term.participle) ||
       (phrase.link === 'none' && isA(previous?.terms.at(-1), 'figure'));
-    phrase.terms = withRemovals(phrase, said[index + 1]);
+    phrase.terms = withPhrasalVerbs(phrase, said[index + 1]);
+    // « elle a déjà l'évier et le mitigeur »
+    const owner = previous?.terms.slice(0, -1).find((term) => says(term, 'clientSupplies'));
+    if (
+      owner &&
+      ['and', 'with'].includes(phrase.link) &&
+      says(phrase.terms[0], 'definite') &&
+      phrase.terms.length <= 3
+    )
+      phrase.terms.push({ ...owner, start: startOf(phrase), end: phrase.terms.at(-1)?.end ?? 0 });
     phrase.mentions = mentionsIn(phrase.terms, language, continuesRequest);
     if (continuesSetting(phrase, previous)) for (const mention of phrase.mentions) mention.role = 'setting';
   });

@@ -11,10 +11,11 @@ import { groupPhrases } from './groupPhrases';
 import { sourceOf } from './ownWords';
 import { readParties } from './parties';
 import { splitPhrases, type Phrase } from './phrases';
+import { addUpRooms } from './perRoom';
 import { recognise } from './recognise';
 import { settleScenes } from './scenes';
 import { foldIntoPrices } from './allInPrices';
-import { splitJobWideCosts } from './sharedPrices';
+import { splitJobWideCosts } from './jobWideCosts';
 import { measureGroups } from './sharing';
 import { writeTasks } from './tasks';
 import { figuresOf } from './term';
@@ -47,7 +48,7 @@ export function readText(text: string, locale: Locale, clients: JobDescription['
       pieces.map(({ group }) => group),
       said,
     )
-      ? writeTasks(foldIntoPrices(pieces), { text, language, locale, phrases, vatRates: byPiece })
+      ? addUpRooms(writeTasks(foldIntoPrices(pieces), phrases, { text, language, locale, vatRates: byPiece }))
       : [],
     exclusions: excluded.map((phrase) => sourceOf([phrase], text)),
     vatRate: forJob,

@@ -69,6 +69,14 @@ function readValue(
   const term = terms[from];
   const single = (value: number) => ({ value, next: from + 1, joined: false });
   if (term?.kind !== 'number') {
+    // « un vingt de haut »
+    const centimetres =
+      term?.raw === 'un' &&
+      !unitOf(terms[from + 2]) &&
+      (says(terms[from - 1], 'by', ...AXES) || says(terms[from + 3], ...AXES))
+        ? wholeNumberAt(terms, from + 1, 10)
+        : null;
+    if (centimetres) return { ...single(1 + centimetres / 100), next: from + 2 };
     if (unitOf(term) && says(terms[from + 1], 'andAHalf')) return { ...single(1), next: from };
     const at = says(terms[from + 1], 'about') ? from + 2 : from + 1;
     if (!COUNTED_BY_ARTICLE.includes(unitOf(terms[at]))) return null;
@@ -125,6 +133,7 @@ export function readScalar(
   let { value, next } = start;
   const addHalf = () => {
     if (says(terms[next], 'andAHalf')) [value, next] = [value + 0.5, next + 1];
+    if (says(terms[next], 'andAQuarter')) [value, next] = [value + 0.25, next + 1];
   };
 
   addHalf();

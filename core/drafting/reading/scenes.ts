@@ -1,6 +1,6 @@
 import { FAULTS, SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
-import { isDescribed } from './ellipsis';
+import { isDescribed } from './described';
 import { isIncidental } from './evidence';
 import {
   areApart,
@@ -12,15 +12,20 @@ import {
   placesIn,
   surfaceIn,
   termsOf,
+  unitsIn,
   workIn,
   type Group,
 } from './group';
 import { firmActionsIn, hasIdea, thingsIn, type Mention } from './mentions';
-import { isA, isFigure, says } from './term';
+import { figuresOf, isA, isFigure, says } from './term';
 
 const REACH = 12;
 
-const isMeasured = ({ phrases }: Group) => hasFigure(phrases, 'amount', 'size');
+const isMeasured = ({ phrases }: Group) =>
+  [...unitsIn(phrases)].some((unit) => unit !== 'u') ||
+  phrases.some(({ terms }) =>
+    figuresOf(terms, 'size').some(({ sides }) => sides.length > 1 || sides[0]?.axis),
+  );
 
 /** « Pareil dans l'autre chambre », « bureau : idem » */
 export function repeatsElsewhere(scene: Group): boolean {
@@ -96,21 +101,25 @@ const announcesCost = (scene: Group) =>
 function isUnclaimedItem(scene: Group, others: readonly Group[]): boolean {
   const { lead, phrases } = scene;
   const words = lead.terms.filter((term) => isA(term, 'thing', 'quality', 'unknown'));
+  if (hasFigure(phrases, 'price') && !phrases.some(givesTime)) {
+    const isForOther = others.some(
+      (other) =>
+        other.isWork &&
+        !hasFigure(other.phrases, 'price') &&
+        !(words.length > 0 && other.lead.link === 'and'),
+    );
+    return !isForOther && (words.length > 0 || isMeasured(scene));
+  }
   const isItem =
-    hasFigure(phrases, 'price') ||
-    (words.length > 1 &&
-      words[0] === lead.terms[0] &&
-      !isDescribed(lead) &&
-      !groupSays(scene, 'subject', 'minus'));
+    words.length > 1 &&
+    words[0] === lead.terms[0] &&
+    !isDescribed(lead) &&
+    !groupSays(scene, 'subject', 'minus');
   return (
     isItem &&
     isMeasured(scene) &&
     !phrases.some(givesTime) &&
-    others.every(
-      (other) =>
-        !other.isWork ||
-        (isMeasured(other) && other.lead.sentence !== lead.sentence && !hasFigure(phrases, 'price')),
-    )
+    others.every((other) => !other.isWork || (isMeasured(other) && other.lead.sentence !== lead.sentence))
   );
 }
 

@@ -1,7 +1,7 @@
 import { isSiteCost, type Work } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
-import { areApart, groupSays, isCounted, placesIn, surfaceIn, workIn, type Group } from './group';
-import { isAmount, readMeasures, type Measured } from './measures';
+import { areApart, groupSays, hasFigure, isCounted, placesIn, surfaceIn, workIn, type Group } from './group';
+import { isAmount, isTime, readMeasures, type Measured } from './measures';
 import { hasIdea, thingsIn } from './mentions';
 import { startOf, type Phrase } from './phrases';
 import { multiplyByRooms } from './perRoom';
@@ -64,8 +64,8 @@ function canShare(piece: Piece, source: Piece): boolean {
   if (work.unit === 'm') {
     if (measured?.unit === 'm') return isLayer;
     const goesRound =
-      work.shape === 'perimeter' &&
-      (work.trade.surface !== 'ground' || groupSays(own, 'allRound', 'bothSides'));
+      groupSays(own, 'allRound') ||
+      (work.shape === 'perimeter' && (work.trade.surface !== 'ground' || groupSays(own, 'bothSides')));
     return (
       goesRound || (isSameTrade && measured?.shape === 'upright' && !hasIdea(own.mentions, 'repair', 'crack'))
     );
@@ -87,10 +87,8 @@ function borrow(piece: Piece, phrases: readonly Phrase[], owner: Group): boolean
   ]);
   // A thickness, a height or a choice of sides of its own completes the other's dimensions.
   const completed = readMeasures([...phrases, ...group.phrases], work, group.mentions);
-  const { measures } = work?.unit === 'm3' || work?.shape ? completed : read;
-  const spatial = measures.filter(
-    (measure) => !isAmount(measure) || (measure.unit !== 'h' && measure.unit !== 'day'),
-  );
+  const { measures } = work?.unit === 'm3' || work?.shape || groupSays(group, 'allRound') ? completed : read;
+  const spatial = measures.filter((measure) => !isTime(measure));
   const isRoom =
     !owner.isWork &&
     owner.phrases.some(({ terms }) => terms.some(({ kind }) => kind === 'place')) &&
@@ -103,9 +101,7 @@ function borrow(piece: Piece, phrases: readonly Phrase[], owner: Group): boolean
   const isFloorArea = read.isFloorArea || isRoom || isOnFloor;
   const hasFloorArea = isFloorArea && work?.shape === 'perimeter' && quantityOf(spatial, 'm2') !== null;
   if (!hasFloorArea && !isQuantified({ measures: spatial, work })) return false;
-  const time = piece.measures.filter(
-    (measure) => isAmount(measure) && (measure.unit === 'h' || measure.unit === 'day'),
-  );
+  const time = piece.measures.filter(isTime);
   Object.assign(piece, { measures: [...spatial, ...time], measuredIn: phrases, isFloorArea });
   if (piece.places.length === 0) piece.places = placesIn(phrases);
   return true;
@@ -114,7 +110,9 @@ function borrow(piece: Piece, phrases: readonly Phrase[], owner: Group): boolean
 function shareMeasures(pieces: readonly Piece[]): void {
   pieces.forEach((piece, index) => {
     const { work, scene, group } = piece;
-    if (work?.unit === 'lot' || isQuantified(piece)) return;
+    const isPricedByRun =
+      hasFigure(group.phrases, 'price') && quantityOf(piece.measures, 'm') !== null && work?.unit === 'm2';
+    if (work?.unit === 'lot' || isQuantified(piece) || isPricedByRun) return;
     const fromScene = () =>
       scene !== null &&
       (work?.unit !== 'u' || thingsIn(group.mentions).some(({ idea }) => hasIdea(scene.mentions, idea))) &&

@@ -3,8 +3,9 @@ import { allInPrice, workOf } from '../priceBook/works';
 import { hasFigure, matchIn, unitsIn, type Group } from './group';
 import type { WorkMatch } from './matchWork';
 import { actionsIn, firmActionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn } from './mentions';
+import { isPlainAction } from './phraseBorders';
 import { phraseSays, type Phrase } from './phrases';
-import { isA, says } from './term';
+import { isA, isFigure, says } from './term';
 
 /** « …, soudure à chaud 30 ml, … »: an item of a typed list, after another that has its own measure. */
 export function isMeasuredItem({ terms, link, opening }: Phrase, current: Group | undefined): boolean {
@@ -16,7 +17,7 @@ export function isMeasuredItem({ terms, link, opening }: Phrase, current: Group 
   const isItem =
     ['comma', 'plus'].includes(link) &&
     opening.at(-1)?.raw !== '(' &&
-    isA(terms[0], 'unknown', 'thing', 'action') &&
+    terms.slice(0, 1).some((term) => isA(term, 'unknown', 'thing', 'action') && !isPlainAction(term)) &&
     terms.some((term) => isA(term, 'unknown', 'action', 'everyday'));
   return (
     isMeasured &&
@@ -92,7 +93,11 @@ export function asksForWork(
       hasFigure([phrase], 'amount', 'size') ||
       (link === 'next' && isIntroduced)
     );
-  return current?.isWork === true && link === 'and' && isIntroduced;
+  const hasOwnMeasure = isFigure(terms[0], 'amount', 'size') && current?.match?.work.unit === 'u';
+  return (
+    current?.isWork === true &&
+    ((link === 'and' && isIntroduced) || (['and', 'with'].includes(link) && hasOwnMeasure))
+  );
 }
 
 /** « Changer les roulettes de la baie »: work on an unknown part is a repair of the whole. */
@@ -120,7 +125,9 @@ function repairOfWhole(group: Group, current: Group | undefined): WorkMatch | nu
 
 /** "Flush the system", « rejointoyer le donjon, 40 m² »: a trade's own verb tells the work, whatever its object. */
 function workOfVerb(group: Group): WorkMatch | null {
-  const actions = tradeActionsIn(group.mentions).filter(({ idea }) => !BUILDING_WORDS.actions?.[idea]);
+  const actions = group.mentions.filter(
+    ({ idea, role, term }) => term.kind === 'action' && role === 'main' && !BUILDING_WORDS.actions?.[idea],
+  );
   const match = matchIn(group, [...actions, ...group.mentions.filter(({ kind }) => kind === 'quality')]);
   return match &&
     actions.length > 0 &&
@@ -156,10 +163,28 @@ function smallRepair(group: Group): WorkMatch | null {
     : null;
 }
 
+/** « Calade en galets, 16 m² »: an unknown thing, measured like the material that it is made of. */
+function workOfMaterial(group: Group): WorkMatch | null {
+  const material = group.mentions.find(
+    ({ kind, role, term }) =>
+      kind === 'thing' &&
+      role === 'modifier' &&
+      says(group.lead.terms[group.lead.terms.indexOf(term) - 1], 'madeOf'),
+  );
+  const match = material
+    ? matchIn(group, [...actionsIn(group.mentions), { ...material, role: 'main' }])
+    : null;
+  return match?.work.unit === 'm2' && unitsIn(group.phrases).has('m2') ? match : null;
+}
+
 /** Gives work that is only partly known the nearest estimate, and leaves it in the speaker's words. */
 export function matchLoosely(group: Group, current: Group | undefined): boolean {
   const match =
-    repairOfWhole(group, current) ?? workOfVerb(group) ?? workOfProduct(group) ?? smallRepair(group);
+    repairOfWhole(group, current) ??
+    workOfVerb(group) ??
+    workOfProduct(group) ??
+    smallRepair(group) ??
+    workOfMaterial(group);
   if (match) Object.assign(group, { match, isWork: true, inOwnWords: true });
   return match !== null;
 }

@@ -14,25 +14,25 @@ export const electrical: Trade = {
   },
   things: {
     socket: [
-      'prise|prise de courant|prise électrique|PC|bloc prise|prise murale',
-      'socket|power point|outlet|socket outlet|plug socket|plug point|power socket|plug|skt|doubles|singles',
+      'prise≈PC|prise de courant|prise électrique|bloc prise|prise murale',
+      'socket≈plug≈skt≈doubles≈singles|power point|outlet|socket outlet|plug socket|plug point|power socket',
     ],
     dataSocket: [
-      'RJ45|prise RJ45|prise réseau|prise ethernet|prise internet|prise informatique|prise téléphone',
+      'RJ45≈air J 45|prise RJ45|prise réseau|prise ethernet|prise internet|prise informatique|prise téléphone',
       'RJ45|data point|data socket|network point|network socket|ethernet|ethernet socket|ethernet point|RJ45 socket|phone socket|cat 6 point|cat 6 socket',
     ],
     tvSocket: [
       'prise TV|prise télé|prise d’antenne|prise antenne',
-      'TV point|TV socket|aerial socket|aerial point',
+      'TV point|TV socket|aerial socket|aerial point|TV outlet|aerial outlet|coax point',
     ],
-    switch: ['interrupteur|inter|simple allumage|bouton poussoir|poussoir', 'switch|light switch|pull cord'],
+    switch: ['interrupteur≈inter|simple allumage|bouton poussoir|poussoir', 'switch|light switch|pull cord'],
     twoWay: [
-      'va-et-vient|va et viens|va est vient|VV|V&V|VetV|interrupteur va-et-vient|télérupteur',
+      'va-et-vient≈va et viens≈va est vient≈VV≈V&V≈VetV|interrupteur va-et-vient|télérupteur',
       '2 way switch|2 way switching|2 way light switch|2 way lighting|2 way',
     ],
     dimmer: ['variateur', 'dimmer|dimmer switch'],
     lightPoint: [
-      'point lumineux|point d’éclairage|point de centre|DCL|point lumière|PL|pt lumineux|pts lumineux',
+      'point lumineux≈PL≈pt lumineux≈pts lumineux|point d’éclairage|point de centre|DCL|point lumière',
       'light point|lighting point|ceiling point',
     ],
     'light named': [
@@ -44,7 +44,7 @@ export const electrical: Trade = {
       'projecteur|borne lumineuse|lampadaire|lanterne|borne d’éclairage',
       'floodlight|flood light|security light|bollard light|lantern|PIR light',
     ],
-    spotlight: ['spot|downlight', 'spotlight|downlight|down light|downlighter|spot light|spots|LED spot'],
+    spotlight: ['spot|downlight', 'spotlight≈down light≈spot light≈spots|downlight|downlighter|LED spot'],
     ledPanel: ['dalle LED|pavé LED|panneau LED|dalle lumineuse', 'LED panel|panel light'],
     ledStrip: ['ruban LED|bandeau LED|bande LED', 'LED strip|LED tape|under cabinet lighting'],
     'sensor named': [
@@ -52,17 +52,17 @@ export const electrical: Trade = {
       'sensor|motion sensor|motion detector|timer|PIR sensor',
     ],
     consumerUnit: [
-      'tableau|tableau électrique|tableau élec|TGBT|coffret électrique|armoire électrique|tableau de répartition|boîte à fusibles',
-      'consumer unit|fuse board|fuseboard|fuse box|fusebox|distribution board|electrical panel|breaker panel|tableau|CU|main board',
+      'tableau≈tableau élec|tableau électrique|TGBT|coffret électrique|armoire électrique|tableau de répartition|boîte à fusibles',
+      'consumer unit≈fuseboard≈fuse box≈fusebox≈CU|fuse board|distribution board|electrical panel|breaker panel|tableau|main board',
     ],
     subBoard: [
-      'tableau divisionnaire|tableau secondaire|sous-tableau|coffret|petit tableau|mini tableau|coffret divisionnaire',
-      'sub board|sub panel|garage board|secondary board|little board|small board|mini consumer unit|garage unit',
+      'tableau divisionnaire≈petit tableau≈mini tableau|tableau secondaire|sous-tableau|coffret|coffret divisionnaire',
+      'sub board≈little board≈small board|sub panel|garage board|secondary board|mini consumer unit|garage unit',
     ],
-    breaker: ['disjoncteur|fusible|disj|porte-fusible', 'breaker|circuit breaker|MCB|fuse|MCBs'],
+    breaker: ['disjoncteur≈disj|fusible|porte-fusible', 'breaker≈MCBs|circuit breaker|MCB|fuse'],
     rcd: [
-      'différentiel|interrupteur différentiel|inter diff|disjoncteur différentiel|diff|inter différentiel|ID',
-      'RCD|RCBO|RCDs|RCBOs|residual current device',
+      'différentiel≈inter diff≈diff≈inter différentiel≈ID|interrupteur différentiel|disjoncteur différentiel',
+      'RCD≈RCDs≈RCBOs|RCBO|residual current device',
     ],
     surgeProtector: ['parafoudre', 'surge protector|surge protection|SPD'],
     contactor: [
@@ -70,7 +70,7 @@ export const electrical: Trade = {
       'contactor|off-peak contactor',
     ],
     circuit: [
-      'circuit|ligne dédiée|ligne spécialisée|circuit spécialisé|circuit dédié|ligne|alimentation|alim|alimentation électrique|prise spécialisée|sortie de câble|sortie hotte|circuit spé|alim spé',
+      'circuit≈alim≈circuit spé≈alim spé|ligne dédiée|ligne spécialisée|circuit spécialisé|circuit dédié|ligne|alimentation|alimentation électrique|prise spécialisée|sortie de câble|sortie hotte',
       'circuit|dedicated circuit|radial|spur|fused spur|ring main|feed|power supply',
     ],
     cooker: [
@@ -79,16 +79,16 @@ export const electrical: Trade = {
     ],
     oven: ['four', 'oven'],
     cable: [
-      'câble|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC|0G0',
-      'cable|wire|armoured cable|SWA|twin and earth|armoured|cabling|0G0',
+      'câble≈0G0|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC',
+      'cable≈0G0|wire|armoured cable|SWA|twin and earth|armoured|cabling',
     ],
     'trunking named': [
       'goulotte|moulure électrique|tube IRL|IRL|tube IRO|chemin de câbles|plinthe électrique',
       'trunking|conduit|cable tray',
     ],
     wiring: [
-      'électricité|installation électrique|l’élec|réseau électrique',
-      'wiring|electrics|electrical installation',
+      'électricité≈l’élec|installation électrique|réseau électrique',
+      'wiring≈electrics|electrical installation',
     ],
     earthing: [
       'mise à la terre|prise de terre|piquet de terre|barrette de terre',
@@ -105,7 +105,7 @@ export const electrical: Trade = {
     ],
     evSocket: ['prise renforcée|green up|greenup|prise green up', 'EV socket|green up'],
     ventilation: [
-      'VMC|ventilation|v.m.c|simple flux|VMC simple flux|groupe VMC|caisson VMC|VMI',
+      'VMC≈v.m.c|ventilation|simple flux|VMC simple flux|groupe VMC|caisson VMC|VMI',
       'VMC|MEV|ventilation|mechanical ventilation|ventilation system|PIV',
     ],
     heatRecovery: ['double flux|VMC double flux', 'MVHR|heat recovery'],
@@ -135,7 +135,7 @@ export const electrical: Trade = {
     ceilingFan: ['ventilateur de plafond|brasseur d’air|ventilateur', 'ceiling fan'],
     'aerial named': ['antenne|parabole', 'aerial|satellite dish|TV aerial|dish|starlink'],
     dataCabinet: [
-      'coffret de communication|baie de brassage|coffret VDI|tableau de communication|baie informatique|baie réseau',
+      'coffret de communication≈coffret de com|baie de brassage|coffret VDI|tableau de communication|baie informatique|baie réseau',
       'patch panel|data cabinet|network cabinet',
     ],
     solarPanel: [
@@ -348,7 +348,7 @@ export const electrical: Trade = {
       covers: 'cable breaker wiring',
     },
     cable: {
-      when: 'cable, circuit',
+      when: 'cable, circuit, circuit cable',
       fr: 'câble électrique',
       en: 'electric cable',
       unit: 'm',
@@ -385,7 +385,7 @@ export const electrical: Trade = {
       usual: 1,
     },
     dataSocket: {
-      when: 'dataSocket',
+      when: 'dataSocket, dataSocket socket',
       fr: 'prise réseau RJ45, câblage compris',
       en: 'RJ45 network data socket, including cabling',
       unit: 'u',

@@ -60,18 +60,19 @@ export const flooring: Trade = {
       'fill gaps|fill the gaps|gap fill|gap filling',
     ],
     tighten: ['revisser|reclouer|retendre|resserrer', 'restretch|screw down|tighten'],
+    sand: ['', 'refinish'],
   },
   things: {
     parquet: [
       'parquet|lame de parquet|latte de parquet|parquet mosaïque',
-      'parquet|wood floor|wooden floor|wood flooring|oak floor|oak flooring|hardwood floor|hardwood flooring|floorboard|floor board|timber floor|parquet mosaic|mosaic parquet|block floor|parquet block',
+      'parquet≈floor board|wood floor|wooden floor|wood flooring|oak floor|oak flooring|hardwood floor|hardwood flooring|floorboard|timber floor|parquet mosaic|mosaic parquet|block floor|parquet block',
     ],
     engineered: [
-      'contrecollé|parquet contrecollé|contre-collé',
+      'contrecollé≈contre-collé|parquet contrecollé',
       'engineered|engineered oak|engineered wood|engineered floor|engineered flooring|engineered board',
     ],
     laminate: [
-      'stratifié|strat|parquet stratifié|sol stratifié|quick-step',
+      'stratifié≈strat|parquet stratifié|sol stratifié|quick-step',
       'laminate|laminate floor|laminate flooring',
     ],
     vinylPlank: [
@@ -79,16 +80,16 @@ export const flooring: Trade = {
       'LVT|vinyl plank|vinyl tile|luxury vinyl|luxury vinyl tile|click vinyl|karndean|amtico|SPC|interlocking floor tile|marley tile',
     ],
     vinyl: [
-      'lino|linoléum|sol PVC|sol vinyle|vinyle|sol souple|revêtement PVC|gerflex|balatum|PVC en rouleau|PVC en lés',
+      'lino≈linoléum|sol PVC|sol vinyle|vinyle|sol souple|revêtement PVC|gerflex|balatum|PVC en rouleau|PVC en lés',
       'lino|linoleum|vinyl|sheet vinyl|cushion floor|safety flooring|marmoleum',
     ],
-    carpet: ['moquette|tapis d’escalier', 'carpet|carpeting|stair runner|runner'],
+    carpet: ['moquette|tapis d’escalier', 'carpet≈carpeting|stair runner|runner'],
     carpetTile: ['dalle de moquette|dalle moquette|moquette en dalles', 'carpet tile'],
     'seagrass named': ['jonc de mer|sisal|fibre naturelle|coco', 'seagrass|sisal|coir'],
     underlay: ['sous-couche', 'underlay|gripper'],
     skirting: [
       'plinthe|quart de rond|contre-plinthe',
-      'skirting|skirting board|baseboard|scotia|quadrant|beading|skirts',
+      'skirting≈baseboard≈skirts|skirting board|scotia|quadrant|beading',
     ],
     threshold: [
       'barre de seuil|seuil|barre de jonction|seuil de porte',
@@ -96,7 +97,7 @@ export const flooring: Trade = {
     ],
     'subfloor named': [
       'plancher|OSB|dalle OSB|dalle d’OSB|aggloméré|CTBH|panneau OSB|platelage',
-      'chipboard|OSB|plywood|ply|loft board|loft boarding|boarding|hardboard',
+      'chipboard|OSB|plywood|ply|loft board|loft boarding|boarding|hardboard|OSB deck|ply deck',
     ],
     sleeper: ['lambourde|lambourdage', 'floor batten|bearer|subframe'],
     nosing: ['nez de marche', 'nosing|stair nosing'],
@@ -120,7 +121,7 @@ export const flooring: Trade = {
   },
   works: {
     laminate: {
-      when: 'laminate',
+      when: 'laminate, laminate floor floating',
       fr: 'parquet stratifié, en pose flottante',
       en: 'laminate flooring, laid floating',
       unit: 'm2',
@@ -133,7 +134,7 @@ export const flooring: Trade = {
       covers: 'underlay board cut parquet polythene',
     },
     floating: {
-      when: 'parquet|engineered, parquet|engineered floating',
+      when: 'parquet|engineered, parquet|engineered floating, floor floating|hardwood',
       fr: 'parquet contrecollé, en pose flottante',
       en: 'engineered wood flooring, laid floating',
       unit: 'm2',
@@ -183,7 +184,7 @@ export const flooring: Trade = {
       covers: 'adhesive board cut',
     },
     vinylPlanks: {
-      when: 'vinylPlank, vinyl floating|board, vinyl slab|tile',
+      when: 'vinylPlank, vinyl floating|board, vinyl slab|tile, vinylPlank|vinyl floor floating',
       fr: 'lames PVC (vinyle LVT)',
       en: 'luxury vinyl (LVT) planks',
       unit: 'm2',
@@ -371,7 +372,7 @@ export const flooring: Trade = {
       fr: 'Sol en résine époxy, fournitures comprises',
       en: 'Epoxy resin floor, materials included',
       unit: 'm2',
-      labour: 85,
+      labour: 62,
       usual: 30,
       covers: 'coats prime paint',
     },

@@ -20,14 +20,14 @@ export const handyman: Trade = {
       'serrure multipoints|multipoint|serrure 3 points|serrure 5 points|serrure 3 pts|serrure 5 pts|serrure carénée',
       'multipoint lock|multi-point lock|multipoint|3 point lock|5 point lock',
     ],
-    cylinder: ['cylindre|barillet|canon', 'cylinder|barrel|euro cylinder|lock barrel|lock cylinder'],
+    cylinder: ['cylindre≈canon|barillet', 'cylinder|barrel|euro cylinder|lock barrel|lock cylinder'],
     'bolt named': [
-      'verrou|targette|loquet|cadenas|entrebâilleur|chaîne de sécurité|barre de sécurité|butée de porte|butoir',
+      'verrou|targette|loquet|cadenas|entrebâilleur|chaîne de sécurité|barre de sécurité|butée de porte|butoir|butée',
       'bolt|padlock|door chain|security chain|hasp|window lock|deadbolt|chain|door stop',
     ],
     key: ['clé|clef|badge', 'key|fob'],
     remote: ['télécommande', 'remote|remote control|handset'],
-    keySafe: ['boîte à clés|coffre à clés', 'key safe|key box|keysafe|lock box|lockbox'],
+    keySafe: ['boîte à clés|coffre à clés', 'key safe≈keysafe|key box|lock box|lockbox'],
     safe: ['coffre-fort', 'safe'],
     securityDoor: ['porte blindée|blindage|bloc-porte blindé', 'security door|armoured door'],
     antiPry: [
@@ -39,20 +39,20 @@ export const handyman: Trade = {
       'handle|door handle|knob|door knob|ironmongery|door furniture',
     ],
     'hinge named': ['charnière|paumelle|gond|penture|ferrure|arrêt de volet', 'hinge'],
-    doorCloser: ['ferme-porte|groom', 'door closer|closer'],
+    doorCloser: ['ferme-porte≈groom', 'door closer|closer'],
     'peephole named': [
       'judas|œilleton|heurtoir',
       'peephole|spy hole|door viewer|spyhole|door knocker|knocker',
     ],
-    letterbox: ['boîte aux lettres|BAL|boîte à lettres', 'letterbox|letter box|mailbox|post box|postbox'],
+    letterbox: ['boîte aux lettres≈BAL|boîte à lettres', 'letterbox|letter box|mailbox|post box|postbox'],
     'grille named': [
       'grille|grille de défense|barreau|barreaudage',
       'security grille|window bar|grille|security bar',
     ],
-    catFlap: ['chatière', 'cat flap|catflap|dog flap|pet door|pet flap|cat door'],
+    catFlap: ['chatière', 'cat flap≈catflap|dog flap|pet door|pet flap|cat door'],
     tv: [
       'télé|télévision|téléviseur|TV|écran plat|support TV|support mural|vidéoprojecteur|barre de son',
-      'TV|television|telly|TV bracket|flat screen|projector|soundbar',
+      'TV≈telly|television|TV bracket|flat screen|projector|soundbar',
     ],
     furniture: ['meuble|mobilier|meuble en kit', 'furniture|flat pack|flatpack'],
     'furniture named': [
@@ -94,11 +94,12 @@ export const handyman: Trade = {
       'film solaire|film occultant|film dépoli|film anti-effraction|vitrophanie',
       'window film|frosted film|privacy film',
     ],
+    'letterbox named': ['', 'letter plate'],
   },
   states: {
     slammed: [
       'claqué|enfermé dehors|juste tiré|à la radio',
-      'locked out|slammed|lockout|lock out|slammed shut',
+      'locked out|slammed|lockout|lock out|slammed shut|shut himself out|shut herself out|shut out|locked himself out|locked herself out|locked themselves out|on the latch',
     ],
     locked: [
       'fermé à clé|verrouillé|fermé à double tour|clé perdue|perdu ses clés|perdu les clés|clé cassée|perte de clé',

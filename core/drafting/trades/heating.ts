@@ -20,18 +20,21 @@ export const heating: Trade = {
     'fit flueLiner': ['tuber', 'reline|line the chimney|line the flue'],
   },
   things: {
-    boiler: ['chaudière|chaud gaz|chaud fioul|chaudière murale', 'boiler|combi|combi boiler|chaudière'],
+    boiler: [
+      'chaudière≈chaud gaz≈chaud fioul≈murale gaz≈une condensation|chaudière murale',
+      'boiler|combi|combi boiler|chaudière',
+    ],
     heatPump: [
-      'pompe à chaleur|PAC|air-eau|pack air eau|PAC air-eau|pompe à chaleur air-eau|PAC air/eau|pompe à chaleur air/eau|aérothermie|géothermie|pompe à chaleur géothermique',
-      'heat pump|air source heat pump|ASHP|air to water|air source|air to water heat pump|ground source heat pump|GSHP',
+      'pompe à chaleur≈PAC≈air-eau≈pack air eau≈PAC air-eau≈PAC air/eau|pompe à chaleur air-eau|pompe à chaleur air/eau|aérothermie|géothermie|pompe à chaleur géothermique',
+      'heat pump≈ASHP|air source heat pump|air to water|air source|air to water heat pump|ground source heat pump|GSHP',
     ],
     airConditioner: [
-      'climatisation|clim|climatiseur|split|monosplit|mono-split|PAC air-air|pompe à chaleur air-air|PAC air/air|air-air|unité intérieure|clime|console',
-      'air conditioning|air con|aircon|air conditioner|a/c|AC|split|split unit|split system|mini split|air to air|air to air heat pump|indoor unit|monosplit|air conditioning unit|air con unit|aircon unit|AC unit|a/c unit|reversible wall unit',
+      'climatisation≈clim≈clime|climatiseur|split|monosplit|mono-split|PAC air-air|pompe à chaleur air-air|PAC air/air|air-air|unité intérieure|console',
+      'air conditioning≈air con≈aircon≈a/c≈AC|air conditioner|split|split unit|split system|mini split|air to air|air to air heat pump|indoor unit|monosplit|air conditioning unit|air con unit|aircon unit|AC unit|a/c unit|reversible wall unit',
     ],
     multiSplit: [
-      'multisplit|multi-split|bi-split|bisplit|tri-split|trisplit|quadri-split',
-      'multi split|multisplit|twin split|dual split',
+      'multisplit≈UI|multi-split|bi-split|bisplit|tri-split|trisplit|quadri-split|unités intérieures',
+      'multi split|multisplit|twin split|dual split|indoor units',
     ],
     ducted: ['gainable', 'ducted air conditioning|ducted system'],
     outdoorUnit: ['groupe|groupe extérieur|unité extérieure', 'outdoor unit|condenser|outside unit'],
@@ -39,26 +42,26 @@ export const heating: Trade = {
       'liaison|liaison frigorifique|liaison frigo',
       'refrigerant line|line set|refrigerant pipe',
     ],
-    radiator: ['radiateur|rad|radia', 'radiator|rad'],
+    radiator: ['radiateur≈rad≈radia', 'radiator≈rad'],
     electricHeater: [
-      'convecteur|grille-pain|panneau rayonnant|radiateur électrique|radiateur élec|radiateur à inertie|radiateur inertie|inertie|chauffage électrique|plinthe chauffante|radiant',
-      'electric radiator|electric heater|panel heater|convector|storage heater|heater|electric rad|skirting heater',
+      'convecteur≈grille-pain|panneau rayonnant|radiateur électrique|radiateur élec|radiateur à inertie|radiateur inertie|inertie|chauffage électrique|plinthe chauffante|radiant',
+      'electric radiator≈electric rad|electric heater|panel heater|convector|storage heater|heater|skirting heater',
     ],
     towelRail: [
-      'sèche-serviettes|sèche-serviette|radiateur sèche-serviettes|radiateur porte-serviettes|porte-serviettes chauffant|porte-serviettes électrique|chauffe-serviettes',
-      'towel rail|towel radiator|heated towel rail|towel warmer|towel rad|ladder radiator',
+      'sèche-serviettes≈sèche-serv|sèche-serviette|radiateur sèche-serviettes|radiateur porte-serviettes|porte-serviettes chauffant|porte-serviettes électrique|chauffe-serviettes',
+      'towel rail≈towel rad|towel radiator|heated towel rail|towel warmer|ladder radiator',
     ],
     radiatorValve: [
-      'robinet thermostatique|robinet thermo|tête thermostatique|tête thermo|vanne thermostatique|robinet de radiateur',
-      'TRV|TRVs|thermostatic valve|radiator valve|thermostatic radiator valve|rad valve|thermostatic head',
+      'robinet thermostatique≈robinet thermo≈tête thermo|tête thermostatique|vanne thermostatique|robinet de radiateur',
+      'TRV≈TRVs≈rad valve|thermostatic valve|radiator valve|thermostatic radiator valve|thermostatic head',
     ],
     thermostat: [
       'thermostat|thermostat d’ambiance|programmateur|régulation|sonde extérieure|netatmo',
-      'thermostat|stat|room stat|programmer|heating controls|nest|hive',
+      'thermostat≈stat≈room stat|programmer|heating controls',
     ],
     stove: [
-      'poêle|poil à bois|poil à granulés|cuisinière à bois',
-      'stove|wood burner|woodburner|log burner|wood burning stove|multi fuel|burner',
+      'poêle≈poil à bois≈poil à granulés|cuisinière à bois',
+      'stove≈woodburner≈burner|wood burner|log burner|wood burning stove|multi fuel',
     ],
     insert: ['insert|foyer fermé', 'insert|inset stove|cassette stove'],
     flueLiner: ['tubage|gaine inox|flexible inox', 'flue liner|liner|chimney liner|flue lining'],
@@ -69,7 +72,7 @@ export const heating: Trade = {
     hearth: ['plaque de sol|plaque de protection', 'hearth|register plate'],
     underfloorHeating: [
       'plancher chauffant|chauffage au sol|sol chauffant|chauffage par le sol',
-      'underfloor heating|under floor heating|UFH|heating mat|heated floor',
+      'underfloor heating≈under floor heating≈UFH|heating mat|heated floor',
     ],
     heatingSystem: [
       'chauffage|chauffage central|circuit de chauffage|réseau de chauffage|installation de chauffage',
@@ -103,7 +106,7 @@ export const heating: Trade = {
     ],
     'boiler fuelOil': ['', 'oil boiler|oil combi'],
     'boiler wood': ['', 'log boiler|biomass boiler'],
-    airSupply: ['arrivée d’air|amenée d’air|prise d’air', 'air supply|combustion air vent'],
+    airSupply: ['arrivée d’air|amenée d’air', 'air supply|combustion air vent'],
     poolHeater: [
       'PAC piscine|pompe à chaleur de piscine|réchauffeur de piscine',
       'pool heater|pool heat pump',
@@ -175,7 +178,7 @@ export const heating: Trade = {
       covers: 'detect',
     },
     heatPump: {
-      when: 'heatPump',
+      when: 'heatPump, heatPump waterHeater',
       fr: 'pompe à chaleur air/eau, raccordements et mise en service compris',
       en: 'air-to-water heat pump, connected and commissioned',
       unit: 'u',
@@ -202,12 +205,11 @@ export const heating: Trade = {
       when: 'multiSplit, multiSplit airConditioner',
       fr: 'climatisation réversible multisplit, mise en service comprise',
       en: 'multi-split air conditioning system, commissioned',
-      unit: 'u',
+      unit: 'lot',
       labour: 1500,
       product: 3300,
       removal: 300,
-      usual: 1,
-      covers: 'commission outdoorUnit refrigerantLine trunking drill airConditioner cabinet',
+      covers: 'commission outdoorUnit refrigerantLine trunking drill airConditioner cabinet airConditioner',
     },
     ducted: {
       when: 'ducted, ducted airConditioner',
@@ -254,7 +256,7 @@ export const heating: Trade = {
       product: 210,
       removal: 55,
       usual: 4,
-      covers: 'drain stopcock',
+      covers: 'stopcock',
     },
     electricHeater: {
       when: 'electricHeater, radiator electric|electricHeater, radiator watt',
@@ -284,7 +286,7 @@ export const heating: Trade = {
       unit: 'u',
       labour: 260,
       usual: 1,
-      covers: 'drain pipe',
+      covers: 'pipe',
     },
     radiatorValve: {
       when: 'radiatorValve, tap|stopcock radiator',
@@ -316,7 +318,7 @@ export const heating: Trade = {
       covers: 'radiator inhibitor circuit',
     },
     bleeding: {
-      when: 'drain radiator|heatingSystem|circuit',
+      when: 'drain radiator|heatingSystem|circuit, drain ~radiator|heatingSystem|boiler',
       fr: 'Purge ou vidange du circuit de chauffage',
       en: 'Bleeding or draining of heating system',
       unit: 'lot',

@@ -32,7 +32,7 @@ export const insulation: Trade = {
     ],
     'foamBoard named': [
       'polystyrène|PSE|XPS|polyuréthane≈panneau PU≈plaque PU|PIR|TMS|styrodur|polystyrène extrudé',
-      'polystyrene|EPS|XPS|PIR board|celotex|kingspan|insulation board|rigid board|foam board|PIR insulation|PIR',
+      'polystyrene|EPS|XPS|PIR board|celotex|kingspan|insulation board|rigid board|foam board|PIR insulation|PIR|celotex≈seller tex',
     ],
     sprayFoam: [
       'mousse polyuréthane|mousse projetée|polyuréthane projeté|flocage|mousse PU|projection PU|projection polyuréthane|projection de mousse|PU projeté',
@@ -59,6 +59,8 @@ export const insulation: Trade = {
       'déflecteur|pige|écart au feu|arrêtoir|repère de boîtier',
       'eaves baffle|depth marker|loft leg',
     ],
+    cover: ['', 'cover|cap|hood cover|protection cap'],
+    jacket: ['jaquette|jaquette isolante', 'cylinder jacket|tank jacket'],
   },
   states: {
     underside: [
@@ -225,7 +227,7 @@ export const insulation: Trade = {
       usual: 1,
     },
     spotCover: {
-      when: 'spotCover',
+      when: 'spotCover, cover spotlight',
       fr: 'capot de protection de spot',
       en: 'downlight cover',
       unit: 'u',
@@ -268,7 +270,7 @@ export const insulation: Trade = {
       labour: 11,
     },
     cylinderJacket: {
-      when: 'waterHeater insulate|lag',
+      when: 'waterHeater insulate|lag, jacket',
       fr: 'Isolation du ballon d’eau chaude',
       en: 'Insulation of hot water cylinder',
       unit: 'u',

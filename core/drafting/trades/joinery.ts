@@ -9,22 +9,22 @@ export const joinery: Trade = {
   },
   things: {
     window: [
-      'fenêtre|châssis|menuiserie|fen|fenetre PVC|imposte|œil de bœuf|soupirail|vasistas',
+      'fenêtre≈fen≈fenetre PVC|châssis|menuiserie|imposte|œil de bœuf|soupirail|vasistas',
       'window|casement|sash window|casement window|window frame',
     ],
-    frenchWindow: ['porte-fenêtre|PF', 'french door|french window'],
+    frenchWindow: ['porte-fenêtre≈PF', 'french door|french window|french doors|french windows'],
     patioDoor: [
       'baie vitrée|baie|baie coulissante',
-      'patio door|sliding patio door|bifold|bi-fold|bifold door|bi-fold door|slider',
+      'patio door|sliding patio door|bifold|bi-fold|bifold door|bi-fold door|slider|patio doors|bifolds|bifold doors',
     ],
     glazing: [
-      'vitrage|vitre|double vitrage|simple vitrage|triple vitrage|DV|survitrage|vitrine',
-      'glazing|double glazing|pane|double glazed|dbl glazed|triple glazed|single glazed|sealed unit|glazed unit|double glazed unit|window pane|misted unit|blown unit',
+      'vitrage≈DV|vitre|double vitrage|simple vitrage|triple vitrage|survitrage|vitrine',
+      'glazing≈dbl glazed|double glazing|pane|double glazed|triple glazed|single glazed|sealed unit|glazed unit|double glazed unit|window pane|misted unit|blown unit',
     ],
     windowFrame: ['dormant|ouvrant|petits bois|tapée', 'sash|glazing bar'],
     putty: ['mastic de vitrier', 'putty'],
     door: [
-      'porte|bloc-porte|BP|porte intérieure|porte de communication',
+      'porte≈BP|bloc-porte|porte intérieure|porte de communication',
       'door|internal door|door set|doorset|fire door|interior door|door and frame|door and lining',
     ],
     frontDoor: [
@@ -39,7 +39,7 @@ export const joinery: Trade = {
     ],
     shutter: ['volet|volet battant|persienne|contrevent', 'shutter|volet'],
     rollerShutter: [
-      'volet roulant|VR|rideau métallique|rideau de fer|grille de magasin',
+      'volet roulant≈VR|rideau métallique|rideau de fer|grille de magasin',
       'roller shutter|rolling shutter|roll shutter|electric shutter|shop shutter',
     ],
     'shutterPart named': ['sangle|manivelle|tablier|treuil|enrouleur', 'strap|winder'],
@@ -49,7 +49,7 @@ export const joinery: Trade = {
     ],
     dressing: [
       'dressing|penderie',
-      'fitted wardrobe|built-in wardrobe|walk-in wardrobe|dressing room|hanging rail',
+      'fitted wardrobe|built-in wardrobe|walk-in wardrobe|dressing room|hanging rail|alcove cupboard|built-in cupboard|fitted cupboard',
     ],
     bookcase: ['bibliothèque', 'bookcase|bookshelf|bookshelves|alcove unit|library'],
     drawer: ['tiroir', 'drawer'],
@@ -63,10 +63,10 @@ export const joinery: Trade = {
     ],
     fittedKitchen: [
       'cuisine équipée|cuisine aménagée|cuisine en kit|cuisine Ikea|cuisine intégrée|cuisine complète',
-      'fitted kitchen|Ikea kitchen|flat pack kitchen|new kitchen|kitchen fit|kitchen fitting|kitchen install',
+      'fitted kitchen≈new kitchen|Ikea kitchen|flat pack kitchen|kitchen fit|kitchen fitting|kitchen install',
     ],
     worktop: [
-      'plan de travail|plan travail|PDT|comptoir',
+      'plan de travail≈PDT|plan travail|comptoir',
       'worktop|work top|countertop|counter top|work surface|breakfast bar',
     ],
     stairs: ['escalier|échelle de meunier', 'stairs|staircase'],
@@ -76,7 +76,7 @@ export const joinery: Trade = {
     ],
     loftLadder: [
       'escalier escamotable|échelle escamotable|échelle de grenier',
-      'loft ladder|fold down ladder|folding ladder|attic ladder|pull down ladder|new ladder',
+      'loft ladder≈new ladder|fold down ladder|folding ladder|attic ladder|pull down ladder',
     ],
     handrail: ['main courante|rampe|rampe d’escalier', 'handrail|hand rail|banister|bannister'],
     'railing named': ['garde-corps|rambarde|balustrade|ferronnerie', 'railing|balustrade|guard rail'],
@@ -349,12 +349,12 @@ export const joinery: Trade = {
     },
     bookcase: {
       when: 'bookcase build|bespoke, bookcase, shelf bespoke',
-      fr: 'bibliothèque ou étagères sur mesure',
-      en: 'bespoke bookcase or shelving',
-      unit: 'u',
-      labour: 1100,
-      product: 750,
-      usual: 1,
+      fr: 'bibliothèque ou étagères sur mesure, au mètre de façade',
+      en: 'bespoke bookcase or shelving, per metre of front',
+      unit: 'm',
+      labour: 420,
+      product: 320,
+      usual: 2.5,
       covers: 'shelf door drawer cupboard',
     },
     kitchen: {
@@ -395,14 +395,14 @@ export const joinery: Trade = {
     },
     worktop: {
       when: 'worktop, worktop laminate',
-      fr: 'plan de travail, découpes comprises',
-      en: 'worktop, including cut-outs',
+      fr: 'plan de travail',
+      en: 'worktop',
       unit: 'm',
       labour: 80,
       product: 120,
       removal: 20,
       usual: 3,
-      covers: 'cut laminate oil joint',
+      covers: 'laminate oil joint',
     },
     stairs: {
       when: 'stairs',
@@ -657,6 +657,24 @@ export const joinery: Trade = {
       product: 320,
       usual: 1,
       covers: 'prop',
+    },
+    cutOut: {
+      when: 'cut sink|cooker|panel|basin, worktop cut',
+      fr: 'Découpe de plan de travail',
+      en: 'Worktop cut-out',
+      unit: 'u',
+      labour: 45,
+      usual: 2,
+      covers: 'panel cooker',
+    },
+    doorFrame: {
+      when: 'woodwork',
+      fr: 'huisserie de porte',
+      en: 'door frame',
+      unit: 'u',
+      labour: 70,
+      product: 55,
+      usual: 3,
     },
   },
 };

@@ -70,8 +70,8 @@ export const landscaping: Trade = {
       'turf|turves|lawn turf',
     ],
     artificialGrass: [
-      'gazon synthétique|pelouse synthétique|gazon artificiel|synthétique|gazon synthé',
-      'artificial grass|fake grass|astroturf|astro|artificial turf|artificial lawn|astro turf',
+      'gazon synthétique≈gazon synthé|pelouse synthétique|gazon artificiel|synthétique',
+      'artificial grass≈fake grass≈astro|astroturf|artificial turf|artificial lawn|astro turf',
     ],
     hedge: ['haie', 'hedge|hedging|hedgerow'],
     shrub: ['arbuste|plante|plant|vivace|buisson|végétaux|fleur|graminée', 'shrub|plant|bush|perennial|whip'],
@@ -93,7 +93,7 @@ export const landscaping: Trade = {
     weeds: ['mauvaise herbe', 'weeds'],
     leaves: ['feuille morte|feuilles', 'leaves|leaf'],
     flowerBed: [
-      'massif de fleurs|parterre|plate-bande|massifs|rocaille|massif de vivaces|massif d’arbustes|massif fleuri|massif arbustif|un massif',
+      'massif de fleurs≈un massif|parterre|plate-bande|massifs|rocaille|massif de vivaces|massif d’arbustes|massif fleuri|massif arbustif',
       'flower bed|flowerbed|border|beds|planting bed|shrub bed',
     ],
     'raisedBed named': [
@@ -106,14 +106,17 @@ export const landscaping: Trade = {
     ],
     soil: ['terre végétale|terre|terreau|compost', 'topsoil|top soil|soil|compost|ground|earth'],
     geotextile: [
-      'géotextile|bidim|toile de paillage|feutre|géo|bâche de paillage|toile tissée',
+      'géotextile≈géo|bidim|toile de paillage|feutre|bâche de paillage|toile tissée',
       'geotextile|weed membrane|weed fabric|landscape fabric|terram|weed matting|weed control fabric|weed control membrane|weed suppressing membrane',
     ],
     gravel: [
       'gravier|gravillon|galet|stabilisé|castine|calcaire concassé',
       'gravel|chippings|pea gravel|pebble|pea shingle',
     ],
-    paver: ['pavé|pavage|autobloquant|pavé autobloquant', 'block paving|paver|sett|cobble|paviour'],
+    paver: [
+      'pavé|pavage|autobloquant|pavé autobloquant|pavé≈pas vais',
+      'block paving|paver|sett|cobble|paviour',
+    ],
     paving: [
       'dallage|dalle sur plots|dalle gravillonnée|dalle de terrasse|dalle en pierre|dalle pierre',
       'paving|paving slab|patio slab|flag|indian sandstone|slabs|porcelain paving|porcelain slab',
@@ -127,23 +130,20 @@ export const landscaping: Trade = {
     fence: ['clôture|barrière', 'fence|fencing'],
     meshFence: [
       'grillage|grillage souple|simple torsion|grillage à moutons|barbelé',
-      'chain link|chainlink|wire fence|stock fence|stock fencing|wire mesh|wire netting|sheep netting|post and wire|post + wire',
+      'chain link≈post + wire|chainlink|wire fence|stock fence|stock fencing|wire mesh|wire netting|sheep netting|post and wire',
     ],
     rigidFence: [
-      'panneau rigide|grillage rigide|clôture rigide|panneau de grillage|treillis rigide',
+      'panneau rigide≈rigide|grillage rigide|clôture rigide|panneau de grillage|treillis rigide',
       'rigid panel|mesh panel|weldmesh|rigid mesh|welded mesh',
     ],
     timberFence: [
       'palissade|panneau bois|ganivelle|panneau occultant',
       'fence panel|close board|closeboard|feather edge|featheredge|picket|panel fence|lap panel|panel fencing',
     ],
-    railFence: ['lisse en bois|clôture équestre|clôture normande', 'post and rail|ranch fencing|post + rail'],
-    post: [
-      'poteau|piquet|jambe de force|plaque de soubassement',
-      'post|fence post|gravel board|stake|concrete post|postcrete',
-    ],
+    railFence: ['lisse en bois|clôture équestre|clôture normande', 'post and rail≈post + rail|ranch fencing'],
+    post: ['poteau|piquet|jambe de force', 'post|fence post|stake|concrete post|postcrete'],
     'privacyScreen named': [
-      'occultant|brise-vue|lame occultante|kit occultant|kit d’occultation|occultation|canisse|latte occultante|lamelle',
+      'occultant|brise-vue|lame occultante|kit occultant|kit d’occultation|occultation|canisse|latte occultante|lamelle|latte PVC|lattes d’occultation',
       'privacy screen|privacy slat|screening|trellis',
     ],
     gate: ['portail', 'gate|field gate|driveway gate|entrance gate|5 bar gate'],
@@ -165,7 +165,7 @@ export const landscaping: Trade = {
     ],
     pond: ['bassin|mare', 'pond'],
     'gardenStructure named': [
-      'poulailler|composteur|portique|abri bûches|bûcher|arche de jardin|passerelle|ponton|hôtel à insectes|bac à sable',
+      'poulailler|composteur|portique|abri bûches|arche de jardin|passerelle|ponton|hôtel à insectes|bac à sable',
       'chicken coop|hen house|compost bin|compost bay|climbing frame|garden arch|footbridge|jetty|sandpit|tree house|playhouse|bin store',
     ],
     gravelGrid: [
@@ -180,7 +180,12 @@ export const landscaping: Trade = {
     ditch: ['fossé|rigole', 'ditch'],
     electricFence: ['clôture électrique', 'electric fence|electric fencing'],
     fountain: ['fontaine|cascade', 'fountain|water feature'],
-    sleeperEdge: ['traverse paysagère|retenue de terre', 'sleeper wall|sleeper edging'],
+    sleeperEdge: [
+      'traverse paysagère|retenue de terre',
+      'sleeper wall|sleeper edging|sleeper retaining wall|sleeper retaining edge',
+    ],
+    'geotextile named': ['bâche tissée', ''],
+    plinthBoard: ['plaque de soubassement|soubassement béton', 'gravel board'],
   },
   works: {
     mowing: {
@@ -193,7 +198,7 @@ export const landscaping: Trade = {
       covers: 'lawn',
     },
     hedgeTrimming: {
-      when: 'hedge prune|cut|lop, hedge shrub prune|cut|lop, shrub prune',
+      when: 'hedge prune|cut|lop, hedge shrub prune|cut|lop, shrub prune, hedge|shrub paint freshened',
       fr: 'Taille de haie',
       en: 'Hedge trimming (cutting)',
       unit: 'm',
@@ -497,7 +502,7 @@ export const landscaping: Trade = {
       covers: 'sleeper pedestal board joist framing decking',
     },
     terraceCleaning: {
-      when: 'clean terrace|path|paving|paver|decking|slab|yard, clean pressure, clean pressure terrace|path|paving|paver|decking|slab|yard, clean ~terrace|decking, demoss terrace|path|paving|paver|yard',
+      when: 'clean terrace|path|paving|paver|decking|slab|yard, clean pressure, clean pressure terrace|path|paving|paver|decking|slab|yard, clean ~terrace|decking, demoss terrace|path|paving|paver|yard, clean step|stairs',
       fr: 'Nettoyage de terrasse ou d’allée à haute pression',
       en: 'Pressure washing (cleaning) of patio, deck or drive',
       unit: 'm2',
@@ -530,7 +535,7 @@ export const landscaping: Trade = {
       covers: 'post cable fence',
     },
     timberFence: {
-      when: 'timberFence, fence wood|composite|aluminium|pvc|timberFence, panelling outdoor|garden',
+      when: 'timberFence, fence wood|composite|aluminium|pvc|timberFence, panelling outdoor|garden, panelling ~terrace|decking|fence|hedge|lawn|gate',
       fr: 'clôture en panneaux pleins (palissade), poteaux compris',
       en: 'panel fence, with posts',
       unit: 'm',
@@ -539,7 +544,7 @@ export const landscaping: Trade = {
       removal: 10,
       shape: 'perimeter',
       usual: 15,
-      covers: 'post panel board concrete fence',
+      covers: 'post panel board concrete fence plinthBoard',
     },
     fencePanel: {
       when: 'timberFence, panel ~fence, rigidFence',
@@ -814,6 +819,40 @@ export const landscaping: Trade = {
       labour: 32,
       product: 34,
       usual: 10,
+    },
+    bulkMulch: {
+      when: 'mulch',
+      fr: 'paillage, au volume',
+      en: 'mulch, by volume',
+      unit: 'm3',
+      labour: 40,
+      product: 70,
+      usual: 3,
+    },
+    bulkGravel: {
+      when: 'gravel|hardcore',
+      fr: 'gravier ou concassé, au volume',
+      en: 'gravel or hardcore, by volume',
+      unit: 'm3',
+      labour: 45,
+      product: 62,
+      usual: 5,
+    },
+    plinthBoard: {
+      when: 'plinthBoard',
+      fr: 'plaque de soubassement de clôture',
+      en: 'concrete gravel board',
+      unit: 'm',
+      labour: 9,
+      product: 12,
+    },
+    panelRepair: {
+      when: 'timberFence|rigidFence|post repair',
+      fr: 'Reprise de panneau ou de poteau de clôture',
+      en: 'Refixing of fence panel or post',
+      unit: 'u',
+      labour: 45,
+      usual: 2,
     },
   },
 };

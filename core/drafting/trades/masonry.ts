@@ -85,7 +85,7 @@ export const masonry: Trade = {
       'hardcore|sub-base|subbase|type 1|MOT type 1|crushed stone|scalpings|sand bed',
     ],
     block: [
-      'parpaing|agglo|bloc béton|bloc à bancher|moellon béton|bloc',
+      'parpaing≈agglo|bloc béton|bloc à bancher|moellon béton|bloc',
       'block|blockwork|breeze block|concrete block|breezeblock|parpaing',
     ],
     brick: ['brique|briquette|monomur', 'brick|brickwork'],
@@ -103,22 +103,22 @@ export const masonry: Trade = {
       'load-bearing wall|load-bearing|supporting wall|structural wall|knock through|knock-through',
     ],
     steelBeam: [
-      'IPN|IPE|HEA|HEB|poutrelle|poutre métallique|poutre acier|hippé haine|i p n',
-      'RSJ|steel beam|IPN|steels|r s j',
+      'IPN≈hippé haine≈i p n|IPE|HEA|HEB|poutrelle|poutre métallique|poutre acier',
+      'RSJ≈r s j|steel beam|IPN|steels',
     ],
-    lintel: ['linteau', 'lintel|lintol'],
+    lintel: ['linteau', 'lintel≈lintol'],
     jamb: ['jambage|sommier|tableau de baie', 'jamb|padstone|reveal'],
     opening: ['trémie', 'doorway|opening'],
     sill: [
       'appui de fenêtre|appui|seuil béton|seuil en béton|seuil de portail|seuil de garage|rejingot',
-      'sill|window sill|cill|windowsill',
+      'sill≈cill|window sill|windowsill',
     ],
-    pillar: ['pilier|poteau béton|pilastre', 'pillar|pier|gate pier|gate pillar|column'],
+    'pillar named': ['pilier|poteau béton|pilastre', 'pillar|pier|gate pier|gate pillar|column'],
     coping: ['chaperon|couronnement|chapeau de mur|dessus de mur', 'coping|coping stone|capping'],
     poolCoping: ['margelle', 'pool coping|well coping'],
     render: [
       'crépi|enduit de façade|enduit façade|enduit extérieur|monocouche|enduit monocouche|gobetis|enduit ciment|enduit gratté|enduit taloché|enduit projeté',
-      'render|rendering|roughcast|pebbledash|monocouche|crepi|k rend|scratch coat|cement render|cement',
+      'render≈crepi|rendering|roughcast|pebbledash|monocouche|k rend|scratch coat|cement render|cement',
     ],
     ringBeam: ['chaînage|arase', 'ring beam|bond beam'],
     stoneFacing: [
@@ -154,6 +154,7 @@ export const masonry: Trade = {
     soakaway: ['puisard|puits perdu|puits d’infiltration', 'soakaway'],
     tanked: ['cuvelage', 'cellar tanking|tanking slurry'],
     hempcrete: ['béton de chanvre|enduit chaux-chanvre', 'hempcrete|hemp lime'],
+    'sill named': ['bavette d’appui|bavette alu|couvre-appui', 'sill extension'],
   },
   works: {
     slab: {
@@ -213,7 +214,7 @@ export const masonry: Trade = {
       waste: 5,
       shape: 'upright',
       usual: 15,
-      covers: 'adhesive mesh ringBeam joint',
+      covers: 'adhesive mesh joint',
     },
     brickWall: {
       when: 'brick, brick wall|gardenWall|partition',
@@ -269,7 +270,7 @@ export const masonry: Trade = {
       covers: 'block brick',
     },
     slabDemolition: {
-      when: 'slab|concrete|terrace remove',
+      when: 'slab|concrete|terrace remove, paving remove concrete',
       fr: 'Démolition de dalle ou de terrasse en béton',
       en: 'Breaking out of concrete slab or patio',
       unit: 'm2',
@@ -287,11 +288,11 @@ export const masonry: Trade = {
     },
     opening: {
       when: 'open|drill|cut wall|facade, opening, opening open|widen|cut, window|door widen|drill',
-      fr: 'Création d’une ouverture dans un mur, linteau compris',
-      en: 'Forming an opening in a wall, including lintel',
-      unit: 'u',
-      labour: 1400,
-      usual: 1,
+      fr: 'Création d’une ouverture dans un mur, linteau compris, au mètre de largeur',
+      en: 'Forming an opening in a wall, including lintel, per metre of width',
+      unit: 'm',
+      labour: 1150,
+      usual: 1.2,
       covers: 'lintel jamb prop',
     },
     steelBeam: {
@@ -414,7 +415,7 @@ export const masonry: Trade = {
       usual: 25,
     },
     sill: {
-      when: 'sill, sill repair, threshold concrete|stone, threshold ~pillar|gate|garageDoor|slab',
+      when: 'sill, sill repair, threshold concrete|stone, threshold ~pillar|gate|garageDoor|slab, threshold door ~concrete|step',
       fr: 'appui de fenêtre ou seuil maçonné',
       en: 'window sill or masonry threshold',
       unit: 'u',
@@ -429,10 +430,10 @@ export const masonry: Trade = {
       unit: 'u',
       labour: 480,
       usual: 2,
-      covers: 'chimneyCap coping block brick mesh concrete',
+      covers: 'chimneyCap coping block brick mesh concrete cover pillarCap',
     },
     coping: {
-      when: 'coping, chimneyCap|edgeTrim ~gardenWall|block',
+      when: 'coping, chimneyCap|edgeTrim ~gardenWall|block, chimneyCap ~render|wall',
       fr: 'chaperon (couvertine) de mur',
       en: 'wall coping',
       unit: 'm',
@@ -458,7 +459,7 @@ export const masonry: Trade = {
       labour: 380,
     },
     steps: {
-      when: 'step|stairs concrete|stone|brick|outdoor|block, step|stairs concrete|stone|brick|outdoor repair|rebuild, step|stairs garden',
+      when: 'step|stairs concrete|stone|brick|outdoor|block, step|stairs concrete|stone|brick|outdoor repair|rebuild, step|stairs garden, step rebuild',
       fr: 'Marche d’escalier maçonnée, fournitures comprises',
       en: 'Masonry or concrete step, materials included',
       unit: 'u',
@@ -580,10 +581,10 @@ export const masonry: Trade = {
       when: 'ramp',
       fr: 'Rampe d’accès en béton',
       en: 'Concrete access ramp',
-      unit: 'u',
-      labour: 1100,
-      usual: 1,
-      covers: 'concrete boxing mesh',
+      unit: 'm2',
+      labour: 190,
+      usual: 6,
+      covers: 'concrete boxing mesh decorativeConcrete',
     },
     dampProofing: {
       when: 'damp treat, damp fit, damp resin, damp wall, damp want, dampCourse',
@@ -664,7 +665,7 @@ export const masonry: Trade = {
       usual: 15,
     },
     pillarCap: {
-      when: 'pillarCap',
+      when: 'pillarCap, cover ~pillar',
       fr: 'chapeau de pilier',
       en: 'pier cap',
       unit: 'u',

@@ -79,8 +79,8 @@ export const painting: Trade = {
   preparation: { worn: 'painting.preparation', damaged: 'plastering.skim' },
   actions: {
     paint: [
-      'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|rafraîchir|rafraîchissement|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture',
-      'paint|repaint|painting|decorate|redecorate|decoration|redecoration|emulsion|gloss|lick of paint|freshen up|freshen|refresh|spray|paintwork|satinwood|topcoat|top coat|respray|recoat|re-coat|paint out|colour change|cut in and roll',
+      'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture',
+      'paint|repaint|painting|decorate|redecorate|decoration|redecoration|emulsion|gloss|lick of paint|freshen up|freshen|refresh|spray|paintwork|satinwood|topcoat|top coat|respray|recoat|re-coat|paint out|colour change|cut in and roll|gone over|go over|going over',
     ],
     prime: [
       'imprimer|impression|couche d’impression|apprêt|primaire|primaire d’accrochage|primaire d’accroche|fixateur|sous-couche anti-tache|sous-couche d’impression|anti-humidité',
@@ -109,11 +109,12 @@ export const painting: Trade = {
       'masonry paint',
     ],
     'fit liningPaper': ['', 'line the walls|line walls|cross line'],
+    'paint freshened': ['rafraîchir|rafraîchissement', ''],
   },
   things: {
     wallpaper: [
-      'papier peint|papier|tapisserie|intissé|revêtement mural|PP',
-      'wallpaper|wall paper|paper|woodchip|wood chip|anaglypta|wall covering',
+      'papier peint≈papier≈PP|tapisserie|intissé|revêtement mural',
+      'wallpaper≈wall paper≈paper≈wood chip|woodchip|anaglypta|wall covering',
     ],
     'wallpaper named': ['panoramique|papier panoramique|papier peint panoramique', 'mural'],
     liningPaper: [
@@ -138,6 +139,9 @@ export const painting: Trade = {
       'mat|satin|satiné|velours|velouté|brillant',
       'matt|matte|satin|silk|eggshell|soft sheen|vinyl matt|vinyl silk',
     ],
+  },
+  states: {
+    freshened: ['', ''],
   },
   works: {
     walls: {
@@ -164,7 +168,7 @@ export const painting: Trade = {
       covers: 'coats sheen paint',
     },
     preparation: {
-      when: 'prepare, fill, sand wall|ceiling, scrape, fill hole|crack, prepare wall|ceiling, fill crack',
+      when: 'prepare, fill, sand wall|ceiling, scrape, fill hole|crack, fill hole ~paint|coats|prime|wash, prepare wall|ceiling, fill crack',
       fr: 'Préparation des supports, grattage, rebouchage et ponçage',
       en: 'Surface preparation, scraping, filling and sanding',
       unit: 'm2',
@@ -331,7 +335,7 @@ export const painting: Trade = {
       covers: 'sand coats sheen',
     },
     railings: {
-      when: 'railing|handrail|grille paint|stain',
+      when: 'railing|handrail|grille|spindle paint|stain|varnish',
       fr: 'Peinture de garde-corps ou de grille, brossage compris',
       en: 'Painting of railings, including wire brushing',
       unit: 'm',
@@ -552,6 +556,15 @@ export const painting: Trade = {
       unit: 'lot',
       labour: 180,
       covers: 'sand oil varnish coats',
+    },
+    holeFilling: {
+      when: 'hole fill, fill hole',
+      fr: 'Rebouchage de trous, ponçage compris',
+      en: 'Filling of holes, sanded smooth',
+      unit: 'u',
+      labour: 7,
+      usual: 10,
+      covers: 'sand skim',
     },
   },
 };

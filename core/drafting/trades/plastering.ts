@@ -42,23 +42,20 @@ export const plastering: Trade = {
       '',
       'tape|tape and joint|taped and jointed|tape and fill|taping and jointing|tape & joint|tape + fill|tape + joint',
     ],
-    'fit falseCeiling': [
-      'redescendre le plafond|rabaisser le plafond|abaisser le plafond',
-      'lower the ceiling|drop the ceiling',
-    ],
+    lower: ['rabaisser|abaisser|redescendre', 'drop|lower'],
   },
   things: {
     partition: [
-      'cloison|cloison de distribution|cloison séparative|cloisonnette|séparation|cloison alvéolaire|placostil|pied-droit|cloison sèche|demi-cloison',
-      'partition|partition wall|stud wall|stud partition|studwork|dividing wall|stud|knee wall|dwarf partition|metal stud wall|timber stud wall',
+      'cloison≈cloisonnette≈séparation|cloison de distribution|cloison séparative|cloison alvéolaire|placostil|pied-droit|cloison sèche|demi-cloison',
+      'partition≈studwork≈stud|partition wall|stud wall|stud partition|dividing wall|knee wall|dwarf partition|metal stud wall|timber stud wall',
     ],
     plasterboard: [
-      'placo|placoplatre|placo plâtre|plaque de plâtre|BA13|BA 10|BA 15|BA 18|BA 25|place au|plaque au|fermacell|plaque BA13|placo feu|habito|plaque hydro|plaque phonique',
-      'plasterboard|plaster board|drywall|dry wall|gyproc|sheetrock|placo|BA13|fermacell|cement board|backer board|soundbloc|fireline|aquapanel|wallboard',
+      'placo≈placoplatre≈placo plâtre≈place au≈plaque au|plaque de plâtre|BA13|BA 10|BA 15|BA 18|BA 25|fermacell|plaque BA13|placo feu|habito|plaque phonique',
+      'plasterboard≈plaster board≈drywall≈dry wall≈gyproc≈sheetrock≈placo|BA13|fermacell|cement board|backer board|soundbloc|fireline|aquapanel|wallboard',
     ],
     plasterwork: [
-      'plâtre|enduit plâtre|lattis',
-      'plaster|plasterwork|lath and plaster|artex|bonding coat|browning|hardwall',
+      'plâtre|enduit plâtre|lattis|enduit d’assainissement',
+      'plaster|plasterwork|lath and plaster|artex|bonding coat|browning|hardwall|renovating plaster',
     ],
     lining: [
       'doublage|contre-cloison|complexe de doublage|complexe isolant|placomur|doublissimo|optima|demi-stil',
@@ -82,7 +79,7 @@ export const plastering: Trade = {
       'metal frame|framing|frame|track and stud|hanger|furring|resilient bar',
     ],
     'boxing named': [
-      'coffrage|coffre|soffite|gaine technique|cache-tuyau|retombée|joue de plafond|gorge lumineuse|caisson en placo|décaissé',
+      'coffrage≈joue placo≈joue en placo|coffre|soffite|gaine technique|cache-tuyau|retombée|joue de plafond|gorge lumineuse|caisson en placo|décaissé',
       'boxing|boxing in|bulkhead|casing|pelmet',
     ],
     hatch: [
@@ -99,13 +96,17 @@ export const plastering: Trade = {
       'carreau de plâtre|béton cellulaire|siporex|brique plâtrière',
       'plaster block|gypsum block|aerated block|aircrete',
     ],
-    cornerBead: ['cornière d’angle|protège-angle|arête|angle sortant|angles', 'corner bead|angle bead|bead'],
+    cornerBead: ['cornière d’angle≈angles|protège-angle|arête|angle sortant', 'corner bead|angle bead|bead'],
     'stucco named': ['stuc|stucco|tadelakt', 'polished plaster|venetian plaster|tadelakt'],
-    reveal: ['embrasure|ébrasement|habillage de velux|habillage intérieur', 'window reveal|internal lining'],
+    reveal: [
+      'embrasure|ébrasement|habillage de velux|habillage intérieur|tableau de fenêtre|tableau de porte',
+      'window reveal|internal lining',
+    ],
     ceilingTile: ['dalle polystyrène|dalle en polystyrène', 'polystyrene tile'],
     glassBlock: ['pavé de verre|brique de verre', 'glass block|glass brick'],
     chimneyBreast: ['hotte de cheminée|coffre de cheminée', 'chimney breast'],
     backing: ['renfort|renfort bois', 'noggin|pattress|ply backing'],
+    'plasterboard moistureProof': ['BA13 hydro≈placo vert≈placo hydro|placo marine', ''],
   },
   works: {
     partition: {
@@ -122,7 +123,7 @@ export const plastering: Trade = {
       covers: 'plasterboard framing tape joint wool insulant panel board woodFibre',
     },
     plasterboardCeiling: {
-      when: 'falseCeiling, plasterboard ceiling, ceiling framing|panel, ceiling replace, board ceiling',
+      when: 'falseCeiling, plasterboard ceiling, ceiling framing|panel, ceiling replace, board ceiling, ceiling lower',
       fr: 'faux plafond en plaques de plâtre, sur ossature, bandes comprises',
       en: 'plasterboard ceiling, on metal frame, taped and jointed',
       unit: 'm2',
@@ -209,7 +210,7 @@ export const plastering: Trade = {
       shape: 'walls',
     },
     patch: {
-      when: 'hole repair, hole fill plasterboard|partition|ceiling, plasterboard|plasterwork|partition|ceiling|falseCeiling repair, hole fill',
+      when: 'hole repair, hole fill plasterboard|partition|ceiling, plasterboard|plasterwork|partition|ceiling|falseCeiling repair',
       fr: 'Réparation et rebouchage de plâtre ou de placo',
       en: 'Patch repair to plaster or plasterboard',
       unit: 'u',
@@ -237,7 +238,7 @@ export const plastering: Trade = {
       covers: 'brick plasterBlock',
     },
     boxing: {
-      when: 'boxing, boxing pipe|wastePipe|beam|frameUnit, pipe|wastePipe|beam|frameUnit clad, flue|chimneyBreast clad',
+      when: 'boxing, boxing pipe|wastePipe|beam, pipe|wastePipe|beam clad, flue|chimneyBreast clad, cabinet ~plasterboard|lining|partition|falseCeiling',
       fr: 'coffrage en plaques de plâtre',
       en: 'plasterboard boxing',
       unit: 'm',
@@ -352,7 +353,7 @@ export const plastering: Trade = {
       unit: 'u',
       labour: 160,
       usual: 2,
-      covers: 'plasterboard cornerBead',
+      covers: 'plasterboard cornerBead clad',
     },
     slopeLining: {
       when: 'plasterboard slope|loft, lining slope, ceiling slope',
@@ -416,6 +417,16 @@ export const plastering: Trade = {
       unit: 'u',
       labour: 320,
       usual: 1,
+    },
+    boxingEach: {
+      when: 'boxing|clad frameUnit, frameUnit clad, boxing',
+      fr: 'coffrage ou habillage en plaques de plâtre, à l’unité',
+      en: 'plasterboard boxing, as one unit',
+      unit: 'u',
+      labour: 130,
+      product: 45,
+      usual: 2,
+      covers: 'pipe wastePipe frameUnit plasterboard toilet',
     },
   },
 };

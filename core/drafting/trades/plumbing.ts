@@ -5,8 +5,8 @@ export const plumbing: Trade = {
   hourlyRate: 55,
   actions: {
     unblock: [
-      'déboucher|débouchage|dégorger|dégorgement|désengorger|furet|hydrocurage|hydrocurer',
-      'unblock|unclog|jet|jetting|clear the blockage|clear a blockage|rod it|rod the|rod out|rod through|rodding',
+      'déboucher|débouchage|dégorger|dégorgement|désengorger|furet',
+      'unblock|unclog|clear the blockage|clear a blockage|rod it|rod the|rod out|rod through|rodding',
     ],
     descale: ['détartrer|détartrage', 'descale'],
     drain: ['vidanger|vidange|purger|purge|hivernage|mise hors gel', 'drain down|bleed|winterise|pump out'],
@@ -14,15 +14,16 @@ export const plumbing: Trade = {
       'rechercher|recherche|détecter|détection|localiser|diagnostiquer|diagnostic|chercher|trouver',
       'trace|detect|detection|locate|diagnose|find|investigate',
     ],
+    jet: ['hydrocurer|hydrocurage|hydrocureur|camion hydrocureur', 'jet|jetting|drain jetting'],
   },
   things: {
     waterHeater: [
-      'chauffe-eau|cumulus|ballon|ballon d’eau chaude|ballon eau chaude|ballon ECS|chauffe-bain|CE|ECS|chauffe o',
-      'water heater|hot water tank|hot water cylinder|water tank|water cylinder|immersion heater|unvented cylinder|cumulus|chauffe-eau|ballon|HW cylinder|HW tank',
+      'chauffe-eau≈cumulus≈ballon≈ballon d’eau chaude≈ballon eau chaude≈ballon ECS≈CE≈ECS≈chauffe o|chauffe-bain|chauffe-eau≈boiler',
+      'water heater≈hot water tank≈water tank≈cumulus≈chauffe-eau≈ballon≈HW cylinder≈HW tank|hot water cylinder|water cylinder|immersion heater|unvented cylinder',
     ],
     toilet: [
-      'WC|toilette|vécé|cuvette|chiotte|w.c|pack WC|vé cé|double vé cé',
-      'toilet|WC|loo|lavatory|pan|toilet pan|WCs',
+      'WC≈toilette≈vécé≈chiotte≈w.c≈vé cé≈double vé cé|cuvette|pack WC',
+      'toilet≈loo≈lavatory≈WCs|WC|pan|toilet pan',
     ],
     frameUnit: ['bâti-support|bâti|geberit', 'concealed cistern|toilet frame|support frame|geberit'],
     macerator: ['sanibroyeur|broyeur|WC broyeur', 'macerator|saniflo'],
@@ -30,7 +31,7 @@ export const plumbing: Trade = {
       'chasse|chasse d’eau|mécanisme|mécanisme de chasse|flotteur|robinet flotteur|réservoir',
       'flush|cistern|flush mechanism|flush valve|fill valve|float valve|ballcock|ball valve|syphon|inlet valve',
     ],
-    toiletSeat: ['abattant|lunette', 'toilet seat|loo seat'],
+    toiletSeat: ['abattant|lunette', 'toilet seat≈loo seat'],
     'basin named': [
       'lavabo|vasque|lave-mains',
       'basin|washbasin|wash basin|hand basin|pedestal basin|bathroom sink',
@@ -42,7 +43,7 @@ export const plumbing: Trade = {
     sink: ['évier|timbre d’office|bac à laver|plonge|vidoir', 'sink|belfast sink|butler sink|cleaner’s sink'],
     tap: [
       'mitigeur|robinet|mélangeur|robinetterie|mitigeur douchette',
-      'tap|mixer|mixer tap|faucet|monobloc',
+      'tap≈faucet|mixer|mixer tap|monobloc',
     ],
     gardenTap: [
       'robinet de puisage|robinet de jardin|robinet extérieur|robinet ext|point d’eau',
@@ -64,27 +65,27 @@ export const plumbing: Trade = {
     ],
     showerColumn: [
       'colonne de douche|colonne douche|ensemble de douche|barre de douche|ciel de pluie|colonne thermostatique',
-      'shower column|shower mixer|mixer shower|shower valve|riser rail|rain shower|bar mixer|thermostatic shower|electric shower|shower set|rain head',
+      'shower column|shower mixer|mixer shower|shower valve|riser rail|rain shower|bar mixer|thermostatic shower|electric shower|shower set|rain head|bar valve',
     ],
-    bath: ['baignoire|balnéo', 'bath|bathtub|bath tub|tub'],
+    bath: ['baignoire|balnéo', 'bath≈bathtub≈bath tub≈tub'],
     bathPanel: ['tablier de baignoire|tablier baignoire', 'bath panel'],
     'bidet named': ['bidet|urinoir', 'bidet|urinal'],
     pipe: [
-      'tuyau|tuyauterie|canalisation|conduite|tube|plomberie|réseau d’eau|alimentation en eau|alimentation eau|alimentation d’eau|colonne montante|EF|EC',
+      'tuyau≈EF≈EC|tuyauterie|canalisation|conduite|tube|plomberie|réseau d’eau|alimentation en eau|alimentation eau|alimentation d’eau|colonne montante',
       'pipe|pipework|piping|plumbing|water main|water supply|supply pipe|pipe run|water pipe',
     ],
     'pipe named': ['multicouche|multi-couche|PER', 'multilayer|PEX|speedfit|hep2o'],
     buriedPipe: ['PE|PEHD|polyéthylène|tuyau PE|tube PE', 'MDPE|blue pipe|poly pipe|alkathene'],
     wastePipe: [
-      'tuyau d’évacuation|évacuation PVC|évac PVC|évacuation en PVC|eaux usées|évacuation des eaux usées|évacuation eaux usées|colonne d’évacuation|eaux vannes|chute d’eaux usées|canalisation d’évacuation|colonne fonte|colonne en fonte|colonne d’eaux usées|colonne EU|descente d’eaux usées|chute EU|collecteur EU|EU|EV',
-      'waste pipe|soil pipe|soil stack|waste run|drain|sewer pipe|drain pipe|foul drain|drain run|stack|soil and vent pipe|SVP',
+      'tuyau d’évacuation≈EU≈EV|évacuation PVC|évac PVC|évacuation en PVC|eaux usées|évacuation des eaux usées|évacuation eaux usées|colonne d’évacuation|eaux vannes|chute d’eaux usées|canalisation d’évacuation|colonne fonte|colonne en fonte|colonne d’eaux usées|colonne EU|descente d’eaux usées|chute EU|collecteur EU|refoulement|tuyau de refoulement',
+      'waste pipe|soil pipe|soil stack|waste run|drain|sewer pipe|drain pipe|foul drain|drain run|stack|soil and vent pipe|SVP|discharge pipe',
     ],
     waterPoint: [
-      'arrivée d’eau|arrivée|arrivée eau|attente|arrivée et évacuation|arrivée + évacuation|arrivée + évac|arrivée et évac|alimentation et évacuation|alim + évac|alim et évac|arrivée d’eau et évacuation|arrivée d’eau et une évacuation|arrivée et une évacuation|arrivée et l’évacuation|arrivée d’eau et l’évacuation|arrivée eau + évac|l’eau et l’évacuation|eau et évacuation|eau + évac',
-      'water feed|cold feed|feed and waste|supply and waste|hot and cold|water and waste|feed + waste',
+      'arrivée d’eau≈arrivée + évac≈arrivée et évac≈alim + évac≈alim et évac≈arrivée d’eau et une évacuation≈arrivée et une évacuation≈arrivée et l’évacuation≈arrivée eau + évac≈l’eau et l’évacuation≈eau + évac|arrivée|arrivée eau|attente|arrivée et évacuation|arrivée + évacuation|alimentation et évacuation|arrivée d’eau et évacuation|arrivée d’eau et l’évacuation|eau et évacuation',
+      'water feed≈feed + waste|cold feed|feed and waste|supply and waste|hot and cold|water and waste',
     ],
     washingMachine: [
-      'machine à laver|lave-linge|lave-vaisselle|MAL|LV|LL|sèche-linge',
+      'machine à laver≈MAL≈LV≈LL|lave-linge|lave-vaisselle|sèche-linge',
       'washing machine|dishwasher|tumble dryer|dryer|washer dryer',
     ],
     'trap named': ['siphon|bonde|vidage', 'trap|u-bend|plughole|bottle trap'],
@@ -97,7 +98,7 @@ export const plumbing: Trade = {
       'pressure reducer|pressure reducing valve|PRV|pressure regulator',
     ],
     safetyValve: [
-      'groupe de sécurité|groupe sécurité|groupe de sécu|groupe sécu|soupape',
+      'groupe de sécurité≈groupe de sécu≈groupe sécu|groupe sécurité|soupape',
       'safety valve|pressure relief valve|safety group|relief valve',
     ],
     'element named': ['résistance|anode|thermoplongeur', 'heating element|element|anode|immersion'],
@@ -117,14 +118,15 @@ export const plumbing: Trade = {
       'septic tank|fosse|fosse septique|treatment plant|micro station',
     ],
     sewer: ['tout-à-l’égout|égout', 'mains drainage|sewer|mains drains'],
-    camera: [
-      'caméra|inspection caméra|passage caméra|inspection vidéo|vidéosurveillance',
-      'camera|CCTV|drain survey|camera survey',
+    camera: ['caméra|vidéosurveillance', 'camera|CCTV'],
+    drainCamera: [
+      'inspection caméra|inspection par caméra|passage caméra|inspection vidéo|inspection',
+      'drain survey|camera survey|CCTV survey|camera inspection',
     ],
     vessel: ['', 'tank'],
     'panConnector named': ['pipe|pipe WC|pipe d’évacuation', 'pan connector'],
     'waterHeater thermodynamic': [
-      'ballon thermo|chauffe-eau thermo|CET|cumulus thermo',
+      'chauffe-eau thermodynamique≈ballon thermo≈chauffe-eau thermo≈CET≈cumulus thermo',
       'heat pump cylinder|heat pump water heater',
     ],
     waterMeter: ['compteur d’eau|sous-compteur|compteur divisionnaire', 'water meter|sub meter'],
@@ -397,7 +399,7 @@ export const plumbing: Trade = {
       usual: 2,
     },
     unblocking: {
-      when: 'unblock, unblock toilet|sink|basin|shower|bath|pipe|wastePipe|trap|manhole|sewer, toilet|sink|basin|shower|bath|pipe|wastePipe|trap|manhole|sewer blocked, wastePipe clear|clean, dispose blocked, dredge, dredge pipe|wastePipe|manhole, clear blocked, toilet|sink|basin|shower|bath clear, stump pipe|wastePipe',
+      when: 'unblock, unblock toilet|sink|basin|shower|bath|pipe|wastePipe|trap|manhole|sewer, toilet|sink|basin|shower|bath|pipe|wastePipe|trap|manhole|sewer blocked, wastePipe clear|clean, dispose blocked, dredge, dredge pipe|wastePipe|manhole, clear blocked, toilet|sink|basin|shower|bath clear, stump pipe|wastePipe, blocked',
       fr: 'Débouchage de canalisation ou d’appareil sanitaire',
       en: 'Unblocking of drain or sanitary fitting',
       unit: 'lot',
@@ -559,7 +561,7 @@ export const plumbing: Trade = {
       covers: 'drain joint',
     },
     heatPumpWaterHeater: {
-      when: 'waterHeater thermodynamic|heatPump',
+      when: 'waterHeater thermodynamic',
       fr: 'chauffe-eau thermodynamique, raccordements et mise en service compris',
       en: 'heat pump water heater, connected and commissioned',
       unit: 'u',
@@ -632,7 +634,7 @@ export const plumbing: Trade = {
       covers: 'stopcock',
     },
     cameraSurvey: {
-      when: 'camera ~unblock|blocked|pipe|wastePipe|sewer',
+      when: 'camera ~unblock|blocked|pipe|wastePipe|sewer, drainCamera',
       fr: 'Inspection de canalisation par caméra',
       en: 'CCTV drain camera survey',
       unit: 'lot',
@@ -683,8 +685,8 @@ export const plumbing: Trade = {
     },
     replumbing: {
       when: 'pipe redo whole, pipe redo home',
-      fr: 'Réfection complète de la plomberie, par m² habitable',
-      en: 'Complete replumbing, per m² of floor',
+      fr: 'Réfection complète de la plomberie, tuyauteries comprises, par m² habitable',
+      en: 'Complete replumbing, including pipework, per m² of floor',
       unit: 'm2',
       labour: 85,
       usual: 80,
@@ -819,6 +821,14 @@ export const plumbing: Trade = {
       en: 'Plumbing connections for kitchen',
       unit: 'lot',
       labour: 320,
+    },
+    jetting: {
+      when: 'jet, jet pipe|wastePipe|sewer|manhole, pressure pipe|wastePipe|sewer, unblock|dredge pressure',
+      fr: 'Hydrocurage de canalisation (débouchage à haute pression)',
+      en: 'High-pressure jetting (unblocking) of drain',
+      unit: 'lot',
+      labour: 290,
+      covers: 'unblock blocked',
     },
   },
 };

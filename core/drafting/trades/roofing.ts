@@ -27,7 +27,7 @@ export const roofing: Trade = {
       'demoss|de-moss|moss treatment|moss removal|biocide|moss killer|fungicide|anti-moss',
     ],
     repel: [
-      'hydrofuger|hydrofuge|hydrofugation|traitement hydrofuge',
+      'hydrofuger|hydrofuge|hydrofugation|traitement hydrofuge|imperméabilisant',
       'water repellent|hydrofuge|roof coating',
     ],
     overhaul: ['remanier|remaniement|remaniage|repiquer|repiquage', 'turn over'],
@@ -37,6 +37,7 @@ export const roofing: Trade = {
     'fit slate': ['', 'reslate'],
     'fit batten': ['liteauner|latter', 'rebatten|batten out'],
     'remove fibreCement': ['désamianter|désamiantage', ''],
+    treat: ['injecter|bûcher|bûchage', 'inject'],
   },
   things: {
     roofTile: ['tuile', 'roof tile|roofing tile|pantile'],
@@ -47,7 +48,7 @@ export const roofing: Trade = {
     slate: ['ardoise', 'slate|slating'],
     steelSheet: [
       'bac acier|tôle|panneau sandwich|tôle ondulée',
-      'steel sheet|metal sheet|corrugated sheet|box profile|roofing sheet|roof sheet|tin roof|corrugated iron|sandwich panel|sheeting',
+      'steel sheet≈tin|metal sheet|corrugated sheet|box profile|roofing sheet|roof sheet|tin roof|corrugated iron|sandwich panel|sheeting|insulated panel|insulated sheet',
     ],
     fibreCement: [
       'fibrociment|fibro|fibro-ciment|amiante|everite|éternit|tôle fibro|plaque fibro|plaque amiantée',
@@ -68,12 +69,12 @@ export const roofing: Trade = {
     ],
     batten: [
       'liteau|contre-liteau|litelage|liteaunage|lattage|contre-lattage|contre-latte',
-      'batten|counter batten|lath|baton',
+      'batten≈baton|counter batten|lath',
     ],
     roofBoard: ['volige|voligeage', 'sarking board|roof board|roof deck'],
     hook: ['crochet', 'hook|bracket|clip'],
     ridge: [
-      'faîtage|faîtière|arêtier|closoir|tuile faîtière|fêtage',
+      'faîtage≈fêtage|faîtière|arêtier|closoir|tuile faîtière|faîtage≈fait âge',
       'ridge|ridge tile|hip|hip tile|dry ridge',
     ],
     verge: ['rive|tuile de rive', 'verge|verge tile'],
@@ -91,13 +92,13 @@ export const roofing: Trade = {
       'descente|tuyau de descente|descente EP|descente d’eau pluviale|descente de gouttière|dauphin',
       'downpipe|down pipe|downspout|drainpipe|rainwater pipe',
     ],
-    leafGuard: ['pare-feuilles|crapaudine|grille pare-feuilles', 'leaf guard|gutter guard'],
+    leafGuard: ['pare-feuilles|grille pare-feuilles', 'leaf guard|gutter guard'],
     'fascia named': [
       'planche de rive|bandeau|dessous de toit|sous-face de toit|avant-toit|cache-moineaux|débord de toit|débord de toiture|sous-face PVC',
       'fascia≈facia|soffit|bargeboard|barge board|fascia board|eaves|fascias and soffits|soffits and fascias',
     ],
     roofWindow: [
-      'velux|fenêtre de toit|châssis de toit|tabatière|vélux|vé lux',
+      'velux≈vélux≈vé lux|fenêtre de toit|châssis de toit|tabatière',
       'velux|roof window|skylight|rooflight|roof light|velux window',
     ],
     sunTunnel: ['puits de lumière|conduit de lumière', 'sun tunnel|light tunnel|sun pipe'],
@@ -140,10 +141,11 @@ export const roofing: Trade = {
       'velux blind|velux shutter',
     ],
     'roofVent named': ['sortie de toit|sortie de toiture|sortie VMC', 'roof terminal'],
+    strainer: ['crapaudine', 'gutter balloon'],
   },
   works: {
     tiles: {
-      when: 'roofTile, roof redo|replace|fit|build, tile ~roof|batten|ridge|roofTile|flashing|gutter, roofTile roof, roof roofTile redo|replace',
+      when: 'roofTile, roof redo|replace|fit|build, tile anyTile ~roof|batten|ridge|roofTile|flashing|gutter, roofTile roof, roof roofTile redo|replace',
       fr: 'couverture en tuiles',
       en: 'roof tiles',
       unit: 'm2',
@@ -167,7 +169,7 @@ export const roofing: Trade = {
       covers: 'hook',
     },
     stripping: {
-      when: 'roof remove, tile remove ~roof|batten|ridge',
+      when: 'roof remove, tile anyTile remove ~roof|batten|ridge, panel remove ~roof',
       fr: 'Dépose de la couverture existante',
       en: 'Stripping of existing roof covering',
       unit: 'm2',
@@ -175,7 +177,7 @@ export const roofing: Trade = {
       covers: 'batten',
     },
     tileRepair: {
-      when: 'roofTile replace|repair|broken, roofTile replace|repair|fit broken, tile ~roof|ridge|gutter|flashing|chimney replace|repair|broken, tile ~roof|ridge|gutter|flashing|chimney replace|repair broken, roofTile',
+      when: 'roofTile replace|repair|broken, roofTile replace|repair|fit broken, tile anyTile ~roof|ridge|gutter|flashing|chimney replace|repair|broken, tile anyTile ~roof|ridge|gutter|flashing|chimney replace|repair broken, roofTile',
       fr: 'Remplacement de tuiles cassées, fourniture comprise',
       en: 'Replacement of broken roof tiles, tiles included',
       unit: 'u',
@@ -563,7 +565,7 @@ export const roofing: Trade = {
       covers: 'woodworm demoss clean',
     },
     chimneyCap: {
-      when: 'chimneyCap',
+      when: 'chimneyCap, cover ~chimney',
       fr: 'chapeau de cheminée',
       en: 'chimney cowl or cap',
       unit: 'u',
@@ -700,6 +702,15 @@ export const roofing: Trade = {
       labour: 70,
       product: 190,
       usual: 2,
+    },
+    strainer: {
+      when: 'strainer',
+      fr: 'crapaudine',
+      en: 'downpipe leaf strainer',
+      unit: 'u',
+      labour: 7,
+      product: 8,
+      usual: 3,
     },
   },
 };

@@ -13,12 +13,12 @@ export const site: Trade = {
   },
   things: {
     travel: [
-      'déplacement|frais de déplacement|dépl|depl|frais de route|trajet|frais kilométriques',
+      'déplacement≈dépl≈depl≈trajet|frais de déplacement|frais de route|frais kilométriques',
       'travel|call-out|callout|call out charge|call out fee|travel charge|mileage|travelling',
     ],
     rubble: [
-      'gravats|déchets|encombrants|déblais|gravas|détritus',
-      'rubble|waste|rubbish|debris|spoil|junk|arisings',
+      'gravats≈gravas|déchets|encombrants|déblais|détritus',
+      'rubble≈rubbish≈junk|waste|debris|spoil|arisings',
     ],
     greenWaste: [
       'déchets verts|branchage|déchets de taille|rémanents',
@@ -29,7 +29,7 @@ export const site: Trade = {
       'tip|tip run|dump|dump run|dechetterie|tip fee|recycling centre',
     ],
     skip: ['benne', 'skip|dumpster'],
-    scaffold: ['échafaudage|échaf|échaff|échafaud', 'scaffold|scaffolding|scaff'],
+    scaffold: ['échafaudage≈échaf≈échaff≈échafaud', 'scaffold≈scaff|scaffolding'],
     tower: ['échafaudage roulant|tour roulante', 'scaffold tower|tower|tower scaffold|access tower'],
     'lift named': [
       'nacelle|camion nacelle|monte-matériaux|monte-charge|grue|manitou',
@@ -37,7 +37,7 @@ export const site: Trade = {
     ],
     digger: [
       'mini-pelle|minipelle|pelleteuse|pelle|tractopelle|engin|mini-pelle avec chauffeur|pelle avec chauffeur',
-      'digger|mini digger|excavator|dumper|JCB|digger + driver|digger and driver|digger with driver|digger and operator|digger & driver',
+      'digger≈digger + driver|mini digger|excavator|dumper|JCB|digger and driver|digger with driver|digger and operator|digger & driver',
     ],
     'machine named': [
       'ponceuse|bétonnière|marteau-piqueur|plaque vibrante|rogneuse|déshumidificateur|pompe à béton|camion pompe',
@@ -56,7 +56,7 @@ export const site: Trade = {
       'consuel|certificate|certification',
     ],
     urgent: [
-      'majoration|majoration de nuit|supplément nuit|supplément week-end|supplément dimanche|tarif de nuit|supplément urgence|astreinte',
+      'majoration≈majo|majoration de nuit|supplément nuit|supplément week-end|supplément dimanche|tarif de nuit|supplément urgence|astreinte',
       'out of hours|surcharge|emergency rate|weekend rate|night rate|emergency charge',
     ],
     makingGood: [
@@ -79,7 +79,7 @@ export const site: Trade = {
     },
     travel: { when: 'travel', fr: 'Déplacement', en: 'Travel and call-out charge', unit: 'lot', labour: 45 },
     waste: {
-      when: 'dispose, rubble|tip, rubble|tip dispose|remove|clear, rubble ~remove|dispose|tip|skip, dispose ~remove|replace|rubble',
+      when: 'dispose, rubble|tip, rubble|tip dispose|remove|clear, dispose ~remove|replace ~toilet|basin|sink|shower|bath|showerTray|washingMachine',
       fr: 'Évacuation des gravats et déchets en déchetterie',
       en: 'Waste removal and disposal at the tip',
       unit: 'lot',

@@ -51,20 +51,25 @@ export const tiling: Trade = {
     polish: ['lustrer|lustrage|cristallisation|polir|polissage', 'polish|hone'],
   },
   things: {
-    tile: ['carrelage|carreau|carrel|carro|carlage', 'tile|tiling|floor tile'],
+    tile: ['carrelage≈carreau≈carrel≈carro≈carlage', 'floor tile'],
+    'tile anyTile': ['', 'tile≈tiling'],
+    'anyTile tile': ['', 'reclaimed tile|spare tile'],
     'tile named': [
       'grès cérame|grès|cérame|céramique|barrette|dalle céramique|terrazzo|granito',
       'porcelain|ceramic|quarry tile|terrazzo',
     ],
-    'tile wall': ['faïence|fayence|carrelage mural', 'wall tile|wall tiling'],
-    'tile wall named': ['carreau métro|carrelage métro|zellige', 'metro tile|subway tile|zellige'],
+    'tile wall': ['faïence≈fayence|carrelage mural', 'wall tile|wall tiling'],
+    'tile wall named': [
+      'carreau métro|carrelage métro|zellige|zellige≈ailes liges≈zélige',
+      'metro tile|subway tile|zellige',
+    ],
     'tile stone named': ['travertin|marbre|pierre de Bourgogne|opus', 'travertine|marble|flagstone|opus'],
     'cementTile named': [
-      'carreau de ciment|carreau ciment|tomette|tommette',
+      'carreau de ciment≈tommette|carreau ciment|tomette',
       'cement tile|encaustic tile|terracotta tile|tomette',
     ],
     mosaic: ['mosaïque|pâte de verre|émaux', 'mosaic'],
-    splashback: ['crédence|dosseret', 'splashback|splash back|backsplash|upstand'],
+    splashback: ['crédence|dosseret', 'splashback≈splash back≈backsplash|upstand'],
     screed: ['chape|ravoirage|chape maigre|chape ciment|forme de pente', 'screed|sand and cement'],
     liquidScreed: [
       'chape liquide|chape fluide|chape anhydrite',
@@ -77,11 +82,11 @@ export const tiling: Trade = {
     groutLine: ['joint de carrelage|joint carrelage|joint de faïence|joint époxy', 'grout|grouting'],
     silicone: [
       'silicone|joint silicone|joint de silicone|mastic|joint sanitaire|joint d’étanchéité',
-      'silicone|sealant|mastic|silicone seal|silicon|caulking',
+      'silicone≈silicon|sealant|mastic|silicone seal|caulking',
     ],
     'tileTrim named': [
       'profilé|baguette|baguette d’angle|profilé de finition|listel|frise',
-      'tile trim|edge trim|border tile',
+      'tile trim|edge trim|border tile|trim|corner trim',
     ],
     microcement: ['béton ciré|micro-ciment', 'microcement|micro cement|polished concrete'],
     decoupling: [
@@ -89,8 +94,8 @@ export const tiling: Trade = {
       'decoupling mat|decoupling membrane|uncoupling membrane|ditra',
     ],
     wetRoom: [
-      'douche à l’italienne|douche italienne|receveur à carreler|bac à carreler|douche à litalienne|wedi|receveur maçonné|douche maçonnée',
-      'wet room|wetroom|level access shower|wet room former',
+      'douche à l’italienne≈douche italienne≈douche à litalienne|receveur à carreler|bac à carreler|wedi|receveur maçonné|douche maçonnée',
+      'wet room≈wetroom|level access shower|wet room former',
     ],
     movementJoint: ['joint de dilatation|joint de fractionnement', 'expansion joint|movement joint'],
     stoneCarpet: [
@@ -99,6 +104,11 @@ export const tiling: Trade = {
     ],
     showerDrain: ['caniveau de douche', 'shower drain|shower channel'],
     showerBench: ['banc de douche|banquette de douche|assise maçonnée', 'shower bench'],
+    edgeStrip: [
+      'bande périphérique|bande résiliente|bande de désolidarisation',
+      'perimeter strip|edge strip|edge insulation',
+    ],
+    'skirting tile': ['', 'tile upstand|tiled upstand|tile skirting|tiled skirting'],
   },
   qualities: {
     herringbone: ['point de Hongrie|bâtons rompus|bâton rompu|en chevrons|Versailles', 'herringbone|chevron'],
@@ -107,7 +117,7 @@ export const tiling: Trade = {
   },
   works: {
     floor: {
-      when: 'tile, tile floor',
+      when: 'tile, tile floor, format ~screed|skirting|level|floor|prime',
       fr: 'carrelage au sol, joints compris',
       en: 'floor tiles, including grouting',
       unit: 'm2',
@@ -117,10 +127,10 @@ export const tiling: Trade = {
       waste: 10,
       supplies: [ADHESIVE],
       usual: 20,
-      covers: 'adhesive joint grout groutLine cut',
+      covers: 'adhesive joint grout groutLine cut repair',
     },
     wall: {
-      when: 'tile wall|onWall, tile shower|bath',
+      when: 'tile wall|onWall, tile shower|bath, wall format, format wall, tile wall repair',
       fr: 'faïence ou carrelage mural, joints compris',
       en: 'wall tiles, including grouting',
       unit: 'm2',
@@ -131,7 +141,7 @@ export const tiling: Trade = {
       supplies: [{ ...ADHESIVE, perUnit: 3.5 }],
       shape: 'walls',
       usual: 15,
-      covers: 'adhesive joint grout groutLine cut',
+      covers: 'adhesive joint grout groutLine cut repair',
     },
     floorRemoval: {
       when: 'tile|cementTile|mosaic remove',
@@ -287,7 +297,7 @@ export const tiling: Trade = {
       covers: 'joint remove seal',
     },
     tileRepair: {
-      when: 'tile|cementTile repair, tile|cementTile replace broken, tile broken, tile|cementTile remove broken',
+      when: 'tile|cementTile repair, tile|cementTile replace broken, tile broken, tile|cementTile remove broken, tile wall repair broken|hole',
       fr: 'Remplacement de carreaux abîmés',
       en: 'Replacement of damaged tiles',
       unit: 'u',
@@ -440,6 +450,16 @@ export const tiling: Trade = {
       labour: 380,
       usual: 1,
       covers: 'tile',
+    },
+    edgeStrip: {
+      when: 'edgeStrip',
+      fr: 'bande périphérique',
+      en: 'perimeter strip',
+      unit: 'm',
+      labour: 1.2,
+      product: 1,
+      shape: 'perimeter',
+      usual: 20,
     },
   },
 };

@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { catalogItemSchema } from '../../records/catalogItem';
+import { LOCALES } from '../../text/locale';
+import { kindOfIdea } from '../language/lexicon';
+import { MEASURE_WORDS } from '../language/measureWords';
+import { priceListByTrade } from '../priceList';
+import { TRADES } from './trades';
+import { listedWorks, workOf } from './works';
+
+test('every idea that a work names is in the vocabulary', () => {
+  const ideas = listedWorks().flatMap(({ when, covers = '' }) => `${when} ${covers}`.split(/[ ,|~]+/));
+  const isFigure = (idea) => idea === 'format' || idea.replace(/^\d+/, '') in MEASURE_WORDS;
+  expect(ideas.filter((idea) => idea && !kindOfIdea(idea) && !isFigure(idea))).toEqual([]);
+});
+
+test('every preparation is a kind of work', () => {
+  const keys = Object.values(TRADES).flatMap(({ preparation = {} }) => Object.values(preparation));
+  expect(keys.filter((key) => !workOf(key))).toEqual([]);
+});
+
+test.each(LOCALES)('the price list in %s is ready to become catalogue items', (locale) => {
+  const items = priceListByTrade(locale).flatMap((list) => list.items);
+  expect(items.length).toBeGreaterThan(600);
+  expect(new Set(items.map(({ name, unit }) => name + unit)).size).toBe(items.length);
+  expect(
+    items.filter(
+      (item) =>
+        item.unitPrice <= 0 || !catalogItemSchema.safeParse({ ...item, id: 'a', vatRate: 20 }).success,
+    ),
+  ).toEqual([]);
+});

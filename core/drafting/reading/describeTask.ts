@@ -1,0 +1,92 @@
+import type { VatRate } from '../../money/amounts';
+import type { Locale } from '../../text/locale';
+import { blankTask, type Task } from '../jobSheet';
+import { shortName, uncapitalise } from '../priceBook/wording';
+import { quantityOf } from '../pricing/quantity';
+import { fromFloorArea } from './floorArea';
+import { surfaceIn, workIn, type Group } from './group';
+import { readMeasures } from './measures';
+import { actionsIn, articleIn, hasIdea, thingsIn } from './mentions';
+import { detailsOf, placeOf, sourceOf, tidyWording } from './ownWords';
+import { startOf } from './phrases';
+import { isQuantified, type Piece } from './sharing';
+import { isA, says } from './term';
+
+/** What holds for the whole of one text. `language` is the text's, and `locale` the quote's. */
+export interface Setting {
+  text: string;
+  language: Locale;
+  locale: Locale;
+  vatRates: ReadonlyMap<Piece, VatRate>;
+}
+
+function measuresOf(
+  { group, work, measures, isFloorArea }: Piece,
+  locale: Locale,
+): Pick<Task, 'measures' | 'assumption'> {
+  // Priming or stripping is worked out for walls, unless it is a ceiling's.
+  const ceiling =
+    work?.shape === 'walls' && surfaceIn(group) === 'ceiling' ? quantityOf(measures, 'm2') : null;
+  if (ceiling) return { measures: [{ value: ceiling.value, unit: 'm2', times: 1 }], assumption: '' };
+  return isFloorArea && (work?.shape === 'walls' || work?.shape === 'perimeter')
+    ? fromFloorArea(measures, locale)
+    : { measures, assumption: '' };
+}
+
+const pieceOf = (group: Group, whole: Piece): Piece => ({
+  ...whole,
+  group,
+  work: workIn(group),
+  measuredIn: group.phrases,
+  ...readMeasures(group.phrases, workIn(group), group.mentions),
+});
+
+/** A piece of work as a task, before who supplies it and at what price. */
+export function describeTask(piece: Piece, { text, language, locale, vatRates }: Setting): Task {
+  const { group, work, scene } = piece;
+  const nameOf = (other: Piece) =>
+    uncapitalise(
+      other.work && !other.group.inOwnWords
+        ? shortName(other.work, locale)
+        : tidyWording(other, text, language),
+    );
+  const sources = [
+    ...(scene?.phrases === piece.measuredIn ? scene.phrases : []),
+    ...[group, ...group.includes].flatMap(({ phrases }) => phrases),
+  ];
+  return {
+    ...blankTask(),
+    ...measuresOf(piece, locale),
+    workKey: work?.key ?? null,
+    wording: work && !group.inOwnWords ? '' : tidyWording(piece, text, language),
+    details: work ? detailsOf(piece, language, locale) : '',
+    includes: group.includes.map((other) => nameOf(pieceOf(other, piece))),
+    place: work ? placeOf(piece.places, language, locale) : '',
+    replaces:
+      hasIdea(group.mentions, 'replace') ||
+      group.phrases.some(({ mentions }) => hasIdea(actionsIn(mentions), 'replace', 'remove')),
+    isSeveral:
+      says(articleIn(group.lead), 'several') ||
+      group.lead.terms.some(
+        (term, index, terms) => says(term, 'forEach') && isA(terms[index + 1], 'place'),
+      ) ||
+      (thingsIn(group.mentions)[0] ?? group.match?.used.find(({ kind }) => kind === 'quality'))?.term
+        .plural === true,
+    vatRate: vatRates.get(piece) ?? null,
+    sourceWords: sourceOf(
+      sources.sort((a, b) => startOf(a) - startOf(b)),
+      text,
+    ),
+  };
+}
+
+export function describeParts(piece: Piece, whole: Task, setting: Setting): Task[] {
+  return piece.group.parts.map((group) => {
+    const part = pieceOf(group, piece);
+    return {
+      ...describeTask(part, setting),
+      isPart: true,
+      ...(!isQuantified(part) && { measures: whole.measures }),
+    };
+  });
+}
