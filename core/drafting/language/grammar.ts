@@ -105,6 +105,11 @@ export const CUES = {
     'fourni par|fournie par|fourni client|fournie client|fourniture client|fourniture par|stock client|matériel client|acheté|a acheté|ont acheté|achète|achètent|ont commandé|a commandé|déjà commandé|fait livrer|déjà livré|déjà sur place|du client|de la cliente|des clients|client fournit|cliente fournit|clients fournissent|il fournit|elle fournit|ils fournissent|qui fournit|qui fournissent|qui le fournit|qui la fournit|qui les fournit|qui les fournissent|l’a déjà|les a déjà|les ont déjà|l’ont déjà|elle a le|il a le|ils ont le|elle a les|il a les|ils ont les|client a le|client a la|client a les|à la charge du client|à sa charge|à leur charge|dans les cartons|m’a donné|m’a fourni|m’ont donné|m’ont fourni|me fournit|me les fournit|me le fournit|a le sien|a la sienne|a les siens|de récup|récupéré par|commandé par|livré par|déjà là|déjà chez|est sur place|sont sur place|en stock chez|qu’il a|qu’elle a|qu’ils ont|elle a la|il a la|ils ont la|elle l’a|il l’a|ils l’ont|ils les ont|elle les a|il les a|il a déjà le|il a déjà la|il a déjà les|elle a déjà le|elle a déjà la|elle a déjà les|ils ont déjà le|ils ont déjà la|ils ont déjà les|ils ont déjà l|elle a déjà l|il a déjà l|client a déjà le|client a déjà la|client a déjà les|cliente a déjà le|cliente a déjà la|cliente a déjà les|a déjà tout|ont déjà tout|cliente a le|cliente a la|cliente a les|achat client|ont pris leur|a pris son|a pris sa|a pris ses|ont pris leurs|fourn client|four client',
     'supplied by|provided by|bought|purchased|buying|has ordered|ve ordered|already ordered|customer supplied|client supplied|owner supplied|customer supplies|client supplies|owner supplies|customer supplying|client supplying|owner supplying|customer to supply|client to supply|they supply|they’re supplying|s supplying|is supplying|are supplying|s providing|is providing|customer has|client has|owner has|customer’s own|client’s own|clients own|their own|her own|his own|customer’s got|client’s got|they’ve got the|she’s got the|he’s got the|they have the|she has the|he has the|already on site|on site already|already delivered|gave me|given me|they’ve got them|she’s got them|he’s got them|they’ve got it|she’s got it|he’s got it|they’ve got their|she’s got her|he’s got his|they’ve got all|client provides|customer provides|owner provides|they’re providing|client to provide|free issue|s on site|are on site|is on site|ve already got|she’s already got|he’s already got|they already have|she already has|he already has|client already has|customer already has|theirs|hers|materials on site|tiles on site|2nd fix only|s ordered|s ordered the|s got her own|s sourced|sourced by|ve sourced|customer’s own|owner’s own|s chosen and bought|herself bought|spares',
   ],
+  /** The client came by something. If it is what is being fitted, it needs no supplying. */
+  obtained: [
+    'a trouvé|ont trouvé|a chiné|ont chiné|a récupéré|ont récupéré|a reçu|ont reçu|a eu|ont eu|a ramené|ont ramené|a rapporté|ont rapporté|a déniché|ont déniché|d’occasion|leboncoin|le bon coin|sur internet|il leur en reste|il lui en reste|les paient|les paie|iront choisir|ira choisir|va acheter|vont acheter|achètera|achèteront|fournira|fourniront|commandera|commanderont',
+    've picked up|s picked up|picked up|ve found|s found|s brought|ve brought|brought back|brought over|was given|were given|second hand|leboncoin|ebay|off the internet|job lot|turned up|has arrived|have arrived|they got|she got|he got|they ordered|she ordered|he ordered|will buy|left over|leftover',
+  ],
   speaker: [
     'je|j|j’ai|moi|mes soins|nos soins|c’est moi qui|c’est nous qui',
     'I|we|I’m|we’re|I’ve got|by me|by us',
@@ -142,17 +147,17 @@ export const CUES = {
 
   // Prices
   exVat: [
-    'HT|h.t|hors taxe|hors TVA|hors tax|or taxe|net',
-    'HT|ex VAT|exc VAT|excl VAT|excluding VAT|before VAT|plus VAT|plus the VAT|+ VAT|before tax|ex tax|excl tax|excluding tax|plus tax|net|without VAT|ex TVA|plus TVA',
+    'HT|h.t|hors taxe|hors TVA|hors tax|or taxe|net|hors tasse|ache té|plus la TVA|+ TVA|plus TVA|TVA en sus|TVA en plus',
+    'HT|ex VAT|exc VAT|excl VAT|excluding VAT|before VAT|plus VAT|plus the VAT|+ VAT|before tax|ex tax|excl tax|excluding tax|plus tax|net|without VAT|ex TVA|plus TVA|VAT on top|VAT extra|pre VAT|pre-tax|net of VAT|exclusive of VAT|before the VAT|nett',
   ],
   incVat: [
-    'TTC|t.t.c|toutes taxes|toutes taxes comprises|taxes comprises|TVA comprise|TVA incluse',
-    'TTC|inc VAT|incl VAT|including VAT|including the VAT|with VAT|with the VAT|VAT included|VAT inclusive|VAT inc|VAT incl|inclusive of VAT|include VAT|including tax|inc tax|incl tax|tax included|inc TVA|including TVA',
+    'TTC|t.t.c|toutes taxes|toutes taxes comprises|taxes comprises|TVA comprise|TVA incluse|taxe comprise|toute taxe comprise|TVA dedans|té té cé',
+    'TTC|inc VAT|incl VAT|including VAT|including the VAT|with VAT|with the VAT|VAT included|VAT inclusive|VAT inc|VAT incl|inclusive of VAT|include VAT|including tax|inc tax|incl tax|tax included|inc TVA|including TVA|VAT in|inc the VAT|includes VAT|includes the VAT|tax in|with tax|gross|incl TVA',
   ],
   vat: ['TVA|t.v.a|taux|taux réduit', 'VAT|TVA|v.a.t|tax|reduced rate'],
   noVat: [
-    'pas de TVA|sans TVA|TVA non applicable|franchise de TVA|franchise en base|autoliquidation|auto-liquidation|non assujetti|exonéré de TVA|pas la TVA',
-    'no VAT|no TVA|not VAT registered|VAT exempt|VAT free|zero rated|reverse charge|don’t charge VAT',
+    'pas de TVA|sans TVA|TVA non applicable|franchise de TVA|franchise en base|autoliquidation|auto-liquidation|non assujetti|exonéré de TVA|pas la TVA|pas assujetti|pas assujettie|pas soumis à la TVA|293 B|293B|autoliq|je facture pas la TVA|je ne facture pas la TVA|en franchise',
+    'no VAT|no TVA|not VAT registered|VAT exempt|VAT free|zero rated|reverse charge|don’t charge VAT|not registered for VAT|non VAT registered|VAT not applicable|VAT n/a|below the VAT threshold|under the VAT threshold|293 B|zero VAT',
   ],
   lumpSum: [
     'forfait|forfaitaire|au forfait|ft|fft|prix ferme|prix global',
@@ -163,9 +168,15 @@ export const CUES = {
     'all in|all inclusive|the lot|for the lot|the whole thing|the whole job|the whole lot|for everything|for the job|one line|single line|as one line|on one line',
   ],
   priced: [
-    'prix|tarif|je prends|je lui prends|je leur prends|vends|facture|facturé|annoncé|coûte|coût|PU|montant|on s’est mis d’accord|je lui ai dit|je leur ai dit|convenu|je suis à|je le fais à|je la fais à|je les fais à|ça fera|ça vaut|vendu',
-    'price|priced|rate|day rate|hourly rate|daily rate|charge|charging|quoted|told them|told her|told him|cost|sell|selling|fee|agreed|shook hands on|I said|comes to|that’ll be|it’ll be|going to be|settled on',
+    'prix|tarif|je prends|je lui prends|je leur prends|vends|facture|facturé|annoncé|coûte|coût|PU|montant|on s’est mis d’accord|je lui ai dit|je leur ai dit|convenu|je suis à|je le fais à|je la fais à|je les fais à|ça fera|ça vaut|vendu|revient à|je le compte|je la compte|je les compte|je demande|je lui fais|je leur fais|chiffre à|chiffré',
+    'price|priced|rate|day rate|hourly rate|daily rate|charge|charging|quoted|told them|told her|told him|cost|sell|selling|fee|agreed|shook hands on|I said|comes to|that’ll be|it’ll be|going to be|settled on|I’ve said|come to|comes in at|works out at|I’m asking|charged',
   ],
+  formerPrice: [
+    'j’avais dit|je lui avais dit|je leur avais dit|j’avais annoncé|j’avais compté|j’étais à|d’habitude|au départ',
+    'I’d said|I had said|I’d quoted|I’d told them|normally|usually|originally',
+  ],
+  insteadOfPrice: ['au lieu|plutôt que', 'instead of|rather than|down from'],
+  however: ['mais|finalement', 'but'],
   notMyPrice: [
     'budget|a eu un devis|ont eu un devis|autre devis à|concurrent|prix d’achat|l’a payé|les a payés|l’ont payé|a coûté|prime|aide|franchise de',
     'budget|had a quote|were quoted|was quoted|been quoted|cost price|paid|grant|excess',

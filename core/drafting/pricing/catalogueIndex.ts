@@ -15,6 +15,13 @@ export interface Entry {
   meaning: Meaning;
 }
 
+export interface Search {
+  text: string;
+  /** What an item may say in place of the text's words. */
+  ideas: readonly string[];
+  accepts: (item: CatalogItem, unit: Unit | null) => boolean;
+}
+
 // Reading a name in full is slow, so only the few names that share the most with a task are read.
 const SHORTLIST = 5;
 // Of the best name's score: below this, a name is not worth reading.
@@ -58,13 +65,14 @@ export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale
     for (const keyword of keywords) append(byKeyword, keyword, listed);
   }
 
-  function closestTo(text: string, accepts: (item: CatalogItem, unit: Unit | null) => boolean): Entry[] {
+  function closestTo({ text, ideas, accepts }: Search): Entry[] {
     const scores = new Map<CatalogItem, number>();
-    for (const keyword of keywordsOf(text)) {
+    const said = keywordsOf(text);
+    for (const keyword of new Set([...said, ...ideas])) {
       const listed = byKeyword.get(keyword) ?? [];
-      const rarity = Math.log(2 + catalogue.length / (listed.length + 1));
+      const weight = Math.log(2 + catalogue.length / (listed.length + 1)) * (said.has(keyword) ? 1 : 0.5);
       for (const { item, unit, size } of listed)
-        if (accepts(item, unit)) scores.set(item, (scores.get(item) ?? -size / 8) + rarity);
+        if (accepts(item, unit)) scores.set(item, (scores.get(item) ?? -size / 8) + weight);
     }
     const least = catalogue.length > 2 * SHORTLIST ? CUT_OFF * Math.max(...scores.values()) : -Infinity;
     return [...scores]

@@ -6,17 +6,28 @@ import type { Supply } from '../priceBook/types';
 import { workWording } from '../priceBook/wording';
 import { isSiteCost, LABOUR, type Work } from '../priceBook/works';
 import type { Unit } from '../units';
-import type { CatalogueIndex, Entry } from './catalogueIndex';
-import { isForWork, isInSameWords, likeness, workOfItem } from './likeness';
+import type { CatalogueIndex, Entry, Search } from './catalogueIndex';
+import { likeness } from './likeness';
 import { meaningOf, type Meaning } from './meaning';
 import { quantityOf } from './quantity';
+import {
+  areAlikeUnits,
+  hasBelievablePrice,
+  ideasOfWork,
+  isForWork,
+  isInSameWords,
+  workOfItem,
+} from './sameWork';
 
-const WHOLE_UNITS: readonly (Unit | null)[] = ['u', 'lot', null];
+const SAME_WORK_BONUS = 1.5;
 
 function best(entries: readonly Entry[], task: Meaning, work: Work | null): Entry | undefined {
   const scored = entries.flatMap((entry) => {
     const score = likeness(entry, task);
-    return score === null ? [] : [{ entry, score: score + (workOfItem(entry) === work ? 1.5 : 0) }];
+    if (score === null) return [];
+    // With more against it than for it, only its price can vouch for an item.
+    const isDoubtful = score < 0 && !(work && hasBelievablePrice(entry, work));
+    return isDoubtful ? [] : [{ entry, score: score + (workOfItem(entry) === work ? SAME_WORK_BONUS : 0) }];
   });
   return scored.sort((a, b) => b.score - a.score)[0]?.entry;
 }
@@ -33,10 +44,14 @@ export function isLabourOnly({ item, meaning: { ideas } }: Entry): boolean {
 }
 
 /** « Pose de… » can price a product that the client brings; « … fourni posé » cannot. */
-const canLeaveOutProduct = (entry: Entry) =>
-  isLabourOnly(entry) ||
-  (!entry.meaning.ideas.has('supply') &&
-    /^(pose|install|montage|fit|lay|hang)|(ing|ion)$/i.test(entry.item.name));
+function canLeaveOutProduct(entry: Entry): boolean {
+  const { ideas } = entry.meaning;
+  const namesFitting =
+    /^(pose|install|montage|fixation|raccordement|fit|fix|lay|hang|mount|assembl|connect)|(ing|ion|assembly)(,|$)/i.test(
+      entry.item.name,
+    );
+  return isLabourOnly(entry) || ideas.has('clientSupplies') || (namesFitting && !ideas.has('supply'));
+}
 
 const subjectOfSupply = lazy((locale: Locale) =>
   lazy((name: string) => meaningOf(name, locale).subjects[0]?.idea ?? ''),
@@ -53,7 +68,7 @@ function rateFor(rates: readonly Entry[], work: Work | null, locale: Locale): En
     const its = workOfItem(entry);
     return its
       ? its.key === LABOUR || (its.trade === work?.trade && !isSiteCost(its))
-      : isLabourOnly(entry) || entry.meaning.words.size === 0;
+      : isLabourOnly(entry) || entry.meaning.names.length === 0;
   });
   const trade = fold(work?.trade.name[locale] ?? '').slice(0, 5);
   return (
@@ -68,51 +83,39 @@ export function catalogueFor(task: Task, work: Work | null, index: CatalogueInde
   const name = task.wording || (work ? workWording(work, 'fit', locale).split(', ')[0] : '');
   const text = [name, task.details, task.sourceWords.slice(0, 300)].join(' ; ');
   const meaning = lazy(() => meaningOf(text, locale));
+  const ideas = work ? [...ideasOfWork(work)] : [];
 
   const suits = lazy((unit: Unit | null) => {
-    if (unit === 'lot' || unit === work?.unit || (unit && quantityOf(task.measures, unit, work?.shape)))
-      return true;
+    if (unit === 'lot' || (unit && quantityOf(task.measures, unit, work?.shape))) return true;
     if (!work) return task.measures.length === 0 || unit === null;
-    return (
-      (WHOLE_UNITS.includes(unit) && WHOLE_UNITS.includes(work.unit)) ||
-      ((unit === 'day' || unit === 'week') && isSiteCost(work))
-    );
+    return areAlikeUnits(unit, work.unit) || ((unit === 'day' || unit === 'week') && isSiteCost(work));
   });
 
   function isForTask(entry: Entry): boolean {
-    if (work) return isForWork(entry, work, meaning());
-    const [subject] = meaning().subjects;
-    const isAlike =
-      isInSameWords(entry, meaning()) &&
-      !workOfItem(entry) &&
-      (!subject || entry.meaning.ideas.has(subject.idea));
-    return isAlike || fold(entry.item.name) === fold(task.wording);
+    if (work && isForWork(entry, work, meaning())) return true;
+    return (
+      task.wording !== '' && (isInSameWords(entry, meaning()) || fold(entry.item.name) === fold(task.wording))
+    );
   }
 
-  function find(
-    words: string,
-    accepts: Parameters<CatalogueIndex['closestTo']>[1],
-    isWanted: (entry: Entry) => boolean,
-  ) {
-    const entries = index.isEmpty ? [] : index.closestTo(words, accepts).filter(isWanted);
+  function find(search: Search, isWanted: (entry: Entry) => boolean) {
+    const entries = index.isEmpty ? [] : index.closestTo(search).filter(isWanted);
     return entries.length > 0 ? best(entries, meaning(), work) : undefined;
   }
 
   const hasNoSupplies = task.scope === 'fitOnly' && (work?.product ?? work?.supplies) !== undefined;
+  const isSupply: Search['accepts'] = ({ type }) => type === 'supply';
   return {
     /** The item for the work itself, with or without its supplies. */
     work: () =>
       find(
-        `${text} ${work?.[locale] ?? ''}`,
-        ({ type }, unit) => (type !== 'supply' || !work) && suits(unit),
+        { text, ideas, accepts: ({ type }, unit) => (type !== 'supply' || !work) && suits(unit) },
         (entry) => isForTask(entry) && (!hasNoSupplies || canLeaveOutProduct(entry)),
       ),
-    product: () => find(text, ({ type }) => type === 'supply', isForTask),
+    product: () => find({ text, ideas, accepts: isSupply }, isForTask),
     supply: (supply: Supply) =>
-      find(
-        `${supply[locale]} ${task.details}`,
-        ({ type }) => type === 'supply',
-        (entry) => isForSupply(entry, subjectOfSupply(locale)(supply[locale]), meaning()),
+      find({ text: `${supply[locale]} ${task.details}`, ideas: [], accepts: isSupply }, (entry) =>
+        isForSupply(entry, subjectOfSupply(locale)(supply[locale]), meaning()),
       ),
     rate: (unit: 'h' | 'day') => rateFor(index.pricedBy(unit), work, locale),
   };

@@ -1,5 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
+import { PLAIN_ACTIONS } from '../language/buildingWords';
 import { METRES } from '../language/measureWords';
 import { languageOf } from '../language/tokens';
 import { append } from '../lazy';
@@ -8,28 +9,44 @@ import { absorb } from '../reading/absorb';
 import { setAsideExclusions } from '../reading/exclusions';
 import { groupPhrases } from '../reading/groupPhrases';
 import { thingsIn, tradeActionsIn, type Mention } from '../reading/mentions';
-import { isIncluded } from '../reading/phrases';
+import { isIncluded, type Phrase } from '../reading/phrases';
 import { phrasesOf } from '../reading/readText';
-import type { Term } from '../reading/term';
+import { isA, says, type Term } from '../reading/term';
 import type { Unit } from '../units';
+
+/** A word that tells one item from another. */
+export interface Name {
+  stem: string;
+  /** Empty outside the vocabulary. */
+  idea: string;
+  /** One of several things with the same idea: « visiophone », « interphone ». */
+  isVariety: boolean;
+  /** It comes before the first comma. */
+  isInTitle: boolean;
+}
 
 /** What a catalogue item's name, or the words of a task, say. */
 export interface Meaning {
   ideas: Set<string>;
   /** What it is about: its things and its trade's actions. */
   subjects: Mention[];
-  /** The stems of its words, and of those outside the vocabulary. */
+  names: Name[];
+  /** The stems of its words, and of the words in its expressions. */
   words: Set<string>;
-  unknownWords: Set<string>;
   /** Sizes and ratings, by what they measure. */
   figures: Map<string, number[]>;
   works: Work[];
   /** Named as part of the price: « …, dépose comprise ». */
   includedWorks: Work[];
+  /** « Cadre ou miroir » */
+  hasAlternatives: boolean;
 }
 
-export const stemOf = (word: string): string =>
-  word.replace(/(...)(?:ations?|ements?|ages?|ing|ed|er|ee?s?|[sx])$/, '$1');
+const stemOf = (word: string): string =>
+  fold(word).replace(/(...)(?:ations?|ements?|ages?|ing|ed|er|ee?s?|[sx])$/, '$1');
+
+export const isSaidIn = ({ ideas, words }: Meaning, { stem, idea }: Name): boolean =>
+  words.has(stem) || (idea !== '' && ideas.has(idea));
 
 function figureOf({ figure, spelling }: Term): [kind: string, value: number] | null {
   if (figure?.type === 'count') return figure.noun?.ideas[0] ? [figure.noun.ideas[0], figure.value] : null;
@@ -46,11 +63,36 @@ function figureOf({ figure, spelling }: Term): [kind: string, value: number] | n
   return [metres < 0.5 ? 'thickness' : 'length', metres];
 }
 
+function namesIn(phrases: readonly Phrase[]): Name[] {
+  const titleEnd =
+    phrases.find(({ link }) => link === 'comma' || link === 'with')?.terms[0]?.start ?? Infinity;
+  return phrases
+    .flatMap(({ terms }) => terms)
+    .flatMap((term): Name[] => {
+      const { ideas, spelling, raw, start } = term;
+      const isBrand = term.kind === 'unknown' && start > 0 && raw !== raw.toLowerCase();
+      const isPlain = ideas.length > 0 && ideas.every((idea) => PLAIN_ACTIONS.has(idea) || idea === 'added');
+      if (isPlain || !isA(term, 'thing', 'action', 'quality', 'state', 'place', 'unknown')) return [];
+      const idea =
+        ideas.find(
+          (candidate) =>
+            !PLAIN_ACTIONS.has(candidate) && candidate !== 'unknownAction' && candidate !== 'named',
+        ) ?? '';
+      return [
+        {
+          stem: stemOf(spelling),
+          idea,
+          isVariety: ideas.includes('named'),
+          isInTitle: start < titleEnd && !isBrand,
+        },
+      ];
+    });
+}
+
 export function meaningOf(text: string, locale: Locale, unit: Unit | null = null): Meaning {
   const { asked } = setAsideExclusions(phrasesOf(text, languageOf(text, locale)));
   const mentions = asked.flatMap((phrase) => phrase.mentions);
   const terms = asked.flatMap((phrase) => phrase.terms);
-  const stems = (chosen: Term[]) => new Set(chosen.map(({ spelling }) => stemOf(fold(spelling))));
   const figures = new Map<string, number[]>();
   for (const figure of terms.map(figureOf)) if (figure) append(figures, ...figure);
   const groups = absorb(groupPhrases(asked, unit ? [unit] : []));
@@ -58,22 +100,20 @@ export function meaningOf(text: string, locale: Locale, unit: Unit | null = null
     groups.flatMap(({ match, lead }, index) =>
       match && (index > 0 && (isIncluded(lead) || lead.link === 'with')) === included ? [match.work] : [],
     );
+  const spellings = terms
+    .filter((term) => !isA(term, 'cue', 'figure'))
+    .flatMap(({ spelling }) => [spelling, ...spelling.split(' ')]);
   return {
     ideas: new Set(
       mentions.filter(({ kind, role }) => role !== 'setting' || kind !== 'quality').map(({ idea }) => idea),
     ),
     subjects: [...tradeActionsIn(mentions), ...thingsIn(mentions)],
-    words: stems(
-      terms.filter(({ kind }) => ['thing', 'action', 'quality', 'state', 'place', 'unknown'].includes(kind)),
-    ),
-    unknownWords: stems(
-      terms.filter(
-        ({ kind, raw, start, ideas }) =>
-          (kind === 'unknown' || ideas[0] === 'unknownAction') && (start === 0 || raw === raw.toLowerCase()),
-      ),
-    ),
+    names: namesIn(asked),
+    words: new Set([...new Set(spellings)].map(stemOf)),
     figures,
     works: worksOf(false),
     includedWorks: worksOf(true),
+    hasAlternatives:
+      asked.some(({ opening }) => opening.some((term) => says(term, 'or'))) || text.includes(' / '),
   };
 }

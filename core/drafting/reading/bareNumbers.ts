@@ -1,5 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { between, gap, isA, isBreak, isFigure, says, type Figure, type Term } from './term';
+import { findUnsaidPrices } from './unsaidPrices';
 
 /** The noun that a whole number counts: « 3 grandes fenêtres », "two 600 mm base units". */
 function countedNoun(terms: readonly Term[], index: number, language: Locale): Term | null {
@@ -88,36 +89,6 @@ function withEarlierUnit(term: Term, index: number, terms: readonly Term[]): Ter
   return isOfPlace || opensItem ? inUnitOf(term, model) : term;
 }
 
-// Diameters, thicknesses and widths that products come in.
-const USUAL_SIZES = new Set([
-  110, 120, 125, 130, 140, 145, 150, 160, 180, 200, 240, 250, 300, 400, 600, 800, 1000, 1200,
-]);
-
-/** Once a price has been said, the next need no « euros »: "4 days @ 260 + 140 paint", « …le tubage 680 ». */
-function withUnsaidCurrency(term: Term, index: number, terms: readonly Term[]): Term {
-  const value = term.figure?.value ?? 0;
-  const followsPrice = says(terms[index - 1], 'plus', 'and', 'comma') && isFigure(terms[index - 2], 'price');
-  const noun = terms[says(terms[index + 1], 'of', 'purpose') ? index + 2 : index + 1];
-  const leadsItem =
-    says(noun, 'materials') ||
-    ((followsPrice || (isBreak(terms[index - 1]) && says(terms[index + 1], 'purpose'))) &&
-      isA(noun, 'thing', 'action') &&
-      !noun?.plural);
-  const endsItem =
-    value > 100 &&
-    !USUAL_SIZES.has(value) &&
-    isA(terms[index - 1], 'thing', 'action') &&
-    !isA(terms[index + 1], 'thing', 'quality', 'unknown', 'figure') &&
-    between(terms, index - 12, index).some((word) => isFigure(word, 'price'));
-  const isPrice = isFigure(term, 'bare') && value >= 15 && (leadsItem || endsItem);
-  return isPrice
-    ? {
-        ...term,
-        figure: { type: 'price', value, per: null, includesVat: null, item: null, mayBeCents: false },
-      }
-    : term;
-}
-
 /** « …et une dans le couloir » */
 function withLoneArticle(term: Term, index: number, terms: readonly Term[]): Term {
   const following = terms[says(terms[index + 1], 'about') ? index + 2 : index + 1];
@@ -142,12 +113,8 @@ function withSpareParts(term: Term, index: number, terms: readonly Term[]): Term
 
 /** Gives numbers with no unit the meaning that their neighbours suggest. */
 export function settleBareNumbers(said: readonly Term[], language: Locale): Term[] {
-  const terms = said
-    .map(withSpareParts)
-    .map((term, index, all) => withCount(term, index, all, language))
-    .map(withUnsaidCurrency)
-    .map(withLoneArticle)
-    .map(withEarlierUnit);
+  const counted = said.map(withSpareParts).map((term, index, all) => withCount(term, index, all, language));
+  const terms = findUnsaidPrices(counted).map(withLoneArticle).map(withEarlierUnit);
   // « 14 + 11 + 9,5 m² »: the unit is said only the last time.
   for (let index = terms.length - 3, term = terms[index]; term; term = terms[--index]) {
     const isSum =

@@ -3,7 +3,8 @@ import type { Locale } from '../../text/locale';
 import { lexiconOf } from '../language/lexicon';
 import { MEASURE_WORDS, METRES, SQUARE_METRES, type MeasureWord } from '../language/measureWords';
 import { settleBareNumbers } from './bareNumbers';
-import { readPrice, readRate, type FigureReading, type Site } from './moneyFigures';
+import { readPrice, type FigureReading, type Site } from './moneyFigures';
+import { readRate } from './rateFigures';
 import { readScalar, settleHeightMarks, unitOf } from './scalars';
 import { AXES, isA, says, touches, type Figure, type Scalar, type Term } from './term';
 

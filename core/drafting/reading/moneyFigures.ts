@@ -1,7 +1,6 @@
-import { VAT_RATES } from '../../money/amounts';
 import type { MeasureWord } from '../language/measureWords';
 import { unitOf, type ScalarReading } from './scalars';
-import { between, isA, isBreak, isFigure, says, type Figure, type Price, type Term } from './term';
+import { isA, isBreak, isFigure, says, type Figure, type Price, type Term } from './term';
 
 export interface FigureReading {
   figure: Figure;
@@ -14,6 +13,8 @@ export interface Site {
   before: readonly Term[];
   terms: readonly Term[];
 }
+
+type PriceTerms = Pick<Price, 'per' | 'includesVat'> & { next: number };
 
 const PRICE_UNITS: Partial<Record<MeasureWord, Price['per']>> = {
   m2: 'm2',
@@ -35,187 +36,183 @@ const PRICE_UNITS: Partial<Record<MeasureWord, Price['per']>> = {
 };
 
 /** The nearest word before a number that is not mere glue, as « TVA » in « TVA est à 10 ». */
-function leadOf(before: readonly Term[]): Term | undefined {
+export function leadOf(before: readonly Term[]): Term | undefined {
   const isGlue = (term: Term) =>
     says(term, 'at', 'of', 'is', 'colon', 'about', 'thereIs', 'total') || term.kind === 'everyday';
-  return before
-    .slice(-4)
-    .reverse()
-    .find((term) => !isGlue(term));
-}
-
-export function readRate({ scalar, before, terms }: Site): FigureReading | null {
-  if (scalar.unit && scalar.unit !== 'percent') return null;
-  const lead = leadOf(before);
-  // « TVA 5 5 »
-  const isSplit = scalar.value === 5 && terms[scalar.next]?.value === 5;
-  const value = isSplit ? 5.5 : scalar.value;
-  const next = scalar.next + (isSplit ? 1 : 0);
-  const following = terms.slice(next, next + 2).find((term) => !says(term, 'of'));
-  const isPercent = scalar.unit === 'percent';
-
-  for (const neighbour of says(lead, 'vat') ? [] : [lead, following]) {
-    const type = (['deposit', 'discount'] as const).find((cue) => says(neighbour, cue));
-    if (type && isPercent && value <= 100) return { figure: { type, value }, next };
-  }
-  if (!VAT_RATES.some((rate) => rate === value)) return null;
-  const continuesRates =
-    before.slice(-12).some((term) => isFigure(term, 'vat')) &&
-    (says(before.at(-1), 'at')
-      ? isBreak(following) && !before.slice(-4).some(({ figure }) => figure)
-      : /^(sur|pour|on|for)$/i.test(following?.raw ?? '') && !isA(terms[next + 1], 'number'));
-  const isSlope =
-    says(lead, 'side') ||
-    says(following, 'side', 'away') ||
-    (isPercent && says(terms[next], 'of') && !says(following, 'vat')) ||
-    isA(following, 'unknown', 'thing');
-  const isVat =
-    says(lead, 'vat') ||
-    (says(following, 'vat') && (isPercent || value < 6)) ||
-    continuesRates ||
-    (isPercent && (!isSlope || says(lead, 'incVat', 'exVat')) && !says(lead, 'plus'));
-  const followsTax = (says(lead, 'incVat', 'exVat') || /VAT$/i.test(lead?.raw ?? '')) && isBreak(following);
-  // Nothing else is « tout en 5,5 ».
-  const isReducedRate =
-    value === 5.5 &&
-    isBreak(following) &&
-    says(before.at(-1), 'at', 'madeOf', 'of') &&
-    (isFigure(before.at(-2), 'price') || !before.slice(-3).some((term) => term.figure ?? isA(term, 'thing')));
-  return isVat || followsTax || isReducedRate ? { figure: { type: 'vat', value }, next } : null;
+  return before.slice(-4).findLast((term) => !isGlue(term));
 }
 
 // After a price, « pièce » is no room.
 const isEach = (term: Term | undefined) => says(term, 'each') || term?.spelling === 'pièce';
 
-/** Reads what follows a price, in any order: « HT », « du m² », « pièce », « forfait ». */
-function readPriceTerms(
-  terms: readonly Term[],
-  from: number,
-): Pick<Price, 'per' | 'includesVat'> & { next: number } {
-  let per: Price['per'] = null;
-  let includesVat: boolean | null = null;
-  let next = from;
-  for (let at = from; at < next + 2; at++) {
-    // « de l'heure », « à la journée »
-    if (says(terms[at], 'of', 'at') && says(terms[at + 1], 'per') && unitOf(terms[at + 2])) at += 1;
-    const [term, following] = [terms[at], terms[at + 1]];
-    const unit = says(term, 'per') ? PRICE_UNITS[unitOf(following) ?? 'other'] : undefined;
-    const namesItem =
-      says(term, 'per') &&
-      isA(following, 'thing', 'unknown') &&
-      !following?.plural &&
-      (!says(term, 'definite') ||
-        (!isA(terms[at + 2], 'number', 'quality', 'thing') &&
-          !says(terms[at + 2], 'is', 'of', 'at', 'thereIs')));
-    // "inc 20% VAT"
-    const namesRate =
-      isA(following, 'number') && terms.slice(at + 2, at + 4).some((word) => says(word, 'vat'));
-    if (namesRate && says(term, 'including', 'with')) includesVat = true;
-    else if (says(term, 'exVat', 'incVat') && includesVat === null) includesVat = says(term, 'incVat');
-    else if (per) break;
-    else if (unit) [per, at] = [unit, at + 1];
-    else if (at === from && unitOf(term) === 'm2' && unitOf(terms[at - 1]) === 'euro') per = 'm2';
-    else if (isEach(term)) per = 'u';
-    else if (namesItem || (says(term, 'per') && isEach(following))) [per, at] = ['u', at + 1];
-    else if (says(term, 'lumpSum') && !isA(following, 'number', 'thing')) per = 'lot';
-    else if (isA(term, 'action') && term?.participle) continue;
-    else break;
-    next = at + 1;
-  }
-  return { per, includesVat, next };
+/** « 45 € la porte », but not « 45 € la porte est à changer » or « 450 la démolition 900 ». */
+function namesItem([article, noun, after]: readonly Term[]): boolean {
+  const startsNextItem =
+    says(article, 'definite') &&
+    (isA(after, 'number', 'quality', 'thing') || says(after, 'is', 'of', 'at', 'thereIs', 'madeOf'));
+  return (
+    says(article, 'per') &&
+    (says(noun, 'each') ||
+      ((isEach(noun) || isA(noun, 'thing', 'unknown')) && !noun?.plural && !startsNextItem))
+  );
 }
 
+/** What a price is per, if that is said at `from`: « du m² », « de l'heure », « pièce », « forfait ». */
+function readPer(terms: readonly Term[], from: number): Omit<PriceTerms, 'includesVat'> | null {
+  const at =
+    says(terms[from], 'of', 'at') && says(terms[from + 1], 'per') && unitOf(terms[from + 2])
+      ? from + 1
+      : from;
+  const [term, following] = [terms[at], terms[at + 1]];
+  const unit = says(term, 'per') ? PRICE_UNITS[unitOf(following) ?? 'other'] : undefined;
+  if (unit) return { per: unit, next: at + 2 };
+  // « 45 € m² »
+  const isRunOn =
+    unitOf(terms[at - 1]) === 'euro' && (unitOf(term) === 'm2' || unitOf(term) === 'linearMetre');
+  if (isRunOn) return { per: unitOf(term) === 'm2' ? 'm2' : 'm', next: at + 1 };
+  if (isEach(term)) return { per: 'u', next: at + 1 };
+  if (namesItem(terms.slice(at, at + 3))) return { per: 'u', next: at + 2 };
+  return says(term, 'lumpSum') && !isA(following, 'number', 'thing') ? { per: 'lot', next: at + 1 } : null;
+}
+
+/** Reads what follows a price, in any order: « HT », « posé », « du m² ». */
+function readPriceTerms(terms: readonly Term[], from: number): PriceTerms {
+  const read: PriceTerms = { per: null, includesVat: null, next: from };
+  for (let at = from; at < read.next + 2; at = Math.max(at + 1, read.next)) {
+    const term = terms[at];
+    // "inc 20% VAT"
+    const namesRate =
+      says(term, 'including', 'with') &&
+      isA(terms[at + 1], 'number') &&
+      terms.slice(at + 2, at + 4).some((word) => says(word, 'vat'));
+    const isTaxMark = read.includesVat === null && (namesRate || says(term, 'exVat', 'incVat'));
+    const more = isTaxMark
+      ? { includesVat: !says(term, 'exVat'), next: at + 1 }
+      : read.per
+        ? null
+        : readPer(terms, at);
+    if (more) Object.assign(read, more);
+    else if (!isA(term, 'action') || !term?.participle) break;
+  }
+  return read;
+}
+
+/** "Day rate 280", « forfait 400 » */
 function perNamedBefore(before: readonly Term[]): Price['per'] {
   const recent = before.slice(-5);
-  const lead = between(
-    recent,
+  const lead = recent.slice(
     recent.findLastIndex((term) => says(term, 'stop', 'plus', 'comma') || isFigure(term, 'price')) + 1,
-    5,
   );
   if (lead.some((term) => says(term, 'dayRate'))) return 'day';
   if (lead.some((term) => says(term, 'hourRate'))) return 'h';
   return lead.some((term) => says(term, 'lumpSum')) ? 'lot' : null;
 }
 
-export function readPrice({ scalar, before, terms }: Site): FigureReading | null {
-  if (scalar.unit && scalar.unit !== 'euro') return null;
-  const { per, includesVat, next } = readPriceTerms(terms, scalar.next);
-  const following = terms[scalar.next];
-  const inEuros = scalar.unit === 'euro' || unitOf(before.at(-1)) === 'euro';
+/** The ways in which the words around a number make a price of it, with no currency. */
+const ANNOUNCEMENTS: readonly ((site: Site, after: readonly Term[]) => boolean)[] = [
+  // « forfait 400 », "I charge 45", "labour 300"
+  ({ before }) => says(leadOf(before), 'lumpSum', 'priced', 'formerPrice', 'labour', 'materials'),
+  // « 900 tout compris »
+  (_, [following]) => says(following, 'allIn'),
+  // « 12 m² à 45 », but « 10 à 12 » is a range.
+  ({ before, scalar }) =>
+    says(before.at(-1), 'at') &&
+    !(isFigure(before.at(-2), 'bare') && scalar.value < 2.1 * (before.at(-2)?.value ?? 0)),
+  // « 12 m² × 45 »
+  ({ before, scalar }) =>
+    says(before.at(-1), 'times') &&
+    (isFigure(before.at(-2), 'amount') || /ml$/.test(before.at(-2)?.raw ?? '')) &&
+    scalar.value >= 8,
+  // « pose 35, fourniture 28 »
+  ({ before, scalar }, [following]) =>
+    ['supply', 'fit'].some((idea) => before.at(-1)?.ideas.includes(idea)) &&
+    scalar.value >= 15 &&
+    (isBreak(following) || isA(following, 'action')),
+  // "480 for the tank and 260 to fit it"
+  ({ before, scalar }, [link, article, noun]) =>
+    scalar.value >= 20 &&
+    says(link, 'purpose') &&
+    (says(article, 'definite', 'labour', 'materials') || isA(article, 'action')) &&
+    !isA(noun, 'place') &&
+    !followsSizeWord(before) &&
+    !isA(before.at(-1), 'quality'),
+  // "boiler service one twenty"
+  ({ before, scalar }, [following]) => scalar.joined && isBreak(following) && !followsSizeWord(before),
+];
+
+/** « en 200 », « de 60 », "a 600" */
+const followsSizeWord = (before: readonly Term[]) =>
+  says(before.at(-1), 'of', 'madeOf', 'indefinite', 'definite');
+
+/** « plafond à 2,70 », « à 3 portes », « à 4 sur 3 », « tuiles 13 au m² » */
+function measuresSomething({ scalar, before }: Site, [following, second]: readonly Term[]): boolean {
   const isCeilingHeight = leadOf(before)?.ideas[0] === 'ceiling' && scalar.value < 4.5;
-  const measuresSomething =
+  const counts =
+    isA(following, 'thing', 'place') && !(isEach(following) && !following?.plural && scalar.value >= 5);
+  const isDensity = following?.raw === 'au' && before.at(-1)?.plural === true;
+  return (
     scalar.axis !== null ||
     isCeilingHeight ||
-    (isA(following, 'thing', 'place') && !(isEach(following) && !following?.plural && scalar.value >= 5)) ||
-    (says(following, 'by') && isA(terms[scalar.next + 1], 'number'));
-  const followsShare =
-    before.at(-1)?.ideas.some((idea) => idea === 'supply' || idea === 'fit') &&
-    scalar.value >= 15 &&
-    (isBreak(following) || isA(following, 'action'));
-  const isRateOfAmount =
-    says(before.at(-1), 'times') &&
-    (isFigure(before.at(-2), 'amount') || before.at(-2)?.raw.endsWith('ml')) &&
-    scalar.value >= 8;
-  // "480 for the tank and 260 to fit it", "boiler service one twenty"
-  const isForSomething =
-    scalar.value >= 20 &&
-    !says(before.at(-1), 'of', 'madeOf', 'indefinite', 'definite') &&
-    ((says(following, 'purpose') &&
-      (says(terms[scalar.next + 1], 'definite', 'labour', 'materials') ||
-        isA(terms[scalar.next + 1], 'action')) &&
-      !isA(before.at(-1), 'quality') &&
-      !isA(terms[scalar.next + 2], 'place')) ||
-      (scalar.joined && isBreak(following)));
-  const isAnnounced =
-    followsShare ||
-    isForSomething ||
-    isRateOfAmount ||
-    says(leadOf(before), 'lumpSum', 'priced', 'labour', 'materials') ||
-    says(following, 'allIn') ||
-    (says(before.at(-1), 'at') &&
-      !(isFigure(before.at(-2), 'bare') && scalar.value < 2.1 * (before.at(-2)?.value ?? 0)));
-  const isQualified =
-    includesVat !== null ||
-    (per !== null &&
-      scalar.value !== 1 &&
-      (per !== 'u' ||
-        (scalar.value >= 5 &&
-          (isEach(following) ||
-            !says(following, 'definite', 'by') ||
-            isAnnounced ||
-            (isBreak(terms[next]) && isBreak(before.at(-1)))))));
-  if (
-    !inEuros &&
-    (measuresSomething ||
-      !(isQualified || (isAnnounced && (scalar.value > 4 || !Number.isInteger(scalar.value)))))
-  )
-    return null;
-  if (
-    before.slice(-4).some((term) => says(term, 'notMyPrice')) ||
-    says(terms[says(terms[next], 'of') ? next + 1 : next], 'notMyPrice')
-  )
-    return { figure: { type: 'rating', value: scalar.value, unit: 'other' }, next };
-  const isPerHalfDay =
-    says(terms[next], 'per') && says(terms[next + 1], 'half') && unitOf(terms[next + 2]) === 'day';
-  if (isPerHalfDay)
-    return {
-      figure: {
-        type: 'price',
-        value: scalar.value * 2,
-        per: 'day',
-        includesVat,
-        item: null,
-        mayBeCents: false,
-      },
-      next: next + 3,
-    };
+    counts ||
+    isDensity ||
+    (says(following, 'by') && isA(second, 'number'))
+  );
+}
+
+function isPriceWithoutCurrency(site: Site, { per, includesVat, next }: PriceTerms): boolean {
+  const {
+    scalar: { value, next: from },
+    before,
+    terms,
+  } = site;
+  const after = terms.slice(from, from + 3);
+  if (measuresSomething(site, after)) return false;
+  if (includesVat !== null) return true;
+  if ((value > 4 || !Number.isInteger(value)) && ANNOUNCEMENTS.some((announces) => announces(site, after)))
+    return true;
+  if (per !== 'u') return per !== null && value !== 1;
+  // « 45 la porte » is a price only as an item of its own: « du 45 la porte reste » has none.
+  return (
+    value >= 5 &&
+    (isEach(after[0]) ||
+      !says(after[0], 'definite', 'by') ||
+      (isBreak(terms[next]) && isBreak(before.at(-1))))
+  );
+}
+
+/** In « 2 h à 59 € la pièce à 18 », the noun starts the next item. */
+function followsTime(before: readonly Term[]): boolean {
+  const time = before.at(-2)?.figure;
+  return says(before.at(-1), 'at') && time?.type === 'amount' && (time.unit === 'h' || time.unit === 'day');
+}
+
+export function readPrice(site: Site): FigureReading | null {
+  const { scalar, before, terms } = site;
+  const { value } = scalar;
+  if (scalar.unit && scalar.unit !== 'euro') return null;
+  const read = readPriceTerms(terms, scalar.next);
+  const inEuros = scalar.unit === 'euro' || unitOf(before.at(-1)) === 'euro';
+  if (!inEuros && !isPriceWithoutCurrency(site, read)) return null;
+
+  const isCutShort = read.per === 'u' && says(terms[read.next - 2], 'definite') && followsTime(before);
+  const { per, includesVat, next } = isCutShort ? { ...read, per: null, next: read.next - 2 } : read;
+  const isSomeoneElses = [...before.slice(-4), terms[says(terms[next], 'of') ? next + 1 : next]].some(
+    (term) => says(term, 'notMyPrice'),
+  );
+  if (isSomeoneElses) return { figure: { type: 'rating', value, unit: 'other' }, next };
+
+  const item = terms.slice(scalar.next, next).find((term) => isA(term, 'thing'))?.ideas[0] ?? null;
   const figure: Price = {
     type: 'price',
-    value: scalar.value,
+    value,
     per: per ?? perNamedBefore(before),
     includesVat,
-    item: terms.slice(scalar.next, next).find((term) => isA(term, 'thing'))?.ideas[0] ?? null,
+    item,
     mayBeCents: scalar.joined,
   };
-  return { figure, next };
+  const isPerHalfDay =
+    says(terms[next], 'per') && says(terms[next + 1], 'half') && unitOf(terms[next + 2]) === 'day';
+  return isPerHalfDay
+    ? { figure: { ...figure, value: value * 2, per: 'day', mayBeCents: false }, next: next + 3 }
+    : { figure, next };
 }

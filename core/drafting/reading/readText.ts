@@ -12,6 +12,7 @@ import { sourceOf } from './ownWords';
 import { readParties } from './parties';
 import { splitPhrases, type Phrase } from './phrases';
 import { addUpRooms } from './perRoom';
+import { separatePrices } from './pricedItems';
 import { recognise } from './recognise';
 import { settleScenes } from './scenes';
 import { foldIntoPrices } from './allInPrices';
@@ -19,6 +20,7 @@ import { splitJobWideCosts } from './jobWideCosts';
 import { measureGroups } from './sharing';
 import { writeTasks } from './tasks';
 import { figuresOf } from './term';
+import { dropFormerPrices, shareTaxMark } from './unsaidPrices';
 import { readVatRates } from './vatRates';
 
 export const tokensOf = (text: string, language: Locale): Token[] =>
@@ -26,7 +28,7 @@ export const tokensOf = (text: string, language: Locale): Token[] =>
 
 export function phrasesOf(text: string, language: Locale, tokens = tokensOf(text, language)): Phrase[] {
   const terms = readFigures(recognise(tokens, text, language), text, language);
-  return splitPhrases(applyCorrections(terms, language), language);
+  return splitPhrases(shareTaxMark(dropFormerPrices(applyCorrections(terms, language))), language);
 }
 
 /** Reads one text, stage by stage. */
@@ -35,7 +37,7 @@ export function readText(text: string, locale: Locale, clients: JobDescription['
   const { client, siteAddress, rest } = readParties(tokensOf(text, language), text, language, clients);
   const said = phrasesOf(text, language, rest);
   const { asked: phrases, excluded } = setAsideExclusions(said);
-  const groups = absorb(settleScenes(absorb(groupPhrases(phrases))));
+  const groups = separatePrices(absorb(settleScenes(absorb(groupPhrases(phrases)))));
   const pieces = splitJobWideCosts(
     measureGroups(groups),
     groups.filter(({ isWork }) => !isWork),

@@ -7,35 +7,26 @@ import { describeParts, describeTask, type Setting } from './describeTask';
 import { groupSays, hasFigure, termsOf } from './group';
 import { deductJobWideCosts } from './jobWideCosts';
 import { isAmount, isTime, readMeasures } from './measures';
-import { hasIdea } from './mentions';
-import { isIncluded, phraseSays, type Phrase } from './phrases';
+import { firmActionsIn, hasIdea } from './mentions';
+import { phraseSays, type Phrase } from './phrases';
+import { settlePrice } from './priceUnits';
 import { isQuantified, type Piece } from './sharing';
-import { pricedParts, settlePrice, type PricedPart } from './statedPrices';
-import { figuresOf, isA, says } from './term';
-import { scopeOf, suppliesEverything } from './whoSupplies';
+import { pricedParts, type PricedPart } from './statedPrices';
+import { figuresOf } from './term';
+import { remarksOnSupplies, scopeOf, suppliesEverything } from './whoSupplies';
 
 interface JobTerms {
-  pricesAreGiven: boolean;
-  allIncludeVat: boolean;
+  remarksOnSupplies: Phrase[];
   /** Hourly and daily rates, which hold for every task that is timed. */
   rates: PricedPart[];
 }
 
 function readJobTerms(phrases: readonly Phrase[]): JobTerms {
-  const namesNothing = ({ terms }: Phrase) =>
-    !terms.some((term) => isA(term, 'thing', 'action') || says(term, 'materials'));
   const prices = phrases.flatMap((phrase) =>
     figuresOf(phrase.terms, 'price').map((price): PricedPart => ({ price, phrase, share: 'labour' })),
   );
   return {
-    pricesAreGiven:
-      prices.length > 0 ||
-      phrases.some((phrase) => phraseSays(phrase, 'exVat', 'incVat', 'priced', 'allIn', 'lumpSum')),
-    allIncludeVat: phrases.some(
-      (phrase) =>
-        namesNothing(phrase) &&
-        (phraseSays(phrase, 'incVat') || (phraseSays(phrase, 'vat') && isIncluded(phrase))),
-    ),
+    remarksOnSupplies: remarksOnSupplies(phrases),
     rates: (['h', 'day'] as const).flatMap((unit) => prices.find(({ price }) => price.per === unit) ?? []),
   };
 }
@@ -71,24 +62,18 @@ function measuresFor(part: PricedPart, { group, work, measures }: Piece): Measur
   ];
 }
 
-function withPrice(
-  task: Task,
-  part: PricedPart,
-  piece: Piece,
-  isAlone: boolean,
-  { allIncludeVat }: JobTerms,
-): Task {
+function withPrice(task: Task, part: PricedPart, piece: Piece, isAlone: boolean): Task {
   // « 25 sacs à 18,90 € »
   const packs = figuresOf(part.phrase.terms, 'rating').find(({ unit }) => unit === 'bag' || unit === 'pack');
   if (packs && (part.price.per ?? 'u') === 'u') {
-    const price = settlePrice({ ...part, price: { ...part.price, per: 'u' } }, piece, allIncludeVat);
+    const price = settlePrice({ ...part, price: { ...part.price, per: 'u' } }, piece);
     return { ...task, price, measures: [{ value: packs.value, unit: 'u', times: 1 }], scope: 'supplyOnly' };
   }
   const measures =
     isAlone && part.share !== 'supplies'
       ? task.measures
       : measuresFor(part, { ...piece, measures: task.measures });
-  const price = settlePrice(part, { ...piece, measures }, allIncludeVat);
+  const price = settlePrice(part, { ...piece, measures });
   const isLabour = part.share === 'labour' || price.per === 'h' || price.per === 'day';
   return { ...task, measures, price, scope: isLabour ? 'fitOnly' : part.share ? 'supplyOnly' : task.scope };
 }
@@ -108,21 +93,26 @@ function withOtherShare(priced: Task, whole: Task, piece: Piece): Task[] {
 }
 
 function tasksOf(piece: Piece, following: readonly Piece[], setting: Setting, job: JobTerms): Task[] {
-  const own = pricedParts(piece, job.pricesAreGiven);
+  const own = pricedParts(piece);
   const rate = job.rates.find(({ price }) => quantityOf(piece.measures, price.per === 'h' ? 'h' : 'day'));
   const parts = rate && own.every(({ share }) => share === 'supplies') ? [rate, ...own] : own;
   const scope = scopeOf(
     piece.group,
     following.map(({ group }) => group),
+    job.remarksOnSupplies,
   );
   const whole = inLeaves({ ...describeTask(piece, setting), scope }, piece, parts[0], setting.locale);
-  const priced = parts.map((part) => withPrice(whole, part, piece, parts.length === 1, job));
+  const priced = parts.map((part) => withPrice(whole, part, piece, parts.length === 1));
   const [only, second] = priced;
   if (isSiteCost(piece.work)) {
     // Scaffolding that the client provides is no work.
     return only ? priced : phraseSays(piece.group.lead, 'clientSupplies') ? [] : [whole];
   }
   if (!only) return [whole, ...describeParts(piece, whole, setting)];
+  // "3 hours at 42, and 20 for adhesive": where time is charged, a sum with no verb is for supplies.
+  const isPurchase =
+    job.rates.length > 0 && parts[0]?.share === null && firmActionsIn(piece.group.lead.mentions).length === 0;
+  if (isPurchase && !second && !isQuantified(piece)) return [{ ...only, scope: 'supplyOnly' }];
   return second || only.scope === scope || scope !== 'supplyAndFit'
     ? priced
     : withOtherShare(only, whole, piece);

@@ -1,64 +1,126 @@
 import type { Scope } from '../jobSheet';
 import { isBroughtByClient } from './exclusions';
-import { groupSays, workIn, type Group } from './group';
+import { groupSays, termsOf, workIn, type Group } from './group';
 import { articleIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
-import { phraseSays, type Phrase } from './phrases';
-import { between, isA, says } from './term';
+import { phraseSays, startOf, type Phrase } from './phrases';
+import { between, isA, isFigure, says, type Term } from './term';
+
+// In characters: how far from a piece of work a remark on its supplies can be.
+const NEAR = 160;
+
+const isInBrackets = ({ opening }: Phrase) => opening.at(-1)?.raw === '(';
+
+/** « (fournis) », "(client's)" */
+const isNote = (phrase: Phrase) =>
+  phrase.terms.length === 1 &&
+  phrase.link === 'comma' &&
+  (phraseSays(phrase, 'client') ||
+    (isInBrackets(phrase) && /^(fournie?s?|supplied|provided)$/.test(phrase.terms[0]?.raw ?? '')));
+
+/** « fourni par moi », "I've bought it" */
+const isSpeakers = (phrase: Phrase) =>
+  phraseSays(phrase, 'speaker') && firmActionsIn(phrase.mentions).length === 0;
 
 const saysClientSupplies = (phrase: Phrase) =>
   phraseSays(phrase, 'fitOnly') ||
-  // « (fournis) », "(client's)"
-  (phrase.terms.length === 1 &&
-    phrase.link === 'comma' &&
-    (says(phrase.terms[0], 'client') ||
-      (phrase.opening.at(-1)?.raw === '(' &&
-        /^(fournie?s?|supplied|provided)$/.test(phrase.terms[0]?.raw ?? '')))) ||
+  isNote(phrase) ||
   isBroughtByClient(phrase) ||
-  (phraseSays(phrase, 'clientSupplies') &&
-    !(phraseSays(phrase, 'speaker') && firmActionsIn(phrase.mentions).length === 0));
+  (phraseSays(phrase, 'clientSupplies') && !isSpeakers(phrase));
+
+/** « que je fournis », "supply and fit" */
+const saysSpeakerSupplies = (group: Group) =>
+  termsOf(group).some(
+    ({ ideas, participle }) => ideas.includes('supply') && (!participle || ideas.includes('fit')),
+  );
+
+/** "Client's 2 bedside pendants", « lustre client » */
+function isClientsOwn({ lead: { terms }, mentions }: Group): boolean {
+  const at = terms.findIndex(
+    (term) => term === mentions.find(({ kind, role }) => kind === 'thing' && role !== 'setting')?.term,
+  );
+  if (at < 0) return false;
+  const isAdjective = (term: Term) =>
+    isA(term, 'quality', 'state', 'unknown', 'everyday', 'place') ||
+    isFigure(term, 'count', 'bare', 'size', 'rating') ||
+    says(term, 'new', 'about');
+  const owner = terms.slice(0, at).findLast((term) => !isAdjective(term) && term.raw !== 's');
+  const isPossessive =
+    says(owner, 'client') &&
+    (/s$/.test(owner?.raw ?? '') ||
+      firmActionsIn(mentions).some(({ term }) => term.start < (owner?.start ?? 0)));
+  return (
+    isPossessive ||
+    says(
+      terms.slice(at + 1, at + 4).find((term) => !isA(term, 'quality', 'thing', 'figure')),
+      'client',
+    )
+  );
+}
 
 /** « poser ses tringles », "refit the existing gutter", « dépose et repose »: what is already there needs no supplying. */
 function isAlreadyThere({ lead, mentions }: Group): boolean {
   const { terms, link } = lead;
+  if (!hasIdea(lead.mentions, 'fit', 'hang', 'assemble', 'connect', 'craft')) return false;
   const at = terms.findIndex((term) => term === thingsIn(mentions)[0]?.term);
-  const beside = at < 0 ? [] : between(terms, at - 2, at + 3);
-  if (firmActionsIn(mentions).length === 0)
-    return beside.some((term, index) => says(term, 'client') && isA(beside[index - 1], 'thing', 'quality'));
-  if (!hasIdea(lead.mentions, 'fit', 'hang', 'assemble') || hasIdea(mentions, 'supply')) return false;
   const isPutBack =
     /^(repose|refit|rehang)/.test(terms[0]?.spelling ?? '') &&
     ['and', 'none'].includes(link) &&
     !isNewThing(lead);
   return (
-    isPutBack ||
-    says(articleIn(lead), 'theirs') ||
-    beside.some((term) => says(term, 'client')) ||
-    says(terms[at - 1], 'old') ||
-    says(terms[at + 1], 'old')
+    isPutBack || says(articleIn(lead), 'theirs') || says(terms[at - 1], 'old') || says(terms[at + 1], 'old')
   );
+}
+
+/** "They've picked up seven doors… hang them", « le thermostat qu'il a eu à Noël »: said anywhere near, of the same thing. */
+function wasObtainedByClient(group: Group, remarks: readonly Phrase[]): boolean {
+  const things = thingsIn(group.mentions).map(({ idea }) => idea);
+  return remarks.some((remark) => {
+    const named = thingsIn(remark.mentions);
+    if (named.length === 0) return group.phrases.includes(remark) && phraseSays(remark, 'obtained');
+    const isOldOne = phraseSays(remark, 'old') && hasIdea(group.mentions, 'replace');
+    return (
+      Math.abs(startOf(remark) - startOf(group.lead)) < NEAR &&
+      hasIdea(named, ...things) &&
+      !isOldOne &&
+      (group.phrases.includes(remark) || firmActionsIn(remark.mentions).length === 0)
+    );
+  });
 }
 
 /** "Fit 12 sockets and 6 switches, customer supplying" is said of the whole list. */
 function isSaidOfList(group: Group, later: Group): boolean {
   const remark = later.phrases.find(saysClientSupplies);
   if (!remark || remark === later.lead || thingsIn(remark.mentions).length > 0) return false;
-  const isInBrackets =
-    remark.opening.at(-1)?.raw === '(' || (remark.link === 'none' && !phraseSays(remark, 'fitOnly'));
-  return (
-    !isInBrackets &&
+  const isPluralOfOne =
+    isNote(remark) && remark.terms[0]?.plural === true && thingsIn(later.mentions)[0]?.term.plural === false;
+  if (isPluralOfOne || phraseSays(remark, 'both')) return true;
+  const isOfLastOnly = isInBrackets(remark) || (remark.link === 'none' && !phraseSays(remark, 'fitOnly'));
+  const isOneList =
     workIn(later)?.trade === workIn(group)?.trade &&
     later.lead.sentence === group.lead.sentence &&
-    firmActionsIn(later.lead.mentions).length === 0
-  );
+    firmActionsIn(later.lead.mentions).length === 0;
+  return isOneList && !isOfLastOnly;
 }
 
-export function scopeOf(group: Group, following: readonly Group[]): Scope {
+/** The phrases that tell of something which the client bought or was given. */
+export const remarksOnSupplies = (phrases: readonly Phrase[]): Phrase[] =>
+  phrases.filter(
+    (phrase) =>
+      phraseSays(phrase, 'obtained', 'clientSupplies') &&
+      !phraseSays(phrase, 'speaker') &&
+      !hasIdea(phrase.mentions, 'want'),
+  );
+
+export function scopeOf(group: Group, following: readonly Group[], remarks: readonly Phrase[]): Scope {
   if (groupSays(group, 'supplyOnly')) return 'supplyOnly';
-  const isForList =
-    !hasIdea(group.mentions, 'supply') && following.some((later) => isSaidOfList(group, later));
-  return isForList || isAlreadyThere(group) || group.phrases.some(saysClientSupplies)
-    ? 'fitOnly'
-    : 'supplyAndFit';
+  if (group.phrases.some(saysClientSupplies)) return 'fitOnly';
+  if (saysSpeakerSupplies(group) || hasIdea(group.mentions, 'supply')) return 'supplyAndFit';
+  const isImplied =
+    isClientsOwn(group) ||
+    isAlreadyThere(group) ||
+    wasObtainedByClient(group, remarks) ||
+    following.some((later) => isSaidOfList(group, later));
+  return isImplied ? 'fitOnly' : 'supplyAndFit';
 }
 
 /** « Le client fournit tout », or "Labour only." as a sentence of its own. */

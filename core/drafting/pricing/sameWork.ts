@@ -1,0 +1,163 @@
+import { centsToEuros } from '../../money/amounts';
+import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { kindOfIdea } from '../language/lexicon';
+import { lazy } from '../lazy';
+import { allInPrice, isSiteCost, workOf, type Work } from '../priceBook/works';
+import { coveredBy, patternsOf } from '../reading/matchWork';
+import { gap } from '../reading/term';
+import type { Unit } from '../units';
+import type { Entry } from './catalogueIndex';
+import { isSaidIn, type Meaning } from './meaning';
+
+/** Doing one of these to a thing is never doing another, nor fitting it. */
+const OPERATIONS = ['remove', 'repair', 'clean', 'paint', 'service', 'move'];
+
+// As gaps: the price of a more general work is within a factor of 1.8, and a believable one within 3.
+const SIMILAR_PRICE = 0.59;
+const BELIEVABLE_PRICE = 1.1;
+
+const WHOLE_UNITS: readonly (Unit | null)[] = ['u', 'lot', null];
+
+export const areAlikeUnits = (a: Unit | null, b: Unit): boolean =>
+  a === b || (WHOLE_UNITS.includes(a) && WHOLE_UNITS.includes(b));
+
+/** Every idea by which a work is asked for. */
+export const ideasOfWork = lazy(
+  (work: Work) =>
+    new Set(patternsOf(work).flatMap((slots) => slots.flatMap(({ ideas, nearby }) => (nearby ? [] : ideas)))),
+);
+
+/** The work that an item prices. In « ponçage + vernis » it is the last step, which includes the others. */
+export function workOfItem({ item, unit, meaning }: Entry): Work | null {
+  const steps = meaning.works.filter((work) => work.unit === unit && !isSiteCost(work));
+  const main = steps.find(({ product }) => product) ?? (unit === 'u' ? steps[0] : steps.at(-1));
+  return workOf(item.priceBookKey?.split(':')[0] ?? null) ?? main ?? meaning.works[0] ?? null;
+}
+
+/** Whether an item's price could be for this work, or for its labour or its product alone. */
+export function hasBelievablePrice({ item }: Entry, work: Work): boolean {
+  const estimates =
+    item.type === 'supply' ? [work.product ?? allInPrice(work)] : [work.labour, allInPrice(work)];
+  return estimates.some((estimate) => gap(centsToEuros(item.unitPrice), estimate) < BELIEVABLE_PRICE);
+}
+
+function isSameOperation(entry: Entry, work: Work, task: Meaning): boolean {
+  const { ideas } = entry.meaning;
+  const its = workOfItem(entry);
+  return OPERATIONS.every((action) => {
+    if (ideas.has(action) && !(its && coveredBy(its).has(action))) return ideasOfWork(work).has(action);
+    // Replacing a slate is repairing it.
+    const isImplied =
+      action === 'repair' &&
+      (ideas.has('replace') || ideas.has('adjust')) &&
+      !(its?.product && its.unit === work.unit);
+    return isImplied || !(ideasOfWork(work).has(action) && task.ideas.has(action) && !work.product);
+  });
+}
+
+const isInJob = (idea: string, work: Work, task: Meaning) =>
+  task.ideas.has(idea) || idea === work.trade.surface || PLAIN_ACTIONS.has(idea) || coveredBy(work).has(idea);
+
+const saysNoMore = ({ meaning }: Entry, work: Work, task: Meaning) =>
+  [...meaning.ideas].every(
+    (idea) => isInJob(idea, work, task) || !['thing', 'action', 'state'].includes(kindOfIdea(idea) ?? ''),
+  );
+
+function costsAbout({ item }: Entry, its: Work, work: Work): boolean {
+  if (its.unit !== work.unit) return its.trade === work.trade;
+  return (
+    (item.type === 'labour' ? gap(its.labour, work.labour) : gap(allInPrice(its), allInPrice(work))) <
+    SIMILAR_PRICE
+  );
+}
+
+/** "Paint labour" for a ceiling: the item names the work, less precisely. */
+function isGeneralForm(entry: Entry, work: Work, task: Meaning): boolean {
+  const subjects = entry.meaning.subjects.map(({ idea }) => idea);
+  const named = subjects.filter((idea) => ideasOfWork(work).has(idea) || idea === work.trade.surface);
+  const isAboutIt = named.some(
+    (idea) => named.length === subjects.length || !(SURFACES.has(idea) || OPERATIONS.includes(idea)),
+  );
+  const its = workOfItem(entry);
+  return (
+    isAboutIt &&
+    saysNoMore(entry, work, task) &&
+    (its ? costsAbout(entry, its, work) : entry.unit === work.unit && !entry.meaning.ideas.has(''))
+  );
+}
+
+/** A dry lining for internal wall insulation: kindred work, with the same material named. */
+function isKindred(entry: Entry, work: Work, task: Meaning): boolean {
+  const its = workOfItem(entry);
+  const shared = entry.meaning.subjects.filter(({ idea }) => task.ideas.has(idea));
+  if (!its || its.shape !== work.shape || shared.length < 2) return false;
+  return (
+    shared.some(({ idea }) => coveredBy(its).has(idea)) &&
+    saysNoMore(entry, work, task) &&
+    costsAbout(entry, its, work)
+  );
+}
+
+/**
+ * « Préparation du sol » is a gardener's or a tiler's, and « Couvertine » a mason's or a roofer's. A name that
+ * alone reads as nothing sure is read in the light of the job.
+ */
+function isToldByJob(entry: Entry, work: Work, task: Meaning): boolean {
+  const { ideas, subjects, names, works, hasAlternatives } = entry.meaning;
+  const its = workOfItem(entry);
+  const isOneOfSeveral = hasAlternatives || (work.unit === 'u' && works.includes(work));
+  const isSure = its?.trade === work.trade && areAlikeUnits(entry.unit, its.unit) && !isOneOfSeveral;
+  const hasHead = patternsOf(work).some(([head]) =>
+    head?.ideas.some((idea) => ideas.has(idea) && !SURFACES.has(idea) && !PLAIN_ACTIONS.has(idea)),
+  );
+  const others = subjects.filter(
+    ({ idea }) => !SURFACES.has(idea) && !ideasOfWork(work).has(idea) && !isInJob(idea, work, task),
+  );
+  const hasSameName =
+    names[0] !== undefined &&
+    task.words.has(names[0].stem) &&
+    others.length <= 1 &&
+    !OPERATIONS.includes(names[0].idea);
+  return !isSure && ((hasHead && (others.length === 0 || hasAlternatives)) || hasSameName);
+}
+
+/** « Mur en blocs à bancher » for « un mur de soutènement en blocs à bancher »: the user said the item's whole name. */
+function isCalledByName({ meaning }: Entry, _: Work, task: Meaning): boolean {
+  const title = meaning.names.filter(({ isInTitle }) => isInTitle);
+  return title.length > 1 && title.every(({ stem }) => task.words.has(stem));
+}
+
+/** Whether an item is for this work, whatever its wording. */
+export function isForWork(entry: Entry, work: Work, task: Meaning): boolean {
+  const its = workOfItem(entry);
+  if (its === work || (!its && isInSameWords(entry, task))) return true;
+  if (entry.item.priceBookKey || !isSameOperation(entry, work, task)) return false;
+  // These rest on words more than on meaning, so the unit and the price must bear them out.
+  const weakSigns =
+    areAlikeUnits(entry.unit, work.unit) && hasBelievablePrice(entry, work)
+      ? [isToldByJob, isCalledByName]
+      : [];
+  return [isGeneralForm, isKindred, ...weakSigns].some((isSign) => isSign(entry, work, task));
+}
+
+/** For work outside the price book: most of the item's name was said, and more than one word unless it has no other. */
+export function isInSameWords({ meaning }: Entry, task: Meaning): boolean {
+  const shared = meaning.names.filter((name) => isSaidIn(task, name));
+  const missing = meaning.names.filter(
+    (name) => name.isInTitle && !shared.includes(name) && !SURFACES.has(name.idea),
+  );
+  const asked = task.subjects[0]?.idea;
+  const isOtherOperation = OPERATIONS.some((action) =>
+    meaning.ideas.has(action) ? !task.ideas.has(action) : action === asked,
+  );
+  const isOtherThing =
+    meaning.subjects.some(({ idea }) => !task.ideas.has(idea) && !SURFACES.has(idea)) ||
+    (asked !== undefined && !meaning.ideas.has(asked) && meaning.works.length > 0);
+  if ((isOtherOperation || isOtherThing) && !meaning.hasAlternatives) return false;
+  if (shared.length > 1) return shared.length > missing.length;
+  return (
+    shared[0] !== undefined &&
+    missing.length === 0 &&
+    task.names.slice(0, 2).some((name) => isSaidIn(meaning, name))
+  );
+}

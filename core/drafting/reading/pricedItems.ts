@@ -1,0 +1,83 @@
+import { givesTime, hasFigure, mergeInto, type Group } from './group';
+import { hasIdea, thingsIn } from './mentions';
+import { isPlainAction } from './phraseBorders';
+import { isIncluded, phraseSays, type Phrase } from './phrases';
+import { startGroup } from './startGroup';
+import { shareOf } from './statedPrices';
+import { figuresOf, isA, isFigure, says, type Term } from './term';
+
+const isPriced = (phrases: readonly Phrase[]) => hasFigure(phrases, 'price');
+
+/** The words by which a phrase names an item. In « démarches 350 » or "20 for parking", any word does. */
+function namesIn({ terms }: Phrase): Term[] {
+  const isLabel =
+    terms.length <= 4 &&
+    terms.some((term) => isFigure(term, 'price')) &&
+    !terms.some((term) => says(term, 'subject', 'thereIs', 'priced', 'total', 'allIn'));
+  return terms.filter(
+    (term) =>
+      isA(term, 'thing', 'unknown') ||
+      (isA(term, 'action') && !isPlainAction(term)) ||
+      (isLabel && isA(term, 'everyday') && term.raw.length > 5),
+  );
+}
+
+/** « pose 300 € », « 2 h à 50 € », « soit 900 € »: a price for a share of the work, and for no other item. */
+const isAboutShare = (phrase: Phrase) =>
+  givesTime(phrase) ||
+  phraseSays(phrase, 'labour', 'materials', 'total') ||
+  (shareOf(phrase, false) !== null && thingsIn(phrase.mentions).length === 0) ||
+  figuresOf(phrase.terms, 'price').some(({ per }) => per === 'h' || per === 'day');
+
+/** Among the phrases that lead up to a price, the one that names another item than the group's. */
+function otherItemIn(run: readonly Phrase[], group: Group): Phrase | undefined {
+  const isOther = ({ ideas: [idea], participle }: Term) =>
+    !participle && (!idea || !hasIdea(group.mentions, idea));
+  if (run.some(isAboutShare) || run.includes(group.lead)) return undefined;
+  const naming = run.slice(-3).filter((phrase) => !isIncluded(phrase) && namesIn(phrase).some(isOther));
+  return naming.findLast(({ link }) => link !== 'none' && link !== 'with') ?? naming[0];
+}
+
+/** « étaiement 450, démolition 900 »: however closely they go together, items priced apart are lines apart. */
+function splitAtPrices(group: Group): Group[] {
+  const { phrases } = group;
+  const ends = phrases.flatMap((phrase, index) => (isPriced([phrase]) ? [index + 1] : []));
+  const leads = ends
+    .slice(1)
+    .flatMap((end, index) => otherItemIn(phrases.slice(ends[index], end), group) ?? []);
+  if (leads.length === 0) return [group];
+  const starts = leads.map((lead) => phrases.indexOf(lead));
+  const items = leads.map((lead, index): Group => {
+    const item = startGroup(lead, phrases, []);
+    return {
+      ...item,
+      phrases: phrases.slice(starts[index], starts[index + 1]),
+      isWork: true,
+      inOwnWords: item.match?.work === group.match?.work,
+    };
+  });
+  group.phrases = phrases.slice(0, starts[0]);
+  group.parts = group.parts.filter(({ lead }) => group.phrases.includes(lead));
+  return [group, ...items];
+}
+
+/** Makes sure that every stated price belongs to a piece of work, and to the one that it was said for. */
+export function separatePrices(groups: readonly Group[]): Group[] {
+  const kept: Group[] = [];
+  let lastWork: Group | undefined;
+  for (const group of groups) {
+    const priced = group.phrases.filter((phrase) => isPriced([phrase]));
+    // Time, labour and materials can be for the whole job, which is settled later.
+    const isLoose =
+      !group.isWork &&
+      priced.length > 0 &&
+      !group.phrases.some((phrase) => givesTime(phrase) || phraseSays(phrase, 'labour', 'materials'));
+    if (isLoose && lastWork && !isPriced(lastWork.phrases)) {
+      mergeInto(lastWork, { ...group, phrases: priced });
+      group.phrases = group.phrases.filter((phrase) => !priced.includes(phrase));
+    } else if (isLoose && !priced.every(isAboutShare)) group.isWork = true;
+    if (group.isWork) lastWork = group;
+    if (group.phrases.length > 0) kept.push(group);
+  }
+  return kept.flatMap((group) => (group.isWork ? splitAtPrices(group) : [group]));
+}

@@ -1,0 +1,145 @@
+import { between, gap, isA, isArticle, isBreak, isFigure, says, type Price, type Term } from './term';
+
+// Below this, a number with no currency is a count.
+const LEAST_PRICE = 15;
+// Diameters, thicknesses and widths that products come in.
+const USUAL_SIZES = new Set([
+  16, 20, 25, 32, 40, 50, 60, 70, 80, 90, 100, 110, 120, 125, 130, 140, 145, 150, 160, 180, 200, 240, 250,
+  300, 400, 600, 800, 1000, 1200,
+]);
+
+export const plainPrice = (value: number): Price => ({
+  type: 'price',
+  value,
+  per: null,
+  includesVat: null,
+  item: null,
+  mayBeCents: false,
+});
+
+const isPrice = (term: Term | undefined) => isFigure(term, 'price');
+const isName = (term: Term | undefined) =>
+  isA(term, 'thing', 'action', 'unknown') || says(term, 'labour', 'materials');
+
+/** "4 days @ 260 + 140 paint", « et 30 de fournitures » */
+function leadsItem(terms: readonly Term[], index: number): boolean {
+  const [previous, following] = [terms[index - 1], terms[index + 1]];
+  const noun = terms.slice(index + 1, index + 4).find((term) => !says(term, 'of', 'purpose', 'definite'));
+  const followsPrice =
+    says(previous, 'plus', 'and', 'comma', 'next') && between(terms, index - 3, index).some(isPrice);
+  const isExplained = isBreak(previous) && says(following, 'purpose');
+  if (says(following, 'definite') && !says(following, 'of')) return false;
+  return (
+    says(noun, 'materials') ||
+    (followsPrice && isExplained) ||
+    ((followsPrice || isExplained) && isA(noun, 'thing', 'action') && !noun?.plural)
+  );
+}
+
+/** « le tubage 680 et… », "wifi controller 210," but not « en 200 » or « laine 160, 40 m² à 30 € ». */
+function endsItem(terms: readonly Term[], index: number): boolean {
+  const [previous, following] = [terms[index - 1], terms[index + 1]];
+  const followsName =
+    isA(previous, 'thing', 'action', 'unknown', 'quality', 'state', 'everyday') ||
+    isFigure(previous, 'rating', 'size') ||
+    says(previous, 'is', 'colon', 'thereIs', 'purpose');
+  // "85 fitted", "390 at 10%"
+  const isQualified =
+    following?.ideas.includes('fit') === true ||
+    terms.slice(index + 1, index + 3).some((term) => isFigure(term, 'vat'));
+  const startsAnother =
+    (isArticle(following) && !says(following, 'of', 'locative')) ||
+    says(following, 'subject', 'thereIs', 'everything', 'both', 'vat') ||
+    (isA(following, 'action') && !following?.participle) ||
+    isFigure(following, 'count');
+  const isPricedLater = isPrice(
+    terms.slice(index + 1, index + 12).find((term) => isPrice(term) || (isName(term) && !term.participle)),
+  );
+  return followsName && (isBreak(following) || startsAnother || isQualified) && !isPricedLater;
+}
+
+/** « 6 900 »: with no currency after it, the space was taken to part two numbers. */
+function joinThousands(terms: readonly Term[]): Term[] {
+  const joined: Term[] = [];
+  for (const term of terms) {
+    const last = joined.at(-1);
+    const isSplit =
+      last?.figure &&
+      /^[1-9]\d?$/.test(last.raw) &&
+      /^\d{3}$/.test(term.raw) &&
+      term.start === last.end + 1 &&
+      isFigure(term, 'bare', 'price');
+    if (isSplit)
+      joined[joined.length - 1] = { ...last, end: term.end, figure: plainPrice(Number(last.raw + term.raw)) };
+    else joined.push(term);
+  }
+  return joined;
+}
+
+/** Where prices are being given, the next ones need no « euros ». */
+export function findUnsaidPrices(said: readonly Term[]): Term[] {
+  const isPriced = said.some((term) => isPrice(term) || says(term, 'exVat', 'incVat'));
+  const terms = isPriced ? joinThousands(said) : [...said];
+  const hasCurrency = terms.some((term) => isPrice(term) && /€|eur/i.test(term.raw));
+  terms.forEach((term, index) => {
+    const value = term.figure?.value ?? 0;
+    if (!isFigure(term, 'bare') || value < LEAST_PRICE) return;
+    const mayBeSize =
+      USUAL_SIZES.has(value) && hasCurrency && !between(terms, index - 12, index).some(isPrice);
+    if (leadsItem(terms, index) || (isPriced && !mayBeSize && endsItem(terms, index)))
+      terms[index] = { ...term, figure: plainPrice(value) };
+  });
+  return terms;
+}
+
+/** « J'avais dit 170 du mètre, mets 185 », « 250 au lieu de 300 »: only the new price counts. */
+export function dropFormerPrices(said: readonly Term[]): Term[] {
+  const terms = [...said];
+  const dropped = new Set<Term>();
+  said.forEach((term, index) => {
+    const former = term.figure;
+    if (former?.type !== 'price') return;
+    const lead = between(said, index - 4, index);
+    if (lead.some((word) => says(word, 'insteadOfPrice')) && lead.some(isPrice)) dropped.add(term);
+    if (!lead.some((word) => says(word, 'formerPrice'))) return;
+    const ahead = said.slice(index + 1, index + 16);
+    const at = ahead.findIndex(
+      (word) => isFigure(word, 'price', 'bare') && gap(word.figure?.value ?? 0, former.value) < 0.5,
+    );
+    const revised = ahead[at]?.figure;
+    if (!revised || !ahead.slice(0, at).some((word) => says(word, 'however'))) return;
+    const includesVat = (revised.type === 'price' ? revised.includesVat : null) ?? former.includesVat;
+    terms[index] = {
+      ...term,
+      end: ahead[at]?.end ?? term.end,
+      figure: { ...former, value: revised.value, includesVat },
+    };
+    for (const reason of ahead.slice(0, at + 1)) dropped.add(reason);
+  });
+  return terms.filter((term) => !dropped.has(term));
+}
+
+/** « TTC », "including the 10% VAT", « TVA 10 % comprise », but not "paint incl. VAT 10". */
+function saysTaxIsIncluded(terms: readonly Term[], index: number): boolean {
+  const [previous, term] = [terms[index - 1], terms[index]];
+  if (says(term, 'incVat')) return !isName(previous) || !isFigure(terms[index + 1], 'vat');
+  if (!says(term, 'vat')) return false;
+  const isWord = (word: Term) => !isFigure(word, 'vat') && !isArticle(word) && !says(word, 'at', 'of');
+  return (
+    says(between(terms, index - 3, index).findLast(isWord), 'including') ||
+    says(terms.slice(index + 1, index + 4).find(isWord), 'included')
+  );
+}
+
+/** « TTC » said apart from any price, or only after the last one, is said of them all. */
+export function shareTaxMark(terms: readonly Term[]): Term[] {
+  const marks = terms.flatMap(({ figure }) => (figure?.type === 'price' ? [figure.includesVat] : []));
+  const isSaidApart = terms.some((_, index) => saysTaxIsIncluded(terms, index));
+  const closesList =
+    marks.at(-1) === true && !marks.includes(false) && !terms.some((term) => says(term, 'exVat'));
+  return terms.map((term) =>
+    (isSaidApart || closesList) && term.figure?.type === 'price'
+      ? { ...term, figure: { ...term.figure, includesVat: term.figure.includesVat ?? true } }
+      : term,
+  );
+}
