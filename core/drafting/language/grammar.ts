@@ -9,8 +9,8 @@ export const CUES = {
   ],
   plus: ['+|-|–|—|•|plus|tiret', '+|-|–|—|•|plus'],
   next: [
-    'puis|ensuite|après|après ça|après quoi|et après|aussi|également|sinon|à la place|par contre|pour finir|d’abord|au passage|par-dessus|autre chose|dernière chose|deuxièmement|troisièmement',
-    'then|also|next|after that|afterwards|in its place|in their place|finally|lastly|first off|firstly|secondly|as well as|while we’re there|while I’m there|on top of that|last thing|other thing',
+    'puis|ensuite|après|après ça|après quoi|et après|aussi|également|sinon|à la place|par contre|pour finir|d’abord|au passage|par-dessus|autre chose|dernière chose|deuxièmement|troisièmement|sans oublier|n’oublie pas|oublie pas|faut pas oublier|tant qu’on y est|tant qu’à faire|j’en profite pour|on en profite pour',
+    'then|also|next|after that|afterwards|in its place|in their place|finally|lastly|first off|firstly|secondly|as well as|while we’re there|while I’m there|on top of that|last thing|other thing|not forgetting|while I’m at it|while we’re at it',
   ],
   and: ['et|&|ainsi que|ainsi qu', 'and|&|n|along with'],
   comma: [
@@ -18,7 +18,11 @@ export const CUES = {
     ',|(|)|comma|but|so|because|cos|since|or|if|when|once|though',
   ],
   or: ['ou', 'or'],
-  therefore: ['donc', 'so'],
+  therefore: ['donc|du coup', 'so'],
+  reason: [
+    'mais|parce que|parce qu|car|vu que|puisque|si|quand',
+    'but|because|cos|since|if|when|once|though',
+  ],
   colon: [':|->|=>|→', ':|->|=>|→|colon'],
   with: ['avec|équipé de|muni de|av', 'with|w/|c/w|complete with'],
   subject: [
@@ -75,8 +79,8 @@ export const CUES = {
   /** Denies the verb before it. */
   notAfterVerb: ['pas|ni|rien|aucun|aucune', ''],
   ruledOut: [
-    'on y touche pas|on n’y touche pas|j’y touche pas|je n’y touche pas|ne pas toucher|pas touche|c’est pas moi|ce n’est pas moi|pas pour moi|c’est pas nous|pas mon lot|hors lot|hors devis|non compris|non comprise|non inclus|non incluse|pas compris|pas comprise|non prévu|exclu|exclue|on le laisse|on la laisse|on les laisse|on le garde|on la garde|on les garde|je le laisse|je la laisse|je les laisse|je le garde|je la garde|je les garde|ils le gardent|ils la gardent|ils les gardent|elle le garde|elle la garde|elle les garde|il le garde|il la garde|il les garde|conservé|reste en place|restent|reste tel quel|reste comme|s’en occupe|s’en occupent|s’en charge|s’en chargent|lui-même|elle-même|eux-mêmes|nous-mêmes|moi-même|par un autre|par autre|par d’autres|plus tard|l’année prochaine|l’an prochain|on verra|je le fais pas|je la fais pas|je les fais pas|on le fait pas|on la fait pas|on les fait pas|il en veut pas|elle en veut pas|ils en veulent pas|qui la fait|qui le fait|qui les fait|la fera|le fera|les fera|la feront|par le client|par la cliente|par les clients|par client|par le propriétaire|par le proprio|c’est pas pour nous|c’est pas pour moi|pas pour nous|pas à moi|pas à faire|à leur charge|on n’en parle pas|attendra|attendront|plus tard|dans un second temps|à part|autre devis|devis séparé|reste|en l’état|offert|offerte|gratuit|gratuite|cadeau|non nécessaire|pas nécessaire|non concerné|non concernée|pas concerné|pas concernée|non demandé|à ne pas faire|déjà fait|déjà faite|en option|pas prévu|pas au programme|hors prestation|par ailleurs|refusé|refusée|écarté|pas retenu|non retenu|pas voulu|reporté|pas d’actualité',
-    'stays|stay|staying|is not me|s not me|not mine|not my job|not included|excluded|by others|by other|someone else|somebody else|themselves|himself|herself|ourselves|next year|later on|at a later date|can wait|retained|remains|untouched|as is|not needed|not required|is doing|s doing|by client|by the client|by customer|by the customer|by owner|by the owner|by the owners|s not us|separate quote|another time|another day|for later|as they are|as it is|will keep|are keeping|free of charge|for free|no charge|waived|not necessary|not wanted|not part of|already done|n/a|out of scope|on hold|declined|refused|turned down|postponed',
+    'on y touche pas|on n’y touche pas|j’y touche pas|je n’y touche pas|ne pas toucher|pas touche|c’est pas moi|ce n’est pas moi|pas pour moi|c’est pas nous|pas mon lot|hors lot|hors devis|non compris|non comprise|non inclus|non incluse|pas compris|pas comprise|non prévu|exclu|exclue|on le laisse|on la laisse|on les laisse|on le garde|on la garde|on les garde|je le laisse|je la laisse|je les laisse|je le garde|je la garde|je les garde|ils le gardent|ils la gardent|ils les gardent|elle le garde|elle la garde|elle les garde|il le garde|il la garde|il les garde|conservé|reste en place|restent|reste tel quel|reste comme|s’en occupe|s’en occupent|s’en charge|s’en chargent|lui-même|elle-même|eux-mêmes|nous-mêmes|moi-même|par un autre|par autre|par d’autres|plus tard|l’année prochaine|l’an prochain|on verra|je le fais pas|je la fais pas|je les fais pas|on le fait pas|on la fait pas|on les fait pas|il en veut pas|elle en veut pas|ils en veulent pas|qui la fait|qui le fait|qui les fait|la fera|le fera|les fera|la feront|par le client|par la cliente|par les clients|par client|par le propriétaire|par le proprio|c’est pas pour nous|c’est pas pour moi|pas pour nous|pas à moi|pas à faire|à leur charge|on n’en parle pas|attendra|attendront|plus tard|dans un second temps|à part|autre devis|devis séparé|reste|en l’état|offert|offerte|gratuit|gratuite|cadeau|non nécessaire|pas nécessaire|non concerné|non concernée|pas concerné|pas concernée|non demandé|à ne pas faire|déjà fait|déjà faite|en option|pas prévu|pas au programme|hors prestation|par ailleurs|refusé|refusée|écarté|pas retenu|non retenu|pas voulu|reporté|pas d’actualité|trop cher|trop chère|s’en occupe pas|m’en occupe pas|le feront|les feront|ils verront|il verra|elle verra',
+    'stays|stay|staying|is not me|s not me|not mine|not my job|not included|excluded|by others|by other|someone else|somebody else|themselves|himself|herself|ourselves|next year|later on|at a later date|can wait|retained|remains|untouched|as is|not needed|not required|is doing|s doing|by client|by the client|by customer|by the customer|by owner|by the owner|by the owners|s not us|separate quote|another time|another day|for later|as they are|as it is|will keep|are keeping|free of charge|for free|no charge|waived|not necessary|not wanted|not part of|already done|n/a|out of scope|on hold|declined|refused|turned down|postponed|too dear|too expensive|s down to them|is down to them',
   ],
   byClient: ['par le client|par la cliente|par les clients', 'by the client|by the customer|by the owner'],
   someoneElse: [

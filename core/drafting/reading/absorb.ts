@@ -1,4 +1,5 @@
 import { SURFACES } from '../language/buildingWords';
+import { standsAlone } from './apart';
 import {
   areApart,
   groupSays,
@@ -8,7 +9,7 @@ import {
   mergeInto,
   placesIn,
   surfaceIn,
-  unitsIn,
+  workCovers,
   workIn,
   type Group,
 } from './group';
@@ -17,17 +18,12 @@ import { coveredBy } from './matchWork';
 import { hasQuantity } from './measures';
 import { firmActionsIn, hasIdea, thingsIn, tradeActionsIn, type Mention } from './mentions';
 import { isOpening } from './openings';
-import { isIncluded, phraseSays, startOf, type Phrase } from './phrases';
+import { isIncluded, phraseSays, type Phrase } from './phrases';
 import { says } from './term';
 
 // In groups, and in phrases.
 const REACH = 8;
 const LONGEST_HOST = 60;
-
-function covers(host: Group, idea: string): boolean {
-  const work = workIn(host);
-  return work !== null && coveredBy(work).has(idea);
-}
 
 const variantsOf = ({ lead }: Group) =>
   lead.mentions
@@ -78,48 +74,9 @@ function isCovered(guest: Group, host: Group): boolean {
     named.length === 0 && ['and', 'plus', 'next'].includes(guest.lead.link) && !coveredBy(work).has('sheen');
   return (
     !isFurtherStep &&
-    said.some(({ idea }) => covers(host, idea)) &&
-    [...said, ...removal].every(({ idea }) => covers(host, idea) || hasIdea(host.mentions, idea))
+    said.some(({ idea }) => workCovers(host, idea)) &&
+    [...said, ...removal].every(({ idea }) => workCovers(host, idea) || hasIdea(host.mentions, idea))
   );
-}
-
-/** A part is work of its own when it is given its own price, action or quantity. */
-function standsAlone(guest: Group, host: Group): boolean {
-  const { lead } = guest;
-  const hasThing = lead.terms.some(({ kind }) => kind === 'thing');
-  // « …et la pose avec la mise en service 900 € » prices the host's labour.
-  if (hasFigure([lead], 'price') && hasFigure(host.phrases, 'price'))
-    return hasThing || !hasIdea(lead.mentions, 'fit');
-  if (!guest.isWork) return false;
-  const verbs = guest.phrases.flatMap(({ mentions }) => firmActionsIn(mentions));
-  const isAskedFor =
-    lead.sentence === host.lead.sentence
-      ? hasIdea(verbs, 'replace', 'repair', 'redo', 'hang') &&
-        !(startOf(lead) < startOf(host.lead) && ['comma', 'colon'].includes(host.lead.link))
-      : firmActionsIn(lead.mentions).length > 0 || hasIdea(verbs, 'replace', 'repair', 'redo');
-  // « une ligne pour le four » is no part of the fuse board.
-  const isForOther = guest.match?.used.some(
-    ({ kind, idea }) =>
-      kind === 'thing' && !SURFACES.has(idea) && !covers(host, idea) && !hasIdea(host.mentions, idea),
-  );
-  if (
-    hasThing &&
-    (isAskedFor || isForOther || (workIn(host)?.removes && !['none', 'with'].includes(lead.link)))
-  )
-    return true;
-  if (!guest.match) return hasFigure([lead], 'amount', 'size') && hasQuantity(host);
-  if (!isCounted(guest)) return hasQuantity(guest) && (hasQuantity(host) || isCounted(host));
-  const isListedApart =
-    !['none', 'with', 'comma', 'colon'].includes(lead.link) &&
-    !host.phrases.slice(1).some(({ link }) => link === 'with');
-  const isItemised =
-    lead.link !== 'with' &&
-    !isIncluded(lead) &&
-    !host.phrases.some(({ link }) => link === 'with') &&
-    (says(lead.terms[0], 'indefinite')
-      ? !says(lead.terms[0], 'of')
-      : lead.link === 'comma' && hasFigure([lead], 'rating'));
-  return isCounted(host) && (isItemised || (isListedApart && unitsIn([lead]).has('u')));
 }
 
 /** A step or a part that the host's price includes, such as the joints of a partition. */
@@ -143,7 +100,9 @@ function remarksOn(guest: Group, host: Group): boolean {
     ({ kind, idea: said }) => kind === 'thing' || (kind === 'action' && said !== 'want'),
   )?.idea;
   if (!idea) return false;
-  return hasIdea(host.mentions, idea) || covers(host, idea) || (idea === 'wall' && work?.shape === 'walls');
+  return (
+    hasIdea(host.mentions, idea) || workCovers(host, idea) || (idea === 'wall' && work?.shape === 'walls')
+  );
 }
 
 const isAside = ({ terms }: Phrase) =>

@@ -1,8 +1,8 @@
 import { ROOM_LIKE } from '../language/places';
 import { hasFigure } from './group';
 import { actionsIn, articleIn, firmActionsIn, thingsIn } from './mentions';
-import { phraseSays, type Phrase } from './phrases';
-import { figuresOf, isArticle, isFigure, isVerbToBe, says, type Term } from './term';
+import { opensWith, phraseSays, type Phrase } from './phrases';
+import { figuresOf, isA, isArticle, isFigure, isVerbToBe, says, type Term } from './term';
 
 /** The terms about the phrase's own thing. What follows « sur le… » is said of something else. */
 function ownTerms({ terms, mentions }: Phrase): Term[] {
@@ -27,6 +27,18 @@ function isAlreadyDone({ terms, mentions }: Phrase): boolean {
   return isBefore ? isArticle(terms[terms.indexOf(done) + 1]) : terms.length === 2 && done.raw.endsWith('ed');
 }
 
+/** « Ils tirent la chasse », "he can run the lights": what others do is talk, unless they want it done. */
+export function isDeedOfOthers({ terms, mentions }: Phrase): boolean {
+  const [verb] = firmActionsIn(mentions);
+  const before = terms.slice(0, verb ? terms.indexOf(verb.term) : 0);
+  const isThirdPerson = before.some((term) => /^(ils?|elles?|ça|qui|he|she|they|which)$/i.test(term.raw));
+  return (
+    isThirdPerson &&
+    !before.some((term) => isA(term, 'action', 'thing') || says(term, 'toDo')) &&
+    !/(er|ir|[^iv]re)$/.test(verb?.term.raw ?? '')
+  );
+}
+
 /** « Les toilettes, 1,50 m sur 1 » */
 const isRoom = (phrase: Phrase) =>
   ROOM_LIKE.has(thingsIn(phrase.mentions)[0]?.idea ?? '') &&
@@ -41,6 +53,9 @@ export function isDescribed(phrase: Phrase): boolean {
     phraseSays(phrase, 'clientSupplies') ||
     hasFigure([phrase], 'price')
   )
+    return false;
+  // "…so it's wood fibre between the joists"
+  if (opensWith(phrase, 'therefore') && says(terms[0], 'thereIs') && !phraseSays(phrase, 'old', 'sound'))
     return false;
   const own = { terms: ownTerms(phrase) };
   const verbToBe = own.terms.findIndex(

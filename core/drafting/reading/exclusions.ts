@@ -1,4 +1,4 @@
-import { actionsIn, firmActionsIn, isFirmAction, thingsIn, tradeActionsIn } from './mentions';
+import { actionsIn, firmActionsIn, hasIdea, isFirmAction, thingsIn, tradeActionsIn } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
 import { figuresOf, isA, isArticle, isFigure, says } from './term';
 
@@ -11,6 +11,8 @@ const namesWork = ({ terms }: Phrase) =>
 
 const isBareNoun = ({ terms, mentions }: Phrase) =>
   actionsIn(mentions).length === 0 && !terms.some(({ figure }) => figure);
+
+const isRunOn = ({ link }: Phrase) => ['none', 'comma', 'colon'].includes(link);
 
 const subjectOf = ({ mentions }: Phrase) =>
   (thingsIn(mentions)[0] ?? tradeActionsIn(mentions)[0])?.term.spelling;
@@ -42,9 +44,13 @@ function isDoneByClient({ terms }: Phrase): boolean {
   const verb = terms[at];
   const before = terms
     .slice(0, Math.max(at, 0))
-    .filter((term) => !says(term, 'is', 'toDo', 'pronoun', 'sound') && !/^(will|qui)$/.test(term.raw));
+    .filter(
+      (term) =>
+        !says(term, 'is', 'toDo', 'pronoun', 'sound') && !/^(will|qui|still|ll|be|va|vont)$/.test(term.raw),
+    );
   const isDoing =
     verb &&
+    !verb.participle &&
     (isFirmAction(verb)
       ? !verb.ideas.includes('supply') && !/(er|ir|re|age|tion|ment)$/.test(verb.raw)
       : /^(faire|do)$/.test(verb.spelling) && !isA(terms[at + 1], 'action'));
@@ -63,31 +69,51 @@ export const isBroughtByClient = (phrase: Phrase): boolean =>
   ) &&
   firmActionsIn(phrase.mentions).length > 0;
 
+/** « Poser du placo sur l'ossature montée par le client »: what stays, or is someone else's, is only the setting. */
+function rulesOutSetting({ terms, mentions }: Phrase): boolean {
+  const cue = terms.find((term) => says(term, 'ruledOut', 'someoneElse'));
+  const before = mentions.filter(({ term }) => term.start < (cue?.start ?? 0));
+  const nouns = before.filter(({ term }) => term.kind === 'thing');
+  const isAboutLastNoun =
+    says(cue, 'byClient', 'someoneElse') || /^(rest|stay|conserv)/.test(cue?.spelling ?? '');
+  const isRequest =
+    firmActionsIn(before).length > 0 ||
+    terms.some((term) => says(term, 'fitOnly') || isFigure(term, 'amount'));
+  return (
+    isAboutLastNoun &&
+    isRequest &&
+    nouns.length > 1 &&
+    (nouns.at(-1)?.role === 'setting' || thingsIn(nouns).length > 1)
+  );
+}
+
 function isRuledOut(phrase: Phrase): boolean {
   if (phraseSays(phrase, 'cancel')) return true;
+  if (phraseSays(phrase, 'clientSupplies') || isBroughtByClient(phrase)) return false;
   const isSomeoneElses =
     phraseSays(phrase, 'someoneElse') &&
     !phraseSays(phrase, 'labour', 'priced') &&
     !phrase.terms.some(({ figure }) => figure);
   return (
-    (phraseSays(phrase, 'ruledOut') || isSomeoneElses || isDoneByClient(phrase)) &&
-    !phraseSays(phrase, 'clientSupplies') &&
-    !isBroughtByClient(phrase)
+    isDoneByClient(phrase) || ((phraseSays(phrase, 'ruledOut') || isSomeoneElses) && !rulesOutSetting(phrase))
   );
 }
 
 /** « Le plafond, on n'y touche pas »: a denial that names nothing is about the phrase before it. */
 function reachesBack(phrase: Phrase, previous: Phrase): boolean {
   if (phraseSays(phrase, 'cancel')) return !namesWork(phrase);
-  if (!['none', 'comma', 'colon'].includes(phrase.link) || thingsIn(phrase.mentions).length > 0) return false;
+  if (!isRunOn(phrase) || thingsIn(phrase.mentions).length > 0) return false;
   const isTopic = isBareNoun(previous) && !previous.terms.some((term) => isA(term, 'state'));
-  if (!isRuledOut(phrase))
+  if (!isRuledOut(phrase)) {
+    // "…a new boiler but it doesn't need one"
+    const isDeclined =
+      hasIdea(phrase.mentions, 'want') &&
+      phrase.terms.slice(1).some((term) => says(term, 'pronoun') || term.raw === 'one');
+    const isPlain = phrase.terms.every((term) => isA(term, 'cue', 'action', 'everyday'));
     return (
-      isTopic &&
-      phrase.link !== 'comma' &&
-      phrase.terms.every((term) => isA(term, 'cue', 'action', 'everyday')) &&
-      says(previous.terms[0], 'definite')
+      isTopic && (isDeclined || (isPlain && phrase.link !== 'comma' && says(previous.terms[0], 'definite')))
     );
+  }
   const isAboutThem =
     phraseSays(phrase, 'someoneElse') && !phraseSays(phrase, 'ruledOut', 'thereIs', 'locative', 'pronoun');
   return (
@@ -95,6 +121,20 @@ function reachesBack(phrase: Phrase, previous: Phrase): boolean {
     !(isAboutThem || phraseSays(phrase, 'already')) &&
     (isTopic || !previous.terms.some((term) => isA(term, 'thing', 'figure')))
   );
+}
+
+/** The phrases that a denial is about. In « l'interphone, c'est à la copro, on n'y touche pas » a remark comes between. */
+function deniedBefore(phrase: Phrase, earlier: readonly Phrase[]): Phrase[] {
+  const previous = earlier.at(-1);
+  if (!previous || !reachesBack(phrase, previous)) return [];
+  const isRemark =
+    isRunOn(previous) &&
+    phraseSays(previous, 'subject', 'thereIs') &&
+    !previous.terms.some((term) => isA(term, 'thing', 'place', 'action', 'quality'));
+  const topic = earlier.at(-2);
+  return isRemark && topic && isArticle(topic.terms[0]) && reachesBack(phrase, topic)
+    ? [topic, previous]
+    : [previous];
 }
 
 /** « 54 m² sauf la salle de bains (4 m²) »: a smaller area after an exception comes off the one before. */
@@ -120,7 +160,8 @@ export function setAsideExclusions(phrases: readonly Phrase[]): { asked: Phrase[
       lastAbout.set(subject, phrase);
       return;
     }
-    if (previous && reachesBack(phrase, previous)) excluded.add(previous);
+    for (const denied of deniedBefore(phrase, phrases.slice(Math.max(0, index - 2), index)))
+      excluded.add(denied);
     const earlier = subject && takesBack(phrase) ? lastAbout.get(subject) : undefined;
     if (earlier) excluded.add(earlier);
     excluded.add(phrase);

@@ -3,7 +3,7 @@ import type { Cue } from '../language/grammar';
 import { VAGUE_PLACES } from '../language/places';
 import type { Work } from '../priceBook/works';
 import type { Unit } from '../units';
-import { matchWork, type Surroundings, type WorkMatch } from './matchWork';
+import { coveredBy, matchWork, type Surroundings, type WorkMatch } from './matchWork';
 import { firmActionsIn, type Mention } from './mentions';
 import { phraseSays, startOf, type Phrase } from './phrases';
 import { figuresOf, isFigure, type Figure, type Term } from './term';
@@ -29,6 +29,11 @@ export interface Group {
 
 export const workIn = (group: Group | undefined): Work | null =>
   group?.isWork ? (group.match?.work ?? null) : null;
+
+export function workCovers(group: Group, idea: string): boolean {
+  const work = workIn(group);
+  return work !== null && coveredBy(work).has(idea);
+}
 
 /** Whether its work is counted or done as a whole, not measured. */
 export const isCounted = ({ match }: Group): boolean =>

@@ -2,6 +2,7 @@ import { SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
 import type { Unit } from '../units';
 import { areApart, givesTime, hasFigure, matchIn, placesIn, surfaceIn, workIn, type Group } from './group';
+import { matchLoosely } from './looseMatch';
 import {
   actionsIn,
   firmActionsIn,
@@ -12,11 +13,11 @@ import {
   unknownsIn,
   type Mention,
 } from './mentions';
+import { needsOwnLine } from './ownLine';
 import { phraseSays, type Phrase } from './phrases';
-import { forgetOldProduct, supersede } from './replacement';
+import { forgetOldProduct, nameReplacement, supersede } from './replacement';
 import { startGroup } from './startGroup';
 import { isA, says } from './term';
-import { asksForWork, isMeasuredItem, matchLoosely } from './unknownWork';
 import { borrowAction, shareBackwards } from './unsaidAction';
 import { borrowObject, resumeTopic } from './unsaidObject';
 
@@ -63,8 +64,7 @@ function completeAction(group: Group, groups: readonly Group[], following: reado
     if (!topic.isWork || !isTrades || lead.link === 'none') actOnTopic(topic, lead);
     return false;
   }
-  const isApart = !current?.isWork || (isTrades && current.match !== null && lead.link !== 'none');
-  group.isWork = isMeasuredItem(lead, current) || (isApart && asksForWork(lead, current, following));
+  group.isWork = needsOwnLine(group, current, following);
   const isHeading =
     lead.link === 'stop' &&
     next !== undefined &&
@@ -90,18 +90,10 @@ function completeObject(group: Group, groups: readonly Group[], following: reado
     borrowAction(group, groups, following);
   if (group.match || matchLoosely(group, current)) return true;
 
+  group.isWork = needsOwnLine(group, current, following);
   // Further steps of unknown work stay on its line.
-  const sharesVerb = group.mentions.some((mention) => current?.mentions.includes(mention));
-  if (
-    current?.isWork &&
-    !current.match &&
-    !hasFigure(current.phrases, 'price') &&
-    (['none', 'with'].includes(lead.link) || sharesVerb)
-  ) {
-    group.isWork = false;
-    return false;
-  }
-  group.isWork = asksForWork({ ...lead, mentions: group.mentions }, current, following);
+  const isFurtherStep = ['none', 'with'].includes(lead.link) || firmActionsIn(group.mentions).length > 0;
+  if (current?.isWork && !current.match && isFurtherStep) return group.isWork;
   return (
     group.isWork ||
     thing !== undefined ||
@@ -123,6 +115,7 @@ function namesOtherSurface({ lead }: Group, current: Group): boolean {
 function complete(group: Group, groups: readonly Group[], following: readonly Phrase[]): boolean {
   const { mentions } = group.lead;
   const current = groups.at(-1);
+  if (nameReplacement(group, current)) return true;
   const usesNoun = group.match?.used.some(
     ({ kind, role }) => (kind === 'thing' || kind === 'place') && role !== 'setting',
   );
@@ -130,6 +123,7 @@ function complete(group: Group, groups: readonly Group[], following: readonly Ph
   if (firmActionsIn(mentions).length > 0) return completeAction(group, groups, following);
   if (group.match) borrowObject(group, groups, []);
   else if (current && namesOtherSurface(group, current)) borrowAction(group, groups, following);
+  else group.isWork = needsOwnLine(group, current, following);
   return group.isWork;
 }
 

@@ -38,6 +38,7 @@ function isTheme(group: Group, next: Group): boolean {
   const [action] = tradeActionsIn(group.mentions);
   if (action && group.match)
     return (
+      !['and', 'next'].includes(next.lead.link) &&
       thingsIn(group.mentions).length === 0 &&
       !hasQuantity(group) &&
       hasIdea(next.lead.mentions, action.idea) &&

@@ -93,8 +93,11 @@ export function matchWork(mentions: readonly Mention[], around: Surroundings): W
   for (const head of strongest.keys()) {
     for (const { work, slots, rank } of patternsByHead().get(head) ?? []) {
       const filled = fill(slots, strongest, around);
-      if (!filled || !required.every(({ idea }) => hasIdea(filled.used, idea) || coveredBy(work).has(idea)))
-        continue;
+      const accountsFor = ({ idea, kind }: Mention) =>
+        coveredBy(work).has(idea) ||
+        (hasIdea(filled?.used ?? [], idea) &&
+          slots.some(({ ideas, nearby }) => ideas.includes(idea) && !(nearby && kind === 'action')));
+      if (!filled || !required.every(accountsFor)) continue;
       const isFitted =
         wantsProduct &&
         (work.product ?? work.supplies) &&

@@ -76,6 +76,15 @@ function isStartOfRun(terms: readonly Term[], start: number): boolean {
   );
 }
 
+/** « passer à la pompe à chaleur », « ils ont craqué sur un parquet »: the preposition belongs to the verb. */
+function isObjectOfChoice(terms: readonly Term[], start: number): boolean {
+  const [verb, preposition] = [terms[start - 2], terms[start - 1]];
+  if (terms.slice(0, start).some((term) => isA(term, 'thing', 'figure') || isFirmAction(term))) return false;
+  return verb?.spelling === 'passer'
+    ? /^(à|a|au|aux)$/.test(preposition?.raw ?? '')
+    : verb?.participle === true && says(preposition, 'readyFor') && says(terms[start], 'indefinite');
+}
+
 function roleOfNoun(terms: readonly Term[], index: number, roles: readonly Role[], language: Locale): Role {
   const start = startOfNounGroup(terms, index, language);
   const lead = terms[start - 1];
@@ -89,7 +98,7 @@ function roleOfNoun(terms: readonly Term[], index: number, roles: readonly Role[
         (term) => isA(term, 'thing', 'unknown') || isFirmAction(term) || isFigure(term, 'amount', 'rating'),
       );
   if (says(lead, 'madeOf') && isBare && !isA(terms[index], 'place')) return 'modifier';
-  if (isTopic) return 'main';
+  if (isTopic || isObjectOfChoice(terms, start)) return 'main';
   if (isStartOfRun(terms, start) || givesPurpose(terms, start)) return 'setting';
   if (
     says(lead, 'locative') ||
@@ -137,6 +146,13 @@ function roleOfAction(
   if (language === 'fr' && says(lead, 'already') && /(ait|is|it|int|ert)e?s?$/.test(terms[index]?.raw ?? ''))
     return 'setting';
   if (isOldCoating(before, terms[index])) return 'modifier';
+  // « ça a cassé quatre carreaux » tells what happened.
+  if (
+    terms[index]?.participle &&
+    /^(a|ont|ve|has)$/.test(lead?.raw ?? '') &&
+    (isArticle(following) || isFigure(following, 'count'))
+  )
+    return 'setting';
   if (
     says(lead, 'readyFor', 'old') ||
     (says(lead, 'clientSupplies') &&

@@ -168,6 +168,8 @@ function borderAtAction({ said, term, ahead, language }: Cursor): number | null 
       ? said.length
       : null;
   if (says(previous, 'away')) return said.length;
+  // « rajoute la porte à repeindre », « enduit à refaire »
+  if (language === 'fr' && says(previous, 'at') && !isArticle(ahead[0]) && !isPrice(said.at(-2))) return null;
   if (
     content.every(
       (word) =>
@@ -249,7 +251,9 @@ function endOfRemark(cursor: Cursor): number | null {
     .slice(0, start)
     .some((word) => says(word, 'is', 'thereIs', 'sound', 'someoneElse', 'not', 'offTopic', 'person'));
   const isClosed =
-    (isA(last, 'everyday', 'unknown') && (last?.raw.length ?? 0) > 3) ||
+    (isA(last, 'everyday', 'unknown') &&
+      (last?.raw.length ?? 0) > 3 &&
+      !/^(still|will)$/.test(last?.raw ?? '')) ||
     last?.participle ||
     last?.plural ||
     (says(last, 'sound', 'away') && !says(last, 'already'));
@@ -270,6 +274,7 @@ export function borderAt(cursor: Cursor): number | null {
   if (here >= LONGEST_PHRASE || endsNegation(cursor)) return here;
   const content = said.filter(isContent);
   const afterRemark = endOfRemark(cursor);
+  if (says(said.at(-1), 'ruledOut') && says(term, 'subject')) return here;
   if (afterRemark !== null || content.length === 0) return afterRemark;
   if (says(said.at(-1), 'ruledOut', 'included') && !says(term, 'ruledOut')) return here;
   if (says(term, 'ruledOut', 'sound') || isVerbToBe(term)) return startOfLastSubject(said);

@@ -22,6 +22,9 @@ export interface Phrase {
 export const phraseSays = ({ terms }: Pick<Phrase, 'terms'>, ...cues: Cue[]): boolean =>
   terms.some((term) => says(term, ...cues));
 
+export const opensWith = ({ opening }: Phrase, ...cues: Cue[]): boolean =>
+  phraseSays({ terms: opening }, ...cues);
+
 export const startOf = ({ terms, opening }: Phrase): number => (terms[0] ?? opening[0])?.start ?? 0;
 
 /** « dépose comprise », "including the frame" */
@@ -56,7 +59,7 @@ function linkAt(cursor: Cursor, lastVerb: Term | undefined): Link | null {
   if (
     isAfterVerb &&
     ((says(term, 'with') && said.filter(isContent).every(isPlainAction)) ||
-      (says(term, 'next') &&
+      (/^(aussi|également|also)$/.test(term.spelling) &&
         (isArticle(following) || isA(following, 'figure')) &&
         !/(age|tion|ment)$/.test(said.at(-1)?.raw ?? '')))
   )

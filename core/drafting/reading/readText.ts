@@ -4,8 +4,9 @@ import { joinNumberWords } from '../language/numberWords';
 import { languageOf, tokenize, type Token } from '../language/tokens';
 import { absorb } from './absorb';
 import { applyCorrections } from './corrections';
-import { isJob } from './evidence';
+import { isJob } from './isJob';
 import { setAsideExclusions } from './exclusions';
+import { withoutFarFetchedMatches } from './farFetched';
 import { readFigures } from './figures';
 import { groupPhrases } from './groupPhrases';
 import { sourceOf } from './ownWords';
@@ -22,6 +23,7 @@ import { writeTasks } from './tasks';
 import { figuresOf } from './term';
 import { dropFormerPrices, shareTaxMark } from './unsaidPrices';
 import { readVatRates } from './vatRates';
+import { asUsed } from './wordUses';
 
 export const tokensOf = (text: string, language: Locale): Token[] =>
   joinNumberWords(tokenize(text, language), text, language);
@@ -37,7 +39,7 @@ export function readText(text: string, locale: Locale, clients: JobDescription['
   const { client, siteAddress, rest } = readParties(tokensOf(text, language), text, language, clients);
   const said = phrasesOf(text, language, rest);
   const { asked: phrases, excluded } = setAsideExclusions(said);
-  const groups = separatePrices(absorb(settleScenes(absorb(groupPhrases(phrases)))));
+  const groups = separatePrices(withoutFarFetchedMatches(absorb(settleScenes(absorb(groupPhrases(phrases))))));
   const pieces = splitJobWideCosts(
     measureGroups(groups),
     groups.filter(({ isWork }) => !isWork),

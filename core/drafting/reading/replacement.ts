@@ -1,6 +1,8 @@
+import { FAULTS } from '../language/buildingWords';
 import { matchIn, mergeInto, type Group } from './group';
-import { actionsIn, hasIdea, thingsIn, type Mention } from './mentions';
-import type { Term } from './term';
+import { actionsIn, hasIdea, thingsIn, tradeActionsIn, type Mention } from './mentions';
+import { phraseSays } from './phrases';
+import { isA, isFigure, type Term } from './term';
 
 /** Of what is replaced, only the quantity carries over, not the size or material. */
 export function forgetOldProduct(old: Group): void {
@@ -8,6 +10,25 @@ export function forgetOldProduct(old: Group): void {
   old.lead.terms = old.lead.terms.filter(isKept);
   old.lead.mentions = old.lead.mentions.filter(({ term, idea }) => isKept(term) && idea !== 'named');
   old.mentions = old.mentions.filter(({ term }) => isKept(term));
+}
+
+/** « Je dépose la chaudière, je mets une gaz murale »: the new one is named only by what sets it apart. */
+export function nameReplacement(group: Group, previous: Group | undefined): boolean {
+  const { lead } = group;
+  const [old] = thingsIn(previous?.mentions ?? []);
+  if (!previous || !old || thingsIn(lead.mentions).length + tradeActionsIn(lead.mentions).length > 0)
+    return false;
+  const isGoing =
+    hasIdea(previous.mentions, 'remove', 'replace') ||
+    previous.phrases.some(({ mentions }) => hasIdea(mentions, ...FAULTS));
+  const isPutIn = hasIdea(lead.mentions, 'fit', 'want') && phraseSays(lead, 'indefinite');
+  const saysWhichKind = lead.terms.some((term) => isA(term, 'quality') || isFigure(term, 'rating'));
+  if (!isGoing || !isPutIn || !saysWhichKind) return false;
+  const mentions = [...lead.mentions.filter(({ kind }) => kind !== 'unknown'), old];
+  const match = matchIn(group, mentions);
+  if (!match?.work.product) return false;
+  Object.assign(group, { mentions, match, isWork: true });
+  return true;
 }
 
 /** « Remplacer la baignoire par une douche »: the first is taken out, or is just the old form of the second. */

@@ -1,7 +1,7 @@
-import { FAULTS, SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
+import { isAskedFor } from './asked';
 import { isDescribed } from './described';
-import { isIncidental } from './evidence';
 import {
   areApart,
   givesTime,
@@ -16,7 +16,7 @@ import {
   workIn,
   type Group,
 } from './group';
-import { firmActionsIn, hasIdea, thingsIn, type Mention } from './mentions';
+import { thingsIn, type Mention } from './mentions';
 import { figuresOf, isA, isFigure, says } from './term';
 
 const REACH = 12;
@@ -71,25 +71,6 @@ function continues(scene: Group, previous: Group, next: Group | undefined): bool
   );
 }
 
-/** A broken thing that nothing else deals with is the job: « le chauffe-eau est HS ». */
-function needsWork(scene: Group, next: Group | undefined, others: readonly Group[]): boolean {
-  const [thing] = thingsIn(scene.mentions);
-  if (!scene.match || !thing || firmActionsIn(scene.mentions).length > 0 || scene.match.work.overall)
-    return false;
-  const work = others.filter((group) => group.isWork && !isSiteCost(workIn(group)));
-  const isFaulty = scene.phrases.some(({ mentions }) => hasIdea(mentions, ...FAULTS, 'crack', 'hole'));
-  if (work.length === 0)
-    return (
-      isFaulty ||
-      (hasFigure(scene.phrases, 'amount', 'size', 'price', 'rating') && !groupSays(scene, 'sound'))
-    );
-  const isRemedied =
-    next?.isWork &&
-    !['and', 'plus', 'next'].includes(next.phrases[0]?.link ?? '') &&
-    !groupSays(scene, 'new');
-  return isFaulty && !isRemedied && !work.some((group) => hasIdea(group.mentions, thing.idea));
-}
-
 /** « Deux jours à 300 € pour… » */
 const announcesCost = (scene: Group) =>
   !scene.isWork &&
@@ -141,8 +122,8 @@ export function settleScenes(groups: readonly Group[]): Group[] {
   groups.forEach((group, index) => {
     const previous = kept.at(-1);
     const around = groups.slice(Math.max(0, index - REACH), index + REACH).filter((other) => other !== group);
-    if (group.isWork && isIncidental(group, previous, around)) group.isWork = false;
-    group.isWork ||= needsWork(group, groups[index + 1], around);
+    const others = around.filter((other) => other.isWork && !isSiteCost(workIn(other)));
+    if (group.match) group.isWork = isAskedFor({ group, previous, next: groups[index + 1], others });
     if (!group.isWork && isUnclaimedItem(group, around)) Object.assign(group, { isWork: true, match: null });
     const scene = kept.slice(-4).findLast(({ isWork }) => !isWork);
     if (group.isWork && scene) refineFrom(scene, group);

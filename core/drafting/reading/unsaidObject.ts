@@ -1,6 +1,6 @@
 import { SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
-import { borrow, groupSays, hasFigure, surfaceIn, workIn, type Group } from './group';
+import { borrow, givesTime, groupSays, hasFigure, surfaceIn, workIn, type Group } from './group';
 import { coveredBy } from './matchWork';
 import { actionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn, type Mention } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
@@ -35,7 +35,13 @@ function settles(action: Group, topic: Group): boolean {
   const isPricedApart =
     hasFigure(topic.phrases, 'price') &&
     (hasFigure([lead], 'price', 'amount', 'size', 'bare') || removes || isSiteCost(workIn(action)));
-  if (!awaitsAction(topic) || isOrdered || isPricedApart) return false;
+  // « toile de verre 19 m², peinture 88 m² », "lining paper, two coats over it"
+  const isLayer =
+    topic.isWork &&
+    hasFigure(topic.phrases, 'amount') &&
+    (lead.terms.some(({ raw }) => /^(over|dessus)$/.test(raw)) ||
+      (hasFigure([lead], 'amount') && !givesTime(lead)));
+  if (!awaitsAction(topic) || isOrdered || isPricedApart || isLayer) return false;
 
   const { link } = topic.phrases.findLast(({ mentions }) => unknownsIn(mentions).length > 0) ?? lead;
   const isFurtherWork = ['with', 'and', 'plus', 'next'].includes(link) || phraseSays(lead, 'old', 'included');
@@ -60,11 +66,14 @@ function borrowFromNext(group: Group, chain: readonly Phrase[]): boolean {
   return nouns.length > 0 && borrow(group, nouns, nouns);
 }
 
-/** What a scene only locates (« sur la toiture ») can be an object too. */
-function objectsIn({ isWork, mentions }: Group): Mention[] {
-  const isOnlyLocated = !isWork && thingsIn(mentions).length === 0;
-  return nounsOf(mentions).map((noun) =>
-    isOnlyLocated && noun.kind === 'thing' ? { ...noun, role: 'main' } : noun,
+/** What a scene only locates (« des taches au plafond »), however late, can be an object too. */
+function objectsIn({ isWork, mentions, phrases }: Group): Mention[] {
+  if (isWork || thingsIn(mentions).length > 0) return nounsOf(mentions);
+  const last = phrases
+    .map((phrase) => nounsOf(phrase.mentions))
+    .findLast((nouns) => nouns.some(({ kind }) => kind === 'thing'));
+  return (last ?? nounsOf(mentions)).map((noun) =>
+    noun.kind === 'thing' ? { ...noun, role: 'main' } : noun,
   );
 }
 

@@ -1,0 +1,218 @@
+import { FAULTS, SURFACES } from '../language/buildingWords';
+import { isDeedOfOthers } from './described';
+import { givesTime, hasFigure, isCounted, type Group } from './group';
+import { coveredBy } from './matchWork';
+import { actionsIn, firmActionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn } from './mentions';
+import { isIncluded, opensWith, phraseSays, type Phrase } from './phrases';
+import { figuresOf, isA, isArticle, isFigure, says, type Term } from './term';
+import { weigh, type Signs } from './weigh';
+
+/** A phrase that names no work of the price book, after the group that it could belong to. */
+interface Unmatched {
+  group: Group;
+  lead: Phrase;
+  /** The lead, with the phrases after it that name nothing else. */
+  run: readonly Phrase[];
+  nouns: readonly Term[];
+  /** The work before it, unless a scene came between. */
+  work: Group | undefined;
+  next: Phrase | undefined;
+}
+
+/** Any word after « un » or a count is a noun, even one that the vocabulary lacks or takes for small talk. */
+function nounsIn({ terms, mentions }: Phrase): Term[] {
+  const objects = [...thingsIn(mentions), ...unknownsIn(mentions)].map(({ term }) => term);
+  const isIntroduced = (index: number) =>
+    (says(terms[index - 1], 'indefinite') || isFigure(terms[index - 1], 'count')) &&
+    !says(terms[index - 2], 'locative', 'of');
+  return terms.filter(
+    (term, index) =>
+      objects.includes(term) || (isA(term, 'unknown', 'everyday', 'quality') && isIntroduced(index)),
+  );
+}
+
+function runOf(lead: Phrase, following: readonly Phrase[]): Phrase[] {
+  const end = following.findIndex(
+    ({ sentence, mentions, link }) =>
+      sentence !== lead.sentence ||
+      ['plus', 'next'].includes(link) ||
+      mentions.some(({ kind, role }) => role === 'main' && kind !== 'place'),
+  );
+  return [lead, ...following.slice(0, end < 0 ? undefined : end)];
+}
+
+const hasVerb = ({ lead }: Unmatched) => firmActionsIn(lead.mentions).length > 0;
+const hasObject = ({ lead, nouns }: Unmatched) =>
+  nouns.length > 0 || lead.terms.some((term) => isA(term, 'unknown', 'thing', 'place'));
+const isMeasured = (phrases: readonly Phrase[]) =>
+  phrases.some((phrase) => hasFigure([phrase], 'amount', 'size') && !givesTime(phrase));
+const isShareOfPrice = (lead: Phrase) =>
+  givesTime({ ...lead, terms: lead.terms.slice(0, 2) }) ||
+  phraseSays(lead, 'labour', 'materials', 'total', 'priced');
+
+const verbless = (holds: (phrase: Unmatched) => boolean) => (phrase: Unmatched) =>
+  !hasVerb(phrase) && holds(phrase);
+const named = (holds: (phrase: Unmatched) => boolean) => (phrase: Unmatched) =>
+  phrase.nouns.length > 0 && holds(phrase);
+
+const SIGNS: Signs<Unmatched> = {
+  isUnknown: [-3, () => true],
+  // « sceller un cadran solaire », « à redresser », « …et la girouette »
+  hasVerbAndObject: [1.6, (phrase) => hasVerb(phrase) && hasObject(phrase)],
+  isOrder: [
+    0.5,
+    ({ lead, nouns }) =>
+      !isDeedOfOthers(lead) &&
+      firmActionsIn(lead.mentions).some(({ term }) =>
+        nouns.some((noun) => noun.start > term.start && !SURFACES.has(noun.ideas[0] ?? '')),
+      ),
+  ],
+  hasTradeVerb: [0.7, ({ lead }) => tradeActionsIn(lead.mentions).length > 0],
+  hasNoun: [0.9, ({ nouns }) => nouns.length > 0],
+  // « ils veulent un mât », "a bat box"
+  isAskedByName: [1.3, verbless(named(({ lead }) => actionsIn(lead.mentions).length > 0))],
+  isIndefinite: [
+    0.9,
+    named(({ lead }) =>
+      lead.terms.some((term) => says(term, 'indefinite', 'new') && !says(term, 'definite')),
+    ),
+  ],
+  isCountedItem: [
+    1.7,
+    named(({ lead }) =>
+      figuresOf(lead.terms, 'count').some(
+        ({ noun }) => !isA(noun ?? undefined, 'place', 'cue') && !SURFACES.has(noun?.ideas[0] ?? ''),
+      ),
+    ),
+  ],
+  isMeasuredItem: [0.7, ({ run }) => isMeasured(run)],
+  // « …, soudure à chaud 30 ml », after work that has its own measure or needs none
+  hasSecondMeasure: [
+    1.2,
+    ({ lead, work }) =>
+      !!work &&
+      (isMeasured(work.phrases) || isCounted(work)) &&
+      lead.terms.some(({ figure }) =>
+        figure?.type === 'size' ? figure.sides[0]?.unit === 'linearMetre' : figure?.type === 'amount',
+      ) &&
+      !givesTime(lead),
+  ],
+  hasOwnPrice: [
+    3.8,
+    named(
+      ({ lead, run, work }) =>
+        hasFigure(run, 'price') && (!work || hasFigure(work.phrases, 'price')) && !isShareOfPrice(lead),
+    ),
+  ],
+  // "…, wifi controller 210"
+  hasBarePrice: [
+    3.3,
+    named(
+      ({ lead, work }) =>
+        isFigure(lead.terms.at(-1), 'bare') && !!work && hasFigure(work.phrases, 'price', 'bare'),
+    ),
+  ],
+  isBroken: [1.7, named(({ lead }) => hasIdea(lead.mentions, ...FAULTS))],
+  hasRareWords: [1.1, ({ lead }) => lead.terms.filter((term) => isA(term, 'unknown')).length > 1],
+  followsPlus: [
+    1.8,
+    ({ lead }) =>
+      opensWith(lead, 'plus') && (lead.link === 'stop' || lead.opening.some(({ raw }) => raw !== '-')),
+  ],
+  followsAnd: [1, ({ lead }) => opensWith(lead, 'and', 'next')],
+  isLineOfList: [
+    3,
+    named(
+      ({ lead, work }) =>
+        !!work &&
+        lead.terms.length <= 3 &&
+        lead.opening.some(({ raw }) => raw === '\n') &&
+        !lead.terms.some((term) => isA(term, 'everyday')),
+    ),
+  ],
+  // « chambre d'enfant : ciel étoilé »
+  followsLabel: [2.2, ({ lead, work }) => !work && opensWith(lead, 'colon')],
+  opensList: [1.5, ({ work, next }) => !work && !!next && opensWith(next, 'plus')],
+  startsSentence: [0.5, ({ lead }) => lead.link === 'stop'],
+
+  // "…rebuilt with new spokes", « …, le déposer »: more about the same work
+  continuesWork: [
+    -2,
+    ({ lead, work }) => !!work && !work.match && ['none', 'with', 'instead'].includes(lead.link),
+  ],
+  lacksOwnObject: [-1.2, ({ nouns, work }) => !!work && nouns.length === 0],
+  isAccessory: [-0.6, verbless(({ lead, work }) => !!work && ['none', 'with'].includes(lead.link))],
+  isInBrackets: [-2.1, ({ lead }) => lead.opening.at(-1)?.raw === '('],
+  isCoveredStep: [
+    -1.6,
+    ({ lead, work }) =>
+      lead.mentions.some(
+        ({ idea, role }) => role === 'main' && !!work?.match && coveredBy(work.match.work).has(idea),
+      ),
+  ],
+  // « pour cacher la descente »
+  givesPurpose: [-3, ({ lead, work }) => !!work && lead.link !== 'stop' && says(lead.terms[0], 'purpose')],
+  describes: [
+    -1.2,
+    verbless(
+      ({ lead }) => phraseSays(lead, 'is', 'sound', 'old', 'clientSupplies', 'minus') || isIncluded(lead),
+    ),
+  ],
+  // « ils tirent la chasse », « l'humidité qui remonte »
+  isDeedOfOthers: [-2.2, ({ lead }) => isDeedOfOthers(lead)],
+  tellsStory: [
+    -1.1,
+    ({ lead }) => actionsIn(lead.mentions).length === 0 && phraseSays(lead, 'subject', 'thereIs'),
+  ],
+  isOnlySurface: [
+    -1.9,
+    verbless(named(({ nouns }) => nouns.every(({ ideas }) => SURFACES.has(ideas[0] ?? '')))),
+  ],
+  // « chambre mansardée 12 m² »
+  isPlace: [
+    -2.2,
+    verbless(
+      ({ lead }) => lead.terms.find((term) => isA(term, 'place', 'thing', 'unknown'))?.kind === 'place',
+    ),
+  ],
+  isLabel: [
+    -1.4,
+    ({ next }) => !!next && opensWith(next, 'colon') && next.mentions.some(({ role }) => role === 'main'),
+  ],
+  isProperName: [
+    -1.7,
+    verbless(
+      named(({ lead, nouns }) =>
+        nouns.every(
+          (noun) =>
+            /^\p{Lu}\p{Ll}/u.test(noun.raw) &&
+            (lead.link !== 'stop' || isArticle(lead.terms[0]) || lead.sentence > 0),
+        ),
+      ),
+    ),
+  ],
+};
+
+/** Whether a phrase that names no work of the price book still asks for some, on a line of its own. */
+export function needsOwnLine(
+  group: Group,
+  current: Group | undefined,
+  following: readonly Phrase[],
+): boolean {
+  const { lead } = group;
+  const phrase = {
+    group,
+    lead,
+    run: runOf(lead, following),
+    nouns: nounsIn(lead),
+    work: current?.isWork ? current : undefined,
+    next: following[0],
+  };
+  return (
+    (hasVerb(phrase) ||
+      phrase.nouns.length > 0 ||
+      isA(lead.terms[0], 'unknown') ||
+      (isMeasured([lead]) && lead.terms.some((term) => isA(term, 'quality', 'unknown')))) &&
+    weigh(SIGNS, phrase) > 0
+  );
+}

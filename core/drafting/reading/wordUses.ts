@@ -1,0 +1,121 @@
+import type { Locale } from '../../text/locale';
+import { isFirmAction } from './mentions';
+import { between, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
+
+/** A term, with those of its clause before it and the one after it. */
+interface Use {
+  term: Term;
+  clause: readonly Term[];
+  previous: Term | undefined;
+  next: Term | undefined;
+}
+
+type Rule = (use: Use) => Partial<Term> | false;
+
+const LONGEST_CLAUSE = 8;
+const AS_ADJECTIVE: Partial<Term> = { kind: 'quality' };
+const AS_SMALL_TALK: Partial<Term> = { kind: 'everyday', ideas: [] };
+
+const isSpelt = (term: Term | undefined, pattern: RegExp) => pattern.test(term?.raw.toLowerCase() ?? '');
+const takesObject = ({ next }: Use) =>
+  (isArticle(next) && !says(next, 'locative')) || isFigure(next, 'count');
+const isClitic = (term: Term) => says(term, 'pronoun') || isSpelt(term, /^(lui|leur|me|m|se|s|ne|n|y)$/);
+
+/** « robinet de purge », « je le lave au karcher »: the name of an action, saying what kind or how. */
+const complementOfNoun: Rule = (use) => {
+  const { term, clause, previous, next } = use;
+  if (!isFirmAction(term) || term.participle || isSpelt(term, /^\S*([^h]er|ir|[^u]re)( |$)/)) return false;
+  const owner = clause.slice(0, -1).findLast((word) => !isA(word, 'quality', 'state'));
+  const isOwned = isA(owner, 'thing') || (isA(owner, 'unknown', 'action') && clause.some(isFirmAction));
+  const isLinked = isSpelt(previous, /^(de|d|à|a|au|en)$/);
+  return isOwned && isLinked && !says(next, 'definite') && AS_ADJECTIVE;
+};
+
+/** « ne chauffe plus » is a fault, and « deux prises en plus » adds no further item. */
+const plusAsAdverb: Rule = ({ term, clause, previous, next }) => {
+  if (!isSpelt(term, /^plus$/)) return false;
+  if (clause.slice(-3).some((word) => isSpelt(word, /^ne?$/))) return { kind: 'state', ideas: ['faulty'] };
+  return (
+    (isSpelt(previous, /^(pour|le|la|de)$/) || (isSpelt(previous, /^en$/) && says(next, 'locative'))) &&
+    AS_SMALL_TALK
+  );
+};
+
+/** The « lui » of « je lui pose un verrou » does none of the work. */
+const indirectObject: Rule = ({ term, previous }) =>
+  isSpelt(term, /^(lui|leur)$/) &&
+  (says(previous, 'subject') || isSpelt(previous, /^faut$/)) && { ideas: ['pronoun'] };
+
+/** « la chapelle a une gargouille » is no « à ». */
+const verbToHave: Rule = ({ term, previous, next }) =>
+  term.raw === 'a' &&
+  isA(previous, 'thing', 'place', 'unknown', 'everyday') &&
+  says(next, 'indefinite') && { ideas: ['thereIs'] };
+
+/** After its subject an unknown word is a verb: work in « on encaustique le parquet », talk in « ils verront ». */
+const unknownVerb: Rule = (use) => {
+  const subject = use.clause.findLast((word) => !isClitic(word));
+  if (use.term.kind !== 'unknown' || !says(subject, 'subject')) return false;
+  const isOwnDeed = isSpelt(subject, /^(je|j|on)$/) && takesObject(use) && !says(use.next, 'of');
+  return isOwnDeed ? { kind: 'action', ideas: ['unknownAction'], participle: false } : AS_SMALL_TALK;
+};
+
+/** "the connecting door", "two clear sheets": a verb inside a noun group describes the noun. */
+const verbBeforeNoun: Rule = ({ term, clause, next }) => {
+  if (!isFirmAction(term) || !isA(next, 'thing', 'unknown')) return false;
+  const opener = clause.slice(-3).findLast((word) => !isA(word, 'quality', 'unknown'));
+  return (
+    ((isArticle(opener) && !says(opener, 'both', 'pronoun')) ||
+      (isFigure(opener, 'count', 'bare') && opener === clause[0] && next?.plural === true)) &&
+    AS_ADJECTIVE
+  );
+};
+
+/** "doors in satinwood", "a lawn from seed" */
+const verbAfterPreposition: Rule = (use) =>
+  isFirmAction(use.term) &&
+  isSpelt(use.previous, /^(in|from)$/) &&
+  use.clause.some((word) => isA(word, 'thing')) &&
+  !takesObject(use) &&
+  AS_ADJECTIVE;
+
+/** "…so a new one", « donc un neuf », "like for like": what was just spoken of is replaced. */
+const newOne: Rule = ({ term, clause, previous, next }) => {
+  if (clause.some((word) => isA(word, 'thing') || isFirmAction(word))) return false;
+  const standsAlone =
+    isSpelt(next, /^(ones?|pair)$/) || (says(previous, 'indefinite') && isSpelt(term, /^neu/));
+  return (
+    ((says(term, 'new') && standsAlone) || isSpelt(term, /^like.for.like$/)) && {
+      kind: 'action',
+      ideas: ['replace'],
+    }
+  );
+};
+
+/** « vieux rose » is a colour. */
+const oldAsShade: Rule = ({ term, next }) =>
+  says(term, 'old') && next?.ideas[0] === 'colour' && AS_SMALL_TALK;
+
+/** "two coats over it": after a preposition, "it" and "that" start no clause. */
+const objectPronoun: Rule = ({ term, previous, next }) =>
+  isSpelt(term, /^(it|that)$/) &&
+  (says(previous, 'locative', 'of', 'purpose') || (isFirmAction(previous) && !isA(next, 'action'))) &&
+  !says(next, 'is') && { ideas: ['pronoun'] };
+
+const RULES: Record<Locale, Rule[]> = {
+  fr: [complementOfNoun, plusAsAdverb, indirectObject, verbToHave, unknownVerb, newOne, oldAsShade],
+  en: [verbBeforeNoun, verbAfterPreposition, objectPronoun, newOne],
+};
+
+/** Gives each word the part of speech that its place in the clause calls for. */
+export function asUsed(terms: readonly Term[], language: Locale): Term[] {
+  const used: Term[] = [];
+  terms.forEach((term, index) => {
+    const recent = between(used, index - LONGEST_CLAUSE, index);
+    const clause = recent.slice(recent.findLastIndex(isBreak) + 1);
+    const use = { term, clause, previous: clause.at(-1), next: terms[index + 1] };
+    const change = RULES[language].reduce<Partial<Term> | false>((found, rule) => found || rule(use), false);
+    used.push(change ? { ...term, ...change } : term);
+  });
+  return used;
+}
