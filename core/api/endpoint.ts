@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import type { RecordChange } from '../records/collections';
-import type { ErrorCode, ErrorDetails } from './errors';
+import { AppError, type ErrorCode, type ErrorDetails } from './errors';
 
 export const FUNCTIONS_REGION = 'europe-west1';
 
@@ -40,3 +40,8 @@ export type OutputOf<Called extends Endpoint> = Exclude<Called['output'], undefi
 export type Reply<Output = unknown> = { changes: RecordChange[] } & (
   { result: Output } | { error: { code: ErrorCode; details: ErrorDetails } }
 );
+
+export function resultOf<Output>(reply: Reply<Output>): Output {
+  if ('error' in reply) throw new AppError(reply.error.code, reply.error.details);
+  return reply.result;
+}

@@ -91,3 +91,7 @@ export const errorCodeOf = (error: unknown): ErrorCode =>
 
 export const isTransient = (code: ErrorCode): boolean =>
   ERROR_STATUSES[code] >= 500 || code === 'rateLimited';
+
+/** A lost session refuses nothing: the work waits for its owner to sign in again. */
+export const isRefusal = (error: unknown): error is AppError =>
+  error instanceof AppError && !isTransient(error.code) && error.code !== 'unauthenticated';

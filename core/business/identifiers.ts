@@ -4,10 +4,6 @@ export const compact = (typed: string): string => typed.replace(/[\s.-]/g, '').t
 export const groupedSiret = (digits: string): string =>
   digits.replace(/^(\d{3})(\d{3})(\d{3})/, '$1 $2 $3 ').trim();
 
-/** A French number typed in one block gets its pairs. Any other is left as it was written. */
-export const pairedPhone = (typed: string): string =>
-  /^0\d{9}$/.test(typed) ? typed.replace(/\d\d(?=\d)/g, '$& ') : typed;
-
 const digitSum = (digits: string): number => [...digits].reduce((sum, digit) => sum + Number(digit), 0);
 
 const passesLuhn = (digits: string): boolean =>

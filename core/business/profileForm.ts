@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { businessSchema, REQUIRED_PROFILE_FIELDS } from '../records/business';
-import { compact, isIban, pairedPhone } from './identifiers';
+import { pairedPhone } from '../text/phone';
+import { compact, isIban } from './identifiers';
 
 const { shape } = businessSchema;
 const identifier = (schema: z.ZodType<string, string>) => z.string().transform(compact).pipe(schema);

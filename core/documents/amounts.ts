@@ -1,7 +1,7 @@
-import { cents, sumCents } from '../money/amounts';
+import { cents } from '../money/amounts';
 import { formatMoney, formatPercent, formatQuantity } from '../money/format';
-import { lineTotal } from '../money/totals';
-import { LINE_TYPES } from '../records/catalogItem';
+import { lineTotal, sumOfLines } from '../money/totals';
+import { groupByType } from '../quotes/lines';
 import type { PrintedLine } from '../records/quoteLine';
 import { markup } from './html';
 import type { AmountRow, DocumentContent, DocumentModel } from './model';
@@ -10,10 +10,7 @@ import { WORDING } from './wording';
 export function linesTable({ lines, locale, vatMode }: DocumentContent) {
   const { columns, groups: groupNames } = WORDING[locale];
   const hasVat = vatMode === 'standard';
-  const groups = LINE_TYPES.map((type) => ({
-    type,
-    rows: lines.filter((line) => line.type === type),
-  })).filter(({ rows }) => rows.length > 0);
+  const groups = groupByType(lines);
 
   const row = (line: PrintedLine) => markup`<tr class="line">
     <td class="description">${line.description}</td>
@@ -25,7 +22,7 @@ export function linesTable({ lines, locale, vatMode }: DocumentContent) {
 
   const groupHead = ({ type, rows }: (typeof groups)[number]) => markup`<tr class="group">
     <th scope="rowgroup" colspan="${hasVat ? '4' : '3'}">${groupNames[type]}</th>
-    <td>${rows.length > 1 && formatMoney(sumCents(rows.map(lineTotal)), locale)}</td>
+    <td>${rows.length > 1 && formatMoney(sumOfLines(rows), locale)}</td>
   </tr>`;
 
   const heads = [columns.description, columns.qty, columns.price, hasVat && columns.vat, columns.total];
@@ -52,7 +49,7 @@ export function totalRows(content: DocumentContent, deductions: AmountRow[] = []
   const subtotal = isExempt ? words.subtotalWithoutVat : words.subtotal;
   const rates = vatMode === 'standard' ? totals.rates : [];
   return [
-    ...(reductions.length > 0 ? [{ label: subtotal, amount: sumCents(lines.map(lineTotal)) }] : []),
+    ...(reductions.length > 0 ? [{ label: subtotal, amount: sumOfLines(lines) }] : []),
     ...reductions.map(({ label, amount }) => ({ label, amount: cents(-amount) })),
     ...(isExempt ? [] : [{ label: words.totalHt, amount: totals.ht, strong: true }]),
     ...rates.map(({ rate, base, vat }) => ({

@@ -1,6 +1,6 @@
 import { formatMoney } from '../money/format';
+import { joined, oneLine } from '../text/phrases';
 import { grandTotal } from './amounts';
-import { joined, oneLine } from './heading';
 import { markup } from './html';
 import { documentName, type DocumentModel } from './model';
 import { INK, MUTED, paletteOf } from './palette';

@@ -2,16 +2,11 @@ import { groupedSiret } from '../business/identifiers';
 import type { Business } from '../records/business';
 import type { Recipient } from '../records/client';
 import type { Locale } from '../text/locale';
+import { joined, oneLine, unbroken } from '../text/phrases';
 import { facts, paragraphs, picture } from './blocks';
 import { markup } from './html';
 import type { DocumentImages, DocumentModel } from './model';
 import { WORDING } from './wording';
-
-export const joined = (...parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
-
-export const oneLine = (address: string): string => address.replace(/[ ,]*\n\s*/g, ', ');
-
-const unbroken = (text: string): string => text.replace(/ /g, '\u00a0');
 
 /** « SIRET 732 829 320 00074 », or a SIREN when there are nine digits. */
 export function registration(number: string): string {

@@ -1,6 +1,4 @@
-import { fromByteArray } from 'base64-js';
 import escapeHtml from 'escape-html';
-import type { MediaFile } from '../records/media';
 
 /** Markup that is safe to print as it is. Build it with the `markup` tag. */
 export class Markup {
@@ -26,5 +24,3 @@ export const markup = (parts: TemplateStringsArray, ...values: Content[]): Marku
 /** A CSS string that can close neither itself nor its `<style>`. */
 export const cssString = (text: string): string =>
   `"${text.replace(/[^\w ]/gu, (character) => `\\${character.codePointAt(0)?.toString(16)} `)}"`;
-
-export const dataUri = ({ bytes, type }: MediaFile): string => `data:${type};base64,${fromByteArray(bytes)}`;

@@ -1,7 +1,8 @@
 import type { Locale } from '../text/locale';
+import { joined } from '../text/phrases';
 import { linesTable, totalsList } from './amounts';
 import { facts, paragraphs } from './blocks';
-import { introduction, joined, masthead, registration } from './heading';
+import { introduction, masthead, registration } from './heading';
 import { markup, Markup, type Content } from './html';
 import { documentName, type DocumentImages, type DocumentModel } from './model';
 import { stylesheet, type Layout } from './styles/stylesheet';

@@ -30,6 +30,8 @@ export interface Totals {
 export const lineTotal = (line: Pick<PricedLine, 'qty' | 'unitPrice'>): Cents =>
   shareOf(line.unitPrice, line.qty, 1000);
 
+export const sumOfLines = (lines: readonly PricedLine[]): Cents => sumCents(lines.map(lineTotal));
+
 /** Neither a discount nor the lack of VAT may hide an amount that no record can hold. */
 export const isPastLimit = ({ ht, discount, ttc }: Totals): boolean =>
   Math.max(ttc, ht + discount) > LIMITS.amountCents;
@@ -59,3 +61,12 @@ export function computeTotals(
   });
   return totalsOfRates(rates, sumCents(groups.map(({ discount }) => discount)));
 }
+
+/** A deposit takes its share of each rate's base, so that its invoice shows the amount that the quote asked for. */
+export const depositTotals = ({ rates }: Totals, percent: number): Totals =>
+  totalsOfRates(
+    rates.map(({ rate, base }) => {
+      const share = percentOf(base, percent);
+      return { rate, base: share, vat: percentOf(share, rate) };
+    }),
+  );

@@ -1,7 +1,8 @@
 import type { Instant } from '../calendar/days';
 import { PLANS, type Plan, type Subscription } from '../records/subscription';
 
-export type Allowance = 'aiQuotes' | 'receiptScans' | 'clients';
+export const ALLOWANCES = ['aiQuotes', 'receiptScans', 'clients'] as const;
+export type Allowance = (typeof ALLOWANCES)[number];
 
 /** Quotes and scans are per month; clients are a total. */
 export const PLAN_LIMITS: Record<Plan, Record<Allowance, number>> = {

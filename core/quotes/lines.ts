@@ -1,27 +1,31 @@
 import { unitOfLabel } from '../drafting/units';
 import type { VatRate } from '../money/amounts';
+import { LINE_TYPES } from '../records/catalogItem';
 import type { PrintedLine, QuoteLine } from '../records/quoteLine';
 import { fold } from '../text/search';
 
 /** A line as its form holds it: a price that is still needed is `null`, so that typing 0 settles it. */
 export type LineValues = Omit<PrintedLine, 'unitPrice'> & { unitPrice: PrintedLine['unitPrice'] | null };
 
-export const valuesOfLine = ({
+export const printedLineOf = ({
   type,
   description,
   qty,
   unit,
   unitPrice,
   vatRate,
-  priceOrigin,
-}: QuoteLine): LineValues => ({
-  type,
-  description,
-  qty,
-  unit,
-  vatRate,
-  unitPrice: priceOrigin === 'needed' ? null : unitPrice,
+}: QuoteLine): PrintedLine => ({ type, description, qty, unit, unitPrice, vatRate });
+
+export const valuesOfLine = (line: QuoteLine): LineValues => ({
+  ...printedLineOf(line),
+  unitPrice: line.priceOrigin === 'needed' ? null : line.unitPrice,
 });
+
+/** In the order in which they are printed. A type that has no line is left out. */
+export const groupByType = <Line extends PrintedLine>(lines: readonly Line[]) =>
+  LINE_TYPES.map((type) => ({ type, rows: lines.filter((line) => line.type === type) })).filter(
+    ({ rows }) => rows.length > 0,
+  );
 
 const unitKey = (label: string): string => unitOfLabel(label) ?? fold(label.trim());
 export const sameUnit = (a: { unit: string }, b: { unit: string }): boolean =>

@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import * as z from 'zod';
 
 /** The owner adds and deletes these. Only the server writes `issued` files. */
@@ -31,3 +32,5 @@ export const FILE_EXTENSIONS: Record<MediaType, string> = {
 
 /** By its bytes, since a file's name and declared type can be wrong. */
 export const isPdf = (bytes: Uint8Array): boolean => String.fromCharCode(...bytes.subarray(0, 5)) === '%PDF-';
+
+export const dataUri = ({ bytes, type }: MediaFile): string => `data:${type};base64,${fromByteArray(bytes)}`;

@@ -62,7 +62,7 @@ export const quoteContentSchema = quoteTermsSchema.extend({
 });
 export type QuoteContent = z.infer<typeof quoteContentSchema>;
 
-export const QUOTE_EVENTS = [
+const QUOTE_EVENTS = [
   'issued',
   'emailed',
   'emailFailed',

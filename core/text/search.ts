@@ -31,3 +31,20 @@ export function searchTextOnce<Item extends object>(fieldsOf: (item: Item) => Pa
     return text;
   };
 }
+
+/** The items whose `textOf` holds every word of the query. */
+export function searchIn<Item>(
+  items: readonly Item[],
+  query: string,
+  textOf: (item: Item) => string,
+): Item[] {
+  const matches = searchMatcher(query);
+  return items.filter((item) => matches(textOf(item)));
+}
+
+/** `textOf` gives folded text, which sorts without `Intl`. */
+export const alphabetical = <Item>(items: readonly Item[], textOf: (item: Item) => string): Item[] =>
+  items
+    .map((item) => ({ item, text: textOf(item) }))
+    .sort((a, b) => (a.text < b.text ? -1 : Number(a.text > b.text)))
+    .map(({ item }) => item);

@@ -30,7 +30,7 @@ export type DevAccount = Awaited<ReturnType<typeof testAccount>> & {
 const RECORDS_PER_COMMIT = 200;
 let services: ServerServices | undefined;
 
-export function newIdentity(): Identity {
+function newIdentity(): Identity {
   const sub = `user-${randomUUID().slice(0, 13)}`;
   return { sub, email: `${sub}@example.com`, name: 'Test account' };
 }

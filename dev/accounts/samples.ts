@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, parisDay } from '../../core/calendar/days';
 import { eurosToCents, unitsToThousandths } from '../../core/money/amounts';
 import { blankLine, blankQuote, quoteTotals } from '../../core/quotes/drafts';
+import { addressedTo } from '../../core/quotes/recipient';
 import { BLANK_BUSINESS, SINGLETON_ID, type Business } from '../../core/records/business';
 import type { CatalogItem } from '../../core/records/catalogItem';
-import { BLANK_RECIPIENT, recipientOf, type Client } from '../../core/records/client';
+import { BLANK_RECIPIENT, type Client } from '../../core/records/client';
 import type { Expense } from '../../core/records/expense';
 import type { Quote } from '../../core/records/quote';
 import type { QuoteLine } from '../../core/records/quoteLine';
@@ -72,7 +73,7 @@ export function sampleQuote({ client, ...fields }: Partial<Quote> & { client?: C
     ...blankQuote(randomUUID(), 'en', Date.now()),
     title: 'Bedroom repaint',
     lines: [sampleLine('Paint the walls', 2, 100)],
-    ...(client && { clientId: client.id, recipient: recipientOf(client) }),
+    ...(client && addressedTo(client)),
     ...fields,
   };
   return { ...quote, totals: quoteTotals(quote, SAMPLE_BUSINESS) };

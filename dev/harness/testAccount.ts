@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import type { Endpoint, InputOf, OutputOf, Reply } from '../../core/api/endpoint';
-import { AppError } from '../../core/api/errors';
+import { resultOf, type Endpoint, type InputOf, type OutputOf, type Reply } from '../../core/api/endpoint';
 import { DAY_MS } from '../../core/calendar/days';
 import { SINGLETON_ID } from '../../core/records/business';
 import type { CollectionName, RecordOf } from '../../core/records/collections';
@@ -52,9 +51,7 @@ export async function testAccount({ uid = randomUUID(), plan = 'pro', services: 
 
   /** Resolves to the result, or rejects with the `AppError` that the app would get. */
   async function call<Called extends Endpoint>(endpoint: Called, input: InputOf<Called>, requestId?: string) {
-    const answer = await reply(endpoint, input, requestId);
-    if ('error' in answer) throw new AppError(answer.error.code, answer.error.details);
-    return answer.result;
+    return resultOf(await reply(endpoint, input, requestId));
   }
 
   if (plan) {

@@ -17,7 +17,7 @@ export interface Switches extends Faults {
   purchase: 'paid' | 'refused' | 'cancelled';
 }
 
-export const DEFAULT_SWITCHES: Switches = {
+const DEFAULT_SWITCHES: Switches = {
   ...NO_FAULTS,
   airplaneMode: false,
   microphoneDenied: false,

@@ -33,7 +33,7 @@ export const ticket = printedOn('till');
 export const invoice = printedOn('a4');
 
 /** In points, for a 10-point typewriter face. */
-export const COLUMN_WIDTH = 6;
+const COLUMN_WIDTH = 6;
 const ROW_HEIGHT = 14;
 
 /** The boxes that flawless OCR would give. */

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { statusOn } from '../../core/quotes/states';
 import type { Quote } from '../../core/records/quote';
+import { joined } from '../../core/text/phrases';
 import { useQuoteRecipient, useQuoteTotals } from '../data/quotes';
 import { useFormat } from '../i18n/useFormat';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -34,7 +35,7 @@ export const QuoteCard = memo(function QuoteCard({ quote, onPress, accessory }: 
       amount={totals.ttc}
       isVoid={lost}
       badge={<StatusBadge status={status} />}
-      caption={quote.number ? `${quote.number} · ${age}` : age}
+      caption={joined(quote.number, age)}
       onPress={onPress ?? (() => navigation.push('Quote', { quoteId: quote.id }))}
       accessory={accessory}
     />

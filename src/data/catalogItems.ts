@@ -2,26 +2,18 @@ import { useMemo } from 'react';
 import { AppError } from '../../core/api/errors';
 import { fitsInCatalogue } from '../../core/quotes/catalogue';
 import type { CatalogItem } from '../../core/records/catalogItem';
-import { searchMatcher, searchTextOnce } from '../../core/text/search';
+import { alphabetical, searchIn, searchTextOnce } from '../../core/text/search';
 import { useReader, useRecords, useWriter } from './records';
 
 const searchTextOfItem = searchTextOnce(({ name }: CatalogItem) => [name]);
 
-const byName = (records: CatalogItem[]): CatalogItem[] =>
-  records
-    .map((item) => ({ item, name: searchTextOfItem(item) }))
-    .sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name))
-    .map(({ item }) => item);
-
-export function searchCatalogue(items: CatalogItem[], query: string): CatalogItem[] {
-  const matches = searchMatcher(query);
-  return items.filter((item) => matches(searchTextOfItem(item)));
-}
+export const searchCatalogue = (items: CatalogItem[], query: string) =>
+  searchIn(items, query, searchTextOfItem);
 
 /** In alphabetical order. */
 export function useCatalogItems() {
   const { records, ready } = useRecords('catalogItems');
-  return { items: useMemo(() => byName(records), [records]), ready };
+  return { items: useMemo(() => alphabetical(records, searchTextOfItem), [records]), ready };
 }
 
 export function useCatalogActions() {

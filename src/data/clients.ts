@@ -3,7 +3,7 @@ import { AppError } from '../../core/api/errors';
 import { hasRoom } from '../../core/plans/plans';
 import { SINGLETON_ID } from '../../core/records/business';
 import type { Client, ClientDetails, Recipient } from '../../core/records/client';
-import { fold, searchMatcher, searchTextOnce } from '../../core/text/search';
+import { alphabetical, fold, searchIn, searchTextOnce } from '../../core/text/search';
 import { useEngine } from './context';
 import { newId } from './ids';
 import { useRecord, useRecords } from './records';
@@ -11,14 +11,7 @@ import { useRecord, useRecords } from './records';
 /** In alphabetical order. */
 export function useClients() {
   const { records, ready } = useRecords('clients');
-  const clients = useMemo(
-    () =>
-      records
-        .map((client) => ({ client, key: fold(client.name) }))
-        .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-        .map(({ client }) => client),
-    [records],
-  );
+  const clients = useMemo(() => alphabetical(records, ({ name }) => fold(name)), [records]);
   return { clients, ready };
 }
 
@@ -75,7 +68,4 @@ const searchTextOf = searchTextOnce(({ name, company, phone, email, address }: C
   address,
 ]);
 
-export function searchClients(clients: Client[], query: string): Client[] {
-  const matches = searchMatcher(query);
-  return clients.filter((client) => matches(searchTextOf(client)));
-}
+export const searchClients = (clients: Client[], query: string) => searchIn(clients, query, searchTextOf);

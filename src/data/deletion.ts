@@ -4,7 +4,6 @@ import { AppError, errorCodeOf } from '../../core/api/errors';
 import { useServices } from '../services';
 import { useSignOut } from './account';
 import { useData } from './context';
-import { newId } from './ids';
 import { useSession, useWipeAccount } from './session';
 
 /** Kept on the device from the user's confirmation to the end, so that a killed app picks it up again. */
@@ -64,7 +63,7 @@ export function useFinishDeletion({ uid, appleAuthorizationCode }: Deletion, onD
 
   async function deleteFromServer() {
     try {
-      await engine?.call(deleteAccount, { appleAuthorizationCode }, { requestId: newId() });
+      await engine?.call(deleteAccount, { appleAuthorizationCode });
     } catch (error) {
       // If an earlier try removed the user, reloading it ends the session.
       if (errorCodeOf(error) === 'unauthenticated') await auth.currentUser?.reload();

@@ -7,7 +7,6 @@ import { oldestFirst } from '../../core/expenses/summary';
 import type { Expense } from '../../core/records/expense';
 import { isMediaOfKind } from '../../core/records/media';
 import { useEngine } from './context';
-import { newId } from './ids';
 import { useHeldFiles, useMedia } from './media';
 import { useOnline } from './online';
 import { useRecord, useRecords, useWriter } from './records';
@@ -86,7 +85,7 @@ export function usePdfPicture(key: string | null) {
   const engine = useEngine();
   async function draw(pdfKey: string) {
     const pdf = { base64: fromByteArray((await engine.media.read(pdfKey)).bytes) };
-    const { base64 } = await engine.call(picturePdf, pdf, { requestId: newId() });
+    const { base64 } = await engine.call(picturePdf, pdf);
     return `data:image/jpeg;base64,${base64}`;
   }
   const { data, isFetching } = useQuery({

@@ -14,7 +14,6 @@ import { COLLECTION_NAMES } from '../../core/records/collections';
 import { FILE_EXTENSIONS } from '../../core/records/media';
 import { useServices } from '../services';
 import { useEngine } from './context';
-import { newId } from './ids';
 import { usePreferences } from './preferences';
 import type { SyncEngine } from './sync/engine';
 
@@ -45,15 +44,12 @@ const pdf = (label: string, print: () => Promise<PdfFile>): Attachment => ({
 });
 
 async function documents(engine: SyncEngine): Promise<Attachment[]> {
-  const request = { requestId: newId() };
   const [quotes, invoices] = await Promise.all([engine.readAll('issuedQuotes'), engine.readAll('invoices')]);
   return [
     ...quotes.map(({ id, snapshot }) =>
-      pdf(snapshot.number ?? id, () => engine.call(exportQuotePdf, { quoteId: id }, request)),
+      pdf(snapshot.number ?? id, () => engine.call(exportQuotePdf, { quoteId: id })),
     ),
-    ...invoices.map(({ id, number }) =>
-      pdf(number, () => engine.call(getInvoicePdf, { invoiceId: id }, request)),
-    ),
+    ...invoices.map(({ id, number }) => pdf(number, () => engine.call(getInvoicePdf, { invoiceId: id }))),
   ];
 }
 
@@ -69,7 +65,7 @@ export function useAccountExport() {
     mutationKey,
     async mutationFn({ name, readMe }: { name: string; readMe: string }) {
       setProgress(undefined);
-      const user = await engine.call(registerUser, { locale, theme }, { requestId: newId() });
+      const user = await engine.call(registerUser, { locale, theme });
       const records = { user, ...(await allRecords(engine)) };
       const attachments = [...(await documents(engine)), ...images(engine, records)];
       const content = accountArchive({ readMe, records, attachments }, setProgress);

@@ -7,7 +7,6 @@ import type { AddFile } from '../../core/exports/zip';
 import type { Invoice } from '../../core/records/invoice';
 import type { Locale } from '../../core/text/locale';
 import { useEngine } from './context';
-import { newId } from './ids';
 import { useRecord, useRecords } from './records';
 
 /** Newest first, credit notes included: all of them, or those of one quote or client. */
@@ -44,7 +43,7 @@ export function usePayments(invoiceId: string) {
 export function useSalesFiles() {
   const engine = useEngine();
   const readPdf = async ({ id }: Invoice) =>
-    toByteArray((await engine.call(getInvoicePdf, { invoiceId: id }, { requestId: newId() })).base64);
+    toByteArray((await engine.call(getInvoicePdf, { invoiceId: id })).base64);
   return async (range: DayRange, locale: Locale, add: AddFile): Promise<void> => {
     const [invoices, payments] = await Promise.all([engine.readAll('invoices'), engine.readAll('payments')]);
     await addSalesFiles(add, { invoices, payments, readPdf }, range, locale);

@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import type { ErrorCode } from '../../core/api/errors';
-import { dataUri } from '../../core/documents/html';
+import { dataUri } from '../../core/records/media';
 import { useEngine } from './context';
 import { useOnline } from './online';
 import { useSession } from './session';

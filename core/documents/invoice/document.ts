@@ -3,6 +3,7 @@ import { formatDay, formatLongDay } from '../../calendar/format';
 import { cents } from '../../money/amounts';
 import { formatMoney } from '../../money/format';
 import type { Invoice } from '../../records/invoice';
+import { unbroken } from '../../text/phrases';
 import { facts, panel, paragraphs } from '../blocks';
 import { markup } from '../html';
 import type { AmountRow, DocumentModel, Labelled } from '../model';
@@ -22,7 +23,7 @@ const demand = (sentence: string) => markup`<p class="demand">${sentence}</p>`;
 
 function closing({ locale, cancels, totals, issueDate, dueDate, payableFrom, business, number }: Invoice) {
   const words = INVOICE_WORDING[locale];
-  const day = (value: Day) => formatLongDay(value, locale).replace(/ /g, '\u00a0');
+  const day = (value: Day) => unbroken(formatLongDay(value, locale));
   if (cancels)
     return panel(words.cancellation, [
       demand(words.cancels(cancels.number, day(cancels.issueDate))),

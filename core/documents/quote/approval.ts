@@ -1,8 +1,8 @@
 import { parisDay } from '../../calendar/days';
 import { formatLongDay } from '../../calendar/format';
 import type { Acceptance, QuoteSnapshot } from '../../records/issuedQuote';
+import { joined, oneLine } from '../../text/phrases';
 import { panel, paragraphs, picture } from '../blocks';
-import { joined, oneLine } from '../heading';
 import { markup } from '../html';
 import type { DocumentImages } from '../model';
 import { QUOTE_WORDING } from './wording';

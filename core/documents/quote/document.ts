@@ -2,20 +2,11 @@ import { formatLongDay } from '../../calendar/format';
 import { unitOfLabel } from '../../drafting/units';
 import { cents, percentOf, type Cents } from '../../money/amounts';
 import { formatMoney, formatPercent } from '../../money/format';
-import { totalsOfRates, type Totals } from '../../money/totals';
+import { depositTotals } from '../../money/totals';
 import type { Acceptance, QuoteSnapshot } from '../../records/issuedQuote';
 import type { AmountRow, DocumentImages, DocumentModel, Labelled } from '../model';
 import { approvalPanels, isForConsumer, withdrawalAnnex } from './approval';
 import { QUOTE_WORDING } from './wording';
-
-/** A deposit takes its share of each rate's base, so that its invoice shows the amount that the quote asked for. */
-export const depositTotals = ({ rates }: Totals, percent: number): Totals =>
-  totalsOfRates(
-    rates.map(({ rate, base }) => {
-      const share = percentOf(base, percent);
-      return { rate, base: share, vat: percentOf(share, rate) };
-    }),
-  );
 
 export function depositRows({
   totals,

@@ -4,6 +4,7 @@ import { formatMoney } from '../../money/format';
 import type { Acceptance, QuoteSnapshot } from '../../records/issuedQuote';
 import type { QuoteStatus } from '../../records/quote';
 import type { Locale } from '../../text/locale';
+import { telUrl } from '../../text/phone';
 import { grandTotal } from '../amounts';
 import { markup } from '../html';
 import { documentName, type DocumentImages } from '../model';
@@ -87,7 +88,7 @@ export function renderPublicPage(quote: PublicQuote, images: DocumentImages, bas
     <p role="status" class="standing ${quote.status}">${standing(quote)}</p>
     <nav>
       <a href="${base}/pdf" rel="nofollow">${words.download}</a>
-      <a href="tel:${business.phone.replace(/\(0\)|[^\d+]/g, '')}">${words.call}</a>
+      <a href="${telUrl(business.phone)}">${words.call}</a>
       <a href="mailto:${business.email}?subject=${encodeURIComponent(documentName(model))}">${words.reply}</a>
     </nav>
     <img src="${base}/seen" alt="" width="1" height="1">

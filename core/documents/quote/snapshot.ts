@@ -1,6 +1,7 @@
 import canonicalJson from 'fast-json-stable-stringify';
 import { addDays, type Day } from '../../calendar/days';
 import { quoteTotals, vatModeOf } from '../../quotes/drafts';
+import { printedLineOf } from '../../quotes/lines';
 import { isLocked, statusOn } from '../../quotes/states';
 import type { Business } from '../../records/business';
 import { recipientOf, type Client, type Recipient } from '../../records/client';
@@ -27,14 +28,7 @@ function build(quote: Quote, business: Business, recipient: Recipient | null, is
     business: withDefaultTexts(business, quote.locale),
     recipient,
     title: quote.title,
-    lines: quote.lines.map(({ type, description, qty, unit, unitPrice, vatRate }) => ({
-      type,
-      description,
-      qty,
-      unit,
-      unitPrice,
-      vatRate,
-    })),
+    lines: quote.lines.map(printedLineOf),
     totals: quoteTotals(quote, business),
     siteAddress: quote.siteAddress,
     expectedStart: quote.expectedStart,

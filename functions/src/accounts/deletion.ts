@@ -3,6 +3,7 @@ import { SINGLETON_ID } from '../../../core/records/business';
 import { BUYERS, CLAIMS } from '../billing/claims';
 import type { DailyJob } from '../daily';
 import { MEDIA_TRASH } from '../media/trash';
+import { PUBLIC_LINKS } from '../public/links';
 import type { ServerServices } from '../services';
 import { Account } from '../store/account';
 import { forEachDocument } from '../store/forEachDocument';
@@ -15,7 +16,7 @@ export const DELETION_NOTICES = 'deletedAccounts';
 const NOTICE_LIFE_MS = 365 * DAY_MS;
 
 /** What an account has outside `users/{uid}`. Each document there names it in `uid`. */
-const SHARED_COLLECTIONS = ['publicLinks', BUYERS, CLAIMS, MEDIA_TRASH];
+const SHARED_COLLECTIONS = [PUBLIC_LINKS, BUYERS, CLAIMS, MEDIA_TRASH];
 
 /** Longer than an ID token and the call that it started can last. */
 const LAST_WRITE_MS = 2 * 3_600_000;

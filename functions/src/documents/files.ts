@@ -1,10 +1,9 @@
 import type { PdfFile } from '../../../core/api/documents';
 import { businessFileKeys, frozenKey } from '../../../core/documents/frozenMedia';
-import { dataUri } from '../../../core/documents/html';
 import { pdfFileName, type DocumentImages, type DocumentModel } from '../../../core/documents/model';
 import { renderDocument } from '../../../core/documents/render';
 import type { Business } from '../../../core/records/business';
-import { mediaKey } from '../../../core/records/media';
+import { dataUri, mediaKey } from '../../../core/records/media';
 import type { Call } from '../http/handler';
 import type { MediaStore } from '../media/mediaStore';
 

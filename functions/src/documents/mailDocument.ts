@@ -5,7 +5,7 @@ import { FILE_EXTENSIONS } from '../../../core/records/media';
 import type { Mail } from '../adapters/mail/smtpMailer';
 import type { Call } from '../http/handler';
 import { once } from '../http/once';
-import { keepPace } from '../usage/pace';
+import { keepPaceAlone } from '../usage/pace';
 import type { PrintedDocument } from './files';
 
 const CERTIFICATE_NAMES = { fr: 'Attestation-assurance', en: 'Insurance-certificate' };
@@ -24,7 +24,7 @@ export async function mailDocument(
     const [current, certificate] = await Promise.all([
       call.account.business(),
       business.insuranceCertificateKey && call.media.get(business.insuranceCertificateKey),
-      call.account.transact((transaction) => keepPace(transaction, call, 'emails')),
+      keepPaceAlone(call, 'emails'),
     ]);
     const attachments: Mail['attachments'] = [{ name: pdfFileName(model), type: 'application/pdf', bytes }];
     if (certificate) {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { mergeLines } from '../../../core/drafting/mergeLines';
-import { isFlaggedOnLine } from '../../../core/quotes/lines';
+import { assumptionsLeft } from '../../../core/quotes/editing';
 import type { Quote } from '../../../core/records/quote';
 import type { Proposal } from './generation';
 
@@ -23,9 +23,7 @@ export function mergeProposal(quote: Quote, last: Proposal, next: Proposal): Quo
     ...quote,
     ...Object.fromEntries(untouched.map((field) => [field, next[field]])),
     lines,
-    assumptions: next.assumptions.filter(
-      (text) => isFlaggedOnLine(text, lines) || !isFlaggedOnLine(text, next.lines),
-    ),
+    assumptions: assumptionsLeft(next.assumptions, next.lines, lines),
     reviewed: false,
   };
 }

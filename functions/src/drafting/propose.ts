@@ -1,11 +1,10 @@
 import { AppError } from '../../../core/api/errors';
 import type { JobSheet } from '../../../core/drafting/jobSheet';
 import { priceJob } from '../../../core/drafting/priceJob';
-import { LIMITS } from '../../../core/limits';
-import { isPastLimit } from '../../../core/money/totals';
-import { quoteTotals } from '../../../core/quotes/drafts';
+import { totalsWithinLimits } from '../../../core/quotes/editing';
+import { addressedTo } from '../../../core/quotes/recipient';
 import type { Business } from '../../../core/records/business';
-import { BLANK_RECIPIENT, recipientOf } from '../../../core/records/client';
+import { BLANK_RECIPIENT } from '../../../core/records/client';
 import { quoteSchema, type Quote } from '../../../core/records/quote';
 import type { Call } from '../http/handler';
 import type { Account } from '../store/account';
@@ -16,7 +15,7 @@ import { withImages } from './photos';
 /** A name that is not in the directory becomes a one-off recipient. */
 async function addressee(named: JobSheet['client'], account: Account) {
   const client = named?.id ? await account.get('clients', named.id) : null;
-  if (client) return { clientId: client.id, recipient: recipientOf(client) };
+  if (client) return addressedTo(client);
   return { clientId: null, recipient: named && { ...BLANK_RECIPIENT, name: named.name } };
 }
 
@@ -53,10 +52,7 @@ export async function propose(job: Job, earlier: JobSheet | null, call: Call, si
 
 /** Totals a generated quote, and refuses one that the app could not open or save. */
 export function totalled(quote: Quote, business: Business): Quote {
-  if (quote.lines.length > LIMITS.quoteLines) throw new AppError('tooManyLines');
-  const totals = quoteTotals(quote, business);
-  if (isPastLimit(totals)) throw new AppError('amountTooLarge');
-  const checked = quoteSchema.safeParse({ ...quote, totals });
+  const checked = quoteSchema.safeParse({ ...quote, totals: totalsWithinLimits(quote, business) });
   if (checked.success) return checked.data;
   const isTooLarge = checked.error.issues.some(({ message }) => message === 'tooLarge');
   throw new AppError(isTooLarge ? 'amountTooLarge' : 'generationFailed', {}, { cause: checked.error });

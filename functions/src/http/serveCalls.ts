@@ -6,8 +6,8 @@ import type { Handler } from './handler';
 import { runCall } from './runCall';
 
 type Exchange = Parameters<ReturnType<typeof onRequest>>;
-export type HttpRequest = Exchange[0];
-export type HttpResponse = Exchange[1];
+type HttpRequest = Exchange[0];
+type HttpResponse = Exchange[1];
 
 const refusal = (code: ErrorCode): Reply => ({ error: { code, details: {} }, changes: [] });
 

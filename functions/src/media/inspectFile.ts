@@ -2,10 +2,14 @@ import { AppError } from '../../../core/api/errors';
 import { LIMITS } from '../../../core/limits';
 import { isPdf, MEDIA_TYPES, type MediaFile } from '../../../core/records/media';
 
+export function decodeUpload(base64: string): Buffer {
+  if (Buffer.byteLength(base64, 'base64') > LIMITS.fileBytes) throw new AppError('fileTooLarge');
+  return Buffer.from(base64, 'base64');
+}
+
 /** Decodes an upload, takes its type from its bytes, and refuses one that is past the limits. */
 export async function inspectFile(base64: string): Promise<MediaFile> {
-  if (Buffer.byteLength(base64, 'base64') > LIMITS.fileBytes) throw new AppError('fileTooLarge');
-  const bytes = Buffer.from(base64, 'base64');
+  const bytes = decodeUpload(base64);
   if (isPdf(bytes)) return { bytes, type: 'application/pdf' };
 
   const { default: sharp } = await import('sharp');

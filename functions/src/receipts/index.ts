@@ -3,7 +3,7 @@ import { EMPTY_READING } from '../../../core/receipts/readFields';
 import { handle, type Handler } from '../http/handler';
 import { inspectFile } from '../media/inspectFile';
 import { withAllowance } from '../usage/allowance';
-import { keepPace } from '../usage/pace';
+import { keepPaceAlone } from '../usage/pace';
 import { scanReceipt } from './scanReceipt';
 
 /** Thrown so that the scan is given back. To the user it is an empty form, not a failure. */
@@ -26,7 +26,7 @@ export const receiptHandlers: Handler[] = [
 
   handle(picturePdf, async ({ base64 }, call) => {
     const { bytes } = await inspectFile(base64);
-    await call.account.transact((transaction) => keepPace(transaction, call, 'reads'));
+    await keepPaceAlone(call, 'reads');
     return { base64: Buffer.from(await call.services.ocr.picturePages(bytes)).toString('base64') };
   }),
 ];

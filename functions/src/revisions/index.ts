@@ -1,7 +1,6 @@
 import { AppError } from '../../../core/api/errors';
 import { reviseQuote } from '../../../core/api/reviseQuote';
-import { isPastLimit } from '../../../core/money/totals';
-import { quoteTotals } from '../../../core/quotes/drafts';
+import { totalsWithinLimits } from '../../../core/quotes/editing';
 import { isLocked } from '../../../core/quotes/states';
 import { handle } from '../http/handler';
 import { checkStamp } from './stamp';
@@ -15,8 +14,7 @@ export const revisionHandlers = [
         transaction.business(),
       ]);
       if (isLocked(quote)) throw new AppError('quoteLocked');
-      const totals = quoteTotals(content, business);
-      if (isPastLimit(totals)) throw new AppError('amountTooLarge');
+      const totals = totalsWithinLimits(content, business);
       transaction.put('quotes', { ...quote, ...content, totals }, lastWrites);
     }),
   ),

@@ -26,3 +26,7 @@ export async function keepPace(
   if (count >= most) throw new AppError(refusal);
   transaction.write(ref, { window, count: count + 1 });
 }
+
+/** As `keepPace`, for a call that has no transaction of its own. */
+export const keepPaceAlone = (call: Call, pace: keyof typeof PACES): Promise<void> =>
+  call.account.transact((transaction) => keepPace(transaction, call, pace));

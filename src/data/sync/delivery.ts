@@ -1,15 +1,13 @@
 import { createClient, deleteClient } from '../../../core/api/clients';
-import type { Reply } from '../../../core/api/endpoint';
-import { AppError } from '../../../core/api/errors';
+import { resultOf, type Reply } from '../../../core/api/endpoint';
+import { AppError, isRefusal } from '../../../core/api/errors';
 import { reviseQuote } from '../../../core/api/reviseQuote';
 import { UNISSUED } from '../../../core/quotes/drafts';
 import { isDeletable } from '../../../core/quotes/states';
 import type { Client } from '../../../core/records/client';
 import { COLLECTIONS } from '../../../core/records/collections';
-import { resultOf } from '../../services/platform/reply';
 import type { AnyRecord, Backend, Version, WriteStamp } from '../../services/platform/types';
 import { asQuote, contentOf, isNewClient, type Attempt, type Edit } from './edits';
-import { isRefusal } from './queue';
 
 export interface Delivery {
   /** The version that the attempt made, or `null` if another write came first. */

@@ -1,9 +1,8 @@
-import type { Endpoint, InputOf, OutputOf } from '../../../core/api/endpoint';
-import { AppError } from '../../../core/api/errors';
+import { resultOf, type Endpoint, type InputOf, type OutputOf } from '../../../core/api/endpoint';
+import { AppError, isRefusal } from '../../../core/api/errors';
 import { DAY_MS } from '../../../core/calendar/days';
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '../../../core/records/collections';
 import { withDeadline } from '../../services/platform/deadline';
-import { resultOf } from '../../services/platform/reply';
 import type {
   AnyRecord,
   Backend,
@@ -16,7 +15,6 @@ import { editKey, type WritableCollection } from './edits';
 import { KeptInput } from './keptInput';
 import { collectionOfFile, holdsFile, MediaLibrary } from './media';
 import { Outbox } from './outbox';
-import { isRefusal } from './queue';
 import { accountScope, Storage } from './storage';
 import { UnsentWork } from './unsentWork';
 import { CollectionView } from './view';
@@ -122,7 +120,7 @@ export class SyncEngine {
   async call<Called extends Endpoint>(
     endpoint: Called,
     input: InputOf<Called>,
-    options: CallOptions,
+    options: CallOptions = { requestId: this.options.newId() },
   ): Promise<OutputOf<Called>> {
     this.requireConnection();
     const reply = await this.options.backend.call(endpoint, input, options);

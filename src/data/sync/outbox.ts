@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import { isRefusal } from '../../../core/api/errors';
 import { copyAsDraft } from '../../../core/quotes/drafts';
 import type { CollectionName } from '../../../core/records/collections';
 import type { Quote } from '../../../core/records/quote';
@@ -6,12 +7,12 @@ import type { AnyRecord, Backend, Version } from '../../services/platform/types'
 import { neverStored } from './cache';
 import { deliver } from './delivery';
 import { editKey, resolve, sameContent, type Edit, type WritableCollection } from './edits';
-import { isRefusal, Queue } from './queue';
+import { Queue } from './queue';
 import type { Storage } from './storage';
 import type { CollectionView } from './view';
 
 /** Saves that follow each other this closely reach the server as one write. */
-export const TYPING_PAUSE_MS = 700;
+const TYPING_PAUSE_MS = 700;
 
 interface OutboxOptions {
   backend: Backend;

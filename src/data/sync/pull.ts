@@ -7,7 +7,7 @@ import { Signal } from './signal';
 import type { Storage } from './storage';
 
 /** A write is stamped a moment before it commits, so it may appear after one with a later stamp. */
-export const SETTLING_MS = 3000;
+const SETTLING_MS = 3000;
 
 const FIRST_PAGE_PATIENCE_MS = 15_000;
 

@@ -1,7 +1,7 @@
 import {
   AppError,
   errorCodeOf,
-  isTransient,
+  isRefusal,
   type ErrorCode,
   type ErrorDetails,
 } from '../../../core/api/errors';
@@ -151,7 +151,3 @@ export class Queue<Queued extends Job> {
     this.schedules.set(key, { dueAt, failures, lastFailure: errorCodeOf(error) });
   }
 }
-
-/** A lost session refuses nothing: the work waits for its owner to sign in again. */
-export const isRefusal = (error: unknown): error is AppError =>
-  error instanceof AppError && !isTransient(error.code) && error.code !== 'unauthenticated';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PLAN_LIMITS } from '../../../core/plans/plans';
+import { ALLOWANCES, PLAN_LIMITS } from '../../../core/plans/plans';
 import { PLANS, type Plan } from '../../../core/records/subscription';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -10,7 +10,6 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useOffers } from '../../data/subscription';
 import { makeStyles, space } from '../../theme';
-import { ALLOWANCES } from './allowances';
 
 function Limits({ plan }: { plan: Plan }) {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { hasRoom, PLAN_LIMITS } from '../../../core/plans/plans';
+import { ALLOWANCES, hasRoom, PLAN_LIMITS } from '../../../core/plans/plans';
 import type { Plan } from '../../../core/records/subscription';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useToday } from '../../components/useToday';
 import { useUsage } from '../../data/subscription';
-import { ALLOWANCES } from './allowances';
 
 export function UsageMeters({ plan }: { plan: Plan }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { joined } from '../../../core/documents/heading';
 import type { CatalogItem } from '../../../core/records/catalogItem';
+import { joined } from '../../../core/text/phrases';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';

@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { pairedPhone } from '../../../core/business/identifiers';
 import {
   BLANK_RECIPIENT,
   CLIENT_KINDS,
   clientDetailsSchema,
   type ClientDetails,
 } from '../../../core/records/client';
+import { pairedPhone } from '../../../core/text/phone';
 import { FormText } from '../../components/fields/FormFields';
 import { EMAIL_INPUT, IDENTIFIER_INPUT } from '../../components/fields/inputKinds';
 import { Segmented } from '../../components/Segmented';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { telUrl } from '../../../core/text/phone';
 import { toast } from '../../components/toast';
 import { useServices } from '../../services';
 
@@ -7,8 +8,7 @@ export function useContact() {
   const { links } = useServices();
   const open = (url: string) => void links.open(url).catch(() => toast.error(t('clients.noApp')));
   return {
-    // The "(0)" of "+33 (0)6…" is not dialled.
-    call: (phone: string) => open(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`),
+    call: (phone: string) => open(telUrl(phone)),
     write: (email: string) => open(`mailto:${email}`),
   };
 }

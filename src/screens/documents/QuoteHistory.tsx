@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parisDay } from '../../../core/calendar/days';
-import { joined } from '../../../core/documents/heading';
 import type { Quote } from '../../../core/records/quote';
+import { joined } from '../../../core/text/phrases';
 import { Button } from '../../components/Button';
 import { Row, RowGroup } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';

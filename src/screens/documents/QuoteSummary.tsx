@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { joined } from '../../../core/documents/heading';
 import { depositRows } from '../../../core/documents/quote/document';
 import { lineTotal } from '../../../core/money/totals';
-import { LINE_TYPES } from '../../../core/records/catalogItem';
+import { groupByType } from '../../../core/quotes/lines';
 import type { QuoteSnapshot } from '../../../core/records/issuedQuote';
+import { joined } from '../../../core/text/phrases';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Stack } from '../../components/Stack';
@@ -18,7 +18,7 @@ export function QuoteSummary({ snapshot }: { snapshot: QuoteSnapshot }) {
   const { t } = useTranslation();
   const { money, measure, longDay } = useFormat();
   const { business, recipient, number, title, lines, totals, vatMode, validUntil } = snapshot;
-  const asPrinted = LINE_TYPES.flatMap((type) => lines.filter((line) => line.type === type));
+  const asPrinted = groupByType(lines).flatMap(({ rows }) => rows);
   return (
     <Card>
       <Stack gap="xs">

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isLocked } from '../../../core/quotes/states';
 import type { Quote } from '../../../core/records/quote';
+import { joined } from '../../../core/text/phrases';
 import { Row, RowGroup } from '../../components/Row';
 import { useFormat } from '../../i18n/useFormat';
 
@@ -8,7 +9,7 @@ import { useFormat } from '../../i18n/useFormat';
 export function TermsRow({ quote, onPress }: { quote: Quote; onPress: () => void }) {
   const { t } = useTranslation();
   const { percent, locale } = useFormat();
-  const summary = [
+  const summary = joined(
     quote.discountPercent && `${t('editor.terms.discountPercent')} ${percent(quote.discountPercent)}`,
     quote.depositPercent && `${t('editor.terms.depositPercent')} ${percent(quote.depositPercent)}`,
     quote.siteAddress.split('\n')[0],
@@ -17,9 +18,7 @@ export function TermsRow({ quote, onPress }: { quote: Quote; onPress: () => void
     quote.wasteStatement && t('editor.terms.wasteStatement'),
     quote.note && t('editor.terms.note'),
     quote.locale !== locale && t(`common.language.${quote.locale}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   const locked = isLocked(quote);
   if (locked && summary === '') return null;

@@ -1,7 +1,7 @@
-import { sumCents, type Cents } from '../../../core/money/amounts';
-import { lineTotal } from '../../../core/money/totals';
-import { editLine, valuesOfLine } from '../../../core/quotes/lines';
-import { LINE_TYPES, type LineType } from '../../../core/records/catalogItem';
+import type { Cents } from '../../../core/money/amounts';
+import { sumOfLines } from '../../../core/money/totals';
+import { editLine, groupByType, valuesOfLine } from '../../../core/quotes/lines';
+import type { LineType } from '../../../core/records/catalogItem';
 import type { QuoteLine } from '../../../core/records/quoteLine';
 
 export type EditorRow =
@@ -10,20 +10,16 @@ export type EditorRow =
 
 /** One flat list of headings and lines, so that a line can be dragged anywhere. */
 export const rowsOf = (lines: readonly QuoteLine[]): EditorRow[] =>
-  LINE_TYPES.flatMap((type): EditorRow[] => {
-    const group = lines.filter((line) => line.type === type);
-    if (group.length === 0) return [];
-    return [
-      { kind: 'group', key: `/${type}`, type, subtotal: sumCents(group.map(lineTotal)) },
-      ...group.map((line, index) => ({
-        kind: 'line' as const,
-        key: line.id,
-        line,
-        first: index === 0,
-        last: index === group.length - 1,
-      })),
-    ];
-  });
+  groupByType(lines).flatMap(({ type, rows }): EditorRow[] => [
+    { kind: 'group', key: `/${type}`, type, subtotal: sumOfLines(rows) },
+    ...rows.map((line, index) => ({
+      kind: 'line' as const,
+      key: line.id,
+      line,
+      first: index === 0,
+      last: index === rows.length - 1,
+    })),
+  ]);
 
 /** The lines after a drag. One dropped under another heading takes that type. */
 export function linesOf(rows: readonly EditorRow[]): QuoteLine[] {

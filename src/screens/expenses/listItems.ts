@@ -5,7 +5,7 @@ import { groupByMonth } from '../../../core/expenses/summary';
 import { formatPlainAmount } from '../../../core/money/format';
 import type { Expense } from '../../../core/records/expense';
 import { LOCALES } from '../../../core/text/locale';
-import { searchMatcher, searchTextOnce } from '../../../core/text/search';
+import { searchIn, searchTextOnce } from '../../../core/text/search';
 
 export type ListItem = { key: string } & (
   { month: Month; expenses: Expense[] } | { expense: Expense; endsMonth: boolean }
@@ -19,10 +19,8 @@ const searchTextOf = searchTextOnce(({ merchant, date, totalTtc }: Expense) => [
 
 /** Each month that has a match, followed by its matching expenses. */
 export function listItems(expenses: Expense[], category: CategoryFilter, query: string): ListItem[] {
-  const matches = searchMatcher(query);
-  const shown = expenses.filter(
-    (expense) => isInCategory(expense, category) && (query === '' || matches(searchTextOf(expense))),
-  );
+  const found = query === '' ? expenses : searchIn(expenses, query, searchTextOf);
+  const shown = found.filter((expense) => isInCategory(expense, category));
   return groupByMonth(shown).flatMap(([month, group]) => [
     { key: month, month, expenses: group },
     ...group.map((expense) => ({ key: expense.id, expense, endsMonth: expense === group.at(-1) })),

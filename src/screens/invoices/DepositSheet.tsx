@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { invoiceDeposit } from '../../../core/api/invoices';
-import { depositTotals } from '../../../core/documents/quote/document';
+import { depositTotals } from '../../../core/money/totals';
 import type { Quote } from '../../../core/records/quote';
 import { FormPercent } from '../../components/fields/FormFields';
 import { useQuoteCall, useQuoteFile } from '../../data/issuedQuotes';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joined } from '../../../core/documents/heading';
 import { booked, isLive, outstandingOf, refundDueOf } from '../../../core/invoices/balance';
 import type { Invoice } from '../../../core/records/invoice';
+import { joined } from '../../../core/text/phrases';
 import { DocumentCard } from '../../components/DocumentCard';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { isLive, stateOn, totalOutstanding } from '../../../core/invoices/balance';
 import type { Invoice } from '../../../core/records/invoice';
-import { searchMatcher, searchTextOnce } from '../../../core/text/search';
+import { searchIn, searchTextOnce } from '../../../core/text/search';
 import { FilterChips } from '../../components/ChoiceChips';
 import { EmptyState, NoResults } from '../../components/EmptyState';
 import { useListProps } from '../../components/screenLayout';
@@ -42,8 +42,7 @@ export function InvoiceList() {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const groups = useMemo(() => {
-    const matches = searchMatcher(query);
-    const found = invoices.filter((invoice) => matches(searchTextOf(invoice)));
+    const found = searchIn(invoices, query, searchTextOf);
     return new Map(FILTERS.map((value) => [value, found.filter((invoice) => passes(invoice, value, today))]));
   }, [invoices, query, today]);
   const shown = groups.get(filter) ?? [];

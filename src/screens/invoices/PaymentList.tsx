@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { reversePayment } from '../../../core/api/invoices';
-import { joined } from '../../../core/documents/heading';
 import type { Invoice, Payment, PaymentMethod } from '../../../core/records/invoice';
+import { joined } from '../../../core/text/phrases';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/dialogs';
 import type { IconName } from '../../components/Icon';

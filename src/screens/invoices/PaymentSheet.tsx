@@ -3,9 +3,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ErrorCode } from '../../../core/api/errors';
 import { recordPayment } from '../../../core/api/invoices';
-import { joined } from '../../../core/documents/heading';
 import { outstandingOf } from '../../../core/invoices/balance';
 import { PAYMENT_METHODS, type Invoice } from '../../../core/records/invoice';
+import { joined } from '../../../core/text/phrases';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -76,7 +76,7 @@ export function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose: 
   return (
     <Sheet
       title={t('invoices.payment.record')}
-      subtitle={joined(invoice.number, invoice.recipient?.name ?? null)}
+      subtitle={joined(invoice.number, invoice.recipient?.name)}
       dirty={formState.isDirty}
       onClose={close}
       footer={footer}

@@ -2,7 +2,7 @@ import type { Day } from '../../../core/calendar/days';
 import { statusOn } from '../../../core/quotes/states';
 import type { Client } from '../../../core/records/client';
 import { QUOTE_STATUSES, type Quote } from '../../../core/records/quote';
-import { searchMatcher, searchTextOnce } from '../../../core/text/search';
+import { searchIn, searchTextOnce } from '../../../core/text/search';
 
 export const STATUS_FILTERS = ['all', ...QUOTE_STATUSES] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
@@ -19,11 +19,10 @@ const textOfClient = searchTextOnce(({ name, company }: Client) => [name, compan
 /** A client who was renamed is found under both names. */
 export function searchQuotes(quotes: Quote[], clients: Client[], query: string): Quote[] {
   if (query.trim() === '') return quotes;
-  const matches = searchMatcher(query);
   const clientTexts = new Map<string | null, string>(
     clients.map((client) => [client.id, textOfClient(client)]),
   );
-  return quotes.filter((quote) => matches(`${textOfQuote(quote)} ${clientTexts.get(quote.clientId) ?? ''}`));
+  return searchIn(quotes, query, (quote) => `${textOfQuote(quote)} ${clientTexts.get(quote.clientId) ?? ''}`);
 }
 
 export function groupByStatus(quotes: Quote[], today: Day): Record<StatusFilter, Quote[]> {

@@ -1,9 +1,10 @@
 import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
-import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import { randomUUID } from 'expo-crypto';
 import { GoogleAuthProvider, OAuthProvider } from 'firebase/auth';
 import { Platform } from 'react-native';
 import { GoogleOneTapSignIn, isCancelledResponse, isSuccessResponse } from 'react-native-nitro-google-signin';
 import { AppError } from '../../../core/api/errors';
+import { sha256 } from '../documents/sha256';
 import type { ProviderSignIn } from './types';
 
 const askApple = (options?: Parameters<typeof signInAsync>[0]) =>
@@ -16,7 +17,7 @@ async function appleCredential() {
   const rawNonce = randomUUID();
   const answer = await askApple({
     requestedScopes: [AppleAuthenticationScope.EMAIL],
-    nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
+    nonce: await sha256(rawNonce),
   });
   if (!answer) return null;
   if (!answer.identityToken) throw new AppError('unauthenticated');

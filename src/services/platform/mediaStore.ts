@@ -1,7 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { randomUUID } from 'expo-crypto';
+import { resultOf } from '../../../core/api/endpoint';
 import { deleteMedia, getMedia, putMedia } from '../../../core/api/media';
-import { resultOf } from './reply';
 import type { CallFunction, MediaStore } from './types';
 
 export const functionMediaStore = (call: CallFunction): MediaStore => ({
