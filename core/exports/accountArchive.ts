@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
-import { errorCodeOf, isTransient } from '../api/errors';
+import { isRefusal } from '../api/errors';
 import { mediaKeySchema } from '../records/media';
+import { downloadEach } from './download';
 import { zipContent } from './zip';
 
 export interface Attachment {
@@ -14,8 +15,6 @@ export interface ArchiveProgress {
   total: number;
   missing: number;
 }
-
-const DOWNLOADS_AT_ONCE = 4;
 
 /** Every file that the records name, at any depth, so that a new kind of image needs no change here. */
 export function mediaKeysIn(records: unknown): string[] {
@@ -46,17 +45,11 @@ export const accountArchive = (
       add(`records/${name}.json`, strToU8(JSON.stringify(value, null, 2)));
 
     const missing: string[] = [];
-    const fetchOrList = ({ label, fetch }: Attachment) =>
-      fetch().catch((error: unknown) => {
-        const code = errorCodeOf(error);
-        if (isTransient(code) || code === 'unauthenticated') throw error;
-        missing.push(label);
-      });
-
-    for (let first = 0; first < attachments.length; first += DOWNLOADS_AT_ONCE) {
-      const files = await Promise.all(attachments.slice(first, first + DOWNLOADS_AT_ONCE).map(fetchOrList));
-      for (const file of files) if (file) add(file.path, file.bytes);
-      onProgress({ done: first + files.length, total: attachments.length, missing: missing.length });
-    }
+    await downloadEach(attachments, {
+      fetch: ({ fetch }) =>
+        fetch().catch((error: unknown) => (isRefusal(error) ? null : Promise.reject(error))),
+      take: (file, { label }) => (file ? add(file.path, file.bytes) : missing.push(label)),
+      onProgress: (done) => onProgress({ done, total: attachments.length, missing: missing.length }),
+    });
     if (missing.length > 0) add('missing.txt', strToU8(missing.join('\n')));
   });

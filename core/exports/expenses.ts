@@ -13,9 +13,8 @@ import type { Expense } from '../records/expense';
 import { FILE_EXTENSIONS, type MediaFile } from '../records/media';
 import type { Locale } from '../text/locale';
 import { csvFile, type Cell } from './csv';
+import { downloadEach } from './download';
 import { fileNamePart, type AddFile } from './zip';
-
-const RECEIPTS_AT_ONCE = 4;
 
 const WORDS = {
   fr: {
@@ -105,13 +104,9 @@ export async function addExpenseFiles(
   add(`${words.summary}.csv`, summaryCsv(expenses, locale));
 
   const withoutReceipt: Expense[] = [];
-  for (let start = 0; start < expenses.length; start += RECEIPTS_AT_ONCE) {
-    const batch = expenses.slice(start, start + RECEIPTS_AT_ONCE);
-    const files = await Promise.all(
-      batch.map(({ receiptKey }) => (receiptKey ? readReceipt(receiptKey) : null)),
-    );
-    batch.forEach((expense, index) => {
-      const file = files[index];
+  await downloadEach(expenses, {
+    fetch: async ({ receiptKey }) => (receiptKey ? readReceipt(receiptKey) : null),
+    take(file, expense) {
       if (!file) return withoutReceipt.push(expense);
       const name = [
         expense.date,
@@ -119,9 +114,9 @@ export async function addExpenseFiles(
         formatPlainAmount(expense.totalTtc, locale),
       ];
       add(`${words.receipts}/${name.join('_')}.${FILE_EXTENSIONS[file.type]}`, file.bytes);
-    });
-    onProgress?.((start + batch.length) / expenses.length);
-  }
+    },
+    onProgress: (done) => onProgress?.(done / expenses.length),
+  });
 
   if (withoutReceipt.length > 0) add(`${words.withoutReceipt}.csv`, expensesCsv(withoutReceipt, locale));
   return withoutReceipt.filter(({ receiptKey }) => receiptKey).length;

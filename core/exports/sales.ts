@@ -6,9 +6,8 @@ import { formatPercent } from '../money/format';
 import type { Invoice, Payment } from '../records/invoice';
 import type { Locale } from '../text/locale';
 import { csvFile, type Cell } from './csv';
+import { downloadEach } from './download';
 import { fileNamePart, type AddFile } from './zip';
-
-const PDFS_AT_ONCE = 4;
 
 const WORDS = {
   fr: {
@@ -123,12 +122,9 @@ export async function addSalesFiles(
 
   if (issued.length > 0) add(`${words.invoices}.csv`, invoicesCsv(issued, locale));
   if (received.length > 0) add(`${words.payments}.csv`, paymentsCsv(received, invoices, locale));
-  for (let start = 0; start < issued.length; start += PDFS_AT_ONCE) {
-    const batch = issued.slice(start, start + PDFS_AT_ONCE);
-    const pdfs = await Promise.all(
-      batch.map(async (invoice) => ({ invoice, bytes: await readPdf(invoice) })),
-    );
-    for (const { invoice, bytes } of pdfs)
-      add(`${words.invoices}/${invoice.number}_${fileNamePart(clientOf(invoice))}.pdf`, bytes);
-  }
+  await downloadEach(issued, {
+    fetch: readPdf,
+    take: (pdf, invoice) =>
+      add(`${words.invoices}/${invoice.number}_${fileNamePart(clientOf(invoice))}.pdf`, pdf),
+  });
 }
