@@ -11,7 +11,7 @@ const FRENCH_ENDINGS: readonly (readonly [infinitive: string, endings: string])[
   ['oyer', 'oie oient oye oyez oyons'],
   ['eler', 'ele elle ellent elez elons'],
   ['ger', 'ge gez geons gent gera gerai gerait'],
-  ['er', 'e ez iez ons ent era erai erait'],
+  ['er', 'e ez iez ons ent era erai erait erons'],
   ['vrir', 'vre vrez vrent'],
   ['ir', 'i is it ie issez issons issent ira'],
   ['indre', 'ins int inte igne ignez ignons ignent indra'],
@@ -38,10 +38,17 @@ function conjugateEnglish(verb: string): string[] {
 export const conjugations = (verb: string, language: Locale): string[] =>
   language === 'fr' ? conjugateFrench(verb) : conjugateEnglish(verb);
 
+/** « gênait », « tombant »: the forms in which a story is told, and no work is asked for. */
+export const narrativeForms = (verb: string): string[] =>
+  verb.endsWith('er')
+    ? ['ais', 'ait', 'aient', 'ant', 'eront'].map((ending) => verb.slice(0, -2) + ending)
+    : [];
+
 /** A French adjective's feminine, and the plural of one in -al. */
 export const agreements = (adjective: string): string[] => [
   `${adjective}e`,
   ...(/(el|en|on)$/.test(adjective) ? [`${adjective}${adjective.slice(-1)}e`] : []),
+  ...(adjective.endsWith('if') ? [`${adjective.slice(0, -1)}ve`] : []),
   ...(adjective.endsWith('al') ? [`${adjective.slice(0, -1)}u`] : []),
 ];
 

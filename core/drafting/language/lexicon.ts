@@ -4,11 +4,11 @@ import { TRADES } from '../priceBook/trades';
 import { BUILDING_WORDS } from './buildingWords';
 import { EVERYDAY_WORDS } from './everydayWords';
 import { CUES } from './grammar';
-import { agreements, baseForm, conjugations } from './inflections';
+import { agreements, baseForm, conjugations, narrativeForms } from './inflections';
 import { FRACTIONS, MEASURE_WORDS } from './measureWords';
 import { PLACES } from './places';
 import { tokenize } from './tokens';
-import type { Vocabulary, Words } from './vocabulary';
+import type { Words } from './vocabulary';
 
 export type WordKind = 'action' | 'thing' | 'quality' | 'state' | 'place' | 'cue' | 'unit' | 'everyday';
 
@@ -20,6 +20,8 @@ export interface Meaning {
   written: string;
   /** A conjugated form, which gives way to a noun spelt the same: « la terrasse ». */
   isConjugated?: boolean;
+  /** The key of the trade that lists it. */
+  trade?: string;
 }
 
 /** "Seal" is a verb or a thing, and « m » is a unit only after a number: the words around decide. */
@@ -44,19 +46,23 @@ const SECTIONS = [
   ['states', 'state'],
 ] as const;
 
-const tradeWords = lazy((): [WordKind, Words][] => [
-  ...SECTIONS.flatMap(([section, kind]) =>
-    [BUILDING_WORDS, ...Object.values(TRADES)].map((source: Vocabulary): [WordKind, Words] => [
-      kind,
-      source[section] ?? {},
-    ]),
-  ),
-  ['place', PLACES],
+interface WordList {
+  kind: WordKind;
+  words: Words;
+  trade?: string;
+}
+
+const tradeWords = lazy((): WordList[] => [
+  ...SECTIONS.flatMap(([section, kind]) => [
+    { kind, words: BUILDING_WORDS[section] ?? {} },
+    ...Object.entries(TRADES).map(([trade, source]) => ({ kind, words: source[section] ?? {}, trade })),
+  ]),
+  { kind: 'place', words: PLACES },
 ]);
 
 // An idea is of the kind of the section where it has its own key, or else leads one.
 const kinds = lazy(() => {
-  const keys = tradeWords().flatMap(([kind, words]) =>
+  const keys = tradeWords().flatMap(({ kind, words }) =>
     Object.keys(words).map((key) => ({ kind, ideas: key.split(' ') })),
   );
   return new Map(
@@ -66,26 +72,26 @@ const kinds = lazy(() => {
 
 export const kindOfIdea = (idea: string): WordKind | undefined => kinds().get(idea);
 
-const meaningsIn = (kind: WordKind, words: Words, language: Locale) =>
+const meaningsIn = ({ kind, words, trade }: WordList, language: Locale) =>
   Object.entries(words).flatMap(([key, [fr, en]]) => {
     const ideas = key.split(' ').filter(Boolean);
     const spellings = (language === 'fr' ? fr : en).split('|').filter(Boolean);
     return spellings.flatMap((variants) =>
-      variants
-        .split('≈')
-        .map((written, _, [spelling = written]) => ({
-          meaning: { kind, ideas, spelling, written },
-          keys: tokenize(written, language).map(({ key }) => key),
-        })),
+      variants.split('≈').map((written, _, [spelling = written]) => ({
+        meaning: { kind, ideas, spelling, written, trade },
+        keys: tokenize(written, language).map(({ key }) => key),
+      })),
     );
   });
 
 function inflectionsOf({ kind }: Meaning, word: string, language: Locale): string[] {
-  if (kind === 'action' || kind === 'everyday') return conjugations(word, language);
+  if (kind === 'action') return conjugations(word, language);
+  if (kind === 'everyday')
+    return [...conjugations(word, language), ...(language === 'fr' ? narrativeForms(word) : [])];
   return language === 'fr' && (kind === 'quality' || kind === 'state') ? agreements(word) : [];
 }
 
-export const lexiconOf = lazy((language: Locale): Lexicon => {
+function buildLexicon(lists: readonly WordList[], language: Locale): Lexicon {
   const entries = new Map<string, Meaning[]>();
   const openings = new Set<string>();
 
@@ -97,13 +103,7 @@ export const lexiconOf = lazy((language: Locale): Lexicon => {
     for (let length = 1; length < keys.length; length++) openings.add(keys.slice(0, length).join(' '));
   };
 
-  const sources: [WordKind, Words][] = [
-    ...tradeWords(),
-    ['cue', { ...CUES, ...FRACTIONS }],
-    ['unit', MEASURE_WORDS],
-    ['everyday', { '': EVERYDAY_WORDS }],
-  ];
-  const spelt = sources.flatMap(([kind, words]) => meaningsIn(kind, words, language));
+  const spelt = lists.flatMap((list) => meaningsIn(list, language));
   for (const { keys, meaning } of spelt) add(keys, meaning);
   for (const { keys, meaning } of spelt) {
     // « Porte de garage » is often typed « porte garage ».
@@ -122,4 +122,54 @@ export const lexiconOf = lazy((language: Locale): Lexicon => {
       add([...keys.slice(0, 1), form], inflected);
   }
   return { entries, openings };
-});
+}
+
+export const lexiconOf = lazy((language: Locale) =>
+  buildLexicon(
+    [
+      ...tradeWords(),
+      { kind: 'cue', words: { ...CUES, ...FRACTIONS } },
+      { kind: 'unit', words: MEASURE_WORDS },
+      { kind: 'everyday', words: { '': EVERYDAY_WORDS } },
+    ],
+    language,
+  ),
+);
+
+/** The senses that words have only within a trade. */
+export const jargonOf = lazy((language: Locale) =>
+  buildLexicon(
+    Object.entries(TRADES).flatMap(([trade, { jargon = {} }]) =>
+      Object.entries(jargon).map(([key, spellings]) => ({
+        kind: kindOfIdea(key.split(' ')[0] ?? '') ?? 'everyday',
+        words: { [key]: spellings },
+        trade,
+      })),
+    ),
+    language,
+  ),
+);
+
+export interface Match {
+  senses: Senses;
+  /** In tokens. */
+  length: number;
+}
+
+type Keyed = readonly { key: string }[];
+
+/** The longest expression of a lexicon that starts at a token. */
+export function longestMatch({ entries, openings }: Lexicon, tokens: Keyed, from: number): Match | null {
+  let match: Match | null = null;
+  let key = '';
+  for (let length = 1, token = tokens[from]; token; token = tokens[from + length++]) {
+    key = key ? `${key} ${token.key}` : token.key;
+    const senses = entries.get(key);
+    if (senses) match = { senses, length };
+    if (!openings.has(key)) break;
+  }
+  return match;
+}
+
+export const exactMatch = (tokens: Keyed, from: number, language: Locale): Match | null =>
+  longestMatch(lexiconOf(language), tokens, from);

@@ -1,90 +1,83 @@
 import { distance } from 'fastest-levenshtein';
 import type { Locale } from '../../text/locale';
-import { lazy } from '../lazy';
+import { append, lazy } from '../lazy';
 import { isTradeWord, lexiconOf, type Senses } from './lexicon';
-import { joinSounds, soundOfKnown } from './sounds';
+import { skeletonOf, soundOfTerm } from './sounds';
+
+/** A trade term. */
+export interface Listed {
+  /** Its spelling or its sound. */
+  form: string;
+  senses: Senses;
+}
 
 // Below these lengths, too many ordinary words resemble a trade word.
-const SHORTEST_SOUND = { fr: 4, en: 5 };
-const SHORTEST_LOOSE_SOUND = 7;
 const SHORTEST_TYPO = 6;
 const SHORTEST_CLIPPING = 4;
 
-type Shelves = Map<string, Map<string, Senses>>;
-
-const shelfOf = (word: string, length = word.length) => `${word[0]}${length}`;
-
-/** The trade words by initial and length, so that a search compares a few dozen and not thousands. */
-function shelve(language: Locale, write: (keys: string[]) => string): Shelves {
-  const shelves: Shelves = new Map();
-  for (const [key, senses] of lexiconOf(language).entries) {
+const tradeTerms = (language: Locale) =>
+  [...lexiconOf(language).entries].flatMap(([key, senses]) => {
     const [first] = senses;
-    if (!first || !isTradeWord(first) || first.isConjugated || first.ideas[0] === 'want') continue;
-    const word = write(key.split(' '));
-    const shelf = shelves.get(shelfOf(word)) ?? new Map<string, Senses>();
-    shelves.set(shelfOf(word), shelf.set(word, shelf.get(word) ?? senses));
-  }
+    const isListed = first && isTradeWord(first) && !first.isConjugated && first.ideas[0] !== 'want';
+    return isListed ? [{ key, written: first.written, senses }] : [];
+  });
+
+function shelve(words: readonly Listed[], shelfOf: (form: string) => string): Map<string, Listed[]> {
+  const shelves = new Map<string, Listed[]>();
+  for (const word of words) append(shelves, shelfOf(word.form), word);
   return shelves;
 }
 
-const bySpelling = lazy((language: Locale) => shelve(language, (keys) => keys.join('')));
+/** Words are shelved by initial and length, so that a search compares a few dozen and not thousands. */
+const sizeShelf = (form: string, length = form.length) => `${form[0]}${length}`;
 
-const bySound = lazy((language: Locale) =>
-  shelve(language, (keys) => joinSounds(keys.map(soundOfKnown(language)))),
+const sounds = lazy((language: Locale) =>
+  tradeTerms(language).map(({ written, senses }) => ({ form: soundOfTerm(written, language), senses })),
+);
+const soundsBySize = lazy((language: Locale) => shelve(sounds(language), sizeShelf));
+const soundsBySkeleton = lazy((language: Locale) => shelve(sounds(language), skeletonOf));
+const spellingsBySize = lazy((language: Locale) =>
+  shelve(
+    tradeTerms(language).map(({ key, senses }) => ({ form: key.replaceAll(' ', ''), senses })),
+    sizeShelf,
+  ),
 );
 
-const near = (shelves: Shelves, word: string, offsets: readonly number[]) =>
-  offsets.flatMap((offset) => [...(shelves.get(shelfOf(word, word.length + offset)) ?? [])]);
+const ofNearSize = (shelves: Map<string, Listed[]>, form: string, offsets: readonly number[]) =>
+  offsets.flatMap((offset) => shelves.get(sizeShelf(form, form.length + offset)) ?? []);
 
-const consonantsOf = (sound: string) => sound.replace(/[aeiou]/gi, '');
-
-/** The trade word that these sounds make together, or nearly do if `loosely`. */
-export function heardAs(sounds: readonly string[], language: Locale, loosely = false): Senses | undefined {
-  const sound = joinSounds(sounds);
-  if (
-    sound.length <
-    SHORTEST_SOUND[language] + (sounds.length > 1 && sounds.some((part) => /^.e?$/.test(part)) ? 1 : 0)
-  )
-    return undefined;
-  const exact = bySound(language).get(shelfOf(sound))?.get(sound);
-  if (exact ?? !loosely) return exact;
-  const consonants = consonantsOf(sound);
-  const isClose = (candidate: string) =>
-    (sound.length >= SHORTEST_LOOSE_SOUND && distance(sound, candidate) === 1) ||
-    (consonants.length >= 3 &&
-      distance(sound, candidate) <= consonants.length - 2 &&
-      consonantsOf(candidate) === consonants);
-  // What only has a sound more at its end is a trade word and the next word.
-  return near(bySound(language), sound, [0, 1, -1]).find(
-    ([candidate]) => !sound.startsWith(candidate) && isClose(candidate),
-  )?.[1];
+/** The trade terms with the same consonants, nearest first. `widely` adds those that differ by any one sound. */
+export function soundingLike(sound: string, language: Locale, widely: boolean): Listed[] {
+  const sameConsonants = soundsBySkeleton(language).get(skeletonOf(sound)) ?? [];
+  const others = widely ? ofNearSize(soundsBySize(language), sound, [0, 1, -1]) : [];
+  return [...sameConsonants, ...others.filter(({ form }) => distance(sound, form) === 1)].sort(
+    (a, b) => distance(sound, a.form) - distance(sound, b.form),
+  );
 }
 
 const lettersOf = (word: string) => [...word].sort().join('');
 
-/** The trade word that is one slip of the finger away: a letter changed, added, left out or swapped. */
-export function mistypedAs(word: string, language: Locale): Senses | undefined {
-  if (word.length < SHORTEST_TYPO) return undefined;
-  let swapped: Senses | undefined;
-  for (const [candidate, senses] of near(bySpelling(language), word, [0, 1, -1])) {
-    const slips = distance(word, candidate);
+/** The trade words one slip of the finger away: a letter changed, added or left out, or two swapped. */
+export function mistypedAs(word: string, language: Locale): Senses[] {
+  if (word.length < SHORTEST_TYPO) return [];
+  const isNear = ({ form }: Listed) => {
+    const slips = distance(word, form);
     // One letter changed in a short word is more often another word than a typo.
-    if (slips === 0 || (slips === 1 && Math.max(word.length, candidate.length) > SHORTEST_TYPO))
-      return senses;
-    if (slips === 2 && lettersOf(word) === lettersOf(candidate)) swapped ??= senses;
-  }
-  return swapped;
+    if (slips === 1) return Math.max(word.length, form.length) > SHORTEST_TYPO;
+    return slips <= 2 && lettersOf(word) === lettersOf(form);
+  };
+  return ofNearSize(spellingsBySize(language), word, [0, 1, -1])
+    .filter(isNear)
+    .sort((a, b) => distance(word, a.form) - distance(word, b.form))
+    .map(({ senses }) => senses);
 }
 
 /** « scarif », « désemb »: the one trade word that begins so. */
-export function clippedFrom(word: string, language: Locale): Senses | undefined {
-  if (
-    word.length < SHORTEST_CLIPPING + (language === 'en' || word.endsWith('o') ? 1 : 0) ||
-    /[aeiuy]$/.test(word)
-  )
-    return undefined;
-  const [first, ...others] = near(bySpelling(language), word, [2, 3, 4, 5, 6, 7]).filter(
-    ([candidate, [sense]]) => candidate.startsWith(word) && !/[ -]/.test(sense?.written ?? ''),
-  );
-  return others.every(([, [sense]]) => sense?.ideas[0] === first?.[1][0]?.ideas[0]) ? first?.[1] : undefined;
+export function clippedFrom(word: string, language: Locale): Senses[] {
+  const shortest = SHORTEST_CLIPPING + (language === 'en' || word.endsWith('o') ? 1 : 0);
+  if (word.length < shortest || /[aeiuy]$/.test(word)) return [];
+  const longer = ofNearSize(spellingsBySize(language), word, [2, 3, 4, 5, 6, 7])
+    .filter(({ form, senses }) => form.startsWith(word) && !/[ -]/.test(senses[0]?.written ?? ''))
+    .map(({ senses }) => senses);
+  return new Set(longer.map(([sense]) => sense?.ideas[0])).size === 1 ? longer : [];
 }

@@ -29,3 +29,10 @@ test.each(LOCALES)('the price list in %s is ready to become catalogue items', (l
     ),
   ).toEqual([]);
 });
+
+test('a trade’s signs and jargon are ideas of the vocabulary', () => {
+  const ideas = Object.values(TRADES).flatMap(({ signs = '', jargon = {} }) =>
+    [signs, ...Object.keys(jargon)].join(' ').split(' '),
+  );
+  expect(ideas.filter((idea) => idea && !kindOfIdea(idea))).toEqual([]);
+});

@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import type { MeasureWord } from '../language/measureWords';
-import type { Vocabulary } from '../language/vocabulary';
+import type { Vocabulary, Words } from '../language/vocabulary';
 import type { Unit } from '../units';
 
 export type Wording = Record<Locale, string>;
@@ -59,6 +59,10 @@ export interface Trade extends Vocabulary {
   surface?: 'floor' | 'roof' | 'ground';
   /** The work that a worn or a damaged surface needs first. */
   preparation?: { worn: string; damaged: string };
+  /** Ideas listed elsewhere that also suggest this trade. */
+  signs?: string;
+  /** What words mean only while this trade is spoken of. Under the key '', they name no work. */
+  jargon?: Words;
   /** The most usual first: it wins a tie. */
   works: Readonly<Record<string, WorkEntry>>;
 }

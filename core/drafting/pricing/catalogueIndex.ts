@@ -5,7 +5,7 @@ import { PLAIN_ACTIONS } from '../language/buildingWords';
 import { baseForm } from '../language/inflections';
 import type { Senses } from '../language/lexicon';
 import { append, lazy } from '../lazy';
-import { exactMatch } from '../reading/lookUp';
+import { exactMatch } from '../language/lexicon';
 import { unitOfLabel, type Unit } from '../units';
 import { meaningOf, type Meaning } from './meaning';
 

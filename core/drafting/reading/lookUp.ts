@@ -1,32 +1,18 @@
+import { distance } from 'fastest-levenshtein';
 import type { Locale } from '../../text/locale';
-import { isTradeWord, lexiconOf, type Senses, type WordKind } from '../language/lexicon';
-import { clippedFrom, heardAs, mistypedAs } from '../language/nearWords';
-import { soundOf, soundOfKnown } from '../language/sounds';
+import { isLookalike } from '../language/lookalikes';
+import {
+  exactMatch,
+  isTradeWord,
+  lexiconOf,
+  type Match,
+  type Senses,
+  type WordKind,
+} from '../language/lexicon';
+import { clippedFrom, mistypedAs, soundingLike } from '../language/nearWords';
+import { joinSounds, soundOf, soundOfKnown } from '../language/sounds';
 import { isWord, type Token } from '../language/tokens';
-
-type Keyed = readonly { key: string }[];
-
-interface Match {
-  senses: Senses;
-  /** In tokens. */
-  length: number;
-}
-
-const LONGEST_MISHEARING = 4;
-
-/** The longest expression of the vocabulary that starts at a token. */
-export function exactMatch(tokens: Keyed, from: number, language: Locale): Match | null {
-  const { entries, openings } = lexiconOf(language);
-  let match: Match | null = null;
-  let key = '';
-  for (let length = 1, token = tokens[from]; token; token = tokens[from + length++]) {
-    key = key ? `${key} ${token.key}` : token.key;
-    const senses = entries.get(key);
-    if (senses) match = { senses, length };
-    if (!openings.has(key)) break;
-  }
-  return match;
-}
+import { inJargon, leadingWeight, topicsIn, weightIn, type Topic } from './topic';
 
 /** A token as the ear takes it. A word is strange when the vocabulary lacks it. */
 interface Heard {
@@ -35,63 +21,110 @@ interface Heard {
   kind: WordKind | 'number' | 'strange' | 'letter' | 'mark';
 }
 
-/** « de poser » is not « déposer », nor « carrelé et » « carreler »: a small word beside a trade word is itself. */
-function readsAsWritten(words: readonly Heard[], language: Locale): boolean {
+// « re-poncer », « res-souder », « r-accrocher », « r-habiller »
+const AGAIN = /^(res(?=s)|re|r(?=ac|h))(?=.{4})/;
+
+// In words.
+const LONGEST_MISHEARING = 5;
+// In letters or sounds.
+const LONG_WORD = 8;
+// In different words of one trade.
+const SETTLED_TOPIC = 3;
+
+/**
+ * The fewest sounds that a mishearing must have, when it differs from the term by none, one or two. A row
+ * further down for each reason to believe in it: a strange word, and a term that suits the topic.
+ */
+const SHORTEST_MISHEARING = [[6], [4, 9], [4, 6, 9], [3, 5, 7]] as const;
+
+const soundOfAll = (words: readonly Heard[]) => joinSounds(words.map(({ sound }) => sound));
+
+const isSmall = (word: Heard | undefined) =>
+  word !== undefined && (['cue', 'unit'].includes(word.kind) || word.key.length <= 2);
+
+/** 2 for a word of a trade being spoken of, 0 where the talk is plainly of another, and 1 if nothing tells. */
+function aptness([sense]: Senses, topic: Topic): number {
+  if (weightIn(topic, sense) > 0) return 2;
+  return sense?.trade && sense.trade !== 'site' && leadingWeight(topic) >= SETTLED_TOPIC ? 0 : 1;
+}
+
+/**
+ * « de poser » is not « déposer »: a small word beside a trade word is itself, unless that trade is not
+ * spoken of and the term's is, as with « un serre à bois ».
+ */
+function readsAsWritten(words: readonly Heard[], term: Senses, topic: Topic, language: Locale): boolean {
   const isTradeTerm = (from: number) => {
     const match = exactMatch(words, from, language);
-    return match?.length === words.length - 1 && match.senses.some(isTradeWord);
+    const sense = match?.length === words.length - 1 ? match.senses.find(isTradeWord) : undefined;
+    return sense !== undefined && (!sense.trade || weightIn(topic, sense) >= weightIn(topic, term[0]));
   };
-  const isSmall = (word: Heard | undefined) =>
-    word !== undefined && (word.key.length <= 3 || word.kind === 'cue');
   return (isSmall(words[0]) && isTradeTerm(1)) || (isSmall(words.at(-1)) && isTradeTerm(0));
 }
 
-/** The trade term that a few words sound like. Words that make sense as they are must sound exactly like it. */
-function mishearing(words: readonly Heard[], exact: Match | null, language: Locale): Senses | undefined {
-  const has = (kind: Heard['kind']) => words.some((word) => word.kind === kind);
+/** The trade term that one word or a few sound like: « bas cassier » for « bac acier ». */
+function mishearing(words: readonly Heard[], topic: () => Topic, language: Locale): Senses | undefined {
+  const has = (...kinds: Heard['kind'][]) => words.some(({ kind }) => kinds.includes(kind));
   const isStrange = has('strange');
-  if (has('mark') || (!isStrange && (words.length > 3 || has('number') || words.at(-1)?.kind === 'cue')))
+  if (has('mark') || (!isStrange && (words.length === LONGEST_MISHEARING || has('number', 'unit'))))
     return undefined;
-  // "stop clock"
-  const isOddPair =
-    words.length === 2 && has('everyday') && words.every(({ key, kind }) => key.length > 3 && kind !== 'cue');
-  const senses = heardAs(
-    words.map(({ sound }) => sound),
-    language,
-    isOddPair ||
-      (isStrange &&
-        ![words[0], words.at(-1)].some(
-          (word) => word?.kind === 'cue' && /^(de|d|to|of|et|and)$/.test(word.key),
-        )),
-  );
-  const addsNothing = !isStrange && senses?.[0]?.ideas === exact?.senses[0]?.ideas;
-  return !senses || senses[0]?.kind === 'state' || addsNothing || readsAsWritten(words, language)
-    ? undefined
-    : senses;
-}
+  const sound = soundOfAll(words);
+  // Small words run together by chance, so they count for less and must sound exactly like the term.
+  const isChancy = !isStrange && words.some(isSmall);
+  const hasFirmEnds =
+    sound.length >= LONG_WORD || ![words[0], words.at(-1)].some((word) => word?.kind === 'cue');
+  const mayDiffer = words.length > 1 && (isStrange ? hasFirmEnds : !isChancy && has('everyday'));
+  const length = sound.length - Number(language === 'en');
+  const belief = Number(isStrange) - Number(isChancy);
 
-function nearWord({ key, sound }: Heard, language: Locale): Senses | undefined {
-  // « reponcer », "refelt"
-  const [again] = lexiconOf(language).entries.get(key.replace(/^re(?=.{4})/, '')) ?? [];
-  if (again?.kind === 'action') return [again];
-  if (again?.kind === 'thing' && language === 'en')
-    return [{ kind: 'action', ideas: ['redo', ...again.ideas], spelling: key, written: key }];
-  return heardAs([sound], language) ?? mistypedAs(key, language) ?? clippedFrom(key, language);
-}
-
-/** Looks words up as written, then as they sound, then as typos. */
-export function matcherFor(tokens: readonly Token[], language: Locale): (from: number) => Match | null {
-  const { entries } = lexiconOf(language);
-  const words = tokens.map(({ key, folded, value }): Heard => {
-    if (!isWord(folded)) return { key, sound: '', kind: 'mark' };
-    if (value !== null) return { key: folded, sound: soundOfKnown(language)(folded), kind: 'number' };
-    const kind = entries.get(key)?.[0]?.kind;
-    return {
-      key,
-      sound: kind ? soundOfKnown(language)(key) : soundOf(key, language),
-      kind: kind ?? (key.length > 2 ? 'strange' : 'letter'),
-    };
+  const terms = soundingLike(sound, language, isStrange).filter(({ form, senses }) => {
+    const slips = distance(sound, form);
+    if (slips > (mayDiffer ? 2 : 0) || senses[0]?.kind === 'state') return false;
+    const needsEveryWord = [words.slice(1), words.slice(0, -1)].every(
+      (rest) => distance(soundOfAll(rest), form) > slips,
+    );
+    const shortest = SHORTEST_MISHEARING[aptness(senses, topic()) + belief]?.[slips] ?? Infinity;
+    return needsEveryWord && length >= shortest && !readsAsWritten(words, senses, topic(), language);
   });
+  return (terms.find(({ senses }) => aptness(senses, topic()) === 2) ?? terms[0])?.senses;
+}
+
+/** « reponcer », "refelt": a trade word done again. */
+function doneAgain(key: string, language: Locale): Senses | undefined {
+  const { entries } = lexiconOf(language);
+  const [root] = entries.get(key.replace(AGAIN, '')) ?? [];
+  if (root?.kind === 'action') return [root];
+  const isVerb = root?.kind === 'thing' && language === 'en';
+  return isVerb
+    ? [{ kind: 'action', ideas: ['redo', ...root.ideas], spelling: key, written: key }]
+    : undefined;
+}
+
+/** The trade word behind one that the vocabulary lacks. */
+function nearWord(word: Heard, topic: () => Topic, language: Locale): Senses | undefined {
+  if (isLookalike(word.key, language)) return undefined;
+  // A short word resembles many, so the topic must vouch for it.
+  const leastAptness = word.key.length < LONG_WORD ? 2 : 1;
+  const isLikely = (senses: Senses) =>
+    aptness(senses, topic()) >= (senses[0]?.trade && topic().size > 0 ? leastAptness : 1);
+  return (
+    doneAgain(word.key, language) ??
+    mishearing([word], topic, language) ??
+    [...mistypedAs(word.key, language), ...clippedFrom(word.key, language)].find(isLikely)
+  );
+}
+
+function asHeard({ key, raw, folded, value }: Token, language: Locale): Heard {
+  if (!isWord(folded)) return { key, sound: '', kind: 'mark' };
+  if (value !== null) return { key: folded, sound: soundOf(raw, language), kind: 'number' };
+  const kind = lexiconOf(language).entries.get(key)?.[0]?.kind;
+  if (kind) return { key, sound: soundOfKnown(language)(raw.toLowerCase()), kind };
+  return { key, sound: soundOf(raw, language), kind: key.length > 2 ? 'strange' : 'letter' };
+}
+
+/** Looks words up as they sound together, then in the trade's jargon, then as written, then as typos. */
+export function matcherFor(tokens: readonly Token[], language: Locale): (from: number) => Match | null {
+  const words = tokens.map((token) => asHeard(token, language));
+  const topicAt = topicsIn(tokens, language);
 
   function misheard(from: number, exact: Match | null): Match | null {
     for (
@@ -99,8 +132,11 @@ export function matcherFor(tokens: readonly Token[], language: Locale): (from: n
       length > (exact?.length ?? 1);
       length--
     ) {
-      const senses = mishearing(words.slice(from, from + length), exact, language);
-      if (senses) return { senses, length };
+      const heard = words.slice(from, from + length);
+      const senses = mishearing(heard, () => topicAt(from, length), language);
+      const addsNothing =
+        senses?.[0]?.ideas === exact?.senses[0]?.ideas && heard.every(({ kind }) => kind !== 'strange');
+      if (senses && !addsNothing) return { senses, length };
     }
     return null;
   }
@@ -116,9 +152,12 @@ export function matcherFor(tokens: readonly Token[], language: Locale): (from: n
     }
     const heard = misheard(from, exact);
     // « la veau lige » is « la volige » before it is « lave-linge ».
-    if (heard && !(exact?.senses[0]?.ideas.includes('definite') && misheard(from + 1, null))) return heard;
+    if (heard && !(isSmall(words[from]) && (misheard(from + 1, null)?.length ?? -1) >= heard.length - 1))
+      return heard;
+    const known = inJargon(tokens, from, exact, topicAt, language) ?? exact;
     const word = words[from];
-    const senses = !exact && word?.kind === 'strange' ? nearWord(word, language) : undefined;
-    return senses ? { senses, length: 1 } : exact;
+    const senses =
+      !known && word?.kind === 'strange' ? nearWord(word, () => topicAt(from, 1), language) : undefined;
+    return senses ? { senses, length: 1 } : known;
   };
 }

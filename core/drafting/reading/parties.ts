@@ -3,7 +3,7 @@ import type { JobDescription, JobSheet } from '../jobSheet';
 import type { Locale } from '../../text/locale';
 import { isWord, type Span, type Token } from '../language/tokens';
 import { capitalise } from '../priceBook/wording';
-import { exactMatch } from './lookUp';
+import { exactMatch } from '../language/lexicon';
 
 export interface Parties extends Pick<JobSheet, 'client' | 'siteAddress'> {
   /** The tokens that are about the job, so that « 12 rue des Tuiles » orders no tiles. */

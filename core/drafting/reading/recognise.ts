@@ -1,8 +1,8 @@
 import type { Locale } from '../../text/locale';
 import { isParticiple } from '../language/inflections';
-import type { Meaning } from '../language/lexicon';
+import { exactMatch, type Meaning } from '../language/lexicon';
 import { isWord, type Token } from '../language/tokens';
-import { exactMatch, matcherFor } from './lookUp';
+import { matcherFor } from './lookUp';
 import { chooseSense } from './senses';
 import { isA, isArticle, isBreak, says, touches, type Term } from './term';
 

@@ -3,10 +3,11 @@ import type { Trade } from '../priceBook/types';
 export const electrical: Trade = {
   name: { fr: 'Électricité', en: 'Electrical work' },
   hourlyRate: 52,
+  signs: 'electric',
   actions: {
     'redo wiring whole': [
-      'recâbler|mise aux normes|remise aux normes|mettre aux normes|remettre aux normes|mise en conformité',
-      'rewire|re-wire|bring up to standard',
+      'recâbler|mise aux normes|remise aux normes|mettre aux normes|remettre aux normes|mise en conformité|réno élec|rénovation élec|rénovation électrique|réno électrique|recâblage|mise aux normes électrique|mettre en conformité',
+      'rewire|re-wire|bring up to standard|full rewire',
     ],
     makeSafe: ['mise en sécurité|mettre en sécurité', 'make safe'],
     'detect wiring': ['', 'fault finding|EICR|electrical inspection|electrical safety check'],
@@ -14,35 +15,38 @@ export const electrical: Trade = {
   },
   things: {
     socket: [
-      'prise≈PC|prise de courant|prise électrique|bloc prise|prise murale',
-      'socket≈plug≈skt≈doubles≈singles|power point|outlet|socket outlet|plug socket|plug point|power socket',
+      'prise≈PC|prise de courant|prise électrique|bloc prise|prise murale|prise commandée|prise de plan de travail|bloc de prises',
+      'socket≈plug≈skt≈doubles≈singles|power point|outlet|socket outlet|plug socket|plug point|power socket|pop-up socket|2 pin socket|3 pin socket',
     ],
     dataSocket: [
-      'RJ45≈air J 45|prise RJ45|prise réseau|prise ethernet|prise internet|prise informatique|prise téléphone',
-      'RJ45|data point|data socket|network point|network socket|ethernet|ethernet socket|ethernet point|RJ45 socket|phone socket|cat 6 point|cat 6 socket',
+      'RJ45≈air J 45≈prise air J 45≈air gît 45≈prise air gît 45≈RJ|prise RJ45|prise réseau|prise ethernet|prise internet|prise informatique|prise téléphone|prise fibre|point réseau',
+      'RJ45|data point|data socket|network point|network socket|ethernet|ethernet socket|ethernet point|RJ45 socket|phone socket|cat 6 point|cat 6 socket|LAN point|cat6 point|data outlet|network outlet|telephone point|phone point',
     ],
     tvSocket: [
       'prise TV|prise télé|prise d’antenne|prise antenne',
       'TV point|TV socket|aerial socket|aerial point|TV outlet|aerial outlet|coax point',
     ],
-    switch: ['interrupteur≈inter|simple allumage|bouton poussoir|poussoir', 'switch|light switch|pull cord'],
-    twoWay: [
-      'va-et-vient≈va et viens≈va est vient≈VV≈V&V≈VetV|interrupteur va-et-vient|télérupteur',
-      '2 way switch|2 way switching|2 way light switch|2 way lighting|2 way',
+    switch: [
+      'interrupteur≈inter|simple allumage|bouton poussoir|poussoir|commande d’éclairage|double allumage|interrupteur simple|inter SA',
+      'switch|light switch|pull cord|1 gang switch|rocker switch|pull switch',
     ],
-    dimmer: ['variateur', 'dimmer|dimmer switch'],
+    twoWay: [
+      'va-et-vient≈va et viens≈va est vient≈VV≈V&V≈VetV|interrupteur va-et-vient|télérupteur|permutateur|commande en haut et en bas',
+      '2 way switch|2 way switching|2 way light switch|2 way lighting|2 way|intermediate switch',
+    ],
+    dimmer: ['variateur≈gradateur', 'dimmer|dimmer switch'],
     lightPoint: [
-      'point lumineux≈PL≈pt lumineux≈pts lumineux|point d’éclairage|point de centre|DCL|point lumière',
-      'light point|lighting point|ceiling point',
+      'point lumineux≈PL≈pt lumineux≈pts lumineux≈centre lumineux|point d’éclairage|point de centre|DCL|point lumière|sortie luminaire|douille DCL|boîte DCL|point d’applique',
+      'light point|lighting point|ceiling point|light position|lighting outlet|pendant point|wall light point',
     ],
     'light named': [
-      'luminaire|lustre|suspension|plafonnier|lampe|éclairage|lumière|réglette|néon|hublot|rail de spots|balise|balisage|guirlande|tube fluo|tube fluorescent|tube néon|tube LED',
-      'light|light fitting|pendant|chandelier|lamp|lighting|ceiling light|pendant light|strip light|batten light|fluorescent|light fixture|LED batten|track light|step light|festoon|fluorescent tube|LED tube',
+      'luminaire|lustre|suspension|plafonnier|lampe|éclairage|lumière|réglette|néon|hublot|rail de spots|balise|balisage|guirlande|tube fluo|tube fluorescent|tube néon|tube LED|réglette étanche|étanche LED|rampe lumineuse|spot sur rail|rail lumineux|liseuse|globe|douille|gamelle|cloche LED|fluo|miroir lumineux',
+      'light|light fitting|pendant|chandelier|lamp|lighting|ceiling light|pendant light|strip light|batten light|fluorescent|light fixture|LED batten|track light|step light|festoon|fluorescent tube|LED tube|bulkhead light|high bay|batten fitting|lamp holder|lampholder|picture light|reading light|flush light|luminaire|striplight',
     ],
     wallLight: ['applique', 'wall light|sconce|wall lamp'],
     'floodlight named': [
-      'projecteur|borne lumineuse|lampadaire|lanterne|borne d’éclairage',
-      'floodlight|flood light|security light|bollard light|lantern|PIR light',
+      'projecteur|borne lumineuse|lampadaire|lanterne|borne d’éclairage|spot à piquer|spot de sol|potelet|projo',
+      'floodlight|flood light|security light|bollard light|lantern|PIR light|spike light|post light|lamp post|path light|uplighter|deck light|porch light|sensor light',
     ],
     spotlight: ['spot|downlight', 'spotlight≈down light≈spot light≈spots|downlight|downlighter|LED spot'],
     ledPanel: ['dalle LED|pavé LED|panneau LED|dalle lumineuse', 'LED panel|panel light'],
@@ -52,26 +56,29 @@ export const electrical: Trade = {
       'sensor|motion sensor|motion detector|timer|PIR sensor',
     ],
     consumerUnit: [
-      'tableau≈tableau élec|tableau électrique|TGBT|coffret électrique|armoire électrique|tableau de répartition|boîte à fusibles',
-      'consumer unit≈fuseboard≈fuse box≈fusebox≈CU|fuse board|distribution board|electrical panel|breaker panel|tableau|main board',
+      'tableau≈tableau élec≈tablo|tableau électrique|TGBT|coffret électrique|armoire électrique|tableau de répartition|boîte à fusibles|tableau à fusibles|tableau de fusibles|coffret à fusibles|coffret à porcelaines|tableau porcelaine|tableau général|tableau principal|les plombs',
+      'consumer unit≈fuseboard≈fuse box≈fusebox≈CU≈DB≈consumer board|fuse board|distribution board|electrical panel|breaker panel|tableau|main board|fuse panel|breaker box|breaker board|electric board|mains board|RCBO board',
     ],
     subBoard: [
       'tableau divisionnaire≈petit tableau≈mini tableau|tableau secondaire|sous-tableau|coffret|coffret divisionnaire',
       'sub board≈little board≈small board|sub panel|garage board|secondary board|mini consumer unit|garage unit',
     ],
-    breaker: ['disjoncteur≈disj|fusible|porte-fusible', 'breaker≈MCBs|circuit breaker|MCB|fuse'],
+    breaker: [
+      'disjoncteur≈disj|fusible|porte-fusible|coupe-circuit|disjoncteur divisionnaire|peigne',
+      'breaker≈MCBs|circuit breaker|MCB|fuse|AFDD|busbar',
+    ],
     rcd: [
-      'différentiel≈inter diff≈diff≈inter différentiel≈ID|interrupteur différentiel|disjoncteur différentiel',
-      'RCD≈RCDs≈RCBOs|RCBO|residual current device',
+      'différentiel≈inter diff≈diff≈inter différentiel≈ID≈inter dif≈dif≈interdiff≈DDR|interrupteur différentiel|disjoncteur différentiel',
+      'RCD≈RCDs≈RCBOs|RCBO|residual current device|trip switch|earth leakage breaker',
     ],
     surgeProtector: ['parafoudre', 'surge protector|surge protection|SPD'],
     contactor: [
-      'contacteur|contacteur jour nuit|contacteur heures creuses|délesteur',
-      'contactor|off-peak contactor',
+      'contacteur|contacteur jour nuit|contacteur heures creuses|délesteur|module de délestage|délestage|contacteur HC|contacteur J/N',
+      'contactor|off-peak contactor|load shedding module|load shedder|load management module|load balancer|load shedding|day night contactor|off-peak relay',
     ],
     circuit: [
-      'circuit≈alim≈circuit spé≈alim spé|ligne dédiée|ligne spécialisée|circuit spécialisé|circuit dédié|ligne|alimentation|alimentation électrique|prise spécialisée|sortie de câble|sortie hotte',
-      'circuit|dedicated circuit|radial|spur|fused spur|ring main|feed|power supply',
+      'circuit≈alim≈circuit spé≈alim spé|ligne dédiée|ligne spécialisée|circuit spécialisé|circuit dédié|ligne|alimentation|alimentation électrique|prise spécialisée|sortie de câble|sortie hotte|départ dédié|ligne directe|ligne électrique|alimentation dédiée',
+      'circuit|dedicated circuit|radial|spur|fused spur|ring main|feed|power supply|ring circuit|ring final|dedicated line|own circuit|dedicated supply|FCU|submain|sub main',
     ],
     cooker: [
       'plaque de cuisson|plaque à induction|plaque induction|induction|cuisinière|table de cuisson',
@@ -79,8 +86,8 @@ export const electrical: Trade = {
     ],
     oven: ['four', 'oven'],
     cable: [
-      'câble≈0G0|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC',
-      'cable≈0G0|wire|armoured cable|SWA|twin and earth|armoured|cabling',
+      'câble≈0G0|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC|gaine préfilée|préfilé|U1000|câble réseau|câble ethernet|coaxial|câble coaxial|fil de terre',
+      'cable≈0G0|wire|armoured cable|SWA|twin and earth|armoured|cabling|t&e|flex|coax|cat 6 cable|network cable|earth wire|tails|meter tails',
     ],
     'trunking named': [
       'goulotte|moulure électrique|tube IRL|IRL|tube IRO|chemin de câbles|plinthe électrique',
@@ -88,11 +95,11 @@ export const electrical: Trade = {
     ],
     wiring: [
       'électricité≈l’élec|installation électrique|réseau électrique',
-      'wiring≈electrics|electrical installation',
+      'wiring≈electrics|electrical installation|electrical system|first fix',
     ],
     earthing: [
-      'mise à la terre|prise de terre|piquet de terre|barrette de terre',
-      'earth rod|earthing|earth spike|earth stake|grounding|ground rod',
+      'mise à la terre|prise de terre|piquet de terre|barrette de terre|boucle de terre|barrette de coupure|puits de terre',
+      'earth rod|earthing|earth spike|earth stake|grounding|ground rod|earth electrode|main earth|earth pit',
     ],
     bonding: [
       'liaison équipotentielle|équipotentielle|liaison équipo',
@@ -100,8 +107,8 @@ export const electrical: Trade = {
     ],
     bollard: ['borne', 'bollard'],
     evCharger: [
-      'borne de recharge|wallbox|wall box|IRVE|chargeur voiture',
-      'EV charger|car charger|wallbox|wall box|charging point|charge point|charger|charging station',
+      'borne de recharge≈borne VE|wallbox|wall box|IRVE|chargeur voiture|point de recharge|borne de charge|borne électrique|borne pour voiture|chargeur',
+      'EV charger|car charger|wallbox|wall box|charging point|charge point|charger|charging station|EV point|EV charge point|EV charging point|car charging point|zappi|pod point|electric car charger|home charger',
     ],
     evSocket: ['prise renforcée|green up|greenup|prise green up', 'EV socket|green up'],
     ventilation: [
@@ -111,8 +118,8 @@ export const electrical: Trade = {
     heatRecovery: ['double flux|VMC double flux', 'MVHR|heat recovery'],
     extractor: ['extracteur|aérateur|extracteur d’air', 'extractor fan|extractor|extraction fan|fan'],
     'vent named': [
-      'bouche|bouche d’extraction|entrée d’air|grille d’aération|grille de ventilation|aération',
-      'vent|air vent|air brick|trickle vent|extract point',
+      'bouche|bouche d’extraction|entrée d’air|grille d’aération|grille de ventilation|aération|bouche hygro|réglette d’aération|mortaise|bouche de VMC|grille d’entrée d’air',
+      'vent|air vent|air brick|trickle vent|extract point|extract valve|ceiling vent|vent grille|air inlet|airbrick',
     ],
     duct: ['gaine', 'duct|ducting'],
     smokeAlarm: [
@@ -120,8 +127,8 @@ export const electrical: Trade = {
       'smoke alarm|smoke detector|heat alarm|CO alarm|carbon monoxide alarm|carbon monoxide detector|fire alarm|heat detector',
     ],
     'intercom named': [
-      'visiophone|interphone|portier vidéo|vidéophone|digicode|portier|portier audio',
-      'intercom|video entry|entryphone|door entry|video doorbell|keypad|entry phone',
+      'visiophone|interphone|portier vidéo|vidéophone|digicode|portier|portier audio|platine de rue|moniteur|combiné d’interphone|clavier à code|sonnette vidéo|sonnette connectée',
+      'intercom|video entry|entryphone|door entry|video doorbell|keypad|entry phone|ring doorbell|video intercom|gate intercom|entry system',
     ],
     doorbell: ['sonnette|carillon', 'doorbell|door bell|chime'],
     alarm: [
@@ -139,12 +146,12 @@ export const electrical: Trade = {
       'patch panel|data cabinet|network cabinet',
     ],
     solarPanel: [
-      'panneau solaire|panneau photovoltaïque|photovoltaïque|capteur solaire',
-      'solar panel|PV panel|solar PV',
+      'panneau solaire|panneau photovoltaïque|photovoltaïque|capteur solaire|kit photovoltaïque|kit solaire|module photovoltaïque|panneau PV|centrale solaire',
+      'solar panel|PV panel|solar PV|PV array|solar array|solar kit|PV system',
     ],
     'electricPart named': [
-      'prise triphasée|prise tri|prise de sol|boîtier de sol|prise rasoir|prise camping-car|arrêt d’urgence|boîte de dérivation|horloge programmable|inverseur de source|compteur d’énergie|sous-compteur électrique',
-      '3 phase socket|floor box|floor socket|shaver socket|shaver point|hook-up|commando socket|junction box|isolator|changeover switch|time clock|energy meter',
+      'prise triphasée|prise tri|prise de sol|boîtier de sol|prise rasoir|prise camping-car|arrêt d’urgence|boîte de dérivation|horloge programmable|inverseur de source|compteur d’énergie|sous-compteur électrique|prise industrielle|prise force|prise P17|coup de poing|interrupteur horaire|interrupteur crépusculaire|transformateur|transfo|sectionneur|boîte de jonction|coffret de chantier',
+      '3 phase socket|floor box|floor socket|shaver socket|shaver point|hook-up|commando socket|junction box|isolator|changeover switch|time clock|energy meter|emergency stop|transformer|LED driver|rotary isolator|cooker switch|fan isolator|caravan hook-up|site supply',
     ],
     electricStrike: [
       'gâche électrique|ventouse électromagnétique|serrure électrique|lecteur de badge|contrôle d’accès|vigik',
@@ -155,18 +162,36 @@ export const electrical: Trade = {
       'home automation|smart hub|access point|wifi access point',
     ],
     'battery named': [
-      'onduleur|batterie de stockage|groupe électrogène',
-      'inverter|storage battery|generator',
+      'onduleur|batterie de stockage|groupe électrogène|batterie solaire|micro-onduleur',
+      'inverter|storage battery|generator|battery bank|home battery|powerwall',
     ],
     serviceDuct: ['GTL|gaine technique logement|goulotte GTL', 'GTL'],
     'switch named': ['commande de volet|commande volets|inverseur de volet', 'shutter switch'],
     'circuit cooker': ['', 'cooker point|cooker outlet|cooker circuit|hob circuit'],
+    faceplate: ['plaque de finition|enjoliveur', 'faceplate|face plate|front plate'],
   },
   qualities: {
     named: [
       'hygroréglable|hygro B|hygro A|hygro|autoréglable|USB|fil pilote|type A|type AC',
       'humidity-controlled|humidistat|USB|interlinked|mains powered',
     ],
+  },
+  jargon: {
+    earthing: [
+      'mise à la terre≈terre|piquet de terre≈piquet|barrette de terre≈barrette',
+      'earthing≈earth|earth rod≈rod≈spike≈stake',
+    ],
+    consumerUnit: ['', 'consumer unit≈board≈panel'],
+    cooker: ['plaque de cuisson≈plaque', 'range'],
+    'trunking named': ['moulure|baguette|tube', ''],
+    'light named': ['', 'batten|tube|bulkhead'],
+    lightPoint: ['', 'ceiling rose|rose'],
+    subBoard: ['tableau divisionnaire≈divisionnaire', ''],
+    switch: ['commande|bouton|allumage', ''],
+    spotlight: ['', 'spotlight≈spot≈halogen'],
+    ventilation: ['VMC≈groupe≈caisson', ''],
+    dataCabinet: ['baie', 'rack'],
+    '': ['compteur|linky|phase|neutre|courant|ohm|tension|écran', 'meter box|linky|live|neutral|gang|mains'],
   },
   works: {
     socket: {
@@ -338,7 +363,7 @@ export const electrical: Trade = {
       covers: 'cable breaker cooker',
     },
     circuit: {
-      when: 'circuit, circuit washingMachine|waterHeater|oven, socket oven, circuit cookerHood',
+      when: 'circuit, circuit washingMachine|waterHeater|oven, socket oven, circuit cookerHood, circuit electricHeater|towelRail|airConditioner|heatPump|gate|rollerShutter|pump|ventilation|showerColumn|shower|pool',
       fr: 'ligne d’alimentation dédiée (circuit spécialisé)',
       en: 'dedicated circuit',
       unit: 'u',
@@ -368,7 +393,7 @@ export const electrical: Trade = {
       usual: 10,
     },
     pointMove: {
-      when: 'socket|switch|light|lightPoint|wallLight|tvSocket move|travel',
+      when: 'socket|switch|light|lightPoint|wallLight|tvSocket move|travel, dataSocket|thermostat|intercom|spotlight|twoWay|doorbell move',
       fr: 'Déplacement de prise, d’interrupteur ou de point lumineux',
       en: 'Moving a socket, switch or light',
       unit: 'u',
@@ -447,7 +472,7 @@ export const electrical: Trade = {
       labour: 190,
       product: 85,
       usual: 1,
-      covers: 'cable',
+      covers: 'cable trench manhole',
     },
     evCharger: {
       when: 'evCharger, bollard',
@@ -492,7 +517,7 @@ export const electrical: Trade = {
       covers: 'vent duct ventilation',
     },
     ventilationService: {
-      when: 'ventilation|heatRecovery service|clean|repair|faulty',
+      when: 'ventilation|heatRecovery service|clean|repair|faulty, vent|duct clean',
       fr: 'Entretien ou dépannage de VMC',
       en: 'Ventilation service or repair',
       unit: 'u',
@@ -639,7 +664,7 @@ export const electrical: Trade = {
     },
     duct: { when: 'duct', fr: 'gaine', en: 'duct', unit: 'm', labour: 8, product: 6, usual: 8 },
     accessory: {
-      when: 'electricPart',
+      when: 'electricPart, pump|poolEquipment|motor connect ~consumerUnit|subBoard|rcd|socket|cable|light',
       fr: 'appareillage électrique spécial, câblage compris',
       en: 'special electrical accessory, including wiring',
       unit: 'u',
@@ -698,6 +723,50 @@ export const electrical: Trade = {
       en: 'Tracing and labelling of circuits',
       unit: 'lot',
       labour: 140,
+    },
+    socketEarthing: {
+      when: 'earthing socket|light|lightPoint',
+      fr: 'Mise à la terre de prise ou de point lumineux existant',
+      en: 'Earthing of existing socket or light',
+      unit: 'u',
+      labour: 48,
+      usual: 6,
+      covers: 'cable duct',
+    },
+    faceplate: {
+      when: 'faceplate',
+      fr: 'plaque de prise ou d’interrupteur',
+      en: 'socket or switch faceplate, on existing box',
+      unit: 'u',
+      labour: 16,
+      product: 13,
+      removal: 0,
+      usual: 12,
+    },
+    lightRewiring: {
+      when: 'light wiring redo, light|wallLight repair',
+      fr: 'Recâblage et remise en état de luminaire',
+      en: 'Rewiring and repair of light fitting',
+      unit: 'u',
+      labour: 160,
+      usual: 1,
+    },
+    lowVoltageRepair: {
+      when: 'intercom|doorbell|alarm|extractor|aerial|electricStrike|evCharger|sensor|floodlight repair|faulty|service|adjust',
+      fr: 'Dépannage d’équipement électrique, hors pièces',
+      en: 'Repair of electrical equipment, excluding parts',
+      unit: 'u',
+      labour: 110,
+      usual: 1,
+      covers: 'detect',
+    },
+    solarCleaning: {
+      when: 'solarPanel clean|service',
+      fr: 'Nettoyage de panneau solaire',
+      en: 'Cleaning of solar panel',
+      unit: 'u',
+      labour: 12,
+      usual: 12,
     },
   },
 };

@@ -43,16 +43,17 @@ const OIL: Supply = {
 export const flooring: Trade = {
   name: { fr: 'Revêtements de sol', en: 'Flooring' },
   hourlyRate: 44,
+  signs: 'floor',
   surface: 'floor',
   preparation: { worn: 'tiling.preparation', damaged: 'tiling.levelling' },
   actions: {
     varnish: [
-      'vitrifier|vitrification|vitrificateur|vernir|vernis|vernissage|vitrif',
-      'varnish|lacquer|polyurethane',
+      'vitrifier|vitrification|vitrificateur|vernir|vernis|vernissage|vitrif|revernir|revitrifier|fond dur|vitrifiant',
+      'varnish|lacquer|polyurethane|bona|re-varnish|lacquering',
     ],
     oil: [
-      'huiler|huilage|huile|cirer|cire|huile-cire',
-      'oil|wax|hardwax|hard wax oil|hardwax oil|osmo|re-oil',
+      'huiler|huilage|huile|cirer|cire|huile-cire|encaustiquer|encaustique|huile dure|rubio|huile cire',
+      'oil|wax|hardwax|hard wax oil|hardwax oil|osmo|re-oil|rubio|danish oil|hardwax-oil|buff and oil',
     ],
     'fit carpet': ['moquetter', 'carpet|recarpet'],
     fillGaps: [
@@ -64,40 +65,49 @@ export const flooring: Trade = {
   },
   things: {
     parquet: [
-      'parquet|lame de parquet|latte de parquet|parquet mosaïque',
-      'parquet≈floor board|wood floor|wooden floor|wood flooring|oak floor|oak flooring|hardwood floor|hardwood flooring|floorboard|timber floor|parquet mosaic|mosaic parquet|block floor|parquet block',
+      'parquet|lame de parquet|latte de parquet|parquet mosaïque|plancher bois|plancher en bois|plancher massif|lames de plancher|lame de plancher|parquet à l’anglaise|plancher chêne|plancher en chêne',
+      'parquet≈floor board|wood floor|wooden floor|wood flooring|oak floor|oak flooring|hardwood floor|hardwood flooring|floorboard|timber floor|parquet mosaic|mosaic parquet|block floor|parquet block|pine floor|pine boards|oak boards|oak planks|strip flooring|woodblock|wood block|solid oak floor|timber flooring|wooden flooring',
     ],
     engineered: [
-      'contrecollé≈contre-collé|parquet contrecollé',
-      'engineered|engineered oak|engineered wood|engineered floor|engineered flooring|engineered board',
+      'contrecollé≈contre-collé|parquet contrecollé|semi-massif|parquet multiplis',
+      'engineered|engineered oak|engineered wood|engineered floor|engineered flooring|engineered board|engineered plank|multi-ply',
     ],
     laminate: [
-      'stratifié≈strat|parquet stratifié|sol stratifié|quick-step',
-      'laminate|laminate floor|laminate flooring',
+      'stratifié≈strat≈pergo≈quickstep|parquet stratifié|sol stratifié|quick-step|mélaminé clipsable',
+      'laminate|laminate floor|laminate flooring|quick-step|quickstep|pergo',
     ],
     vinylPlank: [
-      'lame PVC|lame vinyle|dalle PVC|dalle vinyle|LVT|SPC|lame de PVC|lame en PVC|parquet PVC|parquet vinyle|vinyle rigide|dalle clipsable|dalle plombante PVC|dalle plastique|dalle thermoplastique',
-      'LVT|vinyl plank|vinyl tile|luxury vinyl|luxury vinyl tile|click vinyl|karndean|amtico|SPC|interlocking floor tile|marley tile',
+      'lame PVC|lame vinyle|dalle PVC|dalle vinyle|LVT|SPC|lame de PVC|lame en PVC|parquet PVC|parquet vinyle|vinyle rigide|dalle clipsable|dalle plombante PVC|dalle plastique|dalle thermoplastique|sol rigide|sol vinyle rigide|sol SPC|lame clipsable|lame adhésive|dalle adhésive|lame plombante|dalle plombante|vinyle clipsable|PVC clipsable|PVC à clipser|lame LVT',
+      'LVT|vinyl plank|vinyl tile|luxury vinyl|luxury vinyl tile|click vinyl|karndean|amtico|SPC|interlocking floor tile|marley tile|rigid core|rigid vinyl|vinyl click|click tile|vinyl board|self-adhesive tile|PVC tile',
     ],
     vinyl: [
-      'lino≈linoléum|sol PVC|sol vinyle|vinyle|sol souple|revêtement PVC|gerflex|balatum|PVC en rouleau|PVC en lés',
-      'lino|linoleum|vinyl|sheet vinyl|cushion floor|safety flooring|marmoleum',
+      'lino≈linoléum|sol PVC|sol vinyle|vinyle|sol souple|revêtement PVC|gerflex|balatum|PVC en rouleau|PVC en lés|gerflor|tarkett|taralay|marmoleum|sol plastique|sol en PVC|rouleau PVC|rouleau de PVC|PVC en lé|PVC soudé|revêtement vinyle|vinyle en rouleau',
+      'lino|linoleum|vinyl|sheet vinyl|cushion floor|safety flooring|marmoleum|vinyl flooring|vinyl floor|vinyl sheet|altro|polyflor|cushionfloor|cushion vinyl|safety floor|safety vinyl',
     ],
-    carpet: ['moquette|tapis d’escalier', 'carpet≈carpeting|stair runner|runner'],
-    carpetTile: ['dalle de moquette|dalle moquette|moquette en dalles', 'carpet tile'],
+    carpet: [
+      'moquette|tapis d’escalier|aiguilleté|moquette bouclée|bouclée|flotex|passage d’escalier',
+      'carpet≈carpeting|stair runner|runner|twist|saxony|berber|axminster|wilton|wool twist|broadloom',
+    ],
+    carpetTile: [
+      'dalle de moquette|dalle moquette|moquette en dalles|dalle textile|dalle plombante textile|dalles de moquette plombantes',
+      'carpet tile|carpet square',
+    ],
     'seagrass named': ['jonc de mer|sisal|fibre naturelle|coco', 'seagrass|sisal|coir'],
-    underlay: ['sous-couche', 'underlay|gripper'],
+    underlay: [
+      'sous-couche≈ss-couche|thibaude|résilient|sous-couche liège|sous-couche en liège|sous-couche mousse',
+      'underlay≈under lay|gripper|gripper rod|foam underlay|fibreboard underlay',
+    ],
     skirting: [
-      'plinthe|quart de rond|contre-plinthe',
-      'skirting≈baseboard≈skirts|skirting board|scotia|quadrant|beading',
+      'plinthe≈plinte|quart de rond|contre-plinthe',
+      'skirting≈baseboard≈skirts≈skirt|skirting board|scotia|quadrant|beading',
     ],
     threshold: [
-      'barre de seuil|seuil|barre de jonction|seuil de porte',
-      'threshold|door bar|threshold strip|threshold bar|transition strip|door strip',
+      'barre de seuil|seuil|barre de jonction|seuil de porte|profilé de jonction|profilé de seuil|profilé de transition|barre d’arrêt|seuil de rattrapage',
+      'threshold|door bar|threshold strip|threshold bar|transition strip|door strip|door plate|transition bar|t-bar|ramp profile|joining strip|carpet bar',
     ],
     'subfloor named': [
-      'plancher|OSB|dalle OSB|dalle d’OSB|aggloméré|CTBH|panneau OSB|platelage',
-      'chipboard|OSB|plywood|ply|loft board|loft boarding|boarding|hardboard|OSB deck|ply deck',
+      'plancher|OSB|dalle OSB|dalle d’OSB|aggloméré|CTBH|panneau OSB|platelage|dalle d’agglo|dalle agglo|plancher agglo|plancher OSB|dalle de plancher',
+      'chipboard|OSB|plywood|ply|loft board|loft boarding|boarding|hardboard|OSB deck|ply deck|caberfloor|flooring grade chipboard|floor deck|P5',
     ],
     sleeper: ['lambourde|lambourdage', 'floor batten|bearer|subframe'],
     nosing: ['nez de marche', 'nosing|stair nosing'],
@@ -115,9 +125,23 @@ export const flooring: Trade = {
     ],
     dryScreed: ['chape sèche|plaque de sol fermacell', 'dry screed'],
     raisedFloor: ['plancher technique|faux plancher|estrade', 'raised floor|access floor'],
+    stairRod: ['tringle d’escalier|barre d’escalier', 'stair rod'],
   },
   qualities: {
     nailed: ['cloué|pose clouée', 'nailed|secret nailed'],
+  },
+  jargon: {
+    carpet: ['moquette≈velours≈tapis', ''],
+    corkFloor: ['liège', 'cork'],
+    vinyl: ['sol PVC≈PVC', ''],
+
+    rubberFloor: ['caoutchouc', 'rubber'],
+    sleeper: ['tasseau', 'batten'],
+    threshold: ['', 'bar'],
+    underlay: ['mousse', ''],
+    'subfloor named': ['agglo|contreplaqué', ''],
+    varnish: ['', 'seal'],
+    '': ['grain|lé|paquet|botte|passe', 'grit|pack|roll'],
   },
   works: {
     laminate: {
@@ -300,7 +324,7 @@ export const flooring: Trade = {
       covers: 'coats sheen',
     },
     boardRepair: {
-      when: 'parquet repair, board replace|repair, parquet replace broken',
+      when: 'parquet repair, board replace|repair, parquet replace broken, parquet|laminate|engineered board replace, engineered repair',
       fr: 'Remplacement de lames de parquet abîmées',
       en: 'Replacement of damaged floorboards',
       unit: 'u',
@@ -347,7 +371,7 @@ export const flooring: Trade = {
       waste: 5,
     },
     subfloor: {
-      when: 'subfloor, plasterboard loft floor, plasterboard ~joist ~subfloor, plasterboard ~loft ~hatch|loftLadder|subfloor|joist',
+      when: 'subfloor, plasterboard loft floor, plasterboard ~joist ~subfloor, plasterboard ~loft ~hatch|loftLadder|subfloor|joist, subfloor loft|floor',
       fr: 'plancher en panneaux de bois (OSB)',
       en: 'OSB, chipboard or plywood floor boarding',
       unit: 'm2',
@@ -368,7 +392,7 @@ export const flooring: Trade = {
       usual: 25,
     },
     resin: {
-      when: 'floor resin',
+      when: 'floor resin, resin ~slab|floor|screed|garage want|fit, paint floor|slab resin',
       fr: 'Sol en résine époxy, fournitures comprises',
       en: 'Epoxy resin floor, materials included',
       unit: 'm2',
@@ -449,7 +473,7 @@ export const flooring: Trade = {
       covers: 'adhesive',
     },
     gapFilling: {
-      when: 'fillGaps',
+      when: 'fillGaps, fill|seal joint ~parquet',
       fr: 'Masticage des joints du parquet',
       en: 'Filling of gaps between floorboards',
       unit: 'm2',
@@ -505,6 +529,30 @@ export const flooring: Trade = {
       unit: 'm2',
       labour: 12,
       usual: 15,
+    },
+    stairRod: {
+      when: 'stairRod',
+      fr: 'tringle d’escalier',
+      en: 'stair rod',
+      unit: 'u',
+      labour: 9,
+      product: 22,
+      usual: 13,
+    },
+    carpetCleaning: {
+      when: 'carpet|carpetTile|seagrass|vinyl|parquet clean',
+      fr: 'Nettoyage en profondeur du revêtement de sol',
+      en: 'Deep cleaning of floor covering',
+      unit: 'm2',
+      labour: 6,
+      usual: 30,
+    },
+    softFloorRepair: {
+      when: 'carpet|vinyl|vinylPlank|seagrass repair',
+      fr: 'Réparation de revêtement de sol, fournitures comprises',
+      en: 'Patch repair of floor covering, materials included',
+      unit: 'lot',
+      labour: 150,
     },
   },
 };

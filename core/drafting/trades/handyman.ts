@@ -5,25 +5,28 @@ export const handyman: Trade = {
   hourlyRate: 45,
   actions: {
     clear: [
-      'débarrasser|débarras|vider|ramasser|ramassage|désencombrer',
-      'clear|clear out|clearance|tidy|tidy up|empty',
+      'débarrasser|débarras|vider|ramasser|ramassage|désencombrer|vide-maison|faire le vide',
+      'clear|clear out|clearance|tidy|tidy up|empty|house clearance|declutter',
     ],
     boardUp: ['fermeture provisoire|mise en sécurité provisoire|barricader', 'board up'],
     extract: ['extraction|extraire', 'extract'],
   },
   things: {
     lock: [
-      'serrure|gâche',
-      'lock|mortice lock|mortise lock|deadlock|sash lock|night latch|latch|door lock|yale',
+      'serrure|gâche|serrure à larder|serrure en applique|serrure monopoint|serrure 1 point|monopoint|coffre de serrure|pêne|bec-de-cane|serrure à code|serrure connectée',
+      'lock|mortice lock|mortise lock|deadlock|sash lock|night latch|latch|door lock|yale|rim lock|nightlatch|5 lever|lock case|smart lock|code lock|digital lock|bathroom lock|keep plate|strike plate|thumb turn lock',
     ],
     multipointLock: [
-      'serrure multipoints|multipoint|serrure 3 points|serrure 5 points|serrure 3 pts|serrure 5 pts|serrure carénée',
-      'multipoint lock|multi-point lock|multipoint|3 point lock|5 point lock',
+      'serrure multipoints|multipoint|serrure 3 points|serrure 5 points|serrure 3 pts|serrure 5 pts|serrure carénée|crémone à clé',
+      'multipoint lock|multi-point lock|multipoint|3 point lock|5 point lock|multipoint mechanism|locking strip',
     ],
-    cylinder: ['cylindre≈canon|barillet', 'cylinder|barrel|euro cylinder|lock barrel|lock cylinder'],
+    cylinder: [
+      'cylindre≈canon|barillet|cylindre européen|demi-cylindre|cylindre à bouton|cylindre débrayable',
+      'cylinder|barrel|euro cylinder|lock barrel|lock cylinder|euro lock|eurocylinder|euro barrel|thumbturn|thumb turn|rim cylinder',
+    ],
     'bolt named': [
-      'verrou|targette|loquet|cadenas|entrebâilleur|chaîne de sécurité|barre de sécurité|butée de porte|butoir|butée',
-      'bolt|padlock|door chain|security chain|hasp|window lock|deadbolt|chain|door stop',
+      'verrou|targette|loquet|cadenas|entrebâilleur|chaîne de sécurité|barre de sécurité|butée de porte|butoir|butée|bloque-porte|bloque-fenêtre|barre de volet|arrêt de porte|moraillon',
+      'bolt|padlock|door chain|security chain|hasp|window lock|deadbolt|chain|door stop|door guard|sash jammer|window restrictor|restrictor|hinge bolt|door wedge|doorstop',
     ],
     key: ['clé|clef|badge', 'key|fob'],
     remote: ['télécommande', 'remote|remote control|handset'],
@@ -51,31 +54,34 @@ export const handyman: Trade = {
     ],
     catFlap: ['chatière', 'cat flap≈catflap|dog flap|pet door|pet flap|cat door'],
     tv: [
-      'télé|télévision|téléviseur|TV|écran plat|support TV|support mural|vidéoprojecteur|barre de son',
-      'TV≈telly|television|TV bracket|flat screen|projector|soundbar',
+      'télé|télévision|téléviseur|TV|écran plat|support TV|support mural|vidéoprojecteur|barre de son|bras articulé|écran de télé|home cinéma|enceinte',
+      'TV≈telly|television|TV bracket|flat screen|projector|soundbar|TV mount|wall bracket|speaker|flatscreen',
     ],
     furniture: ['meuble|mobilier|meuble en kit', 'furniture|flat pack|flatpack'],
     'furniture named': [
-      'commode|lit|table|canapé|buffet|chaise|lit superposé|meuble TV|table de chevet|lit mezzanine|trampoline|balançoire|banc',
-      'bed|bunk bed|chest of drawers|desk|table|sofa|sideboard|chair|cot|TV unit|bedside table|trampoline|bench|bed frame|swing set',
+      'commode|lit|table|canapé|buffet|chaise|lit superposé|meuble TV|table de chevet|lit mezzanine|trampoline|balançoire|banc|sommier|matelas|canapé-lit|clic-clac|lit coffre|lit à barreaux|lit bébé|table à langer|table basse|meuble à chaussures|vaisselier|bahut|fauteuil|salon de jardin|kallax|billy|malm|hemnes|besta|table de ping-pong|vélo d’appartement|tabouret|piano',
+      'bed|bunk bed|chest of drawers|desk|table|sofa|sideboard|chair|cot|TV unit|bedside table|trampoline|bench|bed frame|swing set|sofa bed|mattress|ottoman bed|divan|coffee table|dining table|dresser|dressing table|shoe cabinet|armchair|stool|garden furniture|kallax|billy|malm|hemnes|besta|ping pong table|exercise bike|filing cabinet|piano|changing table|chest',
     ],
     wardrobe: ['armoire|pax', 'wardrobe|pax'],
-    shelf: ['étagère|tablette|rayonnage', 'shelf|shelves|shelving'],
+    shelf: [
+      'étagère|tablette|rayonnage|étagère murale|crémaillère',
+      'shelf|shelves|shelving|floating shelf|floating shelves|racking',
+    ],
     curtainRail: [
-      'tringle|tringle à rideaux|rideau|barre à rideaux|rail de rideau|voilage',
-      'curtain pole|curtain rail|curtain track|curtain|curtain rod',
+      'tringle|tringle à rideaux|rideau|barre à rideaux|rail de rideau|voilage|rideau de douche|barre de rideau|tringlerie',
+      'curtain pole|curtain rail|curtain track|curtain|curtain rod|shower curtain|shower rail|shower curtain rail',
     ],
     blind: [
-      'store|store enrouleur|store vénitien|store occultant',
-      'blind|roller blind|venetian blind|blackout blind',
+      'store|store enrouleur|store vénitien|store occultant|store bateau|store californien|store plissé|store jour nuit',
+      'blind|roller blind|venetian blind|blackout blind|roman blind|vertical blind|pleated blind',
     ],
     'mirror named': [
       'miroir|glace|armoire de toilette|armoire à pharmacie',
       'mirror|bathroom cabinet|mirror cabinet|medicine cabinet',
     ],
     'picture named': [
-      'cadre|patère|porte-manteau|porte-serviettes|horloge|tableau blanc|dérouleur|accessoire',
-      'picture|picture frame|coat hook|coat rack|clock|artwork|whiteboard|toilet roll holder|towel ring|house sign|house number',
+      'cadre|patère|porte-manteau|porte-serviettes|horloge|tableau blanc|dérouleur|accessoire|toile encadrée|plaque de rue|numéro de maison|numéro de porte|plaque professionnelle|porte-vélo|range-vélo|support vélo|barre de crédence|porte-savon|distributeur de savon|extincteur|panneau d’affichage|trophée|enseigne|hamac|mât de drapeau',
+      'picture|picture frame|coat hook|coat rack|clock|artwork|whiteboard|toilet roll holder|towel ring|house sign|house number|door number|name plate|plaque|canvas|framed print|noticeboard|notice board|bike rack|bike hook|soap dispenser|towel hook|robe hook|fire extinguisher|hanging basket|flagpole|flag pole|hammock',
     ],
     'grabBar named': [
       'barre d’appui|barre de maintien|siège de douche|poignée de maintien|siège rabattable|strapontin',
@@ -95,16 +101,24 @@ export const handyman: Trade = {
       'window film|frosted film|privacy film',
     ],
     'letterbox named': ['', 'letter plate'],
+    oven: [
+      'micro-ondes|frigo encastrable|réfrigérateur|électroménager',
+      'microwave|fridge freezer|integrated fridge|appliance',
+    ],
   },
   states: {
     slammed: [
-      'claqué|enfermé dehors|juste tiré|à la radio',
-      'locked out|slammed|lockout|lock out|slammed shut|shut himself out|shut herself out|shut out|locked himself out|locked herself out|locked themselves out|on the latch',
+      'claqué|enfermé dehors|juste tiré|à la radio|clés à l’intérieur|clé à l’intérieur|clés dedans|clé restée à l’intérieur|à la porte de chez',
+      'locked out|slammed|lockout|lock out|slammed shut|shut himself out|shut herself out|shut out|locked himself out|locked herself out|locked themselves out|on the latch|keys inside|key inside|blew shut|swung shut',
     ],
     locked: [
       'fermé à clé|verrouillé|fermé à double tour|clé perdue|perdu ses clés|perdu les clés|clé cassée|perte de clé',
       'deadlocked|double locked|lost keys|lost the keys|lost her keys|lost his keys|lost their keys|key snapped|snapped key|locked',
     ],
+  },
+  jargon: {
+    'picture named': ['tableau|toile', 'frame|print'],
+    shelf: ['planche', ''],
   },
   works: {
     slammedDoor: {
@@ -135,7 +149,7 @@ export const handyman: Trade = {
       covers: 'key door',
     },
     lock: {
-      when: 'lock, lock door',
+      when: 'lock, lock door, lock gate|sideGate|garageDoor|frontDoor|backDoor|patioDoor',
       fr: 'serrure',
       en: 'door lock',
       unit: 'u',
@@ -168,7 +182,7 @@ export const handyman: Trade = {
       covers: 'key',
     },
     lockRepair: {
-      when: 'lock|multipointLock|handle|cylinder repair|adjust|faulty',
+      when: 'lock|multipointLock|handle|cylinder repair|adjust|faulty, bolt|doorCloser repair|adjust|faulty',
       fr: 'Réparation et réglage de serrure ou de poignée',
       en: 'Repair and adjustment of lock or handle',
       unit: 'u',
@@ -195,7 +209,7 @@ export const handyman: Trade = {
       usual: 3,
     },
     handle: {
-      when: 'handle, handle door',
+      when: 'handle, handle door, handle window|patioDoor|frenchWindow|cupboard|cabinet',
       fr: 'poignée',
       en: 'handle',
       unit: 'u',
@@ -320,7 +334,7 @@ export const handyman: Trade = {
       covers: 'hook cable trunking',
     },
     furniture: {
-      when: 'furniture, bookcase|cabinet|dressing assemble, office assemble',
+      when: 'furniture, bookcase|cabinet|dressing assemble, office assemble, joineryPiece|shelf assemble',
       fr: 'Montage de meuble en kit',
       en: 'Assembly of flat-pack furniture',
       unit: 'u',
@@ -484,7 +498,7 @@ export const handyman: Trade = {
       covers: 'key',
     },
     windowCleaning: {
-      when: 'glazing|window|patioDoor clean',
+      when: 'glazing|window|patioDoor clean, glassRoof|roofWindow|conservatory|frenchWindow clean',
       fr: 'Nettoyage de vitres',
       en: 'Window cleaning',
       unit: 'u',
@@ -498,6 +512,22 @@ export const handyman: Trade = {
       unit: 'u',
       labour: 50,
       usual: 2,
+    },
+    anchoring: {
+      when: 'furniture|wardrobe|bookcase hang',
+      fr: 'Fixation de meuble au mur',
+      en: 'Fixing of furniture to the wall',
+      unit: 'u',
+      labour: 35,
+      usual: 2,
+    },
+    bulkyItems: {
+      when: 'furniture|wardrobe|washingMachine|oven|cooker dispose',
+      fr: 'Enlèvement et évacuation d’encombrants',
+      en: 'Removal and disposal of bulky items',
+      unit: 'lot',
+      labour: 90,
+      covers: 'tip rubble',
     },
   },
 };

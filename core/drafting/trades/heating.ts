@@ -3,38 +3,45 @@ import type { Trade } from '../priceBook/types';
 export const heating: Trade = {
   name: { fr: 'Chauffage et climatisation', en: 'Heating and cooling' },
   hourlyRate: 58,
+  signs: 'gas fuelOil pellet',
   actions: {
     desludge: [
       'désembouer|désembouage|désembourber|des embouages|rincer|rinçage',
       'powerflush|power flush|flush|flush out|desludge|chemical flush',
     ],
-    sweep: ['ramoner|ramonage|débistrer|débistrage', 'sweep|swept'],
+    sweep: [
+      'ramoner|ramonage|débistrer|débistrage|coup de hérisson|passer le hérisson',
+      'sweep|swept|sweep out',
+    ],
     commission: [
-      'mise en service|mettre en service|mise en route|MES|tirage au vide|mise en eau|équilibrage|équilibrer',
-      'commission|commissioning|balance',
+      'mise en service|mettre en service|mise en route|MES|tirage au vide|mise en eau|équilibrage|équilibrer|mise en chauffe|premier allumage|paramétrage',
+      'commission|commissioning|balance|fire up|rebalance',
     ],
     recharge: [
-      'recharger|recharge en gaz|recharge de gaz|recharge gaz|recharge de fluide',
-      'regas|re-gas|recharge',
+      'recharger|recharge en gaz|recharge de gaz|recharge gaz|recharge de fluide|refaire le plein|appoint de gaz|appoint de fluide|complément de charge|charge de fluide|recharge de clim|recharge en fluide',
+      'regas|re-gas|recharge|gas top up|top up the gas|top up the refrigerant',
     ],
-    'fit flueLiner': ['tuber', 'reline|line the chimney|line the flue'],
+    'fit flueLiner': [
+      'tuber|gainer|retuber|chemiser|chemisage',
+      'reline|line the chimney|line the flue|re-line|drop a liner',
+    ],
   },
   things: {
     boiler: [
-      'chaudière≈chaud gaz≈chaud fioul≈murale gaz≈une condensation|chaudière murale',
-      'boiler|combi|combi boiler|chaudière',
+      'chaudière≈chaud gaz≈chaud fioul≈murale gaz≈une condensation≈gaz à condensation≈une gaz≈vieille gaz≈frisquet≈saunier duval≈elm leblanc≈chaffoteaux≈viessmann≈de dietrich≈THPE|chaudière murale|chaudière au sol|générateur',
+      'boiler≈worcester≈worcester bosch≈vaillant≈baxi≈viessmann|combi|combi boiler|chaudière|system boiler|back boiler|heat only boiler',
     ],
     heatPump: [
-      'pompe à chaleur≈PAC≈air-eau≈pack air eau≈PAC air-eau≈PAC air/eau|pompe à chaleur air-eau|pompe à chaleur air/eau|aérothermie|géothermie|pompe à chaleur géothermique',
-      'heat pump≈ASHP|air source heat pump|air to water|air source|air to water heat pump|ground source heat pump|GSHP',
+      'pompe à chaleur≈PAC≈air-eau≈pack air eau≈PAC air-eau≈PAC air/eau≈altherma≈ecodan≈alféa|pompe à chaleur air-eau|pompe à chaleur air/eau|aérothermie|géothermie|pompe à chaleur géothermique',
+      'heat pump≈ASHP≈altherma≈ecodan|air source heat pump|air to water|air source|air to water heat pump|ground source heat pump|GSHP|monobloc heat pump|air-water heat pump',
     ],
     airConditioner: [
-      'climatisation≈clim≈clime|climatiseur|split|monosplit|mono-split|PAC air-air|pompe à chaleur air-air|PAC air/air|air-air|unité intérieure|console',
-      'air conditioning≈air con≈aircon≈a/c≈AC|air conditioner|split|split unit|split system|mini split|air to air|air to air heat pump|indoor unit|monosplit|air conditioning unit|air con unit|aircon unit|AC unit|a/c unit|reversible wall unit',
+      'climatisation≈clim≈clime≈climatisation réversible≈clim réversible|climatiseur|split|monosplit|mono-split|PAC air-air|pompe à chaleur air-air|PAC air/air|air-air|unité intérieure|console|cassette de clim|split mural|unité murale|mono split',
+      'air conditioning≈air con≈aircon≈a/c≈AC|air conditioner|split|split unit|split system|mini split|air to air|air to air heat pump|indoor unit|monosplit|air conditioning unit|air con unit|aircon unit|AC unit|a/c unit|reversible wall unit|ceiling cassette|wall split|single split|heat pump air con',
     ],
     multiSplit: [
-      'multisplit≈UI|multi-split|bi-split|bisplit|tri-split|trisplit|quadri-split|unités intérieures',
-      'multi split|multisplit|twin split|dual split|indoor units',
+      'multisplit≈UI|multi-split|bi-split|bisplit|tri-split|trisplit|quadri-split|unités intérieures|quadrisplit|penta-split',
+      'multi split|multisplit|twin split|dual split|indoor units|triple split|quad split|bi split|tri split',
     ],
     ducted: ['gainable', 'ducted air conditioning|ducted system'],
     outdoorUnit: ['groupe|groupe extérieur|unité extérieure', 'outdoor unit|condenser|outside unit'],
@@ -42,37 +49,46 @@ export const heating: Trade = {
       'liaison|liaison frigorifique|liaison frigo',
       'refrigerant line|line set|refrigerant pipe',
     ],
-    radiator: ['radiateur≈rad≈radia', 'radiator≈rad'],
+    radiator: [
+      'radiateur≈rad≈radia|radiateur à eau|radiateur eau chaude|radiateur à eau chaude|radiateur panneau',
+      'radiator≈rad|column radiator|panel radiator|convector radiator|column rad|double convector',
+    ],
     electricHeater: [
-      'convecteur≈grille-pain|panneau rayonnant|radiateur électrique|radiateur élec|radiateur à inertie|radiateur inertie|inertie|chauffage électrique|plinthe chauffante|radiant',
-      'electric radiator≈electric rad|electric heater|panel heater|convector|storage heater|heater|skirting heater',
+      'convecteur≈grille-pain|panneau rayonnant|radiateur électrique|radiateur élec|radiateur à inertie|radiateur inertie|inertie|chauffage électrique|plinthe chauffante|radiant|rayonnant|radiateur rayonnant|radiateur soufflant|radiateur à fluide|accumulateur|radiateur à accumulation|lustre radiant|chauffage d’appoint',
+      'electric radiator≈electric rad|electric heater|panel heater|convector|storage heater|heater|skirting heater|infrared panel|infrared heater|oil-filled radiator|night storage heater|inertia radiator|wall heater|downflow heater',
     ],
     towelRail: [
       'sèche-serviettes≈sèche-serv|sèche-serviette|radiateur sèche-serviettes|radiateur porte-serviettes|porte-serviettes chauffant|porte-serviettes électrique|chauffe-serviettes',
-      'towel rail≈towel rad|towel radiator|heated towel rail|towel warmer|ladder radiator',
+      'towel rail≈towel rad|towel radiator|heated towel rail|towel warmer|ladder radiator|ladder rail',
     ],
     radiatorValve: [
-      'robinet thermostatique≈robinet thermo≈tête thermo|tête thermostatique|vanne thermostatique|robinet de radiateur',
-      'TRV≈TRVs≈rad valve|thermostatic valve|radiator valve|thermostatic radiator valve|thermostatic head',
+      'robinet thermostatique≈robinet thermo≈tête thermo|tête thermostatique|vanne thermostatique|robinet de radiateur|tête connectée|corps de robinet|robinet radiateur',
+      'TRV≈TRVs≈rad valve|thermostatic valve|radiator valve|thermostatic radiator valve|thermostatic head|TRV head|smart valve|smart head',
     ],
     thermostat: [
-      'thermostat|thermostat d’ambiance|programmateur|régulation|sonde extérieure|netatmo',
-      'thermostat≈stat≈room stat|programmer|heating controls',
+      'thermostat|thermostat d’ambiance|programmateur|régulation|sonde extérieure|netatmo|régulateur|sonde d’ambiance|gestionnaire d’énergie|tado|cozytouch',
+      'thermostat≈stat≈room stat|programmer|heating controls|hive|nest thermostat|tado|room thermostat|weather compensation|time switch|timeclock',
     ],
     stove: [
-      'poêle≈poil à bois≈poil à granulés|cuisinière à bois',
-      'stove≈woodburner≈burner|wood burner|log burner|wood burning stove|multi fuel',
+      'poêle≈poil à bois≈poil à granulés|cuisinière à bois|poêle à bûches|poêle de masse|poêle bouilleur|godin|jotul|invicta',
+      'stove≈woodburner|wood burner|log burner|wood burning stove|multi fuel|multifuel|log stove|jotul|morso|rayburn|aga',
     ],
-    insert: ['insert|foyer fermé', 'insert|inset stove|cassette stove'],
+    insert: [
+      'insert|foyer fermé|cassette à bois|foyer',
+      'insert|inset stove|cassette stove|inset fire|firebox',
+    ],
     flueLiner: ['tubage|gaine inox|flexible inox', 'flue liner|liner|chimney liner|flue lining'],
     flue: [
-      'conduit|conduit de fumée|conduit de cheminée|conduit double paroi|ventouse|fumisterie',
-      'flue|twin wall|twin wall flue|flue pipe|stove pipe',
+      'conduit|conduit de fumée|conduit de cheminée|conduit double paroi|ventouse|fumisterie|double paroi|poujoulat|conduit isolé|conduit concentrique|conduit de raccordement|tuyau de poêle|sortie ventouse|kit ventouse',
+      'flue|twin wall|twin wall flue|flue pipe|stove pipe|flue kit|balanced flue|concentric flue|vertical flue|horizontal flue|twinwall|plume kit',
     ],
-    hearth: ['plaque de sol|plaque de protection', 'hearth|register plate'],
+    hearth: [
+      'plaque de sol|plaque de protection|protection murale|plaque murale|écran thermique|plaque d’étanchéité',
+      'hearth|register plate|closure plate|heat shield|floor plate',
+    ],
     underfloorHeating: [
-      'plancher chauffant|chauffage au sol|sol chauffant|chauffage par le sol',
-      'underfloor heating≈under floor heating≈UFH|heating mat|heated floor',
+      'plancher chauffant|chauffage au sol|sol chauffant|chauffage par le sol|trame chauffante|câble chauffant|PCBT|plancher rafraîchissant',
+      'underfloor heating≈under floor heating≈UFH|heating mat|heated floor|heat mat|underfloor mat',
     ],
     heatingSystem: [
       'chauffage|chauffage central|circuit de chauffage|réseau de chauffage|installation de chauffage',
@@ -91,18 +107,21 @@ export const heating: Trade = {
       'pot à boue|filtre magnétique|désemboueur',
       'magnetic filter|magnaclean|mag filter|system filter',
     ],
-    inhibitor: ['inhibiteur', 'inhibitor'],
+    inhibitor: [
+      'inhibiteur|glycol|antigel de chauffage|produit de traitement|sentinel|fernox',
+      'inhibitor|glycol|antifreeze|fernox|sentinel',
+    ],
     oilTank: ['cuve à fioul|cuve fioul|cuve|citerne', 'oil tank|fuel tank'],
     bufferTank: ['ballon tampon', 'buffer tank|buffer vessel'],
-    burner: ['brûleur|gicleur', 'oil burner|burner nozzle'],
+    burner: ['brûleur|gicleur', 'oil burner|burner nozzle|burner'],
     'boilerPart named': [
-      'carte électronique|échangeur|corps de chauffe|bougie d’allumage|thermocouple|sonde|purgeur|vis sans fin|pompe à condensats|pompe de relevage des condensats|compresseur|té de réglage|pressostat|joint de porte de poêle|vitre d’insert|vitre de poêle|brique de foyer',
-      'PCB|heat exchanger|thermocouple|igniter|condensate pump|compressor|auger|filling loop|lockshield|auto air vent|stove rope|rope seal|stove glass|fire brick|baffle',
+      'carte électronique|échangeur|corps de chauffe|bougie d’allumage|thermocouple|sonde|purgeur|vis sans fin|pompe à condensats|pompe de relevage des condensats|compresseur|té de réglage|pressostat|joint de porte de poêle|vitre d’insert|vitre de poêle|brique de foyer|échangeur à plaques|échangeur sanitaire|électrode|électrode d’allumage|bloc gaz|extracteur de fumée|motoréducteur|creuset|manomètre|aquastat|condensateur|purgeur automatique|coude de réglage|pompe fioul|filtre fioul|débitmètre',
+      'PCB|heat exchanger|thermocouple|igniter|condensate pump|compressor|auger|filling loop|lockshield|auto air vent|stove rope|rope seal|stove glass|fire brick|baffle|plate heat exchanger|electrode|gas valve|pressure gauge|pressure sensor|flow switch|circuit board|capacitor|nozzle|oil pump|oil filter|photocell|bleed valve|actuator|door rope|grate',
     ],
     pelletStore: ['silo|silo à granulés', 'pellet store|hopper|pellet silo'],
     'fanHeater named': [
-      'aérotherme|rideau d’air chaud|ventilo-convecteur|déstratificateur',
-      'unit heater|air curtain|fan coil|plinth heater',
+      'aérotherme|rideau d’air chaud|ventilo-convecteur|déstratificateur|générateur à air chaud|générateur d’air chaud',
+      'unit heater|air curtain|fan coil|plinth heater|destratification fan|warm air unit|fan convector',
     ],
     'boiler fuelOil': ['', 'oil boiler|oil combi'],
     'boiler wood': ['', 'log boiler|biomass boiler'],
@@ -112,6 +131,33 @@ export const heating: Trade = {
       'pool heater|pool heat pump',
     ],
     oilLine: ['ligne fioul', 'oil line|oil pipe'],
+    unitBracket: [
+      'support mural de groupe|support de groupe|support antivibratile|plots antivibratiles|pieds antivibratiles|équerres de fixation|rubber foot',
+      'anti-vibration feet|condenser bracket|rubber feet',
+    ],
+    warmAir: [
+      'récupérateur de chaleur|distribution d’air chaud|répartiteur d’air chaud',
+      'warm air ducting|heat distribution kit',
+    ],
+  },
+  jargon: {
+    'boilerPart named': [
+      'bougie|carte|vitre|ventilateur|résistance d’allumage',
+      'fan|glass|rope|sensor|board',
+    ],
+    unitBracket: [
+      'support mural|équerre|console murale|chaise|socle|socle béton',
+      'wall bracket|bracket|plinth|concrete plinth',
+    ],
+    radiatorValve: ['tête thermostatique≈tête', 'radiator valve≈valve≈head'],
+    heatingSystem: ['circuit|réseau', 'system|circuit'],
+    airConditioner: ['cassette', 'cassette|wall unit'],
+    oilTank: ['', 'oil tank≈tank'],
+
+    thermostat: ['', 'controller|controls|nest|timer'],
+
+    wood: ['bûches', 'log'],
+    '': ['retour|départ|puissance|fumée', 'return|flow|output'],
   },
   works: {
     gasBoiler: {
@@ -161,7 +207,7 @@ export const heating: Trade = {
       covers: 'commission',
     },
     boilerService: {
-      when: 'boiler service|clean',
+      when: 'boiler service|clean, burner service|clean|adjust',
       fr: 'Entretien annuel de chaudière, attestation comprise',
       en: 'Annual boiler service, with certificate',
       unit: 'u',
@@ -170,7 +216,7 @@ export const heating: Trade = {
       covers: 'burner adjust clean',
     },
     boilerRepair: {
-      when: 'boiler|heatingSystem|heatPump|airConditioner|stove repair|faulty|detect|leaking',
+      when: 'boiler|heatingSystem|heatPump|airConditioner|stove repair|faulty|detect|leaking, multiSplit|ducted|insert|underfloorHeating|outdoorUnit|electricHeater|burner repair|faulty|detect',
       fr: 'Dépannage d’appareil de chauffage ou de chaudière, hors pièces',
       en: 'Boiler or heating fault repair, excluding parts',
       unit: 'lot',
@@ -232,7 +278,7 @@ export const heating: Trade = {
       covers: 'trunking',
     },
     heatPumpService: {
-      when: 'heatPump|airConditioner|multiSplit service|clean',
+      when: 'heatPump|airConditioner|multiSplit service|clean, ducted|outdoorUnit|poolHeater service|clean',
       fr: 'Entretien de pompe à chaleur ou de climatisation',
       en: 'Heat pump or air conditioning service',
       unit: 'u',
@@ -325,7 +371,7 @@ export const heating: Trade = {
       labour: 110,
     },
     woodStove: {
-      when: 'stove',
+      when: 'stove, burner ~flueLiner|hearth|chimney, burner wood',
       fr: 'poêle à bois, raccordement compris',
       en: 'wood-burning stove, connected',
       unit: 'u',
@@ -533,7 +579,7 @@ export const heating: Trade = {
       covers: 'drain cut clean',
     },
     part: {
-      when: 'boilerPart',
+      when: 'boilerPart, boilerPart descale|clean|repair',
       fr: 'pièce de rechange d’appareil de chauffage',
       en: 'heating appliance spare part',
       unit: 'u',
@@ -576,7 +622,7 @@ export const heating: Trade = {
       usual: 1,
     },
     poolHeater: {
-      when: 'poolHeater',
+      when: 'poolHeater, heatPump pool',
       fr: 'pompe à chaleur de piscine',
       en: 'swimming pool heat pump',
       unit: 'u',
@@ -594,7 +640,7 @@ export const heating: Trade = {
       covers: 'remove rebuild',
     },
     waterTreatment: {
-      when: 'inhibitor, treat heatingSystem',
+      when: 'inhibitor, treat heatingSystem, inhibitor recharge',
       fr: 'Traitement de l’eau de chauffage (inhibiteur)',
       en: 'Heating water treatment (inhibitor)',
       unit: 'lot',
@@ -608,6 +654,44 @@ export const heating: Trade = {
       labour: 20,
       product: 10,
       usual: 8,
+    },
+    unitBracket: {
+      when: 'unitBracket',
+      fr: 'support de groupe extérieur',
+      en: 'outdoor unit bracket or feet',
+      unit: 'u',
+      labour: 60,
+      product: 65,
+      usual: 1,
+    },
+    warmAir: {
+      when: 'warmAir',
+      fr: 'distribution d’air chaud, gaines et bouches comprises',
+      en: 'warm air distribution, with ducts and vents',
+      unit: 'u',
+      labour: 520,
+      product: 580,
+      usual: 1,
+      covers: 'duct vent',
+    },
+    radiatorRefit: {
+      when: 'radiator|towelRail repair|faulty|rebuild',
+      fr: 'Dépose, remise en état et repose de radiateur',
+      en: 'Taking off, repairing and rehanging of radiator',
+      unit: 'u',
+      labour: 130,
+      usual: 1,
+      covers: 'remove drain',
+    },
+    flueKit: {
+      when: 'flue',
+      fr: 'kit de conduit de fumée',
+      en: 'flue kit',
+      unit: 'u',
+      labour: 260,
+      product: 420,
+      usual: 1,
+      covers: 'chimneyCap',
     },
   },
 };

@@ -3,8 +3,12 @@ import type { Trade } from '../priceBook/types';
 export const insulation: Trade = {
   name: { fr: 'Isolation', en: 'Insulation' },
   hourlyRate: 44,
+  signs: 'loft slope',
   actions: {
-    insulate: ['isoler|isolation|iso|isol|réisoler|isolation thermique', 'insulate'],
+    insulate: [
+      'isoler|isolation|iso|isol|réisoler|isolation thermique|sur-isoler|complément d’isolation|renforcer l’isolation',
+      'insulate|top up the insulation|re-insulate|insulation top up',
+    ],
     'insulate acoustic': ['insonoriser|insonorisation', 'soundproof|sound proof'],
     'insulate facade': [
       'ITE|isolation par l’extérieur|isolation thermique par l’extérieur|isolation extérieure|isoler par l’extérieur|isolation thermique extérieure',
@@ -22,29 +26,38 @@ export const insulation: Trade = {
   things: {
     insulant: ['isolant|laine|isolant mince|multicouche réflecteur', 'insulation|wool|batts|quilt|multifoil'],
     'wool named': [
-      'laine de verre≈ldv|laine de roche≈ldr|laine minérale|GR32|laine de mouton|laine de chanvre|chanvre|laine de coton|IBR',
-      'glass wool|rock wool≈rockwool≈rock wall|mineral wool|sheep’s wool|hemp|glass fibre|fibreglass insulation|earthwool',
+      'laine de verre≈ldv|laine de roche≈ldr|laine minérale|GR32|laine de mouton|laine de chanvre|chanvre|laine de coton|IBR|isover|isoconfort|ursa|rockwool|comblissimo|métisse|biofib|laine de lin|botte de paille|textile recyclé|coton recyclé',
+      'glass wool|rock wool≈rockwool≈rock wall|mineral wool|sheep’s wool|hemp|glass fibre|fibreglass insulation|earthwool|isover|knauf wool|loft roll|sheep wool|sheeps wool|fleece|thermafleece|straw bale|acoustic wool|acoustic roll|RWA45|recycled cotton',
     ],
-    'woodFibre named': ['fibre de bois|laine de bois|liège', 'wood fibre|wood wool|cork|woodfibre'],
+    'woodFibre named': [
+      'fibre de bois|laine de bois|liège|steico|pavatex|fibralith|fibrastyrène|liège expansé|panneau de liège',
+      'wood fibre|wood wool|cork|woodfibre|steico|pavatex|wood wool board|cork board|wood fiber',
+    ],
     'cellulose named': [
-      'ouate de cellulose≈ouate≈cellulose≈watt de cellulose|laine soufflée|flocon',
-      'cellulose|loose fill|blown insulation|blown wool|blown fibre|paper insulation|recycled paper|recycled paper insulation',
+      'ouate de cellulose≈ouate≈cellulose≈watt de cellulose|laine soufflée|flocon|laine à souffler|laine en flocons|vermiculite|perlite',
+      'cellulose|loose fill|blown insulation|blown wool|blown fibre|paper insulation|recycled paper|recycled paper insulation|warmcel|vermiculite|perlite',
     ],
     'foamBoard named': [
-      'polystyrène|PSE|XPS|polyuréthane≈panneau PU≈plaque PU|PIR|TMS|styrodur|polystyrène extrudé',
-      'polystyrene|EPS|XPS|PIR board|celotex|kingspan|insulation board|rigid board|foam board|PIR insulation|PIR|celotex≈seller tex',
+      'polystyrène|PSE|XPS|polyuréthane≈panneau PU≈plaque PU|PIR|TMS|styrodur|polystyrène extrudé|polystyrène expansé|efisol|knauf therm|polyiso|panneau isolant|plaque isolante|dalle isolante',
+      'polystyrene|EPS|XPS|PIR board|celotex|kingspan|insulation board|rigid board|foam board|PIR insulation|PIR|celotex≈seller tex|recticel|ecotherm|jablite|phenolic board|polyurethane|PUR|rigid insulation|rigid foam',
     ],
     sprayFoam: [
       'mousse polyuréthane|mousse projetée|polyuréthane projeté|flocage|mousse PU|projection PU|projection polyuréthane|projection de mousse|PU projeté',
       'spray foam|sprayed foam',
     ],
     vapourBarrier: [
-      'pare-vapeur|frein-vapeur|membrane d’étanchéité à l’air|membrane pare-vapeur|vario|par vapeur',
-      'vapour barrier|vapour control layer|VCL|vapor barrier|vapour check|airtight membrane|vapour membrane',
+      'pare-vapeur|frein-vapeur|membrane d’étanchéité à l’air|membrane pare-vapeur|vario|par vapeur|membrane hygrovariable|membrane hygro-régulante|frein vapeur hygrovariable|film pare-vapeur',
+      'vapour barrier|vapour control layer|VCL|vapor barrier|vapour check|airtight membrane|vapour membrane|intello|vapour layer|airtightness membrane|vapour control membrane',
     ],
-    lagging: ['manchon|coquille|manchon isolant', 'lagging|pipe insulation|pipe lagging'],
+    lagging: [
+      'manchon|coquille|manchon isolant|armaflex|gaine isolante|mousse isolante',
+      'lagging|pipe insulation|pipe lagging|armaflex|climaflex|foam sleeve|pipe wrap',
+    ],
     sarking: ['sarking', 'sarking|warm roof'],
-    cavity: ['mur creux|lame d’air', 'cavity|cavity wall'],
+    cavity: [
+      'mur creux|lame d’air|vide entre les murs|double mur|billes de polystyrène|billes de PSE',
+      'cavity|cavity wall|polystyrene beads|bonded bead|EPS beads',
+    ],
     spotCover: [
       'capot de spot|protection de spot|cache-spot|capot|protège-spot',
       'downlight cover|fire hood|loft cap',
@@ -52,8 +65,8 @@ export const insulation: Trade = {
     hatchUpstand: ['rehausse de trappe|coffrage de trappe|réhausse trappe', 'hatch upstand'],
     fibreglass: ['', 'fibreglass|fiberglass'],
     walkway: [
-      'chemin technique|chemin de circulation|cheminement technique|chemin de visite',
-      'loft walkway|crawl boards',
+      'chemin technique|chemin de circulation|cheminement technique|chemin de visite|passerelle de visite|platelage de circulation|chemin de planches',
+      'loft walkway|crawl boards|crawl way|access walkway',
     ],
     'loftFitting named': [
       'déflecteur|pige|écart au feu|arrêtoir|repère de boîtier',
@@ -61,6 +74,10 @@ export const insulation: Trade = {
     ],
     cover: ['', 'cover|cap|hood cover|protection cap'],
     jacket: ['jaquette|jaquette isolante', 'cylinder jacket|tank jacket'],
+    starterTrack: [
+      'rail de départ|profilé de départ|profil de départ',
+      'starter track|base track|base rail|starter rail',
+    ],
   },
   states: {
     underside: [
@@ -68,6 +85,18 @@ export const insulation: Trade = {
       'underside|underfloor|under the floor|suspended floor',
     ],
     blown: ['soufflé|en vrac', 'blown in'],
+  },
+  jargon: {
+    walkway: ['chemin|cheminement|passerelle', 'walkway|path'],
+    insulant: ['rouleau|matelas', 'roll|blanket|slab|batt'],
+    vapourBarrier: ['membrane|film', 'membrane|polythene'],
+    'subfloor named': ['', 'boarding≈boards'],
+    spotCover: ['cloche', 'hood'],
+    insulate: ['', 'top up'],
+    sprayFoam: ['mousse', ''],
+    lagging: ['', 'sleeve'],
+    '': ['lambda|pont thermique|résistance|DPE|CEE', 'lambda|cold bridge|DPE|EPC'],
+    'foamBoard named': ['polyuréthane≈PU', ''],
   },
   works: {
     blownLoft: {
@@ -82,7 +111,7 @@ export const insulation: Trade = {
       covers: 'insulate insulant wool cellulose blow',
     },
     rolledLoft: {
-      when: 'wool|insulant|woodFibre, wool|insulant|woodFibre ~loft, insulate loft wool|woodFibre, wool|insulant|woodFibre loft floor, insulate loft floor|subfloor, fibreglass, insulate loft insulant',
+      when: 'wool|insulant|woodFibre, wool|insulant|woodFibre ~loft, insulate loft wool|woodFibre, wool|insulant|woodFibre loft floor, insulate loft floor|subfloor, fibreglass, insulate loft insulant, insulate joist ~loft',
       fr: 'isolation des combles en laine déroulée',
       en: 'loft insulation in rolls',
       unit: 'm2',
@@ -106,7 +135,7 @@ export const insulation: Trade = {
       covers: 'insulate insulant wool woodFibre foamBoard vapourBarrier framing coats panel',
     },
     walls: {
-      when: 'insulate|wool|woodFibre|insulant|foamBoard wall|partition, insulate wall|partition wool|woodFibre|insulant|foamBoard, insulate',
+      when: 'insulate|wool|woodFibre|insulant|foamBoard wall|partition, insulate wall|partition wool|woodFibre|insulant|foamBoard, insulate, insulate lining|timberFrame',
       fr: 'isolation des murs par l’intérieur, sur ossature',
       en: 'internal wall insulation, on a frame',
       unit: 'm2',
@@ -189,7 +218,7 @@ export const insulation: Trade = {
       covers: 'insulate woodFibre foamBoard vapourBarrier',
     },
     cavity: {
-      when: 'cavity insulate|blow|insulant',
+      when: 'cavity insulate|blow|insulant, cavity, cavity treat|fill|drill, treat|blow foamBoard',
       fr: 'Isolation de mur creux par insufflation',
       en: 'Cavity wall insulation',
       unit: 'm2',
@@ -209,7 +238,7 @@ export const insulation: Trade = {
       covers: 'tape',
     },
     lagging: {
-      when: 'lag, lagging, lag|lagging|insulate pipe, lag|lagging|insulate pipe heatingSystem',
+      when: 'lag, lagging, lag|lagging|insulate pipe, lag|lagging|insulate pipe heatingSystem, lag|insulate duct|wastePipe',
       fr: 'calorifugeage de canalisations (manchons isolants)',
       en: 'pipe lagging (insulation)',
       unit: 'm',
@@ -236,7 +265,7 @@ export const insulation: Trade = {
       usual: 6,
     },
     garageDoor: {
-      when: 'garageDoor|door|rollerShutter|boxing insulate',
+      when: 'garageDoor|door|rollerShutter|boxing insulate, shutter|frontDoor|backDoor insulate',
       fr: 'Isolation de porte de garage ou de coffre de volet',
       en: 'Insulation of garage door or shutter box',
       unit: 'u',
@@ -276,6 +305,24 @@ export const insulation: Trade = {
       unit: 'u',
       labour: 95,
       usual: 1,
+    },
+    starterTrack: {
+      when: 'starterTrack',
+      fr: 'rail de départ d’isolation extérieure',
+      en: 'starter track for external insulation',
+      unit: 'm',
+      labour: 9,
+      product: 7,
+      usual: 20,
+    },
+    eavesBaffle: {
+      when: 'loftFitting',
+      fr: 'déflecteur ou arrêtoir d’isolant, au mètre',
+      en: 'eaves baffle or insulation stop, per metre',
+      unit: 'm',
+      labour: 6,
+      product: 5,
+      usual: 16,
     },
   },
 };

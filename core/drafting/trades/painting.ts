@@ -76,63 +76,75 @@ const FILLER: Supply = {
 export const painting: Trade = {
   name: { fr: 'Peinture', en: 'Painting' },
   hourlyRate: 42,
+  signs: 'colour',
   preparation: { worn: 'painting.preparation', damaged: 'plastering.skim' },
   actions: {
     paint: [
-      'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture',
-      'paint|repaint|painting|decorate|redecorate|decoration|redecoration|emulsion|gloss|lick of paint|freshen up|freshen|refresh|spray|paintwork|satinwood|topcoat|top coat|respray|recoat|re-coat|paint out|colour change|cut in and roll|gone over|go over|going over',
+      'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture|remise en blanc|mise en blanc|mise en couleur|coup de pinceau|coup de rouleau|coup de propre|barbouiller|alkyde|tollens|seigneurie|zolpan|ripolin|passer au blanc|peinturer|au pistolet',
+      'paint|repaint|painting|decorate|redecorate|decoration|redecoration|emulsion|gloss|lick of paint|freshen up|freshen|refresh|spray|paintwork|satinwood|topcoat|top coat|respray|recoat|re-coat|paint out|colour change|cut in and roll|gone over|go over|going over|dulux|hammerite|paint job|coat of paint|paint up|redec|spruce up|weathershield|sandtex|overpaint|paint over',
     ],
     prime: [
-      'imprimer|impression|couche d’impression|apprêt|primaire|primaire d’accrochage|primaire d’accroche|fixateur|sous-couche anti-tache|sous-couche d’impression|anti-humidité',
-      'prime|primer|undercoat|mist coat|stain block|stabiliser|PVA|damp seal|stain blocker',
+      'imprimer|impression|couche d’impression|apprêt|primaire|primaire d’accrochage|primaire d’accroche|fixateur|sous-couche anti-tache|sous-couche d’impression|anti-humidité|couche d’accroche|couche d’accrochage|primaire d’adhérence|sous-couche d’accroche|couche de fond|bloqueur de taches|isolant de taches|durcisseur de fond|fixateur de fond|sous-coucher|apprêter',
+      'prime|primer|undercoat|mist coat|stain block|stabiliser|PVA|damp seal|stain blocker|zinsser|bonding agent|bonding primer|stabilising solution|blue grit|SBR|sealer coat|size the walls|base coat',
     ],
-    sand: ['poncer|ponçage|égrener|égrenage|poncer à blanc', 'sand|sand down|sand back|rub down'],
+    sand: [
+      'poncer|ponçage|égrener|égrenage|poncer à blanc|passer la ponceuse|coup de ponceuse|poncer au diamant|ponçage diamant|grenailler|grenaillage|surfaçage|dépolir',
+      'sand|sand down|sand back|rub down|sand off|sand up|key up|flat back|diamond grind|de-nib|drum sand',
+    ],
     scrape: [
-      'décaper|décapage|gratter|grattage|dérouiller',
-      'scrape|scrape back|burn off|wire brush|strip back',
+      'décaper|décapage|gratter|grattage|dérouiller|décapant|décapeur|brûlage',
+      'scrape|scrape back|burn off|wire brush|strip back|scrape down|paint stripper|heat gun',
     ],
-    wash: ['lessiver|lessivage', 'wash down|sugar soap'],
+    wash: ['lessiver|lessivage|saint-marc', 'wash down|sugar soap|sugar soaping'],
     prepare: [
       'préparer|préparation|prépa|masticage|calfeutrer|dépoussiérer|époussetage|ouvrir les fissures',
       'prepare|preparation|prep|knot|degrease|make ready',
     ],
     fill: ['reboucher|rebouchage|boucher|mastiquer', 'fill|filler|fill in|caulk'],
     stain: [
-      'lasurer|lasure|saturer|saturateur|teinter|l’azur|mise en teinte',
-      'stain|woodstain|wood stain|creosote|decking oil',
+      'lasurer|lasure|saturer|saturateur|teinter|l’azur|mise en teinte|xylodécor|brou de noix',
+      'stain|woodstain|wood stain|creosote|decking oil|sadolin|sikkens|cuprinol|preserver|wood preserver',
     ],
     limewash: ['badigeonner|badigeon|chauler', 'limewash|lime wash|whitewash'],
     'fit wallpaper': ['tapisser|retapisser', 'wallpaper|paper|repaper'],
     'remove wallpaper': ['détapisser|détapissage', ''],
     'paint facade': [
-      'pliolite|siloxane|hydropliolite|RPE|RSE|revêtement de façade|revêtement d’imperméabilité',
-      'masonry paint',
+      'pliolite|siloxane|hydropliolite|RPE|RSE|revêtement de façade|revêtement d’imperméabilité|imper|imperméabilité|peinture minérale|peinture silicate|revêtement plastique épais',
+      'masonry paint|mineral paint|silicate paint',
     ],
     'fit liningPaper': ['', 'line the walls|line walls|cross line'],
     'paint freshened': ['rafraîchir|rafraîchissement', ''],
   },
   things: {
     wallpaper: [
-      'papier peint≈papier≈PP|tapisserie|intissé|revêtement mural',
-      'wallpaper≈wall paper≈paper≈wood chip|woodchip|anaglypta|wall covering',
+      'papier peint≈papier≈PP|tapisserie|intissé|revêtement mural|papier vinyle|papier à motifs|toile de Jouy|papier intissé|papier peint intissé|papier japonais',
+      'wallpaper≈wall paper≈paper≈wood chip|woodchip|anaglypta|wall covering|feature paper|vinyl paper|paste the wall paper|grasscloth|lincrusta|textured paper',
     ],
     'wallpaper named': ['panoramique|papier panoramique|papier peint panoramique', 'mural'],
     liningPaper: [
-      'toile de verre|fibre de verre|voile de verre|toile à peindre|toile de rénovation|intissé à peindre|fibre de verre à peindre|toile de verre à peindre|voile de verre à peindre|revêtement à peindre',
-      'lining paper|glass fibre wallpaper|fibreglass wallpaper',
+      'toile de verre|fibre de verre|voile de verre|toile à peindre|toile de rénovation|intissé à peindre|fibre de verre à peindre|toile de verre à peindre|voile de verre à peindre|revêtement à peindre|voile de rénovation|voile à peindre|voile lisse|toile lisse|intissé lisse|intissé de rénovation|papier d’apprêt|papier à peindre|TDV',
+      'lining paper|glass fibre wallpaper|fibreglass wallpaper|wallrock|fibre liner|fibreliner|glass fibre lining',
     ],
     'woodwork named': [
-      'boiserie|huisserie|encadrement|chambranle|devanture|encadrement de porte',
-      'woodwork|architrave|door frame|shopfront|shop front',
+      'boiserie|huisserie|encadrement|chambranle|devanture|encadrement de porte|lambrequin|bâti de porte',
+      'woodwork|architrave|door frame|shopfront|shop front|trim work|door surround',
     ],
     beam: ['poutre|poutre apparente|colombage', 'beam|exposed beam'],
     'mould named': [
-      'moisissure|salpêtre|tache d’humidité|auréole',
-      'mould|mold|mildew|water stain|damp patch',
+      'moisissure|salpêtre|tache d’humidité|auréole|anti-moisissure|points noirs|tache de nicotine|trace d’humidité',
+      'mould|mold|mildew|water stain|damp patch|black mould|mould spots|anti-mould|nicotine stain',
     ],
-    marking: ['marquage|marquage au sol|place de stationnement|traçage', 'line marking|bay marking'],
+    marking: [
+      'marquage|marquage au sol|place de stationnement|traçage|ligne de parking|signalisation au sol|bande de marquage|place handicapé|place PMR',
+      'line marking|bay marking|white line|white lining|disabled bay|disabled space|floor marking',
+    ],
     graffiti: ['graffiti|tag', 'graffiti'],
     'texture named': ['gouttelette|crépi intérieur|enduit gouttelette', 'textured coating|textured paint'],
+    'decor named': [
+      'fresque|trompe-l’œil|faux marbre|faux bois|peinture décorative|pochoir|enseigne peinte|décor peint|fresque murale|peinture murale décorative',
+      'trompe l’oeil|faux marble|marbling|graining|painted mural|paint effect|colour wash|ghost sign|painted sign',
+    ],
+    wallFabric: ['tissu mural|tissu tendu|tenture murale', 'wall fabric|fabric walling'],
   },
   qualities: {
     sheen: [
@@ -142,6 +154,15 @@ export const painting: Trade = {
   },
   states: {
     freshened: ['', ''],
+  },
+  jargon: {
+    liningPaper: ['toile de verre≈toile≈voile≈fibre', 'lining paper≈lining≈liner'],
+    prime: ['sous-couche≈ss-couche≈ss couche', ''],
+
+    'woodwork named': ['menuiseries intérieures|bâti', 'trim|frames'],
+    'railing named': ['grille de clôture|barreaudage', 'railings|ironwork'],
+    'fascia named': ['sous-face|dessous de toiture', ''],
+    '': ['pot|rouleau|pinceau|teinte|coloris|nuancier|fond|bidon', 'tin|tub|roller|brush|colour|shade'],
   },
   works: {
     walls: {
@@ -178,7 +199,7 @@ export const painting: Trade = {
       covers: 'sand scrape fill prepare hole crack',
     },
     primer: {
-      when: 'prime, underlay ~paint|coats|sheen|skim|wall|ceiling',
+      when: 'prime, underlay ~paint|coats|sheen|skim|wall|ceiling, prime ceiling|plasterboard|partition|plasterwork|facade|render|woodwork|mould',
       fr: 'Application d’une sous-couche d’impression (primaire)',
       en: 'Primer or mist coat',
       unit: 'm2',
@@ -187,7 +208,7 @@ export const painting: Trade = {
       shape: 'walls',
     },
     washing: {
-      when: 'wash, clean wall|ceiling ~paint',
+      when: 'wash, clean wall|ceiling ~paint, wash ceiling|woodwork',
       fr: 'Lessivage des supports',
       en: 'Washing down of surfaces',
       unit: 'm2',
@@ -195,7 +216,7 @@ export const painting: Trade = {
       shape: 'walls',
     },
     doors: {
-      when: 'door|frontDoor paint, door|frontDoor stain|varnish, cupboard paint',
+      when: 'door|frontDoor paint, door|frontDoor stain|varnish, cupboard paint, backDoor|pocketDoor paint|stain|varnish, door|frontDoor sheen, door|frontDoor coats, door|frontDoor sand ~paint|coats',
       fr: 'Peinture de porte, deux faces et huisserie',
       en: 'Painting of door, both sides and frame',
       unit: 'u',
@@ -205,7 +226,7 @@ export const painting: Trade = {
       covers: 'sand scrape prime prepare coats sheen woodwork',
     },
     windows: {
-      when: 'window|frenchWindow paint|stain|varnish',
+      when: 'window|frenchWindow paint|stain|varnish, patioDoor|roofWindow|dormer|glassScreen|windowFrame paint|stain|varnish, window sand ~paint|coats',
       fr: 'Peinture de fenêtre, ponçage compris',
       en: 'Painting of window, including sanding',
       unit: 'u',
@@ -215,7 +236,7 @@ export const painting: Trade = {
       covers: 'sand scrape prime prepare coats sheen putty',
     },
     shutters: {
-      when: 'shutter paint|stain|varnish, shutter coats, shutter sand|scrape|remove ~paint|stain|coats',
+      when: 'shutter paint|stain|varnish, shutter coats, shutter sand|scrape|remove ~paint|stain|coats, rollerShutter paint',
       fr: 'Peinture ou lasure de volet, par battant, deux faces, ponçage compris',
       en: 'Painting or staining of shutter, per leaf, both sides, including sanding',
       unit: 'u',
@@ -225,7 +246,7 @@ export const painting: Trade = {
       covers: 'sand scrape prime prepare coats sheen',
     },
     skirting: {
-      when: 'skirting paint|varnish',
+      when: 'skirting paint|varnish, skirting stain, skirting coats',
       fr: 'Peinture des plinthes',
       en: 'Painting of skirting boards',
       unit: 'm',
@@ -236,7 +257,7 @@ export const painting: Trade = {
       covers: 'sand coats sheen',
     },
     radiators: {
-      when: 'radiator paint, radiator scrape|sand|blast',
+      when: 'radiator paint, radiator scrape|sand|blast, towelRail|electricHeater paint',
       fr: 'Peinture de radiateur',
       en: 'Painting of radiator',
       unit: 'u',
@@ -291,7 +312,7 @@ export const painting: Trade = {
       covers: 'adhesive',
     },
     facade: {
-      when: 'paint facade, paint render|gardenWall, paint wall outdoor, facade coats, paint ~facade|render, paint outdoor',
+      when: 'paint facade, paint render|gardenWall, paint wall outdoor, facade coats, paint ~facade|render, paint outdoor, paint brick|block, paint retainingWall',
       fr: 'Peinture de façade, sur support préparé',
       en: 'Painting of exterior walls, on a prepared surface',
       unit: 'm2',
@@ -304,7 +325,7 @@ export const painting: Trade = {
       covers: 'coats sheen paint',
     },
     floor: {
-      when: 'paint floor|slab|screed',
+      when: 'paint floor|slab|screed, paint concrete|terrace|balcony',
       fr: 'Peinture de sol',
       en: 'Painting of floor',
       unit: 'm2',
@@ -325,7 +346,7 @@ export const painting: Trade = {
       covers: 'sand scrape prime coats sheen step',
     },
     beams: {
-      when: 'beam paint|stain|varnish|oil, beam lop',
+      when: 'beam paint|stain|varnish|oil, beam lop, joist|rafter|roofFrame paint|stain|varnish|oil',
       fr: 'Peinture ou lasure de poutres',
       en: 'Painting or staining of beams',
       unit: 'm',
@@ -335,7 +356,7 @@ export const painting: Trade = {
       covers: 'sand coats sheen',
     },
     railings: {
-      when: 'railing|handrail|grille|spindle paint|stain|varnish',
+      when: 'railing|handrail|grille|spindle paint|stain|varnish, railing|handrail|grille sand|scrape ~paint|coats|varnish, railing|handrail paint|stain|varnish|oil wood|metal',
       fr: 'Peinture de garde-corps ou de grille, brossage compris',
       en: 'Painting of railings, including wire brushing',
       unit: 'm',
@@ -375,7 +396,7 @@ export const painting: Trade = {
       covers: 'sand scrape prime coats sheen',
     },
     fence: {
-      when: 'fence paint|stain|treat',
+      when: 'fence paint|stain|treat, timberFence|railFence paint|stain|treat',
       fr: 'Peinture ou lasure de clôture',
       en: 'Painting or staining of fence',
       unit: 'm',
@@ -565,6 +586,72 @@ export const painting: Trade = {
       labour: 7,
       usual: 10,
       covers: 'sand skim',
+    },
+    decor: {
+      when: 'decor, decor paint|repair|craft',
+      fr: 'Peinture décorative, fournitures comprises',
+      en: 'Decorative painting, materials included',
+      unit: 'm2',
+      labour: 120,
+      shape: 'upright',
+      usual: 6,
+      covers: 'paint coats varnish',
+    },
+    wallFabric: {
+      when: 'wallFabric',
+      fr: 'tissu mural tendu, molleton compris',
+      en: 'stretched wall fabric, with interlining',
+      unit: 'm2',
+      labour: 38,
+      product: 35,
+      waste: 15,
+      shape: 'walls',
+      usual: 20,
+    },
+    floorGrinding: {
+      when: 'slab|screed|concrete sand|grind, sand floor ~resin|paint',
+      fr: 'Ponçage du sol en béton au diamant',
+      en: 'Diamond grinding (sanding) of concrete floor',
+      unit: 'm2',
+      labour: 11,
+      usual: 25,
+    },
+    gardenFurniture: {
+      when: 'furniture oil|stain|sand',
+      fr: 'Ponçage et huilage de mobilier en bois',
+      en: 'Sanding and oiling of timber furniture',
+      unit: 'u',
+      labour: 45,
+      usual: 4,
+      covers: 'sand clean coats',
+    },
+    joineryStripping: {
+      when: 'door|frontDoor|window|gate|garageDoor scrape|blast',
+      fr: 'Décapage et ponçage de menuiserie',
+      en: 'Stripping and sanding of door, window or gate',
+      unit: 'u',
+      labour: 95,
+      usual: 2,
+      covers: 'sand scrape',
+    },
+    railingStripping: {
+      when: 'railing|handrail|grille scrape|sand|blast',
+      fr: 'Décapage et ponçage de ferronnerie ou de rampe',
+      en: 'Stripping and sanding of railings',
+      unit: 'm',
+      labour: 16,
+      usual: 8,
+      covers: 'sand scrape',
+    },
+    mouldByArea: {
+      when: 'mould treat|clean|remove, mould, demoss ceiling, demoss wall ~paint',
+      fr: 'Traitement fongicide des moisissures',
+      en: 'Fungicidal treatment of mould',
+      unit: 'm2',
+      labour: 8,
+      shape: 'walls',
+      usual: 6,
+      covers: 'demoss treat',
     },
   },
 };

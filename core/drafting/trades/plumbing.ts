@@ -3,13 +3,17 @@ import type { Trade } from '../priceBook/types';
 export const plumbing: Trade = {
   name: { fr: 'Plomberie', en: 'Plumbing' },
   hourlyRate: 55,
+  signs: 'bathroom copper leaking',
   actions: {
     unblock: [
-      'déboucher|débouchage|dégorger|dégorgement|désengorger|furet',
-      'unblock|unclog|clear the blockage|clear a blockage|rod it|rod the|rod out|rod through|rodding',
+      'déboucher|débouchage|dégorger|dégorgement|désengorger|furet|passer le furet|coup de furet|désobstruer|désobstruction',
+      'unblock|unclog|clear the blockage|clear a blockage|rod it|rod the|rod out|rod through|rodding|snake|plunge|unstop',
     ],
     descale: ['détartrer|détartrage', 'descale'],
-    drain: ['vidanger|vidange|purger|purge|hivernage|mise hors gel', 'drain down|bleed|winterise|pump out'],
+    drain: [
+      'vidanger|vidange|purger|purge|hivernage|mise hors gel|pompage',
+      'drain down|bleed|winterise|pump out|drain off|drain and refill|drain the system',
+    ],
     detect: [
       'rechercher|recherche|détecter|détection|localiser|diagnostiquer|diagnostic|chercher|trouver',
       'trace|detect|detection|locate|diagnose|find|investigate',
@@ -18,67 +22,79 @@ export const plumbing: Trade = {
   },
   things: {
     waterHeater: [
-      'chauffe-eau≈cumulus≈ballon≈ballon d’eau chaude≈ballon eau chaude≈ballon ECS≈CE≈ECS≈chauffe o|chauffe-bain|chauffe-eau≈boiler',
-      'water heater≈hot water tank≈water tank≈cumulus≈chauffe-eau≈ballon≈HW cylinder≈HW tank|hot water cylinder|water cylinder|immersion heater|unvented cylinder',
+      'chauffe-eau≈CE≈ECS≈chauffe o≈chauffe haut|chauffe-bain|chauffe-eau≈boiler|préparateur|ballon≈ballon d’eau chaude≈ballon eau chaude≈ballon ECS|cumulus',
+      'water heater≈hot water tank≈water tank≈cumulus≈chauffe-eau≈ballon≈HW cylinder≈HW tank|hot water cylinder|water cylinder|immersion heater|unvented cylinder|megaflo|hot water heater|electric cylinder|immersion tank|undersink heater|under sink heater|instant water heater',
     ],
     toilet: [
-      'WC≈toilette≈vécé≈chiotte≈w.c≈vé cé≈double vé cé|cuvette|pack WC',
-      'toilet≈loo≈lavatory≈WCs|WC|pan|toilet pan',
+      'WC≈toilette≈vécé≈chiotte≈w.c≈vé cé≈double vé cé≈gogues|cuvette|pack WC|pack complet|bloc WC|WC japonais|WC lavant|toilettes sèches',
+      'toilet≈loo≈lavatory≈WCs≈bog≈khazi|WC|pan|toilet pan|toilet suite|WC pan|close coupled suite',
     ],
-    frameUnit: ['bâti-support|bâti|geberit', 'concealed cistern|toilet frame|support frame|geberit'],
-    macerator: ['sanibroyeur|broyeur|WC broyeur', 'macerator|saniflo'],
+    frameUnit: [
+      'bâti-support≈grohe rapid≈duofix|bâti|geberit|châssis WC|plaque de commande',
+      'concealed cistern|toilet frame|support frame|geberit|wall frame|WC frame|flush plate',
+    ],
+    macerator: ['sanibroyeur≈SFA|broyeur|WC broyeur|sanitrit|sanicompact', 'macerator|saniflo'],
     'flush named': [
-      'chasse|chasse d’eau|mécanisme|mécanisme de chasse|flotteur|robinet flotteur|réservoir',
-      'flush|cistern|flush mechanism|flush valve|fill valve|float valve|ballcock|ball valve|syphon|inlet valve',
+      'chasse|chasse d’eau|mécanisme|mécanisme de chasse|flotteur|robinet flotteur|réservoir|mécanisme WC|cloche de chasse|joint de cloche|joint de chasse|bouton de chasse',
+      'flush|cistern|flush mechanism|flush valve|fill valve|float valve|ballcock|ball valve|syphon|inlet valve|flush button|flush handle|siphon unit|cistern internals|cistern innards|flapper|dual flush valve|doughnut washer',
     ],
     toiletSeat: ['abattant|lunette', 'toilet seat≈loo seat'],
     'basin named': [
-      'lavabo|vasque|lave-mains',
-      'basin|washbasin|wash basin|hand basin|pedestal basin|bathroom sink',
+      'lavabo|vasque|lave-mains|lavabo colonne|lavabo sur colonne|vasque à poser|auge|lave-main',
+      'basin|washbasin|wash basin|hand basin|pedestal basin|bathroom sink|cloakroom basin|countertop basin|corner basin|hand wash basin|handbasin|trough sink',
     ],
     vanity: [
-      'meuble vasque|meuble double vasque|meuble simple vasque|meuble sous vasque|meuble de salle de bain|meuble salle de bain|meuble sdb|meuble lavabo|plan vasque',
-      'vanity|vanity unit|basin unit|vanity basin',
+      'meuble vasque|meuble double vasque|meuble simple vasque|meuble sous vasque|meuble de salle de bain|meuble salle de bain|meuble sdb|meuble lavabo|plan vasque|meuble-lavabo|meuble sous lavabo|meuble 2 vasques|meuble de toilette|double vasque',
+      'vanity|vanity unit|basin unit|vanity basin|washstand|double vanity|sink unit',
     ],
-    sink: ['évier|timbre d’office|bac à laver|plonge|vidoir', 'sink|belfast sink|butler sink|cleaner’s sink'],
+    sink: [
+      'évier|timbre d’office|bac à laver|plonge|vidoir|bac à shampoing|bac de lavage|bac buanderie|timbre',
+      'sink|belfast sink|butler sink|cleaner’s sink|utility sink|bowl and a half|bucket sink',
+    ],
     tap: [
-      'mitigeur|robinet|mélangeur|robinetterie|mitigeur douchette',
-      'tap≈faucet|mixer|mixer tap|monobloc',
+      'mitigeur≈mitig|robinet|mélangeur|robinetterie|mitigeur douchette|col de cygne|mitigeur à douchette|robinet temporisé|presto|mitigeur bain-douche|bain-douche',
+      'tap≈faucet|mixer|mixer tap|monobloc|pillar tap|bath filler|boiling water tap|quooker|swan neck tap|spray tap|lever tap',
     ],
     gardenTap: [
       'robinet de puisage|robinet de jardin|robinet extérieur|robinet ext|point d’eau',
       'outside tap|garden tap|outdoor tap|bib tap|standpipe',
     ],
     'cartridge named': [
-      'cartouche|tête de robinet|flexible|mousseur|pommeau|douchette',
-      'cartridge|washer|tap washer|shower hose|shower head|flexi',
+      'cartouche|tête de robinet|flexible|mousseur|pommeau|douchette|clapet de robinet|tête céramique|inverseur de douche|flexible de douche|pomme de douche',
+      'cartridge|washer|tap washer|shower hose|shower head|flexi|tap cartridge|tap valve|o-ring|flexi hose|tap tail|aerator',
     ],
     shower: ['douche', 'shower|walk-in shower'],
-    showerTray: ['receveur|bac à douche|bac de douche|bac douche|receveur de douche', 'shower tray|tray'],
+    showerTray: [
+      'receveur|bac à douche|bac de douche|bac douche|receveur de douche|bac extra-plat|bac à douche extra-plat',
+      'shower tray|tray|shower base',
+    ],
     showerScreen: [
-      'paroi de douche|paroi|pare-douche|pare-baignoire|porte de douche|paroi douche|pare-bain',
-      'shower screen|screen|bath screen|shower door|glass panel',
+      'paroi de douche|paroi|pare-douche|pare-baignoire|porte de douche|paroi douche|pare-bain|paroi fixe|paroi vitrée|paroi en verre|paroi de verre|écran de baignoire|volet pivotant|retour pivotant',
+      'shower screen|screen|bath screen|shower door|glass panel|glass screen|wetroom panel|wet room screen|walk-in screen|shower glass',
     ],
     showerCabin: [
       'cabine de douche|cabine',
       'shower cubicle|shower enclosure|shower cabin|cubicle|enclosure|shower pod',
     ],
     showerColumn: [
-      'colonne de douche|colonne douche|ensemble de douche|barre de douche|ciel de pluie|colonne thermostatique',
-      'shower column|shower mixer|mixer shower|shower valve|riser rail|rain shower|bar mixer|thermostatic shower|electric shower|shower set|rain head|bar valve',
+      'colonne de douche|colonne douche|ensemble de douche|barre de douche|ciel de pluie|colonne thermostatique|combiné de douche|kit de douche|douche de tête|colonne hydromassante',
+      'shower column|shower mixer|mixer shower|shower valve|riser rail|rain shower|bar mixer|thermostatic shower|electric shower|shower set|rain head|bar valve|shower kit|shower riser|power shower|overhead shower|rainfall head|shower system|mira shower|thermostatic bar',
     ],
-    bath: ['baignoire|balnéo', 'bath≈bathtub≈bath tub≈tub'],
+    bath: [
+      'baignoire|balnéo|baignoire îlot|baignoire sabot|sabot',
+      'bath≈bathtub≈bath tub≈tub|roll top|roll top bath|slipper bath|shower bath',
+    ],
     bathPanel: ['tablier de baignoire|tablier baignoire', 'bath panel'],
     'bidet named': ['bidet|urinoir', 'bidet|urinal'],
     pipe: [
-      'tuyau≈EF≈EC|tuyauterie|canalisation|conduite|tube|plomberie|réseau d’eau|alimentation en eau|alimentation eau|alimentation d’eau|colonne montante',
-      'pipe|pipework|piping|plumbing|water main|water supply|supply pipe|pipe run|water pipe',
+      'tuyau≈EF≈EC|tuyauterie|canalisation|conduite|tube|plomberie|réseau d’eau|alimentation en eau|alimentation eau|alimentation d’eau|colonne montante|distribution d’eau|colonne d’eau|adduction|adduction d’eau|branchement d’eau',
+      'pipe|pipework|piping|plumbing|water main|water supply|supply pipe|pipe run|water pipe|rising main|mains pipe|incoming main|hot and cold pipes|lead pipe|lead main',
     ],
     'pipe named': ['multicouche|multi-couche|PER', 'multilayer|PEX|speedfit|hep2o'],
     buriedPipe: ['PE|PEHD|polyéthylène|tuyau PE|tube PE', 'MDPE|blue pipe|poly pipe|alkathene'],
     wastePipe: [
-      'tuyau d’évacuation≈EU≈EV|évacuation PVC|évac PVC|évacuation en PVC|eaux usées|évacuation des eaux usées|évacuation eaux usées|colonne d’évacuation|eaux vannes|chute d’eaux usées|canalisation d’évacuation|colonne fonte|colonne en fonte|colonne d’eaux usées|colonne EU|descente d’eaux usées|chute EU|collecteur EU|refoulement|tuyau de refoulement',
-      'waste pipe|soil pipe|soil stack|waste run|drain|sewer pipe|drain pipe|foul drain|drain run|stack|soil and vent pipe|SVP|discharge pipe',
+      'tuyau d’évacuation≈EU≈EV|évacuation PVC|évac PVC|évacuation en PVC|eaux usées|évacuation des eaux usées|évacuation eaux usées|colonne d’évacuation|eaux vannes|chute d’eaux usées|canalisation d’évacuation|colonne fonte|colonne en fonte|colonne d’eaux usées|colonne EU|descente d’eaux usées|chute EU|collecteur EU|refoulement|tuyau de refoulement|vidange PVC|descente EU',
+      'waste pipe|soil pipe|soil stack|waste run|drain|sewer pipe|drain pipe|foul drain|drain run|stack|soil and vent pipe|SVP|discharge pipe|waste pipework|foul pipe|underground drainage',
     ],
     waterPoint: [
       'arrivée d’eau≈arrivée + évac≈arrivée et évac≈alim + évac≈alim et évac≈arrivée d’eau et une évacuation≈arrivée et une évacuation≈arrivée et l’évacuation≈arrivée eau + évac≈l’eau et l’évacuation≈eau + évac|arrivée|arrivée eau|attente|arrivée et évacuation|arrivée + évacuation|alimentation et évacuation|arrivée d’eau et évacuation|arrivée d’eau et l’évacuation|eau et évacuation',
@@ -90,27 +106,27 @@ export const plumbing: Trade = {
     ],
     'trap named': ['siphon|bonde|vidage', 'trap|u-bend|plughole|bottle trap'],
     stopcock: [
-      'vanne|robinet d’arrêt|vanne d’arrêt|vanne générale|clapet anti-retour',
-      'stopcock|stop cock|stop tap|isolation valve|isolating valve|valve|non-return valve',
+      'vanne|robinet d’arrêt|vanne d’arrêt|vanne générale|clapet anti-retour|robinet de purge|vanne quart de tour|vanne 1/4 de tour|vanne à boisseau|robinet général|vanne d’isolement|clapet|robinet de machine à laver|robinet machine à laver|robinet autoperceur',
+      'stopcock≈stop clock|stop cock|stop tap|isolation valve|isolating valve|valve|non-return valve|lever valve|gate valve|service valve|drain cock|drain off valve|check valve|main stop valve',
     ],
     pressureReducer: [
       'réducteur de pression|réducteur|détendeur|régulateur de pression',
       'pressure reducer|pressure reducing valve|PRV|pressure regulator',
     ],
     safetyValve: [
-      'groupe de sécurité≈groupe de sécu≈groupe sécu|groupe sécurité|soupape',
-      'safety valve|pressure relief valve|safety group|relief valve',
+      'groupe de sécurité≈groupe de sécu≈groupe sécu≈GS|groupe sécurité|soupape',
+      'safety valve|pressure relief valve|safety group|relief valve|T&P valve|expansion relief valve',
     ],
     'element named': ['résistance|anode|thermoplongeur', 'heating element|element|anode|immersion'],
     softener: ['adoucisseur|adoucisseur d’eau', 'water softener|softener'],
     'waterFilter named': [
-      'filtre|osmoseur|antitartre|filtre à eau|anti-calcaire|stérilisateur UV|filtre UV',
-      'water filter|filter|scale reducer|UV filter|UV steriliser',
+      'filtre|osmoseur|antitartre|filtre à eau|anti-calcaire|stérilisateur UV|filtre UV|filtre anti-boue|filtre à sédiments|préfiltre|station de filtration|anti-tartre|purificateur',
+      'water filter|filter|scale reducer|UV filter|UV steriliser|sediment filter|reverse osmosis|scale inhibitor|UV unit|pre-filter',
     ],
     leak: ['fuite|fuite d’eau|infiltration', 'leak|burst|burst pipe|water ingress'],
     'liftPump named': [
-      'pompe de relevage|station de relevage|surpresseur|vide-cave|pompe immergée',
-      'sump pump|booster pump|lift pump|well pump|shower pump',
+      'pompe de relevage|station de relevage|surpresseur|vide-cave|pompe immergée|pompe de puits|pompe de forage|pompe de surface|sanivite|sanidouche|groupe hydrophore',
+      'sump pump|booster pump|lift pump|well pump|shower pump|borehole pump|submersible pump|pumping station|lifting station|pump station|hand pump',
     ],
     manifold: ['nourrice|collecteur|clarinette', 'manifold'],
     septicTank: [
@@ -120,8 +136,8 @@ export const plumbing: Trade = {
     sewer: ['tout-à-l’égout|égout', 'mains drainage|sewer|mains drains'],
     camera: ['caméra|vidéosurveillance', 'camera|CCTV'],
     drainCamera: [
-      'inspection caméra|inspection par caméra|passage caméra|inspection vidéo|inspection',
-      'drain survey|camera survey|CCTV survey|camera inspection',
+      'inspection caméra|inspection par caméra|passage caméra|inspection vidéo|inspection|coup de caméra|passer la caméra|passe la caméra|passage de caméra|passage de la caméra|inspection télévisée|ITV',
+      'drain survey|camera survey|CCTV survey|camera inspection|camera down|drain camera|CCTV inspection|CCTV drain survey',
     ],
     vessel: ['', 'tank'],
     'panConnector named': ['pipe|pipe WC|pipe d’évacuation', 'pan connector'],
@@ -129,7 +145,10 @@ export const plumbing: Trade = {
       'chauffe-eau thermodynamique≈ballon thermo≈chauffe-eau thermo≈CET≈cumulus thermo',
       'heat pump cylinder|heat pump water heater',
     ],
-    waterMeter: ['compteur d’eau|sous-compteur|compteur divisionnaire', 'water meter|sub meter'],
+    waterMeter: [
+      'compteur d’eau|sous-compteur|compteur divisionnaire|compteur individuel|compteur d’eau individuel|décompteur',
+      'water meter|sub meter|check meter',
+    ],
     greaseTrap: ['bac à graisse|bac dégraisseur|séparateur à graisse', 'grease trap'],
     wallPanel: [
       'panneau de douche|panneau mural étanche|panneau d’habillage',
@@ -144,8 +163,8 @@ export const plumbing: Trade = {
       'pressure vessel|water hammer arrestor|mixing valve|blending valve',
     ],
     'gasFitting named': [
-      'flexible gaz|robinet gaz|ROAI|détendeur gaz|vanne gaz',
-      'gas hose|gas tap|gas regulator|bayonet fitting',
+      'flexible gaz|robinet gaz|ROAI|détendeur gaz|vanne gaz|about gaz|lyre|inverseur gaz',
+      'gas hose|gas tap|gas regulator|bayonet fitting|gas point|gas cock|gas bayonet',
     ],
     wasteDisposer: ['broyeur d’évier', 'waste disposal unit|waste disposer'],
     'stackVent named': [
@@ -161,15 +180,36 @@ export const plumbing: Trade = {
       'douche extérieure|douche solaire|douche de jardin',
       'outside shower|outdoor shower|pool shower',
     ],
+    'trough named': [
+      'abreuvoir|rince-pieds|fontaine à eau|borne fontaine',
+      'drinker|water trough|field trough|drinking trough|dog wash|drinking fountain',
+    ],
+    'tap bath': ['', 'bath/shower mixer|bath shower mixer'],
   },
   qualities: {
     thermodynamic: ['thermodynamique|thermo dynamique', 'thermodynamic'],
+    named: ['double chasse|sortie horizontale|sortie verticale', ''],
   },
   states: {
     blocked: [
       'bouché|engorgé|obstrué|bouchon|refoule|s’écoule mal|déborde|s’écoule plus|ne s’écoule plus|s’évacue mal|se vide mal|coule mal',
       'blocked|clogged|blockage|backing up|overflowing|not draining|won’t drain|slow draining|draining slowly',
     ],
+  },
+  jargon: {
+    showerTray: ['receveur≈bac', 'shower tray≈base'],
+    vanity: ['meuble vasque≈meuble', 'vanity unit≈unit'],
+    showerScreen: ['porte coulissante|porte pivotante|porte battante', 'sliding door|pivot door|panel'],
+    showerColumn: ['colonne de douche≈colonne', 'riser'],
+    waterMeter: ['compteur divisionnaire≈divisionnaire', ''],
+    safetyValve: ['groupe de sécurité≈groupe', ''],
+    pipe: ['alimentation≈alim|réseau|plomb', 'feed|main|lead|supply line'],
+    toilet: ['pack WC≈pack', ''],
+    toiletSeat: ['', 'toilet seat≈seat'],
+    wastePipe: ['descente|chute|écoulement', 'waste'],
+    'flush named': ['cloche', 'handle'],
+    'cartridge named': ['tête', 'hose|head'],
+    '': ['compteur|filasse|téflon|pression|débit', 'pressure|flow|PTFE'],
   },
   works: {
     waterHeater: {
@@ -240,7 +280,7 @@ export const plumbing: Trade = {
       covers: 'cartridge trap',
     },
     showerTap: {
-      when: 'tap shower|bath, tap thermostatic ~shower|bath|showerTray|bathroom',
+      when: 'tap shower|bath, tap thermostatic ~shower|bath|showerTray|bathroom, thermostatic ~shower|bath want|fit|replace',
       fr: 'robinet mitigeur de douche ou de bain',
       en: 'bath or shower mixer tap',
       unit: 'u',
@@ -259,7 +299,7 @@ export const plumbing: Trade = {
       product: 140,
       removal: 45,
       usual: 2,
-      covers: 'trap',
+      covers: 'trap joint',
     },
     vanity: {
       when: 'vanity, furniture|cabinet basin',
@@ -399,7 +439,7 @@ export const plumbing: Trade = {
       usual: 2,
     },
     unblocking: {
-      when: 'unblock, unblock toilet|sink|basin|shower|bath|pipe|wastePipe|trap|manhole|sewer, toilet|sink|basin|shower|bath|pipe|wastePipe|trap|manhole|sewer blocked, wastePipe clear|clean, dispose blocked, dredge, dredge pipe|wastePipe|manhole, clear blocked, toilet|sink|basin|shower|bath clear, stump pipe|wastePipe, blocked',
+      when: 'unblock, unblock toilet|sink|basin|shower|bath|pipe|wastePipe|trap|manhole|sewer, toilet|sink|basin|shower|bath|pipe|wastePipe|trap|manhole|sewer blocked, wastePipe clear|clean, dispose blocked, dredge, dredge pipe|wastePipe|manhole, clear blocked, toilet|sink|basin|shower|bath clear, stump pipe|wastePipe, blocked, unblock greaseTrap|channelDrain|showerTray|bidet|vanity|septicTank|landDrain, greaseTrap|channelDrain|showerTray|bidet|vanity blocked',
       fr: 'Débouchage de canalisation ou d’appareil sanitaire',
       en: 'Unblocking of drain or sanitary fitting',
       unit: 'lot',
@@ -407,7 +447,7 @@ export const plumbing: Trade = {
       covers: 'trap remove clean clear pump',
     },
     leakRepair: {
-      when: 'leak, leak repair, pipe|wastePipe|trap|sink|basin|stopcock|waterHeater|joint leaking, pipe|wastePipe repair, pipe broken',
+      when: 'leak, leak repair, pipe|wastePipe|trap|sink|basin|stopcock|waterHeater|joint leaking, pipe|wastePipe repair, pipe broken, shower|bath|showerTray|vanity|buriedPipe|manifold|radiator leaking, buriedPipe repair, leak waterHeater|sink|basin|toilet|shower|bath|pipe',
       fr: 'Réparation de fuite, petites fournitures comprises',
       en: 'Leak repair, including small parts',
       unit: 'lot',
@@ -485,7 +525,7 @@ export const plumbing: Trade = {
       covers: 'trap',
     },
     relocation: {
-      when: 'sink|basin|toilet|waterHeater|bath|shower|washingMachine move|travel',
+      when: 'sink|basin|toilet|waterHeater|bath|shower|washingMachine move|travel, vanity|stopcock|gardenTap|waterMeter|pipe|wastePipe move',
       fr: 'Déplacement d’un appareil sanitaire, reprise des raccordements',
       en: 'Moving a sanitary fitting, with its connections',
       unit: 'u',
@@ -603,7 +643,7 @@ export const plumbing: Trade = {
       product: 950,
       usual: 1,
       size: [20, 'litre'],
-      covers: 'commission waterFilter',
+      covers: 'commission waterFilter stopcock',
     },
     waterFilter: {
       when: 'waterFilter',
@@ -634,7 +674,7 @@ export const plumbing: Trade = {
       covers: 'stopcock',
     },
     cameraSurvey: {
-      when: 'camera ~unblock|blocked|pipe|wastePipe|sewer, drainCamera',
+      when: 'camera ~unblock|blocked|pipe|wastePipe|sewer, drainCamera, drainCamera pipe|wastePipe|sewer',
       fr: 'Inspection de canalisation par caméra',
       en: 'CCTV drain camera survey',
       unit: 'lot',
@@ -653,7 +693,7 @@ export const plumbing: Trade = {
       covers: 'dig',
     },
     septicEmptying: {
-      when: 'septicTank drain|clear|clean',
+      when: 'septicTank drain|clear|clean, greaseTrap drain|clear|clean',
       fr: 'Vidange de fosse septique',
       en: 'Emptying of septic tank',
       unit: 'u',
@@ -751,7 +791,7 @@ export const plumbing: Trade = {
       usual: 1,
     },
     cappingOff: {
-      when: 'waterPoint|pipe blockUp|fill',
+      when: 'waterPoint|pipe blockUp|fill, gasFitting|waterPoint remove, gasFitting blockUp',
       fr: 'Condamnation d’une arrivée d’eau',
       en: 'Capping off a water supply',
       unit: 'u',
@@ -829,6 +869,50 @@ export const plumbing: Trade = {
       unit: 'lot',
       labour: 290,
       covers: 'unblock blocked',
+    },
+    trough: {
+      when: 'trough',
+      fr: 'point d’eau spécial, raccordement compris',
+      en: 'special water outlet, connected',
+      unit: 'u',
+      labour: 190,
+      product: 210,
+      usual: 2,
+    },
+    pipeSection: {
+      when: 'pipe|wastePipe repair, pipe broken',
+      fr: 'Reprise de canalisation, tube et raccords compris',
+      en: 'Renewal of a length of pipe, tube and fittings included',
+      unit: 'm',
+      labour: 48,
+      usual: 2,
+      covers: 'leak joint cut',
+    },
+    heaterThermostat: {
+      when: 'thermostat waterHeater, thermostat ~element',
+      fr: 'thermostat de chauffe-eau',
+      en: 'water heater thermostat',
+      unit: 'u',
+      labour: 70,
+      product: 55,
+      removal: 0,
+      usual: 1,
+    },
+    pumpRepair: {
+      when: 'liftPump|macerator|softener|pump|poolEquipment repair|faulty|service|unblock|blocked',
+      fr: 'Entretien ou dépannage de pompe, de broyeur ou d’adoucisseur',
+      en: 'Service or repair of pump, macerator or softener',
+      unit: 'u',
+      labour: 150,
+      usual: 1,
+      covers: 'clean descale',
+    },
+    winterising: {
+      when: 'drain pipe|pool|home|irrigation',
+      fr: 'Vidange et mise hors gel de l’installation',
+      en: 'Draining down and winterising',
+      unit: 'lot',
+      labour: 140,
     },
   },
 };

@@ -13,12 +13,12 @@ export const site: Trade = {
   },
   things: {
     travel: [
-      'déplacement≈dépl≈depl≈trajet|frais de déplacement|frais de route|frais kilométriques',
-      'travel|call-out|callout|call out charge|call out fee|travel charge|mileage|travelling',
+      'déplacement≈dépl≈depl≈trajet|frais de déplacement|frais de route|frais kilométriques|frais de dépl|kilométrage|frais d’approche',
+      'travel|call-out|callout|call out charge|call out fee|travel charge|mileage|travelling|travel time|travel costs|fuel charge|attendance fee',
     ],
     rubble: [
-      'gravats≈gravas|déchets|encombrants|déblais|détritus',
-      'rubble≈rubbish≈junk|waste|debris|spoil|arisings',
+      'gravats≈gravas|déchets|encombrants|déblais|détritus|plâtras|décombres|DIB',
+      'rubble≈rubbish≈junk|waste|debris|spoil|arisings|builders waste|muck|rubble bag|hippo bag',
     ],
     greenWaste: [
       'déchets verts|branchage|déchets de taille|rémanents',
@@ -28,20 +28,23 @@ export const site: Trade = {
       'déchetterie|déchèterie|décharge',
       'tip|tip run|dump|dump run|dechetterie|tip fee|recycling centre',
     ],
-    skip: ['benne', 'skip|dumpster'],
+    skip: [
+      'benne|benne à gravats|camion benne|rotation de benne',
+      'skip|dumpster|grab lorry|grab hire|midi skip|mini skip|builders skip',
+    ],
     scaffold: ['échafaudage≈échaf≈échaff≈échafaud', 'scaffold≈scaff|scaffolding'],
     tower: ['échafaudage roulant|tour roulante', 'scaffold tower|tower|tower scaffold|access tower'],
     'lift named': [
-      'nacelle|camion nacelle|monte-matériaux|monte-charge|grue|manitou',
-      'cherry picker|access platform|MEWP|hoist|crane|telehandler|scissor lift',
+      'nacelle|camion nacelle|monte-matériaux|monte-charge|grue|manitou|monte-tuiles|lève-plaque|chariot télescopique|camion-grue|plateforme élévatrice|PEMP|monte-meuble',
+      'cherry picker|access platform|MEWP|hoist|crane|telehandler|scissor lift|boom lift|genie lift|tile hoist|spider lift|platform hire',
     ],
     digger: [
       'mini-pelle|minipelle|pelleteuse|pelle|tractopelle|engin|mini-pelle avec chauffeur|pelle avec chauffeur',
       'digger≈digger + driver|mini digger|excavator|dumper|JCB|digger and driver|digger with driver|digger and operator|digger & driver',
     ],
     'machine named': [
-      'ponceuse|bétonnière|marteau-piqueur|plaque vibrante|rogneuse|déshumidificateur|pompe à béton|camion pompe',
-      'floor sander|sander|cement mixer|whacker|wacker plate|chipper|stump grinder|dehumidifier|concrete pump',
+      'ponceuse|bétonnière|marteau-piqueur|plaque vibrante|rogneuse|déshumidificateur|pompe à béton|camion pompe|BRH|brise-roche|compacteur|pilonneuse|trancheuse|tarière|broyeur de branches|monobrosse',
+      'floor sander|sander|cement mixer|whacker|wacker plate|chipper|stump grinder|dehumidifier|concrete pump|breaker hire|compactor|trencher|auger hire|turf cutter|concrete breaker',
     ],
     siteCleaning: [
       'nettoyage de fin de chantier|nettoyage fin de chantier|nettoyage du chantier|nettoyage de chantier|nettoyage chantier|nettoyage final|repli de chantier',
@@ -52,8 +55,8 @@ export const site: Trade = {
       'structural engineer|structural calculations|survey|calcs',
     ],
     certificate: [
-      'consuel|attestation|certificat|déclaration préalable',
-      'consuel|certificate|certification',
+      'consuel|attestation|certificat|déclaration préalable|qualigaz|certificat de conformité|attestation de conformité',
+      'consuel|certificate|certification|test certificate|part P',
     ],
     urgent: [
       'majoration≈majo|majoration de nuit|supplément nuit|supplément week-end|supplément dimanche|tarif de nuit|supplément urgence|astreinte',
@@ -66,6 +69,14 @@ export const site: Trade = {
     siteSetUp: [
       'installation de chantier|mise en place du chantier|amenée et repli',
       'site set-up|site setup',
+    ],
+    paperwork: [
+      'démarches|démarches administratives|frais de dossier|autorisation de voirie|permis de stationnement|dossier de subvention',
+      'paperwork|admin fee|permit fee|pavement licence|planning application',
+    ],
+    edgeProtection: [
+      'garde-corps provisoire|filet de sécurité|filet de protection|protection collective|sécurité en toiture',
+      'edge protection|safety net|safety netting|fall arrest',
     ],
   },
   works: {
@@ -210,6 +221,20 @@ export const site: Trade = {
       en: 'Making good and finishing',
       unit: 'lot',
       labour: 90,
+    },
+    paperwork: {
+      when: 'paperwork',
+      fr: 'Démarches administratives',
+      en: 'Paperwork and applications',
+      unit: 'lot',
+      labour: 180,
+    },
+    edgeProtection: {
+      when: 'edgeProtection',
+      fr: 'Protections contre les chutes, pose et repli',
+      en: 'Fall protection, set up and taken down',
+      unit: 'lot',
+      labour: 380,
     },
   },
 };

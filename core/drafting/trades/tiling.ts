@@ -29,48 +29,59 @@ const TANKING: Supply = {
 export const tiling: Trade = {
   name: { fr: 'Carrelage', en: 'Tiling' },
   hourlyRate: 45,
+  signs: 'floor',
   surface: 'floor',
   preparation: { worn: 'tiling.preparation', damaged: 'tiling.substrateRepair' },
   actions: {
     'fit tile': ['carreler|recarreler', 'tile|retile'],
     'fit tile wall': ['faïencer', ''],
     level: [
-      'ragréer|ragréage|autolissant|auto-lissant|autonivelant|ragréage autolissant|enduit de ragréage|rat gréage|enduit de sol|enduit de lissage de sol',
-      'self-level|self-levelling compound|levelling compound|leveling compound|latex|self leveller|leveller|latex screed|floor levelling|smoothing compound',
+      'ragréer|ragréage|autolissant|auto-lissant|autonivelant|ragréage autolissant|enduit de ragréage|rat gréage|enduit de sol|enduit de lissage de sol|autoragréant|nivelant',
+      'self-level|self-levelling compound|levelling compound|leveling compound|latex|self leveller|leveller|latex screed|floor levelling|smoothing compound|self-levelling|self-leveling|self leveler|SLC|levelling screed|feather finish|self-levelling screed|floor leveller|ardit',
     ],
     waterproof: [
       'étanchéité|étancher|imperméabiliser|imperméabilisation|étanchéifier',
       'waterproof|waterproofing',
     ],
     tank: [
-      'SPEC|système d’étanchéité|natte|natte d’étanchéité|étanchéité sous carrelage|protection à l’eau|kit d’étanchéité|étanchéité liquide|SEL|système d’étanchéité liquide',
-      'tank|tanking|tanking kit',
+      'SPEC|système d’étanchéité|natte|natte d’étanchéité|étanchéité sous carrelage|protection à l’eau|kit d’étanchéité|étanchéité liquide|SEL|système d’étanchéité liquide|kerdi|schlüter|sous-couche d’étanchéité|membrane d’étanchéité liquide|résine d’étanchéité|système de protection à l’eau',
+      'tank|tanking|tanking kit|tanking membrane|tanking system|waterproof membrane|waterproofing membrane|wet room kit',
     ],
     grout: ['jointoyer|jointoiement|jointer|jointage', 'grout|regrout|re-grout'],
     seal: ['imprégner|imprégnation|bouche-pores|oléofuge|anti-tache', 'seal|reseal|sealer|impregnate'],
     polish: ['lustrer|lustrage|cristallisation|polir|polissage', 'polish|hone'],
+    'remove tile': ['décarreler|décarrelage', 'de-tile'],
   },
   things: {
-    tile: ['carrelage≈carreau≈carrel≈carro≈carlage', 'floor tile'],
+    tile: ['carrelage≈carreau≈carrel≈carro≈carlage≈carreaux de sol', 'floor tile'],
     'tile anyTile': ['', 'tile≈tiling'],
     'anyTile tile': ['', 'reclaimed tile|spare tile'],
     'tile named': [
-      'grès cérame|grès|cérame|céramique|barrette|dalle céramique|terrazzo|granito',
-      'porcelain|ceramic|quarry tile|terrazzo',
+      'grès cérame|grès|cérame|céramique|barrette|dalle céramique|terrazzo|granito|grès émaillé|grès étiré|hexagone|carreau hexagonal|dalle XXL|carreau XXL|cabochon|klinker|gré cérame|dalle grès|dalle de grès|dalle en grès|dalle grès cérame|dalle en grès cérame|dalle de grès cérame',
+      'porcelain|ceramic|quarry tile|terrazzo|hexagon|hex tile|plank tile|victorian tile|chequerboard',
     ],
     'tile wall': ['faïence≈fayence|carrelage mural', 'wall tile|wall tiling'],
     'tile wall named': [
-      'carreau métro|carrelage métro|zellige|zellige≈ailes liges≈zélige',
-      'metro tile|subway tile|zellige',
+      'carreau métro|carrelage métro|zellige|zellige≈ailes liges≈zélige|métro|azulejo|bejmat|carreau de Delft|kit kat|écaille de poisson',
+      'metro tile|subway tile|zellige|metro|metros|brick tile|kit kat tile|fish scale tile|delft tile',
     ],
-    'tile stone named': ['travertin|marbre|pierre de Bourgogne|opus', 'travertine|marble|flagstone|opus'],
+    'tile stone named': [
+      'travertin|marbre|pierre de Bourgogne|opus|dalle de Bourgogne|comblanchien|opus romain|opus incertum',
+      'travertine|marble|flagstone|opus|limestone flag|stone flag|stone tile|slate tile',
+    ],
     'cementTile named': [
-      'carreau de ciment≈tommette|carreau ciment|tomette',
-      'cement tile|encaustic tile|terracotta tile|tomette',
+      'carreau de ciment≈tommette|carreau ciment|tomette|terre cuite ancienne|carreau de terre cuite|carreau en terre cuite|parefeuille',
+      'cement tile|encaustic tile|terracotta tile|tomette|terracotta floor|pamment',
     ],
-    mosaic: ['mosaïque|pâte de verre|émaux', 'mosaic'],
+    mosaic: [
+      'mosaïque|pâte de verre|émaux|galets sur trame|galets sur filet|émaux de verre|émaux de Briare|tesselle',
+      'mosaic|pebble sheet|pebble mosaic|mosaic sheet|penny round|glass mosaic',
+    ],
     splashback: ['crédence|dosseret', 'splashback≈splash back≈backsplash|upstand'],
-    screed: ['chape|ravoirage|chape maigre|chape ciment|forme de pente', 'screed|sand and cement'],
+    screed: [
+      'chape|ravoirage|chape maigre|chape ciment|forme de pente|chape traditionnelle|chape tradi|chapette|chape de ravoirage|chape allégée',
+      'screed|sand and cement|sand cement screed|sand and cement screed|floor screed',
+    ],
     liquidScreed: [
       'chape liquide|chape fluide|chape anhydrite',
       'liquid screed|flow screed|anhydrite screed',
@@ -85,8 +96,8 @@ export const tiling: Trade = {
       'silicone≈silicon|sealant|mastic|silicone seal|caulking',
     ],
     'tileTrim named': [
-      'profilé|baguette|baguette d’angle|profilé de finition|listel|frise',
-      'tile trim|edge trim|border tile|trim|corner trim',
+      'profilé|baguette|baguette d’angle|profilé de finition|listel|frise|baguette de finition|profilé d’angle|profilé d’arrêt|quart de rond alu|cornière de finition',
+      'tile trim|edge trim|border tile|trim|corner trim|edging strip|metal trim|tile edging|schluter trim|listello',
     ],
     microcement: ['béton ciré|micro-ciment', 'microcement|micro cement|polished concrete'],
     decoupling: [
@@ -94,8 +105,8 @@ export const tiling: Trade = {
       'decoupling mat|decoupling membrane|uncoupling membrane|ditra',
     ],
     wetRoom: [
-      'douche à l’italienne≈douche italienne≈douche à litalienne|receveur à carreler|bac à carreler|wedi|receveur maçonné|douche maçonnée',
-      'wet room≈wetroom|level access shower|wet room former',
+      'douche à l’italienne≈douche italienne≈douche à litalienne≈italienne|receveur à carreler|bac à carreler|wedi|receveur maçonné|douche maçonnée|douche de plain-pied',
+      'wet room≈wetroom|level access shower|wet room former|level access tray|tileable tray|shower former|wet deck',
     ],
     movementJoint: ['joint de dilatation|joint de fractionnement', 'expansion joint|movement joint'],
     stoneCarpet: [
@@ -109,11 +120,24 @@ export const tiling: Trade = {
       'perimeter strip|edge strip|edge insulation',
     ],
     'skirting tile': ['', 'tile upstand|tiled upstand|tile skirting|tiled skirting'],
+    backerBoard: [
+      'panneau à carreler|panneau prêt à carreler|panneau wedi|jackoboard',
+      'tile backer|tile backer board|wedi board|marmox',
+    ],
   },
   qualities: {
     herringbone: ['point de Hongrie|bâtons rompus|bâton rompu|en chevrons|Versailles', 'herringbone|chevron'],
     diagonal: ['diagonale', 'diagonal|diagonally'],
     named: ['grand format', 'large format'],
+  },
+  jargon: {
+    'tileTrim named': ['cornière|quart de rond|arête', 'edging|edge|bead|beading|border'],
+    mosaic: ['galet', 'pebble'],
+    'tile stone named': ['ardoise', 'slate|limestone|flag'],
+
+    tank: ['membrane', 'membrane|waterproof'],
+    showerDrain: ['caniveau|siphon de sol', 'linear drain|drain|channel'],
+    '': ['calepinage|format|boîte|trame|damier|quinconce|décalé', 'brick bond|bond|staggered|layout'],
   },
   works: {
     floor: {
@@ -130,7 +154,7 @@ export const tiling: Trade = {
       covers: 'adhesive joint grout groutLine cut repair',
     },
     wall: {
-      when: 'tile wall|onWall, tile shower|bath, wall format, format wall, tile wall repair',
+      when: 'tile wall|onWall, tile shower|bath, wall format, format wall, tile wall repair, tile partition|plasterboard|backerBoard|wetRoom, tile boxing',
       fr: 'faïence ou carrelage mural, joints compris',
       en: 'wall tiles, including grouting',
       unit: 'm2',
@@ -174,7 +198,7 @@ export const tiling: Trade = {
       covers: 'tile mosaic cementTile adhesive joint grout groutLine',
     },
     outdoor: {
-      when: 'tile terrace|balcony|outdoor|path, tile pedestal',
+      when: 'tile terrace|balcony|outdoor|path',
       fr: 'carrelage extérieur de terrasse, joints compris',
       en: 'outdoor terrace tiles, including grouting',
       unit: 'm2',
@@ -222,7 +246,7 @@ export const tiling: Trade = {
       covers: 'adhesive joint grout groutLine tile cut',
     },
     levelling: {
-      when: 'level, grade floor',
+      when: 'level, grade floor, level screed|slab|tile|subfloor|concrete, grade screed|slab|subfloor, grade ~tile|laminate|vinyl|vinylPlank|parquet|engineered|carpet',
       fr: 'Ragréage du sol, primaire compris',
       en: 'Floor levelling, including primer',
       unit: 'm2',
@@ -258,7 +282,7 @@ export const tiling: Trade = {
       labour: 28,
     },
     tanking: {
-      when: 'tank, waterproof shower|bathroom|wetRoom|bath, waterproof ~tile|shower|wetRoom|showerTray, waterproof resin ~tile, waterproof ~tile terrace|balcony',
+      when: 'tank, waterproof shower|bathroom|wetRoom|bath, waterproof ~tile|shower|wetRoom|showerTray, waterproof resin ~tile, waterproof ~tile terrace|balcony, tank shower|wetRoom|bath|showerTray',
       fr: 'Étanchéité sous carrelage (SPEC)',
       en: 'Tanking (waterproofing) before tiling',
       unit: 'm2',
@@ -280,7 +304,7 @@ export const tiling: Trade = {
       usual: 18,
     },
     regrouting: {
-      when: 'groutLine, grout, joint tile|cementTile, grout tile|shower, joint floor|wall|terrace|resin, joint redo|replace|broken ~tile|cementTile',
+      when: 'groutLine, grout, joint tile|cementTile, grout tile|shower, joint floor|wall|terrace|resin, joint redo|replace|broken ~tile|cementTile, groutLine rake|scrape|remove|repair|clean, grout splashback|mosaic|cementTile|wetRoom',
       fr: 'Réfection des joints de carrelage',
       en: 'Regrouting of tiles',
       unit: 'm2',
@@ -289,7 +313,7 @@ export const tiling: Trade = {
       covers: 'joint scrape rake',
     },
     silicone: {
-      when: 'silicone, joint|seal bath|shower|showerTray|sink|basin|worktop',
+      when: 'silicone, joint|seal bath|shower|showerTray|sink|basin|worktop, silicone remove|cut|scrape|repair, seal showerScreen|showerCabin, silicone bath|shower|showerTray|sink|basin|worktop',
       fr: 'Réfection des joints silicone, fournitures comprises',
       en: 'Renewal of silicone seals, materials included',
       unit: 'lot',
@@ -297,7 +321,7 @@ export const tiling: Trade = {
       covers: 'joint remove seal',
     },
     tileRepair: {
-      when: 'tile|cementTile repair, tile|cementTile replace broken, tile broken, tile|cementTile remove broken, tile wall repair broken|hole',
+      when: 'tile|cementTile repair, tile|cementTile replace broken, tile broken, tile|cementTile remove broken, tile wall repair broken|hole, mosaic|splashback repair',
       fr: 'Remplacement de carreaux abîmés',
       en: 'Replacement of damaged tiles',
       unit: 'u',
@@ -460,6 +484,54 @@ export const tiling: Trade = {
       product: 1,
       shape: 'perimeter',
       usual: 20,
+    },
+    backerBoard: {
+      when: 'backerBoard',
+      fr: 'panneaux à carreler',
+      en: 'tile backer boards',
+      unit: 'm2',
+      labour: 22,
+      product: 26,
+      waste: 8,
+      shape: 'upright',
+      usual: 6,
+    },
+    siliconeRun: {
+      when: 'silicone, joint|seal bath|shower|showerTray|sink|basin|worktop',
+      fr: 'Joint silicone, au mètre, fournitures comprises',
+      en: 'Silicone seal, per metre, materials included',
+      unit: 'm',
+      labour: 9,
+      usual: 6,
+      covers: 'joint remove seal',
+    },
+    floorPrimer: {
+      when: 'prime floor|screed|slab|tile|subfloor, prime ~tile|level|vinyl|vinylPlank|screed',
+      fr: 'Application d’un primaire d’accrochage au sol',
+      en: 'Priming of floor with bonding primer',
+      unit: 'm2',
+      labour: 6,
+    },
+    stepRun: {
+      when: 'tile stairs|step|sill|threshold',
+      fr: 'carrelage de marches ou d’appuis, au mètre',
+      en: 'tiles to steps or sills, per metre',
+      unit: 'm',
+      labour: 62,
+      product: 22,
+      usual: 4,
+      covers: 'stairs step adhesive joint',
+    },
+    pedestals: {
+      when: 'tile pedestal, tile pedestal terrace|balcony|outdoor, slab|paving tile pedestal',
+      fr: 'dallage en grès cérame sur plots',
+      en: 'porcelain paving on pedestals',
+      unit: 'm2',
+      labour: 48,
+      product: 58,
+      waste: 5,
+      usual: 25,
+      covers: 'slab paving pedestal cut geotextile',
     },
   },
 };
