@@ -71,7 +71,8 @@ function mishearing(words: readonly Heard[], topic: () => Topic, language: Local
   // Small words run together by chance, so they count for less and must sound exactly like the term.
   const isChancy = !isStrange && words.some(isSmall);
   const hasFirmEnds =
-    sound.length >= LONG_WORD || ![words[0], words.at(-1)].some((word) => word?.kind === 'cue');
+    sound.length >= LONG_WORD ||
+    ![words[0], words.at(-1)].some((word) => word?.kind === 'cue' || word?.key.length === 1);
   const mayDiffer = words.length > 1 && (isStrange ? hasFirmEnds : !isChancy && has('everyday'));
   const length = sound.length - Number(language === 'en');
   const belief = Number(isStrange) - Number(isChancy);
@@ -116,6 +117,7 @@ function nearWord(word: Heard, topic: () => Topic, language: Locale): Senses | u
 function asHeard({ key, raw, folded, value }: Token, language: Locale): Heard {
   if (!isWord(folded)) return { key, sound: '', kind: 'mark' };
   if (value !== null) return { key: folded, sound: soundOf(raw, language), kind: 'number' };
+  if (key.length === 1) return { key, sound: soundOfKnown(language)(key), kind: 'letter' };
   const kind = lexiconOf(language).entries.get(key)?.[0]?.kind;
   if (kind) return { key, sound: soundOfKnown(language)(raw.toLowerCase()), kind };
   return { key, sound: soundOf(raw, language), kind: key.length > 2 ? 'strange' : 'letter' };
