@@ -96,8 +96,8 @@ export const CUES = {
     'forget|scrap|scratch|cancel|cancelled|dropped|do not quote|don’t quote|don’t price|never mind|leave that out|leave it out|leave that off|take that off|skip the',
   ],
   correction: [
-    'non|pardon|enfin|plutôt|attends|attendez|en fait|finalement|je veux dire|je me trompe|je me suis trompé|je corrige|correction|rectification|je rectifie|oups|excuse|autant pour moi|disons',
-    'sorry|actually|I mean|make that|make it|hang on|hold on|wait|tell a lie|correction|rather|scratch that|scrap that|oops|my mistake|call it|nope',
+    'non|pardon|enfin|plutôt|attends|attendez|en fait|finalement|je veux dire|je me trompe|je me suis trompé|je corrige|correction|rectification|je rectifie|oups|excuse|autant pour moi|au temps pour moi|disons|je recompte|j’ai recompté|j’ai remesuré|erratum|je dis une bêtise|je dis des bêtises|je dis n’importe quoi|qu’est-ce que je dis|qu’est-ce que je raconte|je voulais dire|je me suis planté|on arrondit à|j’arrondis à|arrondis à|arrondi à|arrondir à|plus exactement|pour être exact',
+    'sorry|actually|I mean|make that|make it|hang on|hold on|wait|tell a lie|correction|rather|scratch that|scrap that|oops|my mistake|call it|nope|I meant|my bad|beg your pardon|what am I saying|miscounted|remeasured|strike that|change that to|on second thoughts|round it up to|round up to|round it to|rounded up to|rounded to',
   ],
 
   // Who supplies
@@ -257,6 +257,10 @@ export const CUES = {
   frontAndBack: [
     'devant et derrière|avant et arrière|avant + arrière|av + ar|av et ar|av/ar|à l’avant et à l’arrière',
     'front and back|front + back|front & back|front and rear|front + rear|front & rear|back and front',
+  ],
+  sameOpposite: [
+    'pareil derrière|pareil à l’arrière|pareil de l’autre côté|pareil en face|idem derrière|idem arrière|idem à l’arrière|idem de l’autre côté|autant derrière|autant à l’arrière|autant de l’autre côté|la même chose derrière|la même chose de l’autre côté',
+    'same at the back|the same at the back|same at the rear|the same at the rear|same again at the back|same round the back|the same round the back|same on the other side|the same on the other side|same the other side',
   ],
   theOther: [
     'l’autre|le second|la seconde|le deuxième|la deuxième|la troisième',

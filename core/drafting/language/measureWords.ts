@@ -10,6 +10,7 @@ export const MEASURE_WORDS = {
   squareFoot: ['', 'square foot|square feet|sq ft|sqft'],
   squareYard: ['', 'square yard|sq yd'],
   hectare: ['hectare|ha', 'hectare|ha'],
+  are: ['ares', ''],
   acre: ['', 'acre'],
   m3: ['m³|m3|mètre cube|cube|stère', 'm³|m3|cubic metre|cubic meter|cube|cu m'],
   m: ['m|mètre|mtr|mt|maître', 'm|metre|meter|mtr'],
@@ -77,6 +78,7 @@ export const SQUARE_METRES: Partial<Record<string, number>> = {
   m2: 1,
   squareFoot: 0.092903,
   squareYard: 0.836127,
+  are: 100,
   hectare: 10_000,
   acre: 4047,
 };
@@ -117,5 +119,6 @@ export const NUMBER_WORDS: Record<Locale, ReadonlyMap<string, number>> = {
 export const FRACTIONS = {
   andAHalf: ['et demi|et demie', 'and a half'],
   andAQuarter: ['et quart', 'and a quarter'],
+  quarter: ['', 'a quarter of an|quarter of an'],
   half: ['demi|demie|1/2|½|une demi', 'half|half a|half an|a half|1/2|½'],
 } as const satisfies Words;

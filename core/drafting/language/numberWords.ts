@@ -84,24 +84,34 @@ function isOrdinaryWord(
   following: Token | undefined,
   previous: Token | undefined,
 ): boolean {
-  if (folded === 'too') return !/[^s]s$/.test(following?.folded ?? '');
+  if (folded === 'too') return !/^(?!plus$|is$|as$|this$|its$).*[^s]s$/.test(following?.folded ?? '');
   if (folded === 'couple') return following?.folded !== 'of';
   if (folded !== 'neuf') return /^(une?|grand)$/.test(folded);
-  if (/^(sur|par|non|pardon)$/.test(previous?.folded ?? '')) return false;
+  if (/^(sur|par|de|a|ai|fait|soit|non|pardon|enfin|(re)?compte)$/.test(previous?.raw ?? '')) return false;
   return !/^(m[2²3l]?|(?!dans|sans|sous|puis|plus|mais|alors|apres|trois|deux|vous|nous).{3,}[sx])$/.test(
     following?.folded ?? '',
   );
+}
+
+/** The words that open a number and are none: "a hundred", "half a dozen", « demi-douzaine ». */
+function leadOfNumber(
+  tokens: readonly Token[],
+  from: number,
+  language: Locale,
+): { length: number; share: number } {
+  const [first, second, third] = [0, 1, 2].map((offset) => tokens[from + offset]?.folded);
+  if (first === 'demi' && second === 'douzaine') return { length: 1, share: 0.5 };
+  if (first === 'half' && third === 'dozen') return { length: 2, share: 0.5 };
+  const hasArticle = language === 'en' && first === 'a' && (second === 'hundred' || second === 'thousand');
+  return { length: hasArticle ? 1 : 0, share: 1 };
 }
 
 /** Turns numbers in words into single tokens with a value. */
 export function joinNumberWords(tokens: readonly Token[], text: string, language: Locale): Token[] {
   const joined: Token[] = [];
   for (let index = 0, token = tokens[0]; token; token = tokens[index]) {
-    const isArticle =
-      token.folded === 'a' &&
-      language === 'en' &&
-      /^(hundred|thousand)$/.test(tokens[index + 1]?.folded ?? '');
-    const reading = readNumber(tokens, isArticle ? index + 1 : index, language);
+    const lead = leadOfNumber(tokens, index, language);
+    const reading = readNumber(tokens, index + lead.length, language);
     if (
       !reading ||
       (reading.next === index + 1 && isOrdinaryWord(token, tokens[index + 1], tokens[index - 1]))
@@ -111,16 +121,12 @@ export function joinNumberWords(tokens: readonly Token[], text: string, language
       continue;
     }
     const end = tokens[reading.next - 1]?.end ?? token.end;
-    joined.push({
-      ...token,
-      end,
-      raw: text.slice(token.start, end),
-      key: String(reading.value),
-      value: reading.value,
-    });
+    const value = reading.value * lead.share;
+    joined.push({ ...token, end, raw: text.slice(token.start, end), key: String(value), value });
     // « une vingtaine de mètres »
     const takesOf =
-      /aine$|^couple$/.test(token.folded) && /^(de?|of)$/.test(tokens[reading.next]?.folded ?? '');
+      /aine$|^couple$/.test(tokens[reading.next - 1]?.folded ?? '') &&
+      /^(de?|of)$/.test(tokens[reading.next]?.folded ?? '');
     index = reading.next + (takesOf ? 1 : 0);
   }
   return joined;

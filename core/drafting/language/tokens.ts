@@ -46,9 +46,17 @@ function isSilent(mark: string, start: number, text: string, previous: Token | u
   return mark === '.' && (ABBREVIATIONS.has(previous.folded) || previous.raw === 'M');
 }
 
+/** "12' x 10'", but not "the 70's" */
+const isFootMark = (mark: string, start: number, text: string) =>
+  (mark === "'" || mark === '’') && /\d/.test(text[start - 1] ?? '') && text[start + 1] !== 's';
+
 export function tokenize(text: string, language: Locale): Token[] {
   const tokens: Token[] = [];
   for (const { 0: raw, index: start } of text.matchAll(TOKEN)) {
+    if (language === 'en' && isFootMark(raw, start, text)) {
+      tokens.push({ raw, folded: 'ft', key: 'ft', value: null, start, end: start + 1 });
+      continue;
+    }
     if (raw.length === 1 && isSilent(raw, start, text, tokens.at(-1))) continue;
     const value = /^\d/.test(raw) ? valueOf(raw, language) : null;
     const folded = /^[ -~]*$/.test(raw) ? raw.toLowerCase() : fold(raw);

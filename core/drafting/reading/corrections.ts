@@ -1,127 +1,128 @@
 import type { Locale } from '../../text/locale';
+import { corrected } from './correctedFigure';
 import { spellFigure } from './figures';
-import { between, gap, isA, isArticle, isFigure, says, type Figure, type Scalar, type Term } from './term';
+import { sizeOf } from './sizes';
+import { between, gap, isA, isArticle, isFigure, says, type Term } from './term';
 
-// How far a speaker goes, in terms, before giving the right value, and how far back the wrong one may be.
+// In terms: how far a speaker goes before giving the right value, and how far back the wrong one may be.
 const AHEAD = 9;
 const BEHIND = 16;
+const BEHIND_WHEN_NAMED = 80;
 
-function correctSides(sides: readonly Scalar[], right: Scalar): Scalar[] {
-  const distance = (side: Scalar) =>
-    right.axis && (side.axis ?? (side === sides[1] && 'width')) === right.axis
-      ? -1
-      : gap(side.value, right.value);
-  const wrong = sides.reduce((best, side) => (distance(side) <= distance(best) ? side : best));
-  return sides.map((side) =>
-    side === wrong
-      ? { value: right.value, unit: right.unit ?? side.unit, axis: side.axis ?? right.axis }
-      : side,
+const isNoun = (term: Term) => isA(term, 'thing', 'place');
+const isNegation = (terms: readonly Term[], index: number) =>
+  /^(pas|not|au lieu de|instead of|rather than)$/i.test(terms[index]?.raw ?? '') ||
+  (terms[index]?.raw === 'non' && says(terms[index - 1], 'and'));
+
+/** Whether one figure could have been said for the other. */
+const areRivals = (wrong: Term | undefined, right: Term | undefined, widestGap: number) =>
+  !!wrong?.figure &&
+  !!right?.figure &&
+  gap(wrong.figure.value, right.figure.value) < widestGap &&
+  corrected(wrong.figure, right.figure) !== null;
+
+/** « deux radiateurs euh trois » */
+function hesitatesOverFigure(previous: Term | undefined, following: Term | undefined): boolean {
+  const figure = following?.figure;
+  if (figure?.type === 'count') return figure.noun?.spelling === previous?.spelling;
+  return (
+    figure?.type === 'bare' ||
+    (isFigure(following, 'amount', 'price') && isFigure(previous, 'amount', 'price'))
   );
 }
 
-/** The wrong figure with the right one's value, or `null` if the two are not about the same thing. */
-function corrected(wrong: Figure, right: Figure): Figure | null {
-  const { value } = right;
-  if (wrong.type === 'size') {
-    const [side, ...others] =
-      right.type === 'size' ? right.sides : right.type === 'bare' ? [{ value, unit: null, axis: null }] : [];
-    if (!side) return null;
-    if (others.length > 0)
-      return {
-        ...wrong,
-        value,
-        sides: [side, ...others].map((said, index) => ({
-          ...said,
-          unit: said.unit ?? wrong.sides[index]?.unit ?? null,
-        })),
-      };
-    const isOtherAxis = side.axis && wrong.sides.every(({ axis }) => axis && axis !== side.axis);
-    const isFar = right.type === 'bare' && wrong.sides.every((said) => gap(said.value, value) > 1.2);
-    return isOtherAxis || isFar ? null : { ...wrong, value, sides: correctSides(wrong.sides, side) };
-  }
-  if (wrong.type === 'price' && right.type === 'price') {
-    return { ...right, per: right.per ?? wrong.per, includesVat: right.includesVat ?? wrong.includesVat };
-  }
-  if (wrong.type === 'count' && right.type === 'count' && isA(right.noun ?? undefined, 'thing')) {
-    return right.noun?.ideas[0] === wrong.noun?.ideas[0] || !wrong.noun ? { ...wrong, value } : null;
-  }
-  if (right.type === 'bare' || (right.type === 'count' && !isA(right.noun ?? undefined, 'thing'))) {
-    return gap(wrong.value, value) < 1.2 ? { ...wrong, value } : null;
-  }
-  if (wrong.type === 'bare') return gap(wrong.value, value) < 0.7 ? right : null;
-  const unitOf = (figure: Figure) => ('unit' in figure ? figure.unit?.replace('day', 'h') : null);
-  return wrong.type === right.type && unitOf(wrong) === unitOf(right) ? right : null;
+/** English "no" corrects only before a figure or beside another hesitation; elsewhere it negates. */
+function isCorrectingNo(terms: readonly Term[], index: number): boolean {
+  const next = terms
+    .slice(index + 1, index + 4)
+    .find((word) => !isA(word, 'everyday') && !says(word, 'about'));
+  return (
+    isA(next, 'figure') ||
+    says(terms[index + 1], 'correction', 'thereIs', 'subject', 'comma') ||
+    says(terms[index - 1], 'correction')
+  );
 }
 
-/** English "no" corrects only before a figure or beside another hesitation; elsewhere it negates. */
 function isCorrection(terms: readonly Term[], index: number): boolean {
   const [previous, term, following] = [terms[index - 1], terms[index], terms[index + 1]];
   if (says(term, 'correction'))
     return !says(previous, 'and') && !(term?.raw === 'non' && isA(following, 'state', 'unknown'));
-  if (says(term, 'filler'))
+  if (says(term, 'filler')) return hesitatesOverFigure(previous, following);
+  // « 3 ou 4 portes »
+  if (says(term, 'or')) return areRivals(previous, following, 0.7);
+  // « 23 m², mets 25 »
+  if (/^(mets|mettons|comptes?|comptons|say)$/i.test(term?.raw ?? '')) {
+    const measure = between(terms, index - 3, index).findLast((word) => !says(word, 'comma', 'subject'));
     return (
-      isFigure(following, 'bare') ||
-      (following?.figure?.type === 'count' && following.figure.noun?.spelling === previous?.spelling) ||
-      (isFigure(following, 'amount', 'price') && isFigure(previous, 'amount', 'price'))
+      isFigure(measure, 'amount', 'size') &&
+      isFigure(following, 'bare', 'amount', 'size') &&
+      areRivals(measure, following, 0.2)
     );
-  if (term?.raw.toLowerCase() !== 'no') return false;
-  const saysBetter =
-    terms.slice(index + 1, index + 4).find((word) => !isA(word, 'everyday') && !says(word, 'about'))?.kind ===
-    'figure';
-  return (
-    saysBetter || says(following, 'correction', 'thereIs', 'subject', 'comma') || says(previous, 'correction')
-  );
+  }
+  return term?.raw.toLowerCase() === 'no' && isCorrectingNo(terms, index);
 }
 
-function correctFigure(terms: Term[], index: number, dropped: Set<Term>, language: Locale): boolean {
-  const behind = between(terms, index - BEHIND, index)
-    .filter((term) => !dropped.has(term))
-    .reverse();
+/** The terms being corrected, and those that the corrections have made needless. */
+interface Revision {
+  terms: Term[];
+  dropped: Set<Term>;
+  language: Locale;
+}
+
+/** « non, ils ont deux voitures, cinq sur cinq »: a reason can come before the right figure. */
+const givesReason = (term: Term, noun: Term | undefined) =>
+  isFigure(term, 'bare', 'count') && isA(noun, 'everyday', 'unknown') && noun?.plural === true;
+
+/** The words beside an earlier mention of a noun, the likeliest to hold its figure first. */
+function besideMention(noun: Term, earlier: readonly Term[]): Term[] {
+  const at = earlier.findLastIndex((term) => term.start < noun.start && term.ideas[0] === noun.ideas[0]);
+  if (at < 0) return [];
+  const leading = earlier[says(earlier[at - 1], 'of') ? at - 2 : at - 1];
+  const isItsOwn = leading && (isFigure(leading, 'count') || leading !== earlier[at - 1]);
+  return [...(isItsOwn ? [leading] : []), ...earlier.slice(at + 1, at + AHEAD)];
+}
+
+function correctFigure({ terms, dropped, language }: Revision, index: number): boolean {
   const ahead = terms.slice(index + 1, index + 1 + AHEAD);
-  // « non, ils ont deux voitures, cinq sur cinq »: a reason can come first.
-  const figures = ahead.filter(({ figure }) => figure);
-  const isReason =
-    (figures[0]?.figure?.type === 'bare' || figures[0]?.figure?.type === 'count') &&
-    isA(ahead[ahead.indexOf(figures[0]) + 1], 'everyday', 'unknown') &&
-    ahead[ahead.indexOf(figures[0]) + 1]?.plural;
-  const right = figures[isReason ? 1 : 0];
+  const right = ahead.find(
+    (term, at) =>
+      term.figure && !dropped.has(term) && !isNegation(ahead, at - 1) && !givesReason(term, ahead[at + 1]),
+  );
   if (!right?.figure) return false;
+  const earlier = between(terms, index - BEHIND_WHEN_NAMED, index).filter((term) => !dropped.has(term));
   const aside = ahead.slice(0, ahead.indexOf(right));
   const isNewSubject = (term: Term) =>
-    isA(term, 'thing') && !behind.some(({ ideas }) => ideas[0] === term.ideas[0]);
+    isA(term, 'thing') && !earlier.some(({ ideas }) => ideas[0] === term.ideas[0]);
   if (aside.some((term) => isNewSubject(term) || says(term, 'next', 'plus'))) return false;
 
   // « cinq sur quatre, non, sur quatre et demi »
-  const said: Figure =
-    says(aside.at(-1), 'by') && right.figure.type === 'bare'
-      ? {
-          type: 'size',
-          value: right.figure.value,
-          sides: [{ value: right.figure.value, unit: null, axis: 'width' }],
-        }
-      : right.figure;
-  const candidates = behind.flatMap((term) => {
+  const isWidth = says(aside.at(-1), 'by') && right.figure.type === 'bare';
+  const said = isWidth ? sizeOf({ value: right.figure.value, unit: null, axis: 'width' }) : right.figure;
+  // « non, les murs c'est 35 », « pour les murs je me suis trompé »
+  const topic =
+    aside.find(isNoun) ?? (says(earlier.at(-2), 'definite') ? earlier.slice(-1).find(isNoun) : undefined);
+  const suspects = [...(topic ? besideMention(topic, earlier) : []), ...earlier.slice(-BEHIND).reverse()];
+  const candidates = suspects.flatMap((term) => {
     const figure = term.figure && corrected(term.figure, said);
     return figure ? [{ term, figure }] : [];
   });
   // « quatre fenêtres deux vantaux, non cinq » is about the windows.
-  const isFeature = ({ term, figure }: (typeof candidates)[number]) =>
-    figure.type === 'rating' && behind.indexOf(term) > 0;
-  const best = candidates.find((candidate) => !isFeature(candidate)) ?? candidates[0];
+  const best =
+    candidates.find(({ term, figure }) => figure.type !== 'rating' || term === earlier.at(-1)) ??
+    candidates[0];
   if (!best) return false;
-  const spelling = best.figure === said ? right.spelling : spellFigure(best.figure, language);
-  terms[terms.lastIndexOf(best.term, index)] = {
-    ...best.term,
-    figure: best.figure,
-    spelling,
-    ideas: best.figure === said ? right.ideas : best.term.ideas,
-  };
-  for (const term of [...aside, right]) dropped.add(term);
+  const { term, figure } = best;
+  const wording =
+    figure === said
+      ? { spelling: right.spelling, ideas: right.ideas }
+      : { spelling: spellFigure(figure, language) };
+  terms[terms.lastIndexOf(term, index)] = { ...term, ...wording, figure };
+  for (const word of [...aside, right]) dropped.add(word);
   return true;
 }
 
 /** « en PVC, non, en alu »: a word right after the hesitation replaces the last one of its kind. */
-function correctWord(terms: Term[], index: number, dropped: Set<Term>): void {
+function correctWord({ terms, dropped }: Revision, index: number): void {
   const isGlue = (term: Term) =>
     isArticle(term) || says(term, 'correction', 'madeOf', 'of', 'comma', 'thereIs');
   const ahead = terms.slice(index + 1, index + 5);
@@ -136,20 +137,36 @@ function correctWord(terms: Term[], index: number, dropped: Set<Term>): void {
   for (const term of ahead.slice(0, ahead.indexOf(right) + 1)) dropped.add(term);
 }
 
+/** « C'est pas 20 m², c'est 24 », "14 sqm, not 12": what is denied is a figure, and no work. */
+function dropDeniedFigure(revision: Revision, index: number): void {
+  const { terms, dropped } = revision;
+  const isGlue = (term: Term) => says(term, 'comma', 'and', 'thereIs');
+  const [negation, denied, link] = terms.slice(index, index + 3);
+  const before = between(terms, index - 3, index).findLast((term) => !isGlue(term) && !isNoun(term));
+  const after = terms.slice(index + 2, index + 5).find((term) => !isGlue(term));
+  const isReplaced = after !== link && areRivals(denied, after, 1) && correctFigure(revision, index + 2);
+  if (!isReplaced && !areRivals(before, denied, 1)) return;
+  for (const term of [negation, isReplaced ? link : denied]) if (term) dropped.add(term);
+}
+
+/** « Murs : non. » */
+const isVerdict = (terms: readonly Term[], index: number) =>
+  /^non?$/i.test(terms[index]?.raw ?? '') &&
+  (!terms[index + 1] || says(terms[index + 1], 'stop')) &&
+  between(terms, index - 2, index).some((word) => isA(word, 'thing', 'action'));
+
 /** Applies the speaker's self-corrections: « 9 m², non pardon, 11 » becomes « 11 m² ». */
 export function applyCorrections(said: readonly Term[], language: Locale): Term[] {
-  const terms = [...said];
-  const dropped = new Set<Term>();
+  const revision: Revision = { terms: [...said], dropped: new Set(), language };
+  const { terms, dropped } = revision;
   said.forEach((term, index) => {
-    // « Murs : non. »
-    const isVerdict =
-      /^non?$/i.test(term.raw) &&
-      (!said[index + 1] || says(said[index + 1], 'stop')) &&
-      between(said, index - 2, index).some((word) => isA(word, 'thing', 'action'));
-    if (isVerdict) terms[index] = { ...term, ideas: ['ruledOut'] };
-    if (isVerdict || dropped.has(term) || !isCorrection(said, index)) return;
-    dropped.add(term);
-    if (!correctFigure(terms, index, dropped, language)) correctWord(terms, index, dropped);
+    if (dropped.has(term)) return;
+    if (isVerdict(said, index)) terms[index] = { ...term, ideas: ['ruledOut'] };
+    else if (isNegation(said, index)) dropDeniedFigure(revision, index);
+    else if (isCorrection(said, index)) {
+      dropped.add(term);
+      if (!correctFigure(revision, index)) correctWord(revision, index);
+    }
   });
   // What is dropped keeps its place, so that a line's source words show the whole correction.
   return terms.reduce<Term[]>((kept, term) => {

@@ -1,62 +1,16 @@
 import { formatNumber } from '../../money/format';
 import type { Locale } from '../../text/locale';
 import { lexiconOf } from '../language/lexicon';
-import { MEASURE_WORDS, METRES, SQUARE_METRES, type MeasureWord } from '../language/measureWords';
+import { MEASURE_WORDS, SQUARE_METRES, type MeasureWord } from '../language/measureWords';
 import { settleBareNumbers } from './bareNumbers';
 import { readPrice, type FigureReading, type Site } from './moneyFigures';
 import { readRate } from './rateFigures';
+import { readReference } from './references';
 import { readScalar, settleHeightMarks, unitOf } from './scalars';
-import { AXES, isA, says, touches, type Figure, type Scalar, type Term } from './term';
+import { readSize } from './sizes';
+import { isA, says, touches, type Figure, type Scalar, type Term } from './term';
 
 const NAMED_RATES: Partial<Record<string, number>> = { noVat: 0, intermediateVat: 10, standardVat: 20 };
-
-const isLength = ({ unit }: Scalar) => unit === null || unit === 'inch' || unit in METRES;
-
-/** « tubage de 150 sur 9 m », « 1,50 m sur 65 ml »: a product's size, then how far it runs. */
-const isRunOf = (size: Scalar, run: Scalar, link: Term | undefined) =>
-  link?.raw === 'sur' &&
-  (run.unit === 'linearMetre' ||
-    (!size.unit && !size.axis && run.unit === 'm' && !run.axis && size.value >= 60));
-
-function readSize({ scalar, terms }: Site, language: Locale): FigureReading | null {
-  if (!isLength(scalar)) return null;
-  const sides = [scalar];
-  let { next } = scalar;
-  while (says(terms[next], 'by') && sides.length < 3) {
-    const at = says(terms[next + 1], ...AXES, 'about') ? next + 2 : next + 1;
-    const side = readScalar(terms, at, next, language);
-    if (!side || !isLength(side) || isRunOf(scalar, side, terms[next])) break;
-    // « sur 3 murs »
-    if (
-      terms[next]?.raw === 'sur' &&
-      !side.unit &&
-      Number.isInteger(side.value) &&
-      scalar.value > 3 * side.value &&
-      terms[side.next]?.plural &&
-      !isA(terms[side.next], 'everyday')
-    )
-      break;
-    sides.push(side);
-    next = side.next;
-  }
-  // A tile's size is often said without its « par »: « du 30 60 ».
-  const twin =
-    sides.length === 1 && !scalar.unit && scalar.value >= 10 ? readScalar(terms, next, next, language) : null;
-  if (
-    twin &&
-    !twin.unit &&
-    !twin.axis &&
-    !scalar.axis &&
-    twin.value >= scalar.value &&
-    !isA(terms[twin.next], 'thing') &&
-    !says(terms[twin.next], 'by', 'exVat', 'incVat', 'each')
-  ) {
-    return { figure: { type: 'size', value: scalar.value, sides: [scalar, twin] }, next: twin.next };
-  }
-  const isMeasured =
-    sides.length > 1 || scalar.axis !== null || (scalar.unit !== null && scalar.unit !== 'inch');
-  return isMeasured ? { figure: { type: 'size', value: scalar.value, sides }, next } : null;
-}
 
 function figureOfUnit(value: number, unit: MeasureWord): Figure {
   const area = SQUARE_METRES[unit];
@@ -69,68 +23,28 @@ function figureOfUnit(value: number, unit: MeasureWord): Figure {
   return { type: 'rating', value, unit };
 }
 
-function readPlainNumber({ scalar: { value, unit, next }, before, terms }: Site): FigureReading {
-  // « dimanche 23 h », « coupe-feu 1 h »
-  if (
-    unit === 'h' &&
-    before
-      .slice(-2)
-      .some((term) => (says(term, 'timeOfDay') && value >= 7) || term.ideas.includes('fireproof'))
-  )
-    return { figure: { type: 'rating', value, unit: 'other' }, next };
-  if (unit) return { figure: figureOfUnit(value, unit), next };
-  const count: Figure = { type: 'count', value, noun: null, inPairs: false };
-  if (says(before.at(-1), 'times')) return { figure: count, next };
-  // "3x", "2no."
-  const isMarked =
-    says(terms[next], 'times') ||
-    (/^no$/i.test(terms[next]?.raw ?? '') &&
-      (touches(terms[next - 1], terms[next]) ||
-        (isA(terms[next + 1], 'thing') &&
-          terms[next + 1]?.plural === true &&
-          !isA(before.at(-1), 'thing', 'cue'))));
-  return isMarked ? { figure: count, next: next + 1 } : { figure: { type: 'bare', value }, next };
+/** « dimanche 23 h », « coupe-feu 1 h » */
+const isNoDuration = ({ scalar, before }: Site) =>
+  before
+    .slice(-2)
+    .some((term) => (says(term, 'timeOfDay') && scalar.value >= 7) || term.ideas.includes('fireproof'));
+
+/** "3x", "2no.", "3 no. doors", but not « trois fois rien » */
+function hasCountMark({ scalar: { next }, before, terms }: Site): boolean {
+  const [mark, noun] = [terms[next], terms[next + 1]];
+  if (!/^no$/i.test(mark?.raw ?? '')) return says(mark, 'times') && noun?.raw !== 'rien';
+  return (
+    touches(terms[next - 1], mark) ||
+    (isA(noun, 'thing') && noun?.plural === true && !isA(before.at(-1), 'thing', 'cue'))
+  );
 }
 
-/** The end of a reference written in one block, such as « 3G2,5 », « 72/48 » or « D80 ». */
-function endOfReference(terms: readonly Term[], from: number): number | null {
-  const [first, second, third] = [terms[from], terms[from + 1], terms[from + 2]];
-  if (says(first, 'sizeMark', 'labelMark')) {
-    const at = says(second, 'total', 'of') || isA(second, 'state') ? from + 2 : from + 1;
-    const next = isA(terms[at], 'number') ? readScalar(terms, at, at, 'en')?.next : undefined;
-    const isQuantity =
-      next !== undefined &&
-      ((says(terms[next], 'by') && isA(terms[next + 1], 'number')) ||
-        ['m2', 'euro', 'linearMetre'].includes(unitOf(terms[at + 1]) ?? '') ||
-        (says(first, 'labelMark') && isA(terms[next], 'thing') && terms[next]?.plural));
-    if (next && !isQuantity) return next;
-  }
-  // « chambre 2 »
-  const isRoomNumber =
-    isA(terms[from - 1], 'place') && !terms[from - 1]?.plural && /^[1-6]$/.test(first?.raw ?? '');
-  if (
-    isRoomNumber &&
-    (touches(terms[from - 1], first) ||
-      says(second, 'colon', 'same') ||
-      (isA(second, 'number') &&
-        terms[from - 1]?.ideas[0] === 'bedroom' &&
-        (says(third, 'by') ? (second?.value ?? 0) < 10 : !says(third, 'of'))))
-  )
-    return from + 1;
-  if (!touches(first, second)) return null;
-  const isLetters = (term: Term | undefined) =>
-    isA(term, 'unknown', 'everyday') && /^[a-z]+$/i.test(term?.raw ?? '');
-  const opens = isA(first, 'number')
-    ? touches(second, third) && isA(third, 'number') && (second?.raw === '/' || isLetters(second))
-    : isA(second, 'number') &&
-      /^[a-z]{1,3}$/i.test(first?.raw ?? '') &&
-      !says(first, 'times', 'vat', ...AXES) &&
-      (isLetters(first) || first?.raw.length === 1) &&
-      first?.raw !== 'a';
-  if (!opens) return null;
-  let end = from + 2;
-  while (touches(terms[end - 1], terms[end]) && /^[\w/*]/.test(terms[end]?.raw ?? '')) end += 1;
-  return end;
+function readPlainNumber(site: Site): FigureReading {
+  const { value, unit, next } = site.scalar;
+  if (unit) return { figure: figureOfUnit(value, unit === 'h' && isNoDuration(site) ? 'other' : unit), next };
+  const count: Figure = { type: 'count', value, noun: null, inPairs: false };
+  if (says(site.before.at(-1), 'times')) return { figure: count, next };
+  return hasCountMark(site) ? { figure: count, next: next + 1 } : { figure: { type: 'bare', value }, next };
 }
 
 /** How a product's size is printed. */
@@ -167,17 +81,13 @@ export function readFigures(words: readonly Term[], text: string, language: Loca
   const before: Term[] = [];
   let free = 0;
   for (let index = 0, first = terms[0]; first; first = terms[index]) {
-    const reference = endOfReference(terms, index);
+    const reference = readReference(terms, index);
     const scalar = reference ? null : readScalar(terms, index, free, language);
     const site = scalar && { scalar, before, terms };
     const reading: FigureReading | null = reference
       ? {
-          figure: {
-            type: 'rating',
-            value: 0,
-            unit: says(first, 'labelMark') || reference === index + 1 ? 'other' : null,
-          },
-          next: reference,
+          figure: { type: 'rating', value: 0, unit: reference.isOfProduct ? null : 'other' },
+          next: reference.next,
         }
       : site && (readRate(site) ?? readPrice(site) ?? readSize(site, language) ?? readPlainNumber(site));
     if (!reading) {

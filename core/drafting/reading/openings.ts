@@ -1,8 +1,10 @@
 import type { Measure } from '../jobSheet';
+import type { Work } from '../priceBook/works';
 import { hasFigure } from './group';
-import { actionsIn, thingsIn } from './mentions';
+import { actionsIn, hasIdea, thingsIn, type Mention } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
-import { figuresOf } from './term';
+import type { Spot } from './spots';
+import { figuresOf, says } from './term';
 
 /** The usual size of each, in m². */
 const OPENING_AREAS: Partial<Record<string, number>> = {
@@ -27,8 +29,47 @@ export function isOpening(phrase: Phrase, previous: Phrase | undefined): boolean
 }
 
 /** What an opening of no stated size takes off. */
-export const usualOpening = (phrase: Phrase): Measure => ({
+const usualOpening = (phrase: Phrase): Measure => ({
   value: areaOf(phrase) ?? 0,
   unit: 'm2',
   times: -(figuresOf(phrase.terms, 'count')[0]?.value ?? 1),
 });
+
+// In m²: a larger area beside a door is the wall's.
+const LARGEST_OPENING = 10;
+
+interface Deductions {
+  isDeducted: (spot: Spot) => boolean;
+  isInOpening: (spot: Spot) => boolean;
+  usualOpenings: Measure[];
+}
+
+const isMeasured = (phrase: Phrase) => hasFigure([phrase], 'amount', 'size');
+
+/** What comes off a work's quantity: its openings, and whatever follows « moins ». */
+export function readDeductions(
+  phrases: readonly Phrase[],
+  work: Work | null,
+  mentions: readonly Mention[],
+): Deductions {
+  const canHaveOpenings = work?.shape !== undefined && !hasIdea(mentions, 'door', 'window');
+  const openings = canHaveOpenings ? phrases.filter((phrase, at) => isOpening(phrase, phrases[at - 1])) : [];
+  const isInOpening = ({ phrase }: Spot) => openings.includes(phrase);
+
+  function isDeducted(spot: Spot): boolean {
+    const { phrase, term, figure } = spot;
+    if (isInOpening(spot) && (figure.type !== 'amount' || figure.value < LARGEST_OPENING)) return true;
+    // « moins la piscine (8 × 4) »
+    const previous = phrases[phrases.indexOf(phrase) - 1];
+    if (previous && phraseSays(previous, 'minus') && !isMeasured(previous)) return true;
+    return phrase.terms.some(
+      (word) => says(word, 'minus') && (word.start < term.start || word === phrase.terms.at(-1)),
+    );
+  }
+
+  return {
+    isDeducted,
+    isInOpening,
+    usualOpenings: openings.filter((phrase) => !isMeasured(phrase)).map(usualOpening),
+  };
+}

@@ -61,51 +61,68 @@ export function settleHeightMarks(terms: readonly Term[]): Term[] {
   });
 }
 
-function readValue(
-  terms: readonly Term[],
-  from: number,
-  language: Locale,
-): Omit<ScalarReading, 'unit' | 'axis'> | null {
-  const term = terms[from];
-  const single = (value: number) => ({ value, next: from + 1, joined: false });
-  if (term?.kind !== 'number') {
-    // « un vingt de haut »
-    const centimetres =
-      term?.raw === 'un' &&
-      !unitOf(terms[from + 2]) &&
-      (says(terms[from - 1], 'by', ...AXES) || says(terms[from + 3], ...AXES))
-        ? wholeNumberAt(terms, from + 1, 10)
-        : null;
-    if (centimetres) return { ...single(1 + centimetres / 100), next: from + 2 };
-    if (unitOf(term) && says(terms[from + 1], 'andAHalf')) return { ...single(1), next: from };
-    const at = says(terms[from + 1], 'about') ? from + 2 : from + 1;
-    if (!COUNTED_BY_ARTICLE.includes(unitOf(terms[at]))) return null;
-    if (says(term, 'half')) return single(0.5);
-    return says(term, 'indefinite') && !says(term, 'several', 'of') ? { ...single(1), next: at } : null;
+type Value = Omit<ScalarReading, 'unit' | 'axis'>;
+
+const single = (value: number, next: number): Value => ({ value, next, joined: false });
+
+/** A value said with no number: « un mètre », « un vingt de haut », « dix mètres sur un », "half a day". */
+function readArticle(terms: readonly Term[], from: number): Value | null {
+  const [previous, term, following] = [terms[from - 1], terms[from], terms[from + 1]];
+  if (term?.raw === 'un') {
+    const isSide = says(previous, 'by', ...AXES) || says(terms[from + 3], ...AXES);
+    const centimetres = isSide && !unitOf(terms[from + 2]) ? wholeNumberAt(terms, from + 1, 10) : null;
+    if (centimetres) return single(1 + centimetres / 100, from + 2);
+    const endsSize =
+      isBreak(following) || says(following, 'with', 'subject', 'of', 'andAHalf') || following?.raw === 'en';
+    if (says(previous, 'by') && isA(terms[from - 2], 'number', 'unit') && endsSize)
+      return single(1, from + 1);
   }
-  const after = terms[from + 2];
+  if (unitOf(term) && says(following, 'andAHalf')) return single(1, from);
+  const at = says(following, 'about') ? from + 2 : from + 1;
+  if (!COUNTED_BY_ARTICLE.includes(unitOf(terms[at]))) return null;
+  if (says(term, 'half', 'quarter')) return single(says(term, 'half') ? 0.5 : 0.25, from + 1);
+  return says(term, 'indefinite') && !says(term, 'several', 'of') ? single(1, at) : null;
+}
+
+function readValue(terms: readonly Term[], from: number, language: Locale): Value | null {
+  const [term, after] = [terms[from], terms[from + 2]];
+  if (term?.kind !== 'number') return readArticle(terms, from);
+  const { value, raw } = term;
+  // « cinq mètres sur quatre vingt »
+  const isWidth =
+    says(terms[from - 1], 'by') &&
+    unitOf(terms[from - 2]) === 'm' &&
+    !unitOf(terms[from + 1]) &&
+    !axisOf(after);
+  if (raw === 'quatre vingt' && isWidth) return single(4.2, from + 1);
   // "two four high"
-  const tenths = term.value < 4 && says(after, 'height') ? wholeNumberAt(terms, from + 1, 1) : null;
-  if (tenths && tenths < 10) return { value: term.value + tenths / 10, next: from + 2, joined: false };
+  const tenths = value < 4 && says(after, 'height') ? wholeNumberAt(terms, from + 1, 1) : null;
+  if (tenths && tenths < 10) return single(value + tenths / 10, from + 2);
   const second = wholeNumberAt(terms, from + 1, 10);
   const standsAlone = isA(after, 'thing') || (isA(after, 'unit') && unitOf(after) !== 'euro');
-  if (second === null || standsAlone || !Number.isInteger(term.value)) return single(term.value);
-  if (language === 'fr')
-    return term.value < 10
-      ? { value: term.value + second / 100, next: from + 2, joined: false }
-      : single(term.value);
-  const isSpoken = !/\d/.test(term.raw);
-  return isSpoken && term.value < 100
-    ? { value: term.value * 100 + second, next: from + 2, joined: true }
-    : single(term.value);
+  if (second === null || standsAlone || !Number.isInteger(value)) return single(value, from + 1);
+  // « deux cinquante », "four eighty"
+  if (language === 'fr' && value < 10) return single(value + second / 100, from + 2);
+  const isJoined = language === 'en' && !/\d/.test(raw) && value < 100;
+  return isJoined ? { value: value * 100 + second, next: from + 2, joined: true } : single(value, from + 1);
 }
+
+/** "12 ft 6 inches" */
+const isInches = (unit: MeasureWord, after: Term | undefined) => unit === 'foot' && unitOf(after) === 'inch';
 
 /** The « 50 » of « 2 mètres 50 », as a share of the unit. */
 function readRemainder(terms: readonly Term[], at: number, unit: MeasureWord, value: number): number | null {
   const parts = SUBDIVISIONS[unit];
   const rest = wholeNumberAt(terms, at, 0);
   const after = terms[at + 1];
-  if (!parts || rest === null || rest >= parts || !Number.isInteger(value) || isA(after, 'unit')) return null;
+  if (
+    !parts ||
+    rest === null ||
+    rest >= parts ||
+    !Number.isInteger(value) ||
+    (isA(after, 'unit') && !isInches(unit, after))
+  )
+    return null;
   const isTenths = parts === 100 && terms[at]?.raw.length === 1;
   if (touches(terms[at - 1], terms[at])) return rest / (isTenths ? 10 : parts);
   const countsSomething =
@@ -120,6 +137,21 @@ function axisBefore(terms: readonly Term[], from: number, free: number): Axis | 
   let at = from - 1;
   while (at > from - 4 && says(terms[at], 'of', 'is', 'colon', 'about', 'total', 'thereIs')) at -= 1;
   return at >= free ? axisOf(terms[at]) : null;
+}
+
+/** A direction that is not the last number's: « 4 m hauteur 2,50 », « 2 longs pans », "8 across the bottom". */
+function isAboutWhatFollows(terms: readonly Term[], at: number, language: Locale): boolean {
+  const [word, following] = [terms[at]?.raw ?? '', terms[at + 1]];
+  if (
+    /^(longs|longues|larges|hauts|hautes)$/.test(word) ||
+    (word === 'across' && says(following, 'definite'))
+  )
+    return true;
+  if (language === 'en' && !/(th|ht|^h)$/i.test(word)) return false;
+  return (
+    isA(following, 'number') ||
+    (!isBreak(following) && !says(following, 'by') && isA(terms[at + 2], 'number', 'unit'))
+  );
 }
 
 export function readScalar(
@@ -153,19 +185,16 @@ export function readScalar(
   if (unit) {
     next += 1;
     const remainder = readRemainder(terms, next, unit, value);
-    if (remainder !== null) [value, next] = [value + remainder, next + 1];
+    if (remainder !== null)
+      [value, next] = [value + remainder, next + (isInches(unit, terms[next + 1]) ? 2 : 1)];
     addHalf();
   }
 
   if (unit && !(unit in METRES) && unit !== 'inch') return { ...start, value, unit, axis: null, next };
   const named = axisBefore(terms, from, free);
-  const linked = says(terms[next], 'of', 'madeOf');
-  const at = linked ? next + 1 : next;
-  const leadsNextNumber =
-    !linked &&
-    (language === 'fr' || /(th|ht|^h)$/i.test(terms[at]?.raw ?? '')) &&
-    (isA(terms[at + 1], 'number') ||
-      (!isBreak(terms[at + 1]) && !says(terms[at + 1], 'by') && isA(terms[at + 2], 'number', 'unit')));
-  const following = (named && !linked) || leadsNextNumber ? null : axisOf(terms[at]);
+  const isLinked = says(terms[next], 'of', 'madeOf');
+  const at = isLinked ? next + 1 : next;
+  const following =
+    isLinked || (!named && !isAboutWhatFollows(terms, at, language)) ? axisOf(terms[at]) : null;
   return { ...start, value, unit, axis: following ?? named, next: following ? at + 1 : next };
 }

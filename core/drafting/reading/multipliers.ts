@@ -1,0 +1,125 @@
+import { loneSide } from './sizes';
+import { wordsAfter, wordsBefore, type Spot } from './spots';
+import { isA, isArticle, isFigure, says, type Figure, type Term } from './term';
+
+type Count = Figure & { type: 'count' };
+
+const MOST_WORKERS = 6;
+
+/** « 2 gars », « à deux pendant 3 h », « on sera 2 » */
+function crewAround(spot: Spot): number {
+  const words = [...wordsBefore(spot, 7), spot.term, ...wordsAfter(spot, 3)];
+  const crew = words.find(({ figure }, at) => {
+    if (figure?.type === 'count') return says(figure.noun ?? undefined, 'worker');
+    const isRange = words[at + 1]?.raw === 'à' || isA(words[at + 1], 'unknown') || words[at + 1]?.plural;
+    return (
+      figure?.type === 'bare' &&
+      Number.isInteger(figure.value) &&
+      figure.value <= MOST_WORKERS &&
+      !isRange &&
+      /^(à|sera|serons|est)$/.test(words[at - 1]?.raw ?? '')
+    );
+  });
+  const isForAll =
+    words.some((word) => says(word, 'total')) ||
+    (crew?.figure?.type === 'bare' && !spot.terms.some((word) => says(word, 'worker', 'each')));
+  return isForAll ? 1 : (crew?.figure?.value ?? 1);
+}
+
+/** « 12 m² x 3 », « 210 m² par maison, donc fois trois » */
+function trailingFactor(spot: Spot): number | undefined {
+  const after = wordsAfter(spot, 4);
+  const at = after.findIndex(({ figure }) => figure);
+  const figure = after[at]?.figure;
+  return figure?.type === 'count' && says(after[at - 1], 'times') && (at === 1 || says(after[0], 'forEach'))
+    ? figure.value
+    : undefined;
+}
+
+/** « Il y en a sept de quatre mètres », « deux de six mètres et un de quatre » */
+function loneFactor(spot: Spot): number | undefined {
+  const [link, number, lead] = wordsBefore(spot, 3).reverse();
+  const figure = number?.figure;
+  const isProductSize =
+    says(lead, 'of', 'madeOf') ||
+    isA(lead, 'place') ||
+    ((figure?.value ?? 0) >= 10 && !says(lead, 'thereIs'));
+  return figure?.type === 'bare' && Number.isInteger(figure.value) && says(link, 'of') && !isProductSize
+    ? figure.value
+    : undefined;
+}
+
+/** "Two rooms, 4 x 3 and 3 x 3": each has a measure of its own. */
+function areListed({ terms, index, figure: own }: Spot, count: number): boolean {
+  const isAlike = ({ figure }: Term) =>
+    figure?.type === own.type &&
+    (!loneSide(figure) ||
+      (!!loneSide(own) &&
+        loneSide(figure)?.axis === loneSide(own)?.axis &&
+        loneSide(figure)?.unit === loneSide(own)?.unit));
+  const ahead = terms.slice(index, index + 5 * Math.min(count, 5));
+  const end = ahead.findIndex(
+    (term, at) => isA(term, 'thing') && (isArticle(ahead[at - 1]) || isFigure(ahead[at - 1], 'count')),
+  );
+  return ahead.slice(0, end < 0 ? undefined : end).filter(isAlike).length >= count;
+}
+
+/** Whether a measure is that of each thing counted: « deux pans de 12 × 5 », « 3 chambres, 11 m² chacune ». */
+function isOfEach(spot: Spot, count: Count, link: readonly Term[]): boolean {
+  const after = wordsAfter(spot, 2);
+  if (says(after[0], 'total') || areListed(spot, count.value)) return false;
+  if ([...link, ...after].some((term) => says(term, 'each'))) return true;
+  if (
+    link.some(
+      (term) =>
+        isA(term, 'thing', 'place') ||
+        says(term, 'total') ||
+        /^(il|elle|it)$/.test(term.raw) ||
+        (says(term, 'locative') && !says(term, 'at')),
+    )
+  )
+    return false;
+  if (link.some((term) => says(term, 'of', 'at')) || (!count.noun && link.length === 0)) return true;
+  // « Les 4 murs, 4 x 3 » is one room.
+  const isOneRoom = count.noun?.ideas[0] === 'wall' && count.value === 4;
+  return spot.figure.type === 'size' && spot.figure.sides.length > 1 && count.value <= 12 && !isOneRoom;
+}
+
+const endsReach = (term: Term) =>
+  isFigure(term, 'count', 'amount', 'size') ||
+  (isFigure(term, 'bare') && (!Number.isInteger(term.figure?.value) || term.figure?.value === 1));
+
+function leadingFactor(spot: Spot): number | undefined {
+  const before = wordsBefore(spot, 7);
+  const at = before.findLastIndex(endsReach);
+  const count = before[at]?.figure;
+  if (count?.type !== 'count') return undefined;
+  const link = before.slice(at + 1).filter(({ start }) => start > (count.noun?.start ?? 0));
+  return isOfEach(spot, count, link) ? count.value : 1;
+}
+
+/** « 45 m² de chaque côté », "front and back, 9 m each" */
+function sidesFactor(spot: Spot): number {
+  const after = wordsAfter(spot, 3);
+  const isOfBoth =
+    wordsBefore(spot, 7).some((term) => says(term, 'bothSides', 'frontAndBack')) &&
+    after.some((term) => says(term, 'each'));
+  return says(after[0], 'perSide') || isOfBoth ? 2 : 1;
+}
+
+/** « 12 m devant et pareil derrière » */
+const isMirrored = (spot: Spot) =>
+  says(
+    wordsAfter(spot, 6).find((term) => isFigure(term, 'size', 'amount') || says(term, 'sameOpposite')),
+    'sameOpposite',
+  );
+
+/** How many times a measure counts. */
+export function timesOf(spot: Spot): number {
+  const { figure } = spot;
+  if (figure.type === 'amount' && (figure.unit === 'h' || figure.unit === 'day')) return crewAround(spot);
+  return (
+    (trailingFactor(spot) ?? loneFactor(spot) ?? leadingFactor(spot) ?? sidesFactor(spot)) *
+    (isMirrored(spot) ? 2 : 1)
+  );
+}

@@ -1,0 +1,84 @@
+import { SURFACES } from '../language/buildingWords';
+import { ROOM_LIKE } from '../language/places';
+import { loneSide, sizeOf } from './sizes';
+import { between, gap, isA, isBreak, isFigure, isVerbToBe, says, type Term } from './term';
+
+// In terms: how far back the unit may have been said.
+const REACH = 12;
+// Figures further apart than this, about twelve times, are not of one list.
+const WIDEST_GAP = 2.5;
+
+function inUnitOf(term: Term, model: Term | undefined): Term {
+  const value = term.figure?.value ?? 0;
+  const figure = model?.figure;
+  if (!figure || gap(value, figure.value) > WIDEST_GAP) return term;
+  if (figure.type === 'amount') return { ...term, figure: { ...figure, value } };
+  const unit = loneSide(figure)?.unit;
+  return unit === 'm' || unit === 'linearMetre'
+    ? { ...term, figure: sizeOf({ value, unit: 'm', axis: null }) }
+    : term;
+}
+
+/** Whether a number stands where the measure of one more room, surface or stretch would. */
+function isListedMeasure(terms: readonly Term[], index: number, value: number): boolean {
+  const [earlier, previous, following] = [terms[index - 2], terms[index - 1], terms[index + 1]];
+  const subject = previous?.ideas[0] ?? '';
+  // « chambre 2 » is a name, and « couloir 4 » an area.
+  if (isA(previous, 'place'))
+    return (
+      value > 4 ||
+      !Number.isInteger(value) ||
+      !['bedroom', 'bathroom', 'office', 'room', 'home'].includes(subject)
+    );
+  // « plafond 12 », but not « plafond 2,50 »
+  if (isA(previous, 'thing'))
+    return ROOM_LIKE.has(subject) || (SURFACES.has(subject) && (value > 3 || subject === 'floor'));
+  // « l'autre 9 », « le bureau fait 11 »
+  if (
+    [earlier, previous].some(
+      (word) => isA(word, 'place') || says(word, 'theOther') || (isVerbToBe(word) && value > 4),
+    )
+  )
+    return true;
+  // « une de 10 », « la petite de 9 »
+  if (says(previous, 'of'))
+    return earlier?.figure?.value === 1 || (says(earlier, 'about') && says(terms[index - 3], 'definite'));
+  // « …et dix de plafond »
+  return (
+    isBreak(previous) && says(following, 'of', 'locative') && !says(terms[index + 2], 'materials', 'labour')
+  );
+}
+
+/** The later figure whose unit a number waits for: « 14 + 11 + 9,5 m² », « une de 12 et une de 10 m² ». */
+function nextInSum(terms: readonly Term[], index: number): Term | undefined {
+  const [previous, link, afterNext] = [terms[index - 1], terms[index + 1], terms[index + 3]];
+  const mayBeProductSize =
+    isA(previous, 'thing', 'quality') || says(previous, 'madeOf') || isA(terms[index - 2], 'thing');
+  const isSum = link?.raw === '+' || (says(link, 'and', 'comma') && !says(link, 'or') && !mayBeProductSize);
+  const startsOtherItem = isA(afterNext, 'thing') || (says(afterNext, 'of') && isA(previous, 'thing'));
+  const isParallel = says(previous, 'of') && says(afterNext, 'of') && !isA(terms[index + 2], 'thing');
+  return isSum && !startsOtherItem && !/^(entre|between)$/i.test(previous?.raw ?? '')
+    ? terms[index + (isParallel ? 4 : 2)]
+    : undefined;
+}
+
+/** The unit is that of the last figure in the sentence, past ratings and "one side". */
+function endsSearch({ figure, raw }: Term): boolean {
+  if (figure?.type === 'count') return !says(figure.noun ?? undefined, 'side');
+  return figure ? figure.type !== 'bare' && figure.type !== 'rating' : raw === '.';
+}
+
+/** In a list, the unit is often said only the first time or only the last. */
+export function withUnsaidUnits(said: readonly Term[]): Term[] {
+  const terms = [...said];
+  said.forEach((term, index) => {
+    const { figure } = term;
+    if (figure?.type !== 'bare' || figure.value === 1 || !isListedMeasure(terms, index, figure.value)) return;
+    const model = between(terms, index - REACH, index).findLast(endsSearch);
+    terms[index] = inUnitOf(term, model);
+  });
+  for (let index = terms.length - 3, term = terms[index]; term; term = terms[--index]) {
+    if (isFigure(term, 'bare')) terms[index] = inUnitOf(term, nextInSum(terms, index));
+  }
+  return terms;
+}
