@@ -11,32 +11,31 @@ export interface Bar {
   value: number;
   /** The share of `value` to draw in green, such as what was accepted. */
   part?: number;
-  color?: ColorName;
 }
 
 interface BarChartProps {
   bars: Bar[];
   /** What the chart shows, figures included, for a screen reader. */
   label: string;
-  height?: number;
 }
 
+const HEIGHT = 112;
 const STUB = 3;
 const WIDEST_BAR_PERCENT = 12;
 
-export function BarChart({ bars, label, height = 112 }: BarChartProps) {
+export function BarChart({ bars, label }: BarChartProps) {
   const { colors } = useTheme();
   const largest = Math.max(1, ...bars.map(({ value }) => value));
   const slot = 100 / bars.length;
   const width = Math.min(slot * 0.62, WIDEST_BAR_PERCENT);
 
   function draw(index: number, value: number, color: ColorName) {
-    const tall = Math.max(STUB, (value / largest) * height);
+    const tall = Math.max(STUB, (value / largest) * HEIGHT);
     return (
       <Rect
         key={index}
         x={`${(index + 0.5) * slot - width / 2}%`}
-        y={height - tall}
+        y={HEIGHT - tall}
         width={`${width}%`}
         height={tall}
         rx={space.xs}
@@ -48,10 +47,8 @@ export function BarChart({ bars, label, height = 112 }: BarChartProps) {
   return (
     <Stack gap="xs" accessible role="img" aria-label={label}>
       <View>
-        <Svg width="100%" height={height}>
-          {bars.map(({ value, color = 'action' }, index) =>
-            draw(index, value, value > 0 ? color : 'neutralTint'),
-          )}
+        <Svg width="100%" height={HEIGHT}>
+          {bars.map(({ value }, index) => draw(index, value, value > 0 ? 'action' : 'neutralTint'))}
           {bars.map(({ part }, index) => (part ? draw(index, part, 'money') : null))}
         </Svg>
         <ChalkLine thickness={1.5} color="outline" />

@@ -1,6 +1,6 @@
-import { ActivityIndicator } from 'react-native';
-import { makeStyles, radius, size, space, useTheme, type ColorName } from '../theme';
+import { makeStyles, radius, size, space, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -44,7 +44,6 @@ export function Button({
   ...props
 }: ButtonProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -54,7 +53,7 @@ export function Button({
       style={[styles.button, styles[variant], compact && styles.compact, grow && styles.grow, style]}
     >
       {loading ? (
-        <ActivityIndicator aria-hidden color={colors[color]} />
+        <Spinner color={color} />
       ) : (
         icon && <Icon name={icon} size={compact ? 18 : 20} color={color} />
       )}

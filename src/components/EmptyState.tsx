@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../navigation/useAppNavigation';
 import { space } from '../theme';
 import { Button, type Action } from './Button';
 import { HangingSign } from './HangingSign';
@@ -37,27 +35,6 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
         {children}
       </Stack>
     </Stack>
-  );
-}
-
-export function NoResults() {
-  const { t } = useTranslation();
-  return (
-    <EmptyState icon="magnify" title={t('common.noResults.title')} message={t('common.noResults.message')} />
-  );
-}
-
-/** For a detail screen whose record was deleted. */
-export function GoneState({ title }: { title?: string }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <EmptyState
-      icon="file-hidden"
-      title={title ?? t('common.gone.title')}
-      message={t('common.gone.message')}
-      action={{ label: t('common.gone.action'), onPress: () => navigation.goBack() }}
-    />
   );
 }
 

@@ -13,11 +13,10 @@ interface MenuProps {
   items: MenuItem[];
   /** What the actions apply to. */
   title?: string;
-  label?: string;
 }
 
 /** A "⋮" button whose actions open at the bottom of the screen, under the thumb. */
-export function Menu({ items, title, label }: MenuProps) {
+export function Menu({ items, title }: MenuProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
@@ -25,7 +24,7 @@ export function Menu({ items, title, label }: MenuProps) {
       <IconButton
         icon="dots-vertical"
         color="muted"
-        label={label ?? t('common.moreActions')}
+        label={t('common.moreActions')}
         onPress={() => setOpen(true)}
       />
       {open && (

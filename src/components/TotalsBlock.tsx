@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { AmountRow } from '../../core/documents/model';
 import { cents } from '../../core/money/amounts';
 import type { Totals, VatMode } from '../../core/money/totals';
 import { useFormat } from '../i18n/useFormat';
@@ -31,6 +32,12 @@ export function TotalRow({ label, value, main, isVoid }: TotalRowProps) {
       </Text>
     </Stack>
   );
+}
+
+/** Rows as a document prints them. */
+export function AmountRows({ rows }: { rows: AmountRow[] }) {
+  const { money } = useFormat();
+  return rows.map(({ label, amount }) => <TotalRow key={label} label={label} value={money(amount)} />);
 }
 
 /** Before tax, VAT by rate and with tax; without VAT, the total alone. Put it on a card. */

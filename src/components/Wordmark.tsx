@@ -1,17 +1,15 @@
 import { View } from 'react-native';
-import type { ColorName } from '../theme';
 import { ChalkLine } from './ChalkLine';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-export function Wordmark({ size = 24, color }: { size?: number; color?: ColorName }) {
+export function Wordmark({ size = 24 }: { size?: number }) {
   return (
     <Stack row>
       <View>
         <Text
           role="heading"
           variant="title"
-          color={color}
           allowFontScaling={false}
           style={{
             fontSize: size,

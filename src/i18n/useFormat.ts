@@ -5,7 +5,7 @@ import { daysBetween, parisDay, type Day, type Instant, type Month } from '../..
 import { formatDay, formatLongDay, formatMonth, formatPeriod } from '../../core/calendar/format';
 import type { Period } from '../../core/calendar/periods';
 import type { Cents, Thousandths } from '../../core/money/amounts';
-import { formatMoney, formatNumber, formatPercent, formatQuantity } from '../../core/money/format';
+import { formatMoney, formatPercent, formatQuantity } from '../../core/money/format';
 import type { Locale } from '../../core/text/locale';
 
 function formattersFor(locale: Locale) {
@@ -16,7 +16,6 @@ function formattersFor(locale: Locale) {
     /** "20 m²", but "4" rather than "4 each". */
     measure: ({ qty, unit }: { qty: Thousandths; unit: string }) =>
       formatQuantity(qty, locale) + (unit === 'each' ? '' : ` ${unit}`),
-    number: (value: number) => formatNumber(value, locale),
     percent: (percent: number) => formatPercent(percent, locale),
     day: formatDay,
     longDay: (day: Day) => formatLongDay(day, locale),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadingState } from '../../components/LoadingState';
+import { Spinner } from '../../components/Spinner';
 import { toast } from '../../components/toast';
 import { useFinishDeletion, type Deletion } from '../../data/deletion';
 import { Backdrop } from './Backdrop';
@@ -18,7 +18,9 @@ export function DeletingScreen({ deletion }: { deletion: Deletion }) {
           action={{ label: t('common.retry'), onPress: retry }}
         />
       ) : (
-        <LoadingState icon="trash-can-outline" title={t('account.deletion.running')} />
+        <EmptyState icon="trash-can-outline" title={t('account.deletion.running')}>
+          <Spinner label={t('account.deletion.running')} size="large" />
+        </EmptyState>
       )}
     </Backdrop>
   );

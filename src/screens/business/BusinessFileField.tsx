@@ -8,7 +8,6 @@ import { Stack } from '../../components/Stack';
 import { toast } from '../../components/toast';
 import { useBusinessActions, type BusinessFile } from '../../data/business';
 import { useMediaUri } from '../../data/media';
-import type { Picked } from '../../services/files/types';
 import { makeStyles, radius, space } from '../../theme';
 import { UploadNotice } from './UploadNotice';
 
@@ -17,17 +16,6 @@ const ICONS: Record<BusinessFile, IconName> = {
   signature: 'draw',
   certificate: 'shield-check-outline',
 };
-
-/** Keeps whatever a picker returns as the profile's file of that kind. */
-export function useKeepPicked(kind: BusinessFile) {
-  const { setFile } = useBusinessActions();
-  return (picking: Promise<Picked>) =>
-    void picking
-      .then((picked) =>
-        picked.status === 'picked' && picked.files[0] ? setFile(kind, picked.files[0]) : undefined,
-      )
-      .catch(toast.error);
-}
 
 interface BusinessFileFieldProps {
   kind: BusinessFile;

@@ -7,9 +7,9 @@ import { changedFields } from '../../../core/records/changes';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { MissingRecord } from '../../components/MissingRecord';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Skeleton } from '../../components/Skeleton';
 import { toast } from '../../components/toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useBusiness, useBusinessActions } from '../../data/business';
@@ -87,9 +87,5 @@ export function BusinessProfileScreen(props: Props) {
   const { t } = useTranslation();
   const { business, ready } = useBusiness();
   if (ready) return <ProfileEditor {...props} business={business} />;
-  return (
-    <Screen title={t('business.profile')}>
-      <Skeleton />
-    </Screen>
-  );
+  return <MissingRecord title={t('business.profile')} gone={false} />;
 }

@@ -4,7 +4,8 @@ import { FormText } from '../../components/fields/FormFields';
 import { Section } from '../../components/Section';
 import { useBusiness } from '../../data/business';
 import { useServices } from '../../services';
-import { BusinessFileField, useKeepPicked } from './BusinessFileField';
+import { BusinessFileField } from './BusinessFileField';
+import { useKeepPicked } from './useKeepPicked';
 import type { ProfileSectionProps } from './useProfileForm';
 
 /** Enough to read the small print of a photographed A4 page. */

@@ -1,6 +1,7 @@
 import { useBusiness } from '../../data/business';
 import { useServices } from '../../services';
-import { BusinessFileField, useKeepPicked } from './BusinessFileField';
+import { BusinessFileField } from './BusinessFileField';
+import { useKeepPicked } from './useKeepPicked';
 
 const LOGO = { maxPixels: 512 * 512, format: 'png', limit: 1 } as const;
 

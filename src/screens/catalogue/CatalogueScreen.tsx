@@ -4,11 +4,11 @@ import { FlatList } from 'react-native';
 import type { CatalogItem } from '../../../core/records/catalogItem';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState, NoResults } from '../../components/EmptyState';
+import { EmptyList } from '../../components/EmptyList';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useListProps } from '../../components/screenLayout';
 import { SearchBox } from '../../components/SearchBox';
-import { Skeleton } from '../../components/Skeleton';
 import { searchCatalogue, useCatalogItems } from '../../data/catalogItems';
 import type { ScreenProps } from '../../navigation/routes';
 import { ItemRow } from './ItemRow';
@@ -29,15 +29,15 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>) {
     icon: 'lightning-bolt' as const,
     onPress: () => navigation.navigate('CatalogueStarter'),
   };
-  const nothingYet = ready ? (
-    <EmptyState
-      icon="tag-multiple-outline"
-      title={t('catalogue.empty.title')}
-      message={t('catalogue.empty.message')}
-      action={starter}
-    />
-  ) : (
-    <Skeleton />
+  const empty = (
+    <EmptyList ready={ready} isFiltered={hasItems}>
+      <EmptyState
+        icon="tag-multiple-outline"
+        title={t('catalogue.empty.title')}
+        message={t('catalogue.empty.message')}
+        action={starter}
+      />
+    </EmptyList>
   );
 
   return (
@@ -72,7 +72,7 @@ export function CatalogueScreen({ navigation }: ScreenProps<'Catalogue'>) {
             </>
           ) : undefined
         }
-        ListEmptyComponent={hasItems ? <NoResults /> : nothingYet}
+        ListEmptyComponent={empty}
       />
       {editing && <ItemSheet item={editing.item} onClose={() => setEditing(null)} />}
     </Screen>

@@ -1,30 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  BLANK_RECIPIENT,
-  CLIENT_KINDS,
-  clientDetailsSchema,
-  type ClientDetails,
-} from '../../../core/records/client';
-import { pairedPhone } from '../../../core/text/phone';
+import { CLIENT_KINDS, type ClientDetails } from '../../../core/records/client';
 import { FormText } from '../../components/fields/FormFields';
 import { EMAIL_INPUT, IDENTIFIER_INPUT } from '../../components/fields/inputKinds';
 import { Segmented } from '../../components/Segmented';
 import { Stack } from '../../components/Stack';
-
-// A consumer's form hides the company's fields, so they must not reach a document unseen.
-const formSchema = clientDetailsSchema
-  .extend({ phone: clientDetailsSchema.shape.phone.transform(pairedPhone) })
-  .transform((details) =>
-    details.kind === 'business' ? details : { ...details, company: '', registrationNo: '', vatNo: '' },
-  );
-
-export const useClientForm = (initial?: Partial<ClientDetails> | null) =>
-  useForm<ClientDetails>({
-    resolver: zodResolver(formSchema),
-    defaultValues: { ...BLANK_RECIPIENT, notes: '', ...initial },
-  });
 
 export function ClientFields({ control }: { control: Control<ClientDetails> }) {
   const { t } = useTranslation();

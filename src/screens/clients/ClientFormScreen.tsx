@@ -13,7 +13,8 @@ import { useUpgradePrompt } from '../../components/useUpgradePrompt';
 import { useClient, useClientActions } from '../../data/clients';
 import { useKeptForm } from '../../data/keptInput';
 import type { ScreenProps } from '../../navigation/routes';
-import { ClientFields, useClientForm } from './ClientFields';
+import { ClientFields } from './ClientFields';
+import { useClientForm } from './useClientForm';
 
 function ClientForm({ client }: { client: Client | null }) {
   const { t } = useTranslation();

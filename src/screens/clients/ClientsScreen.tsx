@@ -4,13 +4,13 @@ import { FlatList } from 'react-native';
 import type { Client } from '../../../core/records/client';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { EmptyState, NoResults } from '../../components/EmptyState';
+import { EmptyList } from '../../components/EmptyList';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useListProps } from '../../components/screenLayout';
 import { SearchBox } from '../../components/SearchBox';
-import { Skeleton } from '../../components/Skeleton';
 import { searchClients, useClients } from '../../data/clients';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useContact } from './useContact';
@@ -56,15 +56,15 @@ export function ClientsScreen() {
   } as const;
   const hasClients = clients.length > 0;
 
-  const firstUse = ready ? (
-    <EmptyState
-      icon="account-group-outline"
-      title={t('clients.empty.title')}
-      message={t('clients.empty.message')}
-      action={{ ...add, label: t('clients.empty.action') }}
-    />
-  ) : (
-    <Skeleton />
+  const empty = (
+    <EmptyList ready={ready} isFiltered={hasClients}>
+      <EmptyState
+        icon="account-group-outline"
+        title={t('clients.empty.title')}
+        message={t('clients.empty.message')}
+        action={{ ...add, label: t('clients.empty.action') }}
+      />
+    </EmptyList>
   );
 
   return (
@@ -82,7 +82,7 @@ export function ClientsScreen() {
             <SearchBox value={query} onChange={setQuery} placeholder={t('clients.search')} />
           ) : null
         }
-        ListEmptyComponent={hasClients ? <NoResults /> : firstUse}
+        ListEmptyComponent={empty}
       />
     </Screen>
   );

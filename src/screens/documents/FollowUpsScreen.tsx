@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { isFollowUpDue } from '../../../core/quotes/states';
+import { EmptyList } from '../../components/EmptyList';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useListProps } from '../../components/screenLayout';
-import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useToday } from '../../components/useToday';
 import { useQuotes } from '../../data/quotes';
@@ -30,15 +30,13 @@ export function FollowUpsScreen() {
           count > 0 ? <Text color="muted">{t('documents.followUps.due', { count })}</Text> : null
         }
         ListEmptyComponent={
-          ready ? (
+          <EmptyList ready={ready}>
             <EmptyState
               icon="bell-check-outline"
               title={t('documents.followUps.emptyTitle')}
               message={t('documents.followUps.emptyMessage')}
             />
-          ) : (
-            <Skeleton />
-          )
+          </EmptyList>
         }
         renderItem={({ item }) => <FollowUpCard quote={item} />}
       />

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { TotalRow, TotalsBlock } from '../../components/TotalsBlock';
+import { AmountRows, TotalsBlock } from '../../components/TotalsBlock';
 import { useFormat } from '../../i18n/useFormat';
 
 /** More would push the pad out of reach; the whole document is one tap away. */
@@ -49,9 +49,7 @@ export function QuoteSummary({ snapshot }: { snapshot: QuoteSnapshot }) {
       )}
       <Divider />
       <TotalsBlock totals={totals} vatMode={vatMode} />
-      {depositRows(snapshot).map(({ label, amount }) => (
-        <TotalRow key={label} label={label} value={money(amount)} />
-      ))}
+      <AmountRows rows={depositRows(snapshot)} />
     </Card>
   );
 }

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { toByteArray } from 'base64-js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import type { PdfFile } from '../../../core/api/documents';
 import {
   documentName,
@@ -16,9 +15,9 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { modalClosing } from '../../components/modalTurns';
 import { Row, RowGroup } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { Spinner } from '../../components/Spinner';
 import { toast } from '../../components/toast';
 import { useServices } from '../../services';
-import { useTheme } from '../../theme';
 
 const WAYS = [
   ['link', 'link-variant'],
@@ -50,7 +49,6 @@ export function ShareButton({
   note,
 }: ShareButtonProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { sharing, printer } = useServices();
   const [isOpen, setOpen] = useState(false);
 
@@ -111,10 +109,7 @@ export function ShareButton({
               title={t(`documents.share.${way}`)}
               chevron={false}
               disabled={share.isPending}
-              value={
-                share.isPending &&
-                share.variables === way && <ActivityIndicator aria-hidden color={colors.accent} />
-              }
+              value={share.isPending && share.variables === way && <Spinner />}
               onPress={() => share.mutate(way)}
             />
           ))}

@@ -1,15 +1,13 @@
-import { memo, useState } from 'react';
-import { Controller, type Control } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lineTotal, type VatMode } from '../../../core/money/totals';
 import { filledFromCatalogue } from '../../../core/quotes/catalogue';
-import { editLine, valuesOfLine, withLine, withoutLine, type LineValues } from '../../../core/quotes/lines';
+import { editLine, valuesOfLine, withLine, withoutLine } from '../../../core/quotes/lines';
 import type { Quote } from '../../../core/records/quote';
 import { printedLineSchema, type QuoteLine } from '../../../core/records/quoteLine';
-import type { Locale } from '../../../core/text/locale';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { FormMoney, FormQuantity, FormText } from '../../components/fields/FormFields';
+import { FormText } from '../../components/fields/FormFields';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
@@ -17,9 +15,9 @@ import { useCatalogItems } from '../../data/catalogItems';
 import { useQuoteActions } from '../../data/quotes';
 import { useFormat } from '../../i18n/useFormat';
 import { vatWording } from '../../i18n/vatWording';
-import { TypeChoice, UnitChoice, VatChoice } from '../catalogue/ItemChoices';
 import { CataloguePriceActions } from './CataloguePriceActions';
 import { CatalogueSuggestions } from './CatalogueSuggestions';
+import { Classification, Figures } from './LineFields';
 import { AssumptionNotice, LineReasons } from './LineReasons';
 import { LiveTotals } from './LiveTotals';
 import { useLiveForm } from './useLiveForm';
@@ -143,62 +141,3 @@ export function LineSheet({ quote, line: opened, vatMode, onClose }: LineSheetPr
     </Sheet>
   );
 }
-
-const Figures = memo(function Figures({
-  control,
-  locale,
-  vatMode,
-  asksPrice,
-}: {
-  control: Control<LineValues>;
-  locale: Locale;
-  vatMode: VatMode;
-  asksPrice: boolean;
-}) {
-  const { t } = useTranslation();
-  return (
-    <Stack gap="sm">
-      <Stack row align="flex-start" gap="sm">
-        <FormQuantity grow control={control} name="qty" label={t('editor.line.quantity')} />
-        <FormText
-          grow
-          control={control}
-          name="unit"
-          label={t('catalogue.unit')}
-          autoCapitalize="none"
-          selectTextOnFocus
-        />
-        <Stack style={{ flex: 1.5 }}>
-          <FormMoney
-            control={control}
-            name="unitPrice"
-            autoFocus={asksPrice}
-            label={t('catalogue.unitPrice', vatWording(vatMode))}
-          />
-        </Stack>
-      </Stack>
-      <Controller
-        control={control}
-        name="unit"
-        render={({ field }) => <UnitChoice {...field} locale={locale} />}
-      />
-    </Stack>
-  );
-});
-
-const Classification = memo(function Classification({
-  control,
-  chargesVat,
-}: {
-  control: Control<LineValues>;
-  chargesVat: boolean;
-}) {
-  return (
-    <>
-      <Controller control={control} name="type" render={({ field }) => <TypeChoice {...field} />} />
-      {chargesVat && (
-        <Controller control={control} name="vatRate" render={({ field }) => <VatChoice {...field} />} />
-      )}
-    </>
-  );
-});

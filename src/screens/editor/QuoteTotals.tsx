@@ -8,7 +8,7 @@ import type { Quote } from '../../../core/records/quote';
 import type { QuoteLine } from '../../../core/records/quoteLine';
 import { Card } from '../../components/Card';
 import { toast } from '../../components/toast';
-import { TotalRow, TotalsBlock } from '../../components/TotalsBlock';
+import { AmountRows, TotalsBlock } from '../../components/TotalsBlock';
 import { useQuoteTotals } from '../../data/quotes';
 import { useFormat } from '../../i18n/useFormat';
 import { VatChoice } from '../catalogue/ItemChoices';
@@ -16,7 +16,7 @@ import { useQuoteEditing } from './useQuoteEditing';
 
 export function QuoteTotals({ quote, vatMode }: { quote: Quote; vatMode: VatMode }) {
   const { t } = useTranslation();
-  const { locale, money, percent } = useFormat();
+  const { locale, percent } = useFormat();
   const { change } = useQuoteEditing(quote.id);
   const totals = useQuoteTotals(quote);
   const shared = sharedVatRate(quote.lines);
@@ -45,9 +45,7 @@ export function QuoteTotals({ quote, vatMode }: { quote: Quote; vatMode: VatMode
         />
       )}
       <TotalsBlock totals={totals} vatMode={vatMode} />
-      {depositRows({ ...quote, totals, locale }).map(({ label, amount }) => (
-        <TotalRow key={label} label={label} value={money(amount)} />
-      ))}
+      <AmountRows rows={depositRows({ ...quote, totals, locale })} />
     </Card>
   );
 }

@@ -7,7 +7,8 @@ import { Sheet } from '../../components/Sheet';
 import { useUpgradePrompt } from '../../components/useUpgradePrompt';
 import { useClientActions } from '../../data/clients';
 import { useKeptForm } from '../../data/keptInput';
-import { ClientFields, useClientForm } from '../clients/ClientFields';
+import { ClientFields } from '../clients/ClientFields';
+import { useClientForm } from '../clients/useClientForm';
 
 interface RecipientSheetProps {
   quoteId: string;

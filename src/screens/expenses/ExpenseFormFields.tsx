@@ -1,53 +1,18 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { expenseForm, signedTotal, type ExpenseFields, type ExpenseForm } from '../../../core/expenses/form';
-import { likelyDuplicate } from '../../../core/receipts/history';
+import { expenseForm } from '../../../core/expenses/form';
 import type { ReceiptField, ReceiptReading } from '../../../core/receipts/types';
-import type { Expense } from '../../../core/records/expense';
 import { daySchema } from '../../../core/records/fields';
 import { Badge } from '../../components/Badge';
-import { Banner } from '../../components/Banner';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { FormDate, FormMoney, FormText } from '../../components/fields/FormFields';
 import { RowGroup } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useToday } from '../../components/useToday';
-import { useFormat } from '../../i18n/useFormat';
 import { useCategoryOptions } from './categories';
-
-type FormControl = Control<ExpenseForm, unknown, ExpenseFields>;
-
-export function DuplicateWarning({
-  control,
-  id,
-  history,
-}: {
-  control: FormControl;
-  id: string;
-  history: Expense[];
-}) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [date, totalTtc, refund] = useWatch({ control, name: ['date', 'totalTtc', 'refund'] });
-  const twin = likelyDuplicate({ id, date, totalTtc: signedTotal({ totalTtc, refund }) }, history);
-  if (!twin) return null;
-  const details = {
-    merchant: twin.merchant,
-    amount: format.money(twin.totalTtc),
-    date: format.longDay(date),
-  };
-  return (
-    <Banner
-      alert
-      tone="warning"
-      icon="content-copy"
-      title={t('expenses.form.duplicateTitle')}
-      message={t('expenses.form.duplicate', details)}
-    />
-  );
-}
+import type { ExpenseControl } from './useExpenseForm';
 
 function Flagged({ flag, grow, children }: { flag: string | false; grow?: boolean; children: ReactNode }) {
   return (
@@ -59,7 +24,7 @@ function Flagged({ flag, grow, children }: { flag: string | false; grow?: boolea
 }
 
 interface ExpenseFormFieldsProps {
-  control: FormControl;
+  control: ExpenseControl;
   reading: ReceiptReading | undefined;
   onMerchantTyped: () => void;
 }

@@ -5,31 +5,32 @@ import { changedFields } from '../../../core/records/changes';
 import type { Expense } from '../../../core/records/expense';
 import { Button } from '../../components/Button';
 import { ask, confirmDiscard } from '../../components/dialogs';
-import { GoneState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { MissingRecord } from '../../components/MissingRecord';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { toast } from '../../components/toast';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useToday } from '../../components/useToday';
-import { useExpense, useExpenseActions, useExpenses, useReceiptReading } from '../../data/expenses';
+import { useExpense, useExpenseActions, useExpenses } from '../../data/expenses';
 import { newId } from '../../data/ids';
 import { useMedia } from '../../data/media';
+import { useReceiptReading } from '../../data/receipts';
 import type { ScreenProps } from '../../navigation/routes';
-import { DuplicateWarning, ExpenseFormFields } from './ExpenseFormFields';
+import { DuplicateWarning } from './DuplicateWarning';
+import { ExpenseFormFields } from './ExpenseFormFields';
 import { isUnreadable, needsAnotherPicture, ReadingNotice } from './ReadingNotice';
 import { ReceiptCapture } from './ReceiptCapture';
-import { ReceiptPane, ReceiptUpload } from './ReceiptPane';
+import { ReceiptPane } from './ReceiptPane';
+import { ReceiptUpload } from './ReceiptUpload';
 import { useExpenseForm } from './useExpenseForm';
 
 export function ExpenseScreen({ route }: ScreenProps<'Expense'>) {
   const { t } = useTranslation();
   const { expenseId, receiptKey = null } = route.params ?? {};
   const { expense, ready } = useExpense(expenseId);
-  if (expenseId && !expense)
-    return <Screen title={t('expenses.form.title')}>{ready ? <GoneState /> : <Skeleton />}</Screen>;
+  if (expenseId && !expense) return <MissingRecord title={t('expenses.form.title')} gone={ready} />;
   return <ExpenseEditor key={expenseId ?? receiptKey} saved={expense} captured={receiptKey} />;
 }
 

@@ -4,14 +4,15 @@ import { FlatList, View } from 'react-native';
 import type { CategoryFilter } from '../../../core/expenses/categories';
 import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/ChoiceChips';
-import { EmptyState, NoResults } from '../../components/EmptyState';
+import { EmptyList } from '../../components/EmptyList';
+import { EmptyState } from '../../components/EmptyState';
 import { Row, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useListProps } from '../../components/screenLayout';
 import { SearchBox } from '../../components/SearchBox';
-import { Skeleton } from '../../components/Skeleton';
 import { useToday } from '../../components/useToday';
-import { useExpenses, useWaitingReceipts } from '../../data/expenses';
+import { useExpenses } from '../../data/expenses';
+import { useWaitingReceipts } from '../../data/receipts';
 import { useFormat } from '../../i18n/useFormat';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { makeStyles, radius, space } from '../../theme';
@@ -49,17 +50,15 @@ export function ExpensesScreen() {
       </View>
     );
 
-  function renderEmpty() {
-    if (!ready) return <Skeleton />;
-    if (expenses.length > 0) return <NoResults />;
-    return (
+  const empty = (
+    <EmptyList ready={ready} isFiltered={expenses.length > 0}>
       <EmptyState
         icon="receipt-text-outline"
         title={t('expenses.empty.title')}
         message={t('expenses.empty.message')}
       />
-    );
-  }
+    </EmptyList>
+  );
 
   return (
     <Screen
@@ -80,7 +79,7 @@ export function ExpensesScreen() {
         data={items}
         renderItem={renderItem}
         ItemSeparatorComponent={null}
-        ListEmptyComponent={renderEmpty()}
+        ListEmptyComponent={empty}
         ListHeaderComponent={
           <>
             <ReceiptCapture onCaptured={review} onManual={() => review()} />

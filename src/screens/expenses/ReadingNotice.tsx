@@ -5,8 +5,8 @@ import { Banner } from '../../components/Banner';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useUpgradePrompt } from '../../components/useUpgradePrompt';
-import type { ReceiptReadingState } from '../../data/expenses';
 import { useOnline } from '../../data/online';
+import type { ReceiptReadingState } from '../../data/receipts';
 import { useSubscription } from '../../data/subscription';
 
 /** The rest of the bar stands for the server's reading, which reports no progress. */

@@ -6,36 +6,18 @@ import { FILE_EXTENSIONS } from '../../../core/records/media';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Row, RowGroup } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Bone } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { toast } from '../../components/toast';
-import { usePdfPicture } from '../../data/expenses';
-import { useMedia, useMediaUri, useUpload } from '../../data/media';
+import { useMedia, useMediaUri } from '../../data/media';
+import { usePdfPicture } from '../../data/receipts';
 import { useServices } from '../../services';
 import { size, space } from '../../theme';
 import { ZoomableImage } from './ZoomableImage';
 
 const SHARE_OF_WINDOW = 0.26;
-
-export function ReceiptUpload({ receiptKey }: { receiptKey: string }) {
-  const { t } = useTranslation();
-  const { status, progress, error } = useUpload(receiptKey);
-  if (status === 'uploading') return <ProgressBar value={progress} label={t('expenses.receipt.uploading')} />;
-  if (status === 'waiting') {
-    return (
-      <Banner
-        tone="warning"
-        icon="wifi-off"
-        title={t('common.needsConnection')}
-        message={t('expenses.receipt.waiting')}
-      />
-    );
-  }
-  return error && <Banner tone="danger" message={t(`errors.${error}`)} />;
-}
 
 export function ReceiptPane({ receiptKey, onRemove }: { receiptKey: string; onRemove: () => void }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type Control } from 'react-hook-form';
 import {
   expenseForm,
   expenseFormSchema,
@@ -56,3 +56,5 @@ export function useExpenseForm(
 
   return { form, forget, onMerchantTyped: () => setByUser.current.has('merchant') && suggestLastCategory() };
 }
+
+export type ExpenseControl = Control<ExpenseForm, unknown, ExpenseFields>;

@@ -5,7 +5,7 @@ import type { Invoice } from '../../../core/records/invoice';
 import { Button } from '../../components/Button';
 import { useInvoices } from '../../data/invoices';
 import { useQuote } from '../../data/quotes';
-import { ConvertSheet } from './ConvertButton';
+import { ConvertSheet } from './ConvertSheet';
 import { DepositSheet } from './DepositSheet';
 
 /** Shown until a cancelled invoice has been replaced. */

@@ -5,11 +5,11 @@ import { isLive, stateOn, totalOutstanding } from '../../../core/invoices/balanc
 import type { Invoice } from '../../../core/records/invoice';
 import { searchIn, searchTextOnce } from '../../../core/text/search';
 import { FilterChips } from '../../components/ChoiceChips';
-import { EmptyState, NoResults } from '../../components/EmptyState';
+import { EmptyList } from '../../components/EmptyList';
+import { EmptyState } from '../../components/EmptyState';
 import { useListProps } from '../../components/screenLayout';
 import { SearchBox } from '../../components/SearchBox';
 import { SectionLabel } from '../../components/Section';
-import { Skeleton } from '../../components/Skeleton';
 import { useToday } from '../../components/useToday';
 import { useInvoices } from '../../data/invoices';
 import { useFormat } from '../../i18n/useFormat';
@@ -65,18 +65,18 @@ export function InvoiceList() {
       {outstanding > 0 && <SectionLabel title={t('invoices.outstanding')} detail={money(outstanding)} />}
     </>
   );
-  const firstUse = ready ? (
-    <EmptyState
-      icon="receipt-text-outline"
-      title={t('invoices.list.emptyTitle')}
-      message={t('invoices.list.emptyMessage')}
-      action={{
-        label: t('invoices.list.seeQuotes'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Quotes', params: { list: 'quotes' } }),
-      }}
-    />
-  ) : (
-    <Skeleton />
+  const empty = (
+    <EmptyList ready={ready} isFiltered={invoices.length > 0}>
+      <EmptyState
+        icon="receipt-text-outline"
+        title={t('invoices.list.emptyTitle')}
+        message={t('invoices.list.emptyMessage')}
+        action={{
+          label: t('invoices.list.seeQuotes'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Quotes', params: { list: 'quotes' } }),
+        }}
+      />
+    </EmptyList>
   );
 
   return (
@@ -85,7 +85,7 @@ export function InvoiceList() {
       data={shown}
       renderItem={({ item }) => <InvoiceCard invoice={item} />}
       ListHeaderComponent={invoices.length > 0 ? header : <ToInvoiceRow />}
-      ListEmptyComponent={invoices.length > 0 ? <NoResults /> : firstUse}
+      ListEmptyComponent={empty}
     />
   );
 }

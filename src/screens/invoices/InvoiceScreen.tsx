@@ -1,55 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { creditInvoice } from '../../../core/api/invoices';
 import { daysBetween } from '../../../core/calendar/days';
 import { isLive, outstandingOf, refundDueOf, stateOn } from '../../../core/invoices/balance';
 import type { Invoice } from '../../../core/records/invoice';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { confirm } from '../../components/dialogs';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { toast } from '../../components/toast';
 import { useToday } from '../../components/useToday';
-import { useCall } from '../../data/calls';
 import { useInvoice } from '../../data/invoices';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CoolingOffNotice } from './CoolingOffNotice';
+import { CreditButton } from './CreditButton';
 import { InvoiceAgainButton } from './InvoiceAgainButton';
 import { InvoiceBadge } from './InvoiceBadge';
 import { InvoiceGate } from './InvoiceGate';
 import { InvoiceLinks } from './InvoiceLinks';
-import { InvoiceSummary, InvoiceTotals } from './InvoiceSummary';
+import { InvoiceSummary } from './InvoiceSummary';
+import { InvoiceTotals } from './InvoiceTotals';
 import { PaymentList } from './PaymentList';
 import { PaymentSheet } from './PaymentSheet';
-
-function CreditButton({ invoice }: { invoice: Invoice }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const crediting = useCall(creditInvoice);
-
-  async function credit() {
-    const isSure = await confirm({
-      title: t('invoices.credit.title', { number: invoice.number }),
-      message: t('invoices.credit.message'),
-      confirmLabel: t('invoices.credit.confirm'),
-      cancelLabel: t('invoices.credit.keep'),
-      destructive: true,
-    });
-    if (isSure) navigation.push('Invoice', await crediting.mutateAsync({ invoiceId: invoice.id }));
-  }
-
-  return (
-    <Button
-      variant="danger"
-      label={t('invoices.credit.action')}
-      loading={crediting.isPending}
-      onPress={() => void credit().catch(toast.error)}
-    />
-  );
-}
 
 function InvoiceDetail({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();

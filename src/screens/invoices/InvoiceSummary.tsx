@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { parisDay } from '../../../core/calendar/days';
-import { depositDeduction } from '../../../core/documents/invoice/document';
-import { grandTotal, totalRows } from '../../../core/documents/amounts';
 import { booked, isLive } from '../../../core/invoices/balance';
 import type { Invoice } from '../../../core/records/invoice';
 import { Card } from '../../components/Card';
-import { ChalkLine } from '../../components/ChalkLine';
-import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TotalRow } from '../../components/TotalsBlock';
@@ -44,24 +40,5 @@ export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
         )}
       </Stack>
     </Card>
-  );
-}
-
-/** The same rows as the document prints, in the user's language. */
-export function InvoiceTotals({ invoice }: { invoice: Invoice }) {
-  const { t } = useTranslation();
-  const { money, locale } = useFormat();
-  const content = { ...invoice, locale };
-  const total = grandTotal(content);
-  return (
-    <Section title={t('invoices.amounts')}>
-      <Card>
-        {totalRows(content, depositDeduction(content)).map(({ label, amount }) => (
-          <TotalRow key={label} label={label} value={money(amount)} />
-        ))}
-        <ChalkLine />
-        <TotalRow main isVoid={!isLive(invoice)} label={total.label} value={money(total.amount)} />
-      </Card>
-    </Section>
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem } from 'react-native';
 import type { Quote } from '../../../core/records/quote';
 import { FilterChips } from '../../components/ChoiceChips';
-import { EmptyState, NoResults } from '../../components/EmptyState';
+import { EmptyList } from '../../components/EmptyList';
+import { EmptyState } from '../../components/EmptyState';
 import { useListProps } from '../../components/screenLayout';
 import { SearchBox } from '../../components/SearchBox';
-import { Skeleton } from '../../components/Skeleton';
 import { useToday } from '../../components/useToday';
 import { useClients } from '../../data/clients';
 import { useQuotes } from '../../data/quotes';
@@ -51,7 +51,6 @@ export function QuoteList() {
   );
 
   const hasQuotes = quotes.length > 0;
-  const nothingYet = ready ? <NoQuotes /> : <Skeleton cards={4} />;
   const filters = STATUS_FILTERS.map((value) => ({
     value,
     label: t(value === 'all' ? 'common.all' : `common.status.${value}`),
@@ -77,7 +76,11 @@ export function QuoteList() {
           </>
         ) : undefined
       }
-      ListEmptyComponent={hasQuotes ? <NoResults /> : nothingYet}
+      ListEmptyComponent={
+        <EmptyList ready={ready} isFiltered={hasQuotes}>
+          <NoQuotes />
+        </EmptyList>
+      }
     />
   );
 }

@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { LIMITS } from '../../../../core/limits';
 import { Icon } from '../../../components/Icon';
+import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
-import { makeStyles, radius, space, useTheme } from '../../../theme';
+import { makeStyles, radius, space } from '../../../theme';
 import { Dial } from './Dial';
 import type { Dictation } from './useDictation';
 import { useTalkButton } from './useTalkButton';
@@ -41,7 +42,6 @@ export function Microphone({ dictation, size, terse, disabled }: MicrophoneProps
   const { active, hasWords, held, level, listeningSince, transcribing } = dictation;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const talkButton = useTalkButton(dictation);
   const seconds = useSecondsSince(listeningSince);
   const [width, setWidth] = useState(0);
@@ -80,7 +80,7 @@ export function Microphone({ dictation, size, terse, disabled }: MicrophoneProps
           ]}
         >
           {transcribing ? (
-            <ActivityIndicator aria-hidden size="large" color={colors.onAction} />
+            <Spinner size="large" color="onAction" />
           ) : (
             <Icon
               name={active && !held ? 'stop' : 'microphone'}
