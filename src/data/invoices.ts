@@ -45,7 +45,10 @@ export function useSalesFiles() {
   const readPdf = async ({ id }: Invoice) =>
     toByteArray((await engine.call(getInvoicePdf, { invoiceId: id })).base64);
   return async (range: DayRange, locale: Locale, add: AddFile): Promise<void> => {
-    const [invoices, payments] = await Promise.all([engine.readAll('invoices'), engine.readAll('payments')]);
+    const [invoices, payments] = await Promise.all([
+      engine.readComplete('invoices'),
+      engine.readComplete('payments'),
+    ]);
     await addSalesFiles(add, { invoices, payments, readPdf }, range, locale);
   };
 }

@@ -88,6 +88,14 @@ export class SyncEngine {
     return this.view(collection).collect() as RecordOf<Name>[];
   };
 
+  /** As `readAll`, for an export, which must fail rather than leave out what this phone has yet to receive. */
+  readonly readComplete = async <Name extends CollectionName>(collection: Name) => {
+    await this.opened;
+    const { fresh, pulled } = this.view(collection).pull;
+    if (this.options.connectivity.isOnline() ? !fresh : !pulled) await this.refresh(collection);
+    return this.readAll(collection);
+  };
+
   readonly save = <Name extends WritableCollection>(collection: Name, record: RecordOf<Name>): void =>
     this.change(collection, record.id, record);
 
