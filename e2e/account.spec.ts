@@ -7,7 +7,7 @@ import { convertQuote } from '../core/api/invoices';
 import { DAY_MS } from '../core/calendar/days';
 import { createAccount } from '../dev/accounts/createAccount';
 import { sampleClient, sampleExpense, sampleQuote, sampleSubscription } from '../dev/accounts/samples';
-import { signAs } from '../dev/documents/signing';
+import { signAs } from '../dev/harness/signing';
 import { storedKeys } from './support/device';
 import { button, field, figure, radio, tab } from './support/locators';
 import { expect, test } from './support/test';

@@ -1,6 +1,7 @@
-import { drawnPng } from '../dev/documents/signing';
+import { drawnPng } from '../dev/harness/signing';
 import { button, field, figure, radio, shown, tab } from './support/locators';
 import { drawSignature } from './support/signature';
+import { chooseFiles } from './support/steps';
 import { expect, test } from './support/test';
 
 test('the profile points out a mistyped SIRET, suggests the VAT number, and numbering can carry on', async ({
@@ -36,9 +37,11 @@ test('template, colour, logo and signature reach the preview and the server', as
   await radio(page, 'Banner').click();
   await radio(page, 'Teal').click();
 
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Add a logo').click();
-  await (await choosing).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: await drawnPng() });
+  await chooseFiles(button(page, 'Add a logo'), {
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: await drawnPng(),
+  });
   await button(page, 'Draw my signature').click();
   await drawSignature(page);
   await button(page, 'Save').click();

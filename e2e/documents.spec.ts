@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { markQuoteShared } from '../core/api/documents';
 import { DAY_MS, parisDay } from '../core/calendar/days';
@@ -10,6 +9,7 @@ import { inbox } from '../dev/inbox/client';
 import { PHONE } from './support/browser';
 import { button, field } from './support/locators';
 import { drawSignature } from './support/signature';
+import { downloadFrom, openQuote } from './support/steps';
 import { expect, test } from './support/test';
 
 const progress = (page: Page) => page.getByRole('group', { name: 'Progress' });
@@ -21,11 +21,6 @@ async function withDraft(fields?: Partial<Quote>) {
   const quote = sampleQuote({ client, ...fields });
   const account = await createAccount({ records: { clients: [client], quotes: [quote] } });
   return { account, client, quoteId: quote.id, stored: () => account.account.require('quotes', quote.id) };
-}
-
-async function openQuote(page: Page) {
-  await page.getByRole('tab', { name: 'Quotes' }).click();
-  await button(page, /Bedroom repaint/).click();
 }
 
 test('check 4: Preview PDF with an incomplete profile opens the form, then the preview', async ({
@@ -68,9 +63,7 @@ test('check 5: opening the emailed link turns the quote to viewed', async ({ sta
   await expect(visitor.getByRole('main')).toContainText(/Paint the walls.*€240\.00/s);
   await expect(currentStep(page)).toContainText('Viewed');
 
-  const download = visitor.waitForEvent('download');
-  await visitor.getByRole('link', { name: 'Download PDF' }).click();
-  const pdf = await readFile(await (await download).path());
+  const pdf = await downloadFrom(visitor.getByRole('link', { name: 'Download PDF' }));
   expect(pdf.subarray(0, 4).toString()).toBe('%PDF');
   expect(pdf.equals(await inbox.download(mail.attachments[0]))).toBe(true);
   await visitor.close();

@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
 import { sampleCatalogItem, sampleClient, sampleLine, sampleQuote } from '../dev/accounts/samples';
-import { button, field, figure } from './support/locators';
+import { button, field, figure, tab } from './support/locators';
+import { openQuote } from './support/steps';
 import { expect, test } from './support/test';
-
-async function openQuote(page: Page, title = /Bedroom repaint/) {
-  await page.getByRole('tab', { name: 'Quotes' }).click();
-  await button(page, title).click();
-}
 
 test('check 3: changing a quantity from 2 to 3 gives €300, €60 and €360', async ({ start, page }) => {
   const quote = sampleQuote();
@@ -62,7 +57,7 @@ test('a manual quote takes a new client, lines, a VAT rate and terms; an empty o
 }) => {
   const app = await start({ records: { catalogItems: [sampleCatalogItem('Paint labour', 25)] } });
   const sheet = page.getByRole('dialog');
-  await page.getByRole('tab', { name: 'Quotes' }).click();
+  await tab(page, 'Quotes').click();
   await button(page, 'New quote').click();
   await button(page, 'Back').click();
   await button(page, 'New quote').click();
@@ -177,7 +172,7 @@ test('the list searches, filters, deletes a draft with undo and duplicates a sig
   const signed = sampleQuote({ client, title: 'Kitchen', number: 'Q-2027-0001', status: 'accepted' });
   const app = await start({ records: { clients: [client], quotes: [signed, sampleQuote()] } });
   const draft = button(page, /Bedroom repaint/);
-  await page.getByRole('tab', { name: 'Quotes' }).click();
+  await tab(page, 'Quotes').click();
 
   await page.getByRole('radio', { name: 'Draft 1' }).click();
   await app.expectAccessible();
@@ -216,7 +211,7 @@ test('the catalogue is filled from the price book and by hand, searched, edited 
   const app = await start();
   const prices = async () =>
     (await app.account.list('catalogItems')).map(({ unitPrice }) => unitPrice).sort();
-  await page.getByRole('tab', { name: 'More' }).click();
+  await tab(page, 'More').click();
   await button(page, /^Catalogue/).click();
 
   await button(page, 'A catalogue in a minute').click();

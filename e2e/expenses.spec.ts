@@ -6,24 +6,19 @@ import { monthOf, parisDay } from '../core/calendar/days';
 import { sampleExpense } from '../dev/accounts/samples';
 import { toPdf } from '../dev/samples/render';
 import { TICKETS } from '../dev/samples/tickets';
-import { button, field } from './support/locators';
+import { button, field, tab } from './support/locators';
+import { chooseFiles, downloadFrom } from './support/steps';
 import { expect, test } from './support/test';
 
 const RECEIPT = 'dev/samples/receipt.jpg';
 const READING = { timeout: 60_000 };
 
-const openExpenses = (page: Page) => page.getByRole('tab', { name: 'Expenses' }).click();
+const openExpenses = (page: Page) => tab(page, 'Expenses').click();
 const storedFiles = async (app) => (await app.account.root.collection('media').get()).size;
 
-async function choose(page: Page, source: string, file = RECEIPT) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, source).click()]);
-  await chooser.setFiles(file);
-}
+const choose = (page: Page, source: string, file = RECEIPT) => chooseFiles(button(page, source), file);
 
-async function download(page: Page, name: string | RegExp) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
-  return readFile(await file.path());
-}
+const download = (page: Page, name: string | RegExp) => downloadFrom(button(page, name));
 
 test('check 8: a receipt fills an editable form, and nothing is listed until it is saved', async ({
   start,

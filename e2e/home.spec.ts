@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { sampleCatalogItem } from '../dev/accounts/samples';
 import type { App } from './support/app';
 import { button, field, figure } from './support/locators';
+import { chooseFiles } from './support/steps';
 import { expect, test } from './support/test';
 
 const BEDROOM = 'repaint 20 m² bedroom walls, two coats';
@@ -132,9 +133,7 @@ test('offline, the text and six photos wait through a restart, and a plan then g
     mimeType: 'image/png',
     buffer: await sharp(Buffer.from(plan)).png().toBuffer(),
   };
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photos').click();
-  await (await chooser).setFiles(Array(7).fill(file));
+  await chooseFiles(button(page, 'Choose photos'), Array(7).fill(file));
   await expect(page.getByText('A quote holds 6 photos at most.')).toBeVisible();
   await expect(button(page, /Remove photo/)).toHaveCount(6);
   for (let number = 6; number > 1; number--)

@@ -2,9 +2,10 @@ import { convertQuote } from '../core/api/invoices';
 import { DAY_MS } from '../core/calendar/days';
 import { createAccount } from '../dev/accounts/createAccount';
 import { sampleClient, sampleLine, sampleQuote } from '../dev/accounts/samples';
-import { signAs } from '../dev/documents/signing';
+import { signAs } from '../dev/harness/signing';
 import { inbox } from '../dev/inbox/client';
 import { button, field, figure, radio, shown, tab } from './support/locators';
+import { openQuote } from './support/steps';
 import { expect, test } from './support/test';
 
 /** An account with a signed quote of €360. */
@@ -14,11 +15,6 @@ async function signedJob(daysAgo = 0, client = sampleClient()) {
   account.clock.now -= daysAgo * DAY_MS;
   await signAs(account, quote.id);
   return { account, client, quote };
-}
-
-async function openQuote(page) {
-  await tab(page, 'Quotes').click();
-  await button(page, /Bedroom repaint/).click();
 }
 
 async function pay(page, amount?) {

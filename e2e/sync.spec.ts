@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 import { LIMITS } from '../core/limits';
 import { sampleClient, sampleQuote, sampleSubscription } from '../dev/accounts/samples';
 import { perform, seeTyped } from './faults/steps';
-import { button, field } from './support/locators';
+import { button, field, tab } from './support/locators';
+import { openQuote } from './support/steps';
 import { expect, test } from './support/test';
 
 const titlesOn = (app) => async () => (await app.account.list('quotes')).map(({ title }) => title).sort();
 
 async function openDraft(page: Page) {
-  await page.getByRole('tab', { name: 'Quotes' }).click();
-  await button(page, /Bedroom repaint/).click();
+  await openQuote(page);
   await expect(field(page, 'Title')).toBeVisible();
 }
 
@@ -108,7 +108,7 @@ test('an item for a catalogue that another phone has filled is refused with its 
 }) => {
   const app = await start();
   await app.account.ref('tallies', 'catalogItems').set({ count: LIMITS.catalogItems, itemId: 'last' });
-  await page.getByRole('tab', { name: 'More' }).click();
+  await tab(page, 'More').click();
   await button(page, /^Catalogue/).click();
   await button(page, 'Add an item').click();
   await field(page, 'Name').fill('One too many');

@@ -3,7 +3,7 @@ import { AppError } from '../../core/api/errors';
 import { sha256 } from '../../src/services/documents/sha256';
 import type { DocumentServices, HtmlViewProps, Printer } from '../../src/services/documents/types';
 import { currentAddresses } from '../addresses';
-import { BrowserSignaturePad } from '../documents/BrowserSignaturePad';
+import { BrowserSignaturePad } from './BrowserSignaturePad';
 
 const HtmlView = ({ html, label }: HtmlViewProps) =>
   createElement('iframe', {

@@ -4,7 +4,7 @@ import { convertQuote, recordPayment } from '../../core/api/invoices';
 import { DAY_MS, parisDay } from '../../core/calendar/days';
 import { createAccount } from '../../dev/accounts/createAccount';
 import { sampleCatalogItem, sampleClient, sampleExpense, sampleQuote } from '../../dev/accounts/samples';
-import { signAs } from '../../dev/documents/signing';
+import { signAs } from '../../dev/harness/signing';
 import { inbox } from '../../dev/inbox/client';
 
 const STAGES = ['generated', 'draft', 'sent', 'signed', 'invoiced', 'partlyPaid'] as const;

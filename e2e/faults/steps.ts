@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { button, field, radio, tab } from '../support/locators';
+import { chooseFiles } from '../support/steps';
 
 /** A name is pressed, and `{ label: text }` is typed. */
 export type Step = string | RegExp | Record<string, string> | ((page: Page) => Promise<unknown>);
@@ -15,10 +16,8 @@ export async function perform(page: Page, steps: Step[] = []): Promise<void> {
 
 export const inDialog = (name: string) => (page: Page) => button(page.getByRole('dialog'), name).click();
 
-export const pickPhoto = (source: string) => async (page: Page) => {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, source).click()]);
-  await chooser.setFiles('dev/samples/receipt.jpg');
-};
+export const pickPhoto = (source: string) => (page: Page) =>
+  chooseFiles(button(page, source), 'dev/samples/receipt.jpg');
 
 export const see = (text: string | RegExp) => (page: Page) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -6,7 +6,7 @@ import { cents, percentOf, sumCents } from '../../../core/money/amounts';
 import { mediaKey, type OwnerMediaKind } from '../../../core/records/media';
 import { answerVisit } from '../../../functions/src/public/visit';
 import { expireIfDue } from '../../../functions/src/quotes/expire';
-import { signAs } from '../../documents/signing';
+import { signAs } from '../../harness/signing';
 import type { DevAccount } from '../createAccount';
 import { SAMPLE_BUSINESS, sampleLine, sampleQuote, sampleSubscription } from '../samples';
 import { CATALOGUE } from './catalogue';

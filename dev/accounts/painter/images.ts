@@ -1,4 +1,4 @@
-import { drawnPng } from '../../documents/signing';
+import { drawnPng } from '../../harness/signing';
 
 /** A paint roller. */
 export async function drawLogo(colour: string): Promise<Buffer> {

@@ -9,7 +9,7 @@ import {
   sendInvoice,
 } from '../../../core/api/invoices';
 import { SAMPLE_BUSINESS, sampleClient, sampleQuote } from '../../../dev/accounts/samples';
-import { signAs } from '../../../dev/documents/signing';
+import { signAs } from '../../../dev/harness/signing';
 import { testAccount } from '../../../dev/harness/testAccount';
 
 const times = (count, call) => Promise.allSettled(Array.from({ length: count }, () => call()));

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../../../core/calendar/days';
-import { quotingAccount } from '../../../dev/documents/quotingAccount';
+import { quotingAccount } from '../../../dev/harness/quotingAccount';
 import { answerVisit } from './visit';
 
 test('a bare fetch, HEAD and prefetch record nothing', async () => {

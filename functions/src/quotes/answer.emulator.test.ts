@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { declineQuote, markQuoteShared, sendSignedQuote, signQuote } from '../../../core/api/documents';
 import { DAY_MS } from '../../../core/calendar/days';
 import { sampleLine } from '../../../dev/accounts/samples';
-import { quotingAccount } from '../../../dev/documents/quotingAccount';
-import { approvalOf, drawnPng, signAs } from '../../../dev/documents/signing';
+import { quotingAccount } from '../../../dev/harness/quotingAccount';
+import { approvalOf, drawnPng, signAs } from '../../../dev/harness/signing';
 import { expireQuotes } from './expire';
 import { contentHashOf } from './revision';
 

@@ -10,8 +10,8 @@ import { DAY_MS } from '../../../core/calendar/days';
 import { LIMITS } from '../../../core/limits';
 import { isFollowUpDue } from '../../../core/quotes/states';
 import { SAMPLE_BUSINESS, sampleLine, sampleQuote } from '../../../dev/accounts/samples';
-import { quotingAccount } from '../../../dev/documents/quotingAccount';
-import { drawnPng, signAs } from '../../../dev/documents/signing';
+import { quotingAccount } from '../../../dev/harness/quotingAccount';
+import { drawnPng, signAs } from '../../../dev/harness/signing';
 import { generationRef } from '../drafting/generation';
 
 test('sending numbers the quote, recomputes its totals, and mails the link with the PDF', async () => {

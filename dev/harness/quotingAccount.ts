@@ -5,7 +5,7 @@ import type { Quote } from '../../core/records/quote';
 import type { Mail } from '../../functions/src/adapters/mail/smtpMailer';
 import { answerVisit, type Visit } from '../../functions/src/public/visit';
 import { SAMPLE_BUSINESS, sampleClient, sampleQuote } from '../accounts/samples';
-import { testAccount } from '../harness/testAccount';
+import { testAccount } from './testAccount';
 
 /** A test account with one draft. Its mail stays in `post.sent`, and its "PDFs" are their own HTML. */
 export async function quotingAccount(quote?: Partial<Quote>, business?: Partial<Business>) {

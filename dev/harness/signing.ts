@@ -3,7 +3,7 @@ import type { InputOf } from '../../core/api/endpoint';
 import { parisDay } from '../../core/calendar/days';
 import { shownSnapshot } from '../../core/documents/quote/snapshot';
 import { contentHashOf } from '../../functions/src/quotes/revision';
-import type { testAccount } from '../harness/testAccount';
+import type { testAccount } from './testAccount';
 
 type Owner = Pick<Awaited<ReturnType<typeof testAccount>>, 'account' | 'call' | 'clock'>;
 type Approval = InputOf<typeof signQuote>;
