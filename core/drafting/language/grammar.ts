@@ -160,7 +160,7 @@ export const CUES = {
   ],
   vat: ['TVA|t.v.a|taux|taux réduit', 'VAT|TVA|v.a.t|tax|reduced rate'],
   noVat: [
-    'pas de TVA|sans TVA|TVA non applicable|franchise de TVA|franchise en base|autoliquidation|auto-liquidation|non assujetti|exonéré de TVA|pas la TVA|pas assujetti|pas assujettie|pas soumis à la TVA|293 B|293B|autoliq|je facture pas la TVA|je ne facture pas la TVA|en franchise',
+    'pas de TVA|sans TVA|TVA non applicable|franchise de TVA|franchise en base|autoliquidation|auto-liquidation|non assujetti|exonéré de TVA|pas la TVA|pas assujetti|pas assujettie|pas soumis à la TVA|293 B|293B|autoliq|je facture pas la TVA|je ne facture pas la TVA|en franchise|net de TVA|net de taxe',
     'no VAT|no TVA|not VAT registered|VAT exempt|VAT free|zero rated|reverse charge|don’t charge VAT|not registered for VAT|non VAT registered|VAT not applicable|VAT n/a|below the VAT threshold|under the VAT threshold|293 B|zero VAT',
   ],
   lumpSum: [

@@ -7,12 +7,12 @@ import type { Senses } from '../language/lexicon';
 import { append, lazy } from '../lazy';
 import { exactMatch } from '../language/lexicon';
 import { unitOfLabel, type Unit } from '../units';
-import { meaningOf, type Meaning } from './meaning';
+import { meaningOfItem, type ItemMeaning } from './meaning';
 
 export interface Entry {
   item: CatalogItem;
   unit: Unit | null;
-  meaning: Meaning;
+  meaning: ItemMeaning;
 }
 
 export interface Search {
@@ -26,6 +26,8 @@ export interface Search {
 const SHORTLIST = 5;
 // Of the best name's score: below this, a name is not worth reading.
 const CUT_OFF = 0.4;
+// Of two names that share as much with a task, the shorter is the closer.
+const HANDICAP_PER_KEYWORD = 0.125;
 
 /** The ideas and strange words of a text, found without parsing it. */
 function keywordReader(locale: Locale): (text: string) => Set<string> {
@@ -54,32 +56,42 @@ export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale
   const entryOf = lazy((item: CatalogItem): Entry => ({
     item,
     unit: unitOf(item.unit),
-    meaning: meaningOf(item.name, locale, unitOf(item.unit)),
+    meaning: meaningOfItem(item.name, locale, unitOf(item.unit)),
   }));
   const byKey = new Map(catalogue.map((item) => [item.priceBookKey, item]));
 
-  const byKeyword = new Map<string, { item: CatalogItem; unit: Unit | null; size: number }[]>();
-  for (const item of catalogue) {
-    const keywords = keywordsOf(item.name);
-    const listed = { item, unit: unitOf(item.unit), size: keywords.size };
-    for (const keyword of keywords) append(byKeyword, keyword, listed);
-  }
+  // Positions in the catalogue, by keyword.
+  const byKeyword = new Map<string, number[]>();
+  const handicaps = catalogue.map(({ name }, position) => {
+    const keywords = keywordsOf(name);
+    for (const keyword of keywords) append(byKeyword, keyword, position);
+    return keywords.size * HANDICAP_PER_KEYWORD;
+  });
 
-  function closestTo({ text, ideas, accepts }: Search): Entry[] {
-    const scores = new Map<CatalogItem, number>();
+  /** Rare keywords count most, and one that was only implied counts half. */
+  function scoresFor({ text, ideas }: Search): Float32Array {
+    const scores = new Float32Array(catalogue.length);
     const said = keywordsOf(text);
     for (const keyword of new Set([...said, ...ideas])) {
-      const listed = byKeyword.get(keyword) ?? [];
-      const weight = Math.log(2 + catalogue.length / (listed.length + 1)) * (said.has(keyword) ? 1 : 0.5);
-      for (const { item, unit, size } of listed)
-        if (accepts(item, unit)) scores.set(item, (scores.get(item) ?? -size / 8) + weight);
+      const positions = byKeyword.get(keyword) ?? [];
+      const weight = Math.log(2 + catalogue.length / (positions.length + 1)) * (said.has(keyword) ? 1 : 0.5);
+      for (const position of positions) scores[position] = (scores[position] ?? 0) + weight;
     }
-    const least = catalogue.length > 2 * SHORTLIST ? CUT_OFF * Math.max(...scores.values()) : -Infinity;
-    return [...scores]
-      .filter(([, score]) => score >= least)
-      .sort(([, a], [, b]) => b - a)
-      .slice(0, SHORTLIST)
-      .map(([item]) => entryOf(item));
+    return scores;
+  }
+
+  function closestTo(search: Search): Entry[] {
+    const scores = scoresFor(search);
+    let closest: { item: CatalogItem; score: number }[] = [];
+    catalogue.forEach((item, position) => {
+      if (!scores[position]) return;
+      const score = (scores[position] ?? 0) - (handicaps[position] ?? 0);
+      if (score <= (closest[SHORTLIST - 1]?.score ?? -Infinity) || !search.accepts(item, unitOf(item.unit)))
+        return;
+      closest = [...closest, { item, score }].sort((a, b) => b.score - a.score).slice(0, SHORTLIST);
+    });
+    const least = catalogue.length > 2 * SHORTLIST ? CUT_OFF * (closest[0]?.score ?? 0) : -Infinity;
+    return closest.filter(({ score }) => score >= least).map(({ item }) => entryOf(item));
   }
 
   return {

@@ -35,11 +35,16 @@ export interface Meaning {
   words: Set<string>;
   /** Sizes and ratings, by what they measure. */
   figures: Map<string, number[]>;
+
+  /** « Cadre ou miroir » */
+  hasAlternatives: boolean;
+}
+
+/** What an item's name says, and the work that it reads as. */
+export interface ItemMeaning extends Meaning {
   works: Work[];
   /** Named as part of the price: « …, dépose comprise ». */
   includedWorks: Work[];
-  /** « Cadre ou miroir » */
-  hasAlternatives: boolean;
 }
 
 const stemOf = (word: string): string =>
@@ -89,17 +94,14 @@ function namesIn(phrases: readonly Phrase[]): Name[] {
     });
 }
 
-export function meaningOf(text: string, locale: Locale, unit: Unit | null = null): Meaning {
-  const { asked } = setAsideExclusions(phrasesOf(text, languageOf(text, locale)));
+const askedIn = (text: string, locale: Locale) =>
+  setAsideExclusions(phrasesOf(text, languageOf(text, locale))).asked;
+
+function meaningIn(asked: readonly Phrase[], text: string): Meaning {
   const mentions = asked.flatMap((phrase) => phrase.mentions);
   const terms = asked.flatMap((phrase) => phrase.terms);
   const figures = new Map<string, number[]>();
   for (const figure of terms.map(figureOf)) if (figure) append(figures, ...figure);
-  const groups = absorb(groupPhrases(asked, unit ? [unit] : []));
-  const worksOf = (included: boolean) =>
-    groups.flatMap(({ match, lead }, index) =>
-      match && (index > 0 && (isIncluded(lead) || lead.link === 'with')) === included ? [match.work] : [],
-    );
   const spellings = terms
     .filter((term) => !isA(term, 'cue', 'figure'))
     .flatMap(({ spelling }) => [spelling, ...spelling.split(' ')]);
@@ -111,9 +113,22 @@ export function meaningOf(text: string, locale: Locale, unit: Unit | null = null
     names: namesIn(asked),
     words: new Set([...new Set(spellings)].map(stemOf)),
     figures,
-    works: worksOf(false),
-    includedWorks: worksOf(true),
+
     hasAlternatives:
       asked.some(({ opening }) => opening.some((term) => says(term, 'or'))) || text.includes(' / '),
+  };
+}
+
+export const meaningOf = (text: string, locale: Locale): Meaning => meaningIn(askedIn(text, locale), text);
+
+export function meaningOfItem(name: string, locale: Locale, unit: Unit | null): ItemMeaning {
+  const asked = askedIn(name, locale);
+  const groups = absorb(groupPhrases(asked, unit ? [unit] : []));
+  const included = groups.slice(1).filter(({ lead }) => isIncluded(lead) || lead.link === 'with');
+  const worksOf = (chosen: typeof groups) => chosen.flatMap(({ match }) => match?.work ?? []);
+  return {
+    ...meaningIn(asked, name),
+    works: worksOf(groups.filter((group) => !included.includes(group))),
+    includedWorks: worksOf(included),
   };
 }

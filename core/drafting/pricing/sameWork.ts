@@ -58,10 +58,14 @@ function isSameOperation(entry: Entry, work: Work, task: Meaning): boolean {
 const isInJob = (idea: string, work: Work, task: Meaning) =>
   task.ideas.has(idea) || idea === work.trade.surface || PLAIN_ACTIONS.has(idea) || coveredBy(work).has(idea);
 
-const saysNoMore = ({ meaning }: Entry, work: Work, task: Meaning) =>
-  [...meaning.ideas].every(
-    (idea) => isInJob(idea, work, task) || !['thing', 'action', 'state'].includes(kindOfIdea(idea) ?? ''),
-  );
+/** An adjective counts only if it makes another work of the item, as « bois » does of a fence. */
+function saysNoMore(entry: Entry, work: Work, task: Meaning): boolean {
+  const its = workOfItem(entry);
+  const counts = (idea: string) =>
+    ['thing', 'action', 'state'].includes(kindOfIdea(idea) ?? '') ||
+    (its?.product !== undefined && ideasOfWork(its).has(idea) && !ideasOfWork(work).has(idea));
+  return [...entry.meaning.ideas].every((idea) => isInJob(idea, work, task) || !counts(idea));
+}
 
 function costsAbout({ item }: Entry, its: Work, work: Work): boolean {
   if (its.unit !== work.unit) return its.trade === work.trade;

@@ -1,8 +1,9 @@
+import { isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import { groupSays, termsOf } from './group';
 import { isTime } from './measures';
 import { estimateOf, hasOwnMeasure, paidBy } from './paidWork';
-import { isIncluded, phraseSays } from './phrases';
+import { isIncluded, phraseSays, startOf } from './phrases';
 import { isQuantified, type Piece } from './sharing';
 import { figuresOf, isFigure, says, type Price, type Term } from './term';
 
@@ -70,6 +71,31 @@ function isSaidIncluded(piece: Piece, following: readonly Piece[], previous: Pie
   return isIncluded(lead) || endsWithIt || beganWithIt;
 }
 
+const startOfPrice = ({ group }: Piece) => termsOf(group).find((term) => isFigure(term, 'price'))?.start ?? 0;
+
+/** "Lawn 280 m², rotavate and sow, 4.50 a metre": named between a piece of work and its price. */
+const isBeforeItsPrice = (piece: Piece, priced: Piece) =>
+  !hasOwnMeasure(piece) && startOfPrice(priced) > startOf(piece.group.lead);
+
+/** « 1 200 € pour la dépose et la pose »: a sum that comes first is for the list that it opens. */
+function followsOpeningPrice({ group: { lead }, work }: Piece, priced: Piece): boolean {
+  const isSum = (priceOf(priced)?.per ?? 'lot') === 'lot' || priced.measures.some(isTime);
+  const opens = priced.group.lead.mentions.every(({ term }) => term.start > startOfPrice(priced));
+  return (
+    isSum &&
+    opens &&
+    lead.sentence === priced.group.lead.sentence &&
+    ['comma', 'and', 'colon'].includes(lead.link) &&
+    !isSiteCost(work)
+  );
+}
+
+/** « pose 78 €/m², traitement 14 €/m² »: a second rate with no area is for the same one. */
+const isOnSameArea = (piece: Piece, previous: Piece) =>
+  piece.measures.length === 0 &&
+  (groupSays(piece.group, 'same') ||
+    [piece, previous].every((priced) => priceOf(priced)?.per === 'm2' && !piece.work));
+
 /** Puts the work that a stated price includes on that price's line. */
 export function foldIntoPrices(pieces: readonly Piece[]): Piece[] {
   const isInPriceList = pieces.filter(priceOf).length > 1;
@@ -78,9 +104,8 @@ export function foldIntoPrices(pieces: readonly Piece[]): Piece[] {
     const recent = kept.splice(-REACH);
     const price = priceOf(piece);
     if (price) {
-      // « pose 78 €/m², traitement 14 €/m² sur la même surface »
-      if (piece.measures.length === 0 && groupSays(piece.group, 'same'))
-        piece.measures = recent.at(-1)?.measures ?? [];
+      const previous = recent.at(-1);
+      if (previous && isOnSameArea(piece, previous)) piece.measures = previous.measures;
       const unpriced = recent.slice(recent.findLastIndex(priceOf) + 1);
       const paid = paidBy({ price, host: piece, unpriced, isInPriceList });
       const alike = isRateForAll(piece, price)
@@ -91,18 +116,12 @@ export function foldIntoPrices(pieces: readonly Piece[]): Piece[] {
       return;
     }
     const lastPriced = recent.findLast(priceOf);
-    // "Lawn 280 m², rotavate and sow, 4.50 a metre": named between a piece of work and its price.
-    const isBeforeItsPrice =
+    const isPaid =
       lastPriced &&
-      !hasOwnMeasure(piece) &&
-      termsOf(lastPriced.group).every(
-        ({ figure, start }) => figure?.type !== 'price' || start > (piece.group.lead.terms[0]?.start ?? 0),
-      );
-    if (
-      lastPriced &&
-      (isBeforeItsPrice || isSaidIncluded(piece, pieces.slice(index + 1, index + 4), recent.at(-1)))
-    )
-      lastPriced.group.includes.push(piece.group);
+      (isBeforeItsPrice(piece, lastPriced) ||
+        followsOpeningPrice(piece, lastPriced) ||
+        isSaidIncluded(piece, pieces.slice(index + 1, index + 4), recent.at(-1)));
+    if (isPaid) lastPriced.group.includes.push(piece.group);
     else recent.push(piece);
     kept.push(...recent);
   });

@@ -41,6 +41,16 @@ const pieceOf = (group: Group, whole: Piece): Piece => ({
   ...readMeasures(group.phrases, workIn(group), group.mentions),
 });
 
+/** « des prises », « un compteur par logement », "on every radiator" */
+function isSeveral({ lead, mentions, match }: Group): boolean {
+  const isDistributed = lead.terms.some(
+    (term, index, terms) =>
+      says(term, 'forEach') && (says(term, 'several') || isA(terms[index + 1], 'place')),
+  );
+  const name = thingsIn(mentions)[0] ?? match?.used.find(({ kind }) => kind === 'quality');
+  return isDistributed || says(articleIn(lead), 'several') || name?.term.plural === true;
+}
+
 /** A piece of work as a task, before who supplies it and at what price. */
 export function describeTask(piece: Piece, { text, language, locale, vatRates }: Setting): Task {
   const { group, work, scene } = piece;
@@ -65,13 +75,7 @@ export function describeTask(piece: Piece, { text, language, locale, vatRates }:
     replaces:
       hasIdea(group.mentions, 'replace') ||
       group.phrases.some(({ mentions }) => hasIdea(actionsIn(mentions), 'replace', 'remove')),
-    isSeveral:
-      says(articleIn(group.lead), 'several') ||
-      group.lead.terms.some(
-        (term, index, terms) => says(term, 'forEach') && isA(terms[index + 1], 'place'),
-      ) ||
-      (thingsIn(group.mentions)[0] ?? group.match?.used.find(({ kind }) => kind === 'quality'))?.term
-        .plural === true,
+    isSeveral: isSeveral(group),
     vatRate: vatRates.get(piece) ?? null,
     sourceWords: sourceOf(
       sources.sort((a, b) => startOf(a) - startOf(b)),

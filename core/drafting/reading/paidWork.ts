@@ -3,9 +3,9 @@ import { quantityOf } from '../pricing/quantity';
 import { groupSays, hasFigure, isCounted } from './group';
 import { isTime } from './measures';
 import { firmActionsIn, hasIdea, thingsIn, tradeActionsIn } from './mentions';
-import { isIncluded } from './phrases';
+import { isIncluded, phraseSays } from './phrases';
 import { isQuantified, type Piece } from './sharing';
-import { gap, type Price } from './term';
+import { gap, isA, isFigure, type Price } from './term';
 
 /** A stated price, the piece of work that it was said with, and the unpriced ones before it. */
 export interface Offer {
@@ -41,9 +41,15 @@ const isSaidApart = ({ group }: Piece) =>
         thingsIn(phrase.mentions).length + tradeActionsIn(phrase.mentions).length === 0),
   );
 
-/** « un WC avec son abattant, 400 € », « dépose comprise, 400 € » */
-const isAccessory = ({ group: { lead } }: Piece) =>
-  isIncluded(lead) || (lead.link === 'with' && !hasFigure([lead], 'price'));
+/** « un WC avec son abattant, 400 € », « dépose comprise, 400 € », « 145 € le m² dépose et liteaux inclus » */
+function isAccessory({ group: { lead } }: Piece): boolean {
+  const at = lead.terms.findIndex((term) => isFigure(term, 'price') || isA(term, 'thing', 'action'));
+  const trailsPrice =
+    isFigure(lead.terms[at], 'price') &&
+    phraseSays(lead, 'priced') &&
+    isA(lead.terms[at + 1], 'thing', 'action');
+  return isIncluded(lead) || trailsPrice || (lead.link === 'with' && !hasFigure([lead], 'price'));
+}
 
 /** « ponçage + vitrification 40 m² à 36 € »: steps named in one breath, with one measure. */
 function isStep(piece: Piece, { host }: Offer): boolean {

@@ -18,7 +18,7 @@ function namesIn({ terms }: Phrase): Term[] {
     (term) =>
       isA(term, 'thing', 'unknown') ||
       (isA(term, 'action') && !isPlainAction(term)) ||
-      (isLabel && isA(term, 'everyday') && term.raw.length > 5),
+      (isLabel && (isA(term, 'quality') ? term === terms[2] : isA(term, 'everyday') && term.raw.length > 5)),
   );
 }
 
@@ -65,7 +65,8 @@ function splitAtPrices(group: Group): Group[] {
 export function separatePrices(groups: readonly Group[]): Group[] {
   const kept: Group[] = [];
   let lastWork: Group | undefined;
-  for (const group of groups) {
+  for (const [index, group] of groups.entries()) {
+    const next = groups.slice(index + 1, index + 4).find(({ isWork }) => isWork);
     const priced = group.phrases.filter((phrase) => isPriced([phrase]));
     // Time, labour and materials can be for the whole job, which is settled later.
     const isLoose =
@@ -75,6 +76,9 @@ export function separatePrices(groups: readonly Group[]): Group[] {
     if (isLoose && lastWork && !isPriced(lastWork.phrases)) {
       mergeInto(lastWork, { ...group, phrases: priced });
       group.phrases = group.phrases.filter((phrase) => !priced.includes(phrase));
+    } else if (isLoose && next && !isPriced(next.phrases) && namesIn(group.lead).length === 0) {
+      mergeInto(next, group);
+      continue;
     } else if (isLoose && !priced.every(isAboutShare)) group.isWork = true;
     if (group.isWork) lastWork = group;
     if (group.phrases.length > 0) kept.push(group);

@@ -33,8 +33,9 @@ const SIGNS_OF_VAT: readonly ((candidate: Candidate) => boolean)[] = [
   // « TVA 5,5 sur l'isolant, 10 sur le reste », « …et le reste à 10 »
   ({ before, after, following }) =>
     before.slice(-12).some((term) => isFigure(term, 'vat')) &&
-    (says(before.at(-1), 'at')
-      ? isBreak(following) && !before.slice(-4).some(({ figure }) => figure)
+    (says(before.at(-1), 'at', 'madeOf')
+      ? isBreak(following) &&
+        (isFigure(before.at(-2), 'price') || !before.slice(-4).some(({ figure }) => figure))
       : /^(sur|pour|on|for)$/i.test(following?.raw ?? '') && !isA(after[1], 'number')),
   // Nothing else is « tout en 5,5 ».
   ({ value, before, following }) =>

@@ -37,7 +37,9 @@ export function shareOf(phrase: Phrase, isLead: boolean): Share | null {
 function barePrice({ group, used, work }: Piece): PricedPart[] {
   const estimate = work ? allInPrice(work) : 0;
   return group.phrases.flatMap((phrase): PricedPart[] => {
-    const [previous, term] = [phrase.terms.at(-2), phrase.terms.at(-1)];
+    const [term, previous] = phrase.terms
+      .filter((word) => !says(word, 'vat') && !isFigure(word, 'vat'))
+      .reverse();
     const value = term?.figure?.type === 'bare' && !used.has(term) ? term.figure.value : 0;
     // « en 200 », « de 1985 »: a size or a year.
     const isSize = says(previous, 'of', 'madeOf', 'indefinite', 'definite') && !phraseSays(phrase, 'lumpSum');
@@ -46,7 +48,9 @@ function barePrice({ group, used, work }: Piece): PricedPart[] {
     const isExpected =
       isFee ||
       phraseSays(phrase, 'lumpSum', 'allIn', 'priced') ||
-      (previous ? isFigure(previous, 'amount') && value >= 100 : phrase.link === 'colon');
+      (previous
+        ? isFigure(previous, 'amount') && value >= 100
+        : phrase.link === 'colon' || (phrase.link === 'comma' && value >= 100 && gap(value, estimate) < 0.7));
     return isExpected
       ? [{ price: plainPrice(value), phrase, share: givesTime(phrase) ? 'labour' : null }]
       : [];

@@ -1,24 +1,28 @@
 import type { Locale } from '../../text/locale';
-import type { Measure, Task } from '../jobSheet';
+import type { Task } from '../jobSheet';
+import { COATINGS } from '../language/buildingWords';
 import { phrasing } from '../phrasing';
+import { capitalise } from '../priceBook/wording';
 import { isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import { describeParts, describeTask, type Setting } from './describeTask';
-import { groupSays, hasFigure, termsOf } from './group';
+import { givesTime, groupSays, hasFigure, termsOf } from './group';
 import { deductJobWideCosts } from './jobWideCosts';
-import { isAmount, isTime, readMeasures } from './measures';
-import { firmActionsIn, hasIdea } from './mentions';
+import { isAmount, isTime } from './measures';
+import { firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
+import { tidyWording } from './ownWords';
 import { phraseSays, type Phrase } from './phrases';
-import { settlePrice } from './priceUnits';
+import { namesAction, withPrice } from './pricedTask';
 import { isQuantified, type Piece } from './sharing';
 import { pricedParts, type PricedPart } from './statedPrices';
-import { figuresOf } from './term';
+import { figuresOf, isA } from './term';
 import { remarksOnSupplies, scopeOf, suppliesEverything } from './whoSupplies';
 
 interface JobTerms {
   remarksOnSupplies: Phrase[];
   /** Hourly and daily rates, which hold for every task that is timed. */
   rates: PricedPart[];
+  chargesTime: boolean;
 }
 
 function readJobTerms(phrases: readonly Phrase[]): JobTerms {
@@ -27,6 +31,12 @@ function readJobTerms(phrases: readonly Phrase[]): JobTerms {
   );
   return {
     remarksOnSupplies: remarksOnSupplies(phrases),
+    chargesTime: prices.some(
+      ({ price, phrase }) =>
+        price.per === 'h' ||
+        price.per === 'day' ||
+        (givesTime(phrase) && thingsIn(phrase.mentions).length === 0),
+    ),
     rates: (['h', 'day'] as const).flatMap((unit) => prices.find(({ price }) => price.per === unit) ?? []),
   };
 }
@@ -49,47 +59,37 @@ function inLeaves(task: Task, { group }: Piece, part: PricedPart | undefined, lo
   };
 }
 
-/** What one of several prices is for: the quantity said with it, or else the one said for them all. */
-function measuresFor(part: PricedPart, { group, work, measures }: Piece): Measure[] {
-  const common = group.phrases.filter((phrase) => phrase === group.lead || !hasFigure([phrase], 'price'));
-  const candidates = [[part.phrase], common].map(
-    (phrases) => readMeasures(phrases, work, group.mentions).measures,
-  );
-  const spatial = candidates.find((candidate) => isQuantified({ measures: candidate, work })) ?? measures;
-  return [
-    ...spatial.filter((measure) => !isTime(measure)),
-    ...(part.share === 'supplies' ? [] : measures.filter(isTime)),
-  ];
-}
-
-function withPrice(task: Task, part: PricedPart, piece: Piece, isAlone: boolean): Task {
-  // « 25 sacs à 18,90 € »
-  const packs = figuresOf(part.phrase.terms, 'rating').find(({ unit }) => unit === 'bag' || unit === 'pack');
-  if (packs && (part.price.per ?? 'u') === 'u') {
-    const price = settlePrice({ ...part, price: { ...part.price, per: 'u' } }, piece);
-    return { ...task, price, measures: [{ value: packs.value, unit: 'u', times: 1 }], scope: 'supplyOnly' };
-  }
-  const measures =
-    isAlone && part.share !== 'supplies'
-      ? task.measures
-      : measuresFor(part, { ...piece, measures: task.measures });
-  const price = settlePrice(part, { ...piece, measures });
-  const isLabour = part.share === 'labour' || price.per === 'h' || price.per === 'day';
-  return { ...task, measures, price, scope: isLabour ? 'fitOnly' : part.share ? 'supplyOnly' : task.scope };
+/** With a price for labour alone, the product is estimated if a new one was asked for. */
+function needsProduct(whole: Task, priced: Task, piece: Piece): boolean {
+  const { group, work } = piece;
+  if (namesAction(group, 'supply')) return work !== null;
+  const isCountable = (work?.unit === 'u' && !whole.isSeveral) || isQuantified(piece);
+  // "Five hours to hang the doors" is about doors that are there.
+  const isThere = priced.measures.some(isTime) && !whole.replaces && !isNewThing(group.lead);
+  return work?.product !== undefined && isCountable && !isThere && !groupSays(group, 'allIn', 'included');
 }
 
 /** With a price for fitting or for supplies alone, the other is estimated if it was asked for. */
 function withOtherShare(priced: Task, whole: Task, piece: Piece): Task[] {
+  const { group } = piece;
+  if (priced.scope === 'fitOnly')
+    return needsProduct(whole, priced, piece) ? [priced, { ...whole, scope: 'supplyOnly' }] : [priced];
+  const needsFitting = !hasIdea(group.lead.mentions, 'supply') || namesAction(group, 'fit');
+  return needsFitting ? [{ ...whole, scope: 'fitOnly' }, priced] : [priced];
+}
+
+/** "3 hours at 42, and 20 for adhesive": where time is charged, a sum for a bare name is for supplies. */
+function asPurchase(task: Task, piece: Piece, { text, language }: Setting): Task | null {
   const { group, work } = piece;
-  const names = (action: string) => termsOf(group).some(({ ideas }) => ideas.includes(action));
-  if (priced.scope === 'supplyOnly')
-    return !hasIdea(group.lead.mentions, 'supply') || names('fit')
-      ? [{ ...whole, scope: 'fitOnly' }, priced]
-      : [priced];
-  const isCountable = (work?.unit === 'u' && !whole.isSeveral) || isQuantified(piece);
-  const needsProduct =
-    names('supply') || (work?.product && isCountable && !groupSays(group, 'allIn', 'included'));
-  return work && needsProduct ? [priced, { ...whole, scope: 'supplyOnly' }] : [priced];
+  const { terms, mentions } = group.lead;
+  const names = terms.filter((term) => isA(term, 'thing', 'action', 'quality', 'unknown'));
+  const verbs = firmActionsIn(mentions).filter(({ idea }) => !COATINGS.has(idea) || names.length > 1);
+  if (verbs.length > 0 || task.measures.some(isTime) || !hasFigure([group.lead], 'price')) return null;
+  if (work?.product && task.price?.per === work.unit) return { ...task, scope: 'supplyOnly' };
+  const name = names.length > 1 ? tidyWording(piece, text, language) : (names[0]?.spelling ?? '');
+  return task.price?.per === 'lot' || task.measures.length === 0
+    ? { ...task, wording: capitalise(name), details: '', measures: [], scope: 'supplyOnly' }
+    : null;
 }
 
 function tasksOf(piece: Piece, following: readonly Piece[], setting: Setting, job: JobTerms): Task[] {
@@ -102,20 +102,17 @@ function tasksOf(piece: Piece, following: readonly Piece[], setting: Setting, jo
     job.remarksOnSupplies,
   );
   const whole = inLeaves({ ...describeTask(piece, setting), scope }, piece, parts[0], setting.locale);
-  const priced = parts.map((part) => withPrice(whole, part, piece, parts.length === 1));
+  const priced = parts.map((part) => withPrice(whole, part, piece, parts.length === 1, setting));
   const [only, second] = priced;
   if (isSiteCost(piece.work)) {
     // Scaffolding that the client provides is no work.
     return only ? priced : phraseSays(piece.group.lead, 'clientSupplies') ? [] : [whole];
   }
   if (!only) return [whole, ...describeParts(piece, whole, setting)];
-  // "3 hours at 42, and 20 for adhesive": where time is charged, a sum with no verb is for supplies.
-  const isPurchase =
-    job.rates.length > 0 && parts[0]?.share === null && firmActionsIn(piece.group.lead.mentions).length === 0;
-  if (isPurchase && !second && !isQuantified(piece)) return [{ ...only, scope: 'supplyOnly' }];
-  return second || only.scope === scope || scope !== 'supplyAndFit'
-    ? priced
-    : withOtherShare(only, whole, piece);
+  if (second || scope !== 'supplyAndFit') return priced;
+  const isForAll = parts[0]?.share === null && !only.measures.some(isTime);
+  if (!isForAll) return only.scope === scope ? priced : withOtherShare(only, whole, piece);
+  return [(job.chargesTime && asPurchase(only, piece, setting)) || only];
 }
 
 /** Turns pieces of work into tasks, with who supplies each and any price that was said. */

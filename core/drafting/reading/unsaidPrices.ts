@@ -26,11 +26,12 @@ function leadsItem(terms: readonly Term[], index: number): boolean {
   const [previous, following] = [terms[index - 1], terms[index + 1]];
   const noun = terms.slice(index + 1, index + 4).find((term) => !says(term, 'of', 'purpose', 'definite'));
   const followsPrice =
-    says(previous, 'plus', 'and', 'comma', 'next') && between(terms, index - 3, index).some(isPrice);
+    says(previous, 'plus', 'and', 'comma', 'next') &&
+    between(terms, index - (says(following, 'of') ? 12 : 3), index).some(isPrice);
   const isExplained = isBreak(previous) && says(following, 'purpose');
   if (says(following, 'definite') && !says(following, 'of')) return false;
   return (
-    says(noun, 'materials') ||
+    says(noun, 'materials', 'labour') ||
     (followsPrice && isExplained) ||
     ((followsPrice || isExplained) && isA(noun, 'thing', 'action') && !noun?.plural)
   );
@@ -40,9 +41,16 @@ function leadsItem(terms: readonly Term[], index: number): boolean {
 function endsItem(terms: readonly Term[], index: number): boolean {
   const [previous, following] = [terms[index - 1], terms[index + 1]];
   const followsName =
-    isA(previous, 'thing', 'action', 'unknown', 'quality', 'state', 'everyday') ||
+    isA(previous, 'thing', 'action', 'unknown', 'quality', 'state', 'place', 'everyday') ||
     isFigure(previous, 'rating', 'size') ||
-    says(previous, 'is', 'colon', 'thereIs', 'purpose');
+    says(
+      previous?.raw === 'another' || says(previous, 'about') ? terms[index - 2] : previous,
+      'is',
+      'colon',
+      'comma',
+      'thereIs',
+      'purpose',
+    );
   // "85 fitted", "390 at 10%"
   const isQualified =
     following?.ideas.includes('fit') === true ||
@@ -76,17 +84,41 @@ function joinThousands(terms: readonly Term[]): Term[] {
   return joined;
 }
 
+/** "Boiler service 95, magnetic filter 160": items that each end in a number, and not all in a usual size. */
+function isPriceList(terms: readonly Term[]): boolean {
+  const isEnding = (term: Term, index: number) =>
+    isFigure(term, 'bare') && isName(terms[index - 1]) && endsItem(terms, index);
+  const values = terms
+    .filter(isEnding)
+    .map(({ figure }) => figure?.value ?? 0)
+    .filter((value) => value >= LEAST_PRICE);
+  return (
+    values.length > 1 && values.some((value) => value > 60 && value % 5 === 0 && !USUAL_SIZES.has(value))
+  );
+}
+
+/** « salon 30 m², cuisine 18 » is an area, and « paroi 120, receveur 450 € » a width. */
+function mayBeSize(terms: readonly Term[], index: number): boolean {
+  const value = terms[index]?.figure?.value ?? 0;
+  const before = between(terms, index - 12, index).findLast((term) => isFigure(term, 'price', 'amount'));
+  if (isA(terms[index - 1], 'place') && value < 100) return !isPrice(before);
+  return (
+    USUAL_SIZES.has(value) &&
+    !isPrice(before) &&
+    terms.slice(index, index + 30).some((term) => isPrice(term) && /€|eur/i.test(term.raw))
+  );
+}
+
 /** Where prices are being given, the next ones need no « euros ». */
 export function findUnsaidPrices(said: readonly Term[]): Term[] {
-  const isPriced = said.some((term) => isPrice(term) || says(term, 'exVat', 'incVat'));
+  const isPriced = said.some((term) => isPrice(term) || says(term, 'exVat', 'incVat')) || isPriceList(said);
   const terms = isPriced ? joinThousands(said) : [...said];
-  const hasCurrency = terms.some((term) => isPrice(term) && /€|eur/i.test(term.raw));
+
   terms.forEach((term, index) => {
     const value = term.figure?.value ?? 0;
     if (!isFigure(term, 'bare') || value < LEAST_PRICE) return;
-    const mayBeSize =
-      USUAL_SIZES.has(value) && hasCurrency && !between(terms, index - 12, index).some(isPrice);
-    if (leadsItem(terms, index) || (isPriced && !mayBeSize && endsItem(terms, index)))
+
+    if (leadsItem(terms, index) || (isPriced && !mayBeSize(terms, index) && endsItem(terms, index)))
       terms[index] = { ...term, figure: plainPrice(value) };
   });
   return terms;
