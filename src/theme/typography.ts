@@ -15,7 +15,6 @@ const figure = (fontSize: number, lineHeight: number): TextStyle => ({
 });
 
 export const typography = {
-  figureLarge: figure(32, 38),
   figure: figure(24, 30),
   figureMedium: figure(20, 26),
   figureSmall: figure(17, 22),

@@ -1,4 +1,5 @@
 import equal from 'fast-deep-equal';
+import { oneAtATime } from '../../../core/oneAtATime';
 import type { PlatformServices, Preferences, SignedInUser, Unsubscribe } from '../../services/platform/types';
 import { SyncEngine } from './engine';
 import { PreferenceStore } from './preferences';
@@ -19,7 +20,7 @@ export class Device {
   /** The accounts that have a copy on this phone, each with the end of the watch for its deletion. */
   private readonly accounts = new Map<string, Unsubscribe>();
   private unfollow?: Unsubscribe;
-  private lastStep: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   constructor(
     private readonly services: Omit<PlatformServices, 'auth'>,
@@ -73,12 +74,6 @@ export class Device {
     );
     this.accounts.set(uid, unwatch);
     this.storage.put(`accounts/${uid}`, uid);
-  }
-
-  private inTurn(step: () => Promise<void>) {
-    const done = this.lastStep.then(step);
-    this.lastStep = Promise.allSettled([done]);
-    return done;
   }
 
   private async switchTo(user: SignedInUser | null) {

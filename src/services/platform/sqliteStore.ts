@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { oneAtATime } from '../../../core/oneAtATime';
 import type { DeviceStore } from './types';
 
 const AMONG_KEYS = 'key IN (SELECT value FROM json_each(?))';
@@ -19,12 +20,9 @@ export function sqliteStore(): DeviceStore {
   const opening = open();
 
   // One connection holds one transaction at a time.
-  let lastChange: Promise<unknown> = opening;
-  const inTurn = (change: (database: Awaited<typeof opening>) => Promise<unknown>) => {
-    const done = lastChange.then(async () => void (await change(await opening)));
-    lastChange = done.catch(() => undefined);
-    return done;
-  };
+  const inTurn = oneAtATime();
+  const change = (work: (database: Awaited<typeof opening>) => Promise<unknown>) =>
+    inTurn(async () => void (await work(await opening)));
 
   return {
     async get(keys) {
@@ -45,7 +43,7 @@ export function sqliteStore(): DeviceStore {
       return rows.map(({ value }) => value);
     },
     write: (rows) =>
-      inTurn((database) =>
+      change((database) =>
         database.withTransactionAsync(async () => {
           // A statement costs three trips to native code, so all the rows travel as one JSON array.
           await database.runAsync(
@@ -59,6 +57,6 @@ export function sqliteStore(): DeviceStore {
         }),
       ),
     clear: (prefix) =>
-      inTurn((database) => database.runAsync(`DELETE FROM entries WHERE ${UNDER_PREFIX}`, boundsOf(prefix))),
+      change((database) => database.runAsync(`DELETE FROM entries WHERE ${UNDER_PREFIX}`, boundsOf(prefix))),
   };
 }

@@ -1,5 +1,6 @@
 import { errorCodeOf } from '../../../core/api/errors';
 import { LIMITS } from '../../../core/limits';
+import { oneAtATime } from '../../../core/oneAtATime';
 import { recognise } from './recognise';
 import type {
   DictationProblem,
@@ -72,11 +73,11 @@ export function createSpeechServices({
   };
 
   // There is one microphone: a dictation waits for the last words of the one before.
-  let last = Promise.resolve(nothingSaid(null));
+  const inTurn = oneAtATime();
   return {
     dictate: (request) =>
-      (last = last
-        .then(() => dictate(request))
-        .catch((error: unknown) => nothingSaid(errorCodeOf(error) === 'offline' ? 'offline' : 'failed'))),
+      inTurn(() => dictate(request)).catch((error: unknown) =>
+        nothingSaid(errorCodeOf(error) === 'offline' ? 'offline' : 'failed'),
+      ),
   };
 }

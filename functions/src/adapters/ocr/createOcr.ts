@@ -1,3 +1,4 @@
+import { oneAtATime } from '../../../../core/oneAtATime';
 import { toRows } from '../../../../core/receipts/rows';
 import type { TextPage } from '../../../../core/receipts/types';
 import type { Ocr } from './types';
@@ -14,18 +15,13 @@ const picturePages = async (bytes: Uint8Array) => (await import('./picturePages'
 /** Nothing is loaded until the first file. */
 export function createOcr(): Ocr {
   // One file at a time: the models block the thread anyway, and memory then does not grow with the callers.
-  let previous: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(read: (bytes: Uint8Array) => Promise<Result>, bytes: Uint8Array): Promise<Result> {
-    const result = previous.then(() => read(bytes));
-    previous = result.catch(() => null);
-    return result;
-  }
+  const inTurn = oneAtATime();
 
   return {
-    readPages: ({ bytes, type }) => inTurn(type === 'application/pdf' ? readPdf : readPhoto, bytes),
-    picturePages: (pdf) => inTurn(picturePages, pdf),
+    readPages: ({ bytes, type }) => inTurn(() => (type === 'application/pdf' ? readPdf : readPhoto)(bytes)),
+    picturePages: (pdf) => inTurn(() => picturePages(pdf)),
     readText: async (image) =>
-      toRows(await inTurn(readPhoto, image))
+      toRows(await inTurn(() => readPhoto(image)))
         .map((row) => row.text)
         .join('\n'),
   };

@@ -1,5 +1,6 @@
 import type { Socket } from 'node:net';
 import type { Browser, Page } from 'puppeteer-core';
+import { oneAtATime } from '../../../../core/oneAtATime';
 
 export interface PdfRenderer {
   render(html: string): Promise<Uint8Array>;
@@ -34,7 +35,7 @@ async function launch(executablePath?: string): Promise<Browser> {
 export function createChromiumRenderer(executablePath?: string): PdfRenderer {
   let browser: Browser | undefined;
   let page: Page | undefined;
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime();
 
   async function print(html: string): Promise<Uint8Array> {
     try {
@@ -52,12 +53,6 @@ export function createChromiumRenderer(executablePath?: string): PdfRenderer {
     }
   }
 
-  return {
-    render(html) {
-      // A browser that was kept warm may have died meanwhile, so a failure gets one try on a new one.
-      const pdf = queue.then(() => print(html).catch(() => print(html)));
-      queue = pdf.catch(() => {});
-      return pdf;
-    },
-  };
+  // A browser that was kept warm may have died meanwhile, so a failure gets one try on a new one.
+  return { render: (html) => inTurn(() => print(html).catch(() => print(html))) };
 }
