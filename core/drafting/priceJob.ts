@@ -5,9 +5,10 @@ import type { QuoteLine } from '../records/quoteLine';
 import type { Locale } from '../text/locale';
 import type { JobSheet, Task } from './jobSheet';
 import { phrasing } from './phrasing';
+import { uncapitalise } from './priceBook/wording';
 import { MATERIALS, workOf } from './priceBook/works';
 import { indexCatalogue, type Entry } from './pricing/catalogueIndex';
-import type { Costing } from './pricing/line';
+import type { Costing, DraftLine } from './pricing/line';
 import { catalogueFor } from './pricing/matchCatalogue';
 import { measureQuestions, nameOfTask } from './pricing/questions';
 import { sizeQuestionId, slugOf } from './pricing/sizeQuestions';
@@ -95,6 +96,20 @@ function isPaidByNeighbour(
   });
 }
 
+/** A second tub of the same paint says what it is for. */
+function withDistinctSupplies(lines: readonly DraftLine[]): QuoteLine[] {
+  const firstUses = new Map<string, Costing['work']>();
+  return lines.map(({ line, costing: { work, task, locale } }) => {
+    if (line.type !== 'supply') return line;
+    if (!firstUses.has(line.description)) firstUses.set(line.description, work);
+    if (firstUses.get(line.description) === work) return line;
+    return {
+      ...line,
+      description: shorten(`${line.description} (${uncapitalise(nameOfTask(task, locale))})`, 500),
+    };
+  });
+}
+
 /** Turns a job sheet from either reader into priced lines, questions and assumptions. */
 export function priceJob(sheet: JobSheet, context: PricingContext): Draft {
   const { tasks, vatRate: _vatRate, ...about } = sheet;
@@ -121,7 +136,7 @@ export function priceJob(sheet: JobSheet, context: PricingContext): Draft {
   return {
     ...about,
     title: shorten(sheet.title || titleOf(lines, locale), 200),
-    lines: lines.map(({ line }) => line),
+    lines: withDistinctSupplies(lines),
     assumptions: [...new Set(assumptions)],
     questions: lines.length > 0 ? [...onMeasures, ...sheet.questions].slice(0, MOST_QUESTIONS) : [],
   };

@@ -18,10 +18,17 @@ const OPERATIONS = {
     fr: 'Fourniture et pose en remplacement',
     en: 'Supply and installation of replacement',
   },
+  build: { fr: 'Construction', en: 'Building of' },
+  supplyAndBuild: { fr: 'Fournitures et construction', en: 'Materials and building of' },
   remove: { fr: 'Dépose', en: 'Removal of existing' },
 } satisfies Record<string, Wording>;
 
 export type Operation = keyof typeof OPERATIONS;
+
+// A wall is built, not fitted, and what is supplied for it is its materials.
+const MASONRY = /^(mur|muret|pilier) /;
+const MADE_ON_SITE =
+  /^(mur|muret|pilier|cloison|doublage|faux plafond|plafond|coffrage|habillage|isolation|couverture|terrasse|chape|étanchéité|plancher|charpente) /;
 
 function phrase(operation: Operation, noun: string, locale: Locale): string {
   const link = locale === 'en' ? ' ' : /^([aeiouéè]|h[ay][bd]|hu|hor)/i.test(noun) ? ' d’' : ' de ';
@@ -33,8 +40,12 @@ export const removalWording = (work: WorkEntry, locale: Locale): string =>
 
 /** A line's description for what is done with a work's product. Work without one has a single wording. */
 export function workWording(work: WorkEntry, operation: Operation, locale: Locale): string {
-  if (work.product)
-    return phrase(operation, operation === 'supply' ? shortName(work, locale) : work[locale], locale);
+  const name = shortName(work, locale);
+  if (operation === 'supply' && work.product && MADE_ON_SITE.test(work.fr))
+    return `${locale === 'fr' ? 'Fournitures pour' : 'Supply of materials for'} ${name}`;
+  if (work.product && MASONRY.test(work.fr) && (operation === 'fit' || operation === 'supplyAndFit'))
+    return phrase(operation === 'fit' ? 'build' : 'supplyAndBuild', work[locale], locale);
+  if (work.product) return phrase(operation, operation === 'supply' ? name : work[locale], locale);
   if (operation !== 'supply') return work[locale];
-  return `${locale === 'fr' ? 'Fournitures :' : 'Materials:'} ${uncapitalise(shortName(work, locale))}`;
+  return `${locale === 'fr' ? 'Fournitures :' : 'Materials:'} ${uncapitalise(name)}`;
 }

@@ -45,8 +45,13 @@ export function describe(costing: Costing, operation: Operation): string {
     usualSize && sizeUnit && !statedSize(costing) && !task.price
       ? spellFigure({ type: 'rating', value: usualSize, unit: sizeUnit }, locale)
       : '';
+  const listed = work && workWording(work, operation, locale);
+  // What else the price includes matters more than the price book's small print.
   const wording =
-    task.wording || (work ? workWording(work, operation, locale) : task.sourceWords || text.otherWork);
+    task.wording ||
+    (task.includes.length > 0 ? listed?.split(', ')[0] : listed) ||
+    task.sourceWords ||
+    text.otherWork;
   const includes =
     task.includes.length > 0
       ? (isSiteCost(work) ? text.listing : text.including)([...new Set(task.includes)].join(', '))

@@ -31,7 +31,10 @@ function questionOn(id: string, { costing, missing }: DraftLine): Question {
     return {
       id,
       text:
-        costing.work?.shape === 'walls' && !costing.work.waste ? text.askCeilingHeight : text.askHeight(name),
+        costing.work?.shape === 'walls' &&
+        task.measures.some((measure) => 'width' in measure && measure.width)
+          ? text.askCeilingHeight
+          : text.askHeight(name),
       likelyAnswers: LIKELY_HEIGHTS.map((height) => `${formatNumber(height, locale)} m`),
       photoKey: null,
     };

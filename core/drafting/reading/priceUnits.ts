@@ -18,6 +18,10 @@ const FARTHEST_RATE = 1.5;
 const goingRate = (work: Work | null, per: Unit) =>
   work && per === work.unit ? allInPrice(work) : USUAL_RATES[per];
 
+/** « La haie à 120 » is too much for a metre, where « le WC à 900 » is only a dear one. */
+const isRateFor = (work: Work, euros: number) =>
+  gap(euros, allInPrice(work)) < FARTHEST_RATE && (work.unit === 'u' || euros < 2.2 * allInPrice(work));
+
 function unitSaidBy({ figure }: Term): Unit[] {
   if (figure?.type === 'amount') return [figure.unit];
   return figure?.type === 'size' && figure.sides.length === 1 && figure.sides[0]?.unit === 'linearMetre'
@@ -50,9 +54,7 @@ function guessUnit({ price, phrase, share }: PricedPart, piece: Piece, before: r
     // « 3 jours à 390 €, et la pierre me revient à 480 »
     const isBill = share === 'supplies' && work?.product === undefined && group.phrases.some(givesTime);
     const isOfOne = isAt || (work?.unit === 'u' && !thingsIn(group.mentions)[0]?.term.plural);
-    return work && isOfOne && !isLump && !isBill && gap(price.value, allInPrice(work)) < FARTHEST_RATE
-      ? work.unit
-      : 'lot';
+    return work && isOfOne && !isLump && !isBill && isRateFor(work, price.value) ? work.unit : 'lot';
   }
   const [rate, quantity] = [goingRate(work, unit), quantityOf(measures, unit, work?.shape)?.value ?? 1];
   const lean = isLump ? -WORDING_WEIGHT : isAt ? WORDING_WEIGHT : 0;

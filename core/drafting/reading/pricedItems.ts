@@ -76,7 +76,13 @@ export function separatePrices(groups: readonly Group[]): Group[] {
     if (isLoose && lastWork && !isPriced(lastWork.phrases)) {
       mergeInto(lastWork, { ...group, phrases: priced });
       group.phrases = group.phrases.filter((phrase) => !priced.includes(phrase));
-    } else if (isLoose && next && !isPriced(next.phrases) && namesIn(group.lead).length === 0) {
+    } else if (
+      isLoose &&
+      next &&
+      !isPriced(next.phrases) &&
+      namesIn(group.lead).length === 0 &&
+      !hasIdea(group.mentions, 'whole')
+    ) {
       mergeInto(next, group);
       continue;
     } else if (isLoose && !priced.every(isAboutShare)) group.isWork = true;

@@ -43,6 +43,7 @@ const SIGNS_OF_VAT: readonly ((candidate: Candidate) => boolean)[] = [
     isBreak(following) &&
     says(before.at(-1), 'at', 'madeOf', 'of', 'purpose') &&
     (isFigure(before.at(-2), 'price') ||
+      before.at(-1)?.raw === 'en' ||
       !before
         .slice(-3)
         .some((term) => isA(term, 'thing') || isFigure(term, 'bare', 'size', 'amount', 'count'))),

@@ -3,7 +3,7 @@ import { givesTime, hasFigure, type Group } from './group';
 import { actionsIn, hasIdea } from './mentions';
 import { isIncluded, phraseSays, type Phrase } from './phrases';
 import type { Piece } from './sharing';
-import { figuresOf, gap, isFigure, says, type Price } from './term';
+import { figuresOf, gap, isA, isFigure, says, type Price, type Term } from './term';
 import { plainPrice } from './unsaidPrices';
 
 /** What a price is for, when the speaker tells fitting from supplies. */
@@ -70,6 +70,22 @@ function shareOfPrice(price: Price, index: number, { phrases, lead }: Group): Sh
   return share ?? (givesTime(phrase) ? 'labour' : null);
 }
 
+/** « entre 20 et 25 € le m², mets 22 »: a like figure, with nothing named or measured since the first. */
+function isRevision(first: PricedPart, second: PricedPart, phrases: readonly Phrase[]): boolean {
+  const since = phrases.slice(phrases.indexOf(first.phrase) + 1, phrases.indexOf(second.phrase) + 1);
+  const isTelling = (term: Term) =>
+    !isA(term, 'cue', 'everyday') && !isFigure(term, 'price') && !term.ideas.includes('want');
+  return (
+    gap(first.price.value, second.price.value) < 0.4 &&
+    since.every(
+      ({ terms, link }) =>
+        ['none', 'comma'].includes(link) &&
+        !terms.some(isTelling) &&
+        !terms.some((term) => says(term, 'theOther', 'purpose')),
+    )
+  );
+}
+
 /** Of several prices, those that name no share are for the other one, unless they are for different sizes. */
 function completeShares(parts: readonly PricedPart[], { phrases, lead }: Group): PricedPart[] {
   const [first, second] = parts;
@@ -83,6 +99,8 @@ function completeShares(parts: readonly PricedPart[], { phrases, lead }: Group):
     return [isLabourApart && first.phrase === lead && !first.share ? { ...first, share: 'supplies' } : first];
   }
   const known = parts.find(({ share }) => share)?.share;
+  if (!known && parts.length === 2 && isRevision(first, second, phrases))
+    return [{ ...first, price: { ...first.price, value: second.price.value } }];
   if (!known && (!hasIdea(first.phrase.mentions, 'fit') || hasFigure([second.phrase], 'count', 'bare')))
     return [...parts];
   const isLabour = (part: PricedPart) =>

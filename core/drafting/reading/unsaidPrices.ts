@@ -1,4 +1,15 @@
-import { between, gap, isA, isArticle, isBreak, isFigure, says, type Price, type Term } from './term';
+import {
+  between,
+  figuresOf,
+  gap,
+  isA,
+  isArticle,
+  isBreak,
+  isFigure,
+  says,
+  type Price,
+  type Term,
+} from './term';
 
 // Below this, a number with no currency is a count.
 const LEAST_PRICE = 15;
@@ -124,7 +135,19 @@ export function findUnsaidPrices(said: readonly Term[]): Term[] {
   return terms;
 }
 
-/** « J'avais dit 170 du mètre, mets 185 », « 250 au lieu de 300 »: only the new price counts. */
+/** « 250 au lieu de 300 », « 180 € dont 60 de déplacement », « …, total 1 840 € » */
+function isNotCharged(terms: readonly Term[], index: number): boolean {
+  const lead = between(terms, index - 3, index);
+  const earlier = figuresOf(between(terms, index - 40, index), 'price');
+  const isSum =
+    earlier.length > 1 && earlier.every(({ value }) => value < (terms[index]?.figure?.value ?? 0));
+  const opensWithTotal =
+    lead.some((term, at) => /^total$/i.test(term.raw) && isBreak(terms[index - lead.length + at - 1])) &&
+    !lead.slice(-1).some(isName);
+  return (isSum && opensWithTotal) || (lead.some((term) => says(term, 'notCharged')) && lead.some(isPrice));
+}
+
+/** « J'avais dit 170 du mètre, mais mets 185 »: only what is charged in the end counts. */
 export function dropFormerPrices(said: readonly Term[]): Term[] {
   const terms = [...said];
   const dropped = new Set<Term>();
@@ -132,7 +155,7 @@ export function dropFormerPrices(said: readonly Term[]): Term[] {
     const former = term.figure;
     if (former?.type !== 'price') return;
     const lead = between(said, index - 4, index);
-    if (lead.some((word) => says(word, 'insteadOfPrice')) && lead.some(isPrice)) dropped.add(term);
+    if (isNotCharged(said, index)) dropped.add(term);
     if (!lead.some((word) => says(word, 'formerPrice'))) return;
     const ahead = said.slice(index + 1, index + 16);
     const at = ahead.findIndex(

@@ -1,4 +1,5 @@
 import type { Scope } from '../jobSheet';
+import { COATINGS, SURFACES } from '../language/buildingWords';
 import { isBroughtByClient } from './exclusions';
 import { groupSays, termsOf, workIn, type Group } from './group';
 import { articleIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
@@ -73,16 +74,23 @@ function isAlreadyThere({ lead, mentions }: Group): boolean {
 
 /** "They've picked up seven doors… hang them", « le thermostat qu'il a eu à Noël »: said anywhere near, of the same thing. */
 function wasObtainedByClient(group: Group, remarks: readonly Phrase[]): boolean {
-  const things = thingsIn(group.mentions).map(({ idea }) => idea);
+  const work = workIn(group);
+  const isUsed = (idea: string) =>
+    group.mentions.some((used) => used.idea === idea && used.role === 'main') ||
+    (idea === 'board' && work?.unit === 'm2');
   return remarks.some((remark) => {
-    const named = thingsIn(remark.mentions);
-    if (named.length === 0) return group.phrases.includes(remark) && phraseSays(remark, 'obtained');
+    const isOwn = group.phrases.includes(remark);
+    const named = remark.mentions.filter(({ kind, role, idea }) =>
+      kind === 'thing' ? role === 'main' && !SURFACES.has(idea) : COATINGS.has(idea),
+    );
+    if (named.length === 0) return isOwn && phraseSays(remark, 'obtained');
     const isOldOne = phraseSays(remark, 'old') && hasIdea(group.mentions, 'replace');
+    const isOtherWork = !isOwn && firmActionsIn(remark.mentions).some(({ idea }) => !COATINGS.has(idea));
     return (
       Math.abs(startOf(remark) - startOf(group.lead)) < NEAR &&
-      hasIdea(named, ...things) &&
+      named.some(({ idea }) => isUsed(idea)) &&
       !isOldOne &&
-      (group.phrases.includes(remark) || firmActionsIn(remark.mentions).length === 0)
+      !isOtherWork
     );
   });
 }
@@ -113,6 +121,12 @@ export const remarksOnSupplies = (phrases: readonly Phrase[]): Phrase[] =>
 
 export function scopeOf(group: Group, following: readonly Group[], remarks: readonly Phrase[]): Scope {
   if (groupSays(group, 'supplyOnly')) return 'supplyOnly';
+  if (
+    hasIdea(group.lead.mentions, 'supply') &&
+    phraseSays(group.lead, 'speaker') &&
+    !saysClientSupplies(group.lead)
+  )
+    return 'supplyAndFit';
   if (group.phrases.some(saysClientSupplies)) return 'fitOnly';
   if (saysSpeakerSupplies(group) || hasIdea(group.mentions, 'supply')) return 'supplyAndFit';
   const isImplied =
@@ -129,7 +143,8 @@ export function suppliesEverything(phrase: Phrase): boolean {
   if (at < 0 || phraseSays(phrase, 'speaker')) return false;
   const namesNothing = !phrase.terms.some((term) => isA(term, 'thing', 'action'));
   const isAlone =
-    phraseSays(phrase, 'materials') || (phrase.link === 'stop' && phraseSays(phrase, 'fitOnly'));
+    phraseSays(phrase, 'materials', 'clientsMaterials') ||
+    (phrase.link === 'stop' && phraseSays(phrase, 'fitOnly'));
   return (
     between(phrase.terms, at - 1, at + 3).some((term) => says(term, 'everything', 'allIn')) ||
     (namesNothing && isAlone)
