@@ -18,6 +18,7 @@ const fr = {
   assumedHeight: (height: string) => `Hauteur non précisée\u00a0: ${height} comptés par défaut.`,
   fromFloorArea: (area: number) =>
     `Calculé d’après ${formatNumber(area, 'fr')} m² au sol, pour une pièce carrée.`,
+  fromMeanWall: 'Calculé d’après la longueur moyenne des murs de la pièce.',
   unusualQuantity: 'Quantité inhabituelle pour ces travaux\u00a0: à vérifier.',
   unusualPrice: 'Prix très éloigné des prix courants\u00a0: vérifiez le montant et son unité.',
 
@@ -56,6 +57,7 @@ const en: typeof fr = {
   assumedQuantity: (quantity) => `No quantity was given: ${quantity} assumed.`,
   assumedHeight: (height) => `No height was given: ${height} assumed.`,
   fromFloorArea: (area) => `Worked out from ${formatNumber(area, 'en')} m² of floor, for a square room.`,
+  fromMeanWall: 'Worked out from the mean length of the room’s walls.',
   unusualQuantity: 'An unusual quantity for this work: please check it.',
   unusualPrice: 'Far from the usual price: check the amount and its unit.',
 

@@ -9,23 +9,18 @@ import { UNITS, type Unit } from '../units';
 import { isAmount, readMeasures } from './measures';
 import type { Phrase } from './phrases';
 import { phrasesOf } from './readText';
+import { withHeight } from './rooms';
 import { fromFloorArea } from './floorArea';
 
 const lastFigure = (phrases: readonly Phrase[]) =>
   phrases.flatMap(({ terms }) => terms).findLast(({ figure }) => figure)?.figure;
 
-function withHeight(task: Task, phrases: readonly Phrase[]): Task {
+function withAnsweredHeight(task: Task, phrases: readonly Phrase[]): Task {
   const figure = lastFigure(phrases);
   if (!figure?.value) return task;
   const scale =
     METRES[(figure.type === 'size' && figure.sides[0]?.unit) || ''] ?? (figure.value > 30 ? 0.01 : 1);
-  const height = figure.value * scale;
-  return {
-    ...task,
-    measures: task.measures.map((measure) =>
-      isAmount(measure) ? measure : { ...measure, height: measure.height ?? height },
-    ),
-  };
+  return { ...task, measures: withHeight(task.measures, figure.value * scale) };
 }
 
 function withSize(task: Task, unit: Unit, phrases: readonly Phrase[], locale: Locale): Task {
@@ -65,7 +60,7 @@ export function applyAnswers(tasks: readonly Task[], answers: readonly Answer[],
       const phrases = phrasesOf(answer, languageOf(answer, locale));
       const unit = UNITS.find((candidate) => questionId.startsWith(`size:${candidate}:`));
       return current.map((task) => {
-        if (questionId === heightQuestionId(task)) return withHeight(task, phrases);
+        if (questionId === heightQuestionId(task)) return withAnsweredHeight(task, phrases);
         const isAsked =
           unit &&
           questionId === sizeQuestionId(task, unit) &&

@@ -3,8 +3,8 @@ import type { Locale } from '../../text/locale';
 import { blankTask, type Task } from '../jobSheet';
 import { shortName, uncapitalise } from '../priceBook/wording';
 import { quantityOf } from '../pricing/quantity';
-import { fromFloorArea } from './floorArea';
-import { surfaceIn, workIn, type Group } from './group';
+import { fromFloorArea, onChosenWalls } from './floorArea';
+import { surfaceIn, termsOf, workIn, type Group } from './group';
 import { readMeasures } from './measures';
 import { actionsIn, articleIn, hasIdea, thingsIn } from './mentions';
 import { detailsOf, placeOf, sourceOf, tidyWording } from './ownWords';
@@ -28,9 +28,9 @@ function measuresOf(
   const ceiling =
     work?.shape === 'walls' && surfaceIn(group) === 'ceiling' ? quantityOf(measures, 'm2') : null;
   if (ceiling) return { measures: [{ value: ceiling.value, unit: 'm2', times: 1 }], assumption: '' };
-  return isFloorArea && (work?.shape === 'walls' || work?.shape === 'perimeter')
-    ? fromFloorArea(measures, locale)
-    : { measures, assumption: '' };
+  if (work?.shape !== 'walls' && work?.shape !== 'perimeter') return { measures, assumption: '' };
+  const room = isFloorArea ? fromFloorArea(measures, locale) : { measures, assumption: '' };
+  return work.shape === 'walls' ? onChosenWalls(room, termsOf(group), locale) : room;
 }
 
 const pieceOf = (group: Group, whole: Piece): Piece => ({

@@ -50,10 +50,10 @@ function isRepeatedRun(spot: Spot, [count, run, third]: readonly Scalar[]): bool
 
 /** Builds rooms and surfaces from lengths as they come: « 4 sur 3 », then « 2,50 de haut ». */
 export class BoxBuilder {
+  boxes: Box[] = [];
   /** The last height or thickness said, which holds for the boxes that have none. */
   height: number | null = null;
 
-  private boxes: Box[] = [];
   private lastAxis: Axis | null = null;
 
   constructor(private readonly work: Work | null) {}

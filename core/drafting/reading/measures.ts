@@ -67,7 +67,7 @@ function combine(
   openings: Measure[],
 ): Measure[] {
   const boxes = builder.finish();
-  const sides = chosenSides(terms, work, boxes[0]);
+  const sides = chosenSides(terms, work, boxes.length === 1 ? builder.boxes[0] : boxes[0]);
   if (sides.length > 0) return sides;
   const area = quantityOf(stated, 'm2');
   // With « 4 sur 3, soit 12 m² » the area stands for the dimensions, unless they are of different rooms.
@@ -127,7 +127,7 @@ function tally(
       amounts.push(
         figure.type === 'amount'
           ? { ...figure, times, spot }
-          : { value: figure.value, unit: 'u', times: 1, spot },
+          : { value: figure.value, unit: 'u', times, spot },
       );
       used.add(term);
     }

@@ -26,6 +26,23 @@ function crewAround(spot: Spot): number {
   return isForAll ? 1 : (crew?.figure?.value ?? 1);
 }
 
+/** « 2 passages par mois pendant 7 mois », « 3 h par jour sur 4 jours » */
+function periodsOf(spot: Spot): number {
+  const after = wordsAfter(spot, 7);
+  const period = /(?:par|per|a|\/) (jour|semaine|mois|day|week|month)\b/.exec(
+    after
+      .slice(0, 3)
+      .map(({ raw }) => raw)
+      .join(' '),
+  )?.[1];
+  return (
+    (period
+      ? after.find(({ figure, raw }) => figure && figure.type !== 'price' && raw.includes(period))?.figure
+          ?.value
+      : undefined) ?? 1
+  );
+}
+
 /** « 12 m² x 3 », « 210 m² par maison, donc fois trois » */
 function trailingFactor(spot: Spot): number | undefined {
   const after = wordsAfter(spot, 4);
@@ -117,7 +134,9 @@ const isMirrored = (spot: Spot) =>
 /** How many times a measure counts. */
 export function timesOf(spot: Spot): number {
   const { figure } = spot;
-  if (figure.type === 'amount' && (figure.unit === 'h' || figure.unit === 'day')) return crewAround(spot);
+  if (figure.type === 'amount' && (figure.unit === 'h' || figure.unit === 'day'))
+    return crewAround(spot) * periodsOf(spot);
+  if (figure.type === 'count' || figure.type === 'bare') return periodsOf(spot);
   return (
     (trailingFactor(spot) ?? loneFactor(spot) ?? leadingFactor(spot) ?? sidesFactor(spot)) *
     (isMirrored(spot) ? 2 : 1)

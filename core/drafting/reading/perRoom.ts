@@ -1,26 +1,49 @@
-import type { Task } from '../jobSheet';
+import type { Measure, Task } from '../jobSheet';
 import { quantityOf } from '../pricing/quantity';
 import { termsOf, type Group } from './group';
 import type { Piece } from './sharing';
-import { figuresOf, says } from './term';
+import { between, figuresOf, isA, isFigure, says, type Term } from './term';
+
+const ONE: Measure = { value: 1, unit: 'u', times: 1 };
+
+/** The noun of « par chambre », « à chaque fenêtre », "in each of the three bedrooms". */
+const eachNounIn = (terms: readonly Term[]) =>
+  terms.find((term, index) => {
+    const lead = between(terms, index - 4, index).findLast(
+      (word) => says(word, 'forEach') || !(says(word, 'of', 'definite') || isFigure(word, 'count')),
+    );
+    const isEach =
+      lead === terms[index - 1]
+        ? says(lead, 'forEach') && !term.plural
+        : /^(each|chacune?)$/.test(lead?.raw ?? '');
+    return isA(term, 'place', 'thing') && isEach;
+  });
 
 /** « Quatre chambres, trois prises et un point lumineux par chambre » */
 export function multiplyByRooms(pieces: readonly Piece[], groups: readonly Group[]): void {
-  const counts = figuresOf(groups.flatMap(termsOf), 'count');
-  const rooms = new Map(
-    counts.filter(({ noun }) => noun?.kind === 'place').map(({ noun, value }) => [noun?.ideas[0], value]),
+  const counts = figuresOf(groups.flatMap(termsOf), 'count').filter(({ value }) => value > 1);
+  const byNoun = new Map(counts.map(({ noun, value }) => [noun?.ideas[0], value]));
+  const [rooms, otherRooms] = new Set(
+    counts.filter(({ noun }) => noun?.kind === 'place').map(({ value }) => value),
   );
   let times: number | undefined;
   for (const piece of [...pieces].reverse()) {
-    const terms = termsOf(piece.group);
-    const room = terms.find((term, index) => term.kind === 'place' && says(terms[index - 1], 'forEach'));
-    if (room) times = rooms.get(room.ideas[0]) ?? (rooms.size === 1 ? [...rooms.values()][0] : undefined);
-    const factor = times;
-    const isStatedInAll = terms.some((term) => says(term, 'total')) || piece.measures.length > 1;
-    if (factor && piece.work?.unit === 'u' && !isStatedInAll) {
-      piece.measures = [{ value: 1, unit: 'u', ...piece.measures[0], times: factor }];
-    }
-    if (piece.group.lead.link !== 'and' && piece.group.lead.link !== 'plus') times = undefined;
+    const { group, work, measures } = piece;
+    const terms = termsOf(group);
+    const noun = eachNounIn(terms);
+    if (noun) times = byNoun.get(noun.ideas[0]) ?? (noun.kind === 'place' && !otherRooms ? rooms : undefined);
+    const [measure = ONE, second] = measures;
+    const isTheCount = figuresOf([...piece.used], 'count').some(
+      (count) => count.noun?.ideas[0] === noun?.ideas[0],
+    );
+    const isForOne =
+      !second && measure.times === 1 && !isTheCount && !terms.some((term) => says(term, 'total'));
+    const isOwn =
+      measures.length === 0
+        ? work?.unit === 'u'
+        : piece.used.size > 0 && (work?.unit === 'u' || noun !== undefined);
+    if (times && isForOne && isOwn) piece.measures = [{ ...measure, times }];
+    if (group.lead.link !== 'and' && group.lead.link !== 'plus') times = undefined;
   }
 }
 

@@ -1,10 +1,23 @@
+import type { Measure } from '../jobSheet';
 import { isSiteCost, type Work } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
-import { areApart, groupSays, hasFigure, isCounted, placesIn, surfaceIn, workIn, type Group } from './group';
+import {
+  areApart,
+  groupSays,
+  hasFigure,
+  isCounted,
+  placesIn,
+  surfaceIn,
+  termsOf,
+  workIn,
+  type Group,
+} from './group';
 import { isAmount, isTime, readMeasures, type Measured } from './measures';
 import { hasIdea, thingsIn } from './mentions';
-import { startOf, type Phrase } from './phrases';
 import { multiplyByRooms } from './perRoom';
+import type { Phrase } from './phrases';
+import { aboutRooms, ceilingHeightIn, ownPhrases, sizesOfRooms, withHeight } from './rooms';
+import { canShare } from './sameExtent';
 import { repeatsElsewhere } from './scenes';
 import { says, type Term } from './term';
 
@@ -19,117 +32,154 @@ export interface Piece extends Measured {
   measuredIn: readonly Phrase[];
 }
 
-const REACH = 5;
+// In pieces of work: how far a measure is shared.
+const REACH = 7;
 
 /** Whether its measures give a quantity in its work's unit. */
 export const isQuantified = ({ measures, work }: Pick<Piece, 'measures' | 'work'>): boolean =>
   work ? quantityOf(measures, work.unit, work.shape) !== null : measures.length > 0;
 
-/** Whether the work is on a wall, or `undefined` for work that can be on anything. */
-function isOnWall({ group, work }: Piece): boolean | undefined {
-  const surface = surfaceIn(group) ?? work?.trade.surface;
-  if (surface === 'wall' || surface === 'facade' || (work?.shape === 'walls' && work.usual)) return true;
-  return surface ? false : undefined;
+/** Whether an area lent by a group is that of a room's floor: a scene's, or a floor covering's for its skirtings. */
+function lendsFloorArea(owner: Group, work: Work | null): boolean {
+  const lent = workIn(owner);
+  if (owner.isWork)
+    return (
+      work?.shape === 'perimeter' &&
+      work.trade.surface !== 'ground' &&
+      lent?.trade.surface === 'floor' &&
+      !lent.shape
+    );
+  return (
+    termsOf(owner).some(({ kind }) => kind === 'place') &&
+    !owner.phrases.some(({ mentions }) => hasIdea(mentions, 'wall', 'facade'))
+  );
 }
 
-const isStep = ({ lead, mentions }: Group) =>
-  thingsIn(lead.mentions).length === 0 || hasIdea(mentions, 'remove');
-
-/** Whether a task with no measure can be on what another measured. */
-function canShare(piece: Piece, source: Piece): boolean {
-  const [{ group: own, work }, { group: other, work: measured }] = [piece, source];
-  if (!work) return false;
-  // A measure that ran on into the next thing named, which has no use for it.
-  if (isCounted(other) && work.unit !== 'u')
-    return other.lead.link === 'none' && startOf(other.lead) > startOf(own.lead);
-  if (isCounted(own) && measured?.unit !== 'u') return false;
-  if (groupSays(own, 'same') && work.unit !== 'u') return true;
-  if (piece.scene !== source.scene || areApart(own.phrases, other.phrases)) return false;
-
-  const isSameTrade = work.trade === measured?.trade;
-  const hasSameObject = thingsIn(own.mentions).some(({ idea }) => hasIdea(thingsIn(other.mentions), idea));
-  const goesWithIt = hasSameObject || own.lead.link === 'instead' || other.lead.link === 'instead';
-  if (work.unit === 'u') {
-    // « abattre 2 sapins + dessouchage », « 5 radiateurs avec têtes thermostatiques »
-    const isForEach =
-      thingsIn(own.lead.mentions).every(({ term }) => term.plural) &&
-      ['with', 'plus', 'and'].includes(own.lead.link);
-    return (
-      (goesWithIt && (isStep(own) || isStep(other))) ||
-      (isSameTrade && isForEach && (work.usual ?? 1) > 1 && startOf(own.lead) > startOf(other.lead))
-    );
-  }
-  const isLayer =
-    goesWithIt || isStep(own) || isStep(other) || own.lead.link === 'with' || !work.usual || !measured?.usual;
-  if (work.unit === 'm') {
-    if (measured?.unit === 'm') return isLayer;
-    const goesRound =
-      groupSays(own, 'allRound') ||
-      (work.shape === 'perimeter' && (work.trade.surface !== 'ground' || groupSays(own, 'bothSides')));
-    return (
-      goesRound || (isSameTrade && measured?.shape === 'upright' && !hasIdea(own.mentions, 'repair', 'crack'))
-    );
-  }
-  if (isSameTrade && work.trade.surface === 'ground') return isLayer;
-  const [here, there] = [isOnWall(piece), isOnWall(source)];
-  const isRoom =
-    source.isFloorArea ||
-    (measured?.shape !== 'upright' &&
-      source.measures.some((measure) => !isAmount(measure) && measure.width !== null));
-  return here === undefined || there === undefined || here === there || (isRoom && work.shape !== 'upright');
+/** « Ragréage sur la moitié », « …et peinture des deux côtés »: how much of what it borrows a task covers. */
+function shareOf({ group, work }: Piece, owner: Group, measure: Measure): number {
+  if (
+    termsOf(group).some(
+      ({ raw }, at, terms) =>
+        /^moiti[ée]$/.test(raw) || (raw === 'half' && says(terms[at + 1], 'of', 'definite')),
+    )
+  )
+    return 0.5;
+  const isOnBothFaces =
+    work?.shape === 'walls' && workIn(owner)?.shape === 'upright' && groupSays(group, 'bothSides');
+  return isOnBothFaces && measure.times === 1 ? 2 : 1;
 }
 
-function borrow(piece: Piece, phrases: readonly Phrase[], owner: Group): boolean {
+/** The « 9 sur 5 » of a gable is one face, even for work that is usually round a room. */
+const asFace = (measure: Measure): Measure =>
+  isAmount(measure) || measure.height !== null ? measure : { ...measure, width: null, height: measure.width };
+
+function borrow(piece: Piece, lent: readonly Phrase[], owner: Group): boolean {
   const { work, group } = piece;
+  const phrases = aboutRooms(lent, piece.places);
   const read = readMeasures(phrases, work, [
     ...group.mentions,
     ...(work?.unit === 'u' ? owner.mentions : []),
   ]);
   // A thickness, a height or a choice of sides of its own completes the other's dimensions.
-  const completed = readMeasures([...phrases, ...group.phrases], work, group.mentions);
-  const { measures } = work?.unit === 'm3' || work?.shape || groupSays(group, 'allRound') ? completed : read;
-  const spatial = measures.filter((measure) => !isTime(measure));
-  const isRoom =
-    !owner.isWork &&
-    owner.phrases.some(({ terms }) => terms.some(({ kind }) => kind === 'place')) &&
-    !owner.phrases.some(({ mentions }) => hasIdea(mentions, 'wall', 'facade'));
-  const isOnFloor =
-    work?.shape === 'perimeter' &&
-    work.trade.surface !== 'ground' &&
-    workIn(owner)?.trade.surface === 'floor' &&
-    !workIn(owner)?.shape;
-  const isFloorArea = read.isFloorArea || isRoom || isOnFloor;
-  const hasFloorArea = isFloorArea && work?.shape === 'perimeter' && quantityOf(spatial, 'm2') !== null;
-  if (!hasFloorArea && !isQuantified({ measures: spatial, work })) return false;
-  const time = piece.measures.filter(isTime);
-  Object.assign(piece, { measures: [...spatial, ...time], measuredIn: phrases, isFloorArea });
+  const mayComplete = work?.unit === 'm3' || work?.shape !== undefined || groupSays(group, 'allRound');
+  const { measures } = mayComplete
+    ? readMeasures([...phrases, ...group.phrases], work, group.mentions)
+    : read;
+  const spatial = measures
+    .filter((measure) => !isTime(measure))
+    .map((measure) => ({ ...measure, times: measure.times * shareOf(piece, owner, measure) }));
+  const isFloorArea = read.isFloorArea || lendsFloorArea(owner, work);
+  const givesPerimeter = isFloorArea && work?.shape === 'perimeter' && quantityOf(spatial, 'm2') !== null;
+  if (!givesPerimeter && !isQuantified({ measures: spatial, work })) return false;
+  Object.assign(piece, {
+    measures: [...spatial, ...piece.measures.filter(isTime)],
+    measuredIn: phrases,
+    isFloorArea,
+  });
   if (piece.places.length === 0) piece.places = placesIn(phrases);
   return true;
 }
 
+function borrowFromScene(piece: Piece): boolean {
+  const { scene, work, group } = piece;
+  const isAboutIt = (mentions: Group['mentions']) =>
+    work?.unit !== 'u' || thingsIn(group.mentions).some(({ idea }) => hasIdea(mentions, idea));
+  return scene !== null && isAboutIt(scene.mentions) && borrow(piece, scene.phrases, scene);
+}
+
+function borrowFromWork(piece: Piece, source: Piece): boolean {
+  const { measuredIn, scene, group } = source;
+  if (!(isQuantified(source) || isCounted(group)) || !canShare(piece, source)) return false;
+  const isFromScene = scene?.phrases.some((phrase) => phrase === measuredIn[0]);
+  if (!borrow(piece, measuredIn, scene && isFromScene ? scene : group)) return false;
+  if (source.work?.shape === 'upright' && piece.work?.shape === 'walls')
+    piece.measures = piece.measures.map(asFace);
+  return true;
+}
+
+/** « Moquette dans la chambre… La chambre fait 12 m². » */
+function borrowFromRoom(piece: Piece, { group }: Piece): boolean {
+  const sizes =
+    piece.work?.unit === 'u'
+      ? []
+      : sizesOfRooms(group, piece.places).filter(({ sentence }) => sentence !== group.lead.sentence);
+  return sizes.length > 0 && borrow(piece, sizes, { ...group, phrases: sizes, isWork: false });
+}
+
+/** « Murs 40 m², plafond 12 m², sous-couche partout » */
+function coverAll(piece: Piece, neighbours: readonly Piece[]): boolean {
+  const { group, work } = piece;
+  const isEverywhere = termsOf(group).some(
+    (term) => says(term, 'everything', 'allIn') || /^(partout|throughout|everywhere)$/.test(term.raw),
+  );
+  if (!isEverywhere || work?.unit !== 'm2' || work.usual || surfaceIn(group)) return false;
+  const finishes = neighbours.filter(
+    (other) =>
+      other.work?.unit === 'm2' &&
+      other.work.usual &&
+      other.work.trade === work.trade &&
+      canShare(piece, other),
+  );
+  const areas = finishes.map(({ measures, work: finish, isFloorArea }) =>
+    isFloorArea ? null : quantityOf(measures, 'm2', finish?.shape),
+  );
+  if (areas.length < 2 || areas.some((area) => !area || area.assumesHeight)) return false;
+  piece.measures = areas.map((area) => ({ value: area?.value ?? 0, unit: 'm2', times: 1 }));
+  return true;
+}
+
+function needsMeasure(piece: Piece): boolean {
+  const { work, group, measures } = piece;
+  const isPricedByRun =
+    work?.unit === 'm2' && hasFigure(group.phrases, 'price') && quantityOf(measures, 'm') !== null;
+  return work?.unit !== 'lot' && !isQuantified(piece) && !isPricedByRun;
+}
+
 function shareMeasures(pieces: readonly Piece[]): void {
   pieces.forEach((piece, index) => {
-    const { work, scene, group } = piece;
-    const isPricedByRun =
-      hasFigure(group.phrases, 'price') && quantityOf(piece.measures, 'm') !== null && work?.unit === 'm2';
-    if (work?.unit === 'lot' || isQuantified(piece) || isPricedByRun) return;
-    const fromScene = () =>
-      scene !== null &&
-      (work?.unit !== 'u' || thingsIn(group.mentions).some(({ idea }) => hasIdea(scene.mentions, idea))) &&
-      borrow(piece, scene.phrases, scene);
-    const fromWork = (source: Piece) =>
-      (isQuantified(source) || isCounted(source.group)) &&
-      canShare(piece, source) &&
-      borrow(
-        piece,
-        source.measuredIn,
-        source.measuredIn === source.scene?.phrases ? source.scene : source.group,
-      );
+    if (!needsMeasure(piece)) return;
     const before = pieces.slice(Math.max(0, index - REACH), index).reverse();
-    if (before.some(fromWork) || fromScene() || pieces.slice(index + 1, index + REACH).some(fromWork)) return;
+    const after = pieces.slice(index + 1, index + REACH);
+    const isFound =
+      coverAll(piece, [...before, ...after]) ||
+      after.some((source) => borrowFromRoom(piece, source)) ||
+      before.some((source) => borrowFromWork(piece, source)) ||
+      borrowFromScene(piece) ||
+      after.some((source) => borrowFromWork(piece, source));
     // Steps that wait for the same measure are in the same place, and so share one question.
-    if (piece.places.length === 0 && before[0] && canShare(piece, before[0])) piece.places = before[0].places;
+    if (!isFound && piece.places.length === 0 && before[0] && canShare(piece, before[0]))
+      piece.places = before[0].places;
   });
+}
+
+/** A ceiling height said once holds for every room. */
+function shareCeilingHeight(pieces: readonly Piece[], groups: readonly Group[]): void {
+  const onWalls = pieces.filter(({ work }) => work?.shape === 'walls');
+  const height = ceilingHeightIn(
+    groups.filter(({ isWork }) => !isWork),
+    onWalls.flatMap(({ measures }) => measures),
+  );
+  for (const piece of onWalls) piece.measures = withHeight(piece.measures, height);
 }
 
 /** The work of the last place again, with the new place's measures if it has any. */
@@ -146,9 +196,7 @@ function repeatIn(scene: Group, pieces: readonly Piece[]): Piece[] {
       const height =
         piece.measures.flatMap((measure) => (isAmount(measure) ? [] : measure.height))[0] ?? null;
       if (piece.work?.unit !== 'u' && borrow(copy, scene.phrases, scene)) {
-        copy.measures = copy.measures.map((measure) =>
-          isAmount(measure) ? measure : { ...measure, height: measure.height ?? height },
-        );
+        copy.measures = withHeight(copy.measures, height);
       }
       return copy;
     });
@@ -166,9 +214,11 @@ export function measureGroups(groups: readonly Group[]): Piece[] {
       pieces.push(...repeatIn(group, pieces));
       return;
     }
-    if (scene && areApart(scene.phrases, group.phrases)) scene = null;
+    const sentence = group.phrases.filter((phrase) => phrase.sentence <= group.lead.sentence);
+    if (scene && areApart(scene.phrases, sentence)) scene = null;
     const work = workIn(group);
-    const own = placesIn(group.phrases);
+    const measuredIn = ownPhrases(group);
+    const own = placesIn(measuredIn);
     // A scene's place is printed where it surely holds: right after it, or under a typed heading.
     const first =
       groups[index - 1] === scene
@@ -185,11 +235,12 @@ export function measureGroups(groups: readonly Group[]): Piece[] {
       work,
       scene,
       places,
-      measuredIn: group.phrases,
-      ...readMeasures(group.phrases, work, group.mentions),
+      measuredIn,
+      ...readMeasures(measuredIn, work, group.mentions),
     });
   });
   shareMeasures(pieces);
+  shareCeilingHeight(pieces, groups);
   multiplyByRooms(pieces, groups);
   return pieces;
 }

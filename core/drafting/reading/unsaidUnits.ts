@@ -68,9 +68,19 @@ function endsSearch({ figure, raw }: Term): boolean {
   return figure ? figure.type !== 'bare' && figure.type !== 'rating' : raw === '.';
 }
 
+/** « 31 m²… sur ces trente et un mètres » */
+function withUnsaidSquare(term: Term, index: number, terms: readonly Term[]): Term {
+  const side = loneSide(term.figure);
+  if (side?.unit !== 'm' || side.axis || !says(terms[index - 1], 'definite', 'same')) return term;
+  const earlier = between(terms, index - 4 * REACH, index).findLast(
+    ({ figure }) => figure?.value === side.value,
+  )?.figure;
+  return earlier?.type === 'amount' && earlier.unit === 'm2' ? { ...term, figure: earlier } : term;
+}
+
 /** In a list, the unit is often said only the first time or only the last. */
 export function withUnsaidUnits(said: readonly Term[]): Term[] {
-  const terms = [...said];
+  const terms = said.map(withUnsaidSquare);
   said.forEach((term, index) => {
     const { figure } = term;
     if (figure?.type !== 'bare' || figure.value === 1 || !isListedMeasure(terms, index, figure.value)) return;

@@ -1,0 +1,92 @@
+import { describe, expect, test } from 'vitest';
+import { draftOf } from '../testing';
+
+const workLines = (text, locale = 'fr') =>
+  draftOf(text, { locale }).lines.filter(({ id }) => id.endsWith('-work'));
+
+/** Each row is a description, then the quantity of each of its tasks. None may be a guess. */
+const measures = (rows, locale = 'fr') =>
+  test.each(rows)('%s', (text, ...quantities) =>
+    expect(workLines(text, locale).map(({ qty, assumption }) => assumption || qty / 1000)).toEqual(
+      quantities,
+    ),
+  );
+
+describe('numbers and their units', () => {
+  measures([
+    ['parquet flottant six mètres sur quatre vingt', 25.2],
+    ['repeindre une demi-douzaine de portes', 6],
+    ['tonte de 8 ares', 800],
+    ['faïence sur 3 murs de 80 sur 2 m de haut', 4.8],
+    ['allée de 10 m sur 2 en pavés de 10 par 10', 20],
+    ['gouttière zinc 2 x 9 m', 18],
+    ['poser porte 204x73 x4', 4],
+    ['peinture plafond salon 20 m2 chambre 11 cuisine 8', 39],
+    ['je pose quarante mètres de carrelage', 40],
+  ]);
+  measures(
+    [
+      [`carpet 10'6" x 10'`, 9.75],
+      ['laminate 3000 x 4200', 12.6],
+      ['tile the walls eighteen square metres and the floor four and a half', 18, 4.5],
+    ],
+    'en',
+  );
+  test.each(['run 25mm MDPE to the barn', 'sleeper edging 250x125 along the patio'])(
+    '%s has a product size and no length',
+    (text) => expect(draftOf(text, { locale: 'en' }).questions).toHaveLength(1),
+  );
+});
+
+describe('corrections', () => {
+  measures([
+    ['peinture murs 28 m² et plafond 11 m², non les murs c’est 33', 33, 11],
+    ['carrelage sol c’est pas 15 m² c’est 19', 19],
+    ['carrelage sol 19 m² et non 15 m²', 19],
+    ['moquette 17,6 m² on arrondit à 18', 18],
+    ['moquette 17 m² mets 18', 18],
+    ['repeindre 5 ou 6 portes', 6],
+  ]);
+});
+
+describe('a measure counts once', () => {
+  measures([
+    ['poser 7 prises dont 3 dans la cuisine', 7],
+    ['deux détecteurs de fumée un en bas un en haut', 2],
+    ['moquette 16 m², oui 16 m²', 16],
+    ['tranchée 11 ml, drain + gravier 11 ml', 11],
+    ['gouttière zinc 21 m : 12 m devant, 9 m derrière', 21],
+    ['stratifié salon 20 m², chambre 12 m², bureau 8 m²', 40],
+    ['4 prises dans le salon, 2 dans la chambre, 2 dans la cuisine', 8],
+  ]);
+  measures([['there are nine windows but only paint four of them', 4]], 'en');
+});
+
+describe('a measure said for one of several', () => {
+  measures([
+    ['gouttière zinc 10 m devant et pareil derrière', 20],
+    ['peindre les murs du couloir, 6 m de long, 2,5 de haut, des deux côtés', 30],
+    ['mur en parpaings deux de cinq mètres et un de trois sur deux mètres de haut', 26],
+    ['poser des spots, 2 rangées de 5', 10],
+    ['changer le mitigeur dans les 2 salles de bain', 2],
+    ['tonte 2 passages par mois pendant 6 mois à 80 € le passage', 12],
+    ['changer 4 fenêtres et mettre un volet roulant sur chacune', 4, 4],
+  ]);
+  measures([['fit three sockets in each of the four bedrooms', 12]], 'en');
+});
+
+describe('a measure shared by tasks', () => {
+  measures([
+    ['La chambre fait 11 m², le salon 26 m². Moquette dans la chambre et stratifié dans le salon', 11, 26],
+    ['Moquette dans la chambre et stratifié dans le salon. La chambre fait 11 m² et le salon 26 m²', 11, 26],
+    ['peinture murs 30 m² et plafond 10 m², sous-couche partout', 30, 10, 40],
+    ['stratifié 30 m² avec ragréage sur la moitié', 30, 15],
+    ['on change les gouttières et les planches de rive, 18 m', 18, 18],
+    ['Hauteur sous plafond 2,60. Peinture murs chambre 4x3. Papier peint salon 5x5', 36.4, 52],
+  ]);
+  test('one wall of a room is a quarter of them, and is flagged', () => {
+    expect(workLines('salon 5x3 h 2,5 papier peint sur un seul mur')).toMatchObject([
+      { qty: 10_000, assumption: expect.stringContaining('longueur moyenne') },
+    ]);
+  });
+});

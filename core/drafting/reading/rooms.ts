@@ -1,0 +1,55 @@
+import type { Measure } from '../jobSheet';
+import { hasFigure, placesIn, termsOf, type Group } from './group';
+import { isAmount } from './measures';
+import { firmActionsIn, thingsIn } from './mentions';
+import type { Phrase } from './phrases';
+import { figuresOf, type Term } from './term';
+
+const namesOneOf = (phrases: readonly Phrase[], places: readonly Term[]) =>
+  placesIn(phrases).some(({ ideas }) => places.some((place) => place.ideas[0] === ideas[0]));
+
+const isMeasuredRoom = (phrase: Phrase) =>
+  placesIn([phrase]).length > 0 && hasFigure([phrase], 'amount', 'size');
+
+/** Of « chambre 12 m², salon 30 m² », work in the bedroom takes only the first. */
+export function aboutRooms(phrases: readonly Phrase[], places: readonly Term[]): readonly Phrase[] {
+  const rooms = phrases.filter(isMeasuredRoom);
+  const others = rooms.filter((room) => !namesOneOf([room], places));
+  return others.length > 0 && others.length < rooms.length
+    ? phrases.filter((phrase) => !others.includes(phrase))
+    : phrases;
+}
+
+/** A group's phrases, less the sizes of other rooms that follow that of its own: « …dans le salon. Le salon fait 30 m², la chambre 12 ». */
+export function ownPhrases({ phrases, lead }: Group): readonly Phrase[] {
+  return hasFigure([lead], 'amount', 'size') ||
+    phrases.every((phrase) => phrase.sentence === lead.sentence || !isMeasuredRoom(phrase))
+    ? phrases
+    : aboutRooms(phrases, placesIn(phrases.filter(({ sentence }) => sentence === lead.sentence)));
+}
+
+/** The phrases of a group that do nothing but give the size of one of these rooms. */
+export const sizesOfRooms = ({ phrases }: Group, places: readonly Term[]): Phrase[] =>
+  phrases.filter(
+    (phrase) =>
+      isMeasuredRoom(phrase) &&
+      namesOneOf([phrase], places) &&
+      thingsIn(phrase.mentions).length + firmActionsIn(phrase.mentions).length === 0,
+  );
+
+/** The ceiling height, if rooms and scenes give one and no other. */
+export function ceilingHeightIn(scenes: readonly Group[], rooms: readonly Measure[]): number | null {
+  const said = figuresOf(scenes.flatMap(termsOf), 'size').flatMap(({ sides }) =>
+    sides.filter(({ axis }) => axis === 'height').map(({ value }) => value),
+  );
+  const ofRooms = rooms.flatMap((room) => (isAmount(room) || !room.width ? [] : (room.height ?? [])));
+  const [height = null, other] = new Set(
+    [...said, ...ofRooms].filter((metres) => metres >= 2.2 && metres <= 3.5),
+  );
+  return other ? null : height;
+}
+
+export const withHeight = (measures: readonly Measure[], height: number | null): Measure[] =>
+  measures.map((measure) =>
+    isAmount(measure) || measure.times < 0 ? measure : { ...measure, height: measure.height ?? height },
+  );
