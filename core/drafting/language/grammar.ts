@@ -176,15 +176,15 @@ export const CUES = {
     'all in|all inclusive|the lot|for the lot|the whole thing|the whole job|the whole lot|for everything|for the job|one line|single line|as one line|on one line',
   ],
   priced: [
-    'prix|tarif|je prends|je lui prends|je leur prends|vends|facture|facturé|annoncé|coûte|coût|PU|montant|on s’est mis d’accord|je lui ai dit|je leur ai dit|convenu|je suis à|je le fais à|je la fais à|je les fais à|ça fera|ça vaut|vendu|revient à|je le compte|je la compte|je les compte|je demande|je lui fais|je leur fais|chiffre à|chiffré',
+    'prix|tarif|je prends|je lui prends|je leur prends|vends|facture|facturé|annoncé|coûte|coût|PU|montant|on s’est mis d’accord|je lui ai dit|je leur ai dit|convenu|je suis à|je le fais à|je la fais à|je les fais à|ça fera|ça vaut|vendu|revient à|je le compte|je la compte|je les compte|je demande|je lui fais|je leur fais|chiffre à|chiffré|je la facture|je le facture|je les facture',
     'price|priced|rate|day rate|hourly rate|daily rate|charge|charging|quoted|told them|told her|told him|cost|sell|selling|fee|agreed|shook hands on|I said|comes to|that’ll be|it’ll be|going to be|settled on|I’ve said|come to|comes in at|works out at|I’m asking|charged',
   ],
   formerPrice: [
-    'j’avais dit|je lui avais dit|je leur avais dit|j’avais annoncé|j’avais compté|j’étais à|d’habitude|au départ',
-    'I’d said|I had said|I’d quoted|I’d told them|normally|usually|originally',
+    'j’avais dit|je lui avais dit|je leur avais dit|j’avais annoncé|j’avais compté|j’étais à|d’habitude|au départ|j’ai dit|je lui ai dit',
+    'I’d said|I had said|I’d quoted|I’d told them|normally|usually|originally|I said|told her|told him|told them',
   ],
   notCharged: ['au lieu|plutôt que|dont', 'instead of|rather than|down from|of which'],
-  however: ['mais|finalement', 'but'],
+  however: ['mais|finalement|non', 'but|no'],
   notMyPrice: [
     'budget|a eu un devis|ont eu un devis|autre devis à|concurrent|prix d’achat|l’a payé|les a payés|l’ont payé|a coûté|prime|aide|franchise de',
     'budget|had a quote|were quoted|was quoted|been quoted|cost price|paid|grant|excess',

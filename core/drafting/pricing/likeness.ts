@@ -44,6 +44,7 @@ const WEIGHTS = {
   unsaidMinimum: -0.5,
   sameThing: 1,
   sameQuality: 2,
+  sameVariant: 4,
   sameWord: 0.5,
   unaskedIdea: -0.7,
   strangeWord: -1,
@@ -90,8 +91,13 @@ function isOtherProduct({ ideas }: Meaning, task: Meaning): boolean {
 
 function ideaScore(idea: string, task: Meaning): number {
   const isPlain = PLAIN_ACTIONS.has(idea);
-  if (!task.ideas.has(idea)) return isPlain && idea !== 'replace' ? 0 : WEIGHTS.unaskedIdea;
-  return isPlain || kindOfIdea(idea) === 'thing' ? WEIGHTS.sameThing : WEIGHTS.sameQuality;
+  if (VARIANTS.includes(idea) && task.ideas.has(idea)) return WEIGHTS.sameVariant;
+  if (task.ideas.has(idea))
+    return isPlain || kindOfIdea(idea) === 'thing' ? WEIGHTS.sameThing : WEIGHTS.sameQuality;
+  if ([...task.ideas].some((wanted) => FAMILIES[wanted] === idea)) return WEIGHTS.sameThing;
+  // Creating a socket and replacing one are priced apart.
+  const isOtherWay = idea === 'replace' || (idea === 'build' && task.ideas.has('replace'));
+  return isPlain && !isOtherWay ? 0 : WEIGHTS.unaskedIdea;
 }
 
 /** How alike an item and a task are in their details, or `null` if they differ in one that sets the price. */
@@ -102,8 +108,8 @@ export function likeness(entry: Entry, task: Meaning): number | null {
   const ofIdeas = [...ideas]
     .filter((idea) => kindOfIdea(idea) && idea !== 'named')
     .map((idea) => ideaScore(idea, task));
-  const ofWords = names.map(({ stem, idea, isVariety, isInTitle }) => {
-    if (task.words.has(stem)) return idea && !isVariety ? WEIGHTS.sameWord : WEIGHTS.sameQuality;
+  const ofWords = names.map(({ stem, idea, isVariety, isInTitle }, index) => {
+    if (task.words.has(stem)) return idea && !isVariety && index > 0 ? WEIGHTS.sameWord : WEIGHTS.sameQuality;
     if (!isInTitle) return 0;
     return isVariety ? WEIGHTS.otherVariety : idea ? 0 : WEIGHTS.strangeWord;
   });

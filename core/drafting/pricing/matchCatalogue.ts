@@ -14,20 +14,34 @@ import {
   areAlikeUnits,
   hasBelievablePrice,
   ideasOfWork,
+  isCalledByName,
   isForWork,
   isInSameWords,
+  priceGap,
   workOfItem,
 } from './sameWork';
 
-const SAME_WORK_BONUS = 1.5;
+// Added to an item's likeness.
+const BONUSES = { sameWork: 3, calledByName: 2 };
+
+function scoreOf(entry: Entry, task: Meaning, work: Work | null): number | null {
+  const score = likeness(entry, task);
+  // With more against it than for it, only its price can vouch for an item.
+  if (score === null || (score < 0 && !(work && hasBelievablePrice(entry, work)))) return null;
+  if (!work) return score;
+  // Where the words don't tell two items apart, the one at the ordinary price is the ordinary one.
+  const oddness = entry.unit === work.unit ? Math.min(priceGap(entry, work), 1) / 4 : 0.25;
+  return (
+    score -
+    oddness +
+    (workOfItem(entry) === work ? BONUSES.sameWork : isCalledByName(entry, task) ? BONUSES.calledByName : 0)
+  );
+}
 
 function best(entries: readonly Entry[], task: Meaning, work: Work | null): Entry | undefined {
   const scored = entries.flatMap((entry) => {
-    const score = likeness(entry, task);
-    if (score === null) return [];
-    // With more against it than for it, only its price can vouch for an item.
-    const isDoubtful = score < 0 && !(work && hasBelievablePrice(entry, work));
-    return isDoubtful ? [] : [{ entry, score: score + (workOfItem(entry) === work ? SAME_WORK_BONUS : 0) }];
+    const score = scoreOf(entry, task, work);
+    return score === null ? [] : [{ entry, score }];
   });
   return scored.sort((a, b) => b.score - a.score)[0]?.entry;
 }

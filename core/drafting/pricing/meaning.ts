@@ -17,6 +17,8 @@ import type { Unit } from '../units';
 /** A word that tells one item from another. */
 export interface Name {
   stem: string;
+  /** The stems of an expression's own words. */
+  parts: string[];
   /** Empty outside the vocabulary. */
   idea: string;
   /** One of several things with the same idea: « visiophone », « interphone ». */
@@ -86,6 +88,10 @@ function namesIn(phrases: readonly Phrase[]): Name[] {
       return [
         {
           stem: stemOf(spelling),
+          parts: spelling
+            .split(' ')
+            .filter((word) => word.length > 2 || word === spelling)
+            .map(stemOf),
           idea,
           isVariety: ideas.includes('named'),
           isInTitle: start < titleEnd && !isBrand,

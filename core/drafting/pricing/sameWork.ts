@@ -34,12 +34,15 @@ export function workOfItem({ item, unit, meaning }: Entry): Work | null {
   return workOf(item.priceBookKey?.split(':')[0] ?? null) ?? main ?? meaning.works[0] ?? null;
 }
 
-/** Whether an item's price could be for this work, or for its labour or its product alone. */
-export function hasBelievablePrice({ item }: Entry, work: Work): boolean {
+/** How far an item's price is from the estimate for a work, or for its labour or its product alone. */
+export function priceGap({ item }: Entry, work: Work): number {
   const estimates =
     item.type === 'supply' ? [work.product ?? allInPrice(work)] : [work.labour, allInPrice(work)];
-  return estimates.some((estimate) => gap(centsToEuros(item.unitPrice), estimate) < BELIEVABLE_PRICE);
+  return Math.min(...estimates.map((estimate) => gap(centsToEuros(item.unitPrice), estimate)));
 }
+
+export const hasBelievablePrice = (entry: Entry, work: Work): boolean =>
+  priceGap(entry, work) < BELIEVABLE_PRICE;
 
 function isSameOperation(entry: Entry, work: Work, task: Meaning): boolean {
   const { ideas } = entry.meaning;
@@ -90,6 +93,16 @@ function isGeneralForm(entry: Entry, work: Work, task: Meaning): boolean {
   );
 }
 
+/** « Retrait d'ancien isolant » for taking out glass wool: a trade's removal that names no other product. */
+function isGeneralRemoval(entry: Entry, work: Work, task: Meaning): boolean {
+  const its = workOfItem(entry);
+  if (!its || !work.removes || its.removes || its.trade !== work.trade || entry.unit !== work.unit)
+    return false;
+  return [...ideasOfWork(its)].some(
+    (idea) => idea !== 'remove' && !SURFACES.has(idea) && task.ideas.has(idea),
+  );
+}
+
 /** A dry lining for internal wall insulation: kindred work, with the same material named. */
 function isKindred(entry: Entry, work: Work, task: Meaning): boolean {
   const its = workOfItem(entry);
@@ -126,9 +139,9 @@ function isToldByJob(entry: Entry, work: Work, task: Meaning): boolean {
 }
 
 /** « Mur en blocs à bancher » for « un mur de soutènement en blocs à bancher »: the user said the item's whole name. */
-function isCalledByName({ meaning }: Entry, _: Work, task: Meaning): boolean {
-  const title = meaning.names.filter(({ isInTitle }) => isInTitle);
-  return title.length > 1 && title.every(({ stem }) => task.words.has(stem));
+export function isCalledByName({ meaning }: Entry, task: Meaning): boolean {
+  const title = meaning.names.flatMap(({ isInTitle, parts }) => (isInTitle ? parts : []));
+  return title.length > 1 && title.every((stem) => task.words.has(stem));
 }
 
 /** Whether an item is for this work, whatever its wording. */
@@ -136,12 +149,11 @@ export function isForWork(entry: Entry, work: Work, task: Meaning): boolean {
   const its = workOfItem(entry);
   if (its === work || (!its && isInSameWords(entry, task))) return true;
   if (entry.item.priceBookKey || !isSameOperation(entry, work, task)) return false;
+  if (isGeneralForm(entry, work, task) || isKindred(entry, work, task) || isGeneralRemoval(entry, work, task))
+    return true;
   // These rest on words more than on meaning, so the unit and the price must bear them out.
-  const weakSigns =
-    areAlikeUnits(entry.unit, work.unit) && hasBelievablePrice(entry, work)
-      ? [isToldByJob, isCalledByName]
-      : [];
-  return [isGeneralForm, isKindred, ...weakSigns].some((isSign) => isSign(entry, work, task));
+  const isBorneOut = areAlikeUnits(entry.unit, work.unit) && hasBelievablePrice(entry, work);
+  return isBorneOut && (isToldByJob(entry, work, task) || isCalledByName(entry, task));
 }
 
 /** For work outside the price book: most of the item's name was said, and more than one word unless it has no other. */

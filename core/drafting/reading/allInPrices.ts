@@ -41,6 +41,10 @@ function combine(host: Piece, price: Price, paid: readonly Piece[]): Piece {
   if (main !== host) copyPrice(host, main);
   if (!isQuantified(main) && !main.measures.some(isTime))
     main.measures = pieces.findLast(isQuantified)?.measures ?? main.measures;
+  main.measures = [
+    ...main.measures.filter((measure) => !isTime(measure)),
+    ...pieces.flatMap(({ measures }) => measures.filter(isTime)),
+  ];
   main.group.includes.push(...pieces.filter((piece) => piece !== main).map(({ group }) => group));
   return main;
 }

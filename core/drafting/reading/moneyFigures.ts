@@ -35,6 +35,8 @@ const PRICE_UNITS: Partial<Record<MeasureWord, Price['per']>> = {
   leaf: 'leaf',
 };
 
+const HIGHEST_RATES: Partial<Record<string, number>> = { h: 120, day: 700 };
+
 /** The nearest word before a number that is not mere glue, as « TVA » in « TVA est à 10 ». */
 export function leadOf(before: readonly Term[]): Term | undefined {
   const isGlue = (term: Term) =>
@@ -180,10 +182,14 @@ function isPriceWithoutCurrency(site: Site, { per, includesVat, next }: PriceTer
   );
 }
 
-/** In « 2 h à 59 € la pièce à 18 », the noun starts the next item. */
-function followsTime(before: readonly Term[]): boolean {
+/** « 2 h à 59 € » is an hourly rate, where « 2 h à 300 € » may be a sum. */
+function perOfTime({ before, scalar }: Site): Price['per'] {
   const time = before.at(-2)?.figure;
-  return says(before.at(-1), 'at') && time?.type === 'amount' && (time.unit === 'h' || time.unit === 'day');
+  return says(before.at(-1), 'at') &&
+    time?.type === 'amount' &&
+    scalar.value <= (HIGHEST_RATES[time.unit] ?? 0)
+    ? time.unit
+    : null;
 }
 
 export function readPrice(site: Site): FigureReading | null {
@@ -194,7 +200,8 @@ export function readPrice(site: Site): FigureReading | null {
   const inEuros = scalar.unit === 'euro' || unitOf(before.at(-1)) === 'euro';
   if (!inEuros && !isPriceWithoutCurrency(site, read)) return null;
 
-  const isCutShort = read.per === 'u' && says(terms[read.next - 2], 'definite') && followsTime(before);
+  // In « 2 h à 59 € la pièce à 18 », the noun starts the next item.
+  const isCutShort = read.per === 'u' && says(terms[read.next - 2], 'definite') && perOfTime(site) !== null;
   const { per, includesVat, next } = isCutShort ? { ...read, per: null, next: read.next - 2 } : read;
   const isSomeoneElses = [...before.slice(-4), terms[says(terms[next], 'of') ? next + 1 : next]].some(
     (term) => says(term, 'notMyPrice'),
@@ -205,7 +212,7 @@ export function readPrice(site: Site): FigureReading | null {
   const figure: Price = {
     type: 'price',
     value,
-    per: per ?? perNamedBefore(before),
+    per: per ?? perOfTime(site) ?? perNamedBefore(before),
     includesVat,
     item,
     mayBeCents: scalar.joined,

@@ -267,6 +267,13 @@ function endOfRemark(cursor: Cursor): number | null {
     : null;
 }
 
+/** « 1 950 € le kit de tubage 680 »: what was named since the last price goes with this one. */
+function borderAtPrice(said: readonly Term[]): number | null {
+  const after = said.findLastIndex(isPrice) + 1;
+  if (after === 0) return null;
+  return isArticle(said[after]) && said.length > after + 1 ? after : said.length;
+}
+
 /** How many of the phrase's terms stay in it if the term starts a new one, or `null` if it doesn't. */
 export function borderAt(cursor: Cursor): number | null {
   const { said, term, ahead } = cursor;
@@ -294,7 +301,7 @@ export function borderAt(cursor: Cursor): number | null {
     return says(ahead[0], 'locative') && ahead.slice(0, 4).some((next) => isA(next, 'place', 'thing'))
       ? here
       : null;
-  if (isPrice(term)) return said.some(isPrice) ? here : null;
+  if (isPrice(term)) return borderAtPrice(said);
   if (term.kind === 'action') return borderAtAction(cursor);
   if (term.kind === 'place') return borderAtPlace(cursor);
   return term.kind === 'thing' || isCost(term) ? borderAtThing(cursor) : null;

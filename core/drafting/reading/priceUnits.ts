@@ -2,7 +2,7 @@ import type { StatedPrice } from '../jobSheet';
 import { allInPrice, type Work } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import type { Unit } from '../units';
-import { givesTime, termsOf } from './group';
+import { givesTime, hasFigure, termsOf } from './group';
 import { thingsIn } from './mentions';
 import { phraseSays } from './phrases';
 import type { Piece } from './sharing';
@@ -46,7 +46,10 @@ function guessUnit({ price, phrase, share }: PricedPart, piece: Piece, before: r
   const { work, measures, group } = piece;
   const isAt = says(before.at(-1), 'at', 'times');
   const unit = unitBefore(before, piece);
-  const isLump = phraseSays(phrase, 'lumpSum') || (!isAt && phraseSays(phrase, 'total', 'allIn'));
+  // « 60 € pour enlever l'ancienne »
+  const isForPurpose = phrase.terms[0]?.figure === price && says(phrase.terms[1], 'purpose', 'of');
+  const isLump =
+    phraseSays(phrase, 'lumpSum') || (!isAt && (phraseSays(phrase, 'total', 'allIn') || isForPurpose));
   // « 3 prises, fournitures 40 € »
   if (!isAt && (unit ? unit === 'u' : !work?.product) && phraseSays(phrase, 'materials', 'labour'))
     return 'lot';
@@ -57,7 +60,8 @@ function guessUnit({ price, phrase, share }: PricedPart, piece: Piece, before: r
     return work && isOfOne && !isLump && !isBill && isRateFor(work, price.value) ? work.unit : 'lot';
   }
   const [rate, quantity] = [goingRate(work, unit), quantityOf(measures, unit, work?.shape)?.value ?? 1];
-  const lean = isLump ? -WORDING_WEIGHT : isAt ? WORDING_WEIGHT : 0;
+  const isBesideQuantity = hasFigure([phrase], 'amount', 'count', 'size', 'bare') || share !== null;
+  const lean = isLump ? -WORDING_WEIGHT : isAt ? WORDING_WEIGHT : isBesideQuantity ? 0 : -1;
   const isPerUnit = rate ? gap(price.value, rate) <= gap(price.value, rate * quantity) + lean : isAt;
   return isPerUnit ? unit : 'lot';
 }

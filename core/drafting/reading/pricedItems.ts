@@ -61,33 +61,35 @@ function splitAtPrices(group: Group): Group[] {
   return [group, ...items];
 }
 
+/** Gives the price said in a scene to the unpriced work beside it, or else makes work of the scene. */
+function settleLoosePrice(scene: Group, previous: Group | undefined, next: Group | undefined): void {
+  const priced = scene.phrases.filter((phrase) => isPriced([phrase]));
+  const handOver = (to: Group, phrases: Phrase[]) => {
+    mergeInto(to, { ...scene, phrases });
+    scene.phrases = scene.phrases.filter((phrase) => !phrases.includes(phrase));
+  };
+  const namesNothing = namesIn(scene.lead).length === 0 && !hasIdea(scene.mentions, 'whole');
+  if (scene.phrases.some((phrase) => givesTime(phrase) || phraseSays(phrase, 'labour', 'materials'))) {
+    // Said once, these are for the whole job, which is settled later.
+    if (next?.phrases.some(givesTime)) handOver(next, scene.phrases);
+  } else if (previous && !isPriced(previous.phrases)) handOver(previous, priced);
+  else if (next && !isPriced(next.phrases) && namesNothing) handOver(next, scene.phrases);
+  else scene.isWork = !priced.every(isAboutShare);
+}
+
 /** Makes sure that every stated price belongs to a piece of work, and to the one that it was said for. */
 export function separatePrices(groups: readonly Group[]): Group[] {
-  const kept: Group[] = [];
-  let lastWork: Group | undefined;
-  for (const [index, group] of groups.entries()) {
-    const next = groups.slice(index + 1, index + 4).find(({ isWork }) => isWork);
-    const priced = group.phrases.filter((phrase) => isPriced([phrase]));
-    // Time, labour and materials can be for the whole job, which is settled later.
-    const isLoose =
-      !group.isWork &&
-      priced.length > 0 &&
-      !group.phrases.some((phrase) => givesTime(phrase) || phraseSays(phrase, 'labour', 'materials'));
-    if (isLoose && lastWork && !isPriced(lastWork.phrases)) {
-      mergeInto(lastWork, { ...group, phrases: priced });
-      group.phrases = group.phrases.filter((phrase) => !priced.includes(phrase));
-    } else if (
-      isLoose &&
-      next &&
-      !isPriced(next.phrases) &&
-      namesIn(group.lead).length === 0 &&
-      !hasIdea(group.mentions, 'whole')
-    ) {
-      mergeInto(next, group);
-      continue;
-    } else if (isLoose && !priced.every(isAboutShare)) group.isWork = true;
-    if (group.isWork) lastWork = group;
-    if (group.phrases.length > 0) kept.push(group);
-  }
-  return kept.flatMap((group) => (group.isWork ? splitAtPrices(group) : [group]));
+  let previous: Group | undefined;
+  groups.forEach((group, index) => {
+    if (!group.isWork && isPriced(group.phrases))
+      settleLoosePrice(
+        group,
+        previous,
+        groups.slice(index + 1, index + 4).find(({ isWork }) => isWork),
+      );
+    if (group.isWork) previous = group;
+  });
+  return groups
+    .filter(({ phrases }) => phrases.length > 0)
+    .flatMap((group) => (group.isWork ? splitAtPrices(group) : [group]));
 }

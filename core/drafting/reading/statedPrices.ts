@@ -100,7 +100,12 @@ function completeShares(parts: readonly PricedPart[], { phrases, lead }: Group):
   }
   const known = parts.find(({ share }) => share)?.share;
   if (!known && parts.length === 2 && isRevision(first, second, phrases))
-    return [{ ...first, price: { ...first.price, value: second.price.value } }];
+    return [
+      {
+        ...first,
+        price: { ...first.price, value: second.price.value, per: second.price.per ?? first.price.per },
+      },
+    ];
   if (!known && (!hasIdea(first.phrase.mentions, 'fit') || hasFigure([second.phrase], 'count', 'bare')))
     return [...parts];
   const isLabour = (part: PricedPart) =>

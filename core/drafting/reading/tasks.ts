@@ -3,13 +3,13 @@ import type { Task } from '../jobSheet';
 import { COATINGS } from '../language/buildingWords';
 import { phrasing } from '../phrasing';
 import { capitalise } from '../priceBook/wording';
-import { isSiteCost } from '../priceBook/works';
+import { isSiteCost, LABOUR } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import { describeParts, describeTask, type Setting } from './describeTask';
-import { givesTime, groupSays, hasFigure, termsOf } from './group';
+import { groupSays, hasFigure, termsOf } from './group';
 import { deductJobWideCosts } from './jobWideCosts';
 import { isAmount, isTime } from './measures';
-import { firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
+import { firmActionsIn, hasIdea, isNewThing } from './mentions';
 import { tidyWording } from './ownWords';
 import { phraseSays, type Phrase } from './phrases';
 import { namesAction, withPrice } from './pricedTask';
@@ -22,21 +22,20 @@ interface JobTerms {
   remarksOnSupplies: Phrase[];
   /** Hourly and daily rates, which hold for every task that is timed. */
   rates: PricedPart[];
-  chargesTime: boolean;
 }
 
-function readJobTerms(phrases: readonly Phrase[]): JobTerms {
-  const prices = phrases.flatMap((phrase) =>
-    figuresOf(phrase.terms, 'price').map((price): PricedPart => ({ price, phrase, share: 'labour' })),
+function readJobTerms(phrases: readonly Phrase[], pieces: readonly Piece[]): JobTerms {
+  // A digger's day rate is not the speaker's.
+  const ofHire = new Set(
+    pieces.flatMap(({ work, group }) => (isSiteCost(work) && work?.key !== LABOUR ? group.phrases : [])),
   );
+  const prices = phrases
+    .filter((phrase) => !ofHire.has(phrase))
+    .flatMap((phrase) =>
+      figuresOf(phrase.terms, 'price').map((price): PricedPart => ({ price, phrase, share: 'labour' })),
+    );
   return {
     remarksOnSupplies: remarksOnSupplies(phrases),
-    chargesTime: prices.some(
-      ({ price, phrase }) =>
-        price.per === 'h' ||
-        price.per === 'day' ||
-        (givesTime(phrase) && thingsIn(phrase.mentions).length === 0),
-    ),
     rates: (['h', 'day'] as const).flatMap((unit) => prices.find(({ price }) => price.per === unit) ?? []),
   };
 }
@@ -84,7 +83,12 @@ function asPurchase(task: Task, piece: Piece, { text, language }: Setting): Task
   const { terms, mentions } = group.lead;
   const names = terms.filter((term) => isA(term, 'thing', 'action', 'quality', 'unknown'));
   const verbs = firmActionsIn(mentions).filter(({ idea }) => !COATINGS.has(idea) || names.length > 1);
-  if (verbs.length > 0 || task.measures.some(isTime) || !hasFigure([group.lead], 'price')) return null;
+  if (
+    verbs.length > 0 ||
+    task.measures.some(isTime) ||
+    (!hasFigure([group.lead], 'price') && group.includes.length === 0)
+  )
+    return null;
   if (work?.product && task.price?.per === work.unit) return { ...task, scope: 'supplyOnly' };
   const name = names.length > 1 ? tidyWording(piece, text, language) : (names[0]?.spelling ?? '');
   return task.price?.per === 'lot' || task.measures.length === 0
@@ -112,12 +116,12 @@ function tasksOf(piece: Piece, following: readonly Piece[], setting: Setting, jo
   if (second || scope !== 'supplyAndFit') return priced;
   const isForAll = parts[0]?.share === null && !only.measures.some(isTime);
   if (!isForAll) return only.scope === scope ? priced : withOtherShare(only, whole, piece);
-  return [(job.chargesTime && asPurchase(only, piece, setting)) || only];
+  return [(job.rates.length > 0 && asPurchase(only, piece, setting)) || only];
 }
 
 /** Turns pieces of work into tasks, with who supplies each and any price that was said. */
 export function writeTasks(pieces: readonly Piece[], phrases: readonly Phrase[], setting: Setting): Task[] {
-  const job = readJobTerms(phrases);
+  const job = readJobTerms(phrases, pieces);
   const clientSuppliesAll = phrases.some(suppliesEverything);
   const tasks = pieces
     .flatMap((piece, index) =>

@@ -71,9 +71,9 @@ function endsItem(terms: readonly Term[], index: number): boolean {
     says(following, 'subject', 'thereIs', 'everything', 'both', 'vat') ||
     (isA(following, 'action') && !following?.participle) ||
     isFigure(following, 'count');
-  const isPricedLater = isPrice(
-    terms.slice(index + 1, index + 12).find((term) => isPrice(term) || (isName(term) && !term.participle)),
-  );
+  const rest = terms.slice(index + 1, index + 12);
+  const at = rest.findIndex((term) => isPrice(term) || (isName(term) && !term.participle));
+  const isPricedLater = isPrice(rest[at]) && !says(rest[at + 1], 'purpose', 'of');
   return followsName && (isBreak(following) || startsAnother || isQualified) && !isPricedLater;
 }
 
@@ -111,13 +111,15 @@ function isPriceList(terms: readonly Term[]): boolean {
 /** « salon 30 m², cuisine 18 » is an area, and « paroi 120, receveur 450 € » a width. */
 function mayBeSize(terms: readonly Term[], index: number): boolean {
   const value = terms[index]?.figure?.value ?? 0;
-  const before = between(terms, index - 12, index).findLast((term) => isFigure(term, 'price', 'amount'));
-  if (isA(terms[index - 1], 'place') && value < 100) return !isPrice(before);
-  return (
-    USUAL_SIZES.has(value) &&
-    !isPrice(before) &&
-    terms.slice(index, index + 30).some((term) => isPrice(term) && /€|eur/i.test(term.raw))
-  );
+  if (isPrice(between(terms, index - 12, index).findLast((term) => isFigure(term, 'price', 'amount'))))
+    return false;
+  if (isA(terms[index - 1], 'place') && value < 100) return true;
+  const isMeasuredNext =
+    isFigure(terms[index + 2], 'amount', 'size') && !terms.slice(index + 3, index + 5).some(isName);
+  const othersHaveCurrency = terms
+    .slice(index, index + 30)
+    .some((term) => isPrice(term) && /€|eur/i.test(term.raw));
+  return USUAL_SIZES.has(value) && (isMeasuredNext || othersHaveCurrency);
 }
 
 /** Where prices are being given, the next ones need no « euros ». */

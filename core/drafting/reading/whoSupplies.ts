@@ -2,6 +2,7 @@ import type { Scope } from '../jobSheet';
 import { COATINGS, SURFACES } from '../language/buildingWords';
 import { isBroughtByClient } from './exclusions';
 import { groupSays, termsOf, workIn, type Group } from './group';
+import { coveredBy } from './matchWork';
 import { articleIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
 import { phraseSays, startOf, type Phrase } from './phrases';
 import { between, isA, isFigure, says, type Term } from './term';
@@ -27,6 +28,17 @@ const saysClientSupplies = (phrase: Phrase) =>
   isNote(phrase) ||
   isBroughtByClient(phrase) ||
   (phraseSays(phrase, 'clientSupplies') && !isSpeakers(phrase));
+
+/** « un sèche-serviettes, les fils sont déjà là » */
+function isOnlyOfPart({ mentions }: Phrase, group: Group): boolean {
+  const [work, [thing]] = [workIn(group), thingsIn(mentions)];
+  return (
+    work?.unit === 'u' &&
+    thing !== undefined &&
+    coveredBy(work).has(thing.idea) &&
+    !hasIdea(group.mentions, thing.idea)
+  );
+}
 
 /** « que je fournis », "supply and fit" */
 const saysSpeakerSupplies = (group: Group) =>
@@ -127,7 +139,8 @@ export function scopeOf(group: Group, following: readonly Group[], remarks: read
     !saysClientSupplies(group.lead)
   )
     return 'supplyAndFit';
-  if (group.phrases.some(saysClientSupplies)) return 'fitOnly';
+  if (group.phrases.some((phrase) => saysClientSupplies(phrase) && !isOnlyOfPart(phrase, group)))
+    return 'fitOnly';
   if (saysSpeakerSupplies(group) || hasIdea(group.mentions, 'supply')) return 'supplyAndFit';
   const isImplied =
     isClientsOwn(group) ||
