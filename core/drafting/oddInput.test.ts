@@ -1,13 +1,17 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { sampleCatalogItem } from '../../dev/accounts/samples';
+import { LIMITS } from '../limits';
 import { quoteContentSchema } from '../records/quote';
 import { LOCALES } from '../text/locale';
-import { priceJob } from './priceJob';
+import { lexiconOf } from './language/lexicon';
 import { priceListByTrade } from './priceList';
-import { readJob } from './readJob';
+import * as term from './reading/term';
+import { draftOf } from './testing';
 
+const SLOW = 120_000;
 const works = LOCALES.flatMap(priceListByTrade).flatMap(({ items }) => items.map(({ name }) => name));
+const vocabulary = LOCALES.flatMap((locale) => [...lexiconOf(locale).entries.keys()]);
 const FIGURES =
   '0 1 2,5 1.250 20 -3 1e9 0,0001 999999999999 quatre-vingt-dix half m² m2 m³ ml cm h jours € % x par by';
 const GLUE =
@@ -18,6 +22,7 @@ const words = (maxLength: number) =>
     .array(
       fc.oneof(
         fc.constantFrom(...works),
+        fc.constantFrom(...vocabulary),
         fc.constantFrom(...works.flatMap((name) => name.split(' '))),
         { weight: 3, arbitrary: fc.constantFrom(...FIGURES.split(' ')) },
         { weight: 2, arbitrary: fc.constantFrom(...GLUE.split(' ')) },
@@ -41,15 +46,65 @@ const storable = quoteContentSchema.pick({
   siteAddress: true,
 });
 
-test('any words and any catalogue give a draft that can be stored, or one that is refused as too large', () => {
-  fc.assert(
-    fc.property(words(40), fc.array(catalogueRow), fc.constantFrom(...LOCALES), (text, catalogue, locale) => {
-      const sheet = readJob({ text, locale, additions: [], answers: [], photos: [], clients: [] });
-      const draft = priceJob(sheet, { catalogue, locale, defaultVat: 10, vatMode: 'standard' });
-      const issues = storable.safeParse(draft).error?.issues ?? [];
-      fc.pre(!issues.some(({ message }) => message === 'tooLarge'));
-      expect(issues).toEqual([]);
-    }),
-    { seed: 1, numRuns: 300 },
-  );
-}, 60_000);
+test(
+  'any words, photo, answer and catalogue give a draft that can be stored, or one refused as too large',
+  () => {
+    fc.assert(
+      fc.property(
+        words(40),
+        words(8),
+        fc.array(catalogueRow),
+        fc.constantFrom(...LOCALES),
+        (text, extra, catalogue, locale) => {
+          const options = { locale, catalogue, photos: [{ key: 'photo', text: extra }] };
+          const first = draftOf(text, options);
+          const answers = first.questions.map(({ id }) => ({ questionId: id, question: '', answer: extra }));
+          for (const draft of [first, draftOf(text, { ...options, answers })]) {
+            const questions = draft.questions.map((question) => ({ ...question, photoKey: null }));
+            const issues = storable.safeParse({ ...draft, questions }).error?.issues ?? [];
+            fc.pre(!issues.some(({ message }) => message === 'tooLarge'));
+            expect(issues).toEqual([]);
+            expect(new Set(draft.lines.map(({ id }) => id)).size).toBe(draft.lines.length);
+          }
+        },
+      ),
+      { seed: 1, numRuns: 300 },
+    );
+  },
+  SLOW,
+);
+
+test.each([
+  'a',
+  '1 ',
+  '1,',
+  'non ',
+  'deux ',
+  '4x',
+  'de la ',
+  'porte ',
+  'peindre ',
+  'prise, ',
+  'chambre pareil ',
+  '5 € ',
+  'carrelage 9 m2 à 4 € puis ',
+  'rue ',
+  'peindre la chambre, pareil dans le salon, ',
+])(
+  'the work on "%s" repeated grows no faster than the text',
+  (unit) => {
+    const steps = (length) => {
+      let count = 0;
+      const { says } = term;
+      const spy = vi.spyOn(term, 'says', 'get').mockReturnValue((...args) => (count++, says(...args)));
+      draftOf(unit.repeat(length / unit.length));
+      spy.mockRestore();
+      return count;
+    };
+    expect(steps(1600)).toBeLessThanOrEqual(2.6 * steps(800));
+    expect(
+      draftOf(unit.repeat(LIMITS.descriptionCharacters / unit.length)).questions.length,
+    ).toBeLessThanOrEqual(3);
+  },
+  SLOW,
+);

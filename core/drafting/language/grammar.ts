@@ -61,8 +61,8 @@ export const CUES = {
     'there’s|there is|there are|it’s|it is|that’s|we’ve got|I’ve got|we have|it has|it’s got',
   ],
   old: [
-    'ancien|ancienne|vieux|vieil|vieille|existant|existante|actuel|actuelle|actuellement|d’origine|vétuste',
-    'old|existing|current|currently|original|ancient|tired|dated',
+    'ancien|ancienne|vieux|vieil|vieille|existant|existante|actuel|actuelle|actuellement|d’origine|vétuste|pour l’instant|pour le moment',
+    'old|existing|current|currently|original|ancient|tired|dated|at the moment|at present',
   ],
   new: ['neuf|neuve|nouveau|nouvel|nouvelle|à neuf', 'new|brand new|fresh'],
   already: ['déjà|ont|avait|avaient|nu|nue', 'already|bare'],

@@ -51,6 +51,9 @@ function repeats(guest: Group, host: Group): boolean {
     );
   }
   if (!isCounted(guest)) return true;
+  // « le flexible et la douchette » are two things of one kind.
+  const [own, other] = [guest, host].map(({ lead }) => thingsIn(lead.mentions)[0]?.term.spelling);
+  if (own && other && own !== other && ['and', 'plus'].includes(guest.lead.link)) return false;
   const agree = (a?: string, b?: string) => !a || !b || a === b;
   return (
     agree(thingsIn(guest.mentions)[0]?.idea, thingsIn(host.mentions)[0]?.idea) &&
@@ -168,9 +171,7 @@ function findHost(guest: Group, before: readonly Group[], after: readonly Group[
     guest.lead.mentions.some(({ role }) => role === 'main');
   return (
     earlier.find(
-      (group, distance) =>
-        repeats(guest, group) &&
-        (distance === 0 || placesIn(guest.phrases).length <= placesIn(group.phrases).length),
+      (group) => repeats(guest, group) && (group === before.findLast(({ isWork }) => isWork) || placesIn(guest.phrases).length <= placesIn(group.phrases).length),
     ) ??
     earlier.find(
       (group, distance) =>

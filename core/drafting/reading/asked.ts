@@ -3,9 +3,9 @@ import { allInPrice, isSiteCost } from '../priceBook/works';
 import { isDeedOfOthers, isDescribed } from './described';
 import { groupSays, hasFigure, isCounted, termsOf, unitsIn, workIn, type Group } from './group';
 import { actionsIn, articleIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
-import { isIncluded, opensWith, phraseSays } from './phrases';
+import { isIncluded, opensWith, phraseSays, startOf, type Phrase } from './phrases';
 import { isRemedy } from './startGroup';
-import { isA, says } from './term';
+import { isA, isArticle, says, type Term } from './term';
 import { weigh, type Signs } from './weigh';
 
 /** A group that names a kind of work, among its neighbours. */
@@ -36,60 +36,67 @@ function wordsAround({ lead }: Group) {
   return { before: lead.terms.slice(0, Math.max(at, 0)), after: at < 0 ? [] : lead.terms.slice(at + 1) };
 }
 
-const isTalk = (term: Group['lead']['terms'][number] | undefined) =>
+const isTalk = (term: Term | undefined) =>
   isA(term, 'everyday') && (term?.raw.length ?? 0) > 2;
+
+const isBareNoun = ({ terms }: Phrase) => terms.every((term) => isArticle(term) || isA(term, 'thing'));
+const isInventory = ({ phrases }: Group) => phrases.some((phrase) => phraseSays(phrase, 'thereIs', 'is') && isA(phrase.terms.at(-1), 'thing') && says(phrase.terms.at(-2), 'indefinite'));
 
 /** Most signs only matter for a thing that has no verb to settle it. */
 const verbless = (holds: (naming: Naming) => boolean) => (naming: Naming) =>
   !hasVerb(naming.group.lead) && holds(naming);
 
 const SIGNS: Signs<Naming> = {
-  namesWork: [-1.1, () => true],
+  namesWork: [-0.9, () => true],
   readsAsRequest: [1.6, ({ group }) => group.isWork],
   // « changer le WC et le lavabo »
-  sharesVerb: [0.8, verbless(({ group }) => hasVerb(group))],
+  sharesVerb: [0.3, verbless(({ group }) => hasVerb(group))],
   // « il faut une prise », "a new tap"
-  isWanted: [0.7, verbless(({ group }) => actionsIn(group.lead.mentions).length > 0)],
-  isNew: [1.1, verbless(({ group }) => isNewThing(group.lead))],
+  isWanted: [0.6, verbless(({ group }) => actionsIn(group.lead.mentions).length > 0)],
+  isNew: [1, verbless(({ group }) => group.isWork && isNewThing(group.lead))],
   isProvided: [1.2, verbless(({ group }) => groupSays(group, 'clientSupplies'))],
   isIncluded: [1.2, ({ group }) => isIncluded(group.lead)],
   isSiteCost: [2.1, ({ group }) => isSiteCost(group.match?.work ?? null)],
   // « l'évier est bouché »
   isRemedy: [1.2, ({ group }) => isRemedy(group.match)],
-  isFaulty: [0.7, verbless(({ group }) => isFaulty(group))],
+  isFaulty: [1.2, verbless(({ group }) => isFaulty(group))],
   hasPrice: [0, ({ group }) => isPriced(group)],
-  hasQuantity: [2, ({ group }) => hasOwnUnit(group)],
+  hasQuantity: [2.2, ({ group }) => hasOwnUnit(group)],
   // « ballon 200 L », "oak door"
-  hasRating: [1.4, verbless(({ group }) => hasFigure(group.phrases, 'rating'))],
-  hasSize: [0.9, verbless(({ group }) => hasFigure([group.lead], 'size', 'bare'))],
-  hasFinish: [1.3, verbless(({ group }) => group.lead.terms.some((term) => isA(term, 'quality')))],
+  hasRating: [1.7, verbless(({ group }) => hasFigure(group.phrases, 'rating'))],
+  hasSize: [0.7, verbless(({ group }) => hasFigure([group.lead], 'size', 'bare'))],
+  hasFinish: [1, verbless(({ group }) => group.lead.terms.some((term) => isA(term, 'quality')))],
   isListed: [
     0.2,
     ({ group, previous }) => !!previous?.isWork && ['and', 'plus', 'next'].includes(group.lead.link),
   ],
   // « …donc un mitigeur »
-  isConclusion: [0.7, ({ group }) => opensWith(firstPhrase(group), 'therefore')],
+  isConclusion: [1, ({ group }) => opensWith(firstPhrase(group), 'therefore')],
   isOnlyWork: [3.6, ({ others }) => others.length === 0],
-  nothingIsPlainer: [0.6, ({ others }) => !others.some(isPlainlyAsked)],
+  nothingIsPlainer: [0.4, ({ others }) => !others.some(isPlainlyAsked)],
   isOfSameTrade: [
-    0.7,
+    0.6,
     ({ group, others }) => others.some((other) => workIn(other)?.trade === group.match?.work.trade),
   ],
 
   // « la cheminée », « son ballon »
   isDefinite: [
-    -0.3,
+    -0.4,
     verbless(({ group }) => says(articleIn(group.lead), 'definite') && !isNewThing(group.lead)),
   ],
   // « le tableau est à 5 m », « la dalle est déjà là »
-  isDescribed: [-0.5, ({ group }) => isDescribed(group.lead)],
-  isOthersDeed: [-1, ({ group }) => isDeedOfOthers(group.lead)],
-  isSound: [-1, verbless(({ group }) => phraseSays(group.lead, 'sound'))],
+  isDescribed: [-0.3, ({ group }) => isDescribed(group.lead)],
+  isOthersDeed: [-1.1, ({ group }) => isDeedOfOthers(group.lead)],
+  // « y a une baignoire, un lavabo et un WC »
+  extendsDescription: [-3, verbless(({ group, previous }) => !!previous && !previous.isWork && isInventory(previous) && ['none', 'comma', 'and'].includes(group.lead.link) && isBareNoun(group.lead) && !opensWith(group.lead, 'therefore'))],
+  // « …on change juste le lavabo »
+  isBesideTheOnlyWork: [-1.2, verbless(({ group, others }) => others.some(({ lead }) => startOf(lead) > startOf(group.lead) && lead.terms.some(({ raw }) => /^(juste?|only|seulement|uniquement)$/.test(raw))))],
+  isSound: [-1.2, verbless(({ group }) => phraseSays(group.lead, 'sound'))],
   // "they sent me a picture", « le ballon chauffe toute la journée »
-  isObjectOfTalk: [-0.9, verbless(({ group }) => wordsAround(group).before.some(isTalk))],
-  isSubjectOfTalk: [-0.2, verbless(({ group }) => isA(wordsAround(group).after[0], 'everyday', 'unknown'))],
+  isObjectOfTalk: [-1.1, verbless(({ group }) => wordsAround(group).before.some(isTalk))],
+  isSubjectOfTalk: [-0.3, verbless(({ group }) => isA(wordsAround(group).after[0], 'everyday', 'unknown'))],
   // "room for the barbecue"
-  isPurpose: [-1.5, verbless(({ group }) => wordsAround(group).before.some((term) => says(term, 'purpose')))],
+  isPurpose: [-1.6, verbless(({ group }) => wordsAround(group).before.some((term) => says(term, 'purpose')))],
   // « murs en brique »
   isSurface: [
     -1.8,
@@ -102,7 +109,7 @@ const SIGNS: Signs<Naming> = {
   ],
   // "the staircase needs a bit of love", « le volet, il force »
   isTalkedAbout: [
-    -0.7,
+    -0.8,
     verbless(
       ({ group }) =>
         !hasVerb(group) &&
@@ -115,33 +122,33 @@ const SIGNS: Signs<Naming> = {
         ),
     ),
   ],
-  isBracketed: [-1.7, verbless(({ group }) => group.lead.opening.at(-1)?.raw === '(')],
-  isRunOn: [-0.9, verbless(({ group }) => group.lead.link === 'none')],
+  isBracketed: [-2.2, verbless(({ group }) => group.lead.opening.at(-1)?.raw === '(')],
+  isRunOn: [-0.5, verbless(({ group }) => group.lead.link === 'none')],
   // « parce que… », "but…", "if…"
   isReason: [-1.3, ({ group }) => opensWith(group.lead, 'reason')],
   // « chaudière gaz : … », « le portail force, donc… »
-  opensText: [-0.2, verbless(({ previous, others }) => !previous && others.length > 0)],
+  opensText: [0, verbless(({ previous, others }) => !previous && others.length > 0)],
   isBeforeColon: [
-    -2.9,
+    -3,
     verbless(
       ({ group, next }) => !!next?.isWork && opensWith(firstPhrase(next), 'colon') && !isPriced(group),
     ),
   ],
   isBeforeConclusion: [
-    -1.9,
+    -1.3,
     ({ group, next }) =>
       !!next && !!workIn(next) && opensWith(firstPhrase(next), 'therefore') && !hasVerb(group),
   ],
   // « volet roulant, changer le moteur »: the whole is dearer than the work done to it.
   dwarfsTheRest: [
-    -0.4,
+    -0.3,
     verbless(
       ({ group, others }) =>
         others.some(workIn) && others.every((other) => worthOf(other) * 2 < worthOf(group)),
     ),
   ],
   isActedOnElsewhere: [
-    -0.7,
+    -1,
     verbless(({ group, others }) =>
       others.some(
         (other) => hasVerb(other) && hasIdea(other.mentions, thingsIn(group.mentions)[0]?.idea ?? '-'),
@@ -164,7 +171,7 @@ const SIGNS: Signs<Naming> = {
   ],
   // « abri de jardin, 16 m² »
   hasOtherUnit: [
-    -0.8,
+    -1.3,
     verbless(({ group }) => isCounted(group) && !hasOwnUnit(group) && hasFigure(group.phrases, 'amount')),
   ],
 };

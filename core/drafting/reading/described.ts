@@ -45,6 +45,8 @@ const isRoom = (phrase: Phrase) =>
   says(articleIn(phrase), 'definite') &&
   figuresOf(phrase.terms, 'size').some(({ sides, value }) => sides.length > 1 && value < 10);
 
+const isQuantified = (phrase: Phrase) => hasFigure([phrase], 'amount', 'size') || figuresOf(phrase.terms, 'count').some(({ noun }) => noun?.kind !== 'place');
+
 /** A thing that the speaker only describes: « le tableau est à 5 m », « la dalle existe déjà ». */
 export function isDescribed(phrase: Phrase): boolean {
   const { mentions, terms } = phrase;
@@ -72,6 +74,6 @@ export function isDescribed(phrase: Phrase): boolean {
     phraseSays(own, 'old') ||
     (phraseSays(own, 'thereIs') &&
       !phraseSays(own, 'purpose') &&
-      !hasFigure([phrase], 'amount', 'count', 'size'))
+      !isQuantified(phrase))
   );
 }

@@ -23,20 +23,20 @@ function isPartOfName({ lead: { terms }, match }: Group): boolean {
 }
 
 const SIGNS: Signs<Found> = {
-  isFound: [-4.2, () => true],
-  isPartOfName: [0.1, ({ group }) => isPartOfName(group)],
+  isFound: [-4.3, () => true],
+  isPartOfName: [0.3, ({ group }) => isPartOfName(group)],
   hasRareWord: [0.3, ({ group }) => group.lead.terms.some(isRare)],
-  hasTwoRareWords: [0.9, ({ group }) => group.lead.terms.filter(isRare).length > 1],
+  hasTwoRareWords: [0.8, ({ group }) => group.lead.terms.filter(isRare).length > 1],
   isAmongRareWords: [
     2.4,
     ({ group, around }) => rareWordsIn([group, ...around]) * 10 > [group, ...around].flatMap(termsOf).length,
   ],
   isBesideUnknownWork: [
-    2.1,
+    2.2,
     ({ around }) => around.some(({ isWork, match, inOwnWords }) => isWork && (!match || inOwnWords)),
   ],
   isAloneInItsTrade: [
-    0.7,
+    0.8,
     ({ group, around }) => !around.some((other) => workIn(other)?.trade === workIn(group)?.trade),
   ],
 

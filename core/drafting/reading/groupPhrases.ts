@@ -14,6 +14,7 @@ import {
   type Mention,
 } from './mentions';
 import { needsOwnLine } from './ownLine';
+import { readPaintersList } from './paintersList';
 import { phraseSays, type Phrase } from './phrases';
 import { forgetOldProduct, nameReplacement, supersede } from './replacement';
 import { startGroup } from './startGroup';
@@ -190,5 +191,7 @@ export function groupPhrases(phrases: readonly Phrase[], units: readonly Unit[] 
     } else if (setsScene(phrase, current)) groups.push(group);
     else current.phrases.push(phrase);
   });
-  return groups.filter((group) => group.phrases.length > 0);
+  const kept = groups.filter((group) => group.phrases.length > 0);
+  readPaintersList(kept);
+  return kept;
 }

@@ -4,7 +4,7 @@ import { areApart, hasFigure, isCounted, workIn, type Group } from './group';
 import { coveredBy } from './matchWork';
 import { hasQuantity } from './measures';
 import { actionsIn, firmActionsIn, hasIdea, thingsIn, tradeActionsIn } from './mentions';
-import { isIncluded } from './phrases';
+import { isIncluded, opensWith } from './phrases';
 import { says } from './term';
 
 const opensWithColon = (group: Group) =>

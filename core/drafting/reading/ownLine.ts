@@ -2,7 +2,7 @@ import { FAULTS, SURFACES } from '../language/buildingWords';
 import { isDeedOfOthers } from './described';
 import { givesTime, hasFigure, isCounted, type Group } from './group';
 import { coveredBy } from './matchWork';
-import { actionsIn, firmActionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn } from './mentions';
+import { actionsIn, firmActionsIn, hasIdea, isFirmAction, thingsIn, tradeActionsIn, unknownsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays, type Phrase } from './phrases';
 import { figuresOf, isA, isArticle, isFigure, says, type Term } from './term';
 import { weigh, type Signs } from './weigh';
@@ -20,10 +20,11 @@ interface Unmatched {
 }
 
 /** Any word after « un » or a count is a noun, even one that the vocabulary lacks or takes for small talk. */
-function nounsIn({ terms, mentions }: Phrase): Term[] {
+function nounsIn({ terms: said, mentions }: Phrase): Term[] {
+  const terms = said.filter((term) => !says(term, 'about', 'old', 'new'));
   const objects = [...thingsIn(mentions), ...unknownsIn(mentions)].map(({ term }) => term);
   const isIntroduced = (index: number) =>
-    (says(terms[index - 1], 'indefinite') || isFigure(terms[index - 1], 'count')) &&
+    (says(terms[index - 1], 'indefinite') || isFigure(terms[index - 1], 'count') || (isArticle(terms[index - 1]) && isFirmAction(terms[index - 2]))) &&
     !says(terms[index - 2], 'locative', 'of');
   return terms.filter(
     (term, index) =>
@@ -56,39 +57,39 @@ const named = (holds: (phrase: Unmatched) => boolean) => (phrase: Unmatched) =>
   phrase.nouns.length > 0 && holds(phrase);
 
 const SIGNS: Signs<Unmatched> = {
-  isUnknown: [-3, () => true],
+  isUnknown: [-2.7, () => true],
   // « sceller un cadran solaire », « à redresser », « …et la girouette »
-  hasVerbAndObject: [1.6, (phrase) => hasVerb(phrase) && hasObject(phrase)],
+  hasVerbAndObject: [1.5, (phrase) => hasVerb(phrase) && hasObject(phrase)],
   isOrder: [
-    0.5,
+    0.4,
     ({ lead, nouns }) =>
       !isDeedOfOthers(lead) &&
       firmActionsIn(lead.mentions).some(({ term }) =>
         nouns.some((noun) => noun.start > term.start && !SURFACES.has(noun.ideas[0] ?? '')),
       ),
   ],
-  hasTradeVerb: [0.7, ({ lead }) => tradeActionsIn(lead.mentions).length > 0],
+  hasTradeVerb: [0.6, ({ lead }) => tradeActionsIn(lead.mentions).length > 0],
   hasNoun: [0.9, ({ nouns }) => nouns.length > 0],
   // « ils veulent un mât », "a bat box"
   isAskedByName: [1.3, verbless(named(({ lead }) => actionsIn(lead.mentions).length > 0))],
   isIndefinite: [
-    0.9,
+    0.8,
     named(({ lead }) =>
       lead.terms.some((term) => says(term, 'indefinite', 'new') && !says(term, 'definite')),
     ),
   ],
   isCountedItem: [
-    1.7,
+    1.6,
     named(({ lead }) =>
       figuresOf(lead.terms, 'count').some(
         ({ noun }) => !isA(noun ?? undefined, 'place', 'cue') && !SURFACES.has(noun?.ideas[0] ?? ''),
       ),
     ),
   ],
-  isMeasuredItem: [0.7, ({ run }) => isMeasured(run)],
+  isMeasuredItem: [0.3, ({ run }) => isMeasured(run)],
   // « …, soudure à chaud 30 ml », after work that has its own measure or needs none
   hasSecondMeasure: [
-    1.2,
+    1.1,
     ({ lead, work }) =>
       !!work &&
       (isMeasured(work.phrases) || isCounted(work)) &&
@@ -98,7 +99,7 @@ const SIGNS: Signs<Unmatched> = {
       !givesTime(lead),
   ],
   hasOwnPrice: [
-    3.8,
+    3.7,
     named(
       ({ lead, run, work }) =>
         hasFigure(run, 'price') && (!work || hasFigure(work.phrases, 'price')) && !isShareOfPrice(lead),
@@ -106,20 +107,20 @@ const SIGNS: Signs<Unmatched> = {
   ],
   // "…, wifi controller 210"
   hasBarePrice: [
-    3.3,
+    3,
     named(
       ({ lead, work }) =>
         isFigure(lead.terms.at(-1), 'bare') && !!work && hasFigure(work.phrases, 'price', 'bare'),
     ),
   ],
-  isBroken: [1.7, named(({ lead }) => hasIdea(lead.mentions, ...FAULTS))],
-  hasRareWords: [1.1, ({ lead }) => lead.terms.filter((term) => isA(term, 'unknown')).length > 1],
+  isBroken: [1.6, named(({ lead }) => hasIdea(lead.mentions, ...FAULTS))],
+  hasRareWords: [0.7, ({ lead }) => lead.terms.filter((term) => isA(term, 'unknown')).length > 1],
   followsPlus: [
-    1.8,
+    1.7,
     ({ lead }) =>
       opensWith(lead, 'plus') && (lead.link === 'stop' || lead.opening.some(({ raw }) => raw !== '-')),
   ],
-  followsAnd: [1, ({ lead }) => opensWith(lead, 'and', 'next')],
+  followsAnd: [1.1, ({ lead }) => opensWith(lead, 'and', 'next')],
   isLineOfList: [
     3,
     named(
@@ -131,20 +132,22 @@ const SIGNS: Signs<Unmatched> = {
     ),
   ],
   // « chambre d'enfant : ciel étoilé »
-  followsLabel: [2.2, ({ lead, work }) => !work && opensWith(lead, 'colon')],
-  opensList: [1.5, ({ work, next }) => !work && !!next && opensWith(next, 'plus')],
+  followsLabel: [2.3, ({ lead, work }) => !work && opensWith(lead, 'colon')],
+  opensList: [1.4, ({ work, next }) => !work && !!next && opensWith(next, 'plus')],
+  // « 8 volets, fresque murale »
+  isTerseItem: [1.5, ({ lead, work }) => !!work && opensWith(lead, 'comma') && lead.opening[0]?.raw === ',' && lead.terms.length > 1 && unknownsIn(lead.mentions)[0]?.term === lead.terms[0] && !lead.terms.some((term) => isA(term, 'everyday') || term.participle)],
   startsSentence: [0.5, ({ lead }) => lead.link === 'stop'],
 
   // "…rebuilt with new spokes", « …, le déposer »: more about the same work
   continuesWork: [
-    -2,
+    -1.4,
     ({ lead, work }) => !!work && !work.match && ['none', 'with', 'instead'].includes(lead.link),
   ],
-  lacksOwnObject: [-1.2, ({ nouns, work }) => !!work && nouns.length === 0],
-  isAccessory: [-0.6, verbless(({ lead, work }) => !!work && ['none', 'with'].includes(lead.link))],
+  lacksOwnObject: [-0.9, ({ nouns, work }) => !!work && nouns.length === 0],
+  isAccessory: [-0.2, verbless(({ lead, work }) => !!work && ['none', 'with'].includes(lead.link))],
   isInBrackets: [-2.1, ({ lead }) => lead.opening.at(-1)?.raw === '('],
   isCoveredStep: [
-    -1.6,
+    -1.5,
     ({ lead, work }) =>
       lead.mentions.some(
         ({ idea, role }) => role === 'main' && !!work?.match && coveredBy(work.match.work).has(idea),
@@ -153,7 +156,7 @@ const SIGNS: Signs<Unmatched> = {
   // « pour cacher la descente »
   givesPurpose: [-3, ({ lead, work }) => !!work && lead.link !== 'stop' && says(lead.terms[0], 'purpose')],
   describes: [
-    -1.2,
+    -1,
     verbless(
       ({ lead }) => phraseSays(lead, 'is', 'sound', 'old', 'clientSupplies', 'minus') || isIncluded(lead),
     ),
@@ -161,26 +164,26 @@ const SIGNS: Signs<Unmatched> = {
   // « ils tirent la chasse », « l'humidité qui remonte »
   isDeedOfOthers: [-2.2, ({ lead }) => isDeedOfOthers(lead)],
   tellsStory: [
-    -1.1,
+    -1.3,
     ({ lead }) => actionsIn(lead.mentions).length === 0 && phraseSays(lead, 'subject', 'thereIs'),
   ],
   isOnlySurface: [
-    -1.9,
+    -1.6,
     verbless(named(({ nouns }) => nouns.every(({ ideas }) => SURFACES.has(ideas[0] ?? '')))),
   ],
   // « chambre mansardée 12 m² »
   isPlace: [
-    -2.2,
+    -1.8,
     verbless(
       ({ lead }) => lead.terms.find((term) => isA(term, 'place', 'thing', 'unknown'))?.kind === 'place',
     ),
   ],
   isLabel: [
-    -1.4,
+    -0.9,
     ({ next }) => !!next && opensWith(next, 'colon') && next.mentions.some(({ role }) => role === 'main'),
   ],
   isProperName: [
-    -1.7,
+    -1.6,
     verbless(
       named(({ lead, nouns }) =>
         nouns.every(

@@ -30,7 +30,8 @@ export const tokensOf = (text: string, language: Locale): Token[] =>
 
 export function phrasesOf(text: string, language: Locale, tokens = tokensOf(text, language)): Phrase[] {
   const terms = readFigures(recognise(tokens, text, language), text, language);
-  return splitPhrases(shareTaxMark(dropFormerPrices(applyCorrections(terms, language))), language);
+  const corrected = shareTaxMark(dropFormerPrices(applyCorrections(terms, language)));
+  return splitPhrases(asUsed(corrected, language), language);
 }
 
 /** Reads one text, stage by stage. */

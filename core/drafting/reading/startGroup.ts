@@ -3,9 +3,7 @@ import { isDescribed } from './described';
 import { matchIn, type Group } from './group';
 import { coveredBy, type WorkMatch } from './matchWork';
 import {
-  firmActionsIn,
   hasIdea,
-  isNewThing,
   thingsIn,
   tradeActionsIn,
   unknownsIn,
@@ -22,13 +20,6 @@ function impliedPainting(match: WorkMatch | null, { mentions }: Phrase): Mention
     coveredBy(match.work).has('sheen') &&
     !hasIdea(mentions, 'paint', 'stain', 'varnish', 'oil');
   return term && isPainting ? [{ idea: 'paint', kind: 'action', role: 'main', term }] : [];
-}
-
-/** "Six doors in satin", « fenêtre, 2 couches »: a finish on a thing that is there asks for painting it. */
-function impliedByFinish({ mentions, terms }: Phrase): Mention[] {
-  const finish = mentions.find(({ idea, role }) => ['sheen', 'coats'].includes(idea) && role !== 'setting');
-  const isThere = firmActionsIn(mentions).length === 0 && !isNewThing({ mentions, terms });
-  return finish && isThere ? [{ idea: 'paint', kind: 'action', role: 'main', term: finish.term }] : [];
 }
 
 /** "Satinwood on two doors": with no other object, what it goes on is the object. */
@@ -57,9 +48,7 @@ export function startGroup(lead: Phrase, nearby: readonly Phrase[], units: reado
   const around = { isNear: (idea: string) => nearby.some(({ mentions }) => hasIdea(mentions, idea)), units };
   const group = { lead, phrases: [lead], includes: [], parts: [], around };
   promoteTarget(group);
-  const plain = matchIn(group, lead.mentions);
-  const painting = plain?.work.product && plain.work.unit !== 'm2' ? impliedByFinish(lead) : [];
-  const match = (painting.length > 0 ? matchIn(group, [...lead.mentions, ...painting]) : null) ?? plain;
+  const match = matchIn(group, lead.mentions);
   return {
     ...group,
     match,

@@ -61,7 +61,11 @@ function settleTopics(action: Group, earlier: readonly Group[]): void {
 
 /** « Poncer et peindre les volets » */
 function borrowFromNext(group: Group, chain: readonly Phrase[]): boolean {
-  const object = isBareVerb(group.lead) ? chain.find((phrase) => !isBareVerb(phrase)) : undefined;
+  // « on l'enlève » has its object, and after « ensuite » comes other work.
+  const { lead } = group;
+  const hasPronoun = lead.terms.some((term, index) => says(term, 'pronoun') && (says(lead.terms[index - 1], 'subject') || isA(lead.terms[index - 1], 'action')));
+  if (!isBareVerb(lead) || hasPronoun || chain[0]?.link === 'next') return false;
+  const object = chain.find((phrase) => !isBareVerb(phrase));
   const nouns = object && actionsIn(object.mentions).length > 0 ? nounsOf(object.mentions) : [];
   return nouns.length > 0 && borrow(group, nouns, nouns);
 }

@@ -1,10 +1,12 @@
 import type { Locale } from '../../text/locale';
+import { SURFACES } from '../language/buildingWords';
 import { isFirmAction } from './mentions';
 import { between, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
 
-/** A term, with those of its clause before it and the one after it. */
+/** A term, with the few before it, those of them that are in its clause, and its neighbours there. */
 interface Use {
   term: Term;
+  earlier: readonly Term[];
   clause: readonly Term[];
   previous: Term | undefined;
   next: Term | undefined;
@@ -12,7 +14,7 @@ interface Use {
 
 type Rule = (use: Use) => Partial<Term> | false;
 
-const LONGEST_CLAUSE = 8;
+const REACH = 12;
 const AS_ADJECTIVE: Partial<Term> = { kind: 'quality' };
 const AS_SMALL_TALK: Partial<Term> = { kind: 'everyday', ideas: [] };
 
@@ -92,6 +94,17 @@ const newOne: Rule = ({ term, clause, previous, next }) => {
   );
 };
 
+/** « un mur en papier peint, les trois autres en blanc » */
+const theOthers: Rule = ({ term, earlier, previous, next }) => {
+  const surface = earlier.findLast(({ ideas }) => SURFACES.has(ideas[0] ?? ''));
+  const standsAlone = isSpelt(term, /^(autres|others|rest)$/) && (isArticle(previous) || isA(previous, 'figure')) && says(next, 'madeOf');
+  return standsAlone && !!surface && { kind: 'thing', ideas: surface.ideas, plural: true };
+};
+
+/** « …et le couloir aussi » */
+const likewise: Rule = ({ term, clause, previous, next }) =>
+  isSpelt(term, /^(aussi|également|too|as well)$/) && isA(previous, 'place') && clause.length <= 2 && !says(clause[0], 'locative') && !isA(next, 'thing', 'action') && !isArticle(next) && { kind: 'cue', ideas: ['same'] };
+
 /** « vieux rose » is a colour. */
 const oldAsShade: Rule = ({ term, next }) =>
   says(term, 'old') && next?.ideas[0] === 'colour' && AS_SMALL_TALK;
@@ -103,17 +116,17 @@ const objectPronoun: Rule = ({ term, previous, next }) =>
   !says(next, 'is') && { ideas: ['pronoun'] };
 
 const RULES: Record<Locale, Rule[]> = {
-  fr: [complementOfNoun, plusAsAdverb, indirectObject, verbToHave, unknownVerb, newOne, oldAsShade],
-  en: [verbBeforeNoun, verbAfterPreposition, objectPronoun, newOne],
+  fr: [complementOfNoun, plusAsAdverb, indirectObject, verbToHave, unknownVerb, newOne, theOthers, likewise, oldAsShade],
+  en: [verbBeforeNoun, verbAfterPreposition, objectPronoun, newOne, theOthers, likewise],
 };
 
 /** Gives each word the part of speech that its place in the clause calls for. */
 export function asUsed(terms: readonly Term[], language: Locale): Term[] {
   const used: Term[] = [];
   terms.forEach((term, index) => {
-    const recent = between(used, index - LONGEST_CLAUSE, index);
-    const clause = recent.slice(recent.findLastIndex(isBreak) + 1);
-    const use = { term, clause, previous: clause.at(-1), next: terms[index + 1] };
+    const earlier = between(used, index - REACH, index);
+    const clause = earlier.slice(earlier.findLastIndex(isBreak) + 1);
+    const use = { term, earlier, clause, previous: clause.at(-1), next: terms[index + 1] };
     const change = RULES[language].reduce<Partial<Term> | false>((found, rule) => found || rule(use), false);
     used.push(change ? { ...term, ...change } : term);
   });
