@@ -19,7 +19,7 @@ import { hasQuantity } from './measures';
 import { firmActionsIn, hasIdea, thingsIn, tradeActionsIn, type Mention } from './mentions';
 import { isOpening } from './openings';
 import { isIncluded, phraseSays, type Phrase } from './phrases';
-import { says } from './term';
+import { isArticle, says } from './term';
 
 // In groups, and in phrases.
 const REACH = 8;
@@ -53,7 +53,8 @@ function repeats(guest: Group, host: Group): boolean {
   if (!isCounted(guest)) return true;
   // « le flexible et la douchette » are two things of one kind.
   const [own, other] = [guest, host].map(({ lead }) => thingsIn(lead.mentions)[0]?.term.spelling);
-  if (own && other && own !== other && ['and', 'plus'].includes(guest.lead.link)) return false;
+  if (own && other && own !== other && guest.lead.link === 'and' && isArticle(guest.lead.terms[0]))
+    return false;
   const agree = (a?: string, b?: string) => !a || !b || a === b;
   return (
     agree(thingsIn(guest.mentions)[0]?.idea, thingsIn(host.mentions)[0]?.idea) &&
@@ -137,47 +138,57 @@ function refine(group: Group): void {
   group.match = matchIn(group, [...group.mentions, ...extra]) ?? group.match;
 }
 
-function findHost(guest: Group, before: readonly Group[], after: readonly Group[]): Group | undefined {
+/** « Chambre 4 × 3, une porte, une fenêtre »: beside work on walls, these are openings to take off. */
+function isOpeningIn(guest: Group, before: readonly Group[], after: readonly Group[]): boolean {
+  const previous = before.at(-1);
   const hasWalls = [...before.slice(-2), ...after.slice(0, 3)].some((group) => workIn(group)?.shape);
-  const isNewDoor = guest.lead.link === 'with' && workIn(before.at(-1))?.shape === 'upright';
-  if (hasWalls && !isNewDoor && isOpening(guest.lead, before.at(-1)?.phrases.at(-1))) return before.at(-1);
+  const isNewDoor = guest.lead.link === 'with' && workIn(previous)?.shape === 'upright';
+  return hasWalls && !isNewDoor && isOpening(guest.lead, previous?.phrases.at(-1));
+}
 
-  const isCandidate = (group: Group) => {
-    const [here, there] = [surfaceIn(guest), surfaceIn(group)];
-    return (
-      group.isWork &&
-      !areApart(guest.phrases, group.phrases) &&
-      (!here || !there || here === there || guest.match?.work === workIn(group) || !guest.isWork)
-    );
-  };
+function isOnSameSpot(guest: Group, host: Group): boolean {
+  const [here, there] = [surfaceIn(guest), surfaceIn(host)];
+  const isOnOtherSurface =
+    here && there && here !== there && guest.isWork && guest.match?.work !== workIn(host);
+  return host.isWork && !isOnOtherSurface && !areApart(guest.phrases, host.phrases);
+}
+
+/** « Poncer, puis peindre les volets »: a step said first can belong to the work after it. */
+function canGoAhead(guest: Group, host: Group): boolean {
+  const { lead, phrases, mentions, isWork } = guest;
+  const [step, work] = [workIn(guest), workIn(host)];
+  const isComplete =
+    hasFigure(phrases, 'price') ||
+    hasFigure([lead], 'count') ||
+    (hasQuantity(guest) && hasFigure([lead], 'amount') && thingsIn(host.lead.mentions).length > 0);
+  if (!isWork || isComplete || work?.removes || work === step || isCovered(host, guest)) return false;
+  const isAlike = step?.unit === work?.unit || (isCounted(guest) && isCounted(host) && !!work?.product);
+  return (isAlike || thingsIn(mentions).length === 0) && lead.mentions.some(({ role }) => role === 'main');
+}
+
+function findHost(guest: Group, before: readonly Group[], after: readonly Group[]): Group | undefined {
+  if (isOpeningIn(guest, before, after)) return before.at(-1);
   // A heading such as « Cuisine : » starts afresh.
   const heading = before.findLastIndex(
     ({ isWork, lead }) => !isWork && placesIn([lead]).length > 0 && firmActionsIn(lead.mentions).length === 0,
   );
   const earlier = before
     .slice(guest.isWork ? heading + 1 : 0)
-    .filter(isCandidate)
+    .filter((host) => isOnSameSpot(guest, host))
     .reverse();
-  const canGoAhead = (group: Group) =>
-    guest.isWork &&
-    !hasFigure(guest.phrases, 'price') &&
-    !hasFigure([guest.lead], 'count') &&
-    (workIn(guest)?.unit === workIn(group)?.unit ||
-      (isCounted(guest) && !!workIn(group)?.product && isCounted(group)) ||
-      thingsIn(guest.mentions).length === 0) &&
-    !workIn(group)?.removes &&
-    workIn(group) !== workIn(guest) &&
-    !isCovered(group, guest) &&
-    guest.lead.mentions.some(({ role }) => role === 'main');
+  // « les murs et le plafond du salon, et les murs de la chambre »
+  const movesOn = (host: Group) =>
+    host !== before.findLast(({ isWork }) => isWork) &&
+    placesIn(guest.phrases).length > placesIn(host.phrases).length;
   return (
+    earlier.find((host) => repeats(guest, host) && !movesOn(host)) ??
     earlier.find(
-      (group) => repeats(guest, group) && (group === before.findLast(({ isWork }) => isWork) || placesIn(guest.phrases).length <= placesIn(group.phrases).length),
+      (host, distance) =>
+        remarksOn(guest, host) || (distance < (hasQuantity(guest) ? 1 : 4) && isPartOf(guest, host)),
     ) ??
-    earlier.find(
-      (group, distance) =>
-        remarksOn(guest, group) || (distance < (hasQuantity(guest) ? 1 : 4) && isPartOf(guest, group)),
-    ) ??
-    after.slice(0, 3).find((group) => isCandidate(group) && canGoAhead(group) && isPartOf(guest, group))
+    after
+      .slice(0, 3)
+      .find((host) => isOnSameSpot(guest, host) && canGoAhead(guest, host) && isPartOf(guest, host))
   );
 }
 

@@ -21,21 +21,21 @@ const endsInNumber = ({ phrases }: Group) =>
   );
 
 const SIGNS: Signs<Part> = {
-  isCovered: [-1.9, () => true],
+  isCovered: [-2.3, () => true],
   // « étaiement 450, démolition 900 »
   bothEndInNumbers: [2, ({ group, host }) => endsInNumber(group) && endsInNumber(host)],
   // « …et changer le siphon »
   isRenewed: [
-    2.2,
+    2.5,
     ({ group }) => namesThing(group) && hasIdea(verbsOf(group), 'replace', 'repair', 'redo', 'hang'),
   ],
   isStepAskedFor: [
-    0.8,
+    1,
     ({ group }) =>
       phraseSays(group.lead, 'subject') || group.lead.link === 'next' || hasIdea(group.lead.mentions, 'want'),
   ],
-  isUnknownPart: [0.7, ({ group }) => !group.match && group.lead.terms.some((term) => isA(term, 'unknown'))],
-  hasOwnVerb: [0.3, ({ group }) => namesThing(group) && firmActionsIn(group.lead.mentions).length > 0],
+  isUnknownPart: [3, ({ group }) => !group.match && group.lead.terms.some((term) => isA(term, 'unknown'))],
+  hasOwnVerb: [1, ({ group }) => namesThing(group) && firmActionsIn(group.lead.mentions).length > 0],
   isInOtherSentence: [1.3, ({ group, host }) => group.lead.sentence !== host.lead.sentence],
   // « une ligne pour le four » is no part of the fuse board.
   isForOtherThing: [
@@ -48,7 +48,7 @@ const SIGNS: Signs<Part> = {
       ),
   ],
   followsRemoval: [
-    3.3,
+    3.4,
     ({ group, host }) =>
       namesThing(group) &&
       hasIdea(host.mentions, 'remove') &&
@@ -58,32 +58,32 @@ const SIGNS: Signs<Part> = {
   ],
   // « cloison 20 m², bandes 40 m² »
   hasOwnMeasure: [
-    4.3,
+    4.4,
     ({ group, host }) =>
       !isCounted(group) &&
       (group.match ? hasQuantity(group) : hasFigure([group.lead], 'amount', 'size')) &&
       (hasQuantity(host) || isCounted(host)),
   ],
   // « un placard, quatre tablettes », « un WC, un robinet d'arrêt »
-  hasOwnCount: [1.2, ({ group }) => hasFigure([group.lead], 'count')],
+  hasOwnCount: [1.8, ({ group }) => hasFigure([group.lead], 'count')],
   isNewItem: [
-    1.9,
+    2.1,
     ({ group }) => isCounted(group) && isNewThing(group.lead) && !phraseSays(group.lead, 'several'),
   ],
   isRatedItem: [
-    2.6,
+    3,
     ({ group }) =>
       isCounted(group) &&
       ['comma', 'none', 'plus'].includes(group.lead.link) &&
       hasFigure([group.lead], 'rating'),
   ],
   bothAreCounted: [0, ({ group, host }) => isCounted(group) && isCounted(host)],
-  isAdded: [1.6, ({ group }) => ['and', 'next'].includes(group.lead.link)],
-  isAddedWithPlus: [1, ({ group }) => group.lead.link === 'plus' && namesThing(group)],
+  isAdded: [0.8, ({ group }) => ['and', 'next'].includes(group.lead.link)],
+  isAddedWithPlus: [1.1, ({ group }) => group.lead.link === 'plus' && namesThing(group)],
   comesFirst: [0, ({ group, host }) => startOf(group.lead) < startOf(host.lead)],
 
   // « une clôture, 12 poteaux »
-  isPieceOfRun: [-1.4, ({ group, host }) => isCounted(group) && !isCounted(host)],
+  isPieceOfRun: [-0.7, ({ group, host }) => isCounted(group) && !isCounted(host)],
   comesWithIt: [
     -1.5,
     ({ group, host }) => [group.lead, ...host.phrases.slice(1)].some(({ link }) => link === 'with'),

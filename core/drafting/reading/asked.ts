@@ -2,6 +2,7 @@ import { FAULTS, SURFACES } from '../language/buildingWords';
 import { allInPrice, isSiteCost } from '../priceBook/works';
 import { isDeedOfOthers, isDescribed } from './described';
 import { groupSays, hasFigure, isCounted, termsOf, unitsIn, workIn, type Group } from './group';
+import { patternsOf } from './matchWork';
 import { actionsIn, articleIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays, startOf, type Phrase } from './phrases';
 import { isRemedy } from './startGroup';
@@ -26,9 +27,27 @@ const isPlainlyAsked = (group: Group) =>
   isRemedy(group.match) ||
   hasFigure(group.phrases, 'amount', 'size', 'count', 'price', 'rating');
 const hasOwnUnit = ({ phrases, match }: Group) => !!match && unitsIn(phrases).has(match.work.unit);
-const worthOf = ({ match }: Group) =>
-  match ? allInPrice(match.work) * (match.work.unit === 'm2' || match.work.unit === 'm' ? 10 : 1) : 0;
 const firstPhrase = (group: Group) => group.phrases[0] ?? group.lead;
+
+const isBeforeColon = (group: Group, next: Group | undefined) =>
+  !!next?.isWork && opensWith(firstPhrase(next), 'colon') && !isPriced(group);
+
+/** Whether the price book knows the other work as something done to this thing, for much less than a new one. */
+function isPartOrUpkeepOf({ match, mentions }: Group, other: Group): boolean {
+  const work = workIn(other);
+  if (!match?.work.product || !work || work.removes || !(hasVerb(other) || isNewThing(other.lead)))
+    return false;
+  const idea = thingsIn(mentions)[0]?.idea ?? '';
+  return (
+    allInPrice(work) * 2 < allInPrice(match.work) &&
+    (patternsOf(work)
+      .flat()
+      .some(({ ideas }) => ideas.includes(idea)) ||
+      (work.trade === match.work.trade &&
+        hasIdea(other.lead.mentions, 'replace', 'repair') &&
+        match.work.unit === 'u'))
+  );
+}
 
 /** The words of the lead before and after the thing that it is about. */
 function wordsAround({ lead }: Group) {
@@ -36,46 +55,51 @@ function wordsAround({ lead }: Group) {
   return { before: lead.terms.slice(0, Math.max(at, 0)), after: at < 0 ? [] : lead.terms.slice(at + 1) };
 }
 
-const isTalk = (term: Term | undefined) =>
-  isA(term, 'everyday') && (term?.raw.length ?? 0) > 2;
+const isTalk = (term: Term | undefined) => isA(term, 'everyday') && (term?.raw.length ?? 0) > 2;
 
 const isBareNoun = ({ terms }: Phrase) => terms.every((term) => isArticle(term) || isA(term, 'thing'));
-const isInventory = ({ phrases }: Group) => phrases.some((phrase) => phraseSays(phrase, 'thereIs', 'is') && isA(phrase.terms.at(-1), 'thing') && says(phrase.terms.at(-2), 'indefinite'));
+const isInventory = ({ phrases }: Group) =>
+  phrases.some(
+    (phrase) =>
+      phraseSays(phrase, 'thereIs', 'is') &&
+      isA(phrase.terms.at(-1), 'thing') &&
+      says(phrase.terms.at(-2), 'indefinite'),
+  );
 
 /** Most signs only matter for a thing that has no verb to settle it. */
 const verbless = (holds: (naming: Naming) => boolean) => (naming: Naming) =>
   !hasVerb(naming.group.lead) && holds(naming);
 
 const SIGNS: Signs<Naming> = {
-  namesWork: [-0.9, () => true],
+  namesWork: [-0.7, () => true],
   readsAsRequest: [1.6, ({ group }) => group.isWork],
   // « changer le WC et le lavabo »
-  sharesVerb: [0.3, verbless(({ group }) => hasVerb(group))],
+  sharesVerb: [0.4, verbless(({ group }) => hasVerb(group))],
   // « il faut une prise », "a new tap"
   isWanted: [0.6, verbless(({ group }) => actionsIn(group.lead.mentions).length > 0)],
-  isNew: [1, verbless(({ group }) => group.isWork && isNewThing(group.lead))],
+  isNew: [0.7, verbless(({ group }) => group.isWork && isNewThing(group.lead))],
   isProvided: [1.2, verbless(({ group }) => groupSays(group, 'clientSupplies'))],
-  isIncluded: [1.2, ({ group }) => isIncluded(group.lead)],
-  isSiteCost: [2.1, ({ group }) => isSiteCost(group.match?.work ?? null)],
+  isIncluded: [1.3, ({ group }) => isIncluded(group.lead)],
+  isSiteCost: [1.7, ({ group }) => isSiteCost(group.match?.work ?? null)],
   // « l'évier est bouché »
-  isRemedy: [1.2, ({ group }) => isRemedy(group.match)],
-  isFaulty: [1.2, verbless(({ group }) => isFaulty(group))],
-  hasPrice: [0, ({ group }) => isPriced(group)],
-  hasQuantity: [2.2, ({ group }) => hasOwnUnit(group)],
+  isRemedy: [1.3, ({ group }) => isRemedy(group.match)],
+  isFaulty: [1.6, verbless(({ group }) => isFaulty(group))],
+  hasPrice: [0.7, ({ group }) => isPriced(group)],
+  hasQuantity: [2, ({ group }) => hasOwnUnit(group)],
   // « ballon 200 L », "oak door"
-  hasRating: [1.7, verbless(({ group }) => hasFigure(group.phrases, 'rating'))],
+  hasRating: [1.3, verbless(({ group }) => hasFigure(group.phrases, 'rating'))],
   hasSize: [0.7, verbless(({ group }) => hasFigure([group.lead], 'size', 'bare'))],
-  hasFinish: [1, verbless(({ group }) => group.lead.terms.some((term) => isA(term, 'quality')))],
+  hasFinish: [0.9, verbless(({ group }) => group.lead.terms.some((term) => isA(term, 'quality')))],
   isListed: [
-    0.2,
+    0.4,
     ({ group, previous }) => !!previous?.isWork && ['and', 'plus', 'next'].includes(group.lead.link),
   ],
   // « …donc un mitigeur »
-  isConclusion: [1, ({ group }) => opensWith(firstPhrase(group), 'therefore')],
-  isOnlyWork: [3.6, ({ others }) => others.length === 0],
-  nothingIsPlainer: [0.4, ({ others }) => !others.some(isPlainlyAsked)],
+  isConclusion: [0.4, ({ group }) => opensWith(firstPhrase(group), 'therefore')],
+  isOnlyWork: [3.2, ({ others }) => others.length === 0],
+  nothingIsPlainer: [0.1, ({ others }) => !others.some(isPlainlyAsked)],
   isOfSameTrade: [
-    0.6,
+    0.5,
     ({ group, others }) => others.some((other) => workIn(other)?.trade === group.match?.work.trade),
   ],
 
@@ -85,21 +109,41 @@ const SIGNS: Signs<Naming> = {
     verbless(({ group }) => says(articleIn(group.lead), 'definite') && !isNewThing(group.lead)),
   ],
   // « le tableau est à 5 m », « la dalle est déjà là »
-  isDescribed: [-0.3, ({ group }) => isDescribed(group.lead)],
-  isOthersDeed: [-1.1, ({ group }) => isDeedOfOthers(group.lead)],
+  isDescribed: [-0.2, ({ group }) => isDescribed(group.lead)],
+  isOthersDeed: [-1, ({ group }) => isDeedOfOthers(group.lead)],
   // « y a une baignoire, un lavabo et un WC »
-  extendsDescription: [-3, verbless(({ group, previous }) => !!previous && !previous.isWork && isInventory(previous) && ['none', 'comma', 'and'].includes(group.lead.link) && isBareNoun(group.lead) && !opensWith(group.lead, 'therefore'))],
+  extendsDescription: [
+    -3,
+    verbless(
+      ({ group, previous }) =>
+        !!previous &&
+        !previous.isWork &&
+        isInventory(previous) &&
+        ['none', 'comma', 'and'].includes(group.lead.link) &&
+        isBareNoun(group.lead) &&
+        !opensWith(group.lead, 'therefore'),
+    ),
+  ],
   // « …on change juste le lavabo »
-  isBesideTheOnlyWork: [-1.2, verbless(({ group, others }) => others.some(({ lead }) => startOf(lead) > startOf(group.lead) && lead.terms.some(({ raw }) => /^(juste?|only|seulement|uniquement)$/.test(raw))))],
-  isSound: [-1.2, verbless(({ group }) => phraseSays(group.lead, 'sound'))],
+  isBesideTheOnlyWork: [
+    -1.3,
+    verbless(({ group, others }) =>
+      others.some(
+        ({ lead }) =>
+          startOf(lead) > startOf(group.lead) &&
+          lead.terms.some(({ raw }) => /^(juste?|only|seulement|uniquement)$/.test(raw)),
+      ),
+    ),
+  ],
+  isSound: [-1.7, verbless(({ group }) => phraseSays(group.lead, 'sound'))],
   // "they sent me a picture", « le ballon chauffe toute la journée »
-  isObjectOfTalk: [-1.1, verbless(({ group }) => wordsAround(group).before.some(isTalk))],
-  isSubjectOfTalk: [-0.3, verbless(({ group }) => isA(wordsAround(group).after[0], 'everyday', 'unknown'))],
+  isObjectOfTalk: [-0.9, verbless(({ group }) => wordsAround(group).before.some(isTalk))],
+  isSubjectOfTalk: [-0.4, verbless(({ group }) => isA(wordsAround(group).after[0], 'everyday', 'unknown'))],
   // "room for the barbecue"
-  isPurpose: [-1.6, verbless(({ group }) => wordsAround(group).before.some((term) => says(term, 'purpose')))],
+  isPurpose: [-1.5, verbless(({ group }) => wordsAround(group).before.some((term) => says(term, 'purpose')))],
   // « murs en brique »
   isSurface: [
-    -1.8,
+    -2.2,
     verbless(
       ({ group }) =>
         SURFACES.has(group.lead.terms.find((term) => !isA(term, 'cue'))?.ideas[0] ?? '') &&
@@ -109,7 +153,7 @@ const SIGNS: Signs<Naming> = {
   ],
   // "the staircase needs a bit of love", « le volet, il force »
   isTalkedAbout: [
-    -0.8,
+    -0.3,
     verbless(
       ({ group }) =>
         !hasVerb(group) &&
@@ -122,51 +166,49 @@ const SIGNS: Signs<Naming> = {
         ),
     ),
   ],
-  isBracketed: [-2.2, verbless(({ group }) => group.lead.opening.at(-1)?.raw === '(')],
-  isRunOn: [-0.5, verbless(({ group }) => group.lead.link === 'none')],
+  isBracketed: [-2.1, verbless(({ group }) => group.lead.opening.at(-1)?.raw === '(')],
+  isRunOn: [-0.4, verbless(({ group }) => group.lead.link === 'none')],
   // « parce que… », "but…", "if…"
-  isReason: [-1.3, ({ group }) => opensWith(group.lead, 'reason')],
+  isReason: [-1.2, ({ group }) => opensWith(group.lead, 'reason')],
   // « chaudière gaz : … », « le portail force, donc… »
   opensText: [0, verbless(({ previous, others }) => !previous && others.length > 0)],
-  isBeforeColon: [
-    -3,
-    verbless(
-      ({ group, next }) => !!next?.isWork && opensWith(firstPhrase(next), 'colon') && !isPriced(group),
-    ),
-  ],
+  isLabelOfList: [-3.3, verbless(({ group, next }) => isBeforeColon(group, next))],
   isBeforeConclusion: [
-    -1.3,
+    -2.3,
     ({ group, next }) =>
       !!next && !!workIn(next) && opensWith(firstPhrase(next), 'therefore') && !hasVerb(group),
   ],
-  // « volet roulant, changer le moteur »: the whole is dearer than the work done to it.
-  dwarfsTheRest: [
-    -0.3,
+  // « murs en briques 26 m² : plâtre »
+  lendsItsMeasure: [
+    -2.5,
+    verbless(
+      ({ group, next }) =>
+        isBeforeColon(group, next) &&
+        hasFigure(group.phrases, 'amount', 'size') &&
+        !!next &&
+        !isCounted(next) &&
+        !hasFigure(next.phrases, 'amount'),
+    ),
+  ],
+  // « chaudière gaz, échangeur à changer »
+  isWholeOfPart: [
+    -1.2,
     verbless(
       ({ group, others }) =>
-        others.some(workIn) && others.every((other) => worthOf(other) * 2 < worthOf(group)),
+        !isNewThing(group.lead) &&
+        others.some((other) => startOf(other.lead) > startOf(group.lead) && isPartOrUpkeepOf(group, other)),
     ),
   ],
   isActedOnElsewhere: [
-    -1,
+    -0.1,
     verbless(({ group, others }) =>
       others.some(
         (other) => hasVerb(other) && hasIdea(other.mentions, thingsIn(group.mentions)[0]?.idea ?? '-'),
       ),
     ),
   ],
-  lacksMeasure: [
-    0,
-    verbless(
-      ({ group, others }) =>
-        !isCounted(group) &&
-        unitsIn(group.phrases).size === 0 &&
-        others.length > 0 &&
-        others.every(isCounted),
-    ),
-  ],
   lacksPrice: [
-    -0.2,
+    -0.5,
     ({ group, others }) => !isPriced(group) && others.length > 0 && others.every(isPriced) && !hasVerb(group),
   ],
   // « abri de jardin, 16 m² »

@@ -45,7 +45,9 @@ const isRoom = (phrase: Phrase) =>
   says(articleIn(phrase), 'definite') &&
   figuresOf(phrase.terms, 'size').some(({ sides, value }) => sides.length > 1 && value < 10);
 
-const isQuantified = (phrase: Phrase) => hasFigure([phrase], 'amount', 'size') || figuresOf(phrase.terms, 'count').some(({ noun }) => noun?.kind !== 'place');
+const isQuantified = (phrase: Phrase) =>
+  hasFigure([phrase], 'amount', 'size') ||
+  figuresOf(phrase.terms, 'count').some(({ noun }) => noun?.kind !== 'place');
 
 /** A thing that the speaker only describes: « le tableau est à 5 m », « la dalle existe déjà ». */
 export function isDescribed(phrase: Phrase): boolean {
@@ -72,8 +74,6 @@ export function isDescribed(phrase: Phrase): boolean {
   if (phraseSays(own, 'new')) return false;
   return (
     phraseSays(own, 'old') ||
-    (phraseSays(own, 'thereIs') &&
-      !phraseSays(own, 'purpose') &&
-      !isQuantified(phrase))
+    (phraseSays(own, 'thereIs') && !phraseSays(own, 'purpose') && !isQuantified(phrase))
   );
 }

@@ -26,6 +26,9 @@ function takesBack(phrase: Phrase): boolean {
 
 /** "No skirting or doors", « sans dépose et évacuation » */
 function continuesDenial(phrase: Phrase, previous: Phrase): boolean {
+  // « les murs restent en parpaing »
+  if (phrase.link === 'none' && says(previous.terms.at(-1), 'ruledOut') && says(phrase.terms[0], 'madeOf'))
+    return isBareNoun(phrase);
   if (
     !phraseSays(previous, 'not') ||
     phraseSays(phrase, 'subject', 'thereIs') ||

@@ -23,29 +23,29 @@ function isPartOfName({ lead: { terms }, match }: Group): boolean {
 }
 
 const SIGNS: Signs<Found> = {
-  isFound: [-4.3, () => true],
-  isPartOfName: [0.3, ({ group }) => isPartOfName(group)],
-  hasRareWord: [0.3, ({ group }) => group.lead.terms.some(isRare)],
-  hasTwoRareWords: [0.8, ({ group }) => group.lead.terms.filter(isRare).length > 1],
+  isFound: [-3.4, () => true],
+  isPartOfName: [0, ({ group }) => isPartOfName(group)],
+  hasRareWord: [1, ({ group }) => group.lead.terms.some(isRare)],
+  hasTwoRareWords: [0.5, ({ group }) => group.lead.terms.filter(isRare).length > 1],
   isAmongRareWords: [
-    2.4,
+    2,
     ({ group, around }) => rareWordsIn([group, ...around]) * 10 > [group, ...around].flatMap(termsOf).length,
   ],
   isBesideUnknownWork: [
-    2.2,
+    2,
     ({ around }) => around.some(({ isWork, match, inOwnWords }) => isWork && (!match || inOwnWords)),
   ],
   isAloneInItsTrade: [
-    0.8,
+    0.2,
     ({ group, around }) => !around.some((other) => workIn(other)?.trade === workIn(group)?.trade),
   ],
 
   isMeasuredAsUsual: [
-    -0.5,
+    -0.6,
     ({ group }) => !isCounted(group) && unitsIn(group.phrases).has(workIn(group)?.unit ?? 'lot'),
   ],
   isRatedAsUsual: [-2.3, ({ group }) => hasFigure(group.phrases, 'rating')],
-  isSideCost: [-1.9, ({ group }) => isSiteCost(workIn(group))],
+  isSideCost: [-1.6, ({ group }) => isSiteCost(workIn(group))],
 };
 
 const REACH = 6;

@@ -95,7 +95,11 @@ export const matchIn = (
 
 /** Gives a group the borrowed mentions if, with them, it names a kind of work that uses one. */
 export function borrow(group: Group, borrowed: readonly Mention[], mustUse: readonly Mention[]): boolean {
-  const mentions = [...group.lead.mentions, ...borrowed];
+  const implied =
+    firmActionsIn(borrowed).length > 0
+      ? []
+      : firmActionsIn(group.mentions).filter(({ term }) => term.kind !== 'action');
+  const mentions = [...new Set([...group.lead.mentions, ...implied]), ...borrowed];
   const match = matchIn(group, mentions);
   const usesOwn =
     firmActionsIn(group.lead.mentions).length > 0 ||

@@ -4,7 +4,7 @@ import { areApart, hasFigure, isCounted, workIn, type Group } from './group';
 import { coveredBy } from './matchWork';
 import { hasQuantity } from './measures';
 import { actionsIn, firmActionsIn, hasIdea, thingsIn, tradeActionsIn } from './mentions';
-import { isIncluded, opensWith } from './phrases';
+import { isIncluded, opensWith, phraseSays } from './phrases';
 import { says } from './term';
 
 const opensWithColon = (group: Group) =>
@@ -46,6 +46,9 @@ function isTheme(group: Group, next: Group): boolean {
     );
   return (
     !group.match &&
+    !hasFigure([group.lead], 'count') &&
+    !phraseSays(group.lead, 'indefinite', 'madeOf') &&
+    !['and', 'plus', 'next'].includes(next.lead.link) &&
     group.mentions.every(
       ({ kind, idea, role }) =>
         role !== 'main' || kind === 'action' || kind === 'place' || (!action && SURFACES.has(idea)),
@@ -61,7 +64,7 @@ function isSymptom(group: Group, next: Group): boolean {
     !hasFigure(group.phrases, 'count');
   const isRemedy =
     ['none', 'comma', 'colon'].includes(next.phrases[0]?.link ?? '') &&
-    (actionsIn(next.mentions).length > 0 || next.lead.opening.some((term) => says(term, 'therefore')));
+    (actionsIn(next.mentions).length > 0 || opensWith(next.lead, 'therefore'));
   return isFault && isRemedy;
 }
 

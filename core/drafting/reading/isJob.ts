@@ -1,45 +1,56 @@
 import { FAULTS } from '../language/buildingWords';
 import { givesTime, hasFigure, type Group } from './group';
 import { actionsIn, firmActionsIn, hasIdea, isNewThing } from './mentions';
-import { phraseSays, type Phrase } from './phrases';
+import type { Phrase } from './phrases';
 import { isRemedy } from './startGroup';
-import { isA } from './term';
+import { isA, isArticle, says, type Term } from './term';
 
-const hasFigures = ({ phrases }: Group) => hasFigure(phrases, 'amount', 'size', 'count', 'price', 'rating');
+/** How many signs say that a group is work to quote, from 0 to 5. */
+function strengthOf({ match, mentions, phrases, lead }: Group): number {
+  const hasVerb = firmActionsIn(mentions).some(({ idea }) => idea !== 'unknownAction');
+  const isAsked = hasVerb || isRemedy(match) || hasIdea(match?.used ?? [], ...FAULTS);
+  const isWanted = isNewThing(lead) && actionsIn(mentions).length > 0;
+  const isMeasured = match
+    ? hasFigure(phrases, 'amount', 'size', 'count', 'price', 'rating')
+    : hasFigure(phrases, 'amount', 'size') && !phrases.some(givesTime);
+  return [match, match && (isAsked || isWanted), isAsked, isMeasured, hasFigure(phrases, 'price')].filter(
+    Boolean,
+  ).length;
+}
 
-const hasVerb = ({ mentions }: Group) => firmActionsIn(mentions).some(({ idea }) => idea !== 'unknownAction');
+/** « Rappeler la banque » is off the subject; « le patio d'un resto » and "for the insurance" only say where and why. */
+const isOffTopic = ({ terms }: Phrase) =>
+  terms.some(
+    (term, index) =>
+      says(term, 'offTopic') &&
+      !(
+        says(
+          terms.slice(0, index).findLast((word) => !isArticle(word) || says(word, 'of')),
+          'of',
+          'purpose',
+        ) && terms.some((word) => isA(word, 'thing', 'action'))
+      ),
+  );
 
-const answersFault = ({ match }: Group) => isRemedy(match) || hasIdea(match?.used ?? [], ...FAULTS);
+function isChatter(terms: readonly Term[]): boolean {
+  const count = (...kinds: Term['kind'][]) => terms.filter((term) => isA(term, ...kinds)).length;
+  return (
+    count('everyday', 'unknown') > 3 * Math.max(1, count('thing', 'action', 'quality', 'state', 'place'))
+  );
+}
 
 /** A phone call or a reminder can name a door or a sum too. There, only work that is plainly asked for counts. */
 export function isJob(groups: readonly Group[], phrases: readonly Phrase[]): boolean {
-  const signs = groups.map((group) => {
-    const isAsked = hasVerb(group) || answersFault(group);
-    const isKnown = group.match !== null;
-    return [
-      isKnown,
-      isKnown && (isAsked || (isNewThing(group.lead) && actionsIn(group.mentions).length > 0)),
-      isAsked,
-      hasFigures(group) &&
-        (isKnown || (hasFigure(group.phrases, 'amount', 'size') && !group.phrases.some(givesTime))),
-      hasFigure(group.phrases, 'price'),
-    ].filter(Boolean).length;
-  });
-  const strongest = Math.max(0, ...signs);
-  const doubts = phrases.filter((phrase) => phraseSays(phrase, 'offTopic')).length;
-  if (doubts > 0) return strongest >= Math.min(doubts + 1, 3) || signs.filter(Boolean).length > doubts;
-
-  const terms = phrases.flatMap((phrase) => phrase.terms);
-  const isChatter =
-    terms.filter((term) => isA(term, 'everyday', 'unknown')).length >
-    3 * Math.max(1, terms.filter((term) => isA(term, 'thing', 'action', 'quality', 'state', 'place')).length);
+  const strengths = groups.map(strengthOf);
+  const strongest = Math.max(0, ...strengths);
+  const doubts = phrases.filter(isOffTopic).length;
+  if (doubts > 0) return strongest >= Math.min(doubts + 1, 3) || strengths.filter(Boolean).length > doubts;
+  const hasIntent = ({ mentions, lead }: Group) =>
+    isNewThing(lead) || actionsIn(lead.mentions).length > 0 || hasIdea(mentions, ...FAULTS);
   return (
     strongest > 1 ||
     groups.length > 1 ||
-    !isChatter ||
-    groups.some(
-      ({ mentions, lead }) =>
-        isNewThing(lead) || actionsIn(lead.mentions).length > 0 || hasIdea(mentions, ...FAULTS),
-    )
+    groups.some(hasIntent) ||
+    !isChatter(phrases.flatMap(({ terms }) => terms))
   );
 }

@@ -66,7 +66,19 @@ function fill(slots: readonly Slot[], strongest: ReadonlyMap<string, Mention>, {
     else if (!slot.nearby || !slot.ideas.some(isNear)) return null;
     score += best ? weightOf(best) : NEARBY_WEIGHT;
   }
-  return used[0]?.role === 'setting' ? null : { used, score };
+  // « borne de vidange » asks for no draining.
+  const isOnlyDescribing = used.every(({ kind, role }) => kind === 'action' && role === 'modifier');
+  return used[0]?.role === 'setting' || isOnlyDescribing ? null : { used, score };
+}
+
+/** In « une gargouille en pierre » the known word only describes the unknown one. In « en ardoise d'Angers » it leads. */
+function isAboutUnknownThing(mentions: readonly Mention[]): boolean {
+  const [unknown] = unknownsIn(mentions);
+  const leads = ({ kind, term, role }: Mention) =>
+    kind === 'thing' &&
+    term.kind === 'thing' &&
+    (role === 'main' || (role === 'modifier' && term.start < (unknown?.term.start ?? 0)));
+  return !!unknown && !mentions.some(leads);
 }
 
 /**
@@ -74,8 +86,7 @@ function fill(slots: readonly Slot[], strongest: ReadonlyMap<string, Mention>, {
  * object: painting a gate is not fitting one, and is better left unknown than priced as that.
  */
 export function matchWork(mentions: readonly Mention[], around: Surroundings): WorkMatch | null {
-  if (unknownsIn(mentions).length > 0 && !thingsIn(mentions).some(({ term }) => term.kind === 'thing'))
-    return null;
+  if (isAboutUnknownThing(mentions)) return null;
   const strongest = new Map<string, Mention>();
   for (const mention of mentions) {
     const known = strongest.get(mention.idea);

@@ -2,7 +2,7 @@ import { FAULTS, SURFACES } from '../language/buildingWords';
 import { isDeedOfOthers } from './described';
 import { givesTime, hasFigure, isCounted, type Group } from './group';
 import { coveredBy } from './matchWork';
-import { actionsIn, firmActionsIn, hasIdea, isFirmAction, thingsIn, tradeActionsIn, unknownsIn } from './mentions';
+import { actionsIn, firmActionsIn, hasIdea, isFirmAction, thingsIn, unknownsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays, type Phrase } from './phrases';
 import { figuresOf, isA, isArticle, isFigure, says, type Term } from './term';
 import { weigh, type Signs } from './weigh';
@@ -24,11 +24,19 @@ function nounsIn({ terms: said, mentions }: Phrase): Term[] {
   const terms = said.filter((term) => !says(term, 'about', 'old', 'new'));
   const objects = [...thingsIn(mentions), ...unknownsIn(mentions)].map(({ term }) => term);
   const isIntroduced = (index: number) =>
-    (says(terms[index - 1], 'indefinite') || isFigure(terms[index - 1], 'count') || (isArticle(terms[index - 1]) && isFirmAction(terms[index - 2]))) &&
+    (says(terms[index - 1], 'indefinite') ||
+      isFigure(terms[index - 1], 'count') ||
+      (isArticle(terms[index - 1]) && isFirmAction(terms[index - 2]))) &&
     !says(terms[index - 2], 'locative', 'of');
+  // « six mètres de cuivre »
+  const isMeasuredOut = (index: number) =>
+    says(terms[index - 1], 'of') &&
+    isFigure(terms[index - 2], 'amount', 'size') &&
+    !isA(terms[index], 'everyday');
   return terms.filter(
     (term, index) =>
-      objects.includes(term) || (isA(term, 'unknown', 'everyday', 'quality') && isIntroduced(index)),
+      objects.includes(term) ||
+      (isA(term, 'unknown', 'everyday', 'quality') && (isIntroduced(index) || isMeasuredOut(index))),
   );
 }
 
@@ -57,39 +65,44 @@ const named = (holds: (phrase: Unmatched) => boolean) => (phrase: Unmatched) =>
   phrase.nouns.length > 0 && holds(phrase);
 
 const SIGNS: Signs<Unmatched> = {
-  isUnknown: [-2.7, () => true],
+  isUnknown: [-2.8, () => true],
   // « sceller un cadran solaire », « à redresser », « …et la girouette »
-  hasVerbAndObject: [1.5, (phrase) => hasVerb(phrase) && hasObject(phrase)],
+  hasVerbAndObject: [2.3, (phrase) => hasVerb(phrase) && hasObject(phrase)],
   isOrder: [
-    0.4,
+    0.9,
     ({ lead, nouns }) =>
       !isDeedOfOthers(lead) &&
       firmActionsIn(lead.mentions).some(({ term }) =>
         nouns.some((noun) => noun.start > term.start && !SURFACES.has(noun.ideas[0] ?? '')),
       ),
   ],
-  hasTradeVerb: [0.6, ({ lead }) => tradeActionsIn(lead.mentions).length > 0],
-  hasNoun: [0.9, ({ nouns }) => nouns.length > 0],
+  hasNoun: [1.2, ({ nouns }) => nouns.length > 0],
   // « ils veulent un mât », "a bat box"
-  isAskedByName: [1.3, verbless(named(({ lead }) => actionsIn(lead.mentions).length > 0))],
+  isAskedByName: [
+    1.3,
+    verbless(
+      ({ lead, nouns }) =>
+        actionsIn(lead.mentions).length > 0 && nouns.some((noun) => !isA(noun, 'everyday')),
+    ),
+  ],
   isIndefinite: [
-    0.8,
+    0.9,
     named(({ lead }) =>
       lead.terms.some((term) => says(term, 'indefinite', 'new') && !says(term, 'definite')),
     ),
   ],
   isCountedItem: [
-    1.6,
+    2.2,
     named(({ lead }) =>
       figuresOf(lead.terms, 'count').some(
         ({ noun }) => !isA(noun ?? undefined, 'place', 'cue') && !SURFACES.has(noun?.ideas[0] ?? ''),
       ),
     ),
   ],
-  isMeasuredItem: [0.3, ({ run }) => isMeasured(run)],
+  isMeasuredItem: [1.3, ({ run }) => isMeasured(run)],
   // « …, soudure à chaud 30 ml », after work that has its own measure or needs none
   hasSecondMeasure: [
-    1.1,
+    1.5,
     ({ lead, work }) =>
       !!work &&
       (isMeasured(work.phrases) || isCounted(work)) &&
@@ -99,10 +112,13 @@ const SIGNS: Signs<Unmatched> = {
       !givesTime(lead),
   ],
   hasOwnPrice: [
-    3.7,
+    3.9,
     named(
       ({ lead, run, work }) =>
-        hasFigure(run, 'price') && (!work || hasFigure(work.phrases, 'price')) && !isShareOfPrice(lead),
+        hasFigure(run, 'price') &&
+        (!work || hasFigure(work.phrases, 'price')) &&
+        !isShareOfPrice(lead) &&
+        !phraseSays(lead, 'sound'),
     ),
   ],
   // "…, wifi controller 210"
@@ -113,14 +129,23 @@ const SIGNS: Signs<Unmatched> = {
         isFigure(lead.terms.at(-1), 'bare') && !!work && hasFigure(work.phrases, 'price', 'bare'),
     ),
   ],
-  isBroken: [1.6, named(({ lead }) => hasIdea(lead.mentions, ...FAULTS))],
-  hasRareWords: [0.7, ({ lead }) => lead.terms.filter((term) => isA(term, 'unknown')).length > 1],
+  // « gradateur 400 W », "sliding vivarium"
+  isSpecified: [
+    1,
+    named(
+      ({ lead }) =>
+        hasFigure([lead], 'rating', 'bare', 'size') || lead.terms.some((term) => isA(term, 'quality')),
+    ),
+  ],
+  followsTherefore: [1.3, named(({ lead }) => opensWith(lead, 'therefore'))],
+  isBroken: [1.4, named(({ lead }) => hasIdea(lead.mentions, ...FAULTS))],
+  hasRareWords: [0.5, ({ lead }) => lead.terms.filter((term) => isA(term, 'unknown')).length > 1],
   followsPlus: [
-    1.7,
+    2.1,
     ({ lead }) =>
       opensWith(lead, 'plus') && (lead.link === 'stop' || lead.opening.some(({ raw }) => raw !== '-')),
   ],
-  followsAnd: [1.1, ({ lead }) => opensWith(lead, 'and', 'next')],
+  followsAnd: [1.3, ({ lead }) => opensWith(lead, 'and', 'next')],
   isLineOfList: [
     3,
     named(
@@ -132,22 +157,46 @@ const SIGNS: Signs<Unmatched> = {
     ),
   ],
   // « chambre d'enfant : ciel étoilé »
-  followsLabel: [2.3, ({ lead, work }) => !work && opensWith(lead, 'colon')],
-  opensList: [1.4, ({ work, next }) => !work && !!next && opensWith(next, 'plus')],
+  followsLabel: [2.1, ({ lead, work }) => !work && opensWith(lead, 'colon')],
+  opensList: [1.6, ({ work, next }) => !work && !!next && opensWith(next, 'plus')],
   // « 8 volets, fresque murale »
-  isTerseItem: [1.5, ({ lead, work }) => !!work && opensWith(lead, 'comma') && lead.opening[0]?.raw === ',' && lead.terms.length > 1 && unknownsIn(lead.mentions)[0]?.term === lead.terms[0] && !lead.terms.some((term) => isA(term, 'everyday') || term.participle)],
-  startsSentence: [0.5, ({ lead }) => lead.link === 'stop'],
+  isTerseItem: [
+    2,
+    ({ lead, work }) =>
+      !!work &&
+      opensWith(lead, 'comma') &&
+      lead.opening[0]?.raw === ',' &&
+      unknownsIn(lead.mentions)[0]?.term === lead.terms[0] &&
+      !lead.terms.some((term) => isA(term, 'everyday') || term.participle),
+  ],
+  // « …un adoucisseur un disconnecteur », "…, new diverter"
+  isNextItem: [
+    1.2,
+    named(
+      ({ lead, work }) =>
+        !!work &&
+        ['none', 'comma'].includes(lead.link) &&
+        says(lead.terms[0], 'indefinite', 'new') &&
+        !says(lead.terms[0], 'definite'),
+    ),
+  ],
+  startsSentence: [0.7, ({ lead }) => lead.link === 'stop'],
 
   // "…rebuilt with new spokes", « …, le déposer »: more about the same work
   continuesWork: [
-    -1.4,
-    ({ lead, work }) => !!work && !work.match && ['none', 'with', 'instead'].includes(lead.link),
+    -2.6,
+    ({ lead, work }) =>
+      !!work &&
+      !work.match &&
+      ['none', 'with', 'instead'].includes(lead.link) &&
+      !phraseSays(lead, 'subject'),
   ],
-  lacksOwnObject: [-0.9, ({ nouns, work }) => !!work && nouns.length === 0],
-  isAccessory: [-0.2, verbless(({ lead, work }) => !!work && ['none', 'with'].includes(lead.link))],
+  lacksOwnObject: [-1.8, ({ nouns, work }) => !!work && nouns.length === 0],
+  // « changer les mitigeurs par des thermostatiques » is one line.
+  isNewKind: [-5, ({ lead, work }) => !!work?.match && lead.link === 'instead'],
   isInBrackets: [-2.1, ({ lead }) => lead.opening.at(-1)?.raw === '('],
   isCoveredStep: [
-    -1.5,
+    -1.8,
     ({ lead, work }) =>
       lead.mentions.some(
         ({ idea, role }) => role === 'main' && !!work?.match && coveredBy(work.match.work).has(idea),
@@ -156,32 +205,34 @@ const SIGNS: Signs<Unmatched> = {
   // « pour cacher la descente »
   givesPurpose: [-3, ({ lead, work }) => !!work && lead.link !== 'stop' && says(lead.terms[0], 'purpose')],
   describes: [
-    -1,
+    -1.1,
     verbless(
       ({ lead }) => phraseSays(lead, 'is', 'sound', 'old', 'clientSupplies', 'minus') || isIncluded(lead),
     ),
   ],
   // « ils tirent la chasse », « l'humidité qui remonte »
-  isDeedOfOthers: [-2.2, ({ lead }) => isDeedOfOthers(lead)],
+  isDeedOfOthers: [-2.3, ({ lead }) => isDeedOfOthers(lead)],
   tellsStory: [
-    -1.3,
+    -2,
     ({ lead }) => actionsIn(lead.mentions).length === 0 && phraseSays(lead, 'subject', 'thereIs'),
   ],
   isOnlySurface: [
-    -1.6,
+    -2.4,
     verbless(named(({ nouns }) => nouns.every(({ ideas }) => SURFACES.has(ideas[0] ?? '')))),
   ],
   // « chambre mansardée 12 m² »
   isPlace: [
-    -1.8,
+    -2,
     verbless(
       ({ lead }) => lead.terms.find((term) => isA(term, 'place', 'thing', 'unknown'))?.kind === 'place',
     ),
   ],
   isLabel: [
-    -0.9,
+    -1.8,
     ({ next }) => !!next && opensWith(next, 'colon') && next.mentions.some(({ role }) => role === 'main'),
   ],
+  // « faire un devis », "a bit of love"
+  isEverydayNoun: [-2.2, named(({ nouns }) => nouns.every((noun) => isA(noun, 'everyday')))],
   isProperName: [
     -1.6,
     verbless(

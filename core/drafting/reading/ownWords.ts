@@ -2,15 +2,12 @@ import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
 import { SURFACES } from '../language/buildingWords';
 import { PLACE_ABBREVIATIONS, PLACES } from '../language/places';
-import { capitalise } from '../priceBook/wording';
 import { isAbout } from './absorb';
-import { termsOf } from './group';
-import { firmActionsIn, thingsIn, unknownsIn, type Mention } from './mentions';
-import { phraseSays, type Phrase } from './phrases';
+import { thingsIn, type Mention } from './mentions';
+import { type Phrase } from './phrases';
 import type { Piece } from './sharing';
-import { between, isA, isArticle, isFigure, says, touches, type Term } from './term';
+import { between, isA, isArticle, says, type Term } from './term';
 
-const LONGEST_WORDING = 130;
 const MOST_DETAILS = 5;
 
 export function shorten(text: string, longest: number): string {
@@ -99,79 +96,4 @@ export function detailsOf(piece: Piece, language: Locale, locale: Locale): strin
   return [...new Set(details.filter((term) => kept.includes(term)).map(({ spelling }) => spelling))].join(
     ', ',
   );
-}
-
-/** A line for work that the price book lacks: the speaker's words without fillers, quantities or prices. */
-export function tidyWording({ group, used }: Piece, text: string, language: Locale): string {
-  const isAside = (phrase: Phrase) =>
-    phrase !== group.lead &&
-    firmActionsIn(phrase.mentions).length === 0 &&
-    (phraseSays(phrase, 'subject', 'thereIs', 'is') || phrase.sentence !== group.lead.sentence);
-  const isTelling = (term: Term) =>
-    isA(term, 'thing', 'unknown', 'quality', 'state', 'place') ||
-    (isA(term, 'action') && !term.ideas.includes('want')) ||
-    (isFigure(term, 'size', 'rating', 'count') && !used.has(term));
-  const head = [
-    ...firmActionsIn(group.lead.mentions),
-    ...thingsIn(group.lead.mentions),
-    ...unknownsIn(group.lead.mentions),
-  ].map(({ term }) => term.start);
-
-  const [verb] = firmActionsIn(group.mentions).filter(({ term }) => !termsOf(group).includes(term));
-  let wording = verb ? `${verb.term.spelling} ` : '';
-  let previous: Term | undefined;
-  for (const phrase of group.phrases.filter(
-    (candidate) =>
-      (!isAside(candidate) && !phraseSays(candidate, 'labour', 'materials', 'priced')) ||
-      candidate === group.lead,
-  )) {
-    const from = previous
-      ? phrase.terms.findIndex((term) => !says(term, 'subject') && !term.ideas.includes('want'))
-      : phrase.terms.findIndex(
-          (term) =>
-            isA(term, 'quality') ||
-            (isTelling(term) && !isA(term, 'place') && language === 'en') ||
-            term.start >= Math.min(...head),
-        );
-    const last = phrase.terms.findLastIndex(
-      (term, index) =>
-        isTelling(term) ||
-        (term.kind === 'everyday' &&
-          term.raw.length > 3 &&
-          (says(phrase.terms[index - 1], 'of', 'definite', 'locative') ||
-            (language === 'en' && isA(phrase.terms[index - 1], 'unknown')))),
-    );
-    const terms = phrase.terms.slice(Math.max(0, from), last + 1);
-    const isLeftOut = (term: Term | undefined) =>
-      term !== undefined && (used.has(term) || isFigure(term, 'price', 'vat'));
-    terms.forEach((term, index) => {
-      if (
-        isLeftOut(term) ||
-        (isA(term, 'cue') &&
-          ((isLeftOut(terms[index + 1]) && !isFigure(terms[index + 1], 'count')) ||
-            (says(term, 'of') && isLeftOut(terms[index - 1]))))
-      )
-        return;
-      const link =
-        index > 0
-          ? ''
-          : (phrase.opening.find((word) => says(word, 'and', 'with'))?.spelling ??
-            (phrase.link === 'none' && !isA(term, 'action') ? '' : ','));
-      const gap =
-        previous && term.start - previous.end === 1
-          ? text.slice(previous.end, term.start).replace(/\s/, ' ')
-          : touches(previous, term)
-            ? ''
-            : ' ';
-      const isVerb =
-        term.kind === 'action' &&
-        !term.participle &&
-        (language === 'en' ? !previous : says(phrase.terms[0], 'subject') && index === 0);
-      wording +=
-        (previous ? (link === ',' ? ', ' : link ? ` ${link} ` : gap) : '') +
-        (isVerb ? term.spelling : term.raw);
-      previous = term;
-    });
-  }
-  return capitalise(shorten(wording.replace(/\s+/g, ' ') || sourceOf([group.lead], text), LONGEST_WORDING));
 }

@@ -9,6 +9,9 @@ import { applyPhotoText } from './photoText';
 type Topic = 'condition' | 'access';
 
 const DENIAL = /\b(pas|not|no|aucune?|sans|rien)\b/;
+// « pas en bon état » denies the good, and not the trouble.
+const NOT_GOOD =
+  /\b(pas|not) (?:\w+ ){0,2}?(bon|bonne|beau|sain|terrible|top|facile|simple|accessible|good|great|sound|easy)\b/;
 const WORN = /repris|quelques|peu|leger|moyen|fissur|trou|some|few|bit|slight|fair|crack|hole|repair|worn/;
 const DAMAGED = /abim|mauvais|degrad|pourri|irregul|damag|bad|poor|rough|rotten|uneven/;
 const HIGH = /haut|echaf|nacelle|height|high|scaffold|tower/;
@@ -42,17 +45,17 @@ function extraWork(topic: Topic, answer: string, tasks: readonly Task[]): Task[]
     workKey: workKey ?? null,
     sourceWords: answer,
   });
-  if (DENIAL.test(said)) return [];
+  if (DENIAL.test(said.replace(NOT_GOOD, ''))) return [];
   if (topic === 'access')
     return HIGH.test(said)
       ? [extra('site.tower')]
-      : AWKWARD.test(said)
+      : AWKWARD.test(said) || NOT_GOOD.test(said)
         ? [extra('site.difficultAccess')]
         : [];
   const state =
     WORN.test(said) && !/tres|badly|very/.test(said)
       ? 'worn'
-      : DAMAGED.test(said) || WORN.test(said)
+      : DAMAGED.test(said) || NOT_GOOD.test(said) || WORN.test(said)
         ? 'damaged'
         : null;
   if (!state) return [];

@@ -106,7 +106,11 @@ function borderAtThing(cursor: Cursor): number | null {
   const isIntroduced = said
     .slice(start)
     .some((word) => isArticle(word) || isFigure(word, 'count') || says(word, 'of', 'new'));
-  const lastThing = head.findLastIndex((word) => namesThing(word) || isCost(word));
+  const isUnknownNoun = (word: Term, index: number) =>
+    isA(word, 'unknown') && (says(head[index - 1], 'indefinite') || isFigure(head[index - 1], 'count'));
+  const lastThing = head.findLastIndex(
+    (word, index) => namesThing(word) || isCost(word) || isUnknownNoun(word, index),
+  );
   if (lastThing < 0) {
     // « ragréage 20 m² une barre de seuil », but « dépose 20 m² carrelage »
     const isComplete = head.some(
@@ -138,6 +142,15 @@ function borderAtThing(cursor: Cursor): number | null {
     isCost(term)
     ? start
     : null;
+}
+
+/** « …huit prises trois gradateurs »: after « un » or a count, an unknown word is a thing like any other. */
+function borderAtUnknownWord(cursor: Cursor): number | null {
+  const introduction = cursor.said.slice(startOfNoun(cursor));
+  const isIntroduced = introduction.some(
+    (word) => (says(word, 'indefinite') && !says(word, 'of')) || isFigure(word, 'count', 'amount', 'size'),
+  );
+  return isIntroduced ? borderAtThing(cursor) : null;
 }
 
 function borderAtAction({ said, term, ahead, language }: Cursor): number | null {
@@ -235,7 +248,11 @@ function endsNegation({ said, term }: Cursor): boolean {
     term.figure !== null ||
     says(term, 'madeOf') ||
     (term.kind === 'action' && !term.participle && !says(said.at(-1), 'toDo', 'of', 'definite'));
-  return (says(term, 'subject', 'thereIs') && !says(term, 'pronoun')) || (isComplete && startsAfresh);
+  return (
+    (says(term, 'subject', 'thereIs') && !says(term, 'pronoun')) ||
+    (term.spelling === 'faut' && negation < said.length - 1) ||
+    (isComplete && startsAfresh)
+  );
 }
 
 /** « …est déjà passé », "…is fine": a remark is over when a verb, a subject or a noun of its own follows. */
@@ -304,5 +321,6 @@ export function borderAt(cursor: Cursor): number | null {
   if (isPrice(term)) return borderAtPrice(said);
   if (term.kind === 'action') return borderAtAction(cursor);
   if (term.kind === 'place') return borderAtPlace(cursor);
+  if (term.kind === 'unknown') return borderAtUnknownWord(cursor);
   return term.kind === 'thing' || isCost(term) ? borderAtThing(cursor) : null;
 }

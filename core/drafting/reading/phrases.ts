@@ -44,7 +44,8 @@ function introducesReplacement({ said, term, ahead, language }: Cursor, verb: Te
   );
   if (says(term, 'madeOf')) return isA(noun, 'thing') && verb.spelling.startsWith('transform');
   return (
-    isA(noun, 'thing') || ahead.slice(0, 3).some((next) => isA(next, 'quality') || isFigure(next, 'rating'))
+    isA(noun, 'thing', 'unknown') ||
+    ahead.slice(0, 3).some((next) => isA(next, 'quality') || isFigure(next, 'rating'))
   );
 }
 
@@ -102,7 +103,10 @@ function continuesSetting({ link, terms }: Phrase, previous: Phrase | undefined)
 /** "Take the old tiles off" is a removal, and so is "a heat pump replacing the boiler". */
 function withPhrasalVerbs({ terms, link }: Phrase, next: Phrase | undefined): Term[] {
   const isTakenAway = (term: Term) =>
-    (term.ideas.includes('take') || term.spelling === 'put') && terms.some((word) => says(word, 'away'));
+    (term.ideas.includes('take') ||
+      term.spelling === 'put' ||
+      (term.spelling === 'get' && terms.some((word) => says(word, 'old')))) &&
+    terms.some((word) => says(word, 'away'));
   const isReplaced = (term: Term) =>
     term === terms[0] && term.raw === 'replacing' && link === 'none' && next?.link !== 'instead';
   // "Bath out"

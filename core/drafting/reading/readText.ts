@@ -8,6 +8,8 @@ import { isJob } from './isJob';
 import { setAsideExclusions } from './exclusions';
 import { withoutFarFetchedMatches } from './farFetched';
 import { readFigures } from './figures';
+import type { Group } from './group';
+import { withLastResort } from './lastResort';
 import { groupPhrases } from './groupPhrases';
 import { sourceOf } from './ownWords';
 import { readParties } from './parties';
@@ -34,13 +36,19 @@ export function phrasesOf(text: string, language: Locale, tokens = tokensOf(text
   return splitPhrases(asUsed(corrected, language), language);
 }
 
+/** Which pieces of work there are. Settling the scenes can bring one work's groups together, hence the second joining. */
+function findWork(phrases: readonly Phrase[]): Group[] {
+  const settled = settleScenes(absorb(groupPhrases(phrases)));
+  return withoutFarFetchedMatches(withLastResort(absorb(settled)));
+}
+
 /** Reads one text, stage by stage. */
 export function readText(text: string, locale: Locale, clients: JobDescription['clients']): JobSheet {
   const language = languageOf(text, locale);
   const { client, siteAddress, rest } = readParties(tokensOf(text, language), text, language, clients);
   const said = phrasesOf(text, language, rest);
   const { asked: phrases, excluded } = setAsideExclusions(said);
-  const groups = separatePrices(withoutFarFetchedMatches(absorb(settleScenes(absorb(groupPhrases(phrases))))));
+  const groups = separatePrices(findWork(phrases));
   const pieces = splitJobWideCosts(
     measureGroups(groups),
     groups.filter(({ isWork }) => !isWork),

@@ -1,6 +1,6 @@
 import { FAULTS } from '../language/buildingWords';
 import { matchIn, mergeInto, type Group } from './group';
-import { actionsIn, hasIdea, thingsIn, tradeActionsIn, type Mention } from './mentions';
+import { actionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn, type Mention } from './mentions';
 import { phraseSays } from './phrases';
 import { isA, isFigure, type Term } from './term';
 
@@ -27,7 +27,7 @@ export function nameReplacement(group: Group, previous: Group | undefined): bool
   const mentions = [...lead.mentions.filter(({ kind }) => kind !== 'unknown'), old];
   const match = matchIn(group, mentions);
   if (!match?.work.product) return false;
-  Object.assign(group, { mentions, match, isWork: true });
+  Object.assign(group, { mentions, match, isWork: true, inOwnWords: unknownsIn(lead.mentions).length > 0 });
   return true;
 }
 

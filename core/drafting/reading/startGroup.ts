@@ -1,16 +1,11 @@
+import { SURFACES } from '../language/buildingWords';
 import type { Unit } from '../units';
 import { isDescribed } from './described';
 import { matchIn, type Group } from './group';
 import { coveredBy, type WorkMatch } from './matchWork';
-import {
-  hasIdea,
-  thingsIn,
-  tradeActionsIn,
-  unknownsIn,
-  type Mention,
-} from './mentions';
+import { actionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn, type Mention } from './mentions';
 import type { Phrase } from './phrases';
-import { says } from './term';
+import { isArticle, says } from './term';
 
 /** « Murs, 2 couches » is painting, and so is what is listed with it. */
 function impliedPainting(match: WorkMatch | null, { mentions }: Phrase): Mention[] {
@@ -39,6 +34,18 @@ function promoteTarget(group: Pick<Group, 'lead' | 'phrases' | 'around'>): void 
     target.role = 'main';
 }
 
+/** « je tire tout depuis un petit tableau »: with no other object, a thing that is not there yet is the object. */
+function promoteNewThing({ mentions, terms }: Phrase): void {
+  const target = mentions.find(
+    ({ kind, role, idea }) => kind === 'thing' && role === 'setting' && !SURFACES.has(idea),
+  );
+  const article = terms.findLast((term) => isArticle(term) && term.start < (target?.term.start ?? 0));
+  const lacksObject =
+    hasIdea(actionsIn(mentions), 'fit', 'connect', 'hang') &&
+    thingsIn(mentions).length + unknownsIn(mentions).length === 0;
+  if (target && lacksObject && says(article, 'indefinite') && !says(article, 'of')) target.role = 'main';
+}
+
 /** A fault asks for its remedy even when it is only described: « l'évier est bouché ». */
 export const isRemedy = (match: WorkMatch | null): boolean =>
   match?.used.some(({ kind, idea }) => kind === 'state' && idea !== 'outdoor') === true;
@@ -48,6 +55,7 @@ export function startGroup(lead: Phrase, nearby: readonly Phrase[], units: reado
   const around = { isNear: (idea: string) => nearby.some(({ mentions }) => hasIdea(mentions, idea)), units };
   const group = { lead, phrases: [lead], includes: [], parts: [], around };
   promoteTarget(group);
+  promoteNewThing(lead);
   const match = matchIn(group, lead.mentions);
   return {
     ...group,

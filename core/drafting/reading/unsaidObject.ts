@@ -63,7 +63,11 @@ function settleTopics(action: Group, earlier: readonly Group[]): void {
 function borrowFromNext(group: Group, chain: readonly Phrase[]): boolean {
   // « on l'enlève » has its object, and after « ensuite » comes other work.
   const { lead } = group;
-  const hasPronoun = lead.terms.some((term, index) => says(term, 'pronoun') && (says(lead.terms[index - 1], 'subject') || isA(lead.terms[index - 1], 'action')));
+  const hasPronoun = lead.terms.some(
+    (term, index) =>
+      says(term, 'pronoun') &&
+      (says(lead.terms[index - 1], 'subject') || isA(lead.terms[index - 1], 'action')),
+  );
   if (!isBareVerb(lead) || hasPronoun || chain[0]?.link === 'next') return false;
   const object = chain.find((phrase) => !isBareVerb(phrase));
   const nouns = object && actionsIn(object.mentions).length > 0 ? nounsOf(object.mentions) : [];
@@ -96,13 +100,15 @@ export function borrowObject(group: Group, earlier: readonly Group[], following:
         settleTopics(group, earlier);
       return;
     }
-    const surfaces = nouns.filter(({ idea }) => SURFACES.has(idea));
+    const surfaces = nouns
+      .filter(({ idea }) => SURFACES.has(idea))
+      .map((noun): Mention => (noun.idea === 'ceiling' ? { ...noun, role: 'main' } : noun));
     if (borrow(group, surfaces, surfaces)) return;
     // A step after a ceiling's is on the ceiling, even where that changes nothing in its price.
     if (group.match && topic.lead.sentence === group.lead.sentence && !surfaceIn(group)) {
       group.mentions = [...group.mentions, ...surfaces.filter(({ idea }) => idea === 'ceiling')];
     }
-    if (surfaces.length > 0 || (topic.isWork && thingsIn(topic.mentions).length > 0)) return;
+    if (surfaces.length > 0 || (group.match && topic.isWork && thingsIn(topic.mentions).length > 0)) return;
   }
 }
 

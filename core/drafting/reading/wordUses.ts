@@ -1,5 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { SURFACES } from '../language/buildingWords';
+import { kindOfIdea } from '../language/lexicon';
 import { isFirmAction } from './mentions';
 import { between, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
 
@@ -31,6 +32,18 @@ const complementOfNoun: Rule = (use) => {
   const isOwned = isA(owner, 'thing') || (isA(owner, 'unknown', 'action') && clause.some(isFirmAction));
   const isLinked = isSpelt(previous, /^(de|d|à|a|au|en)$/);
   return isOwned && isLinked && !says(next, 'definite') && AS_ADJECTIVE;
+};
+
+/** « avant relocation », « condamnée par le contrôle », "beyond repair": an occasion, and no order. */
+const occasion: Rule = ({ term, clause, next }) => {
+  const preposition = clause.findLast((word) => !isArticle(word) && !isSpelt(word, /^de?$/));
+  const isOccasion = isSpelt(
+    preposition,
+    /^(avant|par|suite|depuis|jusqu|pendant|before|beyond|during|since)/,
+  );
+  return (
+    isFirmAction(term) && isOccasion && !isA(next, 'thing', 'figure') && !isArticle(next) && AS_SMALL_TALK
+  );
 };
 
 /** « ne chauffe plus » is a fault, and « deux prises en plus » adds no further item. */
@@ -73,11 +86,35 @@ const verbBeforeNoun: Rule = ({ term, clause, next }) => {
   );
 };
 
+/** "a wildflower strip", "client's Morris paper": a verb that ends a noun group is its noun. */
+const nounAfterAdjective: Rule = (use) => {
+  const { term, clause, previous, next } = use;
+  if (
+    !isFirmAction(term) ||
+    term.participle ||
+    isSpelt(term, /ing\b/) ||
+    !isA(previous, 'unknown') ||
+    !(isBreak(next) || says(next, 'locative'))
+  )
+    return false;
+  const opener = clause.findLast((word) => !isA(word, 'quality', 'unknown'));
+  const things = term.ideas.filter((idea) => kindOfIdea(idea) === 'thing');
+  return (
+    says(opener, 'indefinite', 'client', 'theirs') && {
+      kind: things.length > 0 ? 'thing' : 'unknown',
+      ideas: things,
+    }
+  );
+};
+
 /** "doors in satinwood", "a lawn from seed" */
 const verbAfterPreposition: Rule = (use) =>
   isFirmAction(use.term) &&
-  isSpelt(use.previous, /^(in|from)$/) &&
-  use.clause.some((word) => isA(word, 'thing')) &&
+  use.clause.some(
+    (word) =>
+      isSpelt(use.previous, word.ideas.includes('replace') ? /^for$/ : /^(in|from)$/) &&
+      isA(word, 'thing', 'action'),
+  ) &&
   !takesObject(use) &&
   AS_ADJECTIVE;
 
@@ -97,13 +134,21 @@ const newOne: Rule = ({ term, clause, previous, next }) => {
 /** « un mur en papier peint, les trois autres en blanc » */
 const theOthers: Rule = ({ term, earlier, previous, next }) => {
   const surface = earlier.findLast(({ ideas }) => SURFACES.has(ideas[0] ?? ''));
-  const standsAlone = isSpelt(term, /^(autres|others|rest)$/) && (isArticle(previous) || isA(previous, 'figure')) && says(next, 'madeOf');
+  const standsAlone =
+    isSpelt(term, /^(autres|others|rest)$/) &&
+    (isArticle(previous) || isA(previous, 'figure')) &&
+    says(next, 'madeOf');
   return standsAlone && !!surface && { kind: 'thing', ideas: surface.ideas, plural: true };
 };
 
 /** « …et le couloir aussi » */
 const likewise: Rule = ({ term, clause, previous, next }) =>
-  isSpelt(term, /^(aussi|également|too|as well)$/) && isA(previous, 'place') && clause.length <= 2 && !says(clause[0], 'locative') && !isA(next, 'thing', 'action') && !isArticle(next) && { kind: 'cue', ideas: ['same'] };
+  isSpelt(term, /^(aussi|également|too|as well)$/) &&
+  isA(previous, 'place') &&
+  clause.length <= 2 &&
+  !says(clause[0], 'locative') &&
+  !isA(next, 'thing', 'action') &&
+  !isArticle(next) && { kind: 'cue', ideas: ['same'] };
 
 /** « vieux rose » is a colour. */
 const oldAsShade: Rule = ({ term, next }) =>
@@ -116,8 +161,28 @@ const objectPronoun: Rule = ({ term, previous, next }) =>
   !says(next, 'is') && { ideas: ['pronoun'] };
 
 const RULES: Record<Locale, Rule[]> = {
-  fr: [complementOfNoun, plusAsAdverb, indirectObject, verbToHave, unknownVerb, newOne, theOthers, likewise, oldAsShade],
-  en: [verbBeforeNoun, verbAfterPreposition, objectPronoun, newOne, theOthers, likewise],
+  fr: [
+    occasion,
+    complementOfNoun,
+    plusAsAdverb,
+    indirectObject,
+    verbToHave,
+    unknownVerb,
+    newOne,
+    theOthers,
+    likewise,
+    oldAsShade,
+  ],
+  en: [
+    occasion,
+    verbBeforeNoun,
+    nounAfterAdjective,
+    verbAfterPreposition,
+    objectPronoun,
+    newOne,
+    theOthers,
+    likewise,
+  ],
 };
 
 /** Gives each word the part of speech that its place in the clause calls for. */
