@@ -130,8 +130,8 @@ export const BUILDING_WORDS: Vocabulary = {
       'adjust|adjustment|ease|realign|rehang|free up|unstick|lubricate|ease and adjust|re-align|free off|re-hang',
     ],
     service: [
-      'entretenir|entretien|réviser|révision|maintenance|contrôler|contrôle|vérifier|vérification|visite annuelle|passage annuel|visite d’entretien|contrat d’entretien|contrôle annuel|check-up|inspection|inspecter',
-      'service|maintain|maintenance|check|check over|once over|annual check|annual visit|safety check|inspect|inspection|service contract',
+      'entretenir|entretien|réviser|révision|maintenance|contrôler|contrôle|vérifier|vérification|visite annuelle|passage annuel|visite d’entretien|contrat d’entretien|contrôle annuel|check-up|inspection|inspecter|tester',
+      'service|maintain|maintenance|check|check over|once over|annual check|annual visit|safety check|inspect|inspection|service contract|test the|test and inspect',
     ],
     treat: ['traiter|traitement|pulvériser|pulvérisation', 'treat|treatment'],
     open: ['ouvrir|ouverture', 'open|open up|opening|gain entry|knock'],
@@ -189,7 +189,7 @@ export const BUILDING_WORDS: Vocabulary = {
     motor: ['moteur|opérateur', 'motor|opener'],
     pump: ['pompe', 'pump'],
     pool: ['piscine|spa|jacuzzi', 'pool|swimming pool|hot tub'],
-    'wall named': ['soubassement|allège|jouée', 'plinth wall|spandrel'],
+    'wall named': ['allège|jouée', 'spandrel'],
   },
   qualities: {
     wood: [
@@ -253,7 +253,7 @@ export const BUILDING_WORDS: Vocabulary = {
       'moisture-resistant|MR|green board|moisture board|water-resistant|moisture proof',
     ],
     acoustic: [
-      'phonique|acoustique|antibruit|anti-bruit|isophonique|antivibratile|anti-vibratile|insonorisant|désolidarisé',
+      'phonique|acoustique|antibruit|anti-bruit|isophonique|antivibratile|anti-vibratile|insonorisant|désolidarisé|phoniquement|acoustiquement',
       'acoustic|soundproofed|sound board|sound deadening|anti-vibration',
     ],
     fireproof: [
@@ -279,8 +279,8 @@ export const BUILDING_WORDS: Vocabulary = {
       'complete|full|completely|throughout|whole house|top to bottom',
     ],
     broken: [
-      'cassé|HS|mort|foutu|percé|fendu|fêlé|pourri|abîmé|endommagé|usé|rouillé|fissuré|vermoulu|effondré|écroulé|tombé|arraché|manquant|grillé|brisé|descellé|décollé|envolé|fatigué|noirci|moisi|écaillé|cloqué|lâché|hors service|dégradé|sonnent creux|déplacé|glissé|embué|gelé|éclaté|fichu|cuit|flingué|nase|naze|bouffé|mangé|rongé|défoncé|fracturé|tordu|gondolé|gonflé|bombé|troué|crevé|effrité|s’effrite|s’écaille|se décolle|se décollent|cloque|part en morceaux|tombe en ruine|en ruine|en fin de vie|rendu l’âme|a rendu l’âme|affaissé|s’affaisse|tassé|sonne creux|ébréché|rayé|brûlé|fondu|oxydé|corrodé|poreux|branlant|branle|branlent|délabré|esquinté|bousillé|jauni',
-      'broken|dead|cracked|rotten|rotted|damaged|worn|rusty|rusted|shot|knackered|blown|collapsed|fallen|missing|smashed|split|loose|slipped|perished|wormy|came down|gone|mouldy|flaking|peeling|misted|failed|had it|packed up|packed in|chipped|snapped|come down|wrecked|ruined|past it|falling apart|leaning|sagging|frozen|come away|come loose|come off the wall|hanging off|swollen|warped|buckled|bowed|crumbling|crumbled|spalled|spalling|corroded|burnt out|burned out|melted|scratched|hollow|wobbly|wobbles|sunk|sunken|blown down|blew down|blown off|on its last legs|given up|died|kaput|bust|busted|beyond repair|condemned|eaten|rusted through|fallen off|fell off|fallen down|torn|threadbare|worn out|forced',
+      'cassé|HS|mort|foutu|percé|fendu|fêlé|pourri|abîmé|endommagé|usé|rouillé|fissuré|vermoulu|effondré|écroulé|tombé|arraché|manquant|grillé|brisé|descellé|décollé|envolé|fatigué|noirci|moisi|écaillé|cloqué|lâché|hors service|dégradé|sonnent creux|déplacé|glissé|embué|gelé|éclaté|fichu|cuit|flingué|nase|naze|bouffé|mangé|rongé|défoncé|fracturé|tordu|gondolé|gonflé|bombé|troué|crevé|effrité|s’effrite|s’écaille|se décolle|se décollent|cloque|part en morceaux|tombe en ruine|en ruine|en fin de vie|rendu l’âme|a rendu l’âme|affaissé|s’affaisse|tassé|sonne creux|ébréché|rayé|brûlé|fondu|oxydé|corrodé|poreux|branlant|branle|branlent|délabré|esquinté|bousillé|jauni|après dégât des eaux|dégât des eaux|DDE',
+      'broken|dead|cracked|rotten|rotted|damaged|worn|rusty|rusted|shot|knackered|blown|collapsed|fallen|missing|smashed|split|loose|slipped|perished|wormy|came down|gone|mouldy|flaking|peeling|misted|failed|had it|packed up|packed in|chipped|snapped|come down|wrecked|ruined|past it|falling apart|leaning|sagging|frozen|come away|come loose|come off the wall|hanging off|swollen|warped|buckled|bowed|crumbling|crumbled|spalled|spalling|corroded|burnt out|burned out|melted|scratched|hollow|wobbly|wobbles|sunk|sunken|blown down|blew down|blown off|on its last legs|given up|died|kaput|bust|busted|beyond repair|condemned|eaten|rusted through|fallen off|fell off|fallen down|torn|threadbare|worn out|forced|water damaged|water damage',
     ],
     faulty: [
       'en panne|panne|bloqué|coincé|grippé|frotte|frottent|ferme mal|ferment mal|ferme plus|ne ferme plus|marche plus|marche pas|ne marche plus|fonctionne plus|ne fonctionne plus|ne fonctionne pas|chauffe plus|ne chauffe plus|remonte plus|défectueux|grince|disjoncte|saute|démarre plus|coulisse mal|dur à fermer|voilé|plus d’eau chaude|fait plus d’eau chaude|pas d’eau chaude|plus de chauffage|plus de courant|répond plus|ne répond plus|s’allume plus|ne s’allume plus|s’ouvre plus|ne s’ouvre plus|tourne plus|tourne dans le vide|fait du bruit|entartré|déraillé|descend plus|ne descend plus|ne remonte plus|ne ferme pas|ferme pas|chauffe pas|ne chauffe pas|fait plus de froid|ne fait plus de froid|refroidit plus|se met en sécurité|se met en défaut|en défaut|code erreur|siffle|dysfonctionne|déconne|fait des siennes|sonne plus|ne sonne plus|aspire plus|n’aspire plus|ne tourne plus|reste froid|restent froids|grésille|clignote|sautent|coince|coincent|monte plus|ne monte plus|ne démarre plus|démarre pas|fonctionne mal|marche mal|ne marche pas',

@@ -23,7 +23,10 @@ export const PLACES: Words = {
   ],
   corridor: ['couloir|dégagement|dgt', 'corridor|passage'],
   landing: ['palier', 'landing'],
-  stairwell: ['cage d’escalier|montée d’escalier|parties communes', 'stairwell|stairway'],
+  stairwell: [
+    'cage d’escalier|montée d’escalier|parties communes',
+    'stairwell|stairway|hall stairs and landing|hall stairs landing|stairs and landing|HSL',
+  ],
   office: [
     'bureau|open space|salle de réunion|salle d’attente|cabinet|salle de classe|salle de sport',
     'office|study|waiting room|treatment room|meeting room|classroom|gym|home office',

@@ -12,6 +12,11 @@ export const electrical: Trade = {
     makeSafe: ['mise en sécurité|mettre en sécurité', 'make safe'],
     'detect wiring': ['', 'fault finding|EICR|electrical inspection|electrical safety check'],
     label: ['repérer|repérage|étiqueter|étiquetage', 'label|trace and label'],
+    'fit light': ['éclairer|illuminer', 'light up'],
+    'fit circuit': [
+      'amener le courant|amener l’électricité|tirer le courant',
+      'run power|get power|take power|bring power|put power',
+    ],
   },
   things: {
     socket: [
@@ -86,8 +91,8 @@ export const electrical: Trade = {
     ],
     oven: ['four', 'oven'],
     cable: [
-      'câble≈0G0|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC|gaine préfilée|préfilé|U1000|câble réseau|câble ethernet|coaxial|câble coaxial|fil de terre',
-      'cable≈0G0|wire|armoured cable|SWA|twin and earth|armoured|cabling|t&e|flex|coax|cat 6 cable|network cable|earth wire|tails|meter tails',
+      'câble≈0G0|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC|gaine préfilée|préfilé|U1000|câble réseau|câble ethernet|coaxial|câble coaxial|fil de terre|fibre optique',
+      'cable≈0G0|wire|armoured cable|SWA|twin and earth|armoured|cabling|t&e|flex|coax|cat 6 cable|network cable|earth wire|tails|meter tails|fibre optic',
     ],
     'trunking named': [
       'goulotte|moulure électrique|tube IRL|IRL|tube IRO|chemin de câbles|plinthe électrique',
@@ -169,6 +174,10 @@ export const electrical: Trade = {
     'switch named': ['commande de volet|commande volets|inverseur de volet', 'shutter switch'],
     'circuit cooker': ['', 'cooker point|cooker outlet|cooker circuit|hob circuit'],
     faceplate: ['plaque de finition|enjoliveur', 'faceplate|face plate|front plate'],
+    threePhase: [
+      'passage en triphasé|passage en monophasé|compteur en triphasé|compteur en monophasé|équilibrage des phases',
+      '3 phase conversion|phase balancing',
+    ],
   },
   qualities: {
     named: [
@@ -363,7 +372,7 @@ export const electrical: Trade = {
       covers: 'cable breaker cooker',
     },
     circuit: {
-      when: 'circuit, circuit washingMachine|waterHeater|oven, socket oven, circuit cookerHood, circuit electricHeater|towelRail|airConditioner|heatPump|gate|rollerShutter|pump|ventilation|showerColumn|shower|pool',
+      when: 'circuit, circuit washingMachine|waterHeater|oven, socket oven, circuit cookerHood, circuit electricHeater|towelRail|airConditioner|heatPump|gate|rollerShutter|pump|ventilation|showerColumn|shower|pool, rollerShutter|gate|shed|pool|garageDoor|awning connect',
       fr: 'ligne d’alimentation dédiée (circuit spécialisé)',
       en: 'dedicated circuit',
       unit: 'u',
@@ -767,6 +776,13 @@ export const electrical: Trade = {
       unit: 'u',
       labour: 12,
       usual: 12,
+    },
+    phaseChange: {
+      when: 'threePhase',
+      fr: 'Adaptation du tableau au triphasé ou au monophasé',
+      en: 'Converting the consumer unit between single and three phase',
+      unit: 'lot',
+      labour: 620,
     },
   },
 };

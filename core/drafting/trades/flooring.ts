@@ -62,6 +62,10 @@ export const flooring: Trade = {
     ],
     tighten: ['revisser|reclouer|retendre|resserrer', 'restretch|screw down|tighten'],
     sand: ['', 'refinish'],
+    'fit subfloor': [
+      'planchéier',
+      'board the loft|board out the loft|floor the loft|board the attic|floor the attic|ply over|overply|ply line',
+    ],
   },
   things: {
     parquet: [
@@ -523,7 +527,7 @@ export const flooring: Trade = {
       usual: 20,
     },
     refixing: {
-      when: 'subfloor|parquet faulty, subfloor|parquet|carpet tighten',
+      when: 'subfloor|parquet faulty, subfloor|parquet|carpet tighten, subfloor|parquet repair faulty',
       fr: 'Reprise des fixations du sol',
       en: 'Refixing of floor or floor covering',
       unit: 'm2',

@@ -10,6 +10,7 @@ export const handyman: Trade = {
     ],
     boardUp: ['fermeture provisoire|mise en sécurité provisoire|barricader', 'board up'],
     extract: ['extraction|extraire', 'extract'],
+    'fit armouring': ['blinder', 'armour plate'],
   },
   things: {
     lock: [
@@ -32,7 +33,7 @@ export const handyman: Trade = {
     remote: ['télécommande', 'remote|remote control|handset'],
     keySafe: ['boîte à clés|coffre à clés', 'key safe≈keysafe|key box|lock box|lockbox'],
     safe: ['coffre-fort', 'safe'],
-    securityDoor: ['porte blindée|blindage|bloc-porte blindé', 'security door|armoured door'],
+    securityDoor: ['porte blindée|bloc-porte blindé', 'security door|armoured door'],
     antiPry: [
       'cornière anti-pince|cornière|anti-pince|protège-cylindre',
       'anti-jemmy bar|london bar|door reinforcer',
@@ -105,6 +106,7 @@ export const handyman: Trade = {
       'micro-ondes|frigo encastrable|réfrigérateur|électroménager',
       'microwave|fridge freezer|integrated fridge|appliance',
     ],
+    armouring: ['blindage|blindage de porte', 'door armouring'],
   },
   states: {
     slammed: [
@@ -119,6 +121,7 @@ export const handyman: Trade = {
   jargon: {
     'picture named': ['tableau|toile', 'frame|print'],
     shelf: ['planche', ''],
+    windowFilm: ['film', 'film'],
   },
   works: {
     slammedDoor: {
@@ -528,6 +531,16 @@ export const handyman: Trade = {
       unit: 'lot',
       labour: 90,
       covers: 'tip rubble',
+    },
+    armouring: {
+      when: 'armouring, armouring door|frontDoor|backDoor',
+      fr: 'blindage de porte',
+      en: 'door armouring',
+      unit: 'u',
+      labour: 520,
+      product: 950,
+      usual: 1,
+      covers: 'antiPry',
     },
   },
 };

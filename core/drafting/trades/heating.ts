@@ -216,7 +216,7 @@ export const heating: Trade = {
       covers: 'burner adjust clean',
     },
     boilerRepair: {
-      when: 'boiler|heatingSystem|heatPump|airConditioner|stove repair|faulty|detect|leaking, multiSplit|ducted|insert|underfloorHeating|outdoorUnit|electricHeater|burner repair|faulty|detect',
+      when: 'boiler|heatingSystem|heatPump|airConditioner|stove repair|faulty|detect|leaking, multiSplit|ducted|insert|underfloorHeating|outdoorUnit|electricHeater|burner repair|faulty|detect, boiler|heatingSystem adjust',
       fr: 'Dépannage d’appareil de chauffage ou de chaudière, hors pièces',
       en: 'Boiler or heating fault repair, excluding parts',
       unit: 'lot',

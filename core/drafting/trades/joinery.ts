@@ -9,6 +9,7 @@ export const joinery: Trade = {
       'plane|plane down|shave|undercut|trim down|trim the bottom|take a bit off|bit taking off|shoot in|shorten',
     ],
     clad: ['habiller|habillage', 'clad'],
+    'fit draughtSeal': ['', 'draught proof|draught strip|draughtproof|weather strip'],
   },
   things: {
     window: [
@@ -63,7 +64,7 @@ export const joinery: Trade = {
       'dressing|penderie',
       'fitted wardrobe|built-in wardrobe|walk-in wardrobe|dressing room|hanging rail|alcove cupboard|built-in cupboard|fitted cupboard',
     ],
-    bookcase: ['bibliothèque', 'bookcase|bookshelf|bookshelves|alcove unit|library'],
+    bookcase: ['bibliothèque', 'bookcase|bookshelf|bookshelves|alcove unit|library|alcove shelves'],
     drawer: ['tiroir', 'drawer'],
     'cabinet named': [
       'caisson|meuble de cuisine|meuble haut|meuble bas|élément de cuisine|élément haut|élément bas|meuble cuisine|îlot|colonne',
@@ -91,7 +92,7 @@ export const joinery: Trade = {
     ],
     loftLadder: [
       'escalier escamotable|échelle escamotable|échelle de grenier',
-      'loft ladder≈new ladder|fold down ladder|folding ladder|attic ladder|pull down ladder',
+      'loft ladder≈new ladder|fold down ladder|folding ladder|attic ladder|pull down ladder|hatch and ladder|loft hatch and ladder|hatch with ladder',
     ],
     handrail: ['main courante|rampe|rampe d’escalier', 'handrail|hand rail|banister|bannister'],
     'railing named': ['garde-corps|rambarde|balustrade|ferronnerie', 'railing|balustrade|guard rail'],
@@ -119,7 +120,7 @@ export const joinery: Trade = {
     spindle: ['balustre|barreau d’escalier', 'spindle|baluster'],
     'joineryPiece named': [
       'tête de lit|banquette|meuble sur mesure|meuble sous escalier|cache-radiateur|bureau sur mesure|comptoir d’accueil|casier|établi|coffre de rangement|meuble d’entrée|banc coffre|table sur mesure|présentoir|casier à bouteilles|estrade en bois|tablette de radiateur|cache-clim|lit cabane|alcôve',
-      'headboard|window seat|radiator cover|under stairs storage|understairs cupboard|boot bench|workbench|wine rack|reception desk|bench seat|banquette|display unit|shop counter|bar counter|alcove shelving|cabin bed|shoe rack|mantelpiece|mantel|fire surround',
+      'headboard|window seat|radiator cover|under stairs storage|understairs cupboard|boot bench|workbench|wine rack|reception desk|bench seat|banquette|display unit|shop counter|bar counter|cabin bed|shoe rack|mantelpiece|mantel|fire surround',
     ],
     'windowPart named': [
       'jet d’eau|pièce d’appui|traverse basse|parclose|roulette|galet de baie|galet de roulement|chariot|rail de baie|compas|ferrure oscillo-battante|rejet d’eau',
@@ -135,6 +136,7 @@ export const joinery: Trade = {
     newel: ['poteau d’escalier|poteau de départ', 'newel|newel post'],
     'woodwork named': ['', 'door lining|door casing'],
     motor: ['somfy', 'somfy|tubular motor|actuator arm'],
+    stairOpening: ['trémie|trémie d’escalier', 'stair opening|stairwell opening'],
   },
   jargon: {
     glazing: ['vitre≈carreau', 'glazing≈glass≈unit'],
@@ -761,6 +763,15 @@ export const joinery: Trade = {
       labour: 42,
       product: 22,
       usual: 12,
+    },
+    stairOpening: {
+      when: 'stairOpening, stairOpening open|cut|widen|drill',
+      fr: 'Création d’une trémie, chevêtre compris',
+      en: 'Forming a stair opening, including trimmers',
+      unit: 'u',
+      labour: 1350,
+      usual: 1,
+      covers: 'joist rafter prop cut',
     },
   },
 };

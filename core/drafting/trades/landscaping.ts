@@ -92,7 +92,7 @@ export const landscaping: Trade = {
     tree: ['arbre|fruitier|arbre fruitier|branche|tronc', 'tree|fruit tree|branch|limb|trunk'],
     'tree named': [
       'bouleau|tilleul|érable|olivier|pommier|cerisier|platane|saule|palmier|cèdre|marronnier|poirier|prunier|figuier|mûrier|eucalyptus|magnolia|abricotier|amandier|citronnier|mimosa|catalpa|albizia|tulipier|séquoia|cognassier|liquidambar|aulne|pin parasol|pin maritime|chêne vert|chêne truffier|saule pleureur|résineux|feuillu|baliveau|cépée|charpentière',
-      'birch|willow|sycamore|poplar|apple tree|cherry tree|olive tree|lime tree|ash|maple|palm|plane tree|silver birch|eucalyptus|oak tree|pine tree|walnut tree|plum tree|pear tree|fig tree|beech tree|chestnut tree|ash tree|fir|fir tree|cedar tree|alder|rowan|acacia|mimosa|horse chestnut|weeping willow|scots pine|sapling|acer|mulberry|bough',
+      'birch|willow|sycamore|poplar|apple tree|cherry tree|olive tree|lime tree|ash|maple|palm|plane tree|silver birch|eucalyptus|oak tree|pine tree|walnut tree|plum tree|pear tree|fig tree|beech tree|chestnut tree|ash tree|fir|fir tree|cedar tree|alder|rowan|acacia|mimosa|horse chestnut|weeping willow|scots pine|sapling|acer|mulberry|bough|dead oak|dead pine|dead elm',
     ],
     stump: ['souche|racine', 'stump|tree stump|root'],
     scrub: [
@@ -233,7 +233,7 @@ export const landscaping: Trade = {
       covers: 'lawn',
     },
     hedgeTrimming: {
-      when: 'hedge prune|cut|lop, hedge shrub prune|cut|lop, shrub prune, hedge|shrub paint freshened',
+      when: 'hedge prune|cut|lop, hedge shrub prune|cut|lop, hedge|shrub paint freshened, shrub prune ~hedge',
       fr: 'Taille de haie',
       en: 'Hedge trimming (cutting)',
       unit: 'm',
@@ -929,6 +929,32 @@ export const landscaping: Trade = {
       en: 'Repair of shed or garden structure',
       unit: 'lot',
       labour: 280,
+    },
+    shrubRow: {
+      when: 'shrub prune|cut',
+      fr: 'Taille d’arbustes en haie',
+      en: 'Trimming of a row of shrubs (hedge)',
+      unit: 'm',
+      labour: 8,
+      usual: 25,
+    },
+    shrubClearing: {
+      when: 'shrub remove|dig|clear',
+      fr: 'Arrachage de végétation, racines comprises',
+      en: 'Grubbing out of vegetation, including roots',
+      unit: 'm2',
+      labour: 28,
+      usual: 15,
+      covers: 'stump',
+    },
+    shrubRowRemoval: {
+      when: 'shrub remove|dig|fell',
+      fr: 'Arrachage d’une haie d’arbustes',
+      en: 'Removal of a row of shrubs (hedge)',
+      unit: 'm',
+      labour: 32,
+      usual: 15,
+      covers: 'stump grind',
     },
   },
 };

@@ -115,7 +115,7 @@ export const masonry: Trade = {
     ],
     lintel: ['linteau|prélinteau|arrière-linteau', 'lintel≈lintol|catnic'],
     jamb: ['jambage|sommier|tableau de baie', 'jamb|padstone|reveal'],
-    opening: ['trémie', 'doorway|opening'],
+    opening: ['', 'doorway|opening'],
     sill: [
       'appui de fenêtre|appui|seuil béton|seuil en béton|seuil de portail|seuil de garage|rejingot|seuil maçonné|seuil en pierre|seuil de baie|appui béton|pas de porte',
       'sill≈cill|window sill|windowsill|stone sill|concrete sill|door sill',
@@ -184,6 +184,10 @@ export const masonry: Trade = {
     ],
     gabion: ['gabion', 'gabion'],
     rockArmour: ['enrochement', 'rock armour|boulder wall|rip rap'],
+    spalling: [
+      'épaufrure|fers apparents|nez de balcon|éclat de béton|béton éclaté',
+      'spalled concrete|exposed rebar|concrete cancer',
+    ],
   },
   jargon: {
     coping: ['chapeau|couvertine', 'cap'],
@@ -246,7 +250,7 @@ export const masonry: Trade = {
       covers: 'dig mesh',
     },
     blockWall: {
-      when: 'block, block wall|gardenWall|facade, gardenWall, wall build|assemble',
+      when: 'block, block wall|gardenWall|facade, gardenWall, wall build|assemble, wall|gardenWall widen',
       fr: 'mur en parpaings (blocs béton), montés au mortier',
       en: 'concrete block wall, laid in mortar',
       unit: 'm2',
@@ -367,7 +371,7 @@ export const masonry: Trade = {
       covers: 'block brick fill',
     },
     render: {
-      when: 'render, skim facade|gardenWall|block|outdoor, render facade|wall|gardenWall, skim ~block|gardenWall, spray render|skim, render block|brick|retainingWall|pillar, skim retainingWall|pillar',
+      when: 'render, skim facade|gardenWall|block|outdoor, render facade|wall|gardenWall, skim ~block|gardenWall, spray render|skim, render block|brick|retainingWall|pillar, skim retainingWall|pillar, render|skim plinth',
       fr: 'Enduit de façade (crépi)',
       en: 'Rendering of exterior wall',
       unit: 'm2',
@@ -399,7 +403,7 @@ export const masonry: Trade = {
       shape: 'upright',
     },
     renderRepair: {
-      when: 'render|facade|gardenWall repair, skim repair',
+      when: 'render|facade|gardenWall repair, skim repair, plinth repair|redo',
       fr: 'Reprise d’enduit et de maçonnerie',
       en: 'Patch repair of render and masonry',
       unit: 'm2',
@@ -602,7 +606,7 @@ export const masonry: Trade = {
       usual: 2,
     },
     chase: {
-      when: 'chase, chase cut, chase fill|repair',
+      when: 'chase, chase cut, chase fill|repair, chase skim|plaster',
       fr: 'Saignée et rebouchage',
       en: 'Chasing and making good',
       unit: 'm',
@@ -787,7 +791,7 @@ export const masonry: Trade = {
       labour: 420,
     },
     stepRepair: {
-      when: 'step|stairs repair concrete|stone|outdoor|brick',
+      when: 'step|stairs repair concrete|stone|outdoor|brick, step repair ~render|slab|pillar|gardenWall',
       fr: 'Reprise de marche maçonnée, fournitures comprises',
       en: 'Repair of masonry step, materials included',
       unit: 'u',
@@ -844,6 +848,24 @@ export const masonry: Trade = {
       shape: 'upright',
       usual: 15,
       covers: 'geotextile',
+    },
+    outbuilding: {
+      when: 'garage|outbuilding|workshop build',
+      fr: 'Gros œuvre d’un garage ou d’une extension, par m² au sol',
+      en: 'Shell of garage or extension, per m² of floor',
+      unit: 'm2',
+      labour: 950,
+      usual: 20,
+      overall: true,
+    },
+    concreteRepair: {
+      when: 'spalling, spalling repair|treat, concrete|balcony repair',
+      fr: 'Réparation du béton, passivation des aciers comprise',
+      en: 'Concrete repair, including treatment of the steel',
+      unit: 'm',
+      labour: 95,
+      usual: 3,
+      covers: 'treat mesh',
     },
   },
 };

@@ -140,7 +140,7 @@ export const plastering: Trade = {
   },
   works: {
     partition: {
-      when: 'partition, wall plasterboard build',
+      when: 'partition, wall plasterboard build, dressing|cupboard|joineryPiece plasterboard',
       fr: 'cloison en plaques de plâtre, sur ossature métallique, bandes comprises',
       en: 'plasterboard stud partition, on metal frame, taped and jointed',
       unit: 'm2',
@@ -153,7 +153,7 @@ export const plastering: Trade = {
       covers: 'plasterboard framing tape joint wool insulant panel board woodFibre',
     },
     plasterboardCeiling: {
-      when: 'falseCeiling, plasterboard ceiling, ceiling framing|panel, ceiling replace, board ceiling, ceiling lower',
+      when: 'falseCeiling, plasterboard ceiling, ceiling framing|panel, ceiling replace, board ceiling, ceiling lower, ceiling fireproof|moistureProof',
       fr: 'faux plafond en plaques de plâtre, sur ossature, bandes comprises',
       en: 'plasterboard ceiling, on metal frame, taped and jointed',
       unit: 'm2',
@@ -386,7 +386,7 @@ export const plastering: Trade = {
       covers: 'plasterboard cornerBead clad',
     },
     slopeLining: {
-      when: 'plasterboard slope|loft, lining slope, ceiling slope',
+      when: 'lining slope, ceiling slope, plasterboard slope, plasterboard loft ~insulate|wool|tape|skim|framing|partition|slope',
       fr: 'habillage des rampants en plaques de plâtre, bandes comprises',
       en: 'plasterboard lining of roof slopes, taped and jointed',
       unit: 'm2',

@@ -85,7 +85,10 @@ export const plumbing: Trade = {
       'bath≈bathtub≈bath tub≈tub|roll top|roll top bath|slipper bath|shower bath',
     ],
     bathPanel: ['tablier de baignoire|tablier baignoire', 'bath panel'],
-    'bidet named': ['bidet|urinoir', 'bidet|urinal'],
+    'bidet named': [
+      'bidet|urinoir|douchette WC|douchette hygiénique',
+      'bidet|urinal|bidet spray|douche spray',
+    ],
     pipe: [
       'tuyau≈EF≈EC|tuyauterie|canalisation|conduite|tube|plomberie|réseau d’eau|alimentation en eau|alimentation eau|alimentation d’eau|colonne montante|distribution d’eau|colonne d’eau|adduction|adduction d’eau|branchement d’eau',
       'pipe|pipework|piping|plumbing|water main|water supply|supply pipe|pipe run|water pipe|rising main|mains pipe|incoming main|hot and cold pipes|lead pipe|lead main',
@@ -101,8 +104,8 @@ export const plumbing: Trade = {
       'water feed≈feed + waste|cold feed|feed and waste|supply and waste|hot and cold|water and waste',
     ],
     washingMachine: [
-      'machine à laver≈MAL≈LV≈LL|lave-linge|lave-vaisselle|sèche-linge',
-      'washing machine|dishwasher|tumble dryer|dryer|washer dryer',
+      'machine à laver≈MAL|lave-linge≈LL|lave-vaisselle≈LV|sèche-linge|frigo américain|machine à café|machine à glaçons|lave-verres',
+      'washing machine|dishwasher|tumble dryer|dryer|washer dryer|american fridge|coffee machine|ice maker|glasswasher',
     ],
     'trap named': ['siphon|bonde|vidage', 'trap|u-bend|plughole|bottle trap'],
     stopcock: [
@@ -185,6 +188,7 @@ export const plumbing: Trade = {
       'drinker|water trough|field trough|drinking trough|dog wash|drinking fountain',
     ],
     'tap bath': ['', 'bath/shower mixer|bath shower mixer'],
+    bathroomSuite: ['ensemble sanitaire|appareils sanitaires', 'bathroom suite|3 piece suite|sanitaryware'],
   },
   qualities: {
     thermodynamic: ['thermodynamique|thermo dynamique', 'thermodynamic'],
@@ -280,7 +284,7 @@ export const plumbing: Trade = {
       covers: 'cartridge trap',
     },
     showerTap: {
-      when: 'tap shower|bath, tap thermostatic ~shower|bath|showerTray|bathroom, thermostatic ~shower|bath want|fit|replace',
+      when: 'tap shower|bath, tap thermostatic ~shower|bath|showerTray|bathroom, thermostatic ~shower|bath want|fit|replace, tap thermostatic',
       fr: 'robinet mitigeur de douche ou de bain',
       en: 'bath or shower mixer tap',
       unit: 'u',
@@ -447,7 +451,7 @@ export const plumbing: Trade = {
       covers: 'trap remove clean clear pump',
     },
     leakRepair: {
-      when: 'leak, leak repair, pipe|wastePipe|trap|sink|basin|stopcock|waterHeater|joint leaking, pipe|wastePipe repair, pipe broken, shower|bath|showerTray|vanity|buriedPipe|manifold|radiator leaking, buriedPipe repair, leak waterHeater|sink|basin|toilet|shower|bath|pipe',
+      when: 'leak, leak repair, pipe|wastePipe|trap|sink|basin|stopcock|waterHeater|joint leaking, pipe|wastePipe repair, pipe broken, shower|bath|showerTray|vanity|buriedPipe|manifold|radiator leaking, buriedPipe repair, leak waterHeater|sink|basin|toilet|shower|bath|pipe, joint toilet|trap|pipe|stopcock|waterHeater',
       fr: 'Réparation de fuite, petites fournitures comprises',
       en: 'Leak repair, including small parts',
       unit: 'lot',
@@ -913,6 +917,17 @@ export const plumbing: Trade = {
       en: 'Draining down and winterising',
       unit: 'lot',
       labour: 140,
+    },
+    bathroomSuite: {
+      when: 'bathroomSuite',
+      fr: 'appareils de salle de bains (baignoire, lavabo et WC)',
+      en: 'bathroom suite (bath, basin and toilet)',
+      unit: 'u',
+      labour: 850,
+      product: 1100,
+      removal: 300,
+      usual: 1,
+      overall: true,
     },
   },
 };

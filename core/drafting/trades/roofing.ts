@@ -42,6 +42,8 @@ export const roofing: Trade = {
     'fit batten': ['liteauner|latter', 'rebatten|batten out'],
     'remove fibreCement': ['désamianter|désamiantage', ''],
     treat: ['injecter|bûcher|bûchage', 'inject'],
+    'fit roofTile': ['retuiler', 'retile the roof|re-tile the roof|tile the roof'],
+    'fit rubberRoof': ['', 'fibreglass the'],
   },
   things: {
     roofTile: ['tuile', 'roof tile|roofing tile|pantile'],
@@ -355,7 +357,7 @@ export const roofing: Trade = {
       covers: 'downpipe unblock',
     },
     gutterRepair: {
-      when: 'gutter|downpipe repair|leaking|seal, joint|leak gutter, joint seal|repair ~gutter, hook ~gutter',
+      when: 'gutter|downpipe repair|leaking|seal, joint|leak gutter, joint seal|repair ~gutter, hook ~gutter, gutter|downpipe craft',
       fr: 'Réparation de gouttière, reprise de joint ou de soudure',
       en: 'Gutter repair, resealing of leaking joint',
       unit: 'u',
@@ -791,7 +793,7 @@ export const roofing: Trade = {
       covers: 'slate',
     },
     coveringPatch: {
-      when: 'roofTile|slate|stoneSlate|steelSheet|shingle repair, roof repair',
+      when: 'roofTile|slate|stoneSlate|steelSheet|shingle repair, roof repair, roof fill',
       fr: 'Reprise partielle de couverture, fournitures comprises',
       en: 'Patch repair of roof covering, materials included',
       unit: 'm2',
