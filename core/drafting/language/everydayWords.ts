@@ -43,6 +43,14 @@ export const EVERYDAY_WORDS: Spellings = [
     autoliq conv ST
     remise-en-eau
     non-destructive non-destructif
+    avais aurai auront auraient ayant aille irai ira iront irait étant soient seraient soyons faisait faisaient feront faisant disais disait disent
+    viennent viendra revient reviens reviendrai devient devenu devait devrait devra devront devez pouvait pourra pourront pourraient puisse puissent fallait voulait voulaient voulu
+    savent su savait verra verrai verront voient croit croirait connais connaît connaissent connu reçu reçoit part partent partira sors sort sortent sert servent sent
+    prend prennent prenait descend descends descendent descendre tiennent tenu paie paient mis mise dort vivent plaisait pleut écrit obtenu prévu
+    afin cependant toutefois désormais voire parmi outre lequel laquelle lesquels auquel largement totalement parfaitement facilement principalement suffisamment réellement clairement automatiquement
+    marre ras-le-bol vacances week-end matinée internet magazine site courrier airbnb leboncoin ascenseur escabeau fourgon dépôt frigo cuisson sel boue buée grêle foudre chaleur économies
+    ado étudiant gestionnaire docteur kiné facteur curé archi déménageur épicier fleuriste commerçant mémé pépé tonton belle-mère beau-père
+    base haute basse rectangle rectangulaire recoin contrebas emprise implantation dénivelé relevé-de-cotes inventaire diag ratio lotissement
     genre ok bon okay super parfait voici hop allez tiens bref etc cf ex nb ps re
   `),
   list(`
@@ -63,7 +71,7 @@ export const EVERYDAY_WORDS: Spellings = [
     surface dimension measurement amount half rest part piece place position space spot location way set kit range model brand quality condition state
     shape road street lane village town address holiday bad poor better best happy empty wet dry cold hot warm heavy dirty rough tight low
     water air rain wind storm frost sun damage burglary sale wastage offcuts cuts margin necessary
-    micro entrepreneur while until during within per etc ps nb re ladder trestles tape button hand
+    micro entrepreneur while till until during within per etc ps nb re ladder trestles tape button hand
     alone identical like-for-like
     course row run victorian pattern
     able absolutely accept accident account actual advice advise afford afraid afterward age ago agree ahead aim alive almost always amazing angry animal annoying answer anybody anyone anywhere apart apparently appear appointment appreciate approve arrange assume attention aunt available average avoid aware awful awkward badly barely beautiful become believe belong beneath benefit besides bet bird blame boat bog-standard book boring borrow boss bother boy breakfast brief bright brilliant budget bunch business busy cafe calm camp campsite care careful carry cash catch cause certain certainly chance chapel charming chat chateau cheap cheaper chicken children choice church classic clearly clever close club colleague comfortable comment commercial common company compare complain concern consider contact continue contract contractor cook cool correct country cousin cow crazy curious daily damn dance danger dangerous date deal definitely delay depend describe design detail die difference different direct directly discover distance doubt draw drawing dream dress drink due earlier easily eat effort elderly enjoy entirely equal especially event eventually everybody everyone exact example excellent expat expect expensive explain extremely eye fact fair fairly fall fancy farm farmer fast favourite feel fellow figure final fire firm follow folk food forever forward free freeze french english british dutch frankly friendly fun funny future general generally gentleman girl glad golf gorgeous grandchildren granddad grandma granny great guess guest handy hardly head hear heard heat honest honestly horrible hotel however huge hurry ideal ideally imagine important impossible improve include indeed information insist instead interested invite itself jump keen kindly knew known lake land lately learn life likely limit list listen literally load local lose lost loud lovely lucky mad major manage manager market marry massive matter mayor meant meanwhile meet meeting mess messy minimum maximum minor miss mistake modern money month mostly mother father mountain mud name narrow nasty nearby neat news nobody noise none notice nowhere obvious offer often opinion otherwise overall owe pain parent partly partner party pass pension perfect perhaps permission permit person personal pet pity plan play pleased plenty point pony popular practical present previous private promise proud public quickly quiet rare read real realise reason reasonable recently recommend refuse remain reply report request rescue result retire retired return river roughly rush rustic safely safety save scared school season seriously settle share sharp short shortly similar simply sister situation sleep slight slightly slow slowly smell snow somehow sometimes sooner spare speak special spend spoke stand stood straightaway strange strong student style suddenly suggest suitable suppose sure surprise talk taste team technically terrible test theirs thin thorough tiny tonight totally touch tractor traditional trailer tricky trouble true trust twice typical ugly uncle understand uneven unfortunately unless unusual upset useful usually value various version view vineyard visitor walk warn watch weak wear wedding weird welcome whatever whenever whereas wherever whether whilst wild willing wish wonderful word worry worse worst worth write wrong young
@@ -71,6 +79,9 @@ export const EVERYDAY_WORDS: Spellings = [
     unit system
     bought-the-place bought-the-house bought-the-property power
     trailer pile heap
+    come comes made brought sent kept spoken saying received fed felt heard paid sold bought wrote caught threw grew grown ran sat won
+    home homes estate merchant wholesaler surveyor receptionist teenager puppy grandad nan missus hubby lodger
+    fri mon tue wed thu tbc tba pdf online website pinterest ebay amazon leboncoin ta goodness fiddly draughty shady rectangle rectangular layout particular together upright
     non-destructive
     planning shutting sitting setting getting letting
   `),

@@ -39,6 +39,17 @@ export interface Lexicon {
 
 const LINKING_WORDS = new Set(['de', 'd', 'du', 'a', 'aux', 'en', 'of', 's']);
 
+/** How the last word of an expression is typed short: « gâche élec », « robinet ext ». */
+const SHORT_FORMS = new Map([
+  ['electrique', 'elec'],
+  ['exterieur', 'ext'],
+  ['exterieure', 'ext'],
+  ['interieure', 'int'],
+  ['securite', 'secu'],
+  ['synthetique', 'synth'],
+  ['polyurethane', 'pu'],
+]);
+
 const SECTIONS = [
   ['actions', 'action'],
   ['things', 'thing'],
@@ -112,6 +123,8 @@ function buildLexicon(lists: readonly WordList[], language: Locale): Lexicon {
     );
     if (clipped.length < keys.length && isTradeWord(meaning) && !entries.has(clipped.join(' ')))
       add(clipped, meaning);
+    const shortForm = keys.length > 1 && SHORT_FORMS.get(keys.at(-1) ?? '');
+    if (shortForm) add([...keys.slice(0, -1), shortForm], meaning);
     const inflected = { ...meaning, isConjugated: meaning.kind === 'action' || meaning.kind === 'everyday' };
     for (const form of inflectionsOf(meaning, keys[0] ?? '', language))
       add([baseForm(form, language), ...keys.slice(1)], inflected);

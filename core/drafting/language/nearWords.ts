@@ -46,14 +46,11 @@ const spellingsBySize = lazy((language: Locale) =>
 const ofNearSize = (shelves: Map<string, Listed[]>, form: string, offsets: readonly number[]) =>
   offsets.flatMap((offset) => shelves.get(sizeShelf(form, form.length + offset)) ?? []);
 
-/** The trade terms with the same consonants, nearest first. `widely` adds those that differ by any one sound. */
-export function soundingLike(sound: string, language: Locale, widely: boolean): Listed[] {
-  const sameConsonants = soundsBySkeleton(language).get(skeletonOf(sound)) ?? [];
-  const others = widely ? ofNearSize(soundsBySize(language), sound, [0, 1, -1]) : [];
-  return [...sameConsonants, ...others.filter(({ form }) => distance(sound, form) === 1)].sort(
-    (a, b) => distance(sound, a.form) - distance(sound, b.form),
-  );
-}
+export const withSkeleton = (skeleton: string, language: Locale): readonly Listed[] =>
+  soundsBySkeleton(language).get(skeleton) ?? [];
+
+export const oneSoundFrom = (sound: string, language: Locale): Listed[] =>
+  ofNearSize(soundsBySize(language), sound, [0, 1, -1]).filter(({ form }) => distance(sound, form) === 1);
 
 const lettersOf = (word: string) => [...word].sort().join('');
 

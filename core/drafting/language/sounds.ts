@@ -56,7 +56,7 @@ const ENGLISH: Rules = [
   [/ue$|ew|oo/g, 'u'],
   [/a([^aeiou])e$/, 'ai$1'],
   [/(..)[aeo]([nr])$/, '$1e$2'],
-  [/(...)(?:([^e])e|(in)g)$/, '$1$2$3'],
+  [/(..)(?:([^e])e|(in)g)$/, '$1$2$3'],
   [/ee|y/g, 'i'],
 ];
 
@@ -82,8 +82,7 @@ export function soundOf(word: string, language: Locale): string {
   return withoutRepeats(rules.reduce((sound, [from, to]) => sound.replace(from, to), unaccented(word)));
 }
 
-/** Remembers its answers, so it is only for words of the vocabulary. */
-export const soundOfKnown = lazy((language: Locale) => lazy((word: string) => soundOf(word, language)));
+const soundOfKnown = lazy((language: Locale) => lazy((word: string) => soundOf(word, language)));
 
 export const joinSounds = (sounds: readonly string[]): string =>
   sounds.reduce((joined, sound) => joined + (joined.at(-1) === sound[0] ? sound.slice(1) : sound), '');
@@ -103,4 +102,4 @@ const UNVOICED: Partial<Record<string, string>> = { z: 's', d: 't', b: 'p', g: '
 
 /** What a recogniser seldom gets wrong: the consonants, whether voiced or not. */
 export const skeletonOf = (sound: string): string =>
-  sound.replace(/[aeiouAIzdbgvj]/g, (letter) => UNVOICED[letter] ?? '');
+  withoutRepeats(sound.replace(/[aeiouAIzdbgvj]/g, (letter) => UNVOICED[letter] ?? ''));

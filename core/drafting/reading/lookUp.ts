@@ -9,15 +9,17 @@ import {
   type Senses,
   type WordKind,
 } from '../language/lexicon';
-import { clippedFrom, mistypedAs, soundingLike } from '../language/nearWords';
-import { joinSounds, soundOf, soundOfKnown } from '../language/sounds';
+import { clippedFrom, mistypedAs, oneSoundFrom, withSkeleton, type Listed } from '../language/nearWords';
+import { joinSounds, skeletonOf, soundOf } from '../language/sounds';
 import { isWord, type Token } from '../language/tokens';
+import { lazy } from '../lazy';
 import { inJargon, leadingWeight, topicsIn, weightIn, type Topic } from './topic';
 
 /** A token as the ear takes it. A word is strange when the vocabulary lacks it. */
 interface Heard {
   key: string;
   sound: string;
+  skeleton: string;
   kind: WordKind | 'number' | 'strange' | 'letter' | 'mark';
 }
 
@@ -36,6 +38,10 @@ const SETTLED_TOPIC = 3;
  * further down for each reason to believe in it: a strange word, and a term that suits the topic.
  */
 const SHORTEST_MISHEARING = [[6], [4, 9], [4, 6, 9], [3, 5, 7]] as const;
+
+const MOST_SLIPS = 2;
+
+const isLink = (word: Heard | undefined) => word?.kind === 'cue' || word?.key.length === 1;
 
 const soundOfAll = (words: readonly Heard[]) => joinSounds(words.map(({ sound }) => sound));
 
@@ -58,35 +64,46 @@ function readsAsWritten(words: readonly Heard[], term: Senses, topic: Topic, lan
     const sense = match?.length === words.length - 1 ? match.senses.find(isTradeWord) : undefined;
     return sense !== undefined && (!sense.trade || weightIn(topic, sense) >= weightIn(topic, term[0]));
   };
-  return (isSmall(words[0]) && isTradeTerm(1)) || (isSmall(words.at(-1)) && isTradeTerm(0));
+  const isShort = (word: Heard | undefined) => isSmall(word) && (word?.key.length ?? 0) <= 3;
+  return (isShort(words[0]) && isTradeTerm(1)) || (isShort(words.at(-1)) && isTradeTerm(0));
 }
 
 /** The trade term that one word or a few sound like: « bas cassier » for « bac acier ». */
 function mishearing(words: readonly Heard[], topic: () => Topic, language: Locale): Senses | undefined {
-  const has = (...kinds: Heard['kind'][]) => words.some(({ kind }) => kinds.includes(kind));
+  const has = (kind: Heard['kind']) => words.some((word) => word.kind === kind);
   const isStrange = has('strange');
-  if (has('mark') || (!isStrange && (words.length === LONGEST_MISHEARING || has('number', 'unit'))))
+  if (has('mark') || (!isStrange && (words.length === LONGEST_MISHEARING || has('number') || has('unit'))))
     return undefined;
+  const sameConsonants = withSkeleton(joinSounds(words.map(({ skeleton }) => skeleton)), language);
+  if (!isStrange && sameConsonants.length === 0) return undefined;
+
   const sound = soundOfAll(words);
   // Small words run together by chance, so they count for less and must sound exactly like the term.
   const isChancy = !isStrange && words.some(isSmall);
-  const hasFirmEnds =
-    sound.length >= LONG_WORD ||
-    ![words[0], words.at(-1)].some((word) => word?.kind === 'cue' || word?.key.length === 1);
+  const hasFirmEnds = sound.length >= LONG_WORD || ![words[0], words.at(-1)].some(isLink);
   const mayDiffer = words.length > 1 && (isStrange ? hasFirmEnds : !isChancy && has('everyday'));
+  // English is spelt less as it is said, so its sounds prove less.
   const length = sound.length - Number(language === 'en');
-  const belief = Number(isStrange) - Number(isChancy);
 
-  const terms = soundingLike(sound, language, isStrange).filter(({ form, senses }) => {
+  const isHeard = ({ form, senses }: Listed) => {
+    if ((form !== sound && !mayDiffer) || senses[0]?.kind === 'state') return false;
     const slips = distance(sound, form);
-    if (slips > (mayDiffer ? 2 : 0) || senses[0]?.kind === 'state') return false;
+    if (slips > MOST_SLIPS) return false;
+    const belief = aptness(senses, topic()) + Number(isStrange) - Number(isChancy);
     const needsEveryWord = [words.slice(1), words.slice(0, -1)].every(
       (rest) => distance(soundOfAll(rest), form) > slips,
     );
-    const shortest = SHORTEST_MISHEARING[aptness(senses, topic()) + belief]?.[slips] ?? Infinity;
-    return needsEveryWord && length >= shortest && !readsAsWritten(words, senses, topic(), language);
-  });
-  return (terms.find(({ senses }) => aptness(senses, topic()) === 2) ?? terms[0])?.senses;
+    return (
+      needsEveryWord &&
+      length >= (SHORTEST_MISHEARING[belief]?.[slips] ?? Infinity) &&
+      !readsAsWritten(words, senses, topic(), language)
+    );
+  };
+  const terms = [...sameConsonants, ...(isStrange && mayDiffer ? oneSoundFrom(sound, language) : [])].filter(
+    isHeard,
+  );
+  const merit = ({ form, senses }: Listed) => aptness(senses, topic()) - distance(sound, form);
+  return terms.sort((a, b) => merit(b) - merit(a))[0]?.senses;
 }
 
 /** « reponcer », "refelt": a trade word done again. */
@@ -114,18 +131,29 @@ function nearWord(word: Heard, topic: () => Topic, language: Locale): Senses | u
   );
 }
 
-function asHeard({ key, raw, folded, value }: Token, language: Locale): Heard {
-  if (!isWord(folded)) return { key, sound: '', kind: 'mark' };
-  if (value !== null) return { key: folded, sound: soundOf(raw, language), kind: 'number' };
-  if (key.length === 1) return { key, sound: soundOfKnown(language)(key), kind: 'letter' };
-  const kind = lexiconOf(language).entries.get(key)?.[0]?.kind;
-  if (kind) return { key, sound: soundOfKnown(language)(raw.toLowerCase()), kind };
-  return { key, sound: soundOf(raw, language), kind: key.length > 2 ? 'strange' : 'letter' };
+function pronounce(word: string, language: Locale): Pick<Heard, 'sound' | 'skeleton'> {
+  const sound = soundOf(word, language);
+  return { sound, skeleton: skeletonOf(sound) };
+}
+
+// Only words of the vocabulary are remembered, so that the memory is bounded.
+const pronounceKnown = lazy((language: Locale) => lazy((word: string) => pronounce(word, language)));
+
+function asHeard({ key, raw, folded, value }: Token, previous: Token | undefined, language: Locale): Heard {
+  if (!isWord(folded)) return { key, sound: '', skeleton: '', kind: 'mark' };
+  if (value !== null) return { key: folded, ...pronounce(raw, language), kind: 'number' };
+  const kind = key.length === 1 ? 'letter' : lexiconOf(language).entries.get(key)?.[0]?.kind;
+  // The "coat" of "under coat" measures nothing.
+  const isIdleUnit =
+    kind === 'unit' && !previous?.value && !/^(une?|an?|le|du|au|per)$/.test(previous?.key ?? '');
+  if (kind)
+    return { key, ...pronounceKnown(language)(raw.toLowerCase()), kind: isIdleUnit ? 'everyday' : kind };
+  return { key, ...pronounce(raw, language), kind: key.length > 2 ? 'strange' : 'letter' };
 }
 
 /** Looks words up as they sound together, then in the trade's jargon, then as written, then as typos. */
 export function matcherFor(tokens: readonly Token[], language: Locale): (from: number) => Match | null {
-  const words = tokens.map((token) => asHeard(token, language));
+  const words = tokens.map((token, at) => asHeard(token, tokens[at - 1], language));
   const topicAt = topicsIn(tokens, language);
 
   function misheard(from: number, exact: Match | null): Match | null {

@@ -1,5 +1,13 @@
 import type { Locale } from '../../text/locale';
-import { exactMatch, jargonOf, longestMatch, type Match, type Meaning } from '../language/lexicon';
+import {
+  exactMatch,
+  isTradeWord,
+  jargonOf,
+  longestMatch,
+  type Match,
+  type Meaning,
+  type Senses,
+} from '../language/lexicon';
 import type { Token } from '../language/tokens';
 import { append, lazy } from '../lazy';
 import { TRADES } from '../priceBook/trades';
@@ -21,14 +29,23 @@ const tradesBySign = lazy(() => {
 interface Clue {
   trade: string;
   idea: string;
+  weight: number;
 }
 
-function cluesIn({ trade, ideas: [idea = ''] }: Meaning): Clue[] {
-  if (trade === 'site') return [];
-  return [...(trade ? [trade] : []), ...(tradesBySign().get(idea) ?? [])].map((key) => ({
-    trade: key,
-    idea,
-  }));
+/** A word that several trades use counts half for each. */
+function cluesIn(usual: Meaning | undefined, inTrades: Senses): Clue[] {
+  const meanings = [
+    ...(usual ? [usual] : []),
+    ...(!usual || isTradeWord(usual) ? inTrades.filter(isTradeWord) : []),
+  ];
+  const weight = inTrades.length > 0 ? 0.5 : 1;
+  return meanings.flatMap(({ trade, ideas: [idea = ''] }) =>
+    [...(trade && trade !== 'site' ? [trade] : []), ...(tradesBySign().get(idea) ?? [])].map((key) => ({
+      trade: key,
+      idea,
+      weight,
+    })),
+  );
 }
 
 /** Tells which trades are spoken of around some tokens, from the words outside them. */
@@ -38,18 +55,22 @@ export function topicsIn(
 ): (from: number, length: number) => Topic {
   const clues = tokens.map((): Clue[] => []);
   for (let at = 0; at < tokens.length;) {
-    const match = exactMatch(tokens, at, language);
-    if (match?.senses[0]) clues[at] = cluesIn(match.senses[0]);
-    at += match?.length ?? 1;
+    const {
+      senses: [usual],
+      length,
+    } = exactMatch(tokens, at, language) ?? { senses: [], length: 1 };
+    const jargon = longestMatch(jargonOf(language), tokens, at);
+    clues[at] = cluesIn(usual, jargon?.length === length ? jargon.senses : []);
+    at += length;
   }
   return (from, length) => {
-    const around = [
-      clues.slice(Math.max(0, from - REACH), from),
-      clues.slice(from + length, from + REACH),
-    ].flat(2);
     const topic = new Map<string, number>();
-    for (const trade of new Map(around.map(({ trade, idea }) => [trade + idea, trade])).values()) {
-      topic.set(trade, (topic.get(trade) ?? 0) + 1);
+    const counted = new Set<string>();
+    for (let at = from - REACH; at < from + REACH; at++) {
+      for (const { trade, idea, weight } of at < from || at >= from + length ? (clues[at] ?? []) : []) {
+        if (!counted.has(trade + idea)) topic.set(trade, (topic.get(trade) ?? 0) + weight);
+        counted.add(trade + idea);
+      }
     }
     return topic;
   };

@@ -3,7 +3,7 @@ import type { Trade } from '../priceBook/types';
 export const electrical: Trade = {
   name: { fr: 'Électricité', en: 'Electrical work' },
   hourlyRate: 52,
-  signs: 'electric',
+  signs: 'electric amp modules',
   actions: {
     'redo wiring whole': [
       'recâbler|mise aux normes|remise aux normes|mettre aux normes|remettre aux normes|mise en conformité|réno élec|rénovation élec|rénovation électrique|réno électrique|recâblage|mise aux normes électrique|mettre en conformité',
@@ -17,6 +17,7 @@ export const electrical: Trade = {
       'amener le courant|amener l’électricité|tirer le courant',
       'run power|get power|take power|bring power|put power',
     ],
+    'fit earthing': ['mettre à la terre|relier à la terre|ramener la terre', ''],
   },
   things: {
     socket: [
@@ -53,7 +54,10 @@ export const electrical: Trade = {
       'projecteur|borne lumineuse|lampadaire|lanterne|borne d’éclairage|spot à piquer|spot de sol|potelet|projo',
       'floodlight|flood light|security light|bollard light|lantern|PIR light|spike light|post light|lamp post|path light|uplighter|deck light|porch light|sensor light',
     ],
-    spotlight: ['spot|downlight', 'spotlight≈down light≈spot light≈spots|downlight|downlighter|LED spot'],
+    spotlight: [
+      'spot|downlight',
+      'spotlight≈down light≈spot light≈spots|downlight|downlighter|LED spot|halogen',
+    ],
     ledPanel: ['dalle LED|pavé LED|panneau LED|dalle lumineuse', 'LED panel|panel light'],
     ledStrip: ['ruban LED|bandeau LED|bande LED', 'LED strip|LED tape|under cabinet lighting'],
     'sensor named': [
@@ -115,7 +119,10 @@ export const electrical: Trade = {
       'borne de recharge≈borne VE|wallbox|wall box|IRVE|chargeur voiture|point de recharge|borne de charge|borne électrique|borne pour voiture|chargeur',
       'EV charger|car charger|wallbox|wall box|charging point|charge point|charger|charging station|EV point|EV charge point|EV charging point|car charging point|zappi|pod point|electric car charger|home charger',
     ],
-    evSocket: ['prise renforcée|green up|greenup|prise green up', 'EV socket|green up'],
+    evSocket: [
+      'prise renforcée|green up|greenup|prise green up|prise pour la voiture|prise voiture|prise pour voiture|prise de recharge|prise VE',
+      'EV socket|green up|car charging socket|car socket',
+    ],
     ventilation: [
       'VMC≈v.m.c|ventilation|simple flux|VMC simple flux|groupe VMC|caisson VMC|VMI',
       'VMC|MEV|ventilation|mechanical ventilation|ventilation system|PIV',
@@ -129,7 +136,7 @@ export const electrical: Trade = {
     duct: ['gaine', 'duct|ducting'],
     smokeAlarm: [
       'détecteur de fumée|DAAF|détecteur de monoxyde|détecteur fumée|détecteur incendie',
-      'smoke alarm|smoke detector|heat alarm|CO alarm|carbon monoxide alarm|carbon monoxide detector|fire alarm|heat detector',
+      'smoke alarm≈smokes|smoke detector|heat alarm|CO alarm|carbon monoxide alarm|carbon monoxide detector|fire alarm|heat detector',
     ],
     'intercom named': [
       'visiophone|interphone|portier vidéo|vidéophone|digicode|portier|portier audio|platine de rue|moniteur|combiné d’interphone|clavier à code|sonnette vidéo|sonnette connectée',
@@ -172,7 +179,10 @@ export const electrical: Trade = {
     ],
     serviceDuct: ['GTL|gaine technique logement|goulotte GTL', 'GTL'],
     'switch named': ['commande de volet|commande volets|inverseur de volet', 'shutter switch'],
-    'circuit cooker': ['', 'cooker point|cooker outlet|cooker circuit|hob circuit'],
+    'circuit cooker': [
+      'circuit 32 A≈une 32 ampères≈une 32A',
+      'cooker point|cooker outlet|cooker circuit|hob circuit',
+    ],
     faceplate: ['plaque de finition|enjoliveur', 'faceplate|face plate|front plate'],
     threePhase: [
       'passage en triphasé|passage en monophasé|compteur en triphasé|compteur en monophasé|équilibrage des phases',
@@ -197,10 +207,14 @@ export const electrical: Trade = {
     lightPoint: ['', 'ceiling rose|rose'],
     subBoard: ['tableau divisionnaire≈divisionnaire', ''],
     switch: ['commande|bouton|allumage', ''],
-    spotlight: ['', 'spotlight≈spot≈halogen'],
+    spotlight: ['', 'spotlight≈spot'],
     ventilation: ['VMC≈groupe≈caisson', ''],
     dataCabinet: ['baie', 'rack'],
-    '': ['compteur|linky|phase|neutre|courant|ohm|tension|écran', 'meter box|linky|live|neutral|gang|mains'],
+    '': [
+      'compteur|linky|phase|neutre|courant|ohm|tension|écran|corniche',
+      'meter box|linky|live|neutral|gang|mains',
+    ],
+    cable: ['arrivée', ''],
   },
   works: {
     socket: {

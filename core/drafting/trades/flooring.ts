@@ -61,7 +61,7 @@ export const flooring: Trade = {
       'fill gaps|fill the gaps|gap fill|gap filling',
     ],
     tighten: ['revisser|reclouer|retendre|resserrer', 'restretch|screw down|tighten'],
-    sand: ['', 'refinish'],
+    sand: ['remettre à nu|remise à nu|mise à blanc', 'refinish|take back to bare wood'],
     'fit subfloor': [
       'planchéier',
       'board the loft|board out the loft|floor the loft|board the attic|floor the attic|ply over|overply|ply line',
@@ -110,7 +110,7 @@ export const flooring: Trade = {
       'threshold|door bar|threshold strip|threshold bar|transition strip|door strip|door plate|transition bar|t-bar|ramp profile|joining strip|carpet bar',
     ],
     'subfloor named': [
-      'plancher|OSB|dalle OSB|dalle d’OSB|aggloméré|CTBH|panneau OSB|platelage|dalle d’agglo|dalle agglo|plancher agglo|plancher OSB|dalle de plancher',
+      'plancher|OSB|dalle OSB≈dalle eau SB|dalle d’OSB|aggloméré|CTBH|panneau OSB|platelage|dalle d’agglo|dalle agglo|plancher agglo|plancher OSB|dalle de plancher',
       'chipboard|OSB|plywood|ply|loft board|loft boarding|boarding|hardboard|OSB deck|ply deck|caberfloor|flooring grade chipboard|floor deck|P5',
     ],
     sleeper: ['lambourde|lambourdage', 'floor batten|bearer|subframe'],
@@ -130,12 +130,13 @@ export const flooring: Trade = {
     dryScreed: ['chape sèche|plaque de sol fermacell', 'dry screed'],
     raisedFloor: ['plancher technique|faux plancher|estrade', 'raised floor|access floor'],
     stairRod: ['tringle d’escalier|barre d’escalier', 'stair rod'],
+    floorGap: ['fente|interstice', 'gaps'],
   },
   qualities: {
     nailed: ['cloué|pose clouée', 'nailed|secret nailed'],
   },
   jargon: {
-    carpet: ['moquette≈velours≈tapis', ''],
+    carpet: ['moquette≈velours≈tapis', 'wool'],
     corkFloor: ['liège', 'cork'],
     vinyl: ['sol PVC≈PVC', ''],
 
@@ -188,7 +189,7 @@ export const flooring: Trade = {
       covers: 'adhesive board cut',
     },
     solid: {
-      when: 'parquet solid|nailed, parquet solid nailed|glued, floor|board solid wood, solid wood nailed|glued|floating, solid hardwood ~skirting|underlay|floor',
+      when: 'parquet solid|nailed, parquet solid nailed|glued, floor|board solid wood, solid wood nailed|glued|floating, solid hardwood ~skirting|underlay|floor, subfloor hardwood|nailed',
       fr: 'parquet massif',
       en: 'solid wood flooring',
       unit: 'm2',
@@ -200,7 +201,7 @@ export const flooring: Trade = {
       covers: 'board cut adhesive',
     },
     herringbone: {
-      when: 'parquet|engineered herringbone, parquet|engineered herringbone solid|glued|nailed, parquet herringbone solid glued|nailed, herringbone wood',
+      when: 'parquet|engineered herringbone, parquet|engineered herringbone solid|glued|nailed, parquet herringbone solid glued|nailed, herringbone wood, herringbone glued|nailed|hardwood',
       fr: 'parquet à motif (point de Hongrie, bâtons rompus)',
       en: 'herringbone parquet flooring',
       unit: 'm2',
@@ -328,7 +329,7 @@ export const flooring: Trade = {
       covers: 'coats sheen',
     },
     boardRepair: {
-      when: 'parquet repair, board replace|repair, parquet replace broken, parquet|laminate|engineered board replace, engineered repair',
+      when: 'parquet repair, board replace|repair, parquet replace broken, parquet|laminate|engineered board replace, engineered repair, board replace broken, board parquet replace',
       fr: 'Remplacement de lames de parquet abîmées',
       en: 'Replacement of damaged floorboards',
       unit: 'u',
@@ -396,7 +397,7 @@ export const flooring: Trade = {
       usual: 25,
     },
     resin: {
-      when: 'floor resin, resin ~slab|floor|screed|garage want|fit, paint floor|slab resin',
+      when: 'floor resin, resin ~slab|floor|screed|garage want|fit, paint floor|slab resin, floor foamBoard colour',
       fr: 'Sol en résine époxy, fournitures comprises',
       en: 'Epoxy resin floor, materials included',
       unit: 'm2',
@@ -477,7 +478,7 @@ export const flooring: Trade = {
       covers: 'adhesive',
     },
     gapFilling: {
-      when: 'fillGaps, fill|seal joint ~parquet',
+      when: 'fillGaps, fill|seal joint ~parquet, floorGap fill|seal',
       fr: 'Masticage des joints du parquet',
       en: 'Filling of gaps between floorboards',
       unit: 'm2',

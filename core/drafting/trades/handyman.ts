@@ -19,7 +19,7 @@ export const handyman: Trade = {
     ],
     multipointLock: [
       'serrure multipoints|multipoint|serrure 3 points|serrure 5 points|serrure 3 pts|serrure 5 pts|serrure carénée|crémone à clé',
-      'multipoint lock|multi-point lock|multipoint|3 point lock|5 point lock|multipoint mechanism|locking strip',
+      'multipoint lock|multi-point lock|multipoint|3 point lock|5 point lock|multipoint mechanism|locking strip|3 point mechanism|5 point mechanism',
     ],
     cylinder: [
       'cylindre≈canon|barillet|cylindre européen|demi-cylindre|cylindre à bouton|cylindre débrayable',
@@ -49,10 +49,7 @@ export const handyman: Trade = {
       'peephole|spy hole|door viewer|spyhole|door knocker|knocker',
     ],
     letterbox: ['boîte aux lettres≈BAL|boîte à lettres', 'letterbox|letter box|mailbox|post box|postbox'],
-    'grille named': [
-      'grille|grille de défense|barreau|barreaudage',
-      'security grille|window bar|grille|security bar',
-    ],
+    'grille named': ['grille|grille de défense|barreau', 'security grille|window bar|grille|security bar'],
     catFlap: ['chatière', 'cat flap≈catflap|dog flap|pet door|pet flap|cat door'],
     tv: [
       'télé|télévision|téléviseur|TV|écran plat|support TV|support mural|vidéoprojecteur|barre de son|bras articulé|écran de télé|home cinéma|enceinte',
@@ -122,10 +119,12 @@ export const handyman: Trade = {
     'picture named': ['tableau|toile', 'frame|print'],
     shelf: ['planche', ''],
     windowFilm: ['film', 'film'],
+    'furniture named': ['sommier', ''],
+    '': ['bloc', ''],
   },
   works: {
     slammedDoor: {
-      when: 'door|frontDoor open, door|frontDoor open slammed, door|frontDoor slammed, open slammed, slammed',
+      when: 'door|frontDoor open, door|frontDoor open slammed, door|frontDoor slammed, open slammed, slammed, opening door ~slammed|lock|key|cylinder',
       fr: 'Ouverture de porte claquée, sans dégât',
       en: 'Opening of slammed door (lockout), without damage',
       unit: 'lot',
@@ -493,7 +492,7 @@ export const handyman: Trade = {
       usual: 1,
     },
     keyExtraction: {
-      when: 'key remove|broken, extract',
+      when: 'key remove|broken, extract, locked lock|cylinder',
       fr: 'Extraction de clé cassée',
       en: 'Extraction of broken key',
       unit: 'lot',

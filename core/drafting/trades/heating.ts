@@ -9,10 +9,7 @@ export const heating: Trade = {
       'désembouer|désembouage|désembourber|des embouages|rincer|rinçage',
       'powerflush|power flush|flush|flush out|desludge|chemical flush',
     ],
-    sweep: [
-      'ramoner|ramonage|débistrer|débistrage|coup de hérisson|passer le hérisson',
-      'sweep|swept|sweep out',
-    ],
+    sweep: ['ramoner|ramonage|coup de hérisson|passer le hérisson', 'sweep|swept|sweep out'],
     commission: [
       'mise en service|mettre en service|mise en route|MES|tirage au vide|mise en eau|équilibrage|équilibrer|mise en chauffe|premier allumage|paramétrage',
       'commission|commissioning|balance|fire up|rebalance',
@@ -25,10 +22,11 @@ export const heating: Trade = {
       'tuber|gainer|retuber|chemiser|chemisage',
       'reline|line the chimney|line the flue|re-line|drop a liner',
     ],
+    tarRemoval: ['débistrer|débistrage', 'de-tar|tar removal|ream'],
   },
   things: {
     boiler: [
-      'chaudière≈chaud gaz≈chaud fioul≈murale gaz≈une condensation≈gaz à condensation≈une gaz≈vieille gaz≈frisquet≈saunier duval≈elm leblanc≈chaffoteaux≈viessmann≈de dietrich≈THPE|chaudière murale|chaudière au sol|générateur',
+      'chaudière≈chaud gaz≈murale gaz≈une condensation≈gaz à condensation≈une gaz≈vieille gaz≈frisquet≈saunier duval≈elm leblanc≈chaffoteaux≈viessmann≈de dietrich≈THPE≈une murale|chaudière murale|chaudière au sol|générateur',
       'boiler≈worcester≈worcester bosch≈vaillant≈baxi≈viessmann|combi|combi boiler|chaudière|system boiler|back boiler|heat only boiler',
     ],
     heatPump: [
@@ -96,7 +94,7 @@ export const heating: Trade = {
     ],
     circulator: [
       'circulateur|pompe de circulation|accélérateur',
-      'circulator|circulating pump|circulation pump|heating pump|central heating pump',
+      'circulator|circulating pump|circulation pump|heating pump|central heating pump|circulator pump',
     ],
     expansionVessel: ['vase d’expansion|vase expansion', 'expansion vessel|expansion tank'],
     zoneValve: [
@@ -115,15 +113,15 @@ export const heating: Trade = {
     bufferTank: ['ballon tampon', 'buffer tank|buffer vessel'],
     burner: ['brûleur|gicleur', 'oil burner|burner nozzle|burner'],
     'boilerPart named': [
-      'carte électronique|échangeur|corps de chauffe|bougie d’allumage|thermocouple|sonde|purgeur|vis sans fin|pompe à condensats|pompe de relevage des condensats|compresseur|té de réglage|pressostat|joint de porte de poêle|vitre d’insert|vitre de poêle|brique de foyer|échangeur à plaques|échangeur sanitaire|électrode|électrode d’allumage|bloc gaz|extracteur de fumée|motoréducteur|creuset|manomètre|aquastat|condensateur|purgeur automatique|coude de réglage|pompe fioul|filtre fioul|débitmètre',
-      'PCB|heat exchanger|thermocouple|igniter|condensate pump|compressor|auger|filling loop|lockshield|auto air vent|stove rope|rope seal|stove glass|fire brick|baffle|plate heat exchanger|electrode|gas valve|pressure gauge|pressure sensor|flow switch|circuit board|capacitor|nozzle|oil pump|oil filter|photocell|bleed valve|actuator|door rope|grate',
+      'carte électronique|échangeur|bougie d’allumage|thermocouple|sonde|purgeur|vis sans fin|pompe à condensats|pompe de relevage des condensats|té de réglage|pressostat|joint de porte de poêle|vitre d’insert|vitre de poêle|brique de foyer|échangeur à plaques|échangeur sanitaire|électrode|électrode d’allumage|bloc gaz|extracteur de fumée|motoréducteur|creuset|manomètre|aquastat|condensateur|purgeur automatique|coude de réglage|pompe fioul|filtre fioul|débitmètre|pompe de relevage condensats',
+      'PCB|heat exchanger|thermocouple|igniter|condensate pump|auger|filling loop|lockshield|auto air vent|stove rope|rope seal|stove glass|fire brick|baffle|plate heat exchanger|electrode|gas valve|pressure gauge|pressure sensor|flow switch|circuit board|capacitor|nozzle|oil pump|oil filter|photocell|bleed valve|actuator|door rope|grate',
     ],
     pelletStore: ['silo|silo à granulés', 'pellet store|hopper|pellet silo'],
     'fanHeater named': [
       'aérotherme|rideau d’air chaud|ventilo-convecteur|déstratificateur|générateur à air chaud|générateur d’air chaud',
       'unit heater|air curtain|fan coil|plinth heater|destratification fan|warm air unit|fan convector',
     ],
-    'boiler fuelOil': ['', 'oil boiler|oil combi'],
+    'boiler fuelOil': ['chaudière fioul≈une fioul≈vieille fioul≈chaud fioul', 'oil boiler|oil combi'],
     'boiler wood': ['', 'log boiler|biomass boiler'],
     airSupply: ['arrivée d’air|amenée d’air', 'air supply|combustion air vent'],
     poolHeater: [
@@ -139,6 +137,8 @@ export const heating: Trade = {
       'récupérateur de chaleur|distribution d’air chaud|répartiteur d’air chaud',
       'warm air ducting|heat distribution kit',
     ],
+    'majorPart named': ['compresseur|corps de chauffe', 'compressor|main heat exchanger'],
+    'boiler pellet': ['chaudière à granulés≈une granulés≈une à granulés', ''],
   },
   jargon: {
     'boilerPart named': [
@@ -158,6 +158,9 @@ export const heating: Trade = {
 
     wood: ['bûches', 'log'],
     '': ['retour|départ|puissance|fumée', 'return|flow|output'],
+    'vent named': ['grille', 'grille'],
+    expansionVessel: ['vase d’expansion≈vase', 'expansion vessel≈vessel'],
+    flue: ['sortie de toit', ''],
   },
   works: {
     gasBoiler: {
@@ -692,6 +695,25 @@ export const heating: Trade = {
       product: 420,
       usual: 1,
       covers: 'chimneyCap',
+    },
+    flueScraping: {
+      when: 'tarRemoval, tarRemoval chimney|flue',
+      fr: 'Débistrage de conduit',
+      en: 'Mechanical tar removal from flue',
+      unit: 'u',
+      labour: 380,
+      usual: 1,
+    },
+    majorPart: {
+      when: 'majorPart replace|fit|broken|faulty|supply',
+      fr: 'organe principal d’appareil de chauffage',
+      en: 'major part of heating appliance',
+      unit: 'u',
+      labour: 320,
+      product: 680,
+      removal: 0,
+      usual: 1,
+      covers: 'recharge drain',
     },
   },
 };

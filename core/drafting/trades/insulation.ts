@@ -81,8 +81,8 @@ export const insulation: Trade = {
   },
   states: {
     underside: [
-      'sous-face|plancher bas|sous dalle|sous plancher',
-      'underside|underfloor|under the floor|suspended floor',
+      'sous-face|plancher bas|sous dalle|sous plancher|sous le plancher|sous la dalle|sous tout le plancher',
+      'underside|underfloor|under the floor|suspended floor|from below|from underneath',
     ],
     blown: ['soufflé|en vrac', 'blown in'],
   },
@@ -90,7 +90,7 @@ export const insulation: Trade = {
     walkway: ['chemin|cheminement|passerelle', 'walkway|path'],
     insulant: ['rouleau|matelas', 'roll|blanket|slab|batt'],
     vapourBarrier: ['membrane|film', 'membrane|polythene'],
-    'subfloor named': ['', 'boarding≈boards'],
+
     spotCover: ['cloche', 'hood'],
     insulate: ['', 'top up'],
     sprayFoam: ['mousse', ''],
@@ -158,7 +158,7 @@ export const insulation: Trade = {
       covers: 'insulate insulant wool woodFibre foamBoard render skim mesh panel',
     },
     underside: {
-      when: 'insulate|foamBoard|insulant|wool cellar|underside, insulate|foamBoard|insulant|wool ceiling garage|cellar, insulate cellar|underside|garage foamBoard|wool|insulant, insulate ceiling cellar|underside|garage foamBoard|wool|insulant',
+      when: 'insulate|foamBoard|insulant|wool cellar|underside, insulate|foamBoard|insulant|wool ceiling garage|cellar, insulate cellar|underside|garage foamBoard|wool|insulant, insulate ceiling cellar|underside|garage foamBoard|wool|insulant, foamBoard|insulant|wool|woodFibre underside|cellar',
       fr: 'isolation de plancher bas en sous-face (plafond de sous-sol)',
       en: 'insulation to underside of floor (cellar or garage ceiling)',
       unit: 'm2',
@@ -198,7 +198,7 @@ export const insulation: Trade = {
       labour: 9,
     },
     sprayFoam: {
-      when: 'sprayFoam, sprayFoam insulate, spray foamBoard|sprayFoam|moss, spray foamBoard|sprayFoam floor|wall|ceiling|slope',
+      when: 'sprayFoam, sprayFoam insulate, spray foamBoard|sprayFoam|moss, spray foamBoard|sprayFoam floor|wall|ceiling|slope, moss floor|slope|wall ~screed|insulate',
       fr: 'Isolation par mousse projetée, fourniture comprise',
       en: 'Spray foam insulation, materials included',
       unit: 'm2',

@@ -18,7 +18,7 @@ export const joinery: Trade = {
     ],
     frenchWindow: ['porte-fenêtre≈PF', 'french door|french window|french doors|french windows'],
     patioDoor: [
-      'baie vitrée|baie|baie coulissante|coulissant alu|baie à galandage',
+      'baie vitrée|baie|baie coulissante≈un coulissant|coulissant alu|baie à galandage',
       'patio door|sliding patio door|bifold|bi-fold|bifold door|bi-fold door|slider|patio doors|bifolds|bifold doors|lift and slide|bi-folds|bi-folding door|folding doors',
     ],
     glazing: [
@@ -54,7 +54,7 @@ export const joinery: Trade = {
     ],
     'shutterPart named': [
       'sangle|manivelle|tablier|treuil|enrouleur|attache tablier|verrou de volet|coulisse|lame finale|axe de volet|tringle oscillante',
-      'strap|winder|shutter slat|shutter strap|shutter curtain|crank handle',
+      'strap|winder|shutter strap|shutter curtain|crank handle',
     ],
     cupboard: [
       'placard|porte de placard|façade de placard|porte placard|rangement|aménagement de placard|placard sous pente|placard sous escalier|penderie coulissante',
@@ -86,10 +86,7 @@ export const joinery: Trade = {
       'escalier≈escal|échelle de meunier|escalier japonais|colimaçon|limon',
       'stairs|staircase|flight of stairs|spiral stair|space saver stair|stair|stair string',
     ],
-    step: [
-      'marche|contremarche|marche d’escalier|emmarchement|perron',
-      'step|tread|riser|stair tread|doorstep',
-    ],
+    step: ['marche|contremarche|marche d’escalier|emmarchement', 'step|tread|riser|stair tread'],
     loftLadder: [
       'escalier escamotable|échelle escamotable|échelle de grenier',
       'loft ladder≈new ladder|fold down ladder|folding ladder|attic ladder|pull down ladder|hatch and ladder|loft hatch and ladder|hatch with ladder',
@@ -97,8 +94,8 @@ export const joinery: Trade = {
     handrail: ['main courante|rampe|rampe d’escalier', 'handrail|hand rail|banister|bannister'],
     'railing named': ['garde-corps|rambarde|balustrade|ferronnerie', 'railing|balustrade|guard rail'],
     'panelling named': [
-      'lambris|frisette|tasseau|claustra|panneau mural|mur en tasseaux|habillage bois|soubassement bois|boiserie murale',
-      'panelling|paneling|wainscot|wall panel|slat wall|matchboard|wall panelling|slatted screen|slat panel|beadboard|shaker panelling|acoustic slat',
+      'lambris|frisette|tasseau|panneau mural|mur en tasseaux|habillage bois|soubassement bois|boiserie murale',
+      'panelling|paneling|wainscot|wall panel|slat wall|matchboard|wall panelling|slat panel|beadboard|shaker panelling|acoustic slat',
     ],
     cladding: [
       'bardage|clin|claire-voie|essentage',
@@ -137,6 +134,8 @@ export const joinery: Trade = {
     'woodwork named': ['', 'door lining|door casing'],
     motor: ['somfy', 'somfy|tubular motor|actuator arm'],
     stairOpening: ['trémie|trémie d’escalier', 'stair opening|stairwell opening'],
+    shutterSlat: ['', 'shutter slat'],
+    slatScreen: ['claustra', 'slatted screen|room screen'],
   },
   jargon: {
     glazing: ['vitre≈carreau', 'glazing≈glass≈unit'],
@@ -145,7 +144,7 @@ export const joinery: Trade = {
     'cabinet named': ['élément', ''],
     'woodwork named': ['', 'lining|casing'],
     'windowPart named': ['galet', 'runner|wheel'],
-    'shutterPart named': ['', 'slat'],
+    shutterSlat: ['', 'slat'],
   },
   works: {
     window: {
@@ -193,7 +192,7 @@ export const joinery: Trade = {
       covers: 'glazing windowFrame handle threshold',
     },
     patioDoor: {
-      when: 'patioDoor, sliding aluminium|pvc leaf, window sliding',
+      when: 'patioDoor, sliding aluminium|pvc leaf, window sliding, door sliding aluminium',
       fr: 'baie vitrée coulissante',
       en: 'sliding or bifold patio door',
       unit: 'u',
@@ -277,7 +276,7 @@ export const joinery: Trade = {
       usual: 3,
     },
     doorAdjustment: {
-      when: 'door|frontDoor|backDoor|cupboard|cabinetDoor|garageDoor adjust|repair|faulty, hatch|pocketDoor|securityDoor adjust|repair|faulty',
+      when: 'hatch|pocketDoor|securityDoor adjust|repair|faulty, door|frontDoor|backDoor|garageDoor adjust|repair|faulty, cupboard|cabinetDoor repair',
       fr: 'Réglage et ajustage de porte',
       en: 'Easing and adjustment of door',
       unit: 'u',
@@ -339,8 +338,8 @@ export const joinery: Trade = {
       covers: 'remote switch motor',
     },
     shutterRepair: {
-      when: 'rollerShutter|shutter repair|faulty|adjust, shutterPart, board rollerShutter|shutter, board ~rollerShutter, board replace ~rollerShutter, awning|blind|sunBlind repair|faulty, shutterPart repair',
-      fr: 'Réparation de volet, petites pièces comprises',
+      when: 'rollerShutter|shutter repair|faulty|adjust, shutterPart, awning|blind|sunBlind repair|faulty, shutterPart repair',
+      fr: 'Déblocage ou réparation de volet, petites pièces comprises',
       en: 'Shutter repair, including small parts',
       unit: 'u',
       labour: 140,
@@ -368,7 +367,7 @@ export const joinery: Trade = {
       covers: 'door shelf drawer framing dressing curtainRail',
     },
     dressing: {
-      when: 'dressing, cupboard|wardrobe bespoke, wardrobe build',
+      when: 'dressing, cupboard|wardrobe bespoke, wardrobe build, cupboard',
       fr: 'dressing ou placard sur mesure, au mètre de façade',
       en: 'bespoke fitted wardrobe or cupboard, per metre of front',
       unit: 'm',
@@ -772,6 +771,54 @@ export const joinery: Trade = {
       labour: 1350,
       usual: 1,
       covers: 'joist rafter prop cut',
+    },
+    cabinetDoorAdjustment: {
+      when: 'cabinetDoor|cupboard|drawer adjust|faulty',
+      fr: 'Réglage de porte de meuble ou de placard',
+      en: 'Adjustment of cabinet or cupboard door',
+      unit: 'u',
+      labour: 18,
+      usual: 4,
+      covers: 'hinge',
+    },
+    shutterSlat: {
+      when: 'board rollerShutter|shutter, board ~rollerShutter, board replace ~rollerShutter, shutterSlat',
+      fr: 'Remplacement de lame de volet, fourniture comprise',
+      en: 'Replacement of shutter slat, slat included',
+      unit: 'u',
+      labour: 38,
+      usual: 3,
+    },
+    glassPartitionByArea: {
+      when: 'glassScreen bespoke',
+      fr: 'verrière d’intérieur sur mesure, au m²',
+      en: 'bespoke glazed internal screen, per m²',
+      unit: 'm2',
+      labour: 170,
+      product: 480,
+      shape: 'upright',
+      usual: 3,
+      covers: 'glazing',
+    },
+    slatScreen: {
+      when: 'slatScreen, slatScreen panelling',
+      fr: 'claustra en bois',
+      en: 'slatted timber screen',
+      unit: 'm2',
+      labour: 170,
+      product: 140,
+      shape: 'upright',
+      usual: 4,
+      covers: 'panelling',
+    },
+    shelving: {
+      when: 'shelf wood|manMade, shelf build',
+      fr: 'étagères, au mètre',
+      en: 'shelving, per metre',
+      unit: 'm',
+      labour: 28,
+      product: 24,
+      usual: 4,
     },
   },
 };

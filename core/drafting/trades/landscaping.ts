@@ -25,8 +25,8 @@ export const landscaping: Trade = {
   actions: {
     mow: ['tondre|tonte|tondeuse|passer la tondeuse', 'mow|mowing|grass cutting'],
     prune: [
-      'tailler|taille|rabattre|rabattage|étêter|étêtage|recéper|taille de formation|taille en nuage|tailler en boule|écimer',
-      'prune|trim|cut back|clip|reduce|top and side|reduction|trim back|take the top off|hard prune|coppice|deadhead',
+      'tailler|taille|rabattre|rabattage|étêter|étêtage|recéper|taille de formation|taille en nuage|tailler en boule|écimer|mettre en forme|mise en forme|remettre en forme',
+      'prune|trim|cut back|clip|reduce|top and side|reduction|trim back|take the top off|hard prune|coppice|deadhead|reshape',
     ],
     lop: [
       'élaguer|élagage|ébrancher|émonder|éclaircir|éclaircissage|taille douce|taille sanitaire|réduction de couronne|alléger|allègement|remonter la couronne|relever la couronne|enlever le bois mort|démontage de branches|éhouper',
@@ -48,8 +48,8 @@ export const landscaping: Trade = {
     sow: ['semer|semis|engazonner|engazonnement|ressemer|regarnir|regarnissage', 'sow|seed|reseed|overseed'],
     scarify: ['scarifier|scarification|aérer', 'scarify|aerate|scarification'],
     till: [
-      'motoculteur|retourner la terre|labourer|bêcher|fraiser|fraisage|rotavator|bêchage|labour|motobineuse|décompacter|ameublir|retourner le terrain|fraise rotative',
-      'rotavate|rotovate|till|cultivate|dig over|rotavator|rotovator|turn the soil|fork over',
+      'motoculteur|retourner la terre|labourer|bêcher|fraiser|fraisage|rotavator|bêchage|labour|motobineuse|décompacter|ameublir|retourner le terrain|fraise rotative|retourner le potager|retourner le jardin|retourner la pelouse',
+      'rotavate|rotovate|cultivate|dig over|rotavator|rotovator|turn the soil|fork over',
     ],
     grade: [
       'niveler|nivellement|aplanir|régaler|mise à niveau|mettre à niveau|remettre à niveau|nivelage|égaliser|régalage|reprofiler|reprofilage|modeler le terrain|épierrer|épierrage',
@@ -108,7 +108,7 @@ export const landscaping: Trade = {
     ],
     'raisedBed named': [
       'carré potager|jardinière|bac potager|bac à fleurs|traverse',
-      'raised bed|planter|sleeper',
+      'raised bed|planter|sleeper|sleeper bed',
     ],
     'mulch named': [
       'paillage|paillis|écorce|copeau|BRF|pouzzolane',
@@ -570,7 +570,7 @@ export const landscaping: Trade = {
       covers: 'post cable fence',
     },
     timberFence: {
-      when: 'timberFence, fence wood|composite|aluminium|pvc|timberFence, panelling outdoor|garden, panelling ~terrace|decking|fence|hedge|lawn|gate',
+      when: 'timberFence, fence wood|composite|aluminium|pvc|timberFence, slatScreen outdoor|garden, slatScreen ~terrace|decking|fence|hedge|lawn|gate|post|garden',
       fr: 'clôture en panneaux pleins (palissade), poteaux compris',
       en: 'panel fence, with posts',
       unit: 'm',
@@ -847,7 +847,7 @@ export const landscaping: Trade = {
       covers: 'pump',
     },
     sleeperEdge: {
-      when: 'sleeperEdge',
+      when: 'sleeperEdge, raisedBed',
       fr: 'bordure ou retenue en traverses',
       en: 'sleeper edging or wall',
       unit: 'm',

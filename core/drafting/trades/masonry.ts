@@ -50,7 +50,7 @@ export const masonry: Trade = {
       'remblayer|remblai|remblaiement|compacter|compactage|damer',
       'backfill|back fill|compact|whack',
     ],
-    blockUp: ['murer|condamner|obturer', 'brick up|block up|wall up'],
+    blockUp: ['murer|condamner|obturer', 'brick up|block up|wall up|close up|close off|infill'],
     blast: [
       'sabler|sablage|aérogommer|aérogommage|hydrogommage|gommage',
       'sandblast|sand blast|blast|soda blast',
@@ -59,7 +59,8 @@ export const masonry: Trade = {
     'redo facade': ['ravaler|ravalement', ''],
     prop: ['étayer|étaiement|étayage', 'prop|acrow|needle'],
     underpin: ['reprise en sous-œuvre', 'underpin'],
-    'repair crack': ['agrafer|agrafage|ponter|pontage|matage', 'stitch|crack stitch'],
+    'repair crack': ['ponter|pontage|matage', ''],
+    'repair crack wallTie': ['agrafer|agrafage', 'stitch|crack stitch'],
   },
   things: {
     slab: [
@@ -188,6 +189,8 @@ export const masonry: Trade = {
       'épaufrure|fers apparents|nez de balcon|éclat de béton|béton éclaté',
       'spalled concrete|exposed rebar|concrete cancer',
     ],
+    'step outdoor': ['perron|marche du perron|marche de perron', 'doorstep|front step'],
+    'rubbleStone named': ['maçonnerie de moellons|mur en moellons', 'rubble wall|random rubble'],
   },
   jargon: {
     coping: ['chapeau|couvertine', 'cap'],
@@ -200,7 +203,7 @@ export const masonry: Trade = {
     mesh: ['coffrage|banche', ''],
     steelBeam: ['', 'steel'],
     polythene: ['film', 'membrane'],
-    '': ['sable|gâchée|dosage', 'sand|mix'],
+    '': ['sable|gâchée|dosage|talus', 'sand|mix|ground|earth'],
   },
   works: {
     slab: {
@@ -276,7 +279,7 @@ export const masonry: Trade = {
       covers: 'adhesive joint',
     },
     stoneWall: {
-      when: 'wall|gardenWall stone build|assemble|rebuild|redo|repair, gardenWall stone, gardenWall|wall rebuild, retainingWall stone, retainingWall rebuild|repair',
+      when: 'wall|gardenWall stone build|assemble|rebuild|redo|repair, gardenWall stone, gardenWall|wall rebuild, retainingWall stone, retainingWall rebuild|repair, wall stone want|fit, rubbleStone',
       fr: 'Construction ou reprise de mur en pierre',
       en: 'Building or rebuilding of stone wall',
       unit: 'm2',
@@ -461,7 +464,7 @@ export const masonry: Trade = {
       usual: 25,
     },
     sill: {
-      when: 'sill, sill repair, threshold concrete|stone, threshold ~pillar|gate|garageDoor|slab, threshold door ~concrete|step',
+      when: 'sill, sill repair, threshold concrete|stone, threshold door ~concrete|step, threshold ~pillar|gate|garageDoor',
       fr: 'appui de fenêtre ou seuil maçonné',
       en: 'window sill or masonry threshold',
       unit: 'u',
@@ -505,7 +508,7 @@ export const masonry: Trade = {
       labour: 380,
     },
     steps: {
-      when: 'step|stairs concrete|stone|brick|outdoor|block, step|stairs concrete|stone|brick|outdoor repair|rebuild, step|stairs garden, step rebuild',
+      when: 'step|stairs concrete|stone|brick|outdoor|block, step|stairs concrete|stone|brick|outdoor repair|rebuild, step|stairs garden, step rebuild, step ~frontDoor|backDoor|terrace|path|garden build|redo',
       fr: 'Marche d’escalier maçonnée, fournitures comprises',
       en: 'Masonry or concrete step, materials included',
       unit: 'u',
@@ -866,6 +869,15 @@ export const masonry: Trade = {
       labour: 95,
       usual: 3,
       covers: 'treat mesh',
+    },
+    crackStitching: {
+      when: 'crack repair wallTie, wallTie crack',
+      fr: 'Agrafage de fissure, rebouchage compris',
+      en: 'Crack stitching, including filling',
+      unit: 'm',
+      labour: 85,
+      usual: 4,
+      covers: 'fill open crack',
     },
   },
 };

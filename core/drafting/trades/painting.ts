@@ -76,23 +76,23 @@ const FILLER: Supply = {
 export const painting: Trade = {
   name: { fr: 'Peinture', en: 'Painting' },
   hourlyRate: 42,
-  signs: 'colour',
+  signs: 'colour coats',
   preparation: { worn: 'painting.preparation', damaged: 'plastering.skim' },
   actions: {
     paint: [
-      'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture|remise en blanc|mise en blanc|mise en couleur|coup de pinceau|coup de rouleau|coup de propre|barbouiller|alkyde|tollens|seigneurie|zolpan|ripolin|passer au blanc|peinturer|au pistolet',
+      'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture|remise en blanc|mise en blanc|mise en couleur|coup de pinceau|coup de rouleau|coup de propre|barbouiller|alkyde|tollens|seigneurie|zolpan|ripolin|passer au blanc|peinturer|au pistolet|coup de jeune|coup de satin|coup de mat|coup de laque|coup de neuf',
       'paint|repaint|painting|decorate|redecorate|decoration|redecoration|emulsion|gloss|lick of paint|freshen up|freshen|refresh|spray|paintwork|satinwood|topcoat|top coat|respray|recoat|re-coat|paint out|colour change|cut in and roll|gone over|go over|going over|dulux|hammerite|paint job|coat of paint|paint up|redec|spruce up|weathershield|sandtex|overpaint|paint over',
     ],
     prime: [
-      'imprimer|impression|couche d’impression|apprêt|primaire|primaire d’accrochage|primaire d’accroche|fixateur|sous-couche anti-tache|sous-couche d’impression|couche d’accroche|couche d’accrochage|primaire d’adhérence|sous-couche d’accroche|couche de fond|bloqueur de taches|isolant de taches|durcisseur de fond|fixateur de fond|sous-coucher|apprêter',
-      'prime|primer|undercoat|mist coat|stain block|stabiliser|PVA|damp seal|stain blocker|zinsser|bonding agent|bonding primer|stabilising solution|blue grit|SBR|sealer coat|size the walls|base coat',
+      'imprimer|impression|couche d’impression|apprêt|primaire|primaire d’accrochage|primaire d’accroche|fixateur|sous-couche anti-tache|sous-couche d’impression|couche d’accroche|couche d’accrochage|primaire d’adhérence|sous-couche d’accroche|couche de fond|bloqueur de taches|isolant de taches|durcisseur de fond|fixateur de fond|sous-coucher|apprêter|minium',
+      'prime|primer|undercoat|mist coat|stain block|stabiliser|PVA|damp seal|stain blocker|zinsser|bonding agent|bonding primer|stabilising solution|blue grit|SBR|sealer coat|size the walls|base coat|red oxide|seal the stain|seal the water stain',
     ],
     sand: [
       'poncer|ponçage|égrener|égrenage|poncer à blanc|passer la ponceuse|coup de ponceuse|poncer au diamant|ponçage diamant|grenailler|grenaillage|surfaçage|dépolir',
       'sand|sand down|sand back|rub down|sand off|sand up|key up|flat back|diamond grind|de-nib|drum sand',
     ],
     scrape: [
-      'décaper|décapage|gratter|grattage|dérouiller|décapant|décapeur|brûlage',
+      'décaper|décapage|gratter|grattage|dérouiller|décapant|décapeur|brûlage|brûler',
       'scrape|scrape back|burn off|wire brush|strip back|scrape down|paint stripper|heat gun',
     ],
     wash: ['lessiver|lessivage|saint-marc', 'wash down|sugar soap|sugar soaping'],
@@ -102,7 +102,7 @@ export const painting: Trade = {
     ],
     fill: ['reboucher|rebouchage|boucher|mastiquer', 'fill|filler|fill in|caulk'],
     stain: [
-      'lasurer|lasure|saturer|saturateur|teinter|l’azur|mise en teinte|xylodécor|brou de noix',
+      'lasurer|lasure|saturer|saturateur|teinter|l’azur|mise en teinte|xylodécor|brou de noix|brou',
       'stain|woodstain|wood stain|creosote|decking oil|sadolin|sikkens|cuprinol|preserver|wood preserver',
     ],
     limewash: ['badigeonner|badigeon|chauler', 'limewash|lime wash|whitewash'],
@@ -165,6 +165,7 @@ export const painting: Trade = {
     'railing named': ['grille de clôture|barreaudage', 'railings|ironwork'],
     'fascia named': ['sous-face|dessous de toiture', ''],
     '': ['pot|rouleau|pinceau|teinte|coloris|nuancier|fond|bidon', 'tin|tub|roller|brush|colour|shade'],
+    'fit liningPaper': ['', 'line'],
   },
   works: {
     walls: {
@@ -218,7 +219,7 @@ export const painting: Trade = {
       shape: 'walls',
     },
     doors: {
-      when: 'door|frontDoor paint, door|frontDoor stain|varnish, cupboard paint, backDoor|pocketDoor paint|stain|varnish, door|frontDoor sheen, door|frontDoor coats, door|frontDoor sand ~paint|coats',
+      when: 'door|frontDoor paint, door|frontDoor stain|varnish, cupboard paint, backDoor|pocketDoor paint|stain|varnish, door|frontDoor sheen, door|frontDoor coats, door|frontDoor sand ~paint|coats, frontDoor ~paint ~coats|wall|ceiling',
       fr: 'Peinture de porte, deux faces et huisserie',
       en: 'Painting of door, both sides and frame',
       unit: 'u',
@@ -269,7 +270,7 @@ export const painting: Trade = {
       covers: 'sand scrape prime coats sheen',
     },
     woodwork: {
-      when: 'woodwork|panelling|cupboard paint|stain|varnish, paint wood',
+      when: 'woodwork|panelling|cupboard paint|stain|varnish, paint wood, post|pillar|steelBeam paint',
       fr: 'Peinture des boiseries, ponçage compris',
       en: 'Painting of woodwork, including sanding',
       unit: 'm2',
@@ -348,7 +349,7 @@ export const painting: Trade = {
       covers: 'sand scrape prime coats sheen step',
     },
     beams: {
-      when: 'beam paint|stain|varnish|oil, beam lop, joist|rafter|roofFrame paint|stain|varnish|oil',
+      when: 'beam paint|stain|varnish|oil, beam lop, joist|rafter|roofFrame paint|stain|varnish|oil, beam colour ~paint|coats',
       fr: 'Peinture ou lasure de poutres',
       en: 'Painting or staining of beams',
       unit: 'm',
@@ -358,7 +359,7 @@ export const painting: Trade = {
       covers: 'sand coats sheen',
     },
     railings: {
-      when: 'railing|handrail|grille|spindle paint|stain|varnish, railing|handrail|grille sand|scrape ~paint|coats|varnish, railing|handrail paint|stain|varnish|oil wood|metal',
+      when: 'railing|handrail|grille|spindle paint|stain|varnish, railing|handrail|grille sand|scrape ~paint|coats|varnish, railing|handrail paint|stain|varnish|oil wood|metal, handrail ~paint ~coats|wall|ceiling',
       fr: 'Peinture de garde-corps ou de grille, brossage compris',
       en: 'Painting of railings, including wire brushing',
       unit: 'm',
@@ -388,7 +389,7 @@ export const painting: Trade = {
       covers: 'sand scrape prime coats sheen',
     },
     eaves: {
-      when: 'fascia|gutter|verge paint|stain',
+      when: 'fascia|gutter|verge paint|stain, fascia ~paint ~coats|sand',
       fr: 'Peinture des dessous de toit et planches de rive',
       en: 'Painting of fascias and soffits',
       unit: 'm',
@@ -703,6 +704,16 @@ export const painting: Trade = {
       supplies: [{ ...WOOD_PAINT, perUnit: 0.4 }],
       usual: 5,
       covers: 'sand coats sheen',
+    },
+    trimPainting: {
+      when: 'woodwork paint|stain|varnish, woodwork sheen',
+      fr: 'Peinture d’encadrements et de boiseries, au mètre',
+      en: 'Painting of architraves and trim, per metre',
+      unit: 'm',
+      labour: 6.5,
+      supplies: [{ ...WOOD_PAINT, perUnit: 0.03 }],
+      usual: 15,
+      covers: 'sand prime coats sheen',
     },
   },
 };

@@ -40,7 +40,10 @@ export const plastering: Trade = {
       'board|plasterboard|overboard|reboard|board out|board over|over board|tack|re-board',
     ],
     'fit lining': ['doubler', 'dry line|dryline|dot and dab'],
-    'fit partition': ['cloisonner|cloisonnement', 'partition off'],
+    'fit partition': [
+      'cloisonner|cloisonnement|partager en deux|couper en deux|séparer en deux|diviser en deux',
+      'partition off|split in two|divide in two',
+    ],
     'fit boxing': ['coffrer', 'box in|box off|box'],
     'fit tape': [
       'calicoter|faire les bandes',
@@ -268,7 +271,7 @@ export const plastering: Trade = {
       covers: 'brick plasterBlock',
     },
     boxing: {
-      when: 'boxing, boxing pipe|wastePipe|beam, pipe|wastePipe|beam clad, flue|chimneyBreast clad, cabinet ~plasterboard|lining|partition|falseCeiling',
+      when: 'boxing, boxing pipe|wastePipe|beam, pipe|wastePipe|beam clad, flue|chimneyBreast clad, cabinet ~plasterboard|lining|partition|falseCeiling, post|pillar|steelBeam|duct|downpipe clad, boxing post|pillar|steelBeam|duct|downpipe',
       fr: 'coffrage en plaques de plâtre',
       en: 'plasterboard boxing',
       unit: 'm',
@@ -449,7 +452,7 @@ export const plastering: Trade = {
       usual: 1,
     },
     boxingEach: {
-      when: 'boxing|clad frameUnit, frameUnit clad, boxing',
+      when: 'boxing|clad frameUnit, frameUnit clad, boxing, boxing boiler|waterHeater|consumerUnit',
       fr: 'coffrage ou habillage en plaques de plâtre, à l’unité',
       en: 'plasterboard boxing, as one unit',
       unit: 'u',
@@ -502,6 +505,24 @@ export const plastering: Trade = {
       product: 7,
       shape: 'upright',
       usual: 15,
+    },
+    skimRepair: {
+      when: 'skim repair ceiling, skim repair ~plasterboard|partition|plasterwork|paint|wallpaper|lining',
+      fr: 'Reprise d’enduit, mur ou plafond, ponçage compris',
+      en: 'Patch skim of wall or ceiling, sanded smooth',
+      unit: 'm2',
+      labour: 28,
+      usual: 4,
+      covers: 'sand fill',
+    },
+    jointRun: {
+      when: 'tape, tape plasterboard, tape repair',
+      fr: 'Bandes à joint, au mètre, ponçage compris',
+      en: 'Taping of joints, per metre, sanded smooth',
+      unit: 'm',
+      labour: 5,
+      usual: 30,
+      covers: 'sand skim joint cornerBead',
     },
   },
 };

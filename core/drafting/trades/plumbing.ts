@@ -19,10 +19,11 @@ export const plumbing: Trade = {
       'trace|detect|detection|locate|diagnose|find|investigate',
     ],
     jet: ['hydrocurer|hydrocurage|hydrocureur|camion hydrocureur', 'jet|jetting|drain jetting'],
+    blockUp: ['bouchonner', 'blank off'],
   },
   things: {
     waterHeater: [
-      'chauffe-eau≈CE≈ECS≈chauffe o≈chauffe haut|chauffe-bain|chauffe-eau≈boiler|préparateur|ballon≈ballon d’eau chaude≈ballon eau chaude≈ballon ECS|cumulus',
+      'chauffe-eau≈CE≈ECS≈chauffe o≈chauffe haut|chauffe-bain|chauffe-eau≈boiler|préparateur|ballon≈ballon d’eau chaude≈ballon eau chaude≈ballon ECS|cumulus|chauffe-eau sous évier≈un sous évier',
       'water heater≈hot water tank≈water tank≈cumulus≈chauffe-eau≈ballon≈HW cylinder≈HW tank|hot water cylinder|water cylinder|immersion heater|unvented cylinder|megaflo|hot water heater|electric cylinder|immersion tank|undersink heater|under sink heater|instant water heater',
     ],
     toilet: [
@@ -145,7 +146,7 @@ export const plumbing: Trade = {
     vessel: ['', 'tank'],
     'panConnector named': ['pipe|pipe WC|pipe d’évacuation', 'pan connector'],
     'waterHeater thermodynamic': [
-      'chauffe-eau thermodynamique≈ballon thermo≈chauffe-eau thermo≈CET≈cumulus thermo',
+      'chauffe-eau thermodynamique≈ballon thermo≈chauffe-eau thermo≈CET≈cumulus thermo≈un thermodynamique≈un thermo',
       'heat pump cylinder|heat pump water heater',
     ],
     waterMeter: [
@@ -189,6 +190,7 @@ export const plumbing: Trade = {
     ],
     'tap bath': ['', 'bath/shower mixer|bath shower mixer'],
     bathroomSuite: ['ensemble sanitaire|appareils sanitaires', 'bathroom suite|3 piece suite|sanitaryware'],
+    'toilet wallHung': ['WC suspendu≈un suspendu', ''],
   },
   qualities: {
     thermodynamic: ['thermodynamique|thermo dynamique', 'thermodynamic'],
@@ -451,7 +453,7 @@ export const plumbing: Trade = {
       covers: 'trap remove clean clear pump',
     },
     leakRepair: {
-      when: 'leak, leak repair, pipe|wastePipe|trap|sink|basin|stopcock|waterHeater|joint leaking, pipe|wastePipe repair, pipe broken, shower|bath|showerTray|vanity|buriedPipe|manifold|radiator leaking, buriedPipe repair, leak waterHeater|sink|basin|toilet|shower|bath|pipe, joint toilet|trap|pipe|stopcock|waterHeater',
+      when: 'leak, leak repair, pipe|wastePipe|trap|sink|basin|stopcock|waterHeater|joint leaking, pipe|wastePipe repair, pipe broken, shower|bath|showerTray|vanity|buriedPipe|manifold|radiator leaking, buriedPipe repair, leak waterHeater|sink|basin|toilet|shower|bath|pipe, joint toilet|trap|pipe|stopcock|waterHeater, leaking ~sink|basin|pipe|bath|trap',
       fr: 'Réparation de fuite, petites fournitures comprises',
       en: 'Leak repair, including small parts',
       unit: 'lot',

@@ -186,7 +186,7 @@ export const roofing: Trade = {
     'edgeTrim named': ['', 'trim|upstand|edging|capping'],
     'fascia named': ['sous-face', ''],
     leafGuard: ['grille', 'mesh|hedgehog'],
-    '': ['égout|pureau', 'gauge'],
+    '': ['égout|pureau', 'gauge|split|survey'],
   },
   works: {
     tiles: {
@@ -255,7 +255,7 @@ export const roofing: Trade = {
       covers: 'leak detect',
     },
     demossing: {
-      when: 'demoss, demoss roof|roofTile|slate, roof|roofTile|slate clean, moss remove|clean|treat|scrape, roof clean pressure, moss, steelSheet|flatRoof|fibreCement clean|demoss, clean|scrape|treat ~moss, scrape|clean ~roof|roofTile|slate',
+      when: 'demoss, demoss roof|roofTile|slate, roof|roofTile|slate clean, moss remove|clean|treat|scrape, roof clean pressure, steelSheet|flatRoof|fibreCement clean|demoss, clean|scrape|treat ~moss, scrape|clean ~roof|roofTile|slate, moss ~roof|roofTile|slate',
       fr: 'Nettoyage et démoussage de toiture',
       en: 'Roof cleaning and moss treatment',
       unit: 'm2',
@@ -816,6 +816,15 @@ export const roofing: Trade = {
       labour: 45,
       product: 55,
       usual: 2,
+    },
+    beamTreatment: {
+      when: 'beam|rafter|joist treat',
+      fr: 'Traitement de poutres, insecticide et fongicide',
+      en: 'Treatment of beams, against insects and rot',
+      unit: 'm',
+      labour: 14,
+      usual: 20,
+      covers: 'woodworm',
     },
   },
 };

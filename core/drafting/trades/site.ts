@@ -236,5 +236,14 @@ export const site: Trade = {
       unit: 'lot',
       labour: 380,
     },
+    greenWasteByVolume: {
+      when: 'greenWaste, greenWaste dispose|remove|clear',
+      fr: 'Évacuation des déchets verts, au volume',
+      en: 'Green waste removal and disposal, by volume',
+      unit: 'm3',
+      labour: 38,
+      usual: 3,
+      covers: 'tip dispose',
+    },
   },
 };

@@ -124,6 +124,7 @@ export const tiling: Trade = {
       'panneau à carreler|panneau prêt à carreler|panneau wedi|jackoboard',
       'tile backer|tile backer board|wedi board|marmox',
     ],
+    waterline: ['ligne d’eau', 'waterline|water line'],
   },
   qualities: {
     herringbone: ['point de Hongrie|bâtons rompus|bâton rompu|en chevrons|Versailles', 'herringbone|chevron'],
@@ -133,11 +134,12 @@ export const tiling: Trade = {
   jargon: {
     'tileTrim named': ['cornière|quart de rond|arête', 'edging|edge|bead|beading|border'],
     mosaic: ['galet', 'pebble'],
-    'tile stone named': ['ardoise', 'slate|limestone|flag'],
+    'tile stone named': ['ardoise', 'slate|limestone|flag|split face slate|split face'],
 
     tank: ['membrane', 'membrane|waterproof'],
     showerDrain: ['caniveau|siphon de sol', 'linear drain|drain|channel'],
     '': ['calepinage|format|boîte|trame|damier|quinconce|décalé', 'brick bond|bond|staggered|layout'],
+    wall: ['paroi', ''],
   },
   works: {
     floor: {
@@ -321,7 +323,7 @@ export const tiling: Trade = {
       covers: 'joint remove seal',
     },
     tileRepair: {
-      when: 'tile|cementTile repair, tile|cementTile replace broken, tile broken, tile|cementTile remove broken, tile wall repair broken|hole, mosaic|splashback repair',
+      when: 'tile|cementTile repair, tile|cementTile replace broken, tile broken, tile|cementTile remove broken, tile wall repair broken|hole, mosaic|splashback repair, tile|cementTile replace ~broken',
       fr: 'Remplacement de carreaux abîmés',
       en: 'Replacement of damaged tiles',
       unit: 'u',
@@ -513,7 +515,7 @@ export const tiling: Trade = {
       labour: 6,
     },
     stepRun: {
-      when: 'tile stairs|step|sill|threshold',
+      when: 'tile stairs|step|sill',
       fr: 'carrelage de marches ou d’appuis, au mètre',
       en: 'tiles to steps or sills, per metre',
       unit: 'm',
@@ -532,6 +534,17 @@ export const tiling: Trade = {
       waste: 5,
       usual: 25,
       covers: 'slab paving pedestal cut geotextile',
+    },
+    waterline: {
+      when: 'waterline, waterline tile|mosaic|pool',
+      fr: 'carrelage de ligne d’eau de piscine',
+      en: 'pool waterline tiles',
+      unit: 'm',
+      labour: 32,
+      product: 22,
+      shape: 'perimeter',
+      usual: 24,
+      covers: 'tile mosaic adhesive joint',
     },
   },
 };
