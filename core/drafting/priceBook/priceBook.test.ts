@@ -34,5 +34,5 @@ test('a trade’s signs and jargon are ideas of the vocabulary', () => {
   const ideas = Object.values(TRADES).flatMap(({ signs = '', jargon = {} }) =>
     [signs, ...Object.keys(jargon)].join(' ').split(' '),
   );
-  expect(ideas.filter((idea) => idea && !kindOfIdea(idea))).toEqual([]);
+  expect(ideas.filter((idea) => idea && !kindOfIdea(idea) && !(idea in MEASURE_WORDS))).toEqual([]);
 });

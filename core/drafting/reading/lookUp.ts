@@ -75,7 +75,7 @@ function mishearing(words: readonly Heard[], topic: () => Topic, language: Local
   if (has('mark') || (!isStrange && (words.length === LONGEST_MISHEARING || has('number') || has('unit'))))
     return undefined;
   const sameConsonants = withSkeleton(joinSounds(words.map(({ skeleton }) => skeleton)), language);
-  if (!isStrange && sameConsonants.length === 0) return undefined;
+  if (!isStrange && (sameConsonants.length === 0 || words.every(isLink))) return undefined;
 
   const sound = soundOfAll(words);
   // Small words run together by chance, so they count for less and must sound exactly like the term.

@@ -17,6 +17,8 @@ export type Topic = ReadonlyMap<string, number>;
 
 // In tokens, either way.
 const REACH = 45;
+// What a word that several trades use weighs for each, where any other weighs 1.
+const SHARED_WORD = 0.5;
 
 const tradesBySign = lazy(() => {
   const trades = new Map<string, string[]>();
@@ -32,13 +34,12 @@ interface Clue {
   weight: number;
 }
 
-/** A word that several trades use counts half for each. */
 function cluesIn(usual: Meaning | undefined, inTrades: Senses): Clue[] {
   const meanings = [
     ...(usual ? [usual] : []),
     ...(!usual || isTradeWord(usual) ? inTrades.filter(isTradeWord) : []),
   ];
-  const weight = inTrades.length > 0 ? 0.5 : 1;
+  const weight = inTrades.length > 0 ? SHARED_WORD : 1;
   return meanings.flatMap(({ trade, ideas: [idea = ''] }) =>
     [...(trade && trade !== 'site' ? [trade] : []), ...(tradesBySign().get(idea) ?? [])].map((key) => ({
       trade: key,
@@ -96,7 +97,11 @@ export function inJargon(
   if (!jargon || jargon.length < (usual?.length ?? 0)) return null;
   const topic = topicAt(from, jargon.length);
   const rivals = usual?.length === jargon.length ? usual.senses : [];
-  const toBeat = Math.max(leadingWeight(topic) - 1, 0, ...rivals.map((rival) => weightIn(topic, rival)));
+  const toBeat = Math.max(
+    leadingWeight(topic) - 1,
+    SHARED_WORD,
+    ...rivals.map((rival) => weightIn(topic, rival)),
+  );
   // « des dalles » may be tiles, but « la dalle » is a slab.
   const agrees = ({ written }: Meaning) =>
     !written.endsWith('s') || tokens[from + jargon.length - 1]?.folded.endsWith('s');

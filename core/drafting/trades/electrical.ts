@@ -17,7 +17,7 @@ export const electrical: Trade = {
       'amener le courant|amener l’électricité|tirer le courant',
       'run power|get power|take power|bring power|put power',
     ],
-    'fit earthing': ['mettre à la terre|relier à la terre|ramener la terre', ''],
+    'fit earthing': ['mettre à la terre|relier à la terre', ''],
   },
   things: {
     socket: [
@@ -748,7 +748,7 @@ export const electrical: Trade = {
       labour: 140,
     },
     socketEarthing: {
-      when: 'earthing socket|light|lightPoint',
+      when: 'earthing socket|light|lightPoint, earthing fit socket|light',
       fr: 'Mise à la terre de prise ou de point lumineux existant',
       en: 'Earthing of existing socket or light',
       unit: 'u',

@@ -86,7 +86,7 @@ export const flooring: Trade = {
     ],
     vinyl: [
       'lino≈linoléum|sol PVC|sol vinyle|vinyle|sol souple|revêtement PVC|gerflex|balatum|PVC en rouleau|PVC en lés|gerflor|tarkett|taralay|marmoleum|sol plastique|sol en PVC|rouleau PVC|rouleau de PVC|PVC en lé|PVC soudé|revêtement vinyle|vinyle en rouleau',
-      'lino|linoleum|vinyl|sheet vinyl|cushion floor|safety flooring|marmoleum|vinyl flooring|vinyl floor|vinyl sheet|altro|polyflor|cushionfloor|cushion vinyl|safety floor|safety vinyl',
+      'lino|linoleum|vinyl≈vine all|sheet vinyl|cushion floor|safety flooring|marmoleum|vinyl flooring|vinyl floor|vinyl sheet|altro|polyflor|cushionfloor|cushion vinyl|safety floor|safety vinyl',
     ],
     carpet: [
       'moquette|tapis d’escalier|aiguilleté|moquette bouclée|bouclée|flotex|passage d’escalier',

@@ -609,7 +609,7 @@ export const masonry: Trade = {
       usual: 2,
     },
     chase: {
-      when: 'chase, chase cut, chase fill|repair, chase skim|plaster',
+      when: 'chase, chase cut, chase fill|repair',
       fr: 'Saignée et rebouchage',
       en: 'Chasing and making good',
       unit: 'm',
