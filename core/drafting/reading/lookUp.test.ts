@@ -14,7 +14,7 @@ describe('a word takes its sense from the trade being spoken of', () => {
     ['fr', 'poser 4 prises et 6 ml de moulure', 'electrical-trunking 6 ml'],
     ['fr', 'poser une rosace et 6 ml de moulure', 'plastering-cornice 6 ml'],
     ['fr', 'tailler 20 m de haie et planter 3 chênes', 'landscaping-trees 3 u'],
-    ['en', 'tile 8 m2 of wall and fit 5 m of edging', 'tiling-trim 5 m'],
+    ['en', 'regrout 8 m2 and fit 5 m of edging', 'tiling-trim 5 m'],
     ['en', 'turf 80 m2 and fit 5 m of edging', 'landscaping-edging 5 m'],
   ])('%s: %s', (locale, text, work) => expect(workOn(text, { locale })).toContain(work));
 });
