@@ -4,7 +4,7 @@ import { quantityOf } from '../pricing/quantity';
 import type { Setting } from './describeTask';
 import { groupSays, hasFigure, termsOf, type Group } from './group';
 import { isTime, readMeasures } from './measures';
-import { tidyWording } from './ownWords';
+import { tidyWording } from './tidyWording';
 import { phraseSays } from './phrases';
 import { settlePrice } from './priceUnits';
 import { isQuantified, type Piece } from './sharing';

@@ -10,7 +10,7 @@ import { groupSays, hasFigure, termsOf } from './group';
 import { deductJobWideCosts } from './jobWideCosts';
 import { isAmount, isTime } from './measures';
 import { firmActionsIn, hasIdea, isNewThing } from './mentions';
-import { tidyWording } from './ownWords';
+import { tidyWording } from './tidyWording';
 import { phraseSays, type Phrase } from './phrases';
 import { namesAction, withPrice } from './pricedTask';
 import { isQuantified, type Piece } from './sharing';
