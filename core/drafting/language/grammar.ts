@@ -280,8 +280,8 @@ export const CUES = {
     'men|man|guys|lads|people|workers|of us|blokes',
   ],
   about: [
-    'environ|env|à peu près|~|en gros|approx|approximativement|grosso modo|bon|bonne|petit|petite|grand|grande|gros|grosse|autre|seul|seule|beau|belle|simple|juste|seulement|encore|bien',
-    'about|approx|approximately|roughly|~|circa|say|maybe|good|small|little|big|large|other|more|extra|additional|further|whole|entire|just|only|nice|decent|odd|or so|ish',
+    'environ|env|un peu moins de|un peu plus de|au moins|plus ou moins|pas tout à fait|pas loin de|pas plus de|à peu près|~|en gros|approx|approximativement|grosso modo|bon|bonne|petit|petite|grand|grande|gros|grosse|autre|seul|seule|beau|belle|simple|juste|seulement|encore|bien',
+    'about|approx|less than|no more than|at least|more or less|not quite|approximately|roughly|~|circa|say|maybe|good|small|little|big|large|other|more|extra|additional|further|whole|entire|just|only|nice|decent|odd|or so|ish',
   ],
   adverb: ['juste|seulement|encore|bien', 'just|only|say|maybe'],
   filler: [

@@ -4,8 +4,8 @@ import type { Words } from './vocabulary';
 /** What can follow a number. The first spelling of a product size is the one printed. */
 export const MEASURE_WORDS = {
   m2: [
-    'm²|m2|mètre carré|m carré|mètre car|maître carré|mc|carré',
-    'm²|m2|sqm|sq m|sq metre|square metre|square meter|metre squared|meter squared|metre square|square m|square',
+    'm²|m2|mètre carré|m carré|mètre car|maître carré|m^2|mq|mc|carré',
+    'm²|m2|sqm|m^2|m sq|msq|sq m|sq metre|square metre|square meter|metre squared|meter squared|metre square|square m|square',
   ],
   squareFoot: ['', 'square foot|square feet|sq ft|sqft'],
   squareYard: ['', 'square yard|sq yd'],

@@ -55,11 +55,7 @@ function readWhole(tokens: readonly Token[], from: number, language: Locale): Re
       break;
     if (value === 1000 && thousands === 0) [thousands, rest, room] = [(rest || 1) * 1000, 0, 999];
     else if (value === 100 && rest < 100) [rest, room] = [(rest || 1) * 100, 99];
-    else if (
-      value > room ||
-      (rest % 20 === 10 && rest % 100 !== 30 && rest % 100 !== 50 && language === 'fr' && value < 7)
-    )
-      break;
+    else if (value > room || (tokens[at - 1]?.folded === 'dix' && value < 7)) break;
     else [rest, room] = [rest + value, roomAfter(value, language)];
     next = at + (isEighty ? 2 : 1);
   }
@@ -67,7 +63,16 @@ function readWhole(tokens: readonly Token[], from: number, language: Locale): Re
 }
 
 function readNumber(tokens: readonly Token[], from: number, language: Locale): Reading | null {
-  const whole = readWhole(tokens, from, language);
+  // « quatre mètres zéro cinq »
+  if (tokens[from]?.folded === 'zero' && /^metres?$/.test(tokens[from - 1]?.folded ?? ''))
+    return readWhole(tokens, from + 1, language);
+  // "three by point six"
+  const lacksNought =
+    language === 'en' &&
+    tokens[from]?.folded === 'point' &&
+    tokens[from - 1]?.folded === 'by' &&
+    NUMBER_WORDS.en.has(tokens[from + 1]?.folded ?? '');
+  const whole = lacksNought ? { value: 0, next: from } : readWhole(tokens, from, language);
   if (!whole || tokens[whole.next]?.folded !== (language === 'fr' ? 'virgule' : 'point')) return whole;
   const first = readWhole(tokens, whole.next + 1, language);
   if (!first || !Number.isInteger(whole.value + first.value)) return whole;

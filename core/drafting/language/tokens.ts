@@ -21,13 +21,15 @@ const LETTER = 'A-Za-zÀ-ÖÙ-öù-ÿŒœ\\u0300-\\u036f';
 // A space groups thousands only where it can't be two numbers: « 1 450 € », but « 2 200 litres ».
 const SPACED_THOUSANDS = String.raw`(?<![\w/-])(?:\d{1,3}(?:[\u00a0\u202f]\d{3}| 000)|\d\d? \d{3}(?=(?:,\d\d)? ?(?:€|eur|ht\b|ttc|hors t|m2|m²)))(?:,\d\d)?(?!\d)`;
 const TOKEN = new RegExp(
-  String.raw`${SPACED_THOUSANDS}|\d{1,12}(?:,\d{3}\.\d+|\.\d{3},\d+|[.,]\d{1,6})?|mm?(?:[²³]|[23](?!\d))|[cm]?m(?=x ?\d)|[${LETTER}]+|[-=]>|\n|\S`,
+  String.raw`${SPACED_THOUSANDS}|\d{13,}|\d{1,12}(?:,\d{3}\.\d+|\.\d{3},\d+|[.,]\d{1,6})?|mm?(?:[²³]|[23](?!\d))|[cm]?m(?=x ?\d)|[${LETTER}]+|[-=]>|\n|\S`,
   'gi',
 );
 const SAME_AS: Record<Locale, Partial<Record<string, string>>> = {
   fr: { '\n': '.', '&': 'et' },
   en: { '\n': '.', '&': 'and' },
 };
+// More than twelve digits are one word, such as a registration number, and no value.
+const NUMBER = /^\d(?!\d{12})/;
 const WORD = new RegExp(`^[${LETTER}]`);
 
 export const isWord = (text: string): boolean => WORD.test(text);
@@ -42,6 +44,8 @@ function valueOf(digits: string, language: Locale): number {
 function isSilent(mark: string, start: number, text: string, previous: Token | undefined): boolean {
   if (/['’«»“”_]/.test(mark)) return true;
   if (previous?.end !== start) return false;
+  // « 4 m. x 6 m. »
+  if (mark === '.' && previous.raw === 'm' && text.startsWith(' x ', start + 1)) return true;
   if (mark === '-') return /\S/.test(text[start + 1] ?? '');
   return mark === '.' && (ABBREVIATIONS.has(previous.folded) || previous.raw === 'M');
 }
@@ -58,7 +62,7 @@ export function tokenize(text: string, language: Locale): Token[] {
       continue;
     }
     if (raw.length === 1 && isSilent(raw, start, text, tokens.at(-1))) continue;
-    const value = /^\d/.test(raw) ? valueOf(raw, language) : null;
+    const value = NUMBER.test(raw) ? valueOf(raw, language) : null;
     const folded = /^[ -~]*$/.test(raw) ? raw.toLowerCase() : fold(raw);
     const key =
       value === null

@@ -1,4 +1,5 @@
 import type { Locale } from '../../text/locale';
+import { endsWithWords } from '../language/figureWords';
 import { corrected } from './correctedFigure';
 import { spellFigure } from './figures';
 import { sizeOf } from './sizes';
@@ -11,8 +12,7 @@ const BEHIND_WHEN_NAMED = 80;
 
 const isNoun = (term: Term) => isA(term, 'thing', 'place');
 const isNegation = (terms: readonly Term[], index: number) =>
-  /^(pas|not|au lieu de|instead of|rather than)$/i.test(terms[index]?.raw ?? '') ||
-  (terms[index]?.raw === 'non' && says(terms[index - 1], 'and'));
+  endsWithWords([terms[index]], 'denies') || (terms[index]?.raw === 'non' && says(terms[index - 1], 'and'));
 
 /** Whether one figure could have been said for the other. */
 const areRivals = (wrong: Term | undefined, right: Term | undefined, widestGap: number) =>
@@ -43,6 +43,18 @@ function isCorrectingNo(terms: readonly Term[], index: number): boolean {
   );
 }
 
+/** « 23 m², mets 25 », "she said 20 sqm but I measured 24": a near value, with nothing else that it could be of. */
+function restatesMeasure(terms: readonly Term[], index: number): boolean {
+  const matters = (term: Term) =>
+    isA(term, 'figure', 'thing', 'place') || says(term, 'and', 'plus', 'stop', 'locative');
+  const measure = between(terms, index - 3, index).findLast(matters);
+  if (!isFigure(measure, 'amount', 'size') || !endsWithWords([terms[index]], 'restates')) return false;
+  const ahead = terms.slice(index + 1, index + 6);
+  const at = ahead.findIndex(matters);
+  const isOfOther = isA(ahead[at + 1], 'thing', 'place') || says(ahead[at + 1], 'locative', 'of');
+  return isFigure(ahead[at], 'bare', 'amount', 'size') && !isOfOther && areRivals(measure, ahead[at], 0.3);
+}
+
 function isCorrection(terms: readonly Term[], index: number): boolean {
   const [previous, term, following] = [terms[index - 1], terms[index], terms[index + 1]];
   if (says(term, 'correction'))
@@ -50,15 +62,7 @@ function isCorrection(terms: readonly Term[], index: number): boolean {
   if (says(term, 'filler')) return hesitatesOverFigure(previous, following);
   // « 3 ou 4 portes »
   if (says(term, 'or')) return areRivals(previous, following, 0.7);
-  // « 23 m², mets 25 »
-  if (/^(mets|mettons|comptes?|comptons|say)$/i.test(term?.raw ?? '')) {
-    const measure = between(terms, index - 3, index).findLast((word) => !says(word, 'comma', 'subject'));
-    return (
-      isFigure(measure, 'amount', 'size') &&
-      isFigure(following, 'bare', 'amount', 'size') &&
-      areRivals(measure, following, 0.2)
-    );
-  }
+  if (restatesMeasure(terms, index)) return true;
   return term?.raw.toLowerCase() === 'no' && isCorrectingNo(terms, index);
 }
 
@@ -82,6 +86,17 @@ function besideMention(noun: Term, earlier: readonly Term[]): Term[] {
   return [...(isItsOwn ? [leading] : []), ...earlier.slice(at + 1, at + AHEAD)];
 }
 
+/** In « murs 40 m² et le plafond, disons 12 m² », nothing before the ceiling is in doubt. */
+function sinceLastItem(earlier: readonly Term[]): Term[] {
+  const start = earlier.findLastIndex((term, at) => {
+    const opens =
+      says(term, 'and', 'plus', 'next', 'stop', 'comma') ||
+      (isA(term, 'figure') && says(earlier[at + 1], 'definite') && !says(earlier[at + 1], 'of', 'locative'));
+    return opens && earlier.slice(at + 1, at + 5).some(isNoun);
+  });
+  return earlier.slice(start + 1);
+}
+
 function correctFigure({ terms, dropped, language }: Revision, index: number): boolean {
   const ahead = terms.slice(index + 1, index + 1 + AHEAD);
   const right = ahead.find(
@@ -101,7 +116,10 @@ function correctFigure({ terms, dropped, language }: Revision, index: number): b
   // « non, les murs c'est 35 », « pour les murs je me suis trompé »
   const topic =
     aside.find(isNoun) ?? (says(earlier.at(-2), 'definite') ? earlier.slice(-1).find(isNoun) : undefined);
-  const suspects = [...(topic ? besideMention(topic, earlier) : []), ...earlier.slice(-BEHIND).reverse()];
+  const onlyHesitates =
+    endsWithWords([terms[index]], 'hesitates') && !aside.some((term) => says(term, 'correction'));
+  const recent = onlyHesitates ? sinceLastItem(earlier.slice(-BEHIND)) : earlier.slice(-BEHIND);
+  const suspects = [...(topic ? besideMention(topic, earlier) : []), ...recent.reverse()];
   const candidates = suspects.flatMap((term) => {
     const figure = term.figure && corrected(term.figure, said);
     return figure ? [{ term, figure }] : [];
@@ -118,6 +136,25 @@ function correctFigure({ terms, dropped, language }: Revision, index: number): b
       : { spelling: spellFigure(figure, language) };
   terms[terms.lastIndexOf(term, index)] = { ...term, ...wording, figure };
   for (const word of [...aside, right]) dropped.add(word);
+  return true;
+}
+
+/** « Un spot, non, deux » */
+function correctArticle({ terms, dropped }: Revision, index: number): boolean {
+  const aside = terms.slice(index + 1, index + 5);
+  const right = aside.find((term) => !says(term, 'correction', 'comma', 'thereIs'));
+  const value = right?.figure?.type === 'bare' ? right.figure.value : 0;
+  const earlier = between(terms, index - 6, index);
+  const at = earlier.findLastIndex((term) => says(term, 'indefinite') && !says(term, 'of', 'several'));
+  const [article, noun] = [earlier[at], earlier.slice(at).find((term) => isA(term, 'thing'))];
+  if (!right || !article || !noun || !Number.isInteger(value) || value < 2 || value > 5) return false;
+  terms[terms.lastIndexOf(article, index)] = {
+    ...right,
+    start: article.start,
+    end: article.end,
+    figure: { type: 'count', value, noun, inPairs: false },
+  };
+  for (const term of aside.slice(0, aside.indexOf(right) + 1)) dropped.add(term);
   return true;
 }
 
@@ -162,10 +199,10 @@ export function applyCorrections(said: readonly Term[], language: Locale): Term[
   said.forEach((term, index) => {
     if (dropped.has(term)) return;
     if (isVerdict(said, index)) terms[index] = { ...term, ideas: ['ruledOut'] };
-    else if (isNegation(said, index)) dropDeniedFigure(revision, index);
+    else if (said[index + 1]?.figure && isNegation(said, index)) dropDeniedFigure(revision, index);
     else if (isCorrection(said, index)) {
       dropped.add(term);
-      if (!correctFigure(revision, index)) correctWord(revision, index);
+      if (!correctFigure(revision, index) && !correctArticle(revision, index)) correctWord(revision, index);
     }
   });
   // What is dropped keeps its place, so that a line's source words show the whole correction.

@@ -1,4 +1,5 @@
 import type { Locale } from '../../text/locale';
+import { endsWithWords } from '../language/figureWords';
 import { between, isA, isBreak, isFigure, says, type Term } from './term';
 
 // In terms: how far after its number a noun can come.
@@ -53,26 +54,36 @@ export function withCount(term: Term, index: number, terms: readonly Term[], lan
   return noun && !belongsToPrevious(value, terms[index - 1], noun) ? counting(term, value, noun) : term;
 }
 
-/** « …et une dans le couloir » */
-export function withLoneArticle(term: Term, index: number, terms: readonly Term[]): Term {
-  if (!/^une?$/i.test(term.raw)) return term;
-  const previous = terms[index - 1];
+/** Whether « un » or « une » stands for one more of what was just counted. */
+function isLoneArticle(terms: readonly Term[], index: number): boolean {
+  const [previous, article] = [terms[index - 1], terms[index]];
+  const isAnother = terms[index + 1]?.raw === 'autre';
   const following = terms[says(terms[index + 1], 'about') ? index + 2 : index + 1];
-  const isListed =
-    isBreak(previous) || previous?.plural || isA(previous, 'figure') || says(previous, 'correction');
-  const followsAnother = between(terms, index - 5, index - 1).some(
-    (word, at, words) => word.raw === term.raw && says(words[at + 1] ?? previous, 'locative'),
+  if (says(previous, 'correction') && isBreak(following)) return true;
+  if (!says(following, 'locative', 'of') && following?.raw !== 'en') return false;
+  // « un en bas un en haut »
+  const followsAnother = between(terms, index - 5, index).some(
+    (word, at, words) => word.raw === article?.raw && says(words[at + 1], 'locative'),
   );
-  const lacksNoun =
-    says(following, 'locative', 'of') ||
-    following?.raw === 'en' ||
-    (isBreak(following) && says(previous, 'correction'));
-  return (isListed || followsAnother) && lacksNoun
-    ? { ...term, kind: 'figure', ideas: [], figure: { type: 'bare', value: 1 } }
-    : term;
+  return (
+    isAnother ||
+    followsAnother ||
+    isBreak(previous) ||
+    !!previous?.plural ||
+    isA(previous, 'figure') ||
+    says(previous, 'correction')
+  );
 }
 
-const SETS = /^(rang[ée]es|rangs|lignes|s[ée]ries|jeux|lots|rows|sets|banks)$/i;
+/** « …et une dans le couloir », « …et celle de la chambre », "and another in the hall" */
+export function withLoneArticle(term: Term, index: number, terms: readonly Term[]): Term {
+  const isPronoun =
+    /^(celle|celui|another)$/.test(term.raw) &&
+    says(terms[index - 1], 'and', 'plus', 'comma') &&
+    says(terms[index + 1], 'of', 'locative');
+  const isOne = isPronoun || (/^une?$/i.test(term.raw) && isLoneArticle(terms, index));
+  return isOne ? { ...term, kind: 'figure', ideas: [], figure: { type: 'bare', value: 1 } } : term;
+}
 
 /** « Des spots, 3 rangées de 4 » and "2 sets of 4 chairs" are each one count. */
 export function multiplySets(terms: readonly Term[]): Term[] {
@@ -82,9 +93,7 @@ export function multiplySets(terms: readonly Term[]): Term[] {
     const start = kept.length - (isFigure(kept.at(-2), 'rating') ? 2 : 3);
     const sets = kept[start];
     const isOfSets =
-      isFigure(term, 'bare', 'count') &&
-      says(kept.at(-1), 'of') &&
-      SETS.test(kept.at(-2)?.raw.split(' ').at(-1) ?? '');
+      isFigure(term, 'bare', 'count') && says(kept.at(-1), 'of') && endsWithWords([kept.at(-2)], 'sets');
     const noun = figure?.type === 'count' ? figure.noun : null;
     // « Un tableau 3 rangées de 13 » is one board.
     const areSeveral = () =>

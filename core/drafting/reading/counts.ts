@@ -1,4 +1,5 @@
 import { SURFACES } from '../language/buildingWords';
+import { hasWords } from '../language/figureWords';
 import type { Work } from '../priceBook/works';
 import { hasFigure } from './group';
 import { patternsOf } from './matchWork';
@@ -21,7 +22,7 @@ function countsAlone(spot: Spot): boolean {
   } = spot;
   const index = phrase.terms.indexOf(term);
   const [previous, following] = [phrase.terms[index - 1], phrase.terms[index + 1]];
-  const after = wordsAfter(spot, 3);
+  const after = wordsAfter(spot, 4);
   if (!Number.isInteger(value) || value > 99 || value === 0 || isFigure(following, 'size')) return false;
   const isOpening = (word: Term) =>
     says(word, 'about', 'indefinite', 'subject', 'pronoun') ||
@@ -32,7 +33,7 @@ function countsAlone(spot: Spot): boolean {
   }
   return [
     // « 12 places à 24 € »
-    following?.plural && after.slice(1).some((word) => isFigure(word, 'price')),
+    following?.plural && after.slice(1, 3).some((word) => isFigure(word, 'price')),
     // « prises 6 »
     isA(previous, 'thing') && previous?.plural && value < 15,
     // « trois de 1000 W »
@@ -40,10 +41,13 @@ function countsAlone(spot: Spot): boolean {
     // « …dans le salon trois dans la chambre »
     value < 20 &&
       isA(previous, 'place') &&
-      says(after[0], 'locative') &&
+      says(
+        after.find((word) => !says(word, 'about')),
+        'locative',
+      ) &&
       after.some((word) => isA(word, 'place')),
     // « j'en ai compté sept », "all seven"
-    says(previous, 'thereIs', 'total', 'several') || /^(compté|counted)$/.test(previous?.raw ?? ''),
+    says(previous, 'thereIs', 'total', 'several') || hasWords([previous], 'counted'),
     // « sept en tout », « il en faut sept »
     says(following, 'total') || previous?.ideas.includes('want'),
   ].some(Boolean);
@@ -82,8 +86,12 @@ const isInOtherRoom = (spot: Spot) =>
 /** « Changer le mitigeur dans les 3 salles de bain » */
 const isOnePerRoom = (spot: Spot, mentions: readonly Mention[]) =>
   nounOf(spot)?.kind === 'place' &&
-  /^(dans|ds|in)$/.test(wordsBefore(spot, 2)[0]?.raw ?? '') &&
+  hasWords(wordsBefore(spot, 2), 'inside') &&
   thingsIn(mentions)[0]?.term.plural === false;
+
+/** « Un verrou, un judas et une chaîne, je fournis les trois » */
+const sumsUpList = (spot: Spot, mentions: readonly Mention[]) =>
+  says(leadOf(spot), 'definite') && thingsIn(mentions)[0]?.term.plural === false;
 
 /** The figures that say how many of a work there are. */
 export function countsAmong(
@@ -96,7 +104,10 @@ export function countsAmong(
   const isCounted = !work || work.unit === 'u' || work.unit === 'lot';
   const alone = spots.filter(
     (spot) =>
-      spot.figure.type === 'bare' && (isCounted || hasFigure([spot.phrase], 'price')) && countsAlone(spot),
+      spot.figure.type === 'bare' &&
+      (isCounted || hasFigure([spot.phrase], 'price')) &&
+      countsAlone(spot) &&
+      !sumsUpList(spot, mentions),
   );
   const [first] = own;
   const byRoom = counts.filter((spot) =>

@@ -17,20 +17,24 @@ const totalLength = (boxes: readonly Box[]) =>
 function runsOf(boxes: readonly Box[], work: Work): Box[] {
   const shortest = work.trade.surface === 'ground' ? TALLEST_FENCE : 1;
   const longest = Math.max(...boxes.map(({ length }) => length));
-  return boxes
-    .filter(({ length, times }) => times < 0 || length > shortest || length * 4 > longest)
-    .map((box) => {
-      const isStrip =
-        work.shape === 'perimeter' && box.width !== null && Math.min(box.length, box.width) <= shortest;
-      return isStrip ? { ...box, length: Math.max(box.length, box.width ?? 0), width: null } : box;
-    });
+  const kept = boxes.filter(({ length, times }) => times < 0 || length > shortest || length * 4 > longest);
+  const hasRun = kept.some(({ width, times }) => width === null && times > 0);
+  return kept.map((box) => {
+    const isStrip =
+      !hasRun &&
+      work.shape === 'perimeter' &&
+      box.width !== null &&
+      Math.min(box.length, box.width) <= shortest;
+    return isStrip ? { ...box, length: Math.max(box.length, box.width ?? 0), width: null } : box;
+  });
 }
 
 /** « Un mur de 4 sur 2,50 » is one face, where « une chambre de 4 sur 3 » is a room. */
 function isOneFace(spot: Spot, { width, times }: Box): boolean {
   const noun = nounBefore(spot);
   const wall = wordsBefore(spot, 8).find(({ ideas }) => ideas[0] === 'wall' || ideas[0] === 'facade');
-  if (times < 0 || noun?.ideas[0] === 'facade') return true;
+  const isRun = spot.figure.type === 'size' && spot.figure.sides[0]?.unit === 'linearMetre';
+  if (times < 0 || isRun || noun?.ideas[0] === 'facade') return true;
   if ((width ?? 0) > TALLEST_ROOM && times === 1) return false;
   if (wall && !wall.plural) return true;
   const isOfRoom = isA(noun, 'place') || noun?.ideas[0] === 'ceiling' || noun?.ideas[0] === 'floor';

@@ -3,6 +3,7 @@ import type { Locale } from '../../text/locale';
 import { lexiconOf } from '../language/lexicon';
 import { MEASURE_WORDS, SQUARE_METRES, type MeasureWord } from '../language/measureWords';
 import { settleBareNumbers } from './bareNumbers';
+import { isWorkingTime } from './durations';
 import { readPrice, type FigureReading, type Site } from './moneyFigures';
 import { readRate } from './rateFigures';
 import { readReference } from './references';
@@ -11,6 +12,8 @@ import { readSize } from './sizes';
 import { isA, says, touches, type Figure, type Scalar, type Term } from './term';
 
 const NAMED_RATES: Partial<Record<string, number>> = { noVat: 0, intermediateVat: 10, standardVat: 20 };
+
+const TIME_UNITS: readonly MeasureWord[] = ['minute', 'quarterHour', 'h', 'day', 'week'];
 
 function figureOfUnit(value: number, unit: MeasureWord): Figure {
   const area = SQUARE_METRES[unit];
@@ -22,12 +25,6 @@ function figureOfUnit(value: number, unit: MeasureWord): Figure {
   if (unit === 'u' || unit === 'pair') return { type: 'count', value, noun: null, inPairs: unit === 'pair' };
   return { type: 'rating', value, unit };
 }
-
-/** « dimanche 23 h », « coupe-feu 1 h » */
-const isNoDuration = ({ scalar, before }: Site) =>
-  before
-    .slice(-2)
-    .some((term) => (says(term, 'timeOfDay') && scalar.value >= 7) || term.ideas.includes('fireproof'));
 
 /** "3x", "2no.", "3 no. doors", but not « trois fois rien » */
 function hasCountMark({ scalar: { next }, before, terms }: Site): boolean {
@@ -41,7 +38,11 @@ function hasCountMark({ scalar: { next }, before, terms }: Site): boolean {
 
 function readPlainNumber(site: Site): FigureReading {
   const { value, unit, next } = site.scalar;
-  if (unit) return { figure: figureOfUnit(value, unit === 'h' && isNoDuration(site) ? 'other' : unit), next };
+  if (unit)
+    return {
+      figure: figureOfUnit(value, TIME_UNITS.includes(unit) && !isWorkingTime(site) ? 'other' : unit),
+      next,
+    };
   const count: Figure = { type: 'count', value, noun: null, inPairs: false };
   if (says(site.before.at(-1), 'times')) return { figure: count, next };
   return hasCountMark(site) ? { figure: count, next: next + 1 } : { figure: { type: 'bare', value }, next };

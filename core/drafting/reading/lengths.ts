@@ -87,7 +87,7 @@ export function isProductSize(sides: readonly Scalar[], subject: Subject): boole
     return (!first.axis || first.axis === 'length') && longest <= THICKEST_LAYER;
   }
   // « 8 plots de 50 x 50 x 50 » have a volume.
-  if (sides.length === 3 && subject.work?.unit === 'm3') return false;
+  if (sides.length === 3 && (subject.work?.unit === 'm3' || subject.work?.unit === 'u')) return false;
   if (sides.some(({ unit }) => unit)) return longest <= LONGEST_PRODUCT;
   // "sleepers 200 x 100"
   if (isLarge(subject)) return !isPlot(subject) && Math.min(first.value, second.value) >= 75;

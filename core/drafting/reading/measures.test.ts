@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { tokenize } from '../language/tokens';
 import { draftOf } from '../testing';
 
 const workLines = (text, locale = 'fr') =>
@@ -17,6 +18,9 @@ describe('numbers and their units', () => {
     ['parquet flottant six mètres sur quatre vingt', 25.2],
     ['repeindre une demi-douzaine de portes', 6],
     ['tonte de 8 ares', 800],
+    ['moquette un peu moins de vingt mètres carrés', 20],
+    ['moquette quatre mètres zéro cinq sur deux', 8.1],
+    ['ragréage sur 12 m² et du stratifié sur vingt', 12, 20],
     ['faïence sur 3 murs de 80 sur 2 m de haut', 4.8],
     ['allée de 10 m sur 2 en pavés de 10 par 10', 20],
     ['gouttière zinc 2 x 9 m', 18],
@@ -46,6 +50,9 @@ describe('corrections', () => {
     ['moquette 17,6 m² on arrondit à 18', 18],
     ['moquette 17 m² mets 18', 18],
     ['repeindre 5 ou 6 portes', 6],
+    ['poser un spot non trois', 3],
+    ['moquette, sur le plan c’est 20 m² mais en vrai 23 m²', 23],
+    ['peinture des murs 36 m² et le plafond disons 14 m²', 36, 14],
   ]);
 });
 
@@ -62,12 +69,34 @@ describe('a measure counts once', () => {
   measures([['there are nine windows but only paint four of them', 4]], 'en');
 });
 
+describe('figures that are not the job’s', () => {
+  measures([
+    ['peinture murs 30 m², devis valable 15 jours', 30],
+    ['ragréage 18 m² séchage 48 h', 18],
+    ['dans 10 jours on repeint le plafond 16 m²', 16],
+    ['stratifié 18 m², la cliente a acheté 20 m²', 18],
+    ['gouttière pvc 15 m en barres de 4 m', 15],
+    ['poser 3 prises, 12345678900012 prises', 3],
+  ]);
+  test.each([
+    'maison de 110 m², carreler le sol de la salle de bain',
+    'terrain de 900 m² ils veulent une terrasse en bois',
+  ])('%s asks for the area', (text) => expect(draftOf(text).questions).toHaveLength(1));
+  test('a run of digits is one word, however long', () => {
+    expect(tokenize('7'.repeat(20_000), 'fr')).toMatchObject([{ value: null }]);
+  });
+});
+
 describe('a measure said for one of several', () => {
   measures([
     ['gouttière zinc 10 m devant et pareil derrière', 20],
     ['peindre les murs du couloir, 6 m de long, 2,5 de haut, des deux côtés', 30],
     ['mur en parpaings deux de cinq mètres et un de trois sur deux mètres de haut', 26],
     ['poser des spots, 2 rangées de 5', 10],
+    ['un radiateur dans le bureau et deux dans le salon', 3],
+    ['changer la fenêtre du bureau et celle du salon', 2],
+    ['une applique de chaque côté du miroir', 2],
+    ['un détecteur de fumée dans le bureau, le salon et le couloir', 3],
     ['changer le mitigeur dans les 2 salles de bain', 2],
     ['tonte 2 passages par mois pendant 6 mois à 80 € le passage', 12],
     ['changer 4 fenêtres et mettre un volet roulant sur chacune', 4, 4],

@@ -11,8 +11,9 @@ import { readDeductions } from './openings';
 import { timesOf } from './multipliers';
 import { phraseSays, type Phrase } from './phrases';
 import { leadOf, nounBefore, spotsIn, wordsAfter, type Spot } from './spots';
-import { isEcho, isPartOfEarlier, isTotal, withoutSubtotals, type SaidAmount } from './subtotals';
+import { addsNothing, isTotal, withoutSubtotals, type SaidAmount } from './subtotals';
 import { figuresOf, isA, isVerbToBe, says, type Term } from './term';
+import { unsaidCount } from './unsaidCounts';
 
 export interface Measured {
   measures: Measure[];
@@ -67,7 +68,7 @@ function combine(
   openings: Measure[],
 ): Measure[] {
   const boxes = builder.finish();
-  const sides = chosenSides(terms, work, boxes.length === 1 ? builder.boxes[0] : boxes[0]);
+  const sides = chosenSides(terms, work, builder.boxes[0]);
   if (sides.length > 0) return sides;
   const area = quantityOf(stated, 'm2');
   // With « 4 sur 3, soit 12 m² » the area stands for the dimensions, unless they are of different rooms.
@@ -111,14 +112,11 @@ function tally(
   const used = new Set<Term>();
   const isOwn = mentions.some(({ term }) => terms.includes(term));
 
-  spots.forEach((spot, position) => {
+  for (const spot of spots) {
     const { figure, term } = spot;
-    const earlier = spots.slice(0, position);
+    const taken = spots.filter((other) => used.has(other.term) && !isDuration(other));
     const times = (isDeducted(spot) ? -1 : 1) * timesOf(spot);
-    const isCounted =
-      isEcho(spot, earlier) ||
-      (isPartOfEarlier(spot) && earlier.some((other) => used.has(other.term)) && !isDuration(spot));
-    if (isCounted) used.add(term);
+    if (!isDuration(spot) && addsNothing(spot, taken)) used.add(term);
     else if (figure.type === 'size') {
       if (work?.unit === 'm' && isTotal(spot)) builder.restate(figure.value);
       if (builder.add(spot, figure.sides, times, isOwn) && work?.unit !== 'u' && work?.unit !== 'lot')
@@ -131,11 +129,11 @@ function tally(
       );
       used.add(term);
     }
-  });
+  }
 
-  const isAtBothEnds =
-    work?.unit === 'u' && amounts.length === 0 && terms.some((term) => says(term, 'frontAndBack'));
-  const stated: Measure[] = isAtBothEnds ? [{ value: 2, unit: 'u', times: 1 }] : withoutSubtotals(amounts);
+  const stated = withoutSubtotals(amounts);
+  const unsaid = work?.unit === 'u' ? unsaidCount([...counts], phrases, mentions) : 0;
+  if (unsaid > 0) stated.unshift({ value: unsaid, unit: 'u', times: 1 });
   const measures = combine(terms, work, builder, stated, usualOpenings);
   const sides = isOnBothSides(terms, work, measures) ? 2 : 1;
   return {

@@ -1,6 +1,6 @@
 import { loneSide } from './sizes';
 import { wordsAfter, wordsBefore, type Spot } from './spots';
-import { isA, isArticle, isFigure, says, type Figure, type Term } from './term';
+import { figuresOf, isA, isArticle, isFigure, says, type Figure, type Term } from './term';
 
 type Count = Figure & { type: 'count' };
 
@@ -85,7 +85,9 @@ function areListed({ terms, index, figure: own }: Spot, count: number): boolean 
 function isOfEach(spot: Spot, count: Count, link: readonly Term[]): boolean {
   const after = wordsAfter(spot, 2);
   if (says(after[0], 'total') || areListed(spot, count.value)) return false;
-  if ([...link, ...after].some((term) => says(term, 'each'))) return true;
+  // "ten six foot panels"
+  if ((count.noun?.start ?? 0) > spot.term.start || [...link, ...after].some((term) => says(term, 'each')))
+    return true;
   if (
     link.some(
       (term) =>
@@ -96,7 +98,12 @@ function isOfEach(spot: Spot, count: Count, link: readonly Term[]): boolean {
     )
   )
     return false;
-  if (link.some((term) => says(term, 'of', 'at')) || (!count.noun && link.length === 0)) return true;
+  if (
+    link.some((term) => says(term, 'of', 'at')) ||
+    (link.length === 0 &&
+      (!count.noun || (says(count.noun, 'side') && loneSide(spot.figure)?.axis === 'length')))
+  )
+    return true;
   // « Les 4 murs, 4 x 3 » is one room.
   const isOneRoom = count.noun?.ideas[0] === 'wall' && count.value === 4;
   return spot.figure.type === 'size' && spot.figure.sides.length > 1 && count.value <= 12 && !isOneRoom;
@@ -113,6 +120,15 @@ function leadingFactor(spot: Spot): number | undefined {
   if (count?.type !== 'count') return undefined;
   const link = before.slice(at + 1).filter(({ start }) => start > (count.noun?.start ?? 0));
   return isOfEach(spot, count, link) ? count.value : 1;
+}
+
+/** « 12 m sur 5 de rampant, deux pans » */
+function slopesFactor(spot: Spot): number | undefined {
+  const isOfSlope = spot.terms.some(({ raw }) => /de rampant|up the slope/.test(raw));
+  const slopes = figuresOf(wordsAfter(spot, 3), 'count').find(({ noun }) => says(noun ?? undefined, 'side'));
+  return isOfSlope && spot.figure.type === 'size' && loneSide(spot.figure)?.axis !== 'width'
+    ? slopes?.value
+    : undefined;
 }
 
 /** « 45 m² de chaque côté », "front and back, 9 m each" */
@@ -138,7 +154,10 @@ export function timesOf(spot: Spot): number {
     return crewAround(spot) * periodsOf(spot);
   if (figure.type === 'count' || figure.type === 'bare') return periodsOf(spot);
   return (
-    (trailingFactor(spot) ?? loneFactor(spot) ?? leadingFactor(spot) ?? sidesFactor(spot)) *
-    (isMirrored(spot) ? 2 : 1)
+    (trailingFactor(spot) ??
+      loneFactor(spot) ??
+      leadingFactor(spot) ??
+      slopesFactor(spot) ??
+      sidesFactor(spot)) * (isMirrored(spot) ? 2 : 1)
   );
 }

@@ -3,7 +3,7 @@ import type { Work } from '../priceBook/works';
 import { hasFigure } from './group';
 import { actionsIn, hasIdea, thingsIn, type Mention } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
-import type { Spot } from './spots';
+import { wordsAfter, type Spot } from './spots';
 import { figuresOf, says } from './term';
 
 /** The usual size of each, in m². */
@@ -59,11 +59,25 @@ export function readDeductions(
   function isDeducted(spot: Spot): boolean {
     const { phrase, term, figure } = spot;
     if (isInOpening(spot) && (figure.type !== 'amount' || figure.value < LARGEST_OPENING)) return true;
+    // « 35 m² - 3 m² d'ouvertures »
+    const isOfOpenings = wordsAfter(spot, 2).some(
+      ({ ideas: [idea = ''] }) => idea in OPENING_AREAS || idea === 'open',
+    );
+    if (
+      figure.type === 'amount' &&
+      phrase.opening[0]?.raw === '-' &&
+      term === phrase.terms[0] &&
+      isOfOpenings
+    )
+      return true;
     // « moins la piscine (8 × 4) »
     const previous = phrases[phrases.indexOf(phrase) - 1];
     if (previous && phraseSays(previous, 'minus') && !isMeasured(previous)) return true;
     return phrase.terms.some(
-      (word) => says(word, 'minus') && (word.start < term.start || word === phrase.terms.at(-1)),
+      (word, at) =>
+        says(word, 'minus') &&
+        phrase.terms[at + 1]?.raw !== 'de' &&
+        (word.start < term.start || word === phrase.terms.at(-1)),
     );
   }
 

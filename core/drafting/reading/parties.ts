@@ -17,7 +17,7 @@ const LANES = /^(chemin|allee|place)$/;
 const ENGLISH_STREETS = /^(street|road|lane|avenue|close)$/;
 const PARTICLES = /^(de|du|des|la|le|les|l|d|saint|sainte|st|sur|en)$/;
 const CONTACT =
-  /(?:\+33 ?|\b0)[1-9](?:[ .-]?\d\d){4}\b|[\w.+-]{1,64}@[a-z][\w-]{0,63}\.[\w.]{2,24}|\b\d\d?\/\d\d?\/20\d\d\b/gi;
+  /(?:\+33 ?|\b0)[1-9](?:[ .-]?\d\d){4}\b|(?<![\w.+-])[\w.+-]{1,64}@[a-z][\w-]{0,63}\.[\w.]{2,24}|\b\d\d?\/\d\d?\/20\d\d\b/gi;
 const MONTHS =
   /^(janvier|fevrier|mars|avril|mai|juin|juillet|aout|septembre|octobre|novembre|decembre|january|february|march|april|june|july|august|september|october|november|december)$/;
 

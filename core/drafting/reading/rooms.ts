@@ -3,7 +3,10 @@ import { hasFigure, placesIn, termsOf, type Group } from './group';
 import { isAmount } from './measures';
 import { firmActionsIn, thingsIn } from './mentions';
 import type { Phrase } from './phrases';
+import type { Piece } from './sharing';
 import { figuresOf, type Term } from './term';
+
+const AS_LARGE_AS_HOME = new Set(['loft', 'cellar', 'upstairs', 'downstairs']);
 
 const namesOneOf = (phrases: readonly Phrase[], places: readonly Term[]) =>
   placesIn(phrases).some(({ ideas }) => places.some((place) => place.ideas[0] === ideas[0]));
@@ -36,6 +39,24 @@ export const sizesOfRooms = ({ phrases }: Group, places: readonly Term[]): Phras
       namesOneOf([phrase], places) &&
       thingsIn(phrase.mentions).length + firmActionsIn(phrase.mentions).length === 0,
   );
+
+/** A house's area is not its bathroom's, nor a plot's that of its terrace. */
+export function isOnlyPartOf(scene: Group, { group, work }: Piece): boolean {
+  const [measured, other] = scene.phrases.filter((phrase) => hasFigure([phrase], 'amount', 'size'));
+  const whole =
+    other || thingsIn(scene.mentions).length > 0
+      ? undefined
+      : measured?.terms.findLast(({ kind }) => kind === 'place')?.ideas[0];
+  if (whole === 'home')
+    return placesIn([group.lead]).some(({ ideas }) => !AS_LARGE_AS_HOME.has(ideas[0] ?? ''));
+  const area = figuresOf(measured?.terms ?? [], 'amount')[0]?.value ?? 0;
+  return (
+    whole === 'garden' &&
+    work?.unit === 'm2' &&
+    work.product !== undefined &&
+    area > 8 * (work.usual ?? Infinity)
+  );
+}
 
 /** The ceiling height, if rooms and scenes give one and no other. */
 export function ceilingHeightIn(scenes: readonly Group[], rooms: readonly Measure[]): number | null {

@@ -120,7 +120,7 @@ const measuresSite = (group: Group) =>
 export function canShare(piece: Piece, source: Piece): boolean {
   const { work, group } = piece;
   if (!work) return false;
-  const isElsewhere = piece.scene !== source.scene || areApart(group.phrases, source.group.phrases);
+  const isElsewhere = areApart(group.phrases, source.group.phrases);
   if (isCounted(source.group) && work.unit !== 'u') {
     // In speech, a measure can run on into the next thing named, which has no use for it.
     const ranOn = source.group.lead.link === 'none' && comesAfter(source, piece);
@@ -128,7 +128,7 @@ export function canShare(piece: Piece, source: Piece): boolean {
   }
   if (isCounted(group) && source.work?.unit !== 'u') return false;
   if (groupSays(group, 'same') && work.unit !== 'u') return true;
-  if (isElsewhere) return false;
+  if (isElsewhere || piece.scene !== source.scene) return false;
   const shares = work.unit === 'u' ? sharesCount : work.unit === 'm' ? sharesLength : sharesArea;
   return shares({ piece, source, work });
 }

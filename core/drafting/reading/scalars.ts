@@ -45,21 +45,38 @@ const wholeNumberAt = (terms: readonly Term[], index: number, least: number): nu
 };
 
 /** « h » and « ht » are a height before a height's value, and otherwise hours and "before tax". */
-export function settleHeightMarks(terms: readonly Term[]): Term[] {
-  return terms.map((term, index) => {
-    if (!/^ht?$/i.test(term.raw) || unitOf(terms[index - 1]) === 'euro') return term;
-    const at = says(terms[index + 1], 'total', 'colon') ? index + 2 : index + 1;
-    const value = isA(terms[at], 'number') ? (terms[at]?.value ?? 0) : 0;
-    const unit = unitOf(terms[at + 1]);
-    const precedesHeight =
-      value > 0 &&
-      (unit === 'cm' ||
-        (term.raw.length === 1 && !unit && value >= 80 && !touches(terms[index - 1], term)) ||
-        (value < 13 && (unit === 'm' || (!unit && !Number.isInteger(value)))));
-    const followsLength = term.raw.length === 1 && (unitOf(terms[index - 1]) ?? '') in METRES;
-    return precedesHeight || followsLength ? { ...term, kind: 'cue', ideas: ['height'] } : term;
-  });
+function isHeightMark(terms: readonly Term[], index: number): boolean {
+  const [previous, mark] = [terms[index - 1], terms[index]];
+  if (!mark || !/^ht?$/i.test(mark.raw) || unitOf(previous) === 'euro') return false;
+  const isLetter = mark.raw.length === 1;
+  if (isLetter && (unitOf(previous) ?? '') in METRES) return true;
+  const at = says(terms[index + 1], 'total', 'colon') ? index + 2 : index + 1;
+  const value = isA(terms[at], 'number') ? (terms[at]?.value ?? 0) : 0;
+  const unit = unitOf(terms[at + 1]);
+  if (unit) return value > 0 && (unit === 'cm' || (unit === 'm' && value < 13));
+  return value < 13 ? !Number.isInteger(value) : isLetter && value >= 80 && !touches(previous, mark);
 }
+
+/** "8 foot ceilings", "…, ceilings are 2.6" */
+function isCeilingHeight(terms: readonly Term[], index: number): boolean {
+  if (terms[index]?.raw !== 'ceilings') return false;
+  const [previous, height, next] = [terms[index - 1], terms[index + 2], terms[index + 3]];
+  if (unitOf(previous) === 'm' || unitOf(previous) === 'foot') return !says(terms[index - 3], 'by');
+  return (
+    says(terms[index + 1], 'is', 'at') &&
+    height?.kind === 'number' &&
+    height.value < 4.5 &&
+    !says(next, 'by') &&
+    !says(terms[index + 4], 'by')
+  );
+}
+
+export const settleHeightMarks = (terms: readonly Term[]): Term[] =>
+  terms.map((term, index) =>
+    isHeightMark(terms, index) || isCeilingHeight(terms, index)
+      ? { ...term, kind: 'cue', ideas: ['height'] }
+      : term,
+  );
 
 type Value = Omit<ScalarReading, 'unit' | 'axis'>;
 
@@ -99,10 +116,12 @@ function readValue(terms: readonly Term[], from: number, language: Locale): Valu
   const tenths = value < 4 && says(after, 'height') ? wholeNumberAt(terms, from + 1, 1) : null;
   if (tenths && tenths < 10) return single(value + tenths / 10, from + 2);
   const second = wholeNumberAt(terms, from + 1, 10);
-  const standsAlone = isA(after, 'thing') || (isA(after, 'unit') && unitOf(after) !== 'euro');
+  const standsAlone =
+    isA(after, 'thing') || (isA(after, 'unit') && unitOf(after) !== 'euro' && after?.raw !== 'square metres');
   if (second === null || standsAlone || !Number.isInteger(value)) return single(value, from + 1);
   // « deux cinquante », "four eighty"
-  if (language === 'fr' && value < 10) return single(value + second / 100, from + 2);
+  const isDecimal = value < 10 || (value < 100 && value % 5 !== 0 && terms[from + 1]?.raw === 'cinquante');
+  if (language === 'fr' && isDecimal) return single(value + second / 100, from + 2);
   const isJoined = language === 'en' && !/\d/.test(raw) && value < 100;
   return isJoined ? { value: value * 100 + second, next: from + 2, joined: true } : single(value, from + 1);
 }
@@ -125,6 +144,10 @@ function readRemainder(terms: readonly Term[], at: number, unit: MeasureWord, va
     return null;
   const isTenths = parts === 100 && terms[at]?.raw.length === 1;
   if (touches(terms[at - 1], terms[at])) return rest / (isTenths ? 10 : parts);
+  // « trois mètres cinq sur quatre »
+  const isSide = says(after, 'by') || (says(terms[at - 3], 'by') && isBreak(after));
+  if (unit === 'm' && value < 10 && rest < 10 && isSide && !touches(terms[at - 2], terms[at - 1]))
+    return rest / (/^(0|z)/.test(terms[at]?.raw ?? '') ? 100 : 10);
   const countsSomething =
     isA(after, 'thing', 'place', 'unknown') && after?.plural === true && (rest < 10 || value >= 10);
   const isPrice = unit !== 'euro' && (says(after, 'exVat', 'incVat') || after?.raw === '/');
@@ -147,7 +170,7 @@ function isAboutWhatFollows(terms: readonly Term[], at: number, language: Locale
     (word === 'across' && says(following, 'definite'))
   )
     return true;
-  if (language === 'en' && !/(th|ht|^h)$/i.test(word)) return false;
+  if (language === 'en' ? !/(th|ht|^h)$/i.test(word) : /^d[e’']/.test(word)) return false;
   return (
     isA(following, 'number') ||
     (!isBreak(following) && !says(following, 'by') && isA(terms[at + 2], 'number', 'unit'))

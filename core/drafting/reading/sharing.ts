@@ -1,4 +1,5 @@
 import type { Measure } from '../jobSheet';
+import { hasWords } from '../language/figureWords';
 import { isSiteCost, type Work } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import {
@@ -16,7 +17,7 @@ import { isAmount, isTime, readMeasures, type Measured } from './measures';
 import { hasIdea, thingsIn } from './mentions';
 import { multiplyByRooms } from './perRoom';
 import type { Phrase } from './phrases';
-import { aboutRooms, ceilingHeightIn, ownPhrases, sizesOfRooms, withHeight } from './rooms';
+import { aboutRooms, ceilingHeightIn, isOnlyPartOf, ownPhrases, sizesOfRooms, withHeight } from './rooms';
 import { canShare } from './sameExtent';
 import { repeatsElsewhere } from './scenes';
 import { says, type Term } from './term';
@@ -57,13 +58,7 @@ function lendsFloorArea(owner: Group, work: Work | null): boolean {
 
 /** « Ragréage sur la moitié », « …et peinture des deux côtés »: how much of what it borrows a task covers. */
 function shareOf({ group, work }: Piece, owner: Group, measure: Measure): number {
-  if (
-    termsOf(group).some(
-      ({ raw }, at, terms) =>
-        /^moiti[ée]$/.test(raw) || (raw === 'half' && says(terms[at + 1], 'of', 'definite')),
-    )
-  )
-    return 0.5;
+  if (hasWords(termsOf(group), 'half')) return 0.5;
   const isOnBothFaces =
     work?.shape === 'walls' && workIn(owner)?.shape === 'upright' && groupSays(group, 'bothSides');
   return isOnBothFaces && measure.times === 1 ? 2 : 1;
@@ -102,9 +97,9 @@ function borrow(piece: Piece, lent: readonly Phrase[], owner: Group): boolean {
 
 function borrowFromScene(piece: Piece): boolean {
   const { scene, work, group } = piece;
-  const isAboutIt = (mentions: Group['mentions']) =>
-    work?.unit !== 'u' || thingsIn(group.mentions).some(({ idea }) => hasIdea(mentions, idea));
-  return scene !== null && isAboutIt(scene.mentions) && borrow(piece, scene.phrases, scene);
+  if (!scene || isOnlyPartOf(scene, piece)) return false;
+  const countsIt = thingsIn(group.mentions).some(({ idea }) => hasIdea(scene.mentions, idea));
+  return (work?.unit !== 'u' || countsIt) && borrow(piece, scene.phrases, scene);
 }
 
 function borrowFromWork(piece: Piece, source: Piece): boolean {
@@ -129,10 +124,8 @@ function borrowFromRoom(piece: Piece, { group }: Piece): boolean {
 /** « Murs 40 m², plafond 12 m², sous-couche partout » */
 function coverAll(piece: Piece, neighbours: readonly Piece[]): boolean {
   const { group, work } = piece;
-  const isEverywhere = termsOf(group).some(
-    (term) => says(term, 'everything', 'allIn') || /^(partout|throughout|everywhere)$/.test(term.raw),
-  );
-  if (!isEverywhere || work?.unit !== 'm2' || work.usual || surfaceIn(group)) return false;
+  if (work?.unit !== 'm2' || work.usual || surfaceIn(group) || !hasWords(termsOf(group), 'everywhere'))
+    return false;
   const finishes = neighbours.filter(
     (other) =>
       other.work?.unit === 'm2' &&

@@ -74,7 +74,12 @@ export function readSize(site: Site, language: Locale): FigureReading | null {
   const { scalar, terms } = site;
   if (!isLength(scalar)) return null;
   const others: Scalar[] = [];
-  let { next } = scalar;
+  // « quatre mètres à peu près sur trois »
+  const isApproximate =
+    says(terms[scalar.next], 'about') &&
+    says(terms[scalar.next + 1], 'by') &&
+    isA(terms[scalar.next + 2], 'number');
+  let next = scalar.next + (isApproximate ? 1 : 0);
   while (says(terms[next], 'by') && others.length < 2) {
     const at = says(terms[next + 1], ...AXES, 'about') ? next + 2 : next + 1;
     const side = readScalar(terms, at, next, language);

@@ -1,4 +1,5 @@
 import { SURFACES } from '../language/buildingWords';
+import { hasWords } from '../language/figureWords';
 import type { Work } from '../priceBook/works';
 import type { Unit } from '../units';
 import type { Phrase } from './phrases';
@@ -60,7 +61,7 @@ const asLevel: Rereading = (spot, work) => {
 const asCeilingHeight: Rereading = (spot) => {
   const { figure } = spot;
   const isLength = figure.type === 'bare' || (loneSide(figure) !== undefined && !loneSide(figure)?.axis);
-  const isOfCeiling = wordsBefore(spot, 2).some(({ ideas }) => ideas[0] === 'ceiling');
+  const isOfCeiling = wordsBefore(spot, 2).findLast((word) => !isA(word, 'cue'))?.ideas[0] === 'ceiling';
   return isLength && isOfCeiling && figure.value >= 2 && figure.value <= 4.5
     ? metres(figure.value, 'height')
     : undefined;
@@ -96,6 +97,14 @@ const asSquareMetres: Rereading = ({ figure, terms }, work) => {
   return isArea && extents.length === 1 && !isOfCorridor ? amount(side.value, 'm2') : undefined;
 };
 
+/** « rampant 5 m » */
+const asSlope: Rereading = (spot) => {
+  const side = loneSide(spot.figure);
+  return side && !side.axis && leadOf(spot)?.ideas[0] === 'slope'
+    ? sizeOf({ ...side, axis: 'width' })
+    : undefined;
+};
+
 /** « 20 x 45 € » */
 const asPricedAmount: Rereading = (spot, work) =>
   spot.figure.type === 'count' &&
@@ -109,7 +118,7 @@ const asPricedAmount: Rereading = (spot, work) =>
 const asLength: Rereading = (spot, work) => {
   const { figure, phrase, term } = spot;
   if (figure.type !== 'bare' || says(leadOf(spot), 'madeOf')) return undefined;
-  const next = wordsAfter(spot, 1)[0]?.figure;
+  const next = wordsAfter(spot, 4).find((word) => !isFigure(word, 'bare'))?.figure;
   if (!Number.isInteger(figure.value))
     return figure.value < 12 && (next?.type === 'size' || work?.unit === 'm')
       ? metres(figure.value)
@@ -137,7 +146,7 @@ const asAmountOfWork: Rereading = (spot, work) => {
     ? SURFACES.has(lead?.ideas[0] ?? '') && isBreak(following)
     : wordsBefore(spot, 2).some((term) => isA(term, 'place'));
   const isAnnounced =
-    (says(lead, 'total') || /en a/.test(lead?.raw ?? '') || isVerbToBe(lead)) &&
+    (says(lead, 'total') || hasWords([lead], 'announces') || isVerbToBe(lead)) &&
     spot.term === spot.phrase.terms.at(-1);
   const isAlone = !terms.some((term) => isFigure(term, 'amount') || loneSide(term.figure)?.unit === 'm');
   return (isOfRoom && work.unit === 'm2') || (isAnnounced && isAlone && figure.value >= 10)
@@ -150,6 +159,7 @@ const REREADINGS = [
   asCeilingHeight,
   asSquareOrCircle,
   asSquareMetres,
+  asSlope,
   asPricedAmount,
   asLength,
   asAmountOfWork,

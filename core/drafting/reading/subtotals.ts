@@ -1,4 +1,5 @@
 import type { Amount, Measure } from '../jobSheet';
+import { endsWithWords, hasWords } from '../language/figureWords';
 import { VAGUE_PLACES } from '../language/places';
 import { leadOf, wordsAfter, wordsBefore, type Spot } from './spots';
 import { isA, isFigure, says, type Term } from './term';
@@ -28,30 +29,47 @@ export function isTotal(spot: Spot): boolean {
 }
 
 /** « et 2 dans la cuisine », "another four" */
-const isFurther = (spot: Spot) =>
-  ['and', 'plus', 'next'].includes(spot.phrase.link) ||
-  [...wordsBefore(spot, 1), ...wordsAfter(spot, 1)].some(({ raw }) =>
-    /^(autres?|encore|another|more|extra|further)$/.test(raw),
-  );
+export function isFurther(spot: Spot): boolean {
+  const { phrase, term } = spot;
+  const opensItem =
+    ['and', 'plus', 'next'].includes(phrase.link) && phrase.terms.find(({ figure }) => figure) === term;
+  return opensItem || hasWords([...wordsBefore(spot, 1), ...wordsAfter(spot, 1)], 'further');
+}
 
 /** « …dont 5 m² dans l'entrée » */
-export const isPartOfEarlier = ({ phrase }: Spot): boolean =>
-  phrase.opening.some((word) => says(word, 'including'));
+const isPart = ({ phrase }: Spot) => phrase.opening.some((word) => says(word, 'including'));
 
-/** « …sur ces 18 m² », « oui, 18 m² »: a figure that was already said. */
-export function isEcho(spot: Spot, earlier: readonly Spot[]): boolean {
-  const lead = leadOf(spot);
-  const pointsBack =
-    (says(lead, 'definite', 'same') && !says(lead, 'of')) ||
-    /^(oui|yes|toujours|still|dit|said)$/.test(lead?.raw ?? '');
-  const isElsewhere = spot.phrase.terms.some(isRoom);
-  return (
-    pointsBack &&
-    !isElsewhere &&
-    earlier.some(
-      ({ figure, term }) => figure.type === spot.figure.type && term.spelling === spot.term.spelling,
-    )
+/** « …sur ces 18 m² », « oui, 18 m² », « enduit 18 m², finition mate 18 m² »: a figure that was already said. */
+function isEcho(spot: Spot, earlier: readonly Spot[]): boolean {
+  const { figure, term, phrase } = spot;
+  const first = earlier.find(
+    (other) => other.figure.type === figure.type && other.term.spelling === term.spelling,
   );
+  if (!first || phrase.terms.some(isRoom)) return false;
+  const lead = leadOf(spot);
+  if ((says(lead, 'definite', 'same') && !says(lead, 'of')) || hasWords([lead], 'confirms')) return true;
+  const namesStep = (word: Term) => isA(word, 'action', 'quality');
+  const isOtherStep =
+    phrase !== first.phrase &&
+    phrase.terms.some(namesStep) &&
+    phrase.terms.every((word) => namesStep(word) || word.figure || word === lead);
+  return isOtherStep && (figure.type === 'amount' || figure.type === 'size');
+}
+
+/** « en barres de 4 m », "3.6 m boards", « elle a acheté 22 m² »: the materials' measure, and not the job's. */
+function isOfStock(spot: Spot): boolean {
+  const [previous, noun, preposition] = wordsBefore(spot, 3).reverse();
+  if (says(previous, 'of'))
+    return hasWords([noun], 'stock') || (preposition?.raw === 'en' && noun?.plural === true);
+  const following = wordsAfter(spot, 1).filter((word) => spot.phrase.terms.includes(word));
+  return hasWords([previous, ...following], 'stock') || endsWithWords([leadOf(spot)], 'bought');
+}
+
+/** Whether a figure adds nothing to those already taken for the work. */
+export function addsNothing(spot: Spot, taken: readonly Spot[]): boolean {
+  const isExtent = ({ figure }: Spot) => figure.type === 'size' || figure.type === 'amount';
+  const alike = taken.filter((other) => isExtent(other) === isExtent(spot));
+  return alike.length > 0 && (isEcho(spot, alike) || isPart(spot) || isOfStock(spot));
 }
 
 /** « 5 radiateurs, 3 en haut et 2 en bas », unlike « 4 prises au salon, 2 au bureau, 2 en cuisine ». */
@@ -94,9 +112,7 @@ function withoutSubtotalsIn(all: readonly SaidAmount[]): readonly SaidAmount[] {
   // "eight windows, but paint only three of them"
   const chosen = rest.find(
     ({ spot }) =>
-      spot.phrase.terms.some(({ raw }) => /^(que|seulement|only|just)$/.test(raw)) &&
-      !isFurther(spot) &&
-      spot.figure.value < head.value,
+      hasWords(wordsBefore(spot, 2), 'only') && !isFurther(spot) && spot.figure.value < head.value,
   );
   const total = chosen ?? closing ?? (isBrokenDown(head, rest) ? head : undefined);
   return all.filter((amount) => !total || amount === total || amount.times < 0);

@@ -40,13 +40,17 @@ function isListedMeasure(terms: readonly Term[], index: number, value: number): 
     )
   )
     return true;
+  // « ragréage sur 22 m² et parquet sur trente »
+  if (previous?.raw === 'sur') return value >= 5 && (isBreak(following) || says(following, 'subject', 'at'));
   // « une de 10 », « la petite de 9 »
   if (says(previous, 'of'))
     return earlier?.figure?.value === 1 || (says(earlier, 'about') && says(terms[index - 3], 'definite'));
-  // « …et dix de plafond »
-  return (
-    isBreak(previous) && says(following, 'of', 'locative') && !says(terms[index + 2], 'materials', 'labour')
-  );
+  // « …et dix de plafond », "…and six stripping the ivy", but not « …et deux de 70 cm »
+  const isOfCostOrSize = says(terms[index + 2], 'materials', 'labour') || isFigure(terms[index + 2], 'size');
+  const isLinked =
+    says(following, 'of', 'locative') ||
+    (isA(following, 'action') && following?.raw.endsWith('ing') === true);
+  return isBreak(previous) && isLinked && !isOfCostOrSize;
 }
 
 /** The later figure whose unit a number waits for: « 14 + 11 + 9,5 m² », « une de 12 et une de 10 m² ». */
