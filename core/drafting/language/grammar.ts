@@ -172,8 +172,8 @@ export const CUES = {
     'lump sum|flat|flat rate|flat fee|fixed|fixed price|fixed fee|forfait|lump',
   ],
   allIn: [
-    'tout compris|tt compris|tout inclus|le tout|pour le tout|l’ensemble|pour l’ensemble|la totale|global|une seule ligne|en une ligne|sur une ligne|sur une seule ligne|en une seule ligne',
-    'all in|all inclusive|the lot|for the lot|the whole thing|the whole job|the whole lot|for everything|for the job|one line|single line|as one line|on one line',
+    'tout compris|tt compris|tout inclus|le tout|pour le tout|l’ensemble|pour l’ensemble|la totale|global|une seule ligne|en une ligne|sur une ligne|sur une seule ligne|en une seule ligne|prix global|forfait global|pour tout ça|pour la totalité|pour tout le chantier',
+    'all in|all inclusive|the lot|for the lot|the whole thing|the whole job|the whole lot|for everything|for the job|one line|single line|as one line|on one line|for all of it|for all that|overall price|one price|all up',
   ],
   priced: [
     'prix|tarif|je prends|je lui prends|je leur prends|vends|facture|facturé|annoncé|coûte|coût|PU|montant|on s’est mis d’accord|je lui ai dit|je leur ai dit|convenu|je suis à|je le fais à|je la fais à|je les fais à|ça fera|ça vaut|vendu|revient à|je le compte|je la compte|je les compte|je demande|je lui fais|je leur fais|chiffre à|chiffré|je la facture|je le facture|je les facture',

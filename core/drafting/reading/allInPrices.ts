@@ -2,6 +2,7 @@ import { isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import { groupSays, termsOf } from './group';
 import { isTime } from './measures';
+import { articleIn, thingsIn } from './mentions';
 import { estimateOf, hasOwnMeasure, paidBy } from './paidWork';
 import { isIncluded, phraseSays, startOf } from './phrases';
 import { isQuantified, type Piece } from './sharing';
@@ -94,11 +95,19 @@ function followsOpeningPrice({ group: { lead }, work }: Piece, priced: Piece): b
   );
 }
 
-/** « pose 78 €/m², traitement 14 €/m² »: a second rate with no area is for the same one. */
-const isOnSameArea = (piece: Piece, previous: Piece) =>
-  piece.measures.length === 0 &&
-  (groupSays(piece.group, 'same') ||
-    [piece, previous].every((priced) => priceOf(priced)?.per === 'm2' && !piece.work));
+/** « pose 78 €/m², traitement 14 €/m² », "5 doors at 70, and the frames 25 each": a second rate with no quantity is for the same one. */
+function hasSameQuantity(piece: Piece, previous: Piece): boolean {
+  const { group, work, measures } = piece;
+  const per = priceOf(piece)?.per;
+  if (measures.length > 0 || !priceOf(previous)) return false;
+  if (per !== 'u')
+    return groupSays(group, 'same') || (!work && per === 'm2' && priceOf(previous)?.per === per);
+  return (
+    says(articleIn(group.lead), 'definite') &&
+    thingsIn(group.mentions)[0]?.term.plural === true &&
+    quantityOf(previous.measures, per) !== null
+  );
+}
 
 /** Puts the work that a stated price includes on that price's line. */
 export function foldIntoPrices(pieces: readonly Piece[]): Piece[] {
@@ -109,7 +118,7 @@ export function foldIntoPrices(pieces: readonly Piece[]): Piece[] {
     const price = priceOf(piece);
     if (price) {
       const previous = recent.at(-1);
-      if (previous && isOnSameArea(piece, previous)) piece.measures = previous.measures;
+      if (previous && hasSameQuantity(piece, previous)) piece.measures = previous.measures;
       const unpriced = recent.slice(recent.findLastIndex(priceOf) + 1);
       const paid = paidBy({ price, host: piece, unpriced, isInPriceList });
       const alike = isRateForAll(piece, price)

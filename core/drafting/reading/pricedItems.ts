@@ -33,32 +33,29 @@ const isAboutShare = (phrase: Phrase) =>
 function otherItemIn(run: readonly Phrase[], group: Group): Phrase | undefined {
   const isOther = ({ ideas: [idea], participle }: Term) =>
     !participle && (!idea || !hasIdea(group.mentions, idea));
-  if (run.some(isAboutShare) || run.includes(group.lead)) return undefined;
+  if (run.some(isAboutShare)) return undefined;
   const naming = run.slice(-3).filter((phrase) => !isIncluded(phrase) && namesIn(phrase).some(isOther));
   return naming.findLast(({ link }) => link !== 'none' && link !== 'with') ?? naming[0];
 }
 
 /** « étaiement 450, démolition 900 »: however closely they go together, items priced apart are lines apart. */
 function splitAtPrices(group: Group): Group[] {
-  const { phrases } = group;
+  const { phrases, lead } = group;
   const ends = phrases.flatMap((phrase, index) => (isPriced([phrase]) ? [index + 1] : []));
-  const leads = ends
-    .slice(1)
-    .flatMap((end, index) => otherItemIn(phrases.slice(ends[index], end), group) ?? []);
-  if (leads.length === 0) return [group];
-  const starts = leads.map((lead) => phrases.indexOf(lead));
-  const items = leads.map((lead, index): Group => {
-    const item = startGroup(lead, phrases, []);
-    return {
-      ...item,
-      phrases: phrases.slice(starts[index], starts[index + 1]),
-      isWork: true,
-      inOwnWords: item.match?.work === group.match?.work,
-    };
+  const runs = ends.map((end, index) => phrases.slice(ends[index - 1] ?? 0, end));
+  const leads = runs.flatMap((run) => (run.includes(lead) ? lead : (otherItemIn(run, group) ?? [])));
+  if (leads.length < 2 || !leads.includes(lead)) return [group];
+  const starts = leads.map((start, index) => (index === 0 ? 0 : phrases.indexOf(start)));
+  return leads.map((start, index): Group => {
+    const own = phrases.slice(starts[index], starts[index + 1]);
+    if (start === lead)
+      return Object.assign(group, {
+        phrases: own,
+        parts: group.parts.filter((part) => own.includes(part.lead)),
+      });
+    const item = startGroup(start, phrases, []);
+    return { ...item, phrases: own, isWork: true, inOwnWords: item.match?.work === group.match?.work };
   });
-  group.phrases = phrases.slice(0, starts[0]);
-  group.parts = group.parts.filter(({ lead }) => group.phrases.includes(lead));
-  return [group, ...items];
 }
 
 /** Gives the price said in a scene to the unpriced work beside it, or else makes work of the scene. */

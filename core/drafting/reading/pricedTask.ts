@@ -83,6 +83,19 @@ function beliesWork({ euros, per }: StatedPrice, { work, group, measures }: Piec
   );
 }
 
+/** « une de 100 × 120 à 480, deux de 60 × 60 à 290 »: each line gives its own size. */
+function withoutOtherSizes(details: string, { phrase }: PricedPart, { phrases }: Group): string {
+  if (!hasFigure([phrase], 'size', 'rating')) return details;
+  const others = phrases
+    .filter((other) => other !== phrase && hasFigure([other], 'price'))
+    .flatMap(({ terms }) => terms);
+  const isOthers = (detail: string) => others.some(({ figure, spelling }) => figure && spelling === detail);
+  return details
+    .split(', ')
+    .filter((detail) => !isOthers(detail))
+    .join(', ');
+}
+
 function scopeOfPrice({ share }: PricedPart, price: StatedPrice, piece: Piece): Scope | null {
   if (share === 'supplies') return 'supplyOnly';
   return share === 'labour' || price.per === 'h' || price.per === 'day' || looksLikeLabour(price, piece)
@@ -107,10 +120,12 @@ export function withPrice(
   const piece = { ...said, measures: measuresFor(part, { ...said, measures: task.measures }, isAlone) };
   const price = settlePrice(part, piece);
   const wording = !part.share && beliesWork(price, piece) ? tidyWording(piece, text, language) : task.wording;
+  const details = isAlone ? task.details : withoutOtherSizes(task.details, part, piece.group);
   return {
     ...task,
     price,
     wording,
+    details,
     measures: piece.measures,
     scope: scopeOfPrice(part, price, piece) ?? task.scope,
   };

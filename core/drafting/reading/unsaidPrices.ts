@@ -54,6 +54,7 @@ function endsItem(terms: readonly Term[], index: number): boolean {
   const followsName =
     isA(previous, 'thing', 'action', 'unknown', 'quality', 'state', 'place', 'everyday') ||
     isFigure(previous, 'rating', 'size') ||
+    (previous?.raw === '=' && !isFigure(terms[index - 2], 'price', 'bare', 'size', 'amount')) ||
     says(
       previous?.raw === 'another' || says(previous, 'about') ? terms[index - 2] : previous,
       'is',
@@ -70,6 +71,7 @@ function endsItem(terms: readonly Term[], index: number): boolean {
     (isArticle(following) && !says(following, 'of', 'locative')) ||
     says(following, 'subject', 'thereIs', 'everything', 'both', 'vat') ||
     (isA(following, 'action') && !following?.participle) ||
+    (isA(following, 'thing') && isFigure(terms[index + 2], 'bare', 'price')) ||
     isFigure(following, 'count');
   const rest = terms.slice(index + 1, index + 12);
   const at = rest.findIndex((term) => isPrice(term) || (isName(term) && !term.participle));
