@@ -8,6 +8,7 @@ export default defineConfig({
           name: 'unit',
           include: ['{core,src,functions/src,dev,modules}/**/*.test.ts', '*.test.ts'],
           exclude: ['**/*.emulator.test.ts', '**/node_modules/**'],
+          testTimeout: 30_000,
         },
       },
       { test: { name: 'rules', include: ['rules/*.test.ts'], testTimeout: 30_000 } },

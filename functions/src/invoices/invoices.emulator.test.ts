@@ -29,7 +29,7 @@ async function job({ signed = true, services } = {}) {
     ...user,
     client,
     stored,
-    convert: () => user.call(convertQuote, { quoteId: quote.id }),
+    convert: (completedOn?) => user.call(convertQuote, { quoteId: quote.id, completedOn }),
     deposit: () => user.call(invoiceDeposit, { quoteId: quote.id, percent: 25 }),
     pay: (invoice, amount, date = '2027-03-01') =>
       user.call(recordPayment, { ...invoice, amount, date, method: 'cash' }),
@@ -48,6 +48,10 @@ test('converting makes one invoice, however often and however fast', async () =>
 
 test('a quote that is not accepted cannot be invoiced', async () => {
   await expect((await job({ signed: false })).convert()).rejects.toThrow('wrongStatus');
+});
+
+test('work cannot be invoiced as completed on a day to come', async () => {
+  await expect((await job()).convert('2027-03-02')).rejects.toThrow('futureDate');
 });
 
 test('50 simultaneous payments never exceed the balance', async () => {

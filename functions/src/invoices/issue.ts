@@ -58,15 +58,13 @@ async function issueOnce(
 }
 
 export const issuingHandlers = [
-  handle(convertQuote, ({ quoteId, daysToPay, completedOn }, call) =>
-    issueOnce(call, quoteId, 'final', (sources, issue, earlier) =>
-      finalInvoice(sources, issue, {
-        daysToPay,
-        completedOn: completedOn ?? call.today,
-        deposit: liveInvoice(earlier, 'deposit'),
-      }),
-    ),
-  ),
+  handle(convertQuote, async ({ quoteId, daysToPay, ...work }, call) => {
+    const completedOn = work.completedOn ?? call.today;
+    if (completedOn > call.today) throw new AppError('futureDate');
+    return issueOnce(call, quoteId, 'final', (sources, issue, earlier) =>
+      finalInvoice(sources, issue, { daysToPay, completedOn, deposit: liveInvoice(earlier, 'deposit') }),
+    );
+  }),
 
   handle(invoiceDeposit, ({ quoteId, ...terms }, call) =>
     issueOnce(call, quoteId, 'deposit', (sources, issue) => depositInvoice(sources, issue, terms)),
