@@ -1,7 +1,10 @@
 import { fold } from '../../text/search';
+import { exactMatch } from '../language/lexicon';
+import { tokenize } from '../language/tokens';
 import { phrasing } from '../phrasing';
-import { workWording, type Operation } from '../priceBook/wording';
-import { isSiteCost } from '../priceBook/works';
+import { shortName, workWording, type Operation } from '../priceBook/wording';
+import { isSiteCost, type Work } from '../priceBook/works';
+import { patternsOf } from '../reading/matchWork';
 import { spellFigure } from '../reading/figures';
 import { phrasesOf } from '../reading/readText';
 import { figuresOf } from '../reading/term';
@@ -36,6 +39,20 @@ export function withDetails(wording: string, details: string): string {
 export const withPlace = (wording: string, place: string): string =>
   place && !fold(wording).includes(fold(place)) ? `${wording} – ${place}` : wording;
 
+/** « prise triphasée » in place of « appareillage électrique spécial » */
+function asNamed(work: Work, { task, locale }: Costing): Work {
+  if (!work.family) return work;
+  const members = patternsOf(work)[0]?.[0]?.ideas ?? [];
+  const name = task.details
+    .split(', ')
+    .find((detail) =>
+      exactMatch(tokenize(detail, locale), 0, locale)?.senses.some(({ ideas: [idea = ''] }) =>
+        members.includes(idea),
+      ),
+    );
+  return name ? { ...work, [locale]: work[locale].replace(shortName(work, locale), () => name) } : work;
+}
+
 /** The description of a task's main line. */
 export function describe(costing: Costing, operation: Operation): string {
   const { task, work, locale } = costing;
@@ -45,7 +62,7 @@ export function describe(costing: Costing, operation: Operation): string {
     usualSize && sizeUnit && !statedSize(costing) && !task.price
       ? spellFigure({ type: 'rating', value: usualSize, unit: sizeUnit }, locale)
       : '';
-  const listed = work && workWording(work, operation, locale);
+  const listed = work && workWording(asNamed(work, costing), operation, locale);
   // What else the price includes matters more than the price book's small print.
   const wording =
     task.wording ||

@@ -49,7 +49,8 @@ function isSeveral({ lead, mentions, match }: Group): boolean {
       says(term, 'forEach') && (says(term, 'several') || isA(terms[index + 1], 'place')),
   );
   const name = thingsIn(mentions)[0] ?? match?.used.find(({ kind }) => kind === 'quality');
-  return isDistributed || says(articleIn(lead), 'several') || name?.term.plural === true;
+  const isWhole = name !== undefined && match?.used.some(({ idea }) => idea === match.work.partOf) === true;
+  return isDistributed || isWhole || says(articleIn(lead), 'several') || name?.term.plural === true;
 }
 
 /** A piece of work as a task, before who supplies it and at what price. */

@@ -12,7 +12,7 @@ export const electrical: Trade = {
     makeSafe: ['mise en sécurité|mettre en sécurité', 'make safe'],
     'detect wiring': ['', 'fault finding|EICR|electrical inspection|electrical safety check'],
     label: ['repérer|repérage|étiqueter|étiquetage', 'label|trace and label'],
-    'fit light': ['éclairer|illuminer', 'light up'],
+
     'fit circuit': [
       'amener le courant|amener l’électricité|tirer le courant',
       'run power|get power|take power|bring power|put power',
@@ -95,7 +95,7 @@ export const electrical: Trade = {
     ],
     oven: ['four', 'oven'],
     cable: [
-      'câble≈0G0|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC|gaine préfilée|préfilé|U1000|câble réseau|câble ethernet|coaxial|câble coaxial|fil de terre|fibre optique',
+      'câble≈0G0≈3G≈5G|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC|gaine préfilée|préfilé|U1000|câble réseau|câble ethernet|coaxial|câble coaxial|fil de terre|fibre optique',
       'cable≈0G0|wire|armoured cable|SWA|twin and earth|armoured|cabling|t&e|flex|coax|cat 6 cable|network cable|earth wire|tails|meter tails|fibre optic',
     ],
     'trunking named': [
@@ -162,8 +162,8 @@ export const electrical: Trade = {
       'solar panel|PV panel|solar PV|PV array|solar array|solar kit|PV system',
     ],
     'electricPart named': [
-      'prise triphasée|prise tri|prise de sol|boîtier de sol|prise rasoir|prise camping-car|arrêt d’urgence|boîte de dérivation|horloge programmable|inverseur de source|compteur d’énergie|sous-compteur électrique|prise industrielle|prise force|prise P17|coup de poing|interrupteur horaire|interrupteur crépusculaire|transformateur|transfo|sectionneur|boîte de jonction|coffret de chantier',
-      '3 phase socket|floor box|floor socket|shaver socket|shaver point|hook-up|commando socket|junction box|isolator|changeover switch|time clock|energy meter|emergency stop|transformer|LED driver|rotary isolator|cooker switch|fan isolator|caravan hook-up|site supply',
+      'prise triphasée≈prise tri|prise tri|prise de sol|boîtier de sol|prise rasoir|prise camping-car|arrêt d’urgence|boîte de dérivation|horloge programmable|inverseur de source|compteur d’énergie|sous-compteur électrique|prise industrielle|prise force|prise P17|coup de poing|interrupteur horaire|interrupteur crépusculaire|transformateur|transfo|sectionneur|boîte de jonction|coffret de chantier|contacteur à clé|boîtier à clé',
+      '3 phase socket|floor box|floor socket|shaver socket|shaver point|hook-up|commando socket|junction box|isolator|changeover switch|time clock|energy meter|emergency stop|transformer|LED driver|rotary isolator|cooker switch|fan isolator|caravan hook-up|site supply|key switch',
     ],
     electricStrike: [
       'gâche électrique|ventouse électromagnétique|serrure électrique|lecteur de badge|contrôle d’accès|vigik',
@@ -414,6 +414,7 @@ export const electrical: Trade = {
       labour: 8,
       product: 5,
       usual: 10,
+      family: true,
     },
     pointMove: {
       when: 'socket|switch|light|lightPoint|wallLight|tvSocket move|travel, dataSocket|thermostat|intercom|spotlight|twoWay|doorbell move',
@@ -509,7 +510,7 @@ export const electrical: Trade = {
       covers: 'breaker rcd commission circuit',
     },
     evSocket: {
-      when: 'evSocket',
+      when: 'evSocket, evSocket socket',
       fr: 'prise renforcée pour véhicule électrique',
       en: 'reinforced EV charging socket',
       unit: 'u',
@@ -588,6 +589,7 @@ export const electrical: Trade = {
       labour: 65,
       product: 45,
       usual: 2,
+      family: true,
     },
     intercom: {
       when: 'intercom',
@@ -598,6 +600,7 @@ export const electrical: Trade = {
       product: 340,
       usual: 1,
       covers: 'cable',
+      family: true,
     },
     doorbell: {
       when: 'doorbell',
@@ -675,6 +678,7 @@ export const electrical: Trade = {
       product: 120,
       removal: 90,
       usual: 1,
+      family: true,
     },
     solarPanel: {
       when: 'solarPanel',
@@ -695,6 +699,7 @@ export const electrical: Trade = {
       product: 65,
       usual: 2,
       covers: 'cable wiring',
+      family: true,
     },
     electricStrike: {
       when: 'electricStrike',
@@ -704,6 +709,7 @@ export const electrical: Trade = {
       labour: 130,
       product: 110,
       usual: 1,
+      family: true,
     },
     homeAutomation: {
       when: 'homeAutomation',
@@ -713,6 +719,7 @@ export const electrical: Trade = {
       labour: 85,
       product: 120,
       usual: 2,
+      family: true,
     },
     battery: {
       when: 'battery',
@@ -722,6 +729,7 @@ export const electrical: Trade = {
       labour: 450,
       product: 1900,
       usual: 1,
+      family: true,
     },
     serviceDuct: {
       when: 'serviceDuct',

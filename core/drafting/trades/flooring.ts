@@ -144,7 +144,7 @@ export const flooring: Trade = {
     sleeper: ['tasseau', 'batten'],
     threshold: ['', 'bar'],
     underlay: ['mousse', ''],
-    'subfloor named': ['agglo|contreplaqué', ''],
+    'subfloor named': ['contreplaqué', ''],
     varnish: ['', 'seal'],
     '': ['grain|lé|paquet|botte|passe', 'grit|pack|roll'],
   },
@@ -432,6 +432,7 @@ export const flooring: Trade = {
       product: 18,
       usual: 13,
       covers: 'stairs step underlay',
+      partOf: 'stairs',
     },
     nosing: {
       when: 'nosing',

@@ -62,8 +62,8 @@ export const handyman: Trade = {
     ],
     wardrobe: ['armoire|pax', 'wardrobe|pax'],
     shelf: [
-      'étagère|tablette|rayonnage|étagère murale|crémaillère',
-      'shelf|shelves|shelving|floating shelf|floating shelves|racking',
+      'étagère|tablette|rayonnage|étagère murale|crémaillère|tablette de radiateur',
+      'shelf|shelves|shelving|floating shelf|floating shelves|racking|radiator shelf',
     ],
     curtainRail: [
       'tringle|tringle à rideaux|rideau|barre à rideaux|rail de rideau|voilage|rideau de douche|barre de rideau|tringlerie',
@@ -201,6 +201,7 @@ export const handyman: Trade = {
       removal: 0,
       usual: 2,
       covers: 'key',
+      family: true,
     },
     keys: {
       when: 'spareKey|key, spareKey|key cut|craft',
@@ -248,6 +249,7 @@ export const handyman: Trade = {
       labour: 35,
       product: 22,
       usual: 1,
+      family: true,
     },
     antiPry: {
       when: 'antiPry',
@@ -257,6 +259,7 @@ export const handyman: Trade = {
       labour: 60,
       product: 70,
       usual: 2,
+      family: true,
     },
     securityDoor: {
       when: 'securityDoor',
@@ -409,6 +412,7 @@ export const handyman: Trade = {
       labour: 45,
       product: 42,
       usual: 2,
+      family: true,
     },
     cookerHood: {
       when: 'cookerHood',

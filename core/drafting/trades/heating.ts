@@ -23,6 +23,7 @@ export const heating: Trade = {
       'reline|line the chimney|line the flue|re-line|drop a liner',
     ],
     tarRemoval: ['débistrer|débistrage', 'de-tar|tar removal|ream'],
+    drain: ['dégazer|dégazage', 'degas'],
   },
   things: {
     boiler: [
@@ -161,6 +162,9 @@ export const heating: Trade = {
     'vent named': ['grille', 'grille'],
     expansionVessel: ['vase d’expansion≈vase', 'expansion vessel≈vessel'],
     flue: ['sortie de toit', ''],
+  },
+  qualities: {
+    named: ['chauffage seul', 'heating only'],
   },
   works: {
     gasBoiler: {
@@ -445,6 +449,7 @@ export const heating: Trade = {
       labour: 70,
       product: 140,
       usual: 1,
+      family: true,
     },
     sweeping: {
       when: 'sweep, sweep chimney|flue|stove|insert|boiler',
@@ -484,7 +489,7 @@ export const heating: Trade = {
       usual: 12,
     },
     gasPipe: {
-      when: 'pipe gas',
+      when: 'pipe gas, gas copper, gas fit ~cooker',
       fr: 'canalisation de gaz en cuivre',
       en: 'copper gas pipe',
       unit: 'm',
@@ -574,7 +579,7 @@ export const heating: Trade = {
     },
     oilTankRemoval: {
       when: 'oilTank remove|drain|cut|dispose|clean, vessel remove ~fuelOil',
-      fr: 'Dégazage, dépose et enlèvement de cuve à fioul',
+      fr: 'Dégazage, découpe et enlèvement de cuve à fioul',
       en: 'Degassing and removal of oil tank',
       unit: 'u',
       labour: 950,
@@ -590,6 +595,7 @@ export const heating: Trade = {
       product: 140,
       removal: 0,
       usual: 1,
+      family: true,
     },
     pelletStore: {
       when: 'pelletStore',
@@ -608,11 +614,12 @@ export const heating: Trade = {
       labour: 320,
       product: 850,
       usual: 1,
+      family: true,
     },
     commissioning: {
       when: 'commission, commission heatPump|airConditioner|multiSplit|boiler|stove|heatingSystem|radiator',
-      fr: 'Mise en service et réglages',
-      en: 'Commissioning and adjustment',
+      fr: 'Mise en service, purge et réglages',
+      en: 'Commissioning, bleeding and balancing',
       unit: 'lot',
       labour: 240,
     },
@@ -666,6 +673,7 @@ export const heating: Trade = {
       labour: 60,
       product: 65,
       usual: 1,
+      family: true,
     },
     warmAir: {
       when: 'warmAir',
@@ -714,6 +722,7 @@ export const heating: Trade = {
       removal: 0,
       usual: 1,
       covers: 'recharge drain',
+      family: true,
     },
   },
 };

@@ -78,6 +78,10 @@ export const insulation: Trade = {
       'rail de départ|profilé de départ|profil de départ',
       'starter track|base track|base rail|starter rail',
     ],
+    acousticPanel: [
+      'panneau acoustique|baffle acoustique|dalle absorbante',
+      'acoustic panel|acoustic felt panel|acoustic baffle|sound absorbing panel',
+    ],
   },
   states: {
     underside: [
@@ -135,7 +139,7 @@ export const insulation: Trade = {
       covers: 'insulate insulant wool woodFibre foamBoard vapourBarrier framing coats panel',
     },
     walls: {
-      when: 'insulate|wool|woodFibre|insulant|foamBoard wall|partition, insulate wall|partition wool|woodFibre|insulant|foamBoard, insulate, insulate lining|timberFrame',
+      when: 'insulate|wool|woodFibre|insulant|foamBoard wall|partition, insulate wall|partition wool|woodFibre|insulant|foamBoard, insulate, insulate lining|timberFrame, wool|woodFibre|insulant facade ~slope|loft',
       fr: 'isolation des murs par l’intérieur, sur ossature',
       en: 'internal wall insulation, on a frame',
       unit: 'm2',
@@ -148,7 +152,7 @@ export const insulation: Trade = {
     },
     external: {
       when: 'insulate facade, insulate wall outdoor, insulate facade foamBoard|wool|woodFibre|render, foamBoard|insulant facade',
-      fr: 'isolation thermique par l’extérieur, finition enduit comprise',
+      fr: 'isolation thermique des murs par l’extérieur, finition enduit comprise',
       en: 'external wall insulation, with render finish',
       unit: 'm2',
       labour: 88,
@@ -290,6 +294,7 @@ export const insulation: Trade = {
       labour: 7,
       product: 6,
       usual: 8,
+      family: true,
     },
     airSealing: {
       when: 'sealAir',
@@ -323,6 +328,27 @@ export const insulation: Trade = {
       labour: 6,
       product: 5,
       usual: 16,
+      family: true,
+    },
+    acousticPanels: {
+      when: 'acousticPanel',
+      fr: 'panneaux acoustiques',
+      en: 'acoustic panels',
+      unit: 'm2',
+      labour: 32,
+      product: 70,
+      usual: 20,
+    },
+    externalClad: {
+      when: 'insulate facade|outdoor cladding, insulate cladding',
+      fr: 'isolation thermique par l’extérieur sous bardage',
+      en: 'external wall insulation behind cladding',
+      unit: 'm2',
+      labour: 105,
+      product: 95,
+      shape: 'upright',
+      usual: 100,
+      covers: 'insulate insulant wool woodFibre foamBoard cladding membrane batten framing',
     },
   },
 };

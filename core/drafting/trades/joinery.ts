@@ -116,8 +116,8 @@ export const joinery: Trade = {
     ],
     spindle: ['balustre|barreau d’escalier', 'spindle|baluster'],
     'joineryPiece named': [
-      'tête de lit|banquette|meuble sur mesure|meuble sous escalier|cache-radiateur|bureau sur mesure|comptoir d’accueil|casier|établi|coffre de rangement|meuble d’entrée|banc coffre|table sur mesure|présentoir|casier à bouteilles|estrade en bois|tablette de radiateur|cache-clim|lit cabane|alcôve',
-      'headboard|window seat|radiator cover|under stairs storage|understairs cupboard|boot bench|workbench|wine rack|reception desk|bench seat|banquette|display unit|shop counter|bar counter|cabin bed|shoe rack|mantelpiece|mantel|fire surround',
+      'tête de lit|banquette|meuble sur mesure|meuble sous escalier|cache-radiateur|bureau sur mesure|comptoir d’accueil|casier|établi|coffre de rangement|meuble d’entrée|banc coffre|table sur mesure|présentoir|casier à bouteilles|estrade en bois|cache-clim|lit cabane|alcôve',
+      'headboard|window seat|radiator cover≈rad cover|under stairs storage|understairs cupboard|boot bench|workbench|wine rack|reception desk|bench seat|banquette|display unit|shop counter|bar counter|cabin bed|shoe rack|mantelpiece|mantel|fire surround',
     ],
     'windowPart named': [
       'jet d’eau|pièce d’appui|traverse basse|parclose|roulette|galet de baie|galet de roulement|chariot|rail de baie|compas|ferrure oscillo-battante|rejet d’eau',
@@ -136,6 +136,7 @@ export const joinery: Trade = {
     stairOpening: ['trémie|trémie d’escalier', 'stair opening|stairwell opening'],
     shutterSlat: ['', 'shutter slat'],
     slatScreen: ['claustra', 'slatted screen|room screen'],
+    edgeBand: ['chant|chant de plan de travail', 'edging tape|worktop edging'],
   },
   jargon: {
     glazing: ['vitre≈carreau', 'glazing≈glass≈unit'],
@@ -572,6 +573,7 @@ export const joinery: Trade = {
       product: 950,
       usual: 1,
       covers: 'motor remote boxing',
+      family: true,
     },
     flyScreen: {
       when: 'flyScreen',
@@ -646,6 +648,7 @@ export const joinery: Trade = {
       product: 780,
       usual: 2,
       covers: 'motor remote',
+      family: true,
     },
     awningFabric: {
       when: 'awningFabric',
@@ -819,6 +822,14 @@ export const joinery: Trade = {
       labour: 28,
       product: 24,
       usual: 4,
+    },
+    edgeBand: {
+      when: 'edgeBand, edgeBand repair',
+      fr: 'Pose ou recollage de chant, fournitures comprises',
+      en: 'Fitting or regluing of edging, materials included',
+      unit: 'u',
+      labour: 35,
+      usual: 2,
     },
   },
 };

@@ -440,6 +440,7 @@ export const landscaping: Trade = {
       product: 170,
       usual: 2,
       covers: 'soil',
+      family: true,
     },
     mulch: { when: 'mulch', fr: 'paillage', en: 'mulch', unit: 'm2', labour: 4, product: 7 },
     geotextile: {
@@ -711,6 +712,7 @@ export const landscaping: Trade = {
       product: 2600,
       usual: 1,
       covers: 'post',
+      family: true,
     },
     waterButt: {
       when: 'waterButt',
@@ -761,6 +763,7 @@ export const landscaping: Trade = {
       labour: 240,
       product: 380,
       usual: 1,
+      family: true,
     },
     structureMove: {
       when: 'gardenStructure|shed move|travel, pergola move',

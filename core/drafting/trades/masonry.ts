@@ -61,6 +61,7 @@ export const masonry: Trade = {
     underpin: ['reprise en sous-œuvre', 'underpin'],
     'repair crack': ['ponter|pontage|matage', ''],
     'repair crack wallTie': ['agrafer|agrafage', 'stitch|crack stitch'],
+    open: ['', 'knock through|knock-through'],
   },
   things: {
     slab: [
@@ -108,7 +109,7 @@ export const masonry: Trade = {
     dryStone: ['pierre sèche', 'dry stone|drystone'],
     bearingWall: [
       'mur porteur|porteur|mur de refend|refend',
-      'load-bearing wall|load-bearing|supporting wall|structural wall|knock through|knock-through',
+      'load-bearing wall|load-bearing|supporting wall|structural wall',
     ],
     steelBeam: [
       'IPN≈hippé haine≈i p n|IPE|HEA|HEB|poutrelle|poutre métallique|poutre acier|UPN|fer IPN|poutre HEB|poutre IPN|portique métallique|profilé acier',
@@ -191,6 +192,7 @@ export const masonry: Trade = {
     ],
     'step outdoor': ['perron|marche du perron|marche de perron', 'doorstep|front step'],
     'rubbleStone named': ['maçonnerie de moellons|mur en moellons', 'rubble wall|random rubble'],
+    partition: ['', 'non load-bearing wall'],
   },
   jargon: {
     coping: ['chapeau|couvertine', 'cap'],
@@ -204,6 +206,10 @@ export const masonry: Trade = {
     steelBeam: ['', 'steel'],
     polythene: ['film', 'membrane'],
     '': ['sable|gâchée|dosage|talus', 'sand|mix|ground|earth'],
+  },
+  qualities: {
+    named: ['non porteur|non porteuse', 'non load-bearing|non-structural'],
+    colour: ['sable', ''],
   },
   works: {
     slab: {
@@ -253,7 +259,7 @@ export const masonry: Trade = {
       covers: 'dig mesh',
     },
     blockWall: {
-      when: 'block, block wall|gardenWall|facade, gardenWall, wall build|assemble, wall|gardenWall widen',
+      when: 'block, block wall|gardenWall|facade, gardenWall, wall build|assemble, wall|gardenWall widen, block outbuilding|utilityRoom|garage',
       fr: 'mur en parpaings (blocs béton), montés au mortier',
       en: 'concrete block wall, laid in mortar',
       unit: 'm2',
@@ -336,7 +342,7 @@ export const masonry: Trade = {
       covers: 'steelBeam lintel jamb prop open repair beam opening remove',
     },
     opening: {
-      when: 'open|drill|cut wall|facade, opening, opening open|widen|cut, window|door widen|drill',
+      when: 'open|drill|cut wall|facade, opening, opening open|widen|cut, window|door widen|drill, open ~steelBeam|lintel',
       fr: 'Création d’une ouverture dans un mur, linteau compris, au mètre de largeur',
       en: 'Forming an opening in a wall, including lintel, per metre of width',
       unit: 'm',
@@ -435,7 +441,7 @@ export const masonry: Trade = {
       covers: 'demoss',
     },
     repointing: {
-      when: 'repoint, repoint wall|facade|gardenWall|brick|joint, joint stone|lime|brick|facade|rake, grout stone|lime, joint remove|redo ~stone|lime, repoint pillar|step|paving|paver|terrace|retainingWall|vault|block',
+      when: 'repoint, repoint wall|facade|gardenWall|brick|joint, grout stone|lime, joint remove|redo ~stone|lime, repoint pillar|step|paving|paver|terrace|retainingWall|vault|block, joint lime|brick|facade|rake, joint stone redo|repair|replace, joint stone ~wall|facade|gardenWall|render',
       fr: 'Rejointoiement de maçonnerie, dégarnissage des joints compris',
       en: 'Repointing of masonry, including raking out the joints',
       unit: 'm2',
@@ -515,6 +521,7 @@ export const masonry: Trade = {
       labour: 190,
       usual: 4,
       covers: 'boxing mesh step stairs',
+      partOf: 'stairs',
     },
     ringBeam: {
       when: 'ringBeam',
@@ -696,6 +703,7 @@ export const masonry: Trade = {
       labour: 110,
       product: 50,
       usual: 4,
+      family: true,
     },
     dressedStone: {
       when: 'dressedStone, dressedStone repair|craft, stone replace',

@@ -515,7 +515,7 @@ export const painting: Trade = {
       covers: 'coats sheen',
     },
     reputty: {
-      when: 'putty, putty repair, silicone window',
+      when: 'putty, putty repair, silicone window, glazing|window fill',
       fr: 'Réfection du mastic de vitrage',
       en: 'Renewal of window putty',
       unit: 'u',

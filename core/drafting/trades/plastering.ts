@@ -332,6 +332,7 @@ export const plastering: Trade = {
       waste: 10,
       shape: 'perimeter',
       usual: 15,
+      family: true,
     },
     corniceRepair: {
       when: 'cornice repair|craft',

@@ -412,6 +412,7 @@ export const plumbing: Trade = {
       product: 190,
       removal: 70,
       usual: 1,
+      family: true,
     },
     macerator: {
       when: 'macerator, macerator toilet',
@@ -478,7 +479,7 @@ export const plumbing: Trade = {
       covers: 'joint',
     },
     supplyPipe: {
-      when: 'pipe, copper ~tap|gardenTap|waterPoint|basin|sink|waterHeater|bath|shower|radiator, circuit pipe|copper',
+      when: 'pipe, copper ~tap|gardenTap|waterPoint|basin|sink|waterHeater|bath|shower|radiator, circuit pipe|copper, copper replace|fit, copper ~stopcock|pressureReducer|boiler|manifold',
       fr: 'canalisation d’alimentation en eau, raccords compris',
       en: 'water supply pipework, including fittings',
       unit: 'm',
@@ -659,6 +660,7 @@ export const plumbing: Trade = {
       labour: 100,
       product: 120,
       usual: 1,
+      family: true,
     },
     liftPump: {
       when: 'liftPump, pump',
@@ -668,6 +670,7 @@ export const plumbing: Trade = {
       labour: 280,
       product: 450,
       usual: 1,
+      family: true,
     },
     manifold: {
       when: 'manifold',
@@ -786,6 +789,7 @@ export const plumbing: Trade = {
       labour: 190,
       product: 480,
       usual: 1,
+      family: true,
     },
     protectiveDevice: {
       when: 'pressureVessel',
@@ -795,6 +799,7 @@ export const plumbing: Trade = {
       labour: 95,
       product: 110,
       usual: 1,
+      family: true,
     },
     cappingOff: {
       when: 'waterPoint|pipe blockUp|fill, gasFitting|waterPoint remove, gasFitting blockUp',
@@ -813,6 +818,7 @@ export const plumbing: Trade = {
       product: 45,
       removal: 0,
       usual: 1,
+      family: true,
     },
     wasteDisposer: {
       when: 'wasteDisposer',
@@ -884,9 +890,10 @@ export const plumbing: Trade = {
       labour: 190,
       product: 210,
       usual: 2,
+      family: true,
     },
     pipeSection: {
-      when: 'pipe|wastePipe repair, pipe broken',
+      when: 'pipe|wastePipe repair',
       fr: 'Reprise de canalisation, tube et raccords compris',
       en: 'Renewal of a length of pipe, tube and fittings included',
       unit: 'm',

@@ -413,6 +413,7 @@ export const roofing: Trade = {
       waste: 5,
       shape: 'perimeter',
       usual: 20,
+      family: true,
     },
     valley: {
       when: 'valley, valley repair, valley leaking',
@@ -480,7 +481,7 @@ export const roofing: Trade = {
       usual: 1,
     },
     rubberRoof: {
-      when: 'rubberRoof, rubberRoof waterproof, rubberRoof flatRoof, rubberRoof flatRoof waterproof, fibreglass ~flatRoof',
+      when: 'rubberRoof, rubberRoof waterproof, rubberRoof flatRoof, rubberRoof flatRoof waterproof, fibreglass ~flatRoof, rubberRoof membrane',
       fr: 'membrane d’étanchéité EPDM',
       en: 'EPDM flat roof membrane',
       unit: 'm2',
@@ -660,6 +661,7 @@ export const roofing: Trade = {
       labour: 48,
       product: 32,
       usual: 2,
+      family: true,
     },
     ornament: {
       when: 'roofOrnament',
@@ -669,6 +671,7 @@ export const roofing: Trade = {
       labour: 220,
       product: 280,
       usual: 1,
+      family: true,
     },
     ornamentRepair: {
       when: 'roofOrnament repair|rebuild|craft',
@@ -687,6 +690,7 @@ export const roofing: Trade = {
       labour: 16,
       product: 18,
       usual: 10,
+      family: true,
     },
     flatRoofRemoval: {
       when: 'flatRoof|bitumen|rubberRoof remove, remove waterproof',
@@ -767,7 +771,7 @@ export const roofing: Trade = {
       covers: 'hook joint',
     },
     windowFlashing: {
-      when: 'flashing roofWindow, flashing ~roofWindow, roofWindow repair|leaking|seal|waterproof',
+      when: 'flashing roofWindow, flashing ~roofWindow, roofWindow repair|leaking|seal|waterproof, flashing roofWindow replace|redo|repair|broken',
       fr: 'Réfection du raccord d’étanchéité de fenêtre de toit',
       en: 'Renewal of roof window flashing',
       unit: 'u',

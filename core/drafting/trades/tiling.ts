@@ -132,7 +132,7 @@ export const tiling: Trade = {
     named: ['grand format', 'large format'],
   },
   jargon: {
-    'tileTrim named': ['cornière|quart de rond|arête', 'edging|edge|bead|beading|border'],
+    'tileTrim named': ['cornière|quart de rond|arête', 'edging|edge|beading|border'],
     mosaic: ['galet', 'pebble'],
     'tile stone named': ['ardoise', 'slate|limestone|flag|split face slate|split face'],
 
@@ -143,7 +143,7 @@ export const tiling: Trade = {
   },
   works: {
     floor: {
-      when: 'tile, tile floor, format ~screed|skirting|level|floor|prime',
+      when: 'tile, tile floor, format ~screed|skirting|level|floor|prime, format named',
       fr: 'carrelage au sol, joints compris',
       en: 'floor tiles, including grouting',
       unit: 'm2',
@@ -340,6 +340,7 @@ export const tiling: Trade = {
       product: 24,
       usual: 13,
       covers: 'stairs step adhesive joint nosing',
+      partOf: 'stairs',
     },
     trim: {
       when: 'tileTrim',
