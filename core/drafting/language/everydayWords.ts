@@ -5,84 +5,227 @@ const list = (words: string) => words.trim().replace(/\s+/g, '|');
 /** Words that name no work. They are never taken for a typo, nor for something to put on a line. */
 export const EVERYDAY_WORDS: Spellings = [
   list(`
-    a ai as ont avons avez avait avaient aura aurait avoir être suis es sommes êtes été serait soit va vais vont allons allez aller
-    ne n y me m te t se s c qu que lui eux moi toi soi cela ceci celui celle ceux celles là ici où ci tout toute tous tt très trop peu
-    assez beaucoup tant tel telle quel quelle quelqu chose truc machin oui bonjour bonsoir salut merci cordialement svp stp plaît
-    monsieur madame dame mamie papy gens famille couple voisin voisine locataire syndic agence mairie architecte copain ami frère sœur
-    fille fils enfant bébé parent mari femme père mère artisan
-    apprenti expert équipe entreprise société fournisseur chien chat voiture camion camionnette outil
-    peut peux peuvent pouvez pourriez pourrait pouvoir doit dois doivent devoir sais sait savoir dit dis dire vu voir vois voit viens vient venir venu
-    prendre pris appeler téléphoner envoyer récupérer chercher trouver retrouver regarder penser croire crois arriver partir sortir rentrer entrer
-    rester attendre commencer continuer donner laisser parler expliquer noter oublier mesurer calculer préciser confirmer valider accepter
-    accéder éviter profiter essayer aimer préférer décider hésiter choisir habiter louer vendre emménager acheter commander payer coûter
-    lire lis écrire écouter remercier contacter joindre répondre recevoir revenir retourner tomber servir tenir tient utiliser travailler
-    intervenir occuper gêner cacher séparer manquer suffit suffire dépend sembler ranger vider libérer marquer
-    devis chantier travaux travail boulot job affaire projet intervention prestation ligne poste option note info message mail photo visite
-    question problème souci idée cas besoin possible possibilité urgent rapide rapidement facile difficile normal normalement classique standard
-    simplement uniquement surtout vraiment exactement directement presque toujours jamais souvent parfois maintenant bientôt tôt tard vite
-    ensemble partout ailleurs dessus dessous dedans loin droite gauche nord sud est ouest milieu centre coin angle bout bord fond bas arrière
-    premier première deuxième second seconde troisième quatrième dernier dernière prochain prochaine suivant principal principale moyen moyenne
-    aujourd hui demain hier matin midi soir nuit temps moment instant fin début date délai lundi mardi mercredi jeudi vendredi samedi
-    janvier février mars avril mai juin juillet août septembre octobre novembre décembre hiver printemps automne annuel annuelle
-    surface superficie dimension mesure cote métré métrage nombre totalité moitié reste partie endroit emplacement place espace niveau
-    état qualité gamme modèle marque sorte forme sens point rue route village ville quartier adresse plain pied
-    support perte chute marge supplément supplémentaire nécessaire compte accord moins mieux mal mauvais joli méchant vide plein pleine
-    plat plate rond ronde léger légère lourd sale sec sèche humide chaud chaude froid froide libre accessible dégagé occupé habité meublé
-    eau air pluie vent tempête orage gel soleil dégât sinistre effraction cambriolage vente achat location succession départ arrivée passage
-    micro entrepreneur auto sous-traitance pro particulier commercial pendant selon dès lors sinon tandis quoi comment combien pourquoi
-    échelle main tour étiquette carton paquet cousine ceinture partie portée sortie série ménage usage âge
-    tenant livre prise-de-cotes prise-de-mesures prise-en-charge brut recto verso identique à-l'identique
-    rang rangée morceau
-    choisi-par demandé-par validé-par état-des-lieux an lieu cheville
-    abord absent accueil accueillir acompte actif activité admettre affreux agacer agent agir agréable aide aider ainsi ambiance amélioration améliorer amitié animal annoncer annonce anticiper apparaître apparemment appel apprendre approcher appuyer argent arranger arrêt arrêter arrière-cour aspect asseoir association assurer atteindre attention attraper aussitôt autant automatique autorisation autoriser autrement avance avancer avenir avertir avis bail bailleur barque bateau bâtisse battre bête bêtise bizarre blague boire bosser boutique bras bricoler bricoleur bruit bruyant but cadeau calme campagne camping capable casier cause centrale certain certaine certainement chance chapelle charge charger château chauffer chef cher chère cheval chèvre choix clinique commande commune commun compliqué comprendre compteur concerné confiance confort connaître conseil conseiller considérer constater content contente contraire contrat convenir convenu copine copro copropriété corps correspondre coucher couleurs coup courant courir court courte crèche créneau cuire danger dangereux danse davantage debout décès déco découvert défaut degré dehors demande déménagement demeure dépasser déranger descendu désolé dessin dessiner détail devenir différence différent différente dingue direct directeur discuter disparaître distance divers diviser dommage dormir dos dossier doucement doute doux douce drôle dur dure durée durer école économie effectivement effet effort égal église élevé endormir énorme enregistrer entendre entier entouré environnement envie envisager époque épouse erreur espérer essentiel estimation estimer établir éventuel éventuellement évidemment exact exacte exemple exiger exposer exposé exposition exprès faible faim fameux fatigue faute ferme fermier fête feu fiche fier figure final finale fois fonction fonctionner force forcément fort forte fou frais franchement fréquent futur future gagner gamin garantie garçon garder gardien garer gentil gérant gérer geste gîte gosse goût gratuit grave guère habitant habitation habitude habituel hasard héritage heureusement histoire honnêtement horrible hôtel idéal idéalement image imaginer immédiat immense important importante impossible imprévu indiquer information inondation inondé inquiet insister intéresser inverse inviter isolé jeu jeune jouer jouet journal juger justement laid langue lendemain lent lever liste litige livraison locatif locaux logique lointain longtemps lorsque lumineux magnifique maire majorité malade malgré malheureusement maman manière manoir marcher mariage mec meilleur meilleure mener menu mériter métier mignon minimum maximum mince moche moderne modeste monde moto mot moulin mouillé mouton multiple musée musique nature neige nettement nickel nièce neveu nom nombreux normale notaire notamment nourrir nul objet obligatoire obligé obtenir occasion odeur œil offrir oiseau ombre oncle opération ordinaire ordre organiser orienté original oser papa paraître parce pardonner parole partager participer particulière passé patron patronne pause pauvre pays peine pencher perdre période permettre permis personnel petit-fils peur peut-être pire piste plaire plaisir planning pleuvoir plupart poids poil poule poussière pousser pourtant pratique précédent précis précise préférence présence présent présenter presser pressé prêter prévenir prier principe privé privée probable probablement proche professionnel programme promener promettre promo proposer proposition propriété provisoire prudent public publique qualifié quasi quasiment quelconque quitter quotidien raconter raison ramener rapport rare rater réagir réalité récemment réception recommander reconnaître réduire réel référence réfléchir refuser région règle regretter régulier rejoindre relever remarque remarquer remplir rencontrer rendre rendu renseigner rentrée repas repasser repérer répéter réponse repos représenter réserver résidence respecter responsable ressembler résultat retard retenir retient retour retraite retraité réunion réussir rêve revente revoir riche rigoler risque risquer rivière rôle rouler rustique sacré saison salarié santé satisfait sauver secondaire secteur sécurité selle sentir sérieux service siècle signaler signer silence situation situé soigné soin soirée solution sombre sonner souvenir spécial spéciale sport stock stocker suivre suit sujet superbe supporter supposer sûr sûre sûrement surprise surveiller sympa système tâche tante tantôt tapis tarder technique téléphone tellement témoin température tenter terme terrible tête texte timide toucher tourner traditionnel traditionnelle tranquille transport travers traverser triste tromper troupeau typique unique urgence usine utile vache valeur valoir vaut veille vélo véritable vérité version victime vie vieillir vigneron vigne vis-à-vis visible visiter vivre vit voie voisinage voler volontiers volume voyage vrai vraie vue zut
-    j'attends
-    acheté-la-maison acheté-l'appartement acheté-ça ouverte devis-ce-soir
-    remorque voyage brouette jeu kit tas
-    que-je-fournis que-je-fournirai qu'on-fournit que-j'achète que-je-prends baraque
-    une-ligne-à-part nouvelle-ligne-de-devis
-    autoliq conv ST
-    remise-en-eau
-    non-destructive non-destructif
-    avais aurai auront auraient ayant aille irai ira iront irait étant soient seraient soyons faisait faisaient feront faisant disais disait disent
-    viennent viendra revient reviens reviendrai devient devenu devait devrait devra devront devez pouvait pourra pourront pourraient puisse puissent fallait voulait voulaient voulu
-    savent su savait verra verrai verront voient croit croirait connais connaît connaissent connu reçu reçoit part partent partira sors sort sortent sert servent sent
-    prend prennent prenait descend descends descendent descendre tiennent tenu paie paient mis mise dort vivent plaisait pleut écrit obtenu prévu
-    afin cependant toutefois désormais voire parmi outre lequel laquelle lesquels auquel largement totalement parfaitement facilement principalement suffisamment réellement clairement automatiquement
-    marre ras-le-bol vacances week-end matinée internet magazine site courrier airbnb leboncoin ascenseur escabeau fourgon dépôt frigo cuisson sel boue buée grêle foudre chaleur économies
-    ado étudiant gestionnaire docteur kiné facteur curé archi déménageur épicier fleuriste commerçant mémé pépé tonton belle-mère beau-père
-    base haute basse rectangle rectangulaire recoin contrebas emprise implantation dénivelé relevé-de-cotes inventaire diag ratio lotissement
-    genre ok bon okay super parfait voici hop allez tiens bref etc cf ex nb ps re
+    a à-l'identique à-peine a-priori abandonner abord abordable aboyer absent absolument accéder accepter
+    accessible accident accord accueil accueillir achat acheté-ça acheté-l'appartement acheté-la-maison
+    acheter acheteur acompte acquéreur actif activité admettre ado adorable adorer adresse affaire affirmer
+    affreux afin agacer âge âgé âgée agence agent agir agréable ai aide aider aille ailleurs aimable aimer
+    aîné aînée ainsi air airbnb aisé allemand aller allergique allez allons allure amazon ambiance
+    amélioration améliorer ami amitié an anglais anglaise angle angoisse animal annonce annoncer annuel
+    annuelle anticiper août apparaître apparemment appel appeler apprendre apprenti approcher appuyer
+    après-midi apriori archi architecte argent arranger arrêt arrêter arrière arrière-cour arrivée arriver
+    artisan as ascenseur aspect asseoir assez association assumer assurer assureur asthmatique atteindre
+    attendre attention attraper aube aujourd auquel aura aurai auraient aurait auront aussitôt autant auto
+    autoliq automatique automatiquement automne autorisation autoriser autrefois autrement avaient avais
+    avait avance avancer avant-hier avenir averse avertir avez avis avocat avoir avons avouer avril ayant
+    baigner bail bailleur baisser banlieue banquier baptême baraque barque bas base basse bateau bâtisse
+    battre bazar beau-père beaucoup beaux-parents bébé belge belle-fille belle-mère belle-sœur bénéfice
+    besoin bête bêtement bêtise bientôt biscornu bizarre blague blesser boire bon bonjour bonsoir bord bordel
+    bosser bouche-à-oreille boue boulanger boulot bourg bourrasque bout boutique bras bref brico bricole
+    bricoler bricoleur bricoleuse brochure brouette broutille bruit brut bruyant bruyante buée but c
+    ça-marche-comme ça-marche-pour ça-porte ça-tombe-bien cacher cachet cadeau cadet caillent cailler
+    calculer calme cambriolage cambrioler camion camionnette campagne camping canicule canne capable caprice
+    carrément carton cas casier casse-tête casto castorama cata catalogue catastrophe cauchemar cause caution
+    ceci céder ceinture cela célibataire celle celles celui centrale centre centre-ville cependant certain
+    certaine certainement certifier ceux cf chaleur chaleureux chance chantier chapelle charge charger
+    charmant charmante chasseur chat château chaud chaude chauffer chef chèque cher chercher chère cheval
+    cheville chèvre chic chien chipoter choisi-par choisir choix chômage chose chute ci cimetière clairement
+    classique climat clinique cogner coiffeur coiffeuse coin collectionneur collège colline colocataire
+    combien commande commander commencer comment commerçant commercial commun commune compagne comparer
+    compliqué comprendre compromis compte compteur concerné concierge confiance confirmer conforama confort
+    congé congés conjoint connais connaissent connaît connaître connu conseil conseiller considérer
+    constamment constater contacter content contente continuer contraire contrat contrebas conv convaincre
+    convalescence convenir convenu copain copine copro copropriété cordialement corps correspondre corvée
+    cosy cote coucher coule-de-source couleurs coup coup-de-cœur couple courant courant-d'air courir courrier
+    court courte cousin cousine coûter coûteux crade cradingue craindre craquer crèche crédit créneau crier
+    croirait croire crois croit croquis crue cuire cuisson curé dame danger dangereux dans-le-cadre danse
+    date dater davantage de-bonne-taille déambulateur debout débrouiller début décembre décès décider déco
+    décorateur décoratrice découvert dedans défaut définitivement dégagé dégât degré dégueulasse dehors délai
+    déloger demain demande demandé-par déménagement déménageur demeure démodé dénivelé départ dépasser
+    dépêcher dépend dépense dépôt déranger dernier dernière dernièrement dès descend descendent descendre
+    descends descendu désert désolé désormais dessin dessiner dessous dessus détail détester deuxième devait
+    devenir devenu devez devient deviner devis devis-ce-soir devoir devra devrait devront diag diagnostiqueur
+    différence différent différente difficile dimension dingue dire direct directement directeur dis disais
+    disait discuter disent disparaître distance dit divers diviser divorce divorcé divorcer docteur dois doit
+    doivent dommage donner dorénavant dormir dort dos dossier douce doucement douillet doute douter doux
+    droite drôle drôlement dur dure durée durer eau échantillon échelle échouer école écolo économie
+    économies économique écouter écrire écrit effectivement effet effort effraction égal église élégant élevé
+    élève éleveur embêtant embêter emménagement emménager emplacement employé emprise emprunt en-fauteuil
+    en-plan enceinte encombré endormir endroit énerver enfant enjamber ennui ennuyer énorme enregistrer
+    ensemble entendre enterrement entier entouré entre-temps entrepreneur entreprise entrer envie
+    environnement envisager envoyer épicier époque épouse épuré équipe erreur es escabeau espace espèces
+    espérer esquisse essayer essentiel est esthétique estimation estimer établir étant état état-des-lieux
+    etc été êtes étiquette étouffant étranger être étroit étroite étudiant eux éventuel éventuellement
+    évidemment éviter ex exact exacte exactement exemple exigeant exigeante exiger exigu expatrié expert
+    expertise expliquer exposé exposer exposition exprès extrêmement facile facilement facteur faible faim
+    faisaient faisait faisant fallait fameux famille fatigue fauché faute fauteuil-roulant femme férié ferme
+    fermeture fermier feront fête fêter feu février fiche fier fierté figure fille fils fin final finale
+    financement flasher fleuriste fois fonction fonctionner fond force forcément forêt formalité forme fort
+    forte fou foudre fourgon fournisseur foutoir fraîcheur frais franchement fréquent frère fric frigo
+    frileuse frileux froid froide futur future gaffe gagner galère gamin gamme garagiste garantie garçon
+    garder gardien gare garer gauche gel gendarme gêner genou genre gens gentil gentiment gérant gérer geste
+    gestionnaire gîte glacial glaciale glauque gosse goût grand-mère grand-père grandir gratuit grave grêle
+    grimper guère habitant habitation habité habiter habitude habitué habituel hanche handicapé hasard haute
+    héberger héritage hériter héritier hésiter heureusement hic hideux hier histoire hiver hollandais
+    honnêtement honte hop hôpital horreur horrible hôtel hôtelier hui humide ici idéal idéalement idée
+    identique image imaginer immédiat immense impayé implantation important importante impossible imprévu
+    imprimante inauguration indemnisation indiquer infirmière info information initialement inondation inondé
+    inquiet inquiéter insister instagram instant instituteur institutrice intempérie intempéries intéresser
+    internet intervenir intervention intimité inventaire inverse investisseur invité inviter ira irai irait
+    iront isolé j'attends jamais jambe janvier jeu jeudi jeune job joindre joli jouer jouet journal juger
+    juillet juin jumeaux jurer justement kiné kit kitsch là lac laid laide laisser langue lapeyre laquelle
+    largement leboncoin léger légère légèrement lendemain lent lentement lequel leroy lesquels lever libérer
+    libre lieu ligne lire lis liste litige livraison livre locataire locatif location locaux loger logique
+    loin lointain longtemps look lors lorsque lotissement louer lourd loyer lubie lui lumineux lundi lycée m
+    machin madame magazine magnifique mai mail main maintenant maire mairie majorité mal malade malgré
+    malheureusement maman mamie maniaque manière manifestement manoir manquer marchander marcher mardi marge
+    mari mariage marier marque marquer marre mars matin matinée mauvais maximum me mec méchant meilleur
+    meilleure mémé ménage mener menu mer merci mercredi mère mériter message mesure mesurer métier métrage
+    métré meublé miauler micro midi mieux mignon milieu mince minimum minuit mis mise mise-en-vente misère
+    mistral moche modèle moderne modeste moi moins moitié moment monde monsieur montagne morceau mot moto
+    mouillé moulin mourir mouton moyen moyenne multiple musée musique mutation n naissance naître nature nb
+    ne nécessaire négocier neige nettement neveu nickel nièce niveau noël nom nombre nombreux non-destructif
+    non-destructive nord normal normale normalement notaire notamment note noter nounou nourrir
+    nouvelle-ligne-de-devis novembre nuit nul objet obligatoire obligé obtenir obtenu occasion occupant
+    occupé occuper octobre odeur œil offrir oiseau ok okay ombre oncle onéreux ont opération option orage
+    ordinaire ordinateur ordre organiser orienté original oser où oublier ouest oui outil outre ouverte paie
+    paiement paient paniquer papa papy pâques paquet paraître parce pardonner parent parfait parfaitement
+    parfois parisien parisienne parler parmi parole part partager partent participer particulier particulière
+    particulièrement partie partir partira partout passage passé patient patienter patron patronne pause
+    pauvre payer pays peine pencher pendant pénible penser pentu pépé pépin perdre père période permettre
+    permis personnel persuader perte petit-fils petite-fille petits-enfants peu peur peut peut-être peuvent
+    peux pharmacien photo pied pinailler pinterest pire piste place plain plaindre plaire plaisait plaisanter
+    plaisir plaît planifier planning plat plate plein pleine pleurer pleut pleuvoir pluie plupart pognon
+    poids poil point pointilleux pompier port porte-à-porte porte-monnaie portée possibilité possible poste
+    poule pourquoi pourra pourraient pourrait pourriez pourront pourtant pousser poussière pouvait pouvez
+    pouvoir pratique pratiquement précédent précis précise préciser préférence préférer premier première
+    prenait prend prendre prennent présence présent présenter presque pressé presser prestation prétendre
+    prêter prévenir prévu prier principal principale principalement principe printemps pris prise-de-cotes
+    prise-de-mesures prise-de-tête prise-en-charge privé privée pro probable probablement problème prochain
+    prochaine prochainement proche prof professionnel profiter programme programmer projet promener promettre
+    promo promoteur proposer proposition proprement propriété prospectus provisoire provisoirement prudent ps
+    public publique puer puisse puissent qu qu'on-fournit qualifié qualité quartier quasi quasiment quatrième
+    que que-j'achète que-je-fournirai que-je-fournis que-je-prends quel quelconque quelle quelqu question
+    quitter quoi quotidien raconter radin radine rafale raffoler raide raison raisonnable râler ramener rang
+    rangée ranger rapide rapidement rapport rare rarement ras-le-bol rater ratio ravissant re réagir réalité
+    récemment réception recevoir recoin reçoit recommander reconnaître rectangle rectangulaire recto reçu
+    récupérer réduire rééducation réel réellement référence réfléchir refuser regarder région règle regretter
+    régulier régulièrement rejoindre relevé-de-cotes relever remarque remarquer remboursement remercier
+    remise-en-eau remorque remplir rencontrer rendre rendu renoncer renseigner rentable rentrée rentrer
+    réouverture repas repasser repérer répéter répondeur répondre réponse reporter repos repousser
+    représenter réserver résidence résident résonner respecter responsable ressembler restaurateur reste
+    rester résultat retard retenir retient retour retourner retraite retraité retrouver réunion réussir rêve
+    réveiller revenir revente rêver reviendrai reviens revient revoir riche rigoler ringard risque risquer
+    rivière rôle rond ronde rouler route rue ruiner rustique s sacré sacrément sais saison sait salarié sale
+    salut samedi sans-arrêt sans-doute santé satisfait sauver savait savent savoir schéma se sec sèche
+    sécheresse second secondaire seconde secrétaire secteur sécurité sel selle selon semaine-prochaine
+    sembler sens sent sentir séparer septembre seraient serait série sérieux sert servent service servir
+    siècle signaler signer silence simplement sinistre sinon site situation situé sms sobre société sœur soi
+    soient soigné soigneusement soin soir soirée soit soleil solution sombre sommes sonner sors sort sorte
+    sortent sortie sortir souci souligner sous-traitance souvenir souvent soyons spacieux spécial spéciale
+    spécialement splendide sport squatter ST stade stagiaire standard stock stocker stp stresser su
+    subvention succession sud suffire suffisamment suffit suggérer suis suit suivant suivre sujet super
+    superbe superficie supermarché supplément supplémentaire support supporter supposer sûr sûre sûrement
+    surface surlendemain surprise surtout surveiller svp sympa syndic système t tâche tandis tant tante
+    tantôt tapis tard tarder tas te technique tel téléphone téléphoner télétravail telle tellement témoin
+    température tempête temps tenant tenir tenter tenu tergiverser terme terne terrible terriblement tête
+    texte texto thune tiennent tiens tient timide toi tomber tonton tôt totalement totalité toucher toujours
+    tour touriste tourner tous toussaint tout toute toutefois traditionnel traditionnelle tranquille
+    tranquillement tranquillité transpirer transport travail travailler travaux travers traverser trébucher
+    très triste tristounet troisième tromper trop trouille troupeau trouver truc tt tuto typique
+    une-ligne-à-part unique uniquement urgence urgent usage usine utile utiliser va vacances vacancier vache
+    vachement vais valeur validé-par valider vallée valoir vaut veille vélo vendeur vendeuse vendre vendredi
+    venir vent vente venu verglas véritable vérité verra verrai verront version verso veuf veuve victime vide
+    vider vie vieillir vieillot viendra viennent viens vient vigne vigneron vilain vilaine village ville
+    vis-à-vis visible visiblement visite visiter visiteur vit vite viticulteur vivent vivre voici voie voient
+    voir voire vois voisin voisinage voisine voit voiture voler volontiers volume vont voulaient voulait
+    voulu voyage vrai vraie vraiment vu vue week-end whatsapp y youtube zone-piétonne zut
   `),
   list(`
-    am be been being has have had having ve ll d m re does did will would could should shall can cannot may might must going gonna go goes went got
-    don doesn didn isn aren wasn won haven hasn couldn wouldn me us him mine yours myself itself who whom what why how there here as than
-    very too quite really pretty bit lot lots much many most least enough such own else either again still yet ever even anyway probably
-    possibly hopefully obviously exactly mainly mostly nearly properly well yes okay right hi hello hey dear thanks thank cheers regards kind mate
-    chap guy lady woman bloke couple family neighbour tenant landlord agent friend wife husband son daughter mum dad kid child baby brother
-    architect mairie council dog cat horse donkey sheep car van tool
-    ring rang call phone text email send tell told said ask think thought know reckon see saw seen look find found forgot remember mean
-    pop visit start begin stop try help let hope like love hate prefer decide choose chosen pick collect bring buy order pay sell rent live
-    hold mind wonder seem happen arrive reach match suit measure measured work working came turn sit lying show mention note confirm discuss
-    quote quotation estimate job project site thing stuff something anything everything everywhere somewhere item line option message photo
-    question problem issue idea case possible urgent quick easy hard difficult normal usual standard basic plain simple proper odd ordinary regular
-    now today tomorrow yesterday morning afternoon evening night time moment soon later early late asap weekday monday tuesday wednesday thursday friday saturday
-    january february march april june july august september october november december winter spring summer autumn christmas annual yearly
-    first second third fourth last main front back rear top bottom middle centre corner end edge left north south east west upper lower far
-    surface dimension measurement amount half rest part piece place position space spot location way set kit range model brand quality condition state
-    shape road street lane village town address holiday bad poor better best happy empty wet dry cold hot warm heavy dirty rough tight low
-    water air rain wind storm frost sun damage burglary sale wastage offcuts cuts margin necessary
-    micro entrepreneur while till until during within per etc ps nb re ladder trestles tape button hand
-    alone identical like-for-like
-    course row run victorian pattern
-    able absolutely accept accident account actual advice advise afford afraid afterward age ago agree ahead aim alive almost always amazing angry animal annoying answer anybody anyone anywhere apart apparently appear appointment appreciate approve arrange assume attention aunt available average avoid aware awful awkward badly barely beautiful become believe belong beneath benefit besides bet bird blame boat bog-standard book boring borrow boss bother boy breakfast brief bright brilliant budget bunch business busy cafe calm camp campsite care careful carry cash catch cause certain certainly chance chapel charming chat chateau cheap cheaper chicken children choice church classic clearly clever close club colleague comfortable comment commercial common company compare complain concern consider contact continue contract contractor cook cool correct country cousin cow crazy curious daily damn dance danger dangerous date deal definitely delay depend describe design detail die difference different direct directly discover distance doubt draw drawing dream dress drink due earlier easily eat effort elderly enjoy entirely equal especially event eventually everybody everyone exact example excellent expat expect expensive explain extremely eye fact fair fairly fall fancy farm farmer fast favourite feel fellow figure final fire firm follow folk food forever forward free freeze french english british dutch frankly friendly fun funny future general generally gentleman girl glad golf gorgeous grandchildren granddad grandma granny great guess guest handy hardly head hear heard heat honest honestly horrible hotel however huge hurry ideal ideally imagine important impossible improve include indeed information insist instead interested invite itself jump keen kindly knew known lake land lately learn life likely limit list listen literally load local lose lost loud lovely lucky mad major manage manager market marry massive matter mayor meant meanwhile meet meeting mess messy minimum maximum minor miss mistake modern money month mostly mother father mountain mud name narrow nasty nearby neat news nobody noise none notice nowhere obvious offer often opinion otherwise overall owe pain parent partly partner party pass pension perfect perhaps permission permit person personal pet pity plan play pleased plenty point pony popular practical present previous private promise proud public quickly quiet rare read real realise reason reasonable recently recommend refuse remain reply report request rescue result retire retired return river roughly rush rustic safely safety save scared school season seriously settle share sharp short shortly similar simply sister situation sleep slight slightly slow slowly smell snow somehow sometimes sooner spare speak special spend spoke stand stood straightaway strange strong student style suddenly suggest suitable suppose sure surprise talk taste team technically terrible test theirs thin thorough tiny tonight totally touch tractor traditional trailer tricky trouble true trust twice typical ugly uncle understand uneven unfortunately unless unusual upset useful usually value various version view vineyard visitor walk warn watch weak wear wedding weird welcome whatever whenever whereas wherever whether whilst wild willing wish wonderful word worry worse worst worth write wrong young
-    box
-    unit system
-    bought-the-place bought-the-house bought-the-property power
-    trailer pile heap
-    come comes made brought sent kept spoken saying received fed felt heard paid sold bought wrote caught threw grew grown ran sat won
-    home homes estate merchant wholesaler surveyor receptionist teenager puppy grandad nan missus hubby lodger
-    fri mon tue wed thu tbc tba pdf online website pinterest ebay amazon leboncoin ta goodness fiddly draughty shady rectangle rectangular layout particular together upright
-    non-destructive
-    planning shutting sitting setting getting letting
+    abandon able absolutely accept accident account actual address adjuster admit advice advise afford
+    affordable afraid afternoon afterward again age agent ages ago agree ahead aim air alive allergic almost
+    alone always am amazing amazon american amount angry animal anniversary annoying annual answer anxious
+    anybody anyone anything anyway anywhere apart apparently appear appearance appointment appreciate approve
+    april architect aren argue arrange arrive as asap ask assessor assume asthmatic attention august aunt
+    autumn available average avoid aware awful awfully awkward baby back bad badly baker barely bargain basic
+    be beautiful become been begin being belgian believe belong bend beneath benefit besides best bet better
+    bill bills bird birth bit blame bloke boat bog-standard boiling book bored boring borrow boss bother
+    bottom bought bought-the-house bought-the-place bought-the-property box boy boyfriend brand breakfast
+    brico brief bright brilliant bring british brits brittany brochure brother brought budget bump bunch
+    burglary burgle business busy butcher button buy buyer cafe call calm came camp campsite can cannot car
+    care careful carefully caretaker carry case cash castorama cat catalogue catch caught cause celebrate
+    cemetery centre century certain certainly chance chap chapel character charming chat chateau chatting
+    cheap cheaper cheers chemist cheque chicken child children chilly choice choose chosen christening
+    christmas chuffed church claim classic cleaner clearly clever climb close closure club cluttered coast
+    cold colleague collect collector come comes comfortable comment commercial common company compare
+    complain completion computer concern condition confirm consider constantly contact continue contract
+    contractor cook cool cope corner correct cosy could couldn council country couple course cousin cow
+    crack-on cracking-on cramped crazy cry cul-de-sac curious cuts d dad daily damage damn dance danger
+    dangerous date daughter dawn deal dear decade december decide definitely delay delighted depend describe
+    design desperate detail developer did didn die difference different difficult dimension dingy direct
+    directly dirty disabled disaster discover discuss distance divorced doddle does doesn dog don donkey
+    dordogne doubt downpour drab draughty draw drawing dreadful dream dress drink drought dry due during
+    dutch earlier early easily east easter easy eat ebay echo economical edge effort either elderly elegant
+    else email emailed employee empty end england english enjoy enough enquire entirely entrepreneur equal
+    especially estate estimate etc even evening event eventually ever everybody everyone everything
+    everywhere evidently exact exactly example excellent expat expats expect expense expensive explain
+    extremely eye eyesore facebook fact faff fail fair fairly fall family fancy far farm farmer fast father
+    favourite february fed fed-up feel fellow felt fiance fiddly figure final find fire firm first folk
+    follow food forest forever forgot fortnight fortunately fortune forward found fourth frail france frankly
+    free freeze freezing french fri friday friend friendly front frost frosty fun funeral funny furious fussy
+    future gale general generally gentleman gently german getting ghastly girl girlfriend glad gloomy go goes
+    going golf gonna goodness gorgeous got grandad grandchildren granddad granddaughter grandfather grandkids
+    grandma grandmother grandparents grandson granny great grew grim grotty grow grown grumble grumpy guess
+    guest gust gutted guy had hail hairdresser half half-term hamlet hand handy happen happily happy harbour
+    hard hardly has hasn hassle hate have haven having head headache heap hear heard heat heatwave heavy
+    hello help here hey hi hideous hill him hold holiday holidaymaker home homes honest honestly hope
+    hopefully horrible horse host hot hotel how however hubby huge hurry hurt husband idea ideal ideally
+    identical imagine important impossible improve in-laws include incredibly indeed information inherit
+    initially insist instagram instead insurer interested investor invite ireland irish isn issue item itself
+    january job joke judge july jump june keen kept kid kind kindly kit knee kneel knew know known ladder
+    lady lake land landlord lane lapeyre laptop last late lately later laugh lawyer layout leaflet learn
+    least leboncoin left leg leroy let letting life lightning like like-for-like likely limit line list
+    listen literally live ll load loaded loan local location lodger london look lose lost lot lots loud love
+    lovely low lower luckily lucky lunchtime lying m mad made magazine main mainly mairie major manage
+    manager manky many march margin market marry massive match mate matter maximum may mayor me mean meant
+    meantime meanwhile measure measured measurement meet meeting mention merchant mess message messy micro
+    middle midnight miffed might mind mine minimum minor miss missus mistake mistral moan mobility model
+    modern moment mon monday money month monthly moon morning mortgage most mostly mother mother-in-law
+    mountain move-in much mud mum must myself naff nag name nan narrow nasty nb nearby nearly neat neatly
+    necessary neighbour nephew nervous newborn news nicely niece night nightmare nobody noise non-destructive
+    none normal normandy north notaire note notice november now nowadays nowhere nuisance nurse obvious
+    obviously occupant october odd offcuts offer often okay old-fashioned online operation opinion option
+    order ordinary organise originally otherwise outskirts overall overnight owe own paid pain palaver parent
+    paris parisian part particular particularly partly partner party pass patient pattern pay payment payout
+    pdf peace peaceful pension per perfect perhaps permanently permission permit person personal pet phone
+    phoned photo pick picky piece pile pinterest pity place plain plan planning play pleased plenty point
+    poky pony poor poorly pop popular posh position possible possibly postpone power practical prefer
+    pregnant present presumably pretty previous pricey priest printer privacy private probably problem profit
+    project promise proper properly proud ps public publican pupil puppy purchaser puzzle quality query
+    question quick quickly quid quiet quite quotation quote rain ran rang range rare re reach read real
+    realise really rear reason reasonable received recently receptionist reckon recommend rectangle
+    rectangular redundancy refuse regards regular regularly relax remain remember rent reopening reply report
+    request rescue resident rest result retire retired return right ring river road rough roughly row rule
+    run rush rustic safely safety said sailing sale sample sat saturday save savings saw saying scared
+    schedule school scotland scottish screwfix scruffy sea season second see seem seen sell seller send sent
+    september seriously set setting settle shabby shady shall shambles shape share sharp sheep short shortly
+    should shout show shutting sick similar simple simply sister sit site sitting situation sketch skint
+    sleep slight slightly slow slowly smell smelly snow sold solicitor somehow something sometimes somewhere
+    son soon sooner sore south space spacious spain spare speak special specially spend spoke spoken spot
+    spring stand standard start state station steal steep still stink stinks stood stop storm straightaway
+    strange street stressed strong student stuff stuffy stumble stunning style suburb succeed such suddenly
+    suggest suit suitable summer sun supermarket suppose supposedly sure surface surprise surveyor swear
+    sweet sweltering system ta talk tape taste tatty tba tbc teacher team teatime technically teenager tell
+    temporarily tenant terrible terribly test text texted than thank thankfully thanks theirs there thin
+    thing think third thorough thought threw thrilled thu thumb thunder thursday tight tight-fisted till time
+    tiny tip-top today toddler together told tomorrow tonight too tool top totally touch tourist town tractor
+    traditional trailer trestles trick tricky trouble true trust try tue tuesday turn twice twins typical
+    ugly uk uncle understand uneven unfortunately unhappy unit unless until unusual upper upright upset
+    urgent us useful usual usually utterly value van various ve vendor version very vet vicar victorian view
+    village vineyard virtually visit visitor wake wales walk walker warm warn wasn wastage watch water way
+    weak wear website wed wedding wednesday weekday weekly weird welcome well welsh went west wet what
+    whatever whatsapp whatsoever wheelchair whenever whereas wherever whether while whilst who wholesaler
+    whom why wickes widow widower wife wild will willing wind winter wish within woman won wonder wondered
+    wonderful wonky word work working worried worry worse worst worth would wouldn write wrong wrote yearly
+    yes yesterday yet young yours youtube
   `),
 ];

@@ -95,7 +95,7 @@ export const electrical: Trade = {
     ],
     oven: ['four', 'oven'],
     cable: [
-      'câble≈0G0≈3G≈5G|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC|gaine préfilée|préfilé|U1000|câble réseau|câble ethernet|coaxial|câble coaxial|fil de terre|fibre optique',
+      'câble≈0G0|fil|R2V|RO2V|gaine ICTA|ICTA|fourreau|câblage|gaine TPC|TPC|gaine préfilée|préfilé|U1000|câble réseau|câble ethernet|coaxial|câble coaxial|fil de terre|fibre optique',
       'cable≈0G0|wire|armoured cable|SWA|twin and earth|armoured|cabling|t&e|flex|coax|cat 6 cable|network cable|earth wire|tails|meter tails|fibre optic',
     ],
     'trunking named': [

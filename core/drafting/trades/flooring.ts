@@ -89,7 +89,7 @@ export const flooring: Trade = {
       'lino|linoleum|vinyl≈vine all|sheet vinyl|cushion floor|safety flooring|marmoleum|vinyl flooring|vinyl floor|vinyl sheet|altro|polyflor|cushionfloor|cushion vinyl|safety floor|safety vinyl',
     ],
     carpet: [
-      'moquette|tapis d’escalier|aiguilleté|moquette bouclée|bouclée|flotex|passage d’escalier',
+      'moquette|tapis d’escalier|aiguilleté|moquette bouclée|flotex|passage d’escalier',
       'carpet≈carpeting|stair runner|runner|twist|saxony|berber|axminster|wilton|wool twist|broadloom',
     ],
     carpetTile: [
