@@ -11,6 +11,7 @@ const FIGURE_WORDS = {
     'call it|make it|hang on|hold on|wait|actually',
   ],
   announces: ['en a|en ai|surface|linéaire|métré', 'area'],
+  opensRange: ['entre', 'between'],
   confirms: ['oui|toujours|dit', 'yes|still|said'],
   counted: ['compté|relevé', 'counted'],
   further: ['autre|autres|encore', 'another|more|extra|further'],

@@ -92,6 +92,7 @@ function isOrdinaryWord(
   if (folded === 'too') return !/^(?!plus$|is$|as$|this$|its$).*[^s]s$/.test(following?.folded ?? '');
   if (folded === 'couple') return following?.folded !== 'of';
   if (folded !== 'neuf') return /^(une?|grand)$/.test(folded);
+  if (!previous && !following) return false;
   if (/^(sur|par|de|a|ai|fait|soit|non|pardon|enfin|(re)?compte)$/.test(previous?.raw ?? '')) return false;
   return !/^(m[2²3l]?|(?!dans|sans|sous|puis|plus|mais|alors|apres|trois|deux|vous|nous).{3,}[sx])$/.test(
     following?.folded ?? '',

@@ -1,56 +1,79 @@
 import type { Locale } from '../../text/locale';
 import type { Answer, Measure, Task } from '../jobSheet';
-import { METRES } from '../language/measureWords';
+import { hasWords } from '../language/figureWords';
 import { languageOf } from '../language/tokens';
 import { workOf } from '../priceBook/works';
-import { quantityOf } from '../pricing/quantity';
+import { convertedTime, quantityOf } from '../pricing/quantity';
 import { heightQuestionId, sizeQuestionId } from '../pricing/sizeQuestions';
 import { UNITS, type Unit } from '../units';
+import { fromFloorArea } from './floorArea';
+import { termsOf } from './group';
+import { inMetres } from './lengths';
 import { isAmount, readMeasures } from './measures';
+import { forEachRoom } from './perRoom';
 import type { Phrase } from './phrases';
 import { phrasesOf } from './readText';
 import { withHeight } from './rooms';
-import { fromFloorArea } from './floorArea';
+import { loneSide } from './sizes';
+import { figuresOf, isFigure, type Scalar, type Term } from './term';
 
-const lastFigure = (phrases: readonly Phrase[]) =>
-  phrases.flatMap(({ terms }) => terms).findLast(({ figure }) => figure)?.figure;
-
-function withAnsweredHeight(task: Task, phrases: readonly Phrase[]): Task {
-  const figure = lastFigure(phrases);
-  if (!figure?.value) return task;
-  const scale =
-    METRES[(figure.type === 'size' && figure.sides[0]?.unit) || ''] ?? (figure.value > 30 ? 0.01 : 1);
-  return { ...task, measures: withHeight(task.measures, figure.value * scale) };
+function withAnsweredHeight(task: Task, phrases: Phrase[]): Task {
+  const sides = termsOf({ phrases }).flatMap(({ figure }): Scalar[] => {
+    if (figure?.type === 'size') return figure.sides;
+    return figure?.type === 'bare' ? [{ value: figure.value, unit: null, axis: null }] : [];
+  });
+  const side = sides.find(({ axis }) => axis === 'height') ?? sides.at(-1);
+  if (!side?.value) return task;
+  const [height = null] = inMetres([{ ...side, axis: 'height' }], { work: null, noun: undefined });
+  return { ...task, measures: withHeight(task.measures, height) };
 }
 
-function withSize(task: Task, unit: Unit, phrases: readonly Phrase[], locale: Locale): Task {
+/** What an answer with no unit comes to: « 12 + 9 », « entre 20 et 25 », « une ». */
+function plainValueOf(phrases: Phrase[]): number {
+  const terms = termsOf({ phrases });
+
+  const isValue = (term: Term) =>
+    isFigure(term, 'bare', 'count', 'size') && loneSide(term.figure)?.axis !== 'height';
+  const values = phrases.flatMap((phrase) => phrase.terms.find(isValue)?.figure?.value ?? []);
+  if (values.length === 0) return terms.some(({ raw }) => /^une?$/i.test(raw)) ? 1 : 0;
+  const isSum =
+    phrases.slice(1).every(({ link }) => ['plus', 'and', 'comma'].includes(link)) &&
+    !hasWords(terms, 'opensRange');
+  return isSum ? values.reduce((sum, part) => sum + part) : Math.max(...values);
+}
+
+function withSize(task: Task, unit: Unit, phrases: Phrase[], locale: Locale): Task {
   const work = workOf(task.workKey);
+  const terms = termsOf({ phrases });
   const { measures, isFloorArea } = readMeasures(
     phrases,
     work,
     phrases.flatMap(({ mentions }) => mentions),
   );
-  const gives = (candidate: readonly Measure[], wanted = unit) =>
-    quantityOf(candidate, wanted, work?.shape) !== null;
+  const gives = (candidate: readonly Measure[]) => quantityOf(candidate, unit, work?.shape) !== null;
   if (isFloorArea && (work?.shape === 'walls' || work?.shape === 'perimeter'))
     return { ...task, ...fromFloorArea(measures, locale) };
-  if (gives(measures) || (unit === 'lot' && measures.length > 0)) return { ...task, measures };
+  if (gives(measures) || (unit === 'lot' && measures.length > 0))
+    return { ...task, measures: forEachRoom(measures, terms) };
+  const time = convertedTime(measures, unit);
+  if (time) return { ...task, measures: [{ value: time.value, unit, times: 1 }] };
+  const value = terms.some((term) => isFigure(term, 'amount')) ? 0 : plainValueOf(phrases);
+  if (value === 0) return task;
 
-  // A lone figure is the missing width if a length was said before, and otherwise the quantity itself.
-  const figure = lastFigure(phrases);
-  const isOne = phrases.some(({ terms }) => terms.some(({ raw }) => /^une?$/i.test(raw)));
-  const value = figure?.value ?? (isOne ? 1 : 0);
+  // After a length, a lone figure is the missing width, unless it is too large to be one.
+  const [size] = figuresOf(terms, 'size');
+  const [width = value] = inMetres(size?.sides ?? [], { work, noun: undefined });
   const widened = task.measures.map((measure) =>
-    isAmount(measure) ? measure : { ...measure, width: measure.width ?? value },
+    isAmount(measure) || (!size && width > measure.length)
+      ? measure
+      : { ...measure, width: measure.width ?? width },
   );
-  if (figure?.type === 'size' && gives(widened)) return { ...task, measures: widened };
-  if (figure?.type === 'amount')
-    return gives(measures, 'day') && unit === 'h'
-      ? { ...task, measures: [{ value: value * 8, unit, times: 1 }] }
-      : task;
-  return value > 0 && figure?.type !== 'price'
-    ? { ...task, measures: [...task.measures, { value, unit: unit === 'lot' ? 'u' : unit, times: 1 }] }
-    : task;
+  return {
+    ...task,
+    measures: gives(widened)
+      ? widened
+      : [...task.measures, { value, unit: unit === 'lot' ? 'u' : unit, times: 1 }],
+  };
 }
 
 /** Gives each task the measure that an answer supplies. An answer with no figure leaves the assumption flagged. */

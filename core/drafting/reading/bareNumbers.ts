@@ -1,5 +1,5 @@
 import type { Locale } from '../../text/locale';
-import { multiplySets, withCount, withLoneArticle } from './countedNouns';
+import { multiplySets, withCount, withLoneArticle, withoutWholes } from './countedNouns';
 import { isFigure, says, type Term } from './term';
 import { findUnsaidPrices } from './unsaidPrices';
 import { withUnsaidUnits } from './unsaidUnits';
@@ -15,5 +15,6 @@ function withSpareParts(term: Term, index: number, terms: readonly Term[]): Term
 /** Gives numbers with no unit the meaning that their neighbours suggest. */
 export function settleBareNumbers(said: readonly Term[], language: Locale): Term[] {
   const counted = said.map(withSpareParts).map((term, index, all) => withCount(term, index, all, language));
-  return withUnsaidUnits(multiplySets(findUnsaidPrices(counted).map(withLoneArticle)));
+  const terms = findUnsaidPrices(counted).map(withLoneArticle);
+  return withUnsaidUnits(withoutWholes(multiplySets(terms)));
 }

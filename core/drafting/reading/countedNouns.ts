@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { endsWithWords } from '../language/figureWords';
-import { between, isA, isBreak, isFigure, says, type Term } from './term';
+import { between, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
 
 // In terms: how far after its number a noun can come.
 const REACH = 7;
@@ -101,6 +101,27 @@ export function multiplySets(terms: readonly Term[]): Term[] {
     if (!figure || !sets?.figure || !isOfSets || !areSeveral()) kept.push(term);
     else
       kept.splice(start, 3, counting({ ...term, start: sets.start }, sets.figure.value * figure.value, noun));
+  }
+  return kept;
+}
+
+/** « 3 des 8 fenêtres » are three windows. */
+export function withoutWholes(terms: readonly Term[]): Term[] {
+  const kept: Term[] = [];
+  for (const term of terms) {
+    const { figure } = term;
+    const link = kept.at(-2)?.raw === 'of' ? 2 : 1;
+    const part = kept.at(-link - 1);
+    const isLinked = says(kept.at(-link), 'of') && isArticle(kept.at(-1));
+    if (
+      figure?.type !== 'count' ||
+      part?.figure?.type !== 'bare' ||
+      !isLinked ||
+      part.figure.value >= figure.value
+    )
+      kept.push(term);
+    else
+      kept.splice(-link - 1, link + 1, counting({ ...part, end: term.end }, part.figure.value, figure.noun));
   }
   return kept;
 }

@@ -1,5 +1,6 @@
 import { SURFACES } from '../language/buildingWords';
 import { hasWords } from '../language/figureWords';
+import { lazy } from '../lazy';
 import type { Work } from '../priceBook/works';
 import { hasFigure } from './group';
 import { patternsOf } from './matchWork';
@@ -8,8 +9,9 @@ import { leadOf, wordsAfter, wordsBefore, type Spot } from './spots';
 import { isA, isFigure, says, type Term } from './term';
 
 /** The ideas that call for a work. */
-export const ideasOfWork = (work: Work): string[] =>
-  patternsOf(work).flatMap((slots) => slots.filter(({ nearby }) => !nearby).flatMap(({ ideas }) => ideas));
+export const ideasOfWork = lazy((work: Work): string[] =>
+  patternsOf(work).flatMap((slots) => slots.filter(({ nearby }) => !nearby).flatMap(({ ideas }) => ideas)),
+);
 
 const nounOf = ({ figure }: Spot) => (figure.type === 'count' ? figure.noun : null);
 

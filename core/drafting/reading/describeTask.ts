@@ -63,7 +63,7 @@ export function describeTask(piece: Piece, { text, language, locale, vatRates }:
         : tidyWording(other, text, language),
     );
   const sources = [
-    ...(scene?.phrases === piece.measuredIn ? scene.phrases : []),
+    ...(scene?.phrases.filter((phrase) => piece.measuredIn.includes(phrase)) ?? []),
     ...[group, ...group.includes].flatMap(({ phrases }) => phrases),
   ];
   return {

@@ -61,6 +61,9 @@ describe('a measure counts once', () => {
     ['poser 7 prises dont 3 dans la cuisine', 7],
     ['deux détecteurs de fumée un en bas un en haut', 2],
     ['moquette 16 m², oui 16 m²', 16],
+    ['changer 2 des 7 fenêtres', 2],
+    ['il y a déjà 3 prises on en rajoute 4', 4],
+    ['remplacer 5 convecteurs par 3 radiateurs à inertie', 3],
     ['tranchée 11 ml, drain + gravier 11 ml', 11],
     ['gouttière zinc 21 m : 12 m devant, 9 m derrière', 21],
     ['stratifié salon 20 m², chambre 12 m², bureau 8 m²', 40],
@@ -117,5 +120,24 @@ describe('a measure shared by tasks', () => {
     expect(workLines('salon 5x3 h 2,5 papier peint sur un seul mur')).toMatchObject([
       { qty: 10_000, assumption: expect.stringContaining('longueur moyenne') },
     ]);
+  });
+});
+
+test.each([
+  ['poser du stratifié', '14 + 8', 22],
+  ['poser du stratifié', '24 en 8 mm', 24],
+  ['poser une clôture', '35 en 1,80 de haut', 35],
+  ['terrasse en bois de 6 m de long', '4', 24],
+  ['terrasse en bois de 6 m de long', '21', 21],
+  ['poser des prises', 'neuf', 9],
+  ['poser des prises', 'deux par chambre, 4 chambres', 8],
+  ['peindre les murs de la chambre 4x3', '2,60 sur les 4 murs', 36.4],
+  ['peindre les murs de la chambre 4x3', '2600', 36.4],
+])('« %s », answered with « %s »', (text, answer, quantity) => {
+  const [{ id: questionId, text: question }] = draftOf(text).questions;
+  const { lines } = draftOf(text, { answers: [{ questionId, question, answer }] });
+  expect(lines.find(({ id }) => id.endsWith('-work'))).toMatchObject({
+    qty: Math.round(quantity * 1000),
+    assumption: '',
   });
 });

@@ -13,7 +13,7 @@ import { phraseSays, type Phrase } from './phrases';
 import { leadOf, nounBefore, spotsIn, wordsAfter, type Spot } from './spots';
 import { addsNothing, isTotal, withoutSubtotals, type SaidAmount } from './subtotals';
 import { figuresOf, isA, isVerbToBe, says, type Term } from './term';
-import { unsaidCount } from './unsaidCounts';
+import { unsaidCounts } from './unsaidCounts';
 
 export interface Measured {
   measures: Measure[];
@@ -104,7 +104,9 @@ function tally(
   work: Work | null,
   mentions: readonly Mention[],
 ): Measured {
-  const terms = spots[0]?.terms ?? phrases.flatMap((phrase) => phrase.terms);
+  const terms = spots[0]?.terms;
+  if (!terms)
+    return { measures: unsaidCounts([], phrases, work, mentions), used: new Set(), isFloorArea: false };
   const counts = countsAmong(spots, work, mentions);
   const { isDeducted, isInOpening, usualOpenings } = readDeductions(phrases, work, mentions);
   const builder = new BoxBuilder(work);
@@ -131,9 +133,7 @@ function tally(
     }
   }
 
-  const stated = withoutSubtotals(amounts);
-  const unsaid = work?.unit === 'u' ? unsaidCount([...counts], phrases, mentions) : 0;
-  if (unsaid > 0) stated.unshift({ value: unsaid, unit: 'u', times: 1 });
+  const stated = [...unsaidCounts([...counts], phrases, work, mentions), ...withoutSubtotals(amounts)];
   const measures = combine(terms, work, builder, stated, usualOpenings);
   const sides = isOnBothSides(terms, work, measures) ? 2 : 1;
   return {

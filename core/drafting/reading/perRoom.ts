@@ -9,15 +9,22 @@ const ONE: Measure = { value: 1, unit: 'u', times: 1 };
 /** The noun of « par chambre », « à chaque fenêtre », "in each of the three bedrooms". */
 const eachNounIn = (terms: readonly Term[]) =>
   terms.find((term, index) => {
+    if (!isA(term, 'place', 'thing')) return false;
     const lead = between(terms, index - 4, index).findLast(
       (word) => says(word, 'forEach') || !(says(word, 'of', 'definite') || isFigure(word, 'count')),
     );
-    const isEach =
-      lead === terms[index - 1]
-        ? says(lead, 'forEach') && !term.plural
-        : /^(each|chacune?)$/.test(lead?.raw ?? '');
-    return isA(term, 'place', 'thing') && isEach;
+    return lead === terms[index - 1]
+      ? says(lead, 'forEach') && !term.plural
+      : /^(each|chacune?)$/.test(lead?.raw ?? '');
   });
+
+/** « Deux par chambre, il y a trois chambres » */
+export function forEachRoom(measures: Measure[], terms: readonly Term[]): Measure[] {
+  const idea = eachNounIn(terms)?.ideas[0];
+  const rooms = idea && figuresOf(terms, 'count').find(({ noun }) => noun?.ideas[0] === idea);
+  const [only, second] = measures;
+  return rooms && only?.times === 1 && !second ? [{ ...only, times: rooms.value }] : measures;
+}
 
 /** « Quatre chambres, trois prises et un point lumineux par chambre » */
 export function multiplyByRooms(pieces: readonly Piece[], groups: readonly Group[]): void {

@@ -4,7 +4,7 @@ import { isAmount } from './measures';
 import { firmActionsIn, thingsIn } from './mentions';
 import type { Phrase } from './phrases';
 import type { Piece } from './sharing';
-import { figuresOf, type Term } from './term';
+import { figuresOf, isFigure, says, type Term } from './term';
 
 const AS_LARGE_AS_HOME = new Set(['loft', 'cellar', 'upstairs', 'downstairs']);
 
@@ -29,6 +29,17 @@ export function ownPhrases({ phrases, lead }: Group): readonly Phrase[] {
     phrases.every((phrase) => phrase.sentence === lead.sentence || !isMeasuredRoom(phrase))
     ? phrases
     : aboutRooms(phrases, placesIn(phrases.filter(({ sentence }) => sentence === lead.sentence)));
+}
+
+/** « Trois pans, un de 1,70 m et deux de 70 cm en faïence »: a list that began before its work was named. */
+export function continuesList(scene: Group, { phrases: [first] }: Group): boolean {
+  const [count, link] = first?.terms ?? [];
+  return (
+    first?.link === 'and' &&
+    isFigure(count, 'bare') &&
+    says(link, 'of') &&
+    isFigure(termsOf(scene).at(-1), 'size')
+  );
 }
 
 /** The phrases of a group that do nothing but give the size of one of these rooms. */

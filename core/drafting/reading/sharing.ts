@@ -17,7 +17,15 @@ import { isAmount, isTime, readMeasures, type Measured } from './measures';
 import { hasIdea, thingsIn } from './mentions';
 import { multiplyByRooms } from './perRoom';
 import type { Phrase } from './phrases';
-import { aboutRooms, ceilingHeightIn, isOnlyPartOf, ownPhrases, sizesOfRooms, withHeight } from './rooms';
+import {
+  aboutRooms,
+  ceilingHeightIn,
+  continuesList,
+  isOnlyPartOf,
+  ownPhrases,
+  sizesOfRooms,
+  withHeight,
+} from './rooms';
 import { canShare } from './sameExtent';
 import { repeatsElsewhere } from './scenes';
 import { says, type Term } from './term';
@@ -210,7 +218,8 @@ export function measureGroups(groups: readonly Group[]): Piece[] {
     const sentence = group.phrases.filter((phrase) => phrase.sentence <= group.lead.sentence);
     if (scene && areApart(scene.phrases, sentence)) scene = null;
     const work = workIn(group);
-    const measuredIn = ownPhrases(group);
+    const listStart = scene && groups[index - 1] === scene && continuesList(scene, group) && scene.phrases;
+    const measuredIn = listStart ? [...listStart, ...group.phrases] : ownPhrases(group);
     const own = placesIn(measuredIn);
     // A scene's place is printed where it surely holds: right after it, or under a typed heading.
     const first =

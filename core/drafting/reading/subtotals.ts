@@ -1,6 +1,7 @@
 import type { Amount, Measure } from '../jobSheet';
 import { endsWithWords, hasWords } from '../language/figureWords';
 import { VAGUE_PLACES } from '../language/places';
+import { firmActionsIn } from './mentions';
 import { leadOf, wordsAfter, wordsBefore, type Spot } from './spots';
 import { isA, isFigure, says, type Term } from './term';
 
@@ -99,6 +100,18 @@ function isBrokenDown(head: SaidAmount, rest: readonly SaidAmount[]): boolean {
   );
 }
 
+/** Whether the first figure only says what is there, and this one what is to be done. */
+function supersedes({ spot, value }: SaidAmount, head: SaidAmount): boolean {
+  if (spot.phrase === head.spot.phrase) return false;
+  // « remplacer 2 prises par 4 »
+  if (spot.phrase.link === 'instead') return true;
+  // « 100 m², mais seulement 30 m² »
+  if (hasWords(wordsBefore(spot, 2), 'only') && !isFurther(spot) && value < head.value) return true;
+  // « la maison a 12 fenêtres, on en change 4 »
+  const asks = ({ phrase }: Spot) => firmActionsIn(phrase.mentions).length > 0;
+  return asks(spot) && !asks(head.spot) && !spot.phrase.terms.some((word) => isA(word, 'thing', 'place'));
+}
+
 function withoutSubtotalsIn(all: readonly SaidAmount[]): readonly SaidAmount[] {
   const added = all.filter(({ times }) => times > 0);
   const [head, ...rest] = added;
@@ -109,12 +122,10 @@ function withoutSubtotalsIn(all: readonly SaidAmount[]): readonly SaidAmount[] {
   const closing = rest.findLast(
     (amount, at) => isTotal(amount.spot) && amount.value >= sumOf(added.slice(0, at + 1)),
   );
-  // "eight windows, but paint only three of them"
-  const chosen = rest.find(
-    ({ spot }) =>
-      hasWords(wordsBefore(spot, 2), 'only') && !isFurther(spot) && spot.figure.value < head.value,
-  );
-  const total = chosen ?? closing ?? (isBrokenDown(head, rest) ? head : undefined);
+  const chosen = rest.findIndex((amount) => supersedes(amount, head));
+  if (chosen >= 0)
+    return withoutSubtotalsIn(all.filter((amount) => amount.times < 0 || rest.includes(amount, chosen)));
+  const total = closing ?? (isBrokenDown(head, rest) ? head : undefined);
   return all.filter((amount) => !total || amount === total || amount.times < 0);
 }
 

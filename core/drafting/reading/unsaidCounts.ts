@@ -1,4 +1,6 @@
+import type { Measure } from '../jobSheet';
 import { hasWords } from '../language/figureWords';
+import type { Work } from '../priceBook/works';
 import { thingsIn, type Mention } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
 import type { Spot } from './spots';
@@ -24,12 +26,7 @@ const isOnEachSide = ({ terms }: Phrase) =>
       says(term, 'bothSides') && /chaque|each|either/.test(term.raw) && says(terms[index + 1], 'of'),
   );
 
-/** How many of a thing are counted with no number, on top of the `counts` that were said. */
-export function unsaidCount(
-  counts: readonly Spot[],
-  phrases: readonly Phrase[],
-  mentions: readonly Mention[],
-): number {
+function howMany(counts: readonly Spot[], phrases: readonly Phrase[], mentions: readonly Mention[]): number {
   const [first] = counts;
   if (!first && phrases.some((phrase) => phraseSays(phrase, 'frontAndBack'))) return 2;
   const subject = thingsIn(mentions)[0]?.term;
@@ -45,4 +42,15 @@ export function unsaidCount(
   }
   const otherRooms = otherRoomsAfter(lead, phrases.slice(at + 1));
   return otherRooms > 0 ? otherRooms + 1 : 0;
+}
+
+/** What is counted with no number, on top of the `counts` that were said. */
+export function unsaidCounts(
+  counts: readonly Spot[],
+  phrases: readonly Phrase[],
+  work: Work | null,
+  mentions: readonly Mention[],
+): Measure[] {
+  const value = work?.unit === 'u' ? howMany(counts, phrases, mentions) : 0;
+  return value > 0 ? [{ value, unit: 'u', times: 1 }] : [];
 }

@@ -1,4 +1,5 @@
 import { SURFACES } from '../language/buildingWords';
+import { hasWords } from '../language/figureWords';
 import { ROOM_LIKE } from '../language/places';
 import { loneSide, sizeOf } from './sizes';
 import { between, gap, isA, isBreak, isFigure, isVerbToBe, says, type Term } from './term';
@@ -42,6 +43,8 @@ function isListedMeasure(terms: readonly Term[], index: number, value: number): 
     return true;
   // « ragréage sur 22 m² et parquet sur trente »
   if (previous?.raw === 'sur') return value >= 5 && (isBreak(following) || says(following, 'subject', 'at'));
+  // « sur les 80 m², il y en a 25 à poncer »
+  if (hasWords([previous], 'announces')) return says(following, 'toDo') && isA(terms[index + 2], 'action');
   // « une de 10 », « la petite de 9 »
   if (says(previous, 'of'))
     return earlier?.figure?.value === 1 || (says(earlier, 'about') && says(terms[index - 3], 'definite'));
@@ -61,7 +64,7 @@ function nextInSum(terms: readonly Term[], index: number): Term | undefined {
   const isSum = link?.raw === '+' || (says(link, 'and', 'comma') && !says(link, 'or') && !mayBeProductSize);
   const startsOtherItem = isA(afterNext, 'thing') || (says(afterNext, 'of') && isA(previous, 'thing'));
   const isParallel = says(previous, 'of') && says(afterNext, 'of') && !isA(terms[index + 2], 'thing');
-  return isSum && !startsOtherItem && !/^(entre|between)$/i.test(previous?.raw ?? '')
+  return isSum && !startsOtherItem && !hasWords([previous], 'opensRange')
     ? terms[index + (isParallel ? 4 : 2)]
     : undefined;
 }
