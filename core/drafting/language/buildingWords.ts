@@ -80,7 +80,7 @@ export const BUILDING_WORDS: Vocabulary = {
     ],
     replace: [
       'remplacer|remplacement|changer|changement|rempl|remplt|rplt|remp|chgt|chgmt|échanger|échange|renouveler|transformer|transformation',
-      'replace|replacement|change|swap|swap out|renew|upgrade|switch out|convert|repl|change over',
+      'replace|replacement|change|swap|swap out|renew|upgrade|switch out|convert|repl|change over|rerun|re-run|cut out and replace',
     ],
     redo: [
       'refaire|réfection|rénover|rénovation|réno|remettre à neuf|remise à neuf|moderniser|recouvrir|réhabiliter|couvrir',
@@ -221,7 +221,7 @@ export const BUILDING_WORDS: Vocabulary = {
     ],
     glass: ['verre|vitré|verre trempé', 'glass|glazed'],
     lime: ['chaux|chaux-chanvre', 'lime|lime mortar'],
-    resin: ['résine|époxy', 'resin|epoxy'],
+    resin: ['résine|époxy|sol coulé', 'resin|epoxy'],
     clay: ['terre cuite', 'terracotta|clay'],
     electric: ['électrique≈élec|motorisé', 'electric≈electrical≈elec|motorised|powered'],
     manual: ['manuel|à manivelle', 'manual'],
@@ -266,8 +266,8 @@ export const BUILDING_WORDS: Vocabulary = {
       'white|off-white|black|grey|gray|anthracite|beige|blue|green|red|yellow|cream|brown|magnolia|chrome|brass|dark|purple|pink|orange|navy|sage|sage green|teal|ivory|taupe|charcoal|gold|silver|pale|brilliant white|duck egg|olive green|buff|coloured|RAL',
     ],
     named: [
-      'milieu de gamme|haut de gamme|entrée de gamme|extra-plat|antidérapant|antigel|rectifié|demi-ronde|vertical|horizontal|LED|monophasé|triphasé|réversible|oscillo-battant|fibré|lessivable|graphité|taloché|gratté|stéatite|naturel|étanche|thermique|européen|isoplane|alvéolaire|postformé|A2P|2P+T|pose droite|sans bride|assorti|imitation parquet|imitation bois|imitation pierre|imitation béton|effet béton|effet bois|kraft|à condensation|condensation|instantané|lisse|fixe|quart tournant|droit|dépose totale|pose en rénovation|pose en réno|en rénovation|en réno|pose en applique|pose en tunnel|ingélif|anti-condensation|racines nues|enroulable|anti-humidité|ballon intégré|ECS intégrée|ballon incorporé|enterré|filaire|nervuré|ondulé|brossé|émaillé|martelé|dépoli|feuilleté|argon|âme pleine|à âme pleine|arrondi|mixte|canalisable|hybride|basse température|haute température|inverter|silencieux|magnétique|PMR|surélevé|armé|classe 4|hydraulique|rétro|à l’ancienne|semi-rigide|adossé|autoportant|bioclimatique|ajouré|individuel|à détection|à détecteur|à frein de chute|concentrique|barre et écharpe|petits carreaux|à petits carreaux|barreaudage|barreaudage vertical',
-      'mid-range|top of the range|low-profile|non-slip|anti-slip|frost-proof|rectified|half-round|vertical|horizontal|LED|single-phase|3 phase|reversible|tilt and turn|washable|natural|weatherproof|thermal|close-coupled|rimless|matching|wood effect|stone effect|oak effect|freestanding|condensing|ledge and brace|ledged and braced|panelled|anti-snap|heavy duty|breathable|tongue and groove|t&g|flexible|straight|dimmable|keyed alike|bare root|reclaimed|quarter turn|corrugated|brushed|frosted|toughened|laminated|obscure|argon|solid core|hollow core|shaker|veneer|veneered|ogee|torus|bullnose|chamfered|curved|arched|slimline|designer|soft close|back-to-wall|low temperature|high temperature|magnetic|riven|tumbled|concentric|ductable|dusk to dawn|comfort height|dual flush|dual fuel|double panel|cushioned|loop pile|twist pile|shaker style|food-grade|striped',
+      'milieu de gamme|haut de gamme|entrée de gamme|extra-plat|antidérapant|antigel|rectifié|demi-ronde|vertical|horizontal|LED|monophasé|triphasé|réversible|oscillo-battant|fibré|lessivable|graphité|taloché|gratté|stéatite|naturel|étanche|thermique|européen|isoplane|alvéolaire|postformé|A2P|2P+T|pose droite|sans bride|assorti|imitation parquet|imitation bois|imitation pierre|imitation béton|effet béton|effet bois|kraft|à condensation|condensation|instantané|lisse|fixe|quart tournant|droit|dépose totale|pose en rénovation|pose en réno|en rénovation|en réno|pose en applique|pose en tunnel|ingélif|anti-condensation|racines nues|enroulable|anti-humidité|ballon intégré|ECS intégrée|ballon incorporé|enterré|filaire|nervuré|ondulé|brossé|émaillé|martelé|dépoli|feuilleté|argon|âme pleine|à âme pleine|arrondi|mixte|canalisable|hybride|basse température|haute température|inverter|silencieux|magnétique|PMR|surélevé|armé|classe 4|hydraulique|rétro|à l’ancienne|semi-rigide|adossé|autoportant|bioclimatique|ajouré|individuel|à détection|à détecteur|à frein de chute|concentrique|barre et écharpe|petits carreaux|à petits carreaux|barreaudage|barreaudage vertical|plombant|chevillé|à gorge|pleine masse|marin',
+      'mid-range|top of the range|low-profile|non-slip|anti-slip|frost-proof|rectified|half-round|vertical|horizontal|LED|single-phase|3 phase|reversible|tilt and turn|washable|natural|weatherproof|thermal|close-coupled|rimless|matching|wood effect|stone effect|oak effect|freestanding|condensing|ledge and brace|ledged and braced|panelled|anti-snap|heavy duty|breathable|tongue and groove|t&g|flexible|straight|dimmable|keyed alike|bare root|reclaimed|quarter turn|corrugated|brushed|frosted|toughened|laminated|obscure|argon|solid core|hollow core|shaker|veneer|veneered|ogee|torus|bullnose|chamfered|curved|arched|slimline|designer|soft close|back-to-wall|low temperature|high temperature|magnetic|riven|tumbled|concentric|ductable|dusk to dawn|comfort height|dual flush|dual fuel|double panel|cushioned|loop pile|twist pile|shaker style|food-grade|striped|bunded|foil backed|intumescent|durable|contract',
     ],
   },
   states: {

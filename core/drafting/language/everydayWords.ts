@@ -79,7 +79,7 @@ export const EVERYDAY_WORDS: Spellings = [
     machin madame magazine magnifique mai mail main maintenant maire mairie majorité mal malade malgré
     malheureusement maman mamie maniaque manière manifestement manoir manquer marchander marcher mardi marge
     mari mariage marier marque marquer marre mars matin matinée mauvais maximum me mec méchant meilleur
-    meilleure mémé ménage mener menu mer merci mercredi mère mériter message mesure mesurer métier métrage
+    meilleure mémé ménage mener menu merci mercredi mère mériter message mesure mesurer métier métrage
     métré meublé miauler micro midi mieux mignon milieu mince minimum minuit mis mise mise-en-vente misère
     mistral moche modèle moderne modeste moi moins moitié moment monde monsieur montagne morceau mot moto
     mouillé moulin mourir mouton moyen moyenne multiple musée musique mutation n naissance naître nature nb

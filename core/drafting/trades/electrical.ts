@@ -18,6 +18,7 @@ export const electrical: Trade = {
       'run power|get power|take power|bring power|put power',
     ],
     'fit earthing': ['mettre à la terre|relier à la terre', ''],
+    'fit wiring': ['', 'first and second fix|first fix and second fix'],
   },
   things: {
     socket: [
@@ -188,6 +189,7 @@ export const electrical: Trade = {
       'passage en triphasé|passage en monophasé|compteur en triphasé|compteur en monophasé|équilibrage des phases',
       '3 phase conversion|phase balancing',
     ],
+    workstation: ['poste de travail|perche de bureau|nourrice de bureau', 'workstation|desk module'],
   },
   qualities: {
     named: [
@@ -214,7 +216,10 @@ export const electrical: Trade = {
       'compteur|linky|phase|neutre|courant|ohm|tension|écran|corniche',
       'meter box|linky|live|neutral|gang|mains',
     ],
-    cable: ['arrivée', ''],
+    cable: ['arrivée|liaison', ''],
+    electricStrike: ['ventouse', ''],
+    'electricPart named': ['horloge', 'clock'],
+    electricHeater: ['soufflant', ''],
   },
   works: {
     socket: {
@@ -805,6 +810,16 @@ export const electrical: Trade = {
       en: 'Converting the consumer unit between single and three phase',
       unit: 'lot',
       labour: 620,
+    },
+    workstation: {
+      when: 'workstation',
+      fr: 'poste de travail (prises et réseau), câblage compris',
+      en: 'workstation outlets (power and data), including wiring',
+      unit: 'u',
+      labour: 150,
+      product: 110,
+      usual: 4,
+      covers: 'cable',
     },
   },
 };

@@ -57,8 +57,8 @@ export const flooring: Trade = {
     ],
     'fit carpet': ['moquetter', 'carpet|recarpet'],
     fillGaps: [
-      'mastiquer les joints|masticage des joints|mastic à bois',
-      'fill gaps|fill the gaps|gap fill|gap filling',
+      'mastiquer les joints|masticage des joints|mastic à bois|rebouchage à la pâte|pâte à bois|rebouchage des fentes',
+      'fill gaps|fill the gaps|gap fill|gap filling|resin fill|sliver',
     ],
     tighten: ['revisser|reclouer|retendre|resserrer', 'restretch|screw down|tighten'],
     sand: ['remettre à nu|remise à nu|mise à blanc', 'refinish|take back to bare wood'],
@@ -142,11 +142,13 @@ export const flooring: Trade = {
 
     rubberFloor: ['caoutchouc', 'rubber'],
     sleeper: ['tasseau', 'batten'],
-    threshold: ['', 'bar'],
+    threshold: ['barre de seuil≈barre', 'bar'],
     underlay: ['mousse', ''],
     'subfloor named': ['contreplaqué', ''],
     varnish: ['', 'seal'],
     '': ['grain|lé|paquet|botte|passe', 'grit|pack|roll'],
+    stain: ['teinte', ''],
+    stairRod: ['tringle', 'rod'],
   },
   works: {
     laminate: {
@@ -291,7 +293,7 @@ export const flooring: Trade = {
       labour: 9,
     },
     sanding: {
-      when: 'parquet|engineered|subfloor|floor|board sand, sand ~varnish|oil',
+      when: 'parquet|engineered|subfloor|floor|board sand, sand ~varnish|oil, sand ~parquet',
       fr: 'Ponçage du parquet, trois passes',
       en: 'Sanding of wooden floor, three passes',
       unit: 'm2',
@@ -321,7 +323,7 @@ export const flooring: Trade = {
       covers: 'coats sheen',
     },
     staining: {
-      when: 'parquet|engineered stain|paint',
+      when: 'parquet|engineered stain|paint, stain ~sand ~varnish|oil|parquet',
       fr: 'Mise en teinte du parquet',
       en: 'Staining of wooden floor',
       unit: 'm2',
@@ -397,7 +399,7 @@ export const flooring: Trade = {
       usual: 25,
     },
     resin: {
-      when: 'floor resin, resin ~slab|floor|screed|garage want|fit, paint floor|slab resin, floor foamBoard colour',
+      when: 'floor resin, resin ~slab|floor|screed|garage want|fit, paint floor|slab resin, floor foamBoard colour, resin ~floor|slab|screed|garage',
       fr: 'Sol en résine époxy, fournitures comprises',
       en: 'Epoxy resin floor, materials included',
       unit: 'm2',

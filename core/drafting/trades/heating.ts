@@ -53,8 +53,8 @@ export const heating: Trade = {
       'radiator≈rad|column radiator|panel radiator|convector radiator|column rad|double convector',
     ],
     electricHeater: [
-      'convecteur≈grille-pain|panneau rayonnant|radiateur électrique|radiateur élec|radiateur à inertie|radiateur inertie|inertie|chauffage électrique|plinthe chauffante|radiant|rayonnant|radiateur rayonnant|radiateur soufflant|radiateur à fluide|accumulateur|radiateur à accumulation|lustre radiant|chauffage d’appoint',
-      'electric radiator≈electric rad|electric heater|panel heater|convector|storage heater|heater|skirting heater|infrared panel|infrared heater|oil-filled radiator|night storage heater|inertia radiator|wall heater|downflow heater',
+      'convecteur≈grille-pain|panneau rayonnant|radiateur électrique|radiateur élec|radiateur à inertie|radiateur inertie|inertie|chauffage électrique|plinthe chauffante|radiant|rayonnant|radiateur rayonnant|radiateur soufflant|radiateur à fluide|accumulateur|radiateur à accumulation|lustre radiant|chauffage d’appoint|chauffage soufflant',
+      'electric radiator≈electric rad|electric heater|panel heater|convector|storage heater|heater|skirting heater|infrared panel|infrared heater|oil-filled radiator|night storage heater|inertia radiator|wall heater|downflow heater|fan heater',
     ],
     towelRail: [
       'sèche-serviettes≈sèche-serv|sèche-serviette|radiateur sèche-serviettes|radiateur porte-serviettes|porte-serviettes chauffant|porte-serviettes électrique|chauffe-serviettes',
@@ -65,8 +65,8 @@ export const heating: Trade = {
       'TRV≈TRVs≈rad valve|thermostatic valve|radiator valve|thermostatic radiator valve|thermostatic head|TRV head|smart valve|smart head',
     ],
     thermostat: [
-      'thermostat|thermostat d’ambiance|programmateur|régulation|sonde extérieure|netatmo|régulateur|sonde d’ambiance|gestionnaire d’énergie|tado|cozytouch',
-      'thermostat≈stat≈room stat|programmer|heating controls|hive|nest thermostat|tado|room thermostat|weather compensation|time switch|timeclock',
+      'thermostat|thermostat d’ambiance|programmateur|régulation|sonde extérieure|netatmo|régulateur|sonde d’ambiance|gestionnaire d’énergie|tado|cozytouch|airzone|régulation par zone',
+      'thermostat≈stat≈room stat|programmer|heating controls|hive|nest thermostat|tado|room thermostat|weather compensation|time switch|timeclock|airzone|zone control',
     ],
     stove: [
       'poêle≈poil à bois≈poil à granulés|cuisinière à bois|poêle à bûches|poêle de masse|poêle bouilleur|godin|jotul|invicta',
@@ -140,17 +140,21 @@ export const heating: Trade = {
     ],
     'majorPart named': ['compresseur|corps de chauffe', 'compressor|main heat exchanger'],
     'boiler pellet': ['chaudière à granulés≈une granulés≈une à granulés', ''],
+    gasSupply: [
+      'arrivée gaz|arrivée de gaz|alimentation gaz|conduite de gaz|ligne gaz',
+      'gas supply|gas run|gas line',
+    ],
   },
   jargon: {
     'boilerPart named': [
-      'bougie|carte|vitre|ventilateur|résistance d’allumage',
-      'fan|glass|rope|sensor|board',
+      'bougie|carte|vitre|ventilateur|résistance d’allumage|joint de porte|té',
+      'fan|glass|rope|sensor|board|door seal|stove door|fire valve',
     ],
     unitBracket: [
       'support mural|équerre|console murale|chaise|socle|socle béton',
-      'wall bracket|bracket|plinth|concrete plinth',
+      'wall bracket|bracket|plinth|concrete plinth|base',
     ],
-    radiatorValve: ['tête thermostatique≈tête', 'radiator valve≈valve≈head'],
+    radiatorValve: ['tête thermostatique≈tête|robinet', 'radiator valve≈valve≈head'],
     heatingSystem: ['circuit|réseau', 'system|circuit'],
     airConditioner: ['cassette', 'cassette|wall unit'],
     oilTank: ['', 'oil tank≈tank'],
@@ -162,6 +166,9 @@ export const heating: Trade = {
     'vent named': ['grille', 'grille'],
     expansionVessel: ['vase d’expansion≈vase', 'expansion vessel≈vessel'],
     flue: ['sortie de toit', ''],
+    bufferTank: ['ballon tampon≈tampon', 'buffer tank≈buffer'],
+    chimneyCap: ['chapeau', 'cap'],
+    safetyValve: ['', 'PRV'],
   },
   qualities: {
     named: ['chauffage seul', 'heating only'],
@@ -489,7 +496,7 @@ export const heating: Trade = {
       usual: 12,
     },
     gasPipe: {
-      when: 'pipe gas, gas copper, gas fit ~cooker',
+      when: 'pipe gas, gas copper, gas fit ~cooker, gasSupply, gasSupply move|widen',
       fr: 'canalisation de gaz en cuivre',
       en: 'copper gas pipe',
       unit: 'm',
@@ -639,6 +646,7 @@ export const heating: Trade = {
       labour: 550,
       product: 2100,
       usual: 1,
+      covers: 'stopcock',
     },
     applianceMove: {
       when: 'boiler|outdoorUnit|heatPump|airConditioner|stove move|travel, stove rebuild',

@@ -26,8 +26,8 @@ export const insulation: Trade = {
   things: {
     insulant: ['isolant|laine|isolant mince|multicouche réflecteur', 'insulation|wool|batts|quilt|multifoil'],
     'wool named': [
-      'laine de verre≈ldv|laine de roche≈ldr|laine minérale|GR32|laine de mouton|laine de chanvre|chanvre|laine de coton|IBR|isover|isoconfort|ursa|rockwool|comblissimo|métisse|biofib|laine de lin|botte de paille|textile recyclé|coton recyclé',
-      'glass wool|rock wool≈rockwool≈rock wall|mineral wool|sheep’s wool|hemp|glass fibre|fibreglass insulation|earthwool|isover|knauf wool|loft roll|sheep wool|sheeps wool|fleece|thermafleece|straw bale|acoustic wool|acoustic roll|RWA45|recycled cotton',
+      'laine de verre≈ldv|laine de roche≈ldr|laine minérale|GR32|laine de mouton|laine de chanvre|chanvre|laine de coton|IBR|isover|isoconfort|ursa|rockwool|comblissimo|métisse|biofib|laine de lin|botte de paille|textile recyclé|coton recyclé|panneau de laine de roche|panneau de laine de verre',
+      'glass wool|rock wool≈rockwool≈rock wall|mineral wool|sheep’s wool|hemp|glass fibre|fibreglass insulation|earthwool|isover|knauf wool|loft roll|sheep wool|sheeps wool|fleece|thermafleece|straw bale|acoustic wool|acoustic roll|RWA45|recycled cotton|rockwool slab',
     ],
     'woodFibre named': [
       'fibre de bois|laine de bois|liège|steico|pavatex|fibralith|fibrastyrène|liège expansé|panneau de liège',
@@ -101,6 +101,8 @@ export const insulation: Trade = {
     lagging: ['', 'sleeve'],
     '': ['lambda|pont thermique|résistance|DPE|CEE', 'lambda|cold bridge|DPE|EPC'],
     'foamBoard named': ['polyuréthane≈PU', ''],
+    'loftFitting named': ['repérage boîtiers|repérage des boîtiers', ''],
+    'subfloor named': ['', 'loft boards≈boards'],
   },
   works: {
     blownLoft: {
@@ -162,7 +164,7 @@ export const insulation: Trade = {
       covers: 'insulate insulant wool woodFibre foamBoard render skim mesh panel',
     },
     underside: {
-      when: 'insulate|foamBoard|insulant|wool cellar|underside, insulate|foamBoard|insulant|wool ceiling garage|cellar, insulate cellar|underside|garage foamBoard|wool|insulant, insulate ceiling cellar|underside|garage foamBoard|wool|insulant, foamBoard|insulant|wool|woodFibre underside|cellar',
+      when: 'insulate|foamBoard|insulant|wool cellar|underside, insulate|foamBoard|insulant|wool ceiling garage|cellar, insulate cellar|underside|garage foamBoard|wool|insulant, insulate ceiling cellar|underside|garage foamBoard|wool|insulant, foamBoard|insulant|wool|woodFibre underside|cellar, foamBoard|insulant|wool|woodFibre ~cellar',
       fr: 'isolation de plancher bas en sous-face (plafond de sous-sol)',
       en: 'insulation to underside of floor (cellar or garage ceiling)',
       unit: 'm2',
@@ -349,6 +351,17 @@ export const insulation: Trade = {
       shape: 'upright',
       usual: 100,
       covers: 'insulate insulant wool woodFibre foamBoard cladding membrane batten framing',
+    },
+    flatRoof: {
+      when: 'insulate|insulant|foamBoard flatRoof, insulant|foamBoard ~flatRoof|bitumen|rubberRoof',
+      fr: 'isolation de toit-terrasse en panneaux',
+      en: 'flat roof insulation boards',
+      unit: 'm2',
+      labour: 14,
+      product: 28,
+      waste: 5,
+      usual: 30,
+      covers: 'insulate insulant foamBoard vapourBarrier panel',
     },
   },
 };

@@ -106,8 +106,8 @@ export const joinery: Trade = {
     'awning named': ['store banne|store extérieur|marquise|auvent', 'awning|canopy|door canopy'],
     flyScreen: ['moustiquaire', 'fly screen|flyscreen|insect screen|mosquito screen'],
     draughtSeal: [
-      'joint de fenêtre|joint de porte|calfeutrage|calfeutrement|bas de porte|joint d’isolation',
-      'draught seal|draught proofing|draught excluder|weatherstrip|draught strip|weather bar',
+      'joint de fenêtre|joint de porte|calfeutrage|calfeutrement|bas de porte|joint d’isolation|plinthe automatique|joint brosse',
+      'draught seal|draught proofing|draught excluder|weatherstrip|draught strip|weather bar|intumescent strip|brush strip|drop seal|smoke seal',
     ],
     windowBoard: ['tablette de fenêtre', 'window board'],
     glassScreen: [
@@ -269,7 +269,7 @@ export const joinery: Trade = {
       covers: 'motor remote',
     },
     doorTrimming: {
-      when: 'door|frontDoor|backDoor plane|cut|prune, hatch|cupboard|shutter|sideGate plane',
+      when: 'door|frontDoor|backDoor plane|cut|prune, hatch|cupboard|shutter|sideGate plane, door fell',
       fr: 'Détalonnage ou rabotage de porte',
       en: 'Trimming or planing of door',
       unit: 'u',
@@ -758,7 +758,7 @@ export const joinery: Trade = {
       covers: 'putty',
     },
     joistRun: {
-      when: 'joist, joist|beam repair|strengthen|replace',
+      when: 'joist, joist|beam repair|strengthen|replace, beam wood fit',
       fr: 'solive ou poutre, au mètre',
       en: 'joist or beam, per metre',
       unit: 'm',

@@ -30,7 +30,7 @@ export const landscaping: Trade = {
     ],
     lop: [
       'élaguer|élagage|ébrancher|émonder|éclaircir|éclaircissage|taille douce|taille sanitaire|réduction de couronne|alléger|allègement|remonter la couronne|relever la couronne|enlever le bois mort|démontage de branches|éhouper',
-      'lop|crown reduce|crown reduction|crown lift|pollard|deadwood|thin out|thin|crown thin|lift the crown|reduce the crown|dead wood|re-pollard|crown clean|limb up',
+      'lop|crown reduce|crown reduction|crown lift|pollard|deadwood|thin out|thin|crown thin|lift the crown|reduce the crown|dead wood|re-pollard|crown clean|limb up|lift the canopy|raise the canopy',
     ],
     fell: [
       'abattre|abattage|démontage par rétention|abattage par démontage',
@@ -57,7 +57,7 @@ export const landscaping: Trade = {
     ],
     grind: ['dessoucher|dessouchage|rogner|rognage|essoucher', 'grind|grind out|stump grind'],
     shred: ['broyer|broyage', 'chip|shred'],
-    'fit mulch': ['pailler', 'mulch'],
+    'fit mulch': ['pailler', 'mulch|bark the'],
     'fit fence': ['clôturer|grillager', 'fence|fence off'],
     'fit turf': ['', 'turf|returf'],
     'fit paver': ['paver', 'pave'],
@@ -86,8 +86,8 @@ export const landscaping: Trade = {
     hedge: ['haie', 'hedge|hedging|hedgerow'],
     shrub: ['arbuste|plante|plant|vivace|buisson|végétaux|fleur|graminée', 'shrub|plant|bush|perennial|whip'],
     'shrub named': [
-      'laurier|thuya≈tuya|photinia|rosier|lavande|buis|troène|charmille|hortensia|cyprès|éléagnus|glycine|bambous|laurier-rose|laurier palme|laurier-tin|leylandii|cyprès de Leyland|pyracantha|forsythia|lilas|camélia|rhododendron|fusain|cotonéaster|pittosporum|escallonia|aubépine|noisetier|if|houx|charme|agapanthe|romarin|framboisier|clématite|jasmin|chèvrefeuille|grimpante|bulbe|couvre-sol|conifère|oléandre',
-      'laurel|leylandii|conifer|rose|lavender|privet|photinia|hornbeam|hydrangea|wisteria|yew|bamboos|cherry laurel|portuguese laurel|box ball|buxus|hawthorn|blackthorn|holly|hazel|lilac|camellia|rhododendron|buddleia|pyracantha|griselinia|thuja|cypress|oleander|clematis|jasmine|honeysuckle|climber|climbing rose|ornamental grass|ground cover|rosemary bush|pampas',
+      'laurier|thuya≈tuya|photinia|rosier|lavande|buis|troène|charmille|hortensia|cyprès|éléagnus|glycine|bambous|laurier-rose|laurier palme|laurier-tin|leylandii|cyprès de Leyland|pyracantha|forsythia|lilas|camélia|rhododendron|fusain|cotonéaster|pittosporum|escallonia|aubépine|noisetier|if|houx|charme|agapanthe|romarin|framboisier|clématite|jasmin|chèvrefeuille|grimpante|bulbe|couvre-sol|conifère|oléandre|pied de vigne|cep|treille',
+      'laurel|leylandii|conifer|rose|lavender|privet|photinia|hornbeam|hydrangea|wisteria|yew|bamboos|cherry laurel|portuguese laurel|box ball|buxus|hawthorn|blackthorn|holly|hazel|lilac|camellia|rhododendron|buddleia|pyracantha|griselinia|thuja|cypress|oleander|clematis|jasmine|honeysuckle|climber|climbing rose|ornamental grass|ground cover|rosemary bush|pampas|vine|grapevine',
     ],
     tree: ['arbre|fruitier|arbre fruitier|branche|tronc', 'tree|fruit tree|branch|limb|trunk'],
     'tree named': [
@@ -187,8 +187,8 @@ export const landscaping: Trade = {
     ],
     robotMower: ['robot de tonte|robot tondeuse', 'robot mower'],
     'pest named': [
-      'chenille processionnaire|nid de guêpes|nid de frelons|gui',
-      'processionary caterpillar|wasp nest|hornet nest|mistletoe',
+      'chenille processionnaire|nid de guêpes|nid de frelons|gui|taupinière',
+      'processionary caterpillar|wasp nest|hornet nest|mistletoe|molehill',
     ],
     ditch: ['fossé|rigole|noue paysagère|saut-de-loup', 'ditch|ha-ha|swale'],
     electricFence: ['clôture électrique', 'electric fence|electric fencing'],
@@ -221,6 +221,7 @@ export const landscaping: Trade = {
     hardcore: ['calcaire', ''],
     'shrub named': ['bambou', 'bamboo|box|bulb'],
     '': ['passage|motte|conteneur|godet', 'pot|visit'],
+    adhesive: ['', 'jointing compound|full bed'],
   },
   works: {
     mowing: {
@@ -250,7 +251,7 @@ export const landscaping: Trade = {
       usual: 6,
     },
     treePruning: {
-      when: 'tree prune, prune wood',
+      when: 'tree prune, prune wood, shrub lop',
       fr: 'Taille d’arbre',
       en: 'Tree pruning',
       unit: 'u',
@@ -442,7 +443,7 @@ export const landscaping: Trade = {
       covers: 'soil',
       family: true,
     },
-    mulch: { when: 'mulch', fr: 'paillage', en: 'mulch', unit: 'm2', labour: 4, product: 7 },
+    mulch: { when: 'mulch', fr: 'paillage', en: 'mulch', unit: 'm2', labour: 4, product: 7, covers: '' },
     geotextile: {
       when: 'geotextile, membrane ~gravel|mulch|artificialGrass|decking|hardcore|flowerBed, sheet ~mulch|hedge|shrub|gravel, sheet scrub|flowerBed',
       fr: 'géotextile',
@@ -799,7 +800,7 @@ export const landscaping: Trade = {
       labour: 150,
     },
     ditch: {
-      when: 'ditch, ditch dig|remove|clear|clean, ditch|pond dredge',
+      when: 'ditch, ditch dig|remove|clear|clean, ditch dredge',
       fr: 'Creusement ou curage de fossé',
       en: 'Digging or clearing of ditch',
       unit: 'm',
@@ -920,7 +921,7 @@ export const landscaping: Trade = {
       covers: 'joint repoint remove',
     },
     pondCleaning: {
-      when: 'pond|pool|fountain clean|clear|drain|service|open',
+      when: 'pond|pool|fountain clean|clear|drain|service|open, pond dredge',
       fr: 'Nettoyage et entretien de bassin ou de piscine',
       en: 'Cleaning and upkeep of pond or pool',
       unit: 'lot',

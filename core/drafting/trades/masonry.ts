@@ -129,7 +129,7 @@ export const masonry: Trade = {
     ],
     poolCoping: ['margelle', 'pool coping|well coping'],
     render: [
-      'crépi|enduit de façade|enduit façade|enduit extérieur|monocouche|enduit monocouche|gobetis|enduit ciment|enduit gratté|enduit taloché|enduit projeté|enduit tyrolien|tyrolienne|corps d’enduit|enduit hydraulique|enduit ribbé|enduit écrasé|vieux ciment|parex|weber',
+      'crépi|enduit de façade|enduit façade|enduit extérieur|monocouche|enduit monocouche|gobetis|enduit ciment|enduit gratté|enduit taloché|enduit projeté|enduit tyrolien|tyrolienne|corps d’enduit|enduit hydraulique|enduit ribbé|enduit écrasé|vieux ciment',
       'render≈crepi|rendering|roughcast|pebbledash|monocouche|k rend|scratch coat|cement render|cement|tyrolean|scraped finish|one coat render|through coloured render|top coat render|sand and cement render|harling|silicone render|thin coat render',
     ],
     ringBeam: ['chaînage|arase', 'ring beam|bond beam'],
@@ -187,12 +187,13 @@ export const masonry: Trade = {
     gabion: ['gabion', 'gabion'],
     rockArmour: ['enrochement', 'rock armour|boulder wall|rip rap'],
     spalling: [
-      'épaufrure|fers apparents|nez de balcon|éclat de béton|béton éclaté',
+      'épaufrure|fers apparents|nez de balcon|éclat de béton|béton éclaté|passivant|passivation',
       'spalled concrete|exposed rebar|concrete cancer',
     ],
     'step outdoor': ['perron|marche du perron|marche de perron', 'doorstep|front step'],
     'rubbleStone named': ['maçonnerie de moellons|mur en moellons', 'rubble wall|random rubble'],
     partition: ['', 'non load-bearing wall'],
+    concreteBeam: ['poutre béton|poutre en béton', 'concrete beam'],
   },
   jargon: {
     coping: ['chapeau|couvertine', 'cap'],
@@ -342,7 +343,7 @@ export const masonry: Trade = {
       covers: 'steelBeam lintel jamb prop open repair beam opening remove',
     },
     opening: {
-      when: 'open|drill|cut wall|facade, opening, opening open|widen|cut, window|door widen|drill, open ~steelBeam|lintel',
+      when: 'open|drill|cut wall|facade, opening, opening open|widen|cut, window|door widen|drill, open ~steelBeam|lintel, garageDoor|frontDoor|frenchWindow|backDoor widen',
       fr: 'Création d’une ouverture dans un mur, linteau compris, au mètre de largeur',
       en: 'Forming an opening in a wall, including lintel, per metre of width',
       unit: 'm',
@@ -886,6 +887,23 @@ export const masonry: Trade = {
       labour: 85,
       usual: 4,
       covers: 'fill open crack',
+    },
+    concreteBeam: {
+      when: 'concreteBeam, beam ~pillar|concrete|ringBeam',
+      fr: 'Poutre en béton armé, coffrée et coulée',
+      en: 'Reinforced concrete beam, cast in place',
+      unit: 'm',
+      labour: 190,
+      usual: 4,
+      covers: 'mesh concrete boxing prop',
+    },
+    filling: {
+      when: 'backfill, fill|backfill septicTank|pool|well|pond|hole',
+      fr: 'Remblai et comblement, matériaux compris',
+      en: 'Backfilling, materials included',
+      unit: 'm3',
+      labour: 55,
+      usual: 5,
     },
   },
 };

@@ -81,7 +81,7 @@ export const painting: Trade = {
   actions: {
     paint: [
       'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture|remise en blanc|mise en blanc|mise en couleur|coup de pinceau|coup de rouleau|coup de propre|barbouiller|alkyde|tollens|seigneurie|zolpan|ripolin|passer au blanc|peinturer|au pistolet|coup de jeune|coup de satin|coup de mat|coup de laque|coup de neuf',
-      'paint|repaint|painting|decorate|redecorate|decoration|redecoration|emulsion|gloss|lick of paint|freshen up|freshen|refresh|spray|paintwork|satinwood|topcoat|top coat|respray|recoat|re-coat|paint out|colour change|cut in and roll|gone over|go over|going over|dulux|hammerite|paint job|coat of paint|paint up|redec|spruce up|weathershield|sandtex|overpaint|paint over',
+      'paint|repaint|painting|decorate|redecorate|decoration|redecoration|emulsion|gloss|lick of paint|freshen up|freshen|refresh|spray|paintwork|satinwood|topcoat|top coat|respray|recoat|re-coat|paint out|colour change|cut in and roll|gone over|go over|going over|dulux|hammerite|paint job|coat of paint|paint up|redec|spruce up|overpaint|paint over',
     ],
     prime: [
       'imprimer|impression|couche d’impression|apprêt|primaire|primaire d’accrochage|primaire d’accroche|fixateur|sous-couche anti-tache|sous-couche d’impression|couche d’accroche|couche d’accrochage|primaire d’adhérence|sous-couche d’accroche|couche de fond|bloqueur de taches|isolant de taches|durcisseur de fond|fixateur de fond|sous-coucher|apprêter|minium',
@@ -100,7 +100,7 @@ export const painting: Trade = {
       'préparer|préparation|prépa|masticage|calfeutrer|dépoussiérer|époussetage|ouvrir les fissures',
       'prepare|preparation|prep|knot|degrease|make ready',
     ],
-    fill: ['reboucher|rebouchage|boucher|mastiquer', 'fill|filler|fill in|caulk'],
+    fill: ['reboucher|rebouchage|boucher|mastiquer|combler|comblement', 'fill|filler|fill in|caulk'],
     stain: [
       'lasurer|lasure|saturer|saturateur|teinter|l’azur|mise en teinte|xylodécor|brou de noix|brou',
       'stain|woodstain|wood stain|creosote|decking oil|sadolin|sikkens|cuprinol|preserver|wood preserver',
@@ -110,7 +110,7 @@ export const painting: Trade = {
     'remove wallpaper': ['détapisser|détapissage', ''],
     'paint facade': [
       'pliolite|siloxane|hydropliolite|RPE|RSE|revêtement de façade|revêtement d’imperméabilité|imper|imperméabilité|peinture minérale|peinture silicate|revêtement plastique épais',
-      'masonry paint|mineral paint|silicate paint',
+      'masonry paint|mineral paint|silicate paint|sandtex|weathershield',
     ],
     'fit liningPaper': ['', 'line the walls|line walls|cross line'],
     'paint freshened': ['rafraîchir|rafraîchissement', ''],
@@ -122,7 +122,7 @@ export const painting: Trade = {
     ],
     'wallpaper named': ['panoramique|papier panoramique|papier peint panoramique', 'mural'],
     liningPaper: [
-      'toile de verre|fibre de verre|voile de verre|toile à peindre|toile de rénovation|intissé à peindre|fibre de verre à peindre|toile de verre à peindre|voile de verre à peindre|revêtement à peindre|voile de rénovation|voile à peindre|voile lisse|toile lisse|intissé lisse|intissé de rénovation|papier d’apprêt|papier à peindre|TDV',
+      'toile de verre|fibre de verre|voile de verre|toile à peindre|toile de rénovation|intissé à peindre|fibre de verre à peindre|toile de verre à peindre|voile de verre à peindre|revêtement à peindre|voile de rénovation|voile à peindre|voile lisse|toile lisse|intissé lisse|intissé de rénovation|papier d’apprêt|papier à peindre|TDV|toile à enduire',
       'lining paper|glass fibre wallpaper|fibreglass wallpaper|wallrock|fibre liner|fibreliner|glass fibre lining',
     ],
     'woodwork named': [
@@ -169,7 +169,7 @@ export const painting: Trade = {
   },
   works: {
     walls: {
-      when: 'paint wall, paint, paint partition|plasterboard|liningPaper|lining|wallpaper, wall sheen|coats, coats sheen|colour, coats ~skim|fill|prime|wash|prepare|liningPaper, wall redo colour, paint chimneyBreast, wall ~paint',
+      when: 'paint wall, paint, paint partition|plasterboard|liningPaper|lining|wallpaper, wall sheen|coats, coats sheen|colour, coats ~skim|fill|prime|wash|prepare|liningPaper, wall redo colour, paint chimneyBreast, wall ~paint, wall colour ~wallpaper|ceiling|skim|fill|prime|liningPaper, sheen ~skim|prime|fill want',
       fr: 'Peinture des murs, protection et préparation légère comprises',
       en: 'Painting of walls, including protection and light preparation',
       unit: 'm2',
@@ -219,7 +219,7 @@ export const painting: Trade = {
       shape: 'walls',
     },
     doors: {
-      when: 'door|frontDoor paint, door|frontDoor stain|varnish, cupboard paint, backDoor|pocketDoor paint|stain|varnish, door|frontDoor sheen, door|frontDoor coats, door|frontDoor sand ~paint|coats, frontDoor ~paint ~coats|wall|ceiling',
+      when: 'door|frontDoor paint, door|frontDoor stain|varnish, cupboard paint, backDoor|pocketDoor paint|stain|varnish, door|frontDoor sheen, door|frontDoor coats, door|frontDoor sand ~paint|coats, frontDoor ~paint ~coats|wall|ceiling, door|frontDoor oil',
       fr: 'Peinture de porte, deux faces et huisserie',
       en: 'Painting of door, both sides and frame',
       unit: 'u',
@@ -239,7 +239,7 @@ export const painting: Trade = {
       covers: 'sand scrape prime prepare coats sheen putty',
     },
     shutters: {
-      when: 'shutter paint|stain|varnish, shutter coats, shutter sand|scrape|remove ~paint|stain|coats, rollerShutter paint',
+      when: 'shutter paint|stain|varnish, shutter coats, shutter sand|scrape|remove ~paint|stain|coats, rollerShutter paint, shutter oil',
       fr: 'Peinture ou lasure de volet, par battant, deux faces, ponçage compris',
       en: 'Painting or staining of shutter, per leaf, both sides, including sanding',
       unit: 'u',
@@ -289,7 +289,7 @@ export const painting: Trade = {
       usual: 35,
     },
     wallpaper: {
-      when: 'wallpaper, wall hang',
+      when: 'wallpaper, wall hang, joineryPiece wallpaper',
       fr: 'papier peint',
       en: 'wallpaper',
       unit: 'm2',

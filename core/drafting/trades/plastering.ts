@@ -62,7 +62,7 @@ export const plastering: Trade = {
     ],
     plasterwork: [
       'plâtre|enduit plâtre|lattis|enduit d’assainissement|lattis plâtre|bacula|plâtre projeté|plâtre à la main',
-      'plaster|plasterwork|lath and plaster|artex|bonding coat|browning|hardwall|renovating plaster|lath & plaster|undercoat plaster|bonding plaster',
+      'plaster|plasterwork|lath and plaster|artex|bonding coat|browning|hardwall|renovating plaster|lath & plaster|undercoat plaster|bonding plaster|backing coat|float coat',
     ],
     lining: [
       'doublage|contre-cloison|complexe de doublage|complexe isolant|placomur|doublissimo|optima|demi-stil|calibel|polyplac|complexe polyuréthane|complexe PU|complexe collé|contre cloison',
@@ -76,7 +76,10 @@ export const plastering: Trade = {
       'plafond démontable|dalle de plafond|faux plafond démontable|dalle minérale|plafond en dalles|faux plafond dalles|faux plafond en dalles|dalle acoustique|dalle de faux plafond|plafond armstrong|dalle armstrong|plafond modulaire|ossature T24|plafond dalles',
       'ceiling tile|grid ceiling|suspended grid|tiled ceiling|acoustic tile|armstrong ceiling|lay-in ceiling|ceiling grid|suspended ceiling tile',
     ],
-    stretchCeiling: ['plafond tendu', 'stretch ceiling'],
+    stretchCeiling: [
+      'plafond tendu|toile tendue|plafond en toile tendue|barrisol',
+      'stretch ceiling|barrisol',
+    ],
     tape: [
       'bande|bande à joint|calicot|bande armée|joint de placo|joint placo|bande à joints|bandes et joints|bande papier|bandes et enduit',
       'jointing|taping|scrim|joint tape|scrim tape',
@@ -498,7 +501,7 @@ export const plastering: Trade = {
       usual: 10,
     },
     framing: {
-      when: 'framing ~plasterboard|partition|falseCeiling|lining fit|assemble|build',
+      when: 'framing ~plasterboard|partition|falseCeiling|lining fit|assemble|build, framing ~plasterboard acoustic',
       fr: 'ossature métallique',
       en: 'metal framing',
       unit: 'm2',

@@ -24,7 +24,7 @@ export const plumbing: Trade = {
   things: {
     waterHeater: [
       'chauffe-eau≈CE≈ECS≈chauffe o≈chauffe haut|chauffe-bain|chauffe-eau≈boiler|préparateur|ballon≈ballon d’eau chaude≈ballon eau chaude≈ballon ECS|cumulus|chauffe-eau sous évier≈un sous évier',
-      'water heater≈hot water tank≈water tank≈cumulus≈chauffe-eau≈ballon≈HW cylinder≈HW tank|hot water cylinder|water cylinder|immersion heater|unvented cylinder|megaflo|hot water heater|electric cylinder|immersion tank|undersink heater|under sink heater|instant water heater',
+      'water heater≈hot water tank≈water tank≈cumulus≈chauffe-eau≈ballon≈HW cylinder≈HW tank|hot water cylinder|water cylinder|immersion heater|unvented cylinder≈unvented|megaflo|hot water heater|electric cylinder|immersion tank|undersink heater|under sink heater|instant water heater',
     ],
     toilet: [
       'WC≈toilette≈vécé≈chiotte≈w.c≈vé cé≈double vé cé≈gogues|cuvette|pack WC|pack complet|bloc WC|WC japonais|WC lavant|toilettes sèches',
@@ -98,7 +98,7 @@ export const plumbing: Trade = {
     buriedPipe: ['PE|PEHD|polyéthylène|tuyau PE|tube PE', 'MDPE|blue pipe|poly pipe|alkathene'],
     wastePipe: [
       'tuyau d’évacuation≈EU≈EV|évacuation PVC|évac PVC|évacuation en PVC|eaux usées|évacuation des eaux usées|évacuation eaux usées|colonne d’évacuation|eaux vannes|chute d’eaux usées|canalisation d’évacuation|colonne fonte|colonne en fonte|colonne d’eaux usées|colonne EU|descente d’eaux usées|chute EU|collecteur EU|refoulement|tuyau de refoulement|vidange PVC|descente EU',
-      'waste pipe|soil pipe|soil stack|waste run|drain|sewer pipe|drain pipe|foul drain|drain run|stack|soil and vent pipe|SVP|discharge pipe|waste pipework|foul pipe|underground drainage',
+      'waste pipe|soil pipe|soil stack|waste run|drain|sewer pipe|drain pipe|foul drain|drain run|stack|soil and vent pipe|SVP|discharge pipe|waste pipework|foul pipe|underground drainage|kitchen waste|sink waste|basin waste pipe|bath waste pipe',
     ],
     waterPoint: [
       'arrivée d’eau≈arrivée + évac≈arrivée et évac≈alim + évac≈alim et évac≈arrivée d’eau et une évacuation≈arrivée et une évacuation≈arrivée et l’évacuation≈arrivée eau + évac≈l’eau et l’évacuation≈eau + évac|arrivée|arrivée eau|attente|arrivée et évacuation|arrivée + évacuation|alimentation et évacuation|arrivée d’eau et évacuation|arrivée d’eau et l’évacuation|eau et évacuation',
@@ -191,6 +191,10 @@ export const plumbing: Trade = {
     'tap bath': ['', 'bath/shower mixer|bath shower mixer'],
     bathroomSuite: ['ensemble sanitaire|appareils sanitaires', 'bathroom suite|3 piece suite|sanitaryware'],
     'toilet wallHung': ['WC suspendu≈un suspendu', ''],
+    'heaterAccessory named': [
+      'bac de rétention|trépied|raccord diélectrique',
+      'drip tray|tundish|cylinder stand',
+    ],
   },
   qualities: {
     thermodynamic: ['thermodynamique|thermo dynamique', 'thermodynamic'],
@@ -216,6 +220,7 @@ export const plumbing: Trade = {
     'flush named': ['cloche', 'handle'],
     'cartridge named': ['tête', 'hose|head'],
     '': ['compteur|filasse|téflon|pression|débit', 'pressure|flow|PTFE'],
+    stopcock: ['', 'isolator'],
   },
   works: {
     waterHeater: {
@@ -491,7 +496,7 @@ export const plumbing: Trade = {
       covers: 'circuit',
     },
     wastePipe: {
-      when: 'wastePipe, pipe pvc, dispose pvc|sink|shower|basin|toilet, rubble ~toilet|basin|sink|shower|bath|showerTray, dispose ~toilet|basin|sink|shower|bath|showerTray|washingMachine',
+      when: 'wastePipe, pipe pvc, dispose pvc|sink|shower|basin|toilet, rubble ~toilet|basin|sink|shower|bath|showerTray, dispose ~toilet|basin|sink|shower|bath|showerTray|washingMachine, pvc ~manhole|trap|sewer|septicTank|macerator',
       fr: 'canalisation d’évacuation en PVC, raccords compris',
       en: 'PVC waste pipe, including fittings',
       unit: 'm',
@@ -937,6 +942,16 @@ export const plumbing: Trade = {
       removal: 300,
       usual: 1,
       overall: true,
+    },
+    heaterAccessory: {
+      when: 'heaterAccessory',
+      fr: 'accessoire de chauffe-eau',
+      en: 'water heater accessory',
+      unit: 'u',
+      labour: 20,
+      product: 40,
+      usual: 1,
+      family: true,
     },
   },
 };

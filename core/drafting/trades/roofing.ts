@@ -142,7 +142,7 @@ export const roofing: Trade = {
     ],
     'gutterPart named': [
       'naissance|boîte à eau|trop-plein|coude de descente|entrée d’eau pluviale|fond de gouttière',
-      'hopper head|gutter outlet|stop end|swan neck|rainwater outlet',
+      'hopper head|gutter outlet|stop end|swan neck|rainwater outlet|downpipe shoe|gutter union|running outlet|gutter corner',
     ],
     'roofOrnament named': [
       'épi de faîtage|girouette|paratonnerre|poinçon',
@@ -168,6 +168,10 @@ export const roofing: Trade = {
       'joint debout|zinc à joint debout|zinc joint debout|zinc à tasseaux|feuille de zinc',
       'standing seam|standing seam zinc|zinc sheet',
     ],
+    'roofPart named': [
+      'about de faîtage|about d’arêtier|crochet de sécurité|crochet d’échelle|point d’ancrage',
+      'ridge end|hip iron|ladder hook|roof anchor',
+    ],
   },
   jargon: {
     roofVent: ['chatière', 'vent'],
@@ -187,6 +191,7 @@ export const roofing: Trade = {
     'fascia named': ['sous-face', ''],
     leafGuard: ['grille', 'mesh|hedgehog'],
     '': ['égout|pureau', 'gauge|split|survey'],
+    'gutterPart named': ['coude', 'shoe|union|outlet|hopper'],
   },
   works: {
     tiles: {
@@ -829,6 +834,16 @@ export const roofing: Trade = {
       labour: 14,
       usual: 20,
       covers: 'woodworm',
+    },
+    roofPart: {
+      when: 'roofPart',
+      fr: 'accessoire de couverture',
+      en: 'roofing accessory',
+      unit: 'u',
+      labour: 40,
+      product: 35,
+      usual: 2,
+      family: true,
     },
   },
 };

@@ -114,7 +114,7 @@ export const tiling: Trade = {
       'resin bound|resin drive|resin bonded gravel|stone carpet',
     ],
     showerDrain: ['caniveau de douche', 'shower drain|shower channel'],
-    showerBench: ['banc de douche|banquette de douche|assise maçonnée', 'shower bench'],
+    showerBench: ['banc de douche|banquette de douche|assise maçonnée|muret de douche', 'shower bench'],
     edgeStrip: [
       'bande périphérique|bande résiliente|bande de désolidarisation',
       'perimeter strip|edge strip|edge insulation',
@@ -136,8 +136,8 @@ export const tiling: Trade = {
     mosaic: ['galet', 'pebble'],
     'tile stone named': ['ardoise', 'slate|limestone|flag|split face slate|split face'],
 
-    tank: ['membrane', 'membrane|waterproof'],
-    showerDrain: ['caniveau|siphon de sol', 'linear drain|drain|channel'],
+    tank: ['membrane|bande d’angle|bande d’étanchéité', 'membrane|waterproof|corner tape'],
+    showerDrain: ['caniveau|siphon de sol|siphon', 'linear drain|drain|channel'],
     '': ['calepinage|format|boîte|trame|damier|quinconce|décalé', 'brick bond|bond|staggered|layout'],
     wall: ['paroi', ''],
   },
@@ -332,7 +332,7 @@ export const tiling: Trade = {
       covers: 'joint grout adhesive',
     },
     steps: {
-      when: 'tile stairs|step',
+      when: 'tile stairs|step, cementTile|mosaic stairs|step, step cementTile|mosaic|tile',
       fr: 'carrelage de marche d’escalier, contremarche comprise',
       en: 'tiles to stair step, including riser',
       unit: 'u',
