@@ -158,7 +158,7 @@ export const BUILDING_WORDS: Vocabulary = {
       'mur|pan de mur|murs intérieurs|maçonnerie|murs et cloisons',
       'wall|feature wall|masonry|accent wall|party wall',
     ],
-    ceiling: ['plafond|plaf|plfd|plafd', 'ceiling|clg|ceil|the sealing'],
+    ceiling: ['plafond|plaf|plfd|plafd', 'ceiling≈the sealing|clg|ceil|the sealing'],
     floor: [
       'sol|par terre|revêtement de sol|revêtement de sol souple|revêtement existant|ancien revêtement',
       'floor|flr|flooring|floor covering|subfloor',

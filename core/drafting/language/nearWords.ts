@@ -31,8 +31,11 @@ function shelve(words: readonly Listed[], shelfOf: (form: string) => string): Ma
 /** Words are shelved by initial and length, so that a search compares a few dozen and not thousands. */
 const sizeShelf = (form: string, length = form.length) => `${form[0]}${length}`;
 
+// Two initials sound like too much else: « LV » is « elle veut ».
 const sounds = lazy((language: Locale) =>
-  tradeTerms(language).map(({ written, senses }) => ({ form: soundOfTerm(written, language), senses })),
+  tradeTerms(language)
+    .filter(({ written }) => written.length > 2)
+    .map(({ written, senses }) => ({ form: soundOfTerm(written, language), senses })),
 );
 const soundsBySize = lazy((language: Locale) => shelve(sounds(language), sizeShelf));
 const soundsBySkeleton = lazy((language: Locale) => shelve(sounds(language), skeletonOf));

@@ -4,6 +4,7 @@ import { LOCALES } from '../../text/locale';
 import { kindOfIdea } from '../language/lexicon';
 import { MEASURE_WORDS } from '../language/measureWords';
 import { priceListByTrade } from '../priceList';
+import { draftOf } from '../testing';
 import { TRADES } from './trades';
 import { listedWorks, workOf } from './works';
 
@@ -35,4 +36,14 @@ test('a trade’s signs and jargon are ideas of the vocabulary', () => {
     [signs, ...Object.keys(jargon)].join(' ').split(' '),
   );
   expect(ideas.filter((idea) => idea && !kindOfIdea(idea) && !(idea in MEASURE_WORDS))).toEqual([]);
+});
+
+test('a line names the member of a family of products that was said', () => {
+  const [line] = draftOf('poser un urinoir').lines;
+  expect(line.description).toBe('Pose d’urinoir');
+});
+
+test('a staircase that is priced by the step asks how many there are', () => {
+  expect(draftOf('carreler l’escalier').questions).toHaveLength(1);
+  expect(draftOf('carreler l’escalier, 12 marches').questions).toHaveLength(0);
 });

@@ -41,6 +41,10 @@ test.each([
   ['fr', 'des pièges à collier', 'utilityRoom'],
   ['fr', 'je descends tout à la cave', 'wastePipe'],
   ['fr', 'du carrelage sur un mètre au mur', 'named'],
+  ['fr', 'le robinet fuit et elle veut un évier', 'washingMachine'],
+  ['fr', 'tailler la haie avec Boris', 'stoneFeature'],
+  ['fr', 'la fenêtre que son fils a cassée', 'cabinet'],
+  ['en', 'two sockets, they have got power', 'circuit'],
   ['en', 'screw new boards to the joists', 'showerScreen'],
   ['en', 'the trough needs bedding', 'skirting'],
 ])('ordinary words are left as they are in %s: %s', (language, text, idea) => {

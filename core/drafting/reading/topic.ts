@@ -19,6 +19,8 @@ export type Topic = ReadonlyMap<string, number>;
 const REACH = 45;
 // What a word that several trades use weighs for each, where any other weighs 1.
 const SHARED_WORD = 0.5;
+// The weight from which the talk is plainly of one trade.
+const SETTLED_TOPIC = 3;
 
 const tradesBySign = lazy(() => {
   const trades = new Map<string, string[]>();
@@ -68,7 +70,8 @@ export function topicsIn(
     const topic = new Map<string, number>();
     const counted = new Set<string>();
     for (let at = from - REACH; at < from + REACH; at++) {
-      for (const { trade, idea, weight } of at < from || at >= from + length ? (clues[at] ?? []) : []) {
+      if (at >= from && at < from + length) continue;
+      for (const { trade, idea, weight } of clues[at] ?? []) {
         if (!counted.has(trade + idea)) topic.set(trade, (topic.get(trade) ?? 0) + weight);
         counted.add(trade + idea);
       }
@@ -80,7 +83,13 @@ export function topicsIn(
 export const weightIn = (topic: Topic, meaning: Meaning | undefined): number =>
   topic.get(meaning?.trade ?? '') ?? 0;
 
-export const leadingWeight = (topic: Topic): number => Math.max(0, ...topic.values());
+const leadingWeight = (topic: Topic) => Math.max(0, ...topic.values());
+
+/** 2 for a word of a trade being spoken of, 0 where the talk is plainly of another, and 1 if nothing tells. */
+export function aptness([sense]: Senses, topic: Topic): number {
+  if (weightIn(topic, sense) > 0) return 2;
+  return sense?.trade && sense.trade !== 'site' && leadingWeight(topic) >= SETTLED_TOPIC ? 0 : 1;
+}
 
 /**
  * Gives a word the sense that it has in the trade being spoken of: « terre » is topsoil to a gardener, and

@@ -15,7 +15,7 @@ export const electrical: Trade = {
 
     'fit circuit': [
       'amener le courant|amener l’électricité|tirer le courant',
-      'run power|get power|take power|bring power|put power',
+      'run power|take power|bring power|put power',
     ],
     'fit earthing': ['mettre à la terre|relier à la terre', ''],
     'fit wiring': ['', 'first and second fix|first fix and second fix'],
@@ -163,7 +163,7 @@ export const electrical: Trade = {
       'solar panel|PV panel|solar PV|PV array|solar array|solar kit|PV system',
     ],
     'electricPart named': [
-      'prise triphasée≈prise tri|prise tri|prise de sol|boîtier de sol|prise rasoir|prise camping-car|arrêt d’urgence|boîte de dérivation|horloge programmable|inverseur de source|compteur d’énergie|sous-compteur électrique|prise industrielle|prise force|prise P17|coup de poing|interrupteur horaire|interrupteur crépusculaire|transformateur|transfo|sectionneur|boîte de jonction|coffret de chantier|contacteur à clé|boîtier à clé',
+      'prise triphasée≈prise tri|prise de sol|boîtier de sol|prise rasoir|prise camping-car|arrêt d’urgence|boîte de dérivation|horloge programmable|inverseur de source|compteur d’énergie|sous-compteur électrique|prise industrielle|prise force|prise P17|coup de poing|interrupteur horaire|interrupteur crépusculaire|transformateur|transfo|sectionneur|boîte de jonction|coffret de chantier|contacteur à clé|boîtier à clé',
       '3 phase socket|floor box|floor socket|shaver socket|shaver point|hook-up|commando socket|junction box|isolator|changeover switch|time clock|energy meter|emergency stop|transformer|LED driver|rotary isolator|cooker switch|fan isolator|caravan hook-up|site supply|key switch',
     ],
     electricStrike: [

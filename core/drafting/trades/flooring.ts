@@ -70,7 +70,7 @@ export const flooring: Trade = {
   things: {
     parquet: [
       'parquet|lame de parquet|latte de parquet|parquet mosaïque|plancher bois|plancher en bois|plancher massif|lames de plancher|lame de plancher|parquet à l’anglaise|plancher chêne|plancher en chêne',
-      'parquet≈floor board|wood floor|wooden floor|wood flooring|oak floor|oak flooring|hardwood floor|hardwood flooring|floorboard|timber floor|parquet mosaic|mosaic parquet|block floor|parquet block|pine floor|pine boards|oak boards|oak planks|strip flooring|woodblock|wood block|solid oak floor|timber flooring|wooden flooring',
+      'parquet≈floor board≈par kay≈parkay|wood floor|wooden floor|wood flooring|oak floor|oak flooring|hardwood floor|hardwood flooring|floorboard|timber floor|parquet mosaic|mosaic parquet|block floor|parquet block|pine floor|pine boards|oak boards|oak planks|strip flooring|woodblock|wood block|solid oak floor|timber flooring|wooden flooring',
     ],
     engineered: [
       'contrecollé≈contre-collé|parquet contrecollé|semi-massif|parquet multiplis',
@@ -107,7 +107,7 @@ export const flooring: Trade = {
     ],
     threshold: [
       'barre de seuil|seuil|barre de jonction|seuil de porte|profilé de jonction|profilé de seuil|profilé de transition|barre d’arrêt|seuil de rattrapage',
-      'threshold|door bar|threshold strip|threshold bar|transition strip|door strip|door plate|transition bar|t-bar|ramp profile|joining strip|carpet bar',
+      'threshold≈fresh hold|door bar|threshold strip|threshold bar|transition strip|door strip|door plate|transition bar|t-bar|ramp profile|joining strip|carpet bar',
     ],
     'subfloor named': [
       'plancher|OSB|dalle OSB≈dalle eau SB|dalle d’OSB|aggloméré|CTBH|panneau OSB|platelage|dalle d’agglo|dalle agglo|plancher agglo|plancher OSB|dalle de plancher',
@@ -142,7 +142,7 @@ export const flooring: Trade = {
 
     rubberFloor: ['caoutchouc', 'rubber'],
     sleeper: ['tasseau', 'batten'],
-    threshold: ['barre de seuil≈barre', 'bar'],
+    threshold: ['barre de seuil≈barres', 'bar'],
     underlay: ['mousse', ''],
     'subfloor named': ['contreplaqué', ''],
     varnish: ['', 'seal'],

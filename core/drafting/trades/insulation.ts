@@ -39,7 +39,7 @@ export const insulation: Trade = {
     ],
     'foamBoard named': [
       'polystyrène|PSE|XPS|polyuréthane≈panneau PU≈plaque PU|PIR|TMS|styrodur|polystyrène extrudé|polystyrène expansé|efisol|knauf therm|polyiso|panneau isolant|plaque isolante|dalle isolante',
-      'polystyrene|EPS|XPS|PIR board|celotex|kingspan|insulation board|rigid board|foam board|PIR insulation|PIR|celotex≈seller tex|recticel|ecotherm|jablite|phenolic board|polyurethane|PUR|rigid insulation|rigid foam',
+      'polystyrene|EPS|XPS|PIR board|kingspan|insulation board|rigid board|foam board|PIR insulation|PIR|celotex≈seller tex|recticel|ecotherm|jablite|phenolic board|polyurethane|PUR|rigid insulation|rigid foam',
     ],
     sprayFoam: [
       'mousse polyuréthane|mousse projetée|polyuréthane projeté|flocage|mousse PU|projection PU|projection polyuréthane|projection de mousse|PU projeté',

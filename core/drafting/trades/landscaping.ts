@@ -124,7 +124,7 @@ export const landscaping: Trade = {
       'gravel|chippings|pea gravel|pebble|pea shingle|decorative stone|slate chippings|self-binding gravel|hoggin|cotswold stone|decorative aggregate',
     ],
     paver: [
-      'pavé|pavage|autobloquant|pavé autobloquant|pavé≈pas vais|calade|pavé drainant|pavé de rue',
+      'pavé≈pas vais|pavage|autobloquant|pavé autobloquant|calade|pavé drainant|pavé de rue',
       'block paving|paver|sett|cobble|paviour|block pave|brick paver|cobblestone|brick paving',
     ],
     paving: [
@@ -443,7 +443,7 @@ export const landscaping: Trade = {
       covers: 'soil',
       family: true,
     },
-    mulch: { when: 'mulch', fr: 'paillage', en: 'mulch', unit: 'm2', labour: 4, product: 7, covers: '' },
+    mulch: { when: 'mulch', fr: 'paillage', en: 'mulch', unit: 'm2', labour: 4, product: 7 },
     geotextile: {
       when: 'geotextile, membrane ~gravel|mulch|artificialGrass|decking|hardcore|flowerBed, sheet ~mulch|hedge|shrub|gravel, sheet scrub|flowerBed',
       fr: 'géotextile',

@@ -207,6 +207,7 @@ export const masonry: Trade = {
     steelBeam: ['', 'steel'],
     polythene: ['film', 'membrane'],
     '': ['sable|gâchée|dosage|talus', 'sand|mix|ground|earth'],
+    lintel: ['', 'lintel≈lentil'],
   },
   qualities: {
     named: ['non porteur|non porteuse', 'non load-bearing|non-structural'],

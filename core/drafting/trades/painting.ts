@@ -166,6 +166,7 @@ export const painting: Trade = {
     'fascia named': ['sous-face|dessous de toiture', ''],
     '': ['pot|rouleau|pinceau|teinte|coloris|nuancier|fond|bidon', 'tin|tub|roller|brush|colour|shade'],
     'fit liningPaper': ['', 'line'],
+    ceiling: ['', 'ceiling≈sealing'],
   },
   works: {
     walls: {

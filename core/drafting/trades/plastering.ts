@@ -98,7 +98,7 @@ export const plastering: Trade = {
     ],
     'cornice named': [
       'corniche|moulure|cimaise|staff|corniche en staff|gorge',
-      'cornice|coving|moulding|dado rail|picture rail|coving≈cove in≈cove|plaster moulding|cornicing',
+      'cornice|moulding|dado rail|picture rail|coving≈cove in≈cove|plaster moulding|cornicing',
     ],
     ceilingRose: ['rosace', 'ceiling rose'],
     niche: ['niche', 'niche|alcove|recess'],
@@ -143,6 +143,8 @@ export const plastering: Trade = {
     lining: ['complexe', ''],
     archway: ['arche|arc', 'arch'],
     '': ['passe|peau|sac', 'skin|bag|pass'],
+    ceiling: ['', 'ceiling≈sealing'],
+    partition: ['', 'partition≈petition'],
   },
   works: {
     partition: {
@@ -231,7 +233,7 @@ export const plastering: Trade = {
       fr: 'Enduit au plâtre traditionnel',
       en: 'Two-coat plastering',
       unit: 'm2',
-      labour: 32,
+      labour: 36,
       supplies: [PLASTER],
       shape: 'walls',
       usual: 20,
@@ -268,7 +270,7 @@ export const plastering: Trade = {
       fr: 'Démolition de cloison non porteuse',
       en: 'Demolition of non-load-bearing partition wall',
       unit: 'm2',
-      labour: 26,
+      labour: 32,
       shape: 'upright',
       usual: 10,
       covers: 'brick plasterBlock',

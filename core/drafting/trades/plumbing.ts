@@ -23,7 +23,7 @@ export const plumbing: Trade = {
   },
   things: {
     waterHeater: [
-      'chauffe-eau≈CE≈ECS≈chauffe o≈chauffe haut|chauffe-bain|chauffe-eau≈boiler|préparateur|ballon≈ballon d’eau chaude≈ballon eau chaude≈ballon ECS|cumulus|chauffe-eau sous évier≈un sous évier',
+      'chauffe-eau≈CE≈ECS≈chauffe o≈chauffe haut|chauffe-bain|préparateur|ballon≈ballon d’eau chaude≈ballon eau chaude≈ballon ECS|cumulus|chauffe-eau sous évier≈un sous évier',
       'water heater≈hot water tank≈water tank≈cumulus≈chauffe-eau≈ballon≈HW cylinder≈HW tank|hot water cylinder|water cylinder|immersion heater|unvented cylinder≈unvented|megaflo|hot water heater|electric cylinder|immersion tank|undersink heater|under sink heater|instant water heater',
     ],
     toilet: [
@@ -150,7 +150,7 @@ export const plumbing: Trade = {
       'heat pump cylinder|heat pump water heater',
     ],
     waterMeter: [
-      'compteur d’eau|sous-compteur|compteur divisionnaire|compteur individuel|compteur d’eau individuel|décompteur',
+      'compteur d’eau|sous-compteur|compteur divisionnaire|compteur individuel|compteur d’eau individuel',
       'water meter|sub meter|check meter',
     ],
     greaseTrap: ['bac à graisse|bac dégraisseur|séparateur à graisse', 'grease trap'],
@@ -228,8 +228,8 @@ export const plumbing: Trade = {
       fr: 'chauffe-eau électrique, groupe de sécurité et raccordements compris',
       en: 'electric water heater, with safety valve and connections',
       unit: 'u',
-      labour: 280,
-      product: 520,
+      labour: 310,
+      product: 590,
       removal: 80,
       usual: 1,
       size: [200, 'litre'],
@@ -318,7 +318,7 @@ export const plumbing: Trade = {
       en: 'vanity unit with basin, including connections',
       unit: 'u',
       labour: 230,
-      product: 420,
+      product: 520,
       removal: 60,
       usual: 1,
       covers: 'basin trap mirror drawer',
@@ -372,7 +372,7 @@ export const plumbing: Trade = {
       en: 'shower enclosure, including connections',
       unit: 'u',
       labour: 420,
-      product: 650,
+      product: 780,
       removal: 120,
       usual: 1,
       covers: 'trap',

@@ -83,7 +83,7 @@ export const roofing: Trade = {
     roofBoard: ['volige|voligeage', 'sarking board|roof board|roof deck|roof boarding'],
     hook: ['crochet', 'hook|bracket|clip'],
     ridge: [
-      'faîtage≈fêtage|faîtière|arêtier|closoir|tuile faîtière|faîtage≈fait âge|faîtage à sec|faîtage scellé|embarrure|crête de coq',
+      'faîtage≈fêtage≈fait âge|faîtière|arêtier|closoir|tuile faîtière|faîtage à sec|faîtage scellé|embarrure|crête de coq',
       'ridge|ridge tile|hip|hip tile|dry ridge|ridge line|ridge cap|ridge capping|ridge piece',
     ],
     verge: [
@@ -138,7 +138,7 @@ export const roofing: Trade = {
     moss: ['mousse|lichen', 'moss|lichen|algae'],
     woodworm: [
       'capricorne|vrillette|termite|insecte|xylophène|insecticide|mérule',
-      'woodworm|termite|beetle|dry rot',
+      'woodworm≈wood warm|termite|beetle|dry rot',
     ],
     'gutterPart named': [
       'naissance|boîte à eau|trop-plein|coude de descente|entrée d’eau pluviale|fond de gouttière',

@@ -62,7 +62,7 @@ export const tiling: Trade = {
     ],
     'tile wall': ['faïence≈fayence|carrelage mural', 'wall tile|wall tiling'],
     'tile wall named': [
-      'carreau métro|carrelage métro|zellige|zellige≈ailes liges≈zélige|métro|azulejo|bejmat|carreau de Delft|kit kat|écaille de poisson',
+      'carreau métro|carrelage métro|zellige≈ailes liges≈zélige|métro|azulejo|bejmat|carreau de Delft|kit kat|écaille de poisson',
       'metro tile|subway tile|zellige|metro|metros|brick tile|kit kat tile|fish scale tile|delft tile',
     ],
     'tile stone named': [
@@ -160,8 +160,8 @@ export const tiling: Trade = {
       fr: 'faïence ou carrelage mural, joints compris',
       en: 'wall tiles, including grouting',
       unit: 'm2',
-      labour: 48,
-      product: 29,
+      labour: 53,
+      product: 33,
       removal: 18,
       waste: 10,
       supplies: [{ ...ADHESIVE, perUnit: 3.5 }],
