@@ -4,7 +4,7 @@ import { lazy } from '../lazy';
 
 type Rules = readonly (readonly [RegExp, string])[];
 
-// In order. Capitals stand for sounds that have no letter: E is « é », A « an », I « in » and S « ch ».
+// In order. Capitals are sounds with no letter: E is « é », A « an », I « in », S « ch », Y « ill ».
 const FRENCH: Rules = [
   [/^(est|et|ai)$/, 'E'],
   [/^([cdlmst])es$/, '$1E'],
@@ -23,7 +23,8 @@ const FRENCH: Rules = [
   [/gu(?=[eiE])/g, 'g'],
   [/e?au/g, 'o'],
   [/(?<=^[mv])ill/, 'il'],
-  [/y|ill|(?<=[aeu])il$/g, 'i'],
+  [/ill|(?<=[aeu])il$/g, 'Y'],
+  [/y/g, 'i'],
   [/w/g, 'ou'],
   [/oi/g, 'oua'],
   [/([aeiouE])s(?=[aeiouE])/g, '$1z'],

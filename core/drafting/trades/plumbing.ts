@@ -23,7 +23,7 @@ export const plumbing: Trade = {
   },
   things: {
     waterHeater: [
-      'chauffe-eau≈CE≈ECS≈chauffe o≈chauffe haut|chauffe-bain|préparateur|ballon≈ballon d’eau chaude≈ballon eau chaude≈ballon ECS|cumulus|chauffe-eau sous évier≈un sous évier',
+      'chauffe-eau≈CE≈ECS≈chauffe o≈chauffe haut≈boiler|chauffe-bain|préparateur|ballon≈ballon d’eau chaude≈ballon eau chaude≈ballon ECS|cumulus|chauffe-eau sous évier≈un sous évier',
       'water heater≈hot water tank≈water tank≈cumulus≈chauffe-eau≈ballon≈HW cylinder≈HW tank|hot water cylinder|water cylinder|immersion heater|unvented cylinder≈unvented|megaflo|hot water heater|electric cylinder|immersion tank|undersink heater|under sink heater|instant water heater',
     ],
     toilet: [
