@@ -1,7 +1,8 @@
 import { createStore, del, get, getMany, promisifyRequest, set, type UseStore } from 'idb-keyval';
 import type { DeviceFiles, DeviceStore } from '../../src/services/platform/types';
 
-const under = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+const under = (prefix: string, after?: string) =>
+  IDBKeyRange.bound(after ?? prefix, `${prefix}\uffff`, after !== undefined);
 
 const change = (table: UseStore, work: (rows: IDBObjectStore) => void) =>
   table('readwrite', (rows) => {
@@ -15,7 +16,14 @@ export function indexedDbStore(): DeviceStore {
   const table = createStore('cordeau', 'entries');
   return {
     get: async (keys) => (await getMany<string | undefined>(keys, table)).map((value) => value ?? null),
-    valuesUnder: (prefix) => table('readonly', (rows) => promisifyRequest(rows.getAll(under(prefix)))),
+    rowsUnder: (prefix, after, count) =>
+      table('readonly', async (rows) => {
+        const [keys, values] = await Promise.all([
+          promisifyRequest(rows.getAllKeys(under(prefix, after), count)),
+          promisifyRequest(rows.getAll(under(prefix, after), count)),
+        ]);
+        return keys.map((key, index): [string, string] => [String(key), values[index]]);
+      }),
     write: (entries) =>
       change(table, (rows) =>
         entries.forEach(([key, value]) => (value === null ? rows.delete(key) : rows.put(value, key))),

@@ -2,7 +2,7 @@ import type { DeviceStore } from '../../services/platform/types';
 import { Signal } from './signal';
 
 const FORMAT = 'v1';
-const ROWS_PER_SLICE = 500;
+const ROWS_PER_PAGE = 250;
 const RETRY_MS = 5000;
 
 export const DEVICE_SCOPE = 'device';
@@ -39,12 +39,14 @@ export class Storage {
     );
   }
 
-  /** Parses in slices, so that the screen keeps answering while thousands of rows load. */
+  /** Reads by pages, so that the screen, other reads and writes do not wait behind thousands of rows. */
   async list<Row>(folder: string): Promise<Row[]> {
-    const values = await this.store.valuesUnder(`${this.prefix}${folder}/`);
+    const prefix = `${this.prefix}${folder}/`;
     const rows: Row[] = [];
-    for (const value of values) {
-      if (rows.push(JSON.parse(value)) % ROWS_PER_SLICE === 0) await new Promise((next) => setTimeout(next));
+    for (let after: string | undefined = prefix; after;) {
+      const page: [string, string][] = await this.store.rowsUnder(prefix, after, ROWS_PER_PAGE);
+      for (const [, value] of page) rows.push(JSON.parse(value));
+      after = page[ROWS_PER_PAGE - 1]?.[0];
     }
     return rows;
   }

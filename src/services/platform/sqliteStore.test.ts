@@ -56,9 +56,10 @@ test('any JSON comes back as it was written', async () => {
 test('a prefix covers its own rows and no neighbour’s', async () => {
   const store = sqliteStore();
   await store.write(Object.entries({ 'a_/1': 'mine', 'a_/é': 'mine too', 'ab/1': 'other', 'A_/1': 'other' }));
-  expect(await store.valuesUnder('a_/')).toEqual(['mine', 'mine too']);
+  expect(await store.rowsUnder('a_/', 'a_/', 1)).toEqual([['a_/1', 'mine']]);
+  expect(await store.rowsUnder('a_/', 'a_/1', 9)).toEqual([['a_/é', 'mine too']]);
   await store.clear('a_/');
-  expect(await store.valuesUnder('')).toEqual(['other', 'other']);
+  expect((await store.rowsUnder('', '', 9)).map(([key]) => key)).toEqual(['A_/1', 'ab/1']);
 });
 
 test('writes that start together apply in order', async () => {

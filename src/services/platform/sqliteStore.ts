@@ -3,8 +3,7 @@ import { oneAtATime } from '../../../core/oneAtATime';
 import type { DeviceStore } from './types';
 
 const AMONG_KEYS = 'key IN (SELECT value FROM json_each(?))';
-const UNDER_PREFIX = 'key >= ? AND key < ?';
-const boundsOf = (prefix: string) => [prefix, `${prefix}\uffff`];
+const endOf = (prefix: string) => `${prefix}\uffff`;
 
 async function open() {
   const database = await openDatabaseAsync('cordeau.db');
@@ -34,13 +33,13 @@ export function sqliteStore(): DeviceStore {
       const values = new Map(rows.map(({ key, value }) => [key, value]));
       return keys.map((key) => values.get(key) ?? null);
     },
-    async valuesUnder(prefix) {
+    async rowsUnder(prefix, after, count) {
       const database = await opening;
-      const rows = await database.getAllAsync<{ value: string }>(
-        `SELECT value FROM entries WHERE ${UNDER_PREFIX}`,
-        boundsOf(prefix),
+      const rows = await database.getAllAsync<{ key: string; value: string }>(
+        'SELECT key, value FROM entries WHERE key > ? AND key < ? ORDER BY key LIMIT ?',
+        [after, endOf(prefix), count],
       );
-      return rows.map(({ value }) => value);
+      return rows.map(({ key, value }) => [key, value]);
     },
     write: (rows) =>
       change((database) =>
@@ -57,6 +56,8 @@ export function sqliteStore(): DeviceStore {
         }),
       ),
     clear: (prefix) =>
-      change((database) => database.runAsync(`DELETE FROM entries WHERE ${UNDER_PREFIX}`, boundsOf(prefix))),
+      change((database) =>
+        database.runAsync('DELETE FROM entries WHERE key >= ? AND key < ?', [prefix, endOf(prefix)]),
+      ),
   };
 }

@@ -26,7 +26,8 @@ export interface Connectivity {
 
 export interface DeviceStore {
   get(keys: string[]): Promise<(string | null)[]>;
-  valuesUnder(prefix: string): Promise<string[]>;
+  /** Up to `count` rows in the order of their keys, past `after`: `prefix` at first, then the last key read. */
+  rowsUnder(prefix: string, after: string, count: number): Promise<[key: string, value: string][]>;
   /** All or nothing. `null` deletes. */
   write(rows: [key: string, value: string | null][]): Promise<void>;
   clear(prefix: string): Promise<void>;

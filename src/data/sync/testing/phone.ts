@@ -80,7 +80,11 @@ export class TestPhone {
     const { rows } = this;
     return {
       get: async (keys) => keys.map((key) => rows.get(key) ?? null),
-      valuesUnder: async (prefix) => keysUnder(rows, prefix).flatMap((key) => rows.get(key) ?? []),
+      rowsUnder: async (prefix, after, count) =>
+        [...rows]
+          .filter(([key]) => key.startsWith(prefix) && key > after)
+          .sort(([a], [b]) => (a < b ? -1 : 1))
+          .slice(0, count),
       clear: async (prefix) => keysUnder(rows, prefix).forEach((key) => rows.delete(key)),
       write: async (entries) => {
         await pause(2);
