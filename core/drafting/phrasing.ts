@@ -9,6 +9,7 @@ const fr = {
   listing: (list: string) => `\u00a0: ${list}`,
   and: ' et ',
   otherWork: 'Travaux divers',
+  renovation: (room: string) => `Rénovation ${room}`,
 
   waste: (percent: number) => `${percent}\u00a0% de chutes`,
   packs: (count: number, size: string) => `soit ${count} × ${size}`,
@@ -49,6 +50,7 @@ const en: typeof fr = {
   listing: (list) => `: ${list}`,
   and: ' and ',
   otherWork: 'General works',
+  renovation: (room) => `${room} renovation`,
 
   waste: (percent) => `${percent}% for cuts`,
   packs: (count, size) => `so ${count} × ${size}`,

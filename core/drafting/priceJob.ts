@@ -3,7 +3,7 @@ import type { VatMode } from '../money/totals';
 import type { CatalogItem } from '../records/catalogItem';
 import type { QuoteLine } from '../records/quoteLine';
 import type { Locale } from '../text/locale';
-import type { JobSheet, Task } from './jobSheet';
+import type { JobSheet } from './jobSheet';
 import { phrasing } from './phrasing';
 import { uncapitalise } from './priceBook/wording';
 import { MATERIALS, workOf } from './priceBook/works';
@@ -14,6 +14,7 @@ import { measureQuestions, nameOfTask } from './pricing/questions';
 import { sizeQuestionId, slugOf } from './pricing/sizeQuestions';
 import { itemFor, taskLines } from './pricing/taskLines';
 import { titleOf } from './pricing/title';
+import { usualQuantities } from './pricing/usualQuantities';
 import { shorten } from './reading/ownWords';
 import type { Unit } from './units';
 
@@ -33,22 +34,12 @@ export interface Draft extends Omit<JobSheet, 'tasks' | 'vatRate'> {
 const MOST_QUESTIONS = 3;
 const FALLBACK_QUANTITIES: Partial<Record<Unit, number>> = { m2: 20, m: 10, m3: 3, u: 3, h: 4 };
 
-/** Tasks that wait for the same answer assume the same quantity. */
-function usualQuantities(tasks: readonly Task[]): Map<string, number> {
-  return new Map(
-    tasks.flatMap((task) => {
-      const work = workOf(task.workKey);
-      return work?.usual ? [[sizeQuestionId(task, work.unit), work.usual]] : [];
-    }),
-  );
-}
-
 function costingsOf(
   { tasks, vatRate }: JobSheet,
   { catalogue, defaultVat, vatMode, locale }: PricingContext,
 ): Costing[] {
   const index = indexCatalogue(tasks.length > 0 ? catalogue : [], locale);
-  const usual = usualQuantities(tasks);
+  const usual = usualQuantities(tasks, locale);
   const seen = new Map<string, number>();
   return tasks.map((task) => {
     const work = workOf(task.workKey);

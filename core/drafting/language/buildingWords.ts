@@ -84,7 +84,7 @@ export const BUILDING_WORDS: Vocabulary = {
     ],
     redo: [
       'refaire|réfection|rénover|rénovation|réno|remettre à neuf|remise à neuf|moderniser|recouvrir|réhabiliter|couvrir',
-      'redo|redone|re-do|renovate|renovation|refurbish|refurb|refurbishment|do up|revamp|recover|re-cover',
+      'redo|redone|re-do|renovate|renovation|refurbish|refurb|refurbishment|do up|revamp|remodel|remodeling|remodelling|makeover|reno|recover|re-cover',
     ],
     build: [
       'créer|création|construire|construction|réaliser|réalisation|fabriquer|fabrication|bâtir|édifier|élever|couler|coulage|aménager|aménagement|façonner|confectionner|confection|maçonner|élévation|pose et fabrication',

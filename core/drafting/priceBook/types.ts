@@ -49,6 +49,8 @@ export interface WorkEntry extends Wording {
   covers?: string;
   /** A whole job at an overall rate, which gives way when its parts are listed. */
   overall?: true;
+  /** The ideas that name those parts, where not all other work is one. */
+  parts?: string;
   /** Its wording stands for several products, so a line names the one that was said. */
   family?: true;
   /** The thing that it is counted in parts of. Naming only the whole leaves their number unknown. */

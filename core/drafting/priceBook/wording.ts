@@ -11,7 +11,8 @@ export const shortName = (wording: Wording, locale: Locale): string => wording[l
 
 const OPERATIONS = {
   fit: { fr: 'Pose', en: 'Installation of' },
-  replace: { fr: 'Dépose de l’existant et pose', en: 'Removal of the old and installation of' },
+  replace: { fr: 'Dépose et remplacement', en: 'Removal and replacement of' },
+  renew: { fr: 'Remplacement', en: 'Replacement of' },
   supply: { fr: 'Fourniture', en: 'Supply of' },
   supplyAndFit: { fr: 'Fourniture et pose', en: 'Supply and installation of' },
   supplyAndReplace: {
@@ -48,4 +49,10 @@ export function workWording(work: WorkEntry, operation: Operation, locale: Local
   if (work.product) return phrase(operation, operation === 'supply' ? name : work[locale], locale);
   if (operation !== 'supply') return work[locale];
   return `${locale === 'fr' ? 'Fournitures :' : 'Materials:'} ${uncapitalise(name)}`;
+}
+
+/** A work as a quote's title: « Remplacement de chauffe-eau électrique ». */
+export function jobName(work: WorkEntry, operation: Operation, locale: Locale): string {
+  const name = shortName(work, locale).replace(/ \(.*/, '');
+  return workWording({ ...work, [locale]: name }, operation === 'replace' ? 'renew' : operation, locale);
 }

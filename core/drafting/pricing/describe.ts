@@ -17,19 +17,27 @@ export function statedSize({ task, work, locale }: Costing): number | undefined 
   return figuresOf(terms, 'rating').find(({ unit }) => unit === work.size?.[1])?.value;
 }
 
+/** Enough of a word to find its plural or its adjective: "shelves" in "shelf", « électricité » in « électrique ». */
+const stemOf = (word: string) =>
+  /\d/.test(word) ? word : word.replace(/lves$/, 'l').slice(0, Math.max(4, Math.min(7, word.length - 2)));
+
+/** Beside "wood flooring", "oak flooring" adds only "oak". */
+function withoutSharedNoun(detail: string, wording: string): string {
+  const [, kind, noun] = /^(\p{L}{3,}) (\p{L}{4,})$/u.exec(detail) ?? [];
+  return kind && / of /.test(wording) && wording.split(', ')[0]?.endsWith(` ${noun}`) ? kind : detail;
+}
+
 /** Adds in brackets the details that a wording doesn't already give. */
 export function withDetails(wording: string, details: string): string {
   const said = fold(wording);
-  const isSaid = (word: string) =>
-    said.includes(/\d/.test(word) ? word : word.slice(0, Math.max(4, word.length - 2)));
-  const added = details.split(', ').filter(
-    (detail) =>
-      detail &&
-      !fold(detail)
-        .split(/[\s'-]+/)
-        .filter((word) => word.length > 2 || /\d/.test(word))
-        .every(isSaid),
-  );
+  const isNew = (detail: string) =>
+    fold(detail)
+      .split(/[\s'-]+/)
+      .some((word) => (word.length > 2 || /\d/.test(word)) && !said.includes(stemOf(word)));
+  const added = details
+    .split(', ')
+    .filter(isNew)
+    .map((detail) => withoutSharedNoun(detail, wording));
   if (added.length === 0) return wording;
   return wording.endsWith(')')
     ? `${wording.slice(0, -1)}, ${added.join(', ')})`
@@ -40,7 +48,7 @@ export const withPlace = (wording: string, place: string): string =>
   place && !fold(wording).includes(fold(place)) ? `${wording} – ${place}` : wording;
 
 /** « prise triphasée » in place of « appareillage électrique spécial » */
-function asNamed(work: Work, { task, locale }: Costing): Work {
+export function asNamed(work: Work, { task, locale }: Costing): Work {
   if (!work.family) return work;
   const members = patternsOf(work)[0]?.[0]?.ideas ?? [];
   const name = task.details

@@ -1,39 +1,61 @@
 import type { Locale } from '../../text/locale';
 import { append } from '../lazy';
 import { phrasing } from '../phrasing';
-import { capitalise, uncapitalise } from '../priceBook/wording';
+import { capitalise, jobName, uncapitalise } from '../priceBook/wording';
 import { isSiteCost } from '../priceBook/works';
-import { withPlace } from './describe';
+import { asNamed, withPlace } from './describe';
 import type { DraftLine } from './line';
 import { costOf, nameOfTask } from './questions';
 
-// A task that makes this share of the total names the quote by itself.
-const DOMINANT_SHARE = 0.6;
+// Shares of the total. A task or a trade this large names the quote by itself.
+const DOMINANT_SHARE = 0.8;
+const PLACE_SHARE = 0.5;
+// So many tasks, of several trades and in one room, are its renovation.
+const RENOVATION_TASKS = 3;
 
-function costliestFirst(lines: readonly DraftLine[], nameOf: (line: DraftLine) => string) {
+/** The names that lines go by, each with its share of the total, the largest first. */
+function sharesBy(lines: readonly DraftLine[], nameOf: (line: DraftLine) => string) {
   const byName = new Map<string, DraftLine[]>();
   for (const line of lines) append(byName, nameOf(line), line);
+  const total = costOf(lines);
   return [...byName]
-    .map(([name, own]) => ({ name, cost: costOf(own) }))
+    .map(([name, own]) => ({ name, share: total > 0 ? costOf(own) / total : 1 }))
     .filter(({ name }) => name)
-    .sort((a, b) => b.cost - a.cost);
+    .sort((a, b) => b.share - a.share);
 }
 
-/** Names a quote after its main work or its trades, and its place if it has just one. */
+function taskName({ costing }: DraftLine): string {
+  const { task, work, locale } = costing;
+  if (isSiteCost(work) && task.includes[0]) return capitalise(task.includes[0]);
+  if (!work || task.wording) return nameOfTask({ ...task, workKey: null }, locale);
+  const operation = task.scope === 'supplyOnly' ? 'supply' : task.replaces ? 'replace' : 'fit';
+  return jobName(asNamed(work, costing), operation, locale);
+}
+
+/** "Plumbing and tiling", but "Plumbing, heating and cooling". */
+function pair(first: string, second: string, locale: Locale): string {
+  const { and } = phrasing(locale);
+  return first + ((first + second).includes(and) ? ', ' : and) + uncapitalise(second);
+}
+
+const isIndoors = ({ costing: { work } }: DraftLine) => (work?.trade.surface ?? 'floor') === 'floor';
+
+/** Names a quote after the room that is renovated, its main work or its trades. */
 export function titleOf(all: readonly DraftLine[], locale: Locale): string {
   const work = all.filter(({ costing }) => !isSiteCost(costing.work));
   const lines = work.length > 0 ? work : all;
-  const [main] = costliestFirst(
-    lines,
-    ({ costing }) =>
-      (isSiteCost(costing.work) && capitalise(costing.task.includes[0] ?? '')) ||
-      nameOfTask(costing.task, locale),
-  );
-  const [first, second] = costliestFirst(lines, ({ costing }) => costing.work?.trade.name[locale] ?? '');
-  const [place, otherPlace] = costliestFirst(lines, ({ costing }) => costing.task.place);
+  const tasks = sharesBy(lines, taskName);
+  const [main] = tasks;
   if (!main) return '';
-  const trades =
-    first && second ? first.name + phrasing(locale).and + uncapitalise(second.name) : first?.name;
-  const name = main.cost >= DOMINANT_SHARE * costOf(lines) ? main.name : (trades ?? main.name);
-  return withPlace(name, otherPlace ? '' : (place?.name ?? ''));
+  const [trade, otherTrade] = sharesBy(lines, ({ costing }) => costing.work?.trade.name[locale] ?? '');
+  const [room, otherRoom] = sharesBy(lines, ({ costing }) => costing.task.place);
+  const place = room && !otherRoom && room.share >= PLACE_SHARE ? room.name : '';
+
+  if (!trade || main.share >= DOMINANT_SHARE) return withPlace(main.name, place);
+  if (place && otherTrade && tasks.length >= RENOVATION_TASKS && lines.every(isIndoors))
+    return capitalise(phrasing(locale).renovation(place));
+  return withPlace(
+    otherTrade && trade.share < DOMINANT_SHARE ? pair(trade.name, otherTrade.name, locale) : trade.name,
+    place,
+  );
 }

@@ -3,7 +3,7 @@ import { isSiteCost } from '../priceBook/works';
 import { areApart, hasFigure, isCounted, workIn, type Group } from './group';
 import { coveredBy } from './matchWork';
 import { hasQuantity } from './measures';
-import { actionsIn, firmActionsIn, hasIdea, thingsIn, tradeActionsIn } from './mentions';
+import { actionsIn, firmActionsIn, hasIdea, isNewThing, thingsIn, tradeActionsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays } from './phrases';
 import { says } from './term';
 
@@ -68,6 +68,16 @@ function isSymptom(group: Group, next: Group): boolean {
   return isFault && isRemedy;
 }
 
+/** A tray and a screen spell out a shower; a toilet and a basin leave it to be fitted. */
+function isItemised(whole: Group, listed: readonly Group[]): boolean {
+  const parts = workIn(whole)?.parts?.split(' ');
+  const isOrdered = actionsIn(whole.mentions).length > 0 || isNewThing(whole.lead);
+  return (
+    listed.length > 1 &&
+    (!parts || !isOrdered || listed.some(({ lead }) => hasIdea(thingsIn(lead.mentions), ...parts)))
+  );
+}
+
 /** Whether a group only introduces the work after it, and so needs no line. */
 export function isHeading(group: Group, after: readonly Group[]): boolean {
   const listed = after.filter(
@@ -77,9 +87,9 @@ export function isHeading(group: Group, after: readonly Group[]): boolean {
   if (!next || hasFigure(group.phrases, 'price')) return false;
   if (workIn(group)?.overall)
     return (
-      listed.length > 1 ||
+      isItemised(group, listed) ||
       opensWithColon(next) ||
-      (workIn(next)?.unit === 'm2' && !hasQuantity(next) && !isIncluded(next.lead))
+      (!isCounted(group) && workIn(next)?.unit === 'm2' && !hasQuantity(next) && !isIncluded(next.lead))
     );
   return (
     isTheme(group, next) || isSymptom(group, next) || (next === after[0] && isLabel(group, next, listed))

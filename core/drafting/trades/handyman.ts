@@ -366,7 +366,7 @@ export const handyman: Trade = {
     shelf: {
       when: 'shelf',
       fr: 'Pose d’étagère, fixations comprises',
-      en: 'Putting up shelf (shelves), fixings included',
+      en: 'Putting up shelves, fixings included',
       unit: 'u',
       labour: 32,
       usual: 3,

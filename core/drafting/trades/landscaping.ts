@@ -515,7 +515,7 @@ export const landscaping: Trade = {
       usual: 20,
     },
     decking: {
-      when: 'decking, terrace wood, terrace build|fit',
+      when: 'decking, terrace wood, terrace build|fit, decking wood',
       fr: 'terrasse en bois, lambourdes comprises',
       en: 'timber decking, with subframe',
       unit: 'm2',

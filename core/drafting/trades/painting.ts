@@ -170,7 +170,7 @@ export const painting: Trade = {
   },
   works: {
     walls: {
-      when: 'paint wall, paint, paint partition|plasterboard|liningPaper|lining|wallpaper, wall sheen|coats, coats sheen|colour, coats ~skim|fill|prime|wash|prepare|liningPaper, wall redo colour, paint chimneyBreast, wall ~paint, wall colour ~wallpaper|ceiling|skim|fill|prime|liningPaper, sheen ~skim|prime|fill want',
+      when: 'paint wall, paint, paint partition|plasterboard|liningPaper|lining|wallpaper, wall sheen|coats, coats sheen|colour, coats ~skim|fill|prime|wash|prepare|liningPaper, wall redo colour, paint chimneyBreast, wall ~paint, wall colour ~wallpaper|ceiling|skim|fill|prime|liningPaper, sheen ~skim|prime|fill want, wall redo ~bedroom|livingRoom|diningRoom|hall|corridor|office',
       fr: 'Peinture des murs, protection et préparation légère comprises',
       en: 'Painting of walls, including protection and light preparation',
       unit: 'm2',
@@ -182,7 +182,7 @@ export const painting: Trade = {
       covers: 'coats sheen paint',
     },
     ceiling: {
-      when: 'paint ceiling, ceiling sheen|coats, paint falseCeiling, ceiling redo colour, ceiling ~paint',
+      when: 'paint ceiling, ceiling sheen|coats, paint falseCeiling, ceiling redo colour, ceiling ~paint, ceiling redo ~bedroom|livingRoom|diningRoom|hall|corridor|office ~wall',
       fr: 'Peinture du plafond, protection et préparation légère comprises',
       en: 'Painting of ceiling, including protection and light preparation',
       unit: 'm2',

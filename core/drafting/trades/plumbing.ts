@@ -387,6 +387,7 @@ export const plumbing: Trade = {
       removal: 160,
       usual: 1,
       overall: true,
+      parts: 'shower showerTray showerScreen showerCabin showerColumn wetRoom',
     },
     bath: {
       when: 'bath',

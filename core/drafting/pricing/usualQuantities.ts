@@ -1,0 +1,50 @@
+import type { Locale } from '../../text/locale';
+import type { Task } from '../jobSheet';
+import { workOf, type Work } from '../priceBook/works';
+import { placesIn } from '../reading/group';
+import { phrasesOf } from '../reading/readText';
+import { quantityOf, USUAL_HEIGHT } from './quantity';
+import { sizeQuestionId } from './sizeQuestions';
+
+/** In m². */
+const USUAL_FLOORS: Readonly<Record<string, number>> = {
+  bathroom: 5,
+  utilityRoom: 5,
+  landing: 5,
+  hall: 6,
+  corridor: 6,
+  kitchen: 10,
+  office: 10,
+  bedroom: 12,
+  diningRoom: 15,
+  livingRoom: 25,
+};
+
+/** Painting takes all of a room's walls, and tiling only some. */
+const coversWalls = ({ shape, usual = 0 }: Work) => shape === 'walls' && usual >= 25;
+
+const coversFloorOrCeiling = ({ shape, trade, when, usual = 0 }: Work) =>
+  !shape && usual >= 12 && (trade.surface === 'floor' || /ceiling/i.test(when));
+
+/** The area of the rooms that a task names, or 0 if one of them has no usual size. */
+function areaOfRooms({ place, measures }: Task, work: Work, locale: Locale): number {
+  const fillsRoom = work.unit === 'm2' && (coversWalls(work) || coversFloorOrCeiling(work));
+  if (!place || !fillsRoom || quantityOf(measures, 'm2', work.shape)) return 0;
+  const areas = placesIn(phrasesOf(place, locale)).map(({ ideas: [room = ''], plural }) => {
+    const floor = USUAL_FLOORS[room] ?? 0;
+    return Math.round(coversWalls(work) ? 4 * Math.sqrt(floor) * USUAL_HEIGHT : floor) * (plural ? 2 : 1);
+  });
+  return areas.includes(0) ? 0 : areas.reduce((sum, area) => sum + area, 0);
+}
+
+/** What to assume, by question: tasks that wait for the same answer assume the same quantity. */
+export function usualQuantities(tasks: readonly Task[], locale: Locale): Map<string, number> {
+  return new Map(
+    tasks.flatMap((task) => {
+      const work = workOf(task.workKey);
+      return work?.usual
+        ? [[sizeQuestionId(task, work.unit), areaOfRooms(task, work, locale) || work.usual]]
+        : [];
+    }),
+  );
+}
