@@ -67,6 +67,8 @@ export interface Task {
   isPart: boolean;
   /** Said in the plural, so that with no number the count is worth asking. */
   isSeveral: boolean;
+  /** There is one of it for each of something, or the user said that they don't know how many. */
+  isUncounted: boolean;
   /** Added together. With none, pricing assumes a usual size and may ask. */
   measures: Measure[];
   price: StatedPrice | null;
@@ -108,6 +110,7 @@ export const blankTask = (): Task => ({
   replaces: false,
   isPart: false,
   isSeveral: false,
+  isUncounted: false,
   measures: [],
   price: null,
   estimate: null,

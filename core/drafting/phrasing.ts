@@ -20,6 +20,7 @@ const fr = {
   fromFloorArea: (area: number) =>
     `Calculé d’après ${formatNumber(area, 'fr')} m² au sol, pour une pièce carrée.`,
   fromMeanWall: 'Calculé d’après la longueur moyenne des murs de la pièce.',
+  assumedSize: 'Taille non précisée\u00a0: un modèle courant est compté.',
   unusualQuantity: 'Quantité inhabituelle pour ces travaux\u00a0: à vérifier.',
   unusualPrice: 'Prix très éloigné des prix courants\u00a0: vérifiez le montant et son unité.',
 
@@ -30,6 +31,8 @@ const fr = {
   askExtent: (work: string) => `${work}\u00a0: quelle quantité (nombre, longueur ou surface)\u00a0?`,
   askTime: (work: string) => `${work}\u00a0: combien de temps, en heures ou en jours\u00a0?`,
   askHeight: (work: string) => `${work}\u00a0: quelle hauteur, en mètres\u00a0?`,
+  askSize: (work: string) => `${work}\u00a0: quelle taille, ou quelles dimensions\u00a0?`,
+  askOutput: (work: string) => `${work}\u00a0: quelle puissance, ou quelle surface à chauffer\u00a0?`,
   askCeilingHeight: 'Quelle est la hauteur sous plafond, en mètres\u00a0?',
   askCondition: 'Sur cette photo, dans quel état est le support\u00a0?',
   conditions: ['Bon état', 'Quelques reprises', 'Très abîmé'],
@@ -60,6 +63,7 @@ const en: typeof fr = {
   assumedHeight: (height) => `No height was given: ${height} assumed.`,
   fromFloorArea: (area) => `Worked out from ${formatNumber(area, 'en')} m² of floor, for a square room.`,
   fromMeanWall: 'Worked out from the mean length of the room’s walls.',
+  assumedSize: 'No size was given: a common model is priced.',
   unusualQuantity: 'An unusual quantity for this work: please check it.',
   unusualPrice: 'Far from the usual price: check the amount and its unit.',
 
@@ -70,6 +74,8 @@ const en: typeof fr = {
   askExtent: (work) => `${work}: how much of it (number, length or area)?`,
   askTime: (work) => `${work}: how many hours or days?`,
   askHeight: (work) => `${work}: what height, in metres?`,
+  askSize: (work) => `${work}: what size, or what dimensions?`,
+  askOutput: (work) => `${work}: what output, or what area to heat?`,
   askCeilingHeight: 'What is the ceiling height, in metres?',
   askCondition: 'In this photo, what condition is the surface in?',
   conditions: ['Good condition', 'Needs some repairs', 'Badly damaged'],

@@ -2,6 +2,7 @@ import type { Locale } from '../text/locale';
 import type { JobDescription, JobSheet } from './jobSheet';
 import { languageOf } from './language/tokens';
 import { applyAnswers } from './reading/answers';
+import { withAdmittedDoubts } from './reading/notYetKnown';
 import { applyPhotos } from './reading/photos';
 import { phrasesOf, readText, tokensOf } from './reading/readText';
 
@@ -28,7 +29,7 @@ export function readJob(description: JobDescription): JobSheet {
   const sheet = additions
     .map((addition) => readText(addition, locale, clients))
     .reduce(addTo, readText(text, locale, clients));
-  const answered = { ...sheet, tasks: applyAnswers(sheet.tasks, answers, locale) };
+  const answered = { ...sheet, tasks: applyAnswers(withAdmittedDoubts(sheet.tasks, text), answers, locale) };
   return answered.tasks.length > 0 ? applyPhotos(answered, description) : answered;
 }
 

@@ -75,7 +75,7 @@ export function tokenize(text: string, language: Locale): Token[] {
 
 const TELLTALE_WORDS: Record<Locale, RegExp> = {
   fr: /\b(les?|la|des?|du|une?|et|dans|avec|sur|faut|pas|est|murs?|poser?|peinture|changer|remplacer|repeindre)\b/gi,
-  en: /\b(the|and|of|with|in|to|for|is|new|walls?|fit|paint|repaint|replace|supply|install)\b(?![à-ÿ])/gi,
+  en: /(?<![à-ÿ])\b(the|and|of|with|in|to|for|is|new|walls?|fit|paint|repaint|replace|supply|install)\b(?![à-ÿ])/gi,
 };
 
 /** The language that a text is written in, which need not be the app's. */

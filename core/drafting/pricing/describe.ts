@@ -6,16 +6,9 @@ import { shortName, workWording, type Operation } from '../priceBook/wording';
 import { isSiteCost, type Work } from '../priceBook/works';
 import { patternsOf } from '../reading/matchWork';
 import { spellFigure } from '../reading/figures';
-import { phrasesOf } from '../reading/readText';
-import { figuresOf } from '../reading/term';
-import type { Costing } from './line';
 
-/** The size that was said, in the unit that the work's price depends on. */
-export function statedSize({ task, work, locale }: Costing): number | undefined {
-  if (!work?.size || !task.details) return undefined;
-  const terms = phrasesOf(task.details, locale).flatMap((phrase) => phrase.terms);
-  return figuresOf(terms, 'rating').find(({ unit }) => unit === work.size?.[1])?.value;
-}
+import type { Costing } from './line';
+import { statedSize } from './productSize';
 
 /** Enough of a word to find its plural or its adjective: "shelves" in "shelf", « électricité » in « électrique ». */
 const stemOf = (word: string) =>

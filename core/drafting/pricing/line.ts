@@ -34,7 +34,7 @@ export interface Extent {
   workings: string;
   assumption: string;
   /** What had to be assumed, and is worth a question. */
-  missing: Unit | 'height' | null;
+  missing: Unit | 'height' | 'productSize' | null;
 }
 
 export interface DraftLine {
@@ -57,7 +57,7 @@ export function extentOf({ task, work, locale, usual }: Costing, unit: Unit): Ex
       ? null
       : (quantityOf(task.measures, unit, work?.shape) ?? convertedTime(task.measures, unit));
   if (!measured) {
-    if (unit === 'lot' || (unit === 'u' && (!task.isSeveral || usual(unit) === 1)))
+    if (unit === 'lot' || (unit === 'u' && !task.isUncounted && (!task.isSeveral || usual(unit) === 1)))
       return { value: 1, unit, workings: '', assumption: task.assumption, missing: null };
     const assumption = text.assumedQuantity(quantityText(usual(unit), unit, locale));
     return { value: usual(unit), unit, workings: '', assumption, missing: unit };

@@ -6,10 +6,11 @@ import { append } from '../lazy';
 import { phrasing } from '../phrasing';
 import { capitalise, shortName } from '../priceBook/wording';
 import { workOf } from '../priceBook/works';
+import { spellFigure } from '../reading/figures';
 import { shorten } from '../reading/ownWords';
 import { withPlace } from './describe';
 import { quantityText, type DraftLine } from './line';
-import { heightQuestionId, sizeQuestionId } from './sizeQuestions';
+import { heightQuestionId, productQuestionId, sizeQuestionId } from './sizeQuestions';
 
 // Below this share of the total, a flag on the line costs the user less than a question.
 const WORTH_ASKING = 0.08;
@@ -21,6 +22,11 @@ export const costOf = (lines: readonly DraftLine[]): number =>
 export function nameOfTask({ workKey, wording }: Task, locale: Locale): string {
   const work = workOf(workKey);
   return capitalise(shorten(work ? shortName(work, locale) : wording, 80));
+}
+
+function questionId(task: Task, missing: NonNullable<DraftLine['missing']>): string {
+  if (missing === 'height') return heightQuestionId(task);
+  return missing === 'productSize' ? productQuestionId(task) : sizeQuestionId(task, missing);
 }
 
 function questionOn(id: string, { costing, missing }: DraftLine): Question {
@@ -38,6 +44,14 @@ function questionOn(id: string, { costing, missing }: DraftLine): Question {
       likelyAnswers: LIKELY_HEIGHTS.map((height) => `${formatNumber(height, locale)} m`),
       photoKey: null,
     };
+  }
+  if (missing === 'productSize') {
+    const [value = 1, unit = null] = costing.work?.size ?? [];
+    const likely = new Set([0.7, 1, 1.3, 1.7].map((factor) => Math.round(value * factor)));
+    const likelyAnswers = [...likely].map((size) =>
+      spellFigure({ type: 'rating', value: size, unit }, locale),
+    );
+    return { id, text: (unit === 'kw' ? text.askOutput : text.askSize)(name), likelyAnswers, photoKey: null };
   }
   if (missing === 'lot') return { id, text: text.askExtent(name), likelyAnswers: [], photoKey: null };
   const ask =
@@ -63,12 +77,7 @@ export function measureQuestions(lines: readonly DraftLine[]): Question[] {
   const byQuestion = new Map<string, DraftLine[]>();
   for (const line of lines) {
     const { missing, costing } = line;
-    if (missing)
-      append(
-        byQuestion,
-        missing === 'height' ? heightQuestionId(costing.task) : sizeQuestionId(costing.task, missing),
-        line,
-      );
+    if (missing) append(byQuestion, questionId(costing.task, missing), line);
   }
   const least = WORTH_ASKING * costOf(lines);
   return [...byQuestion]

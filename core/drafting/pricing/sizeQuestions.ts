@@ -23,3 +23,5 @@ export function sizeQuestionId({ workKey, wording, place }: Task, unit: Unit): s
 /** One answer gives the height of every room; each free-standing wall has its own. */
 export const heightQuestionId = ({ workKey }: Task): string =>
   `height:${workOf(workKey)?.shape === 'walls' ? 'rooms' : workKey}`;
+
+export const productQuestionId = ({ workKey }: Task): string => `product:${workKey}`;

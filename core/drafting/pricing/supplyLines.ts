@@ -4,7 +4,7 @@ import type { Supply } from '../priceBook/types';
 import type { Work } from '../priceBook/works';
 import { unitLabel } from '../units';
 import type { Entry } from './catalogueIndex';
-import { describe, statedSize, withPlace } from './describe';
+import { describe, withPlace } from './describe';
 import {
   extentOf,
   fromItem,
@@ -15,22 +15,7 @@ import {
   type Extent,
 } from './line';
 import { meaningOf } from './meaning';
-
-// Twice the litres or the kilowatts cost about half as much again.
-const SIZE_EXPONENT = 0.6;
-
-/** The size that was said over the one that the price book prices, within reason. */
-export function sizeRatio(costing: Costing): number {
-  const [stated, usual] = [statedSize(costing), costing.work?.size?.[0]];
-  return stated && usual ? Math.min(Math.max(stated / usual, 0.1), 5) : 1;
-}
-
-export const scaled = (euros: number, ratio: number): number =>
-  ratio === 1 ? euros : Math.round(euros * ratio ** SIZE_EXPONENT);
-
-/** A correction saved for a 300 L tank must not price a 100 L one. */
-export const sizedKey = (key: string, costing: Costing): string =>
-  sizeRatio(costing) === 1 ? key : `${key}:${statedSize(costing)}`;
+import { lacksSize, scaled, sizedKey, sizeRatio } from './productSize';
 
 function inPacks(need: Extent, size: number, { locale }: Costing): Extent & { packs: number } {
   const packs = Math.max(1, Math.ceil(need.value / size - 1e-9));
@@ -77,6 +62,8 @@ function purchaseLine(
 ): DraftLine {
   const entry = costing.index.savedAs(key) ?? find();
   const bought = pack ? inPacks(need, pack, costing) : need;
+  // The user's own item is the model that they mean.
+  if (entry && need.missing === 'productSize') Object.assign(need, { missing: null, assumption: '' });
   const extent = entry && inItemUnit(entry.unit === need.unit ? bought : need, entry, costing, work);
   if (entry && extent)
     return makeLine(costing, {
@@ -109,7 +96,13 @@ function productOf(costing: Costing, work: Work, euros: number): Purchase {
     part: 'supply',
     key: sizedKey(`${work.key}:supply`, costing),
     description: describe(costing, 'supply'),
-    need: { ...laid, value, workings },
+    need: {
+      ...laid,
+      value,
+      workings,
+      ...(!laid.missing &&
+        lacksSize(costing) && { missing: 'productSize', assumption: phrasing(locale).assumedSize }),
+    },
     euros: scaled(euros, sizeRatio(costing)),
     find: catalogue.product,
   };

@@ -18,8 +18,9 @@ import {
   type Extent,
 } from './line';
 import { isLabourOnly } from './matchCatalogue';
+import { scaled, sizedKey, sizeRatio } from './productSize';
 import { HOURS_PER_DAY, quantityOf } from './quantity';
-import { scaled, sizedKey, sizeRatio, supplyLines } from './supplyLines';
+import { supplyLines } from './supplyLines';
 
 // A stated price this many times above or below the estimate is flagged.
 const UNUSUAL_PRICE_FACTOR = 10;
@@ -196,7 +197,7 @@ export function taskLines(
     const unit = unitOfTask(costing);
     const extent = {
       ...extentOf(costing, unit ?? 'lot'),
-      ...(!unit && task.isSeveral && { missing: 'lot' as const }),
+      ...(!unit && (task.isSeveral || task.isUncounted) && { missing: 'lot' as const }),
     };
     const rate =
       extent.unit === 'h' || extent.unit === 'day' ? costing.catalogue.rate(extent.unit) : undefined;

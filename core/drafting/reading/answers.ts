@@ -4,8 +4,9 @@ import { hasWords } from '../language/figureWords';
 import { languageOf } from '../language/tokens';
 import { workOf } from '../priceBook/works';
 import { convertedTime, quantityOf } from '../pricing/quantity';
-import { heightQuestionId, sizeQuestionId } from '../pricing/sizeQuestions';
+import { heightQuestionId, productQuestionId, sizeQuestionId } from '../pricing/sizeQuestions';
 import { UNITS, type Unit } from '../units';
+import { spellFigure } from './figures';
 import { fromFloorArea } from './floorArea';
 import { termsOf } from './group';
 import { inMetres } from './lengths';
@@ -76,6 +77,16 @@ function withSize(task: Task, unit: Unit, phrases: Phrase[], locale: Locale): Ta
   };
 }
 
+/** « 4 sur 3 », « 12 kW », or a lone figure in the unit that was asked for. */
+function withProductSize(task: Task, phrases: Phrase[], locale: Locale): Task {
+  const figure = termsOf({ phrases }).findLast((term) => term.figure)?.figure;
+  if (!figure) return task;
+  const isLone = figure.type === 'bare' || (figure.type === 'amount' && figure.unit === 'm2');
+  const unit = figure.type === 'bare' ? (workOf(task.workKey)?.size?.[1] ?? null) : 'm2';
+  const size = spellFigure(isLone ? { type: 'rating', value: figure.value, unit } : figure, locale);
+  return { ...task, details: [task.details, size].filter(Boolean).join(', ') };
+}
+
 /** Gives each task the measure that an answer supplies. An answer with no figure leaves the assumption flagged. */
 export function applyAnswers(tasks: readonly Task[], answers: readonly Answer[], locale: Locale): Task[] {
   return answers.reduce(
@@ -84,6 +95,7 @@ export function applyAnswers(tasks: readonly Task[], answers: readonly Answer[],
       const unit = UNITS.find((candidate) => questionId.startsWith(`size:${candidate}:`));
       return current.map((task) => {
         if (questionId === heightQuestionId(task)) return withAnsweredHeight(task, phrases);
+        if (questionId === productQuestionId(task)) return withProductSize(task, phrases, locale);
         const isAsked =
           unit &&
           questionId === sizeQuestionId(task, unit) &&

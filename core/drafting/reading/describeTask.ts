@@ -42,15 +42,20 @@ const pieceOf = (group: Group, whole: Piece): Piece => ({
   ...readMeasures(group.phrases, workIn(group), group.mentions),
 });
 
-/** « des prises », « un compteur par logement », "on every radiator" */
-function isSeveral({ lead, mentions, match }: Group): boolean {
-  const isDistributed = lead.terms.some(
-    (term, index, terms) =>
-      says(term, 'forEach') && (says(term, 'several') || isA(terms[index + 1], 'place')),
+/** « un compteur par logement », "on every radiator", "a switch to each one" */
+const isForEach = ({ lead: { terms } }: Group) =>
+  terms.some(
+    (term, index) =>
+      says(term, 'forEach') &&
+      term.raw !== '/' &&
+      (/^(par|per)$/.test(term.raw) ? isA(terms[index + 1], 'place') : index < terms.length - 1),
   );
+
+/** « des prises » */
+function isSeveral({ lead, mentions, match }: Group): boolean {
   const name = thingsIn(mentions)[0] ?? match?.used.find(({ kind }) => kind === 'quality');
   const isWhole = name !== undefined && match?.used.some(({ idea }) => idea === match.work.partOf) === true;
-  return isDistributed || isWhole || says(articleIn(lead), 'several') || name?.term.plural === true;
+  return isWhole || says(articleIn(lead), 'several') || name?.term.plural === true;
 }
 
 /** A piece of work as a task, before who supplies it and at what price. */
@@ -78,6 +83,7 @@ export function describeTask(piece: Piece, { text, language, locale, vatRates }:
       hasIdea(group.mentions, 'replace') ||
       group.phrases.some(({ mentions }) => hasIdea(actionsIn(mentions), 'replace', 'remove')),
     isSeveral: isSeveral(group),
+    isUncounted: isForEach(group),
     vatRate: vatRates.get(piece) ?? null,
     sourceWords: sourceOf(
       sources.sort((a, b) => startOf(a) - startOf(b)),

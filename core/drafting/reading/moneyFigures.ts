@@ -116,10 +116,13 @@ const ANNOUNCEMENTS: readonly ((site: Site, after: readonly Term[]) => boolean)[
   ({ before }) => says(leadOf(before), 'lumpSum', 'priced', 'formerPrice', 'labour', 'materials'),
   // « 900 tout compris »
   (_, [following]) => says(following, 'allIn'),
-  // « 12 m² à 45 », but « 10 à 12 » is a range.
-  ({ before, scalar }) =>
-    says(before.at(-1), 'at') &&
-    !(isFigure(before.at(-2), 'bare') && scalar.value < 2.1 * (before.at(-2)?.value ?? 0)),
+  // « 12 m² à 45 », but « 10 à 12 » is a range and « faïence à 1,20 » a height.
+  ({ before, scalar: { value } }) => {
+    const [quantity, link] = [before.at(-2), before.at(-1)];
+    const isRange = isFigure(quantity, 'bare') && value < 2.1 * (quantity?.value ?? 0);
+    const isHeight = value < 3 && !before.slice(-6).some(({ figure }) => figure);
+    return says(link, 'at') && !isRange && !isHeight && !quantity?.raw.startsWith('jusqu');
+  },
   // « 12 m² × 45 »
   ({ before, scalar }) =>
     says(before.at(-1), 'times') &&

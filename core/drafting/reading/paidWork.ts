@@ -151,6 +151,11 @@ export function paidBy(offer: Offer): Piece[] {
   const isLumpSum = !isTimed(host) && !isPerUnit(offer);
   if (isLumpSum && isForWholeList(offer)) return [...unpriced];
   if (isSiteCost(host.work)) return isAccessory(host) && !isTimed(host) ? those(isStep, runsOn) : [];
-  if (isTimed(host)) return those(isStep, hasNothingToPriceBy);
+  if (isTimed(host))
+    return those(
+      isStep,
+      hasNothingToPriceBy,
+      (piece) => !isTimed(piece) && piece.work !== null && piece.work === host.work,
+    );
   return those(isStep, runsOn, isInSameEntry, ...(isLumpSum ? [sharesLumpSum] : []));
 }

@@ -110,6 +110,8 @@ export function tidyWording(piece: Piece, text: string, language: Locale): strin
       wording += isConjugated ? infinitiveOf(term, language) : term.raw;
     });
   }
-  const whole = wording ? [verb?.word, wording].filter(Boolean).join(' ') : sourceOf([group.lead], text);
+  const whole = wording
+    ? [verb?.word, wording].filter(Boolean).join(' ')
+    : sourceOf([{ ...group.lead, terms: withoutFigures(group.lead.terms, piece) }], text);
   return capitalise(shorten(whole.replace(/\s+/g, ' '), LONGEST_WORDING));
 }

@@ -100,7 +100,7 @@ function joinThousands(terms: readonly Term[]): Term[] {
 /** "Boiler service 95, magnetic filter 160": items that each end in a number, and not all in a usual size. */
 function isPriceList(terms: readonly Term[]): boolean {
   const isEnding = (term: Term, index: number) =>
-    isFigure(term, 'bare') && isName(terms[index - 1]) && endsItem(terms, index);
+    isFigure(term, 'bare') && isName(terms[index - 1]) && !terms[index - 1]?.plural && endsItem(terms, index);
   const values = terms
     .filter(isEnding)
     .map(({ figure }) => figure?.value ?? 0)

@@ -5,7 +5,7 @@ import { groupSays, termsOf, workIn, type Group } from './group';
 import { coveredBy } from './matchWork';
 import { articleIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
 import { phraseSays, startOf, type Phrase } from './phrases';
-import { between, isA, isFigure, says, type Term } from './term';
+import { between, isA, isArticle, isFigure, says, type Term } from './term';
 
 // In characters: how far from a piece of work a remark on its supplies can be.
 const NEAR = 160;
@@ -84,6 +84,17 @@ function isAlreadyThere({ lead, mentions }: Group): boolean {
   );
 }
 
+/** "They've got their own | wallpaper" */
+function introduces({ terms }: Phrase, lead: Phrase): boolean {
+  const last = terms.at(-1);
+  return (
+    says(last, 'clientSupplies') &&
+    last?.end === startOf(lead) - 1 &&
+    !isArticle(lead.terms[0]) &&
+    !says(lead.terms[0], 'subject')
+  );
+}
+
 /** "They've picked up seven doors… hang them", « le thermostat qu'il a eu à Noël »: said anywhere near, of the same thing. */
 function wasObtainedByClient(group: Group, remarks: readonly Phrase[]): boolean {
   const work = workIn(group);
@@ -95,7 +106,7 @@ function wasObtainedByClient(group: Group, remarks: readonly Phrase[]): boolean 
     const named = remark.mentions.filter(({ kind, role, idea }) =>
       kind === 'thing' ? role === 'main' && !SURFACES.has(idea) : COATINGS.has(idea),
     );
-    if (named.length === 0) return isOwn && phraseSays(remark, 'obtained');
+    if (named.length === 0) return isOwn ? phraseSays(remark, 'obtained') : introduces(remark, group.lead);
     const isOldOne = phraseSays(remark, 'old') && hasIdea(group.mentions, 'replace');
     const isOtherWork = !isOwn && firmActionsIn(remark.mentions).some(({ idea }) => !COATINGS.has(idea));
     return (
@@ -110,11 +121,25 @@ function wasObtainedByClient(group: Group, remarks: readonly Phrase[]): boolean 
 /** "Fit 12 sockets and 6 switches, customer supplying" is said of the whole list. */
 function isSaidOfList(group: Group, later: Group): boolean {
   const remark = later.phrases.find(saysClientSupplies);
-  if (!remark || remark === later.lead || thingsIn(remark.mentions).length > 0) return false;
+  if (!remark) return false;
+  // « baignoire + vasque livrées par le client »
+  const isPlural = remark.terms.some(
+    (term) => (isNote(remark) || says(term, 'clientSupplies')) && /(é|fourni)e?s\b/.test(term.raw),
+  );
   const isPluralOfOne =
-    isNote(remark) && remark.terms[0]?.plural === true && thingsIn(later.mentions)[0]?.term.plural === false;
-  if (isPluralOfOne || phraseSays(remark, 'both')) return true;
-  const isOfLastOnly = isInBrackets(remark) || (remark.link === 'none' && !phraseSays(remark, 'fitOnly'));
+    isPlural &&
+    thingsIn(later.mentions)[0]?.term.plural === false &&
+    ['and', 'plus'].includes(later.lead.link);
+  if (
+    (isPluralOfOne && (remark === later.lead || thingsIn(remark.mentions).length === 0)) ||
+    phraseSays(remark, 'both')
+  )
+    return true;
+  const isOfLastOnly =
+    remark === later.lead ||
+    thingsIn(remark.mentions).length > 0 ||
+    isInBrackets(remark) ||
+    (remark.link === 'none' && !phraseSays(remark, 'fitOnly'));
   const isOneList =
     workIn(later)?.trade === workIn(group)?.trade &&
     later.lead.sentence === group.lead.sentence &&

@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+import { draftOf, item } from '../testing';
+
+function itemsUsed(text: string, unit: string, euros: number, names: string[]) {
+  const catalogue = names.map((name) => item(name, name, 'service', unit, euros));
+  return draftOf(text, { catalogue }).lines.flatMap(({ catalogItemId }) => catalogItemId ?? []);
+}
+
+test.each([
+  [
+    'poser une pompe à chaleur air/eau de 8 kW',
+    'u',
+    9000,
+    'Pompe à chaleur air/eau 8 kW, installée',
+    'Pompe à chaleur air/eau 14 kW, installée',
+  ],
+  ['fixer un miroir', 'u', 30, 'Fixation murale cadre ou miroir', 'Fixation de téléviseur'],
+  ['changer 4 carreaux cassés', 'u', 30, 'Remplacement de carreau à l’unité', 'Remplacement de tuile'],
+  ['bordure en alu 12 ml', 'ml', 25, 'Bordure métallique', 'Bordure béton'],
+  ['changer 5 prises', 'u', 50, 'Remplacement de prise', 'Création de prise'],
+  [
+    'enlever la laine de verre des combles 50 m2',
+    'm²',
+    9,
+    'Retrait d’ancien isolant',
+    'Soufflage laine de verre',
+  ],
+])('an item in other words wins: %s', (text, unit, euros, right, nearMiss) => {
+  expect(itemsUsed(text, unit, euros, [nearMiss, right])).toEqual([right]);
+});
+
+test.each([
+  ['poser 10 m de clôture rigide', 'ml', 70, 'Clôture bois'],
+  ['ajouter 3 prises RJ45', 'u', 80, 'Prise de courant'],
+  ['peindre 3 portes', 'u', 100, 'Pose de bloc-porte'],
+  ['changer le radiateur', 'u', 150, 'Dépose de radiateur'],
+])('a near miss prices nothing, even alone: %s', (text, unit, euros, nearMiss) => {
+  expect(itemsUsed(text, unit, euros, [nearMiss])).toEqual([]);
+});

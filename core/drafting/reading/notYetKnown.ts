@@ -1,0 +1,20 @@
+import { fold } from '../../text/search';
+import type { Task } from '../jobSheet';
+import { isSiteCost, workOf } from '../priceBook/works';
+
+// People speak of counting or measuring, and give no figure, only when they have not done it yet.
+const OF_COUNTING =
+  /\b(combien|le nombre|la liste|inventaire|pas (encore )?comptee?s?\b|how many|the number|head ?count|(not|\w+n't) counted)/;
+const OF_MEASURING =
+  /\b(mesur|cotes\b|dimensions|relever?\b|a (confirmer|definir|voir)|measur|sizes\b|how (big|long|far)|tb[cd]\b)/;
+
+/** « Je sais pas combien il y en a »: the user's own doubt makes the quantity worth asking. */
+export function withAdmittedDoubts(tasks: readonly Task[], text: string): Task[] {
+  const words = fold(text).replaceAll('’', "'");
+  const isUncounted = OF_COUNTING.test(words) && tasks.every(({ measures }) => measures.length === 0);
+  const isUnmeasured = isUncounted || OF_MEASURING.test(words);
+  return tasks.map((task) => {
+    const work = workOf(task.workKey);
+    return (work ? isUncounted && !isSiteCost(work) : isUnmeasured) ? { ...task, isUncounted: true } : task;
+  });
+}
