@@ -195,8 +195,8 @@ export const CUES = {
   hourRate: ['taux horaire|tarif horaire', 'hourly rate'],
   per: ['/|par|le|la|l|du|au', '/|per|a|an|the'],
   each: [
-    'chacun|chacune|chaque|pièce|pce|l’unité|l’un|l’une|unitaire|par côté|par pan|de chaque côté',
-    'each|ea|apiece|a piece|a pop|a go|a time|a side|per side|each side',
+    'chacun|chacune|chaque|pièce|pce|l’unité|l’un|l’une|unitaire|par côté|par pan|de chaque côté|le passage|par passage|/passage|la visite|par visite|par intervention|le voyage|par voyage|la rotation|par rotation',
+    'each|ea|apiece|a piece|a pop|a go|a time|a side|per side|each side|per visit|a visit|/visit|per load|per trip|per cut',
   ],
   forEach: ['par|chaque|/', 'per|each|every|/'],
   deposit: [

@@ -29,6 +29,11 @@ function scoreOf(entry: Entry, task: Meaning, work: Work | null): number | null 
   // With more against it than for it, only its price can vouch for an item.
   if (score === null || (score < 0 && !(work && hasBelievablePrice(entry, work)))) return null;
   if (!work) return score;
+  // A "loft hatch with ladder" at three times the price is no mere hatch.
+  const hasExtras = entry.meaning.subjects.some(
+    ({ idea, kind }) => kind === 'thing' && !task.ideas.has(idea),
+  );
+  if (hasExtras && entry.unit === work.unit && !hasBelievablePrice(entry, work)) return null;
   // Where the words don't tell two items apart, the one at the ordinary price is the ordinary one.
   const oddness = entry.unit === work.unit ? Math.min(priceGap(entry, work), 1) / 4 : 0.25;
   return (

@@ -128,11 +128,15 @@ function sharesLumpSum(piece: Piece, offer: Offer): boolean {
     piece.work !== null &&
     [piece, host].every(({ group }) => !isCounted(group)) &&
     !isQuantified(host);
-  return (
-    areUnmeasured ||
-    (isSaidApart(host) &&
-      firmActionsIn(piece.group.mentions).some((action) => host.group.mentions.includes(action)))
-  );
+  // « motorisation de portail. Pose et réglages 420 € »
+  const isAboutIt =
+    thingsIn(host.group.lead.mentions).length === 0 &&
+    thingsIn(host.group.mentions).some(({ idea }) => hasIdea(piece.group.mentions, idea)) &&
+    !hasIdea(host.group.mentions, 'remove');
+  const sharesVerb =
+    isSaidApart(host) &&
+    firmActionsIn(piece.group.mentions).some((action) => host.group.mentions.includes(action));
+  return areUnmeasured || isAboutIt || sharesVerb;
 }
 
 /** The unpriced work before a price that the price is also for. */

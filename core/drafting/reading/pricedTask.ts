@@ -1,8 +1,11 @@
 import type { Measure, Scope, StatedPrice, Task } from '../jobSheet';
+import { SURFACES } from '../language/buildingWords';
 import { allInPrice, isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import type { Setting } from './describeTask';
 import { groupSays, hasFigure, termsOf, type Group } from './group';
+import { coveredBy } from './matchWork';
+import { hasIdea, type Mention } from './mentions';
 import { isTime, readMeasures } from './measures';
 import { tidyWording } from './tidyWording';
 import { phraseSays } from './phrases';
@@ -44,6 +47,14 @@ function measuresOfPart(part: PricedPart, { group, work, measures }: Piece): Mea
 function measuresFor(part: PricedPart, piece: Piece, isAlone: boolean): Measure[] {
   const { group, work } = piece;
   const measures = isAlone && part.share !== 'supplies' ? piece.measures : measuresOfPart(part, piece);
+  const { per } = part.price;
+  // « palier 3 m² à 55 € le m² », after steps that are counted.
+  if (
+    (per === 'm2' || per === 'm3') &&
+    !quantityOf(measures, per, work?.shape) &&
+    hasFigure([part.phrase], 'amount')
+  )
+    return readMeasures([part.phrase], null, []).measures;
   const isEnough =
     quantityOf(measures, 'u') !== null ||
     (part.price.per !== 'u' && (isQuantified({ measures, work }) || measures.some(isTime)));
@@ -73,6 +84,13 @@ function beliesWork({ euros, per }: StatedPrice, { work, group, measures }: Piec
   const isLabel =
     lead.terms.length <= 6 && hasFigure([lead], 'price') && !phraseSays(lead, 'subject', 'thereIs');
   if (!work || !isLabel || isSiteCost(work) || per === 'h' || per === 'day') return false;
+  const isUnaccounted = ({ kind, role, idea }: Mention) =>
+    kind === 'thing' &&
+    role !== 'setting' &&
+    !SURFACES.has(idea) &&
+    !hasIdea(group.match?.used ?? [], idea) &&
+    !coveredBy(work).has(idea);
+  if (per === 'lot' && work.unit !== 'lot' && lead.mentions.some(isUnaccounted)) return true;
   if (per !== work.unit && per !== 'lot')
     return per !== 'u' && work.unit !== 'lot' && work.shape !== 'upright';
   const quantity = per === 'lot' ? (quantityOf(measures, work.unit, work.shape)?.value ?? 1) : 1;

@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import type { Task } from '../jobSheet';
-import { COATINGS } from '../language/buildingWords';
+import { BUILDING_WORDS, COATINGS } from '../language/buildingWords';
 import { phrasing } from '../phrasing';
 import { capitalise } from '../priceBook/wording';
 import { isSiteCost, LABOUR } from '../priceBook/works';
@@ -9,13 +9,13 @@ import { describeParts, describeTask, type Setting } from './describeTask';
 import { groupSays, hasFigure, termsOf } from './group';
 import { deductJobWideCosts } from './jobWideCosts';
 import { isAmount, isTime } from './measures';
-import { firmActionsIn, hasIdea, isNewThing } from './mentions';
-import { tidyWording } from './tidyWording';
-import { phraseSays, type Phrase } from './phrases';
+import { hasIdea, isNewThing, thingsIn } from './mentions';
+import { shorten } from './ownWords';
+import { phraseSays, startOf, type Phrase } from './phrases';
 import { namesAction, withPrice } from './pricedTask';
 import { isQuantified, type Piece } from './sharing';
 import { pricedParts, type PricedPart } from './statedPrices';
-import { figuresOf, isA } from './term';
+import { figuresOf, isA, type Term } from './term';
 import { remarksOnSupplies, scopeOf, suppliesEverything } from './whoSupplies';
 
 interface JobTerms {
@@ -78,22 +78,27 @@ function withOtherShare(priced: Task, whole: Task, piece: Piece): Task[] {
 }
 
 /** "3 hours at 42, and 20 for adhesive": where time is charged, a sum for a bare name is for supplies. */
-function asPurchase(task: Task, piece: Piece, { text, language }: Setting): Task | null {
-  const { group, work } = piece;
-  const { terms, mentions } = group.lead;
-  const names = terms.filter((term) => isA(term, 'thing', 'action', 'quality', 'unknown'));
-  const verbs = firmActionsIn(mentions).filter(({ idea }) => !COATINGS.has(idea) || names.length > 1);
+function asPurchase(task: Task, { group, work }: Piece, { text }: Setting): Task | null {
+  const leads = [group, ...group.includes].map(({ lead }) => lead).sort((a, b) => startOf(a) - startOf(b));
+  const names = termsOf({ phrases: leads }).filter((term) =>
+    isA(term, 'thing', 'action', 'quality', 'unknown'),
+  );
+  const [first, last] = [names[0], names.at(-1)];
+  if (!first || !last || names.length > 5 || task.measures.some(isTime) || !hasFigure(leads, 'price'))
+    return null;
+  const isVerb = ({ kind, ideas: [idea = ''] }: Term, index: number) =>
+    kind === 'action' && !COATINGS.has(idea) && (index === 0 || idea in (BUILDING_WORDS.actions ?? {}));
   if (
-    verbs.length > 0 ||
-    task.measures.some(isTime) ||
-    (!hasFigure([group.lead], 'price') && group.includes.length === 0)
+    names.some(isVerb) ||
+    (isA(first, 'action') && thingsIn(group.lead.mentions).length > 0 && leads.length === 1)
   )
     return null;
   if (work?.product && task.price?.per === work.unit) return { ...task, scope: 'supplyOnly' };
-  const name = names.length > 1 ? tidyWording(piece, text, language) : (names[0]?.spelling ?? '');
-  return task.price?.per === 'lot' || task.measures.length === 0
-    ? { ...task, wording: capitalise(name), details: '', measures: [], scope: 'supplyOnly' }
-    : null;
+  if (task.price?.per !== 'lot' && task.measures.length > 0) return null;
+  const wording = capitalise(
+    first === last ? first.spelling : shorten(text.slice(first.start, last.end), 100),
+  );
+  return { ...task, wording, details: '', includes: [], measures: [], scope: 'supplyOnly' };
 }
 
 function tasksOf(piece: Piece, following: readonly Piece[], setting: Setting, job: JobTerms): Task[] {

@@ -118,15 +118,22 @@ function mayBeSize(terms: readonly Term[], index: number): boolean {
   if (isA(terms[index - 1], 'place') && value < 100) return true;
   const isMeasuredNext =
     isFigure(terms[index + 2], 'amount', 'size') && !terms.slice(index + 3, index + 5).some(isName);
-  const othersHaveCurrency = terms
-    .slice(index, index + 30)
-    .some((term) => isPrice(term) && /€|eur/i.test(term.raw));
-  return USUAL_SIZES.has(value) && (isMeasuredNext || othersHaveCurrency);
+  const next = terms
+    .slice(index + 1, index + 30)
+    .find((term) => isPrice(term) || (isFigure(term, 'bare') && term.value >= LEAST_PRICE));
+  return (
+    USUAL_SIZES.has(value) &&
+    !isA(terms[index - 1], 'action', 'figure') &&
+    !says(terms[index - 1], 'purpose') &&
+    (isMeasuredNext || isPrice(next))
+  );
 }
 
 /** Where prices are being given, the next ones need no « euros ». */
 export function findUnsaidPrices(said: readonly Term[]): Term[] {
-  const isPriced = said.some((term) => isPrice(term) || says(term, 'exVat', 'incVat')) || isPriceList(said);
+  const isPriced =
+    said.some((term, index) => isPrice(term) || says(term, 'exVat') || saysTaxIsIncluded(said, index)) ||
+    isPriceList(said);
   const terms = isPriced ? joinThousands(said) : [...said];
 
   terms.forEach((term, index) => {

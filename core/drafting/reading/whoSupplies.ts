@@ -2,7 +2,7 @@ import type { Scope } from '../jobSheet';
 import { COATINGS, SURFACES } from '../language/buildingWords';
 import { isBroughtByClient } from './exclusions';
 import { groupSays, termsOf, workIn, type Group } from './group';
-import { coveredBy } from './matchWork';
+
 import { articleIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
 import { phraseSays, startOf, type Phrase } from './phrases';
 import { between, isA, isArticle, isFigure, says, type Term } from './term';
@@ -32,12 +32,7 @@ const saysClientSupplies = (phrase: Phrase) =>
 /** « un sèche-serviettes, les fils sont déjà là » */
 function isOnlyOfPart({ mentions }: Phrase, group: Group): boolean {
   const [work, [thing]] = [workIn(group), thingsIn(mentions)];
-  return (
-    work?.unit === 'u' &&
-    thing !== undefined &&
-    coveredBy(work).has(thing.idea) &&
-    !hasIdea(group.mentions, thing.idea)
-  );
+  return work?.unit === 'u' && thing !== undefined && !hasIdea(group.mentions, thing.idea);
 }
 
 /** « que je fournis », "supply and fit" */
