@@ -65,7 +65,7 @@ function figureScore({ item, meaning }: Entry, task: Meaning): number | null {
       UP_TO.test(name) ? 0 : Math.min(...limits),
       FROM.test(name) ? Infinity : Math.max(...limits),
     ];
-    const isPackSize = item.type === 'supply' && (kind === 'm2' || kind === 'length');
+    const isPackSize = item.type === 'supply' && ['m2', 'length', 'run'].includes(kind);
     if (!said || isPackSize) score += FROM.test(name) ? WEIGHTS.unsaidMinimum : WEIGHTS.unsaidSize;
     else if (said.some((value) => value >= least * 0.97 && value <= most * 1.03)) score += WEIGHTS.sameSize;
     else return null;

@@ -17,6 +17,16 @@ test.each([
   ['fixer un miroir', 'u', 30, 'Fixation murale cadre ou miroir', 'Fixation de téléviseur'],
   ['changer 4 carreaux cassés', 'u', 30, 'Remplacement de carreau à l’unité', 'Remplacement de tuile'],
   ['bordure en alu 12 ml', 'ml', 25, 'Bordure métallique', 'Bordure béton'],
+  [
+    'tailler 25 m de haie, 1,50 m de haut',
+    'ml',
+    8,
+    'Taille de haie moins de 2 m',
+    'Taille de haie plus de 2 m',
+  ],
+  ['abattre un gros chêne', 'u', 500, 'Abattage grand arbre', 'Abattage petit arbre'],
+  ['déboucher le WC + déplacement', 'forfait', 45, 'Déplacement', 'Déplacement nuit et week-end'],
+  ['changer le mitigeur', 'u', 120, 'Mitigeur fourni et posé', 'Pose de mitigeur (fourni par le client)'],
   ['changer 5 prises', 'u', 50, 'Remplacement de prise', 'Création de prise'],
   [
     'enlever la laine de verre des combles 50 m2',

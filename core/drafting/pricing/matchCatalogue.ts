@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
-import type { Task } from '../jobSheet';
+import type { Scope, Task } from '../jobSheet';
 import { lazy } from '../lazy';
 import type { Supply } from '../priceBook/types';
 import { workWording } from '../priceBook/wording';
@@ -22,9 +22,9 @@ import {
 } from './sameWork';
 
 // Added to an item's likeness.
-const BONUSES = { sameWork: 3, calledByName: 2 };
+const BONUSES = { sameWork: 3, calledByName: 2, otherSupplier: -3 };
 
-function scoreOf(entry: Entry, task: Meaning, work: Work | null): number | null {
+function scoreOf(entry: Entry, task: Meaning, work: Work | null, scope: Scope): number | null {
   const score = likeness(entry, task);
   // With more against it than for it, only its price can vouch for an item.
   if (score === null || (score < 0 && !(work && hasBelievablePrice(entry, work)))) return null;
@@ -36,23 +36,28 @@ function scoreOf(entry: Entry, task: Meaning, work: Work | null): number | null 
   if (hasExtras && entry.unit === work.unit && !hasBelievablePrice(entry, work)) return null;
   // Where the words don't tell two items apart, the one at the ordinary price is the ordinary one.
   const oddness = entry.unit === work.unit ? Math.min(priceGap(entry, work), 1) / 4 : 0.25;
-  return (
-    score -
-    oddness +
-    (workOfItem(entry) === work ? BONUSES.sameWork : isCalledByName(entry, task) ? BONUSES.calledByName : 0)
-  );
+  const kinship =
+    workOfItem(entry) === work ? BONUSES.sameWork : isCalledByName(entry, task) ? BONUSES.calledByName : 0;
+  const isOtherSupplier = isForClientsProduct(entry.meaning) && scope !== 'fitOnly';
+  return score - oddness + kinship + (isOtherSupplier ? BONUSES.otherSupplier : 0);
 }
 
-function best(entries: readonly Entry[], task: Meaning, work: Work | null): Entry | undefined {
+function best(entries: readonly Entry[], scoreFor: (entry: Entry) => number | null): Entry | undefined {
   const scored = entries.flatMap((entry) => {
-    const score = scoreOf(entry, task, work);
+    const score = scoreFor(entry);
     return score === null ? [] : [{ entry, score }];
   });
-  return scored.sort((a, b) => b.score - a.score)[0]?.entry;
+  return scored.sort((a, b) => b.score - a.score || a.entry.item.name.length - b.entry.item.name.length)[0]
+    ?.entry;
 }
 
+/** « Pose de mitigeur (fourni par le client) » */
+const isForClientsProduct = ({ ideas }: Meaning) => ideas.has('clientSupplies') || ideas.has('client');
+
 /** Whether an item's price leaves the product out. */
-export function isLabourOnly({ item, meaning: { ideas } }: Entry): boolean {
+export function isLabourOnly({ item, meaning }: Entry): boolean {
+  const { ideas } = meaning;
+  if (isForClientsProduct(meaning)) return true;
   if (ideas.has('supply') || (ideas.has('materials') && !ideas.has('fitOnly'))) return false;
   return (
     item.type === 'labour' ||
@@ -69,7 +74,7 @@ function canLeaveOutProduct(entry: Entry): boolean {
     /^(pose|install|montage|fixation|raccordement|fit|fix|lay|hang|mount|assembl|connect)|(ing|ion|assembly)(,|$)/i.test(
       entry.item.name,
     );
-  return isLabourOnly(entry) || ideas.has('clientSupplies') || (namesFitting && !ideas.has('supply'));
+  return isLabourOnly(entry) || (namesFitting && !ideas.has('supply'));
 }
 
 const subjectOfSupply = lazy((locale: Locale) =>
@@ -119,7 +124,7 @@ export function catalogueFor(task: Task, work: Work | null, index: CatalogueInde
 
   function find(search: Search, isWanted: (entry: Entry) => boolean) {
     const entries = index.isEmpty ? [] : index.closestTo(search).filter(isWanted);
-    return entries.length > 0 ? best(entries, meaning(), work) : undefined;
+    return best(entries, (entry) => scoreOf(entry, meaning(), work, task.scope));
   }
 
   const hasNoSupplies = task.scope === 'fitOnly' && (work?.product ?? work?.supplies) !== undefined;

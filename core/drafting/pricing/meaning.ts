@@ -11,7 +11,7 @@ import { groupPhrases } from '../reading/groupPhrases';
 import { thingsIn, tradeActionsIn, type Mention } from '../reading/mentions';
 import { isIncluded, type Phrase } from '../reading/phrases';
 import { phrasesOf } from '../reading/readText';
-import { isA, says, type Term } from '../reading/term';
+import { isA, says, type Scalar, type Term } from '../reading/term';
 import type { Unit } from '../units';
 
 /** A word that tells one item from another. */
@@ -55,20 +55,48 @@ const stemOf = (word: string): string =>
 export const isSaidIn = ({ ideas, words }: Meaning, { stem, idea }: Name): boolean =>
   words.has(stem) || (idea !== '' && ideas.has(idea));
 
-function figureOf({ figure, spelling }: Term): [kind: string, value: number] | null {
-  if (figure?.type === 'count') return figure.noun?.ideas[0] ? [figure.noun.ideas[0], figure.value] : null;
-  if (figure?.type === 'rating') {
-    return figure.unit
-      ? [figure.unit, figure.value]
-      : [fold(spelling).replace(/[\d.,\s]+/g, '#'), Number(spelling.replace(/\D/g, ''))];
-  }
-  if (figure?.type === 'amount') return [figure.unit, figure.value];
-  if (figure?.type !== 'size') return null;
-  const [first, second] = figure.sides;
-  if (first && second) return first.value < 7 ? null : ['format', first.value * second.value];
-  const metres = figure.value * (METRES[first?.unit ?? ''] ?? 1);
-  return [metres < 0.5 ? 'thickness' : 'length', metres];
+type Size = [kind: string, value: number];
+
+/** A board's thickness, a hedge's height and a hedge's run are never compared with one another. */
+function lengthOf({ value, unit }: Scalar): Size {
+  const metres = value * (METRES[unit ?? ''] ?? 1);
+  return [metres < 0.5 ? 'thickness' : metres < 5 ? 'length' : 'run', metres];
 }
+
+function sizesOf({ figure, spelling }: Term): Size[] {
+  switch (figure?.type) {
+    case 'count':
+      return figure.noun?.ideas[0] ? [[figure.noun.ideas[0], figure.value]] : [];
+    case 'amount':
+      return [[figure.unit, figure.value]];
+    case 'rating':
+      // A reference such as « BA13 » is compared with those of its own form.
+      return [
+        figure.unit
+          ? [figure.unit, figure.value]
+          : [fold(spelling).replace(/[\d.,\s]+/g, '#'), Number(spelling.replace(/\D/g, ''))],
+      ];
+    case 'size': {
+      const [first, second] = figure.sides;
+      const isFormat =
+        first && second && first.value >= 7 && first.unit !== 'm' && first.unit !== 'linearMetre';
+      return isFormat
+        ? [['format', first.value * second.value]]
+        : figure.sides.filter(({ axis }) => !second || axis === 'height').map(lengthOf);
+    }
+    default:
+      return [];
+  }
+}
+
+const BULKS = {
+  large: /^(gros|grosse|grande?|big|large|tall|huge)s?$/i,
+  small: /^(petite?|small|little)s?$/i,
+};
+
+/** « Gros » and « grand » say the same of a tree. */
+const bulkOf = (term: Term) =>
+  says(term, 'about') ? Object.entries(BULKS).find(([, words]) => words.test(term.raw))?.[0] : undefined;
 
 function namesIn(phrases: readonly Phrase[]): Name[] {
   const titleEnd =
@@ -77,6 +105,8 @@ function namesIn(phrases: readonly Phrase[]): Name[] {
     .flatMap(({ terms }) => terms)
     .flatMap((term): Name[] => {
       const { ideas, spelling, raw, start } = term;
+      const bulk = bulkOf(term);
+      if (bulk) return [{ stem: bulk, parts: [], idea: '', isVariety: false, isInTitle: false }];
       const isBrand = term.kind === 'unknown' && start > 0 && raw !== raw.toLowerCase();
       const isPlain = ideas.length > 0 && ideas.every((idea) => PLAIN_ACTIONS.has(idea) || idea === 'added');
       if (isPlain || !isA(term, 'thing', 'action', 'quality', 'state', 'place', 'unknown')) return [];
@@ -107,7 +137,8 @@ function meaningIn(asked: readonly Phrase[], text: string): Meaning {
   const mentions = asked.flatMap((phrase) => phrase.mentions);
   const terms = asked.flatMap((phrase) => phrase.terms);
   const figures = new Map<string, number[]>();
-  for (const figure of terms.map(figureOf)) if (figure) append(figures, ...figure);
+  for (const size of terms.flatMap(sizesOf)) append(figures, ...size);
+  const names = namesIn(asked);
   const spellings = terms
     .filter((term) => !isA(term, 'cue', 'figure'))
     .flatMap(({ spelling }) => [spelling, ...spelling.split(' ')]);
@@ -116,8 +147,8 @@ function meaningIn(asked: readonly Phrase[], text: string): Meaning {
       mentions.filter(({ kind, role }) => role !== 'setting' || kind !== 'quality').map(({ idea }) => idea),
     ),
     subjects: [...tradeActionsIn(mentions), ...thingsIn(mentions)],
-    names: namesIn(asked),
-    words: new Set([...new Set(spellings)].map(stemOf)),
+    names,
+    words: new Set([...[...new Set(spellings)].map(stemOf), ...names.map(({ stem }) => stem)]),
     figures,
 
     hasAlternatives:

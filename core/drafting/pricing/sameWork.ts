@@ -158,7 +158,7 @@ export function isForWork(entry: Entry, work: Work, task: Meaning): boolean {
 
 /** For work outside the price book: most of the item's name was said, and more than one word unless it has no other. */
 export function isInSameWords({ meaning }: Entry, task: Meaning): boolean {
-  const shared = meaning.names.filter((name) => isSaidIn(task, name));
+  const shared = meaning.names.filter((name) => name.parts.length > 0 && isSaidIn(task, name));
   const missing = meaning.names.filter(
     (name) => name.isInTitle && !shared.includes(name) && !SURFACES.has(name.idea),
   );

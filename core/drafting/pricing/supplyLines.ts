@@ -36,10 +36,9 @@ function inItemUnit(need: Extent, { item, unit }: Entry, costing: Costing, work:
   if (unit === need.unit || (need.unit === 'u' && !unit) || (need.unit === 'lot' && (unit ?? 'u') === 'u'))
     return need;
   if (unit === work.unit && unit !== 'u') return extentOf(costing, unit);
-  const [size] =
-    meaningOf(`${item.name} ${item.unit}`, costing.locale).figures.get(
-      need.unit === 'l' ? 'litre' : need.unit === 'm' ? 'length' : need.unit,
-    ) ?? [];
+  const { figures } = meaningOf(`${item.name} ${item.unit}`, costing.locale);
+  const kinds = { l: ['litre'], m: ['run', 'length'] }[need.unit as string] ?? [need.unit];
+  const [size] = kinds.flatMap((kind) => figures.get(kind) ?? []);
   if (!size || (unit ?? 'u') !== 'u') return null;
   const bought = inPacks(need, size, costing);
   return { ...bought, value: bought.packs, unit: 'u' };

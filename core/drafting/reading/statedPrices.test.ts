@@ -78,6 +78,6 @@ describe('who supplies', () => {
   });
 
   test('a part that is already there leaves the product to supply', () => {
-    expect(supplies('poser un sèche-serviettes les fils sont déjà là')).toHaveLength(1);
+    expect(supplies('poser un sèche-serviettes le câble est déjà là')).toHaveLength(1);
   });
 });

@@ -29,7 +29,7 @@ const saysClientSupplies = (phrase: Phrase) =>
   isBroughtByClient(phrase) ||
   (phraseSays(phrase, 'clientSupplies') && !isSpeakers(phrase));
 
-/** « un sèche-serviettes, les fils sont déjà là » */
+/** « un sèche-serviettes, le câble est déjà là » */
 function isOnlyOfPart({ mentions }: Phrase, group: Group): boolean {
   const [work, [thing]] = [workIn(group), thingsIn(mentions)];
   return work?.unit === 'u' && thing !== undefined && !hasIdea(group.mentions, thing.idea);
