@@ -12,6 +12,8 @@ const FIGURE_WORDS = {
   ],
   announces: ['en a|en ai|surface|linéaire|métré', 'area'],
   opensRange: ['entre', 'between'],
+  joinsRange: ['à', 'to'],
+  leadsCrew: ['à|sera|serons|est', 'be'],
   confirms: ['oui|toujours|dit', 'yes|still|said'],
   counted: ['compté|relevé', 'counted'],
   further: ['autre|autres|encore', 'another|more|extra|further'],

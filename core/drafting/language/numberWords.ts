@@ -112,8 +112,18 @@ function leadOfNumber(
   return { length: hasArticle ? 1 : 0, share: 1 };
 }
 
+const MISHEARD = new Map(Object.entries({ for: 'four', to: 'two', ate: 'eight' }));
+
+/** "five by for metres" */
+function asHeard(token: Token, index: number, tokens: readonly Token[]): Token {
+  const isSide = tokens[index - 1]?.folded === 'by' && /^met(re|er)s$/.test(tokens[index + 1]?.folded ?? '');
+  const folded = isSide && MISHEARD.get(token.folded);
+  return folded ? { ...token, folded } : token;
+}
+
 /** Turns numbers in words into single tokens with a value. */
-export function joinNumberWords(tokens: readonly Token[], text: string, language: Locale): Token[] {
+export function joinNumberWords(written: readonly Token[], text: string, language: Locale): Token[] {
+  const tokens = written.map(asHeard);
   const joined: Token[] = [];
   for (let index = 0, token = tokens[0]; token; token = tokens[index]) {
     const lead = leadOfNumber(tokens, index, language);

@@ -1,11 +1,11 @@
 import { isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import { groupSays, termsOf } from './group';
-import { isTime } from './measures';
+import { isQuantified, isTime } from './measures';
 import { articleIn, thingsIn } from './mentions';
 import { estimateOf, hasOwnMeasure, paidBy } from './paidWork';
 import { isIncluded, phraseSays, startOf } from './phrases';
-import { isQuantified, type Piece } from './sharing';
+import type { Piece } from './sharing';
 import { figuresOf, isFigure, says, type Price, type Term } from './term';
 
 // In pieces of work: how far back a price can reach.

@@ -35,7 +35,7 @@ function hesitatesOverFigure(previous: Term | undefined, following: Term | undef
 function isCorrectingNo(terms: readonly Term[], index: number): boolean {
   const next = terms
     .slice(index + 1, index + 4)
-    .find((word) => !isA(word, 'everyday') && !says(word, 'about'));
+    .find((word) => !isA(word, 'everyday') && !says(word, 'about', 'by'));
   return (
     isA(next, 'figure') ||
     says(terms[index + 1], 'correction', 'thereIs', 'subject', 'comma') ||
@@ -62,6 +62,14 @@ function isCorrection(terms: readonly Term[], index: number): boolean {
   if (says(term, 'filler')) return hesitatesOverFigure(previous, following);
   // « 3 ou 4 portes »
   if (says(term, 'or')) return areRivals(previous, following, 0.7);
+  // « 15 à 20 tuiles »
+  if (
+    isFigure(previous, 'bare') &&
+    isFigure(following, 'count', 'amount') &&
+    endsWithWords([term], 'joinsRange')
+  ) {
+    return areRivals(previous, following, 0.7);
+  }
   if (restatesMeasure(terms, index)) return true;
   return term?.raw.toLowerCase() === 'no' && isCorrectingNo(terms, index);
 }

@@ -5,12 +5,12 @@ import { shortName, uncapitalise } from '../priceBook/wording';
 import { quantityOf } from '../pricing/quantity';
 import { fromFloorArea, onChosenWalls } from './floorArea';
 import { surfaceIn, termsOf, workIn, type Group } from './group';
-import { readMeasures } from './measures';
+import { isQuantified, readMeasures } from './measures';
 import { actionsIn, articleIn, hasIdea, thingsIn } from './mentions';
 import { detailsOf, placeOf, sourceOf } from './ownWords';
 import { tidyWording } from './tidyWording';
 import { startOf } from './phrases';
-import { isQuantified, type Piece } from './sharing';
+import type { Piece } from './sharing';
 import { isA, says } from './term';
 
 /** What holds for the whole of one text. `language` is the text's, and `locale` the quote's. */

@@ -4,10 +4,10 @@ import { phrasing } from '../phrasing';
 import { shortName, uncapitalise } from '../priceBook/wording';
 import { isSiteCost, LABOUR, MATERIALS, workOf } from '../priceBook/works';
 import { givesTime, hasFigure, type Group } from './group';
-import { isTime, readMeasures } from './measures';
+import { isQuantified, isTime, readMeasures } from './measures';
 import { hasIdea, thingsIn } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
-import { isQuantified, type Piece } from './sharing';
+import type { Piece } from './sharing';
 import { shareOf } from './statedPrices';
 import { figuresOf } from './term';
 

@@ -49,6 +49,7 @@ describe('corrections', () => {
     ['carrelage sol 19 m² et non 15 m²', 19],
     ['moquette 17,6 m² on arrondit à 18', 18],
     ['moquette 17 m² mets 18', 18],
+    ['poser 6 à 8 spots', 8],
     ['repeindre 5 ou 6 portes', 6],
     ['poser un spot non trois', 3],
     ['moquette, sur le plan c’est 20 m² mais en vrai 23 m²', 23],
@@ -69,7 +70,13 @@ describe('a measure counts once', () => {
     ['stratifié salon 20 m², chambre 12 m², bureau 8 m²', 40],
     ['4 prises dans le salon, 2 dans la chambre, 2 dans la cuisine', 8],
   ]);
-  measures([['there are nine windows but only paint four of them', 4]], 'en');
+  measures(
+    [
+      ['there are nine windows but only paint four of them', 4],
+      ['replace the radiators there’s six of them no seven there’s one in the hall', 7],
+    ],
+    'en',
+  );
 });
 
 describe('figures that are not the job’s', () => {

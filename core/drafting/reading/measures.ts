@@ -174,6 +174,15 @@ export function readMeasures(
   return tally(spots, phrases, work, mentions);
 }
 
+/** Whether measures give a quantity in a work's unit. */
+export const isQuantified = ({
+  measures,
+  work,
+}: {
+  measures: readonly Measure[];
+  work: Work | null;
+}): boolean => (work ? quantityOf(measures, work.unit, work.shape) !== null : measures.length > 0);
+
 /** Whether a group says how much of its work there is. */
 export function hasQuantity({ match, phrases, mentions, lead }: Group): boolean {
   if (!match) return false;

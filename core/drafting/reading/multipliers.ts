@@ -1,3 +1,4 @@
+import { hasWords } from '../language/figureWords';
 import { loneSide } from './sizes';
 import { wordsAfter, wordsBefore, type Spot } from './spots';
 import { figuresOf, isA, isArticle, isFigure, says, type Figure, type Term } from './term';
@@ -6,40 +7,29 @@ type Count = Figure & { type: 'count' };
 
 const MOST_WORKERS = 6;
 
-/** « 2 gars », « à deux pendant 3 h », « on sera 2 » */
+/** « 2 gars », or « à deux pendant 3 h » when the rate is for each. */
 function crewAround(spot: Spot): number {
   const words = [...wordsBefore(spot, 7), spot.term, ...wordsAfter(spot, 3)];
-  const crew = words.find(({ figure }, at) => {
-    if (figure?.type === 'count') return says(figure.noun ?? undefined, 'worker');
-    const isRange = words[at + 1]?.raw === 'à' || isA(words[at + 1], 'unknown') || words[at + 1]?.plural;
-    return (
-      figure?.type === 'bare' &&
-      Number.isInteger(figure.value) &&
-      figure.value <= MOST_WORKERS &&
-      !isRange &&
-      /^(à|sera|serons|est)$/.test(words[at - 1]?.raw ?? '')
-    );
-  });
-  const isForAll =
-    words.some((word) => says(word, 'total')) ||
-    (crew?.figure?.type === 'bare' && !spot.terms.some((word) => says(word, 'worker', 'each')));
-  return isForAll ? 1 : (crew?.figure?.value ?? 1);
+  if (words.some((word) => says(word, 'total'))) return 1;
+  const named = figuresOf(words, 'count').find(({ noun }) => says(noun ?? undefined, 'worker'));
+  if (named || !spot.terms.some((word) => says(word, 'worker', 'each'))) return named?.value ?? 1;
+  const announced = words.filter((_, at) => hasWords([words[at - 1]], 'leadsCrew'));
+  return (
+    figuresOf(announced, 'bare').find(({ value }) => Number.isInteger(value) && value <= MOST_WORKERS)
+      ?.value ?? 1
+  );
 }
+
+const PER_PERIOD = /(?:par|per|a|\/) (jour|semaine|mois|day|week|month)\b/;
 
 /** « 2 passages par mois pendant 7 mois », « 3 h par jour sur 4 jours » */
 function periodsOf(spot: Spot): number {
   const after = wordsAfter(spot, 7);
-  const period = /(?:par|per|a|\/) (jour|semaine|mois|day|week|month)\b/.exec(
-    after
-      .slice(0, 3)
-      .map(({ raw }) => raw)
-      .join(' '),
-  )?.[1];
+  const words = after.slice(0, 3).map(({ raw }) => raw);
+  const period = PER_PERIOD.exec(words.join(' '))?.[1];
+  if (!period) return 1;
   return (
-    (period
-      ? after.find(({ figure, raw }) => figure && figure.type !== 'price' && raw.includes(period))?.figure
-          ?.value
-      : undefined) ?? 1
+    after.find((term) => isFigure(term, 'amount', 'rating') && term.raw.includes(period))?.figure?.value ?? 1
   );
 }
 
@@ -68,18 +58,23 @@ function loneFactor(spot: Spot): number | undefined {
 
 /** "Two rooms, 4 x 3 and 3 x 3": each has a measure of its own. */
 function areListed({ terms, index, figure: own }: Spot, count: number): boolean {
-  const isAlike = ({ figure }: Term) =>
-    figure?.type === own.type &&
-    (!loneSide(figure) ||
-      (!!loneSide(own) &&
-        loneSide(figure)?.axis === loneSide(own)?.axis &&
-        loneSide(figure)?.unit === loneSide(own)?.unit));
+  const ownSide = loneSide(own);
+  const isAlike = ({ figure }: Term) => {
+    const side = loneSide(figure);
+    return side ? side.axis === ownSide?.axis && side.unit === ownSide.unit : figure?.type === own.type;
+  };
   const ahead = terms.slice(index, index + 5 * Math.min(count, 5));
   const end = ahead.findIndex(
     (term, at) => isA(term, 'thing') && (isArticle(ahead[at - 1]) || isFigure(ahead[at - 1], 'count')),
   );
   return ahead.slice(0, end < 0 ? undefined : end).filter(isAlike).length >= count;
 }
+
+const changesSubject = (term: Term) =>
+  isA(term, 'thing', 'place') ||
+  says(term, 'total') ||
+  /^(il|elle|it)$/.test(term.raw) ||
+  (says(term, 'locative') && !says(term, 'at'));
 
 /** Whether a measure is that of each thing counted: « deux pans de 12 × 5 », « 3 chambres, 11 m² chacune ». */
 function isOfEach(spot: Spot, count: Count, link: readonly Term[]): boolean {
@@ -88,22 +83,11 @@ function isOfEach(spot: Spot, count: Count, link: readonly Term[]): boolean {
   // "ten six foot panels"
   if ((count.noun?.start ?? 0) > spot.term.start || [...link, ...after].some((term) => says(term, 'each')))
     return true;
-  if (
-    link.some(
-      (term) =>
-        isA(term, 'thing', 'place') ||
-        says(term, 'total') ||
-        /^(il|elle|it)$/.test(term.raw) ||
-        (says(term, 'locative') && !says(term, 'at')),
-    )
-  )
-    return false;
-  if (
-    link.some((term) => says(term, 'of', 'at')) ||
-    (link.length === 0 &&
-      (!count.noun || (says(count.noun, 'side') && loneSide(spot.figure)?.axis === 'length')))
-  )
-    return true;
+  if (link.some(changesSubject)) return false;
+  if (link.some((term) => says(term, 'of', 'at'))) return true;
+  // « 2 x 35 m² », « 2 versants 12 m de long »
+  const isLengthOfSide = says(count.noun ?? undefined, 'side') && loneSide(spot.figure)?.axis === 'length';
+  if (link.length === 0 && (!count.noun || isLengthOfSide)) return true;
   // « Les 4 murs, 4 x 3 » is one room.
   const isOneRoom = count.noun?.ideas[0] === 'wall' && count.value === 4;
   return spot.figure.type === 'size' && spot.figure.sides.length > 1 && count.value <= 12 && !isOneRoom;
@@ -153,11 +137,11 @@ export function timesOf(spot: Spot): number {
   if (figure.type === 'amount' && (figure.unit === 'h' || figure.unit === 'day'))
     return crewAround(spot) * periodsOf(spot);
   if (figure.type === 'count' || figure.type === 'bare') return periodsOf(spot);
-  return (
-    (trailingFactor(spot) ??
-      loneFactor(spot) ??
-      leadingFactor(spot) ??
-      slopesFactor(spot) ??
-      sidesFactor(spot)) * (isMirrored(spot) ? 2 : 1)
-  );
+  const factor =
+    trailingFactor(spot) ??
+    loneFactor(spot) ??
+    leadingFactor(spot) ??
+    slopesFactor(spot) ??
+    sidesFactor(spot);
+  return isMirrored(spot) ? 2 * factor : factor;
 }

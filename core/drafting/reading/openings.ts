@@ -3,7 +3,7 @@ import type { Work } from '../priceBook/works';
 import { hasFigure } from './group';
 import { actionsIn, hasIdea, thingsIn, type Mention } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
-import { wordsAfter, type Spot } from './spots';
+import { wordsBefore, type Spot } from './spots';
 import { figuresOf, says } from './term';
 
 /** The usual size of each, in m². */
@@ -46,6 +46,17 @@ interface Deductions {
 
 const isMeasured = (phrase: Phrase) => hasFigure([phrase], 'amount', 'size');
 
+/** In « 35 m² - 3 m² d'ouvertures » the dash is a minus, and in « 35 m² - 8 m² couloir » it is not. */
+function isSubtracted(spot: Spot): boolean {
+  const { phrase, figure, term } = spot;
+  if (figure.type !== 'amount' || phrase.opening[0]?.raw !== '-' || term !== phrase.terms[0]) return false;
+  const whole = wordsBefore(spot, 1)[0]?.figure;
+  const namesOther = phrase.terms.some(({ kind }) => kind !== 'cue' && kind !== 'figure') && !areaOf(phrase);
+  return (
+    whole?.type === 'amount' && whole.unit === figure.unit && figure.value < whole.value / 3 && !namesOther
+  );
+}
+
 /** What comes off a work's quantity: its openings, and whatever follows « moins ». */
 export function readDeductions(
   phrases: readonly Phrase[],
@@ -59,17 +70,7 @@ export function readDeductions(
   function isDeducted(spot: Spot): boolean {
     const { phrase, term, figure } = spot;
     if (isInOpening(spot) && (figure.type !== 'amount' || figure.value < LARGEST_OPENING)) return true;
-    // « 35 m² - 3 m² d'ouvertures »
-    const isOfOpenings = wordsAfter(spot, 2).some(
-      ({ ideas: [idea = ''] }) => idea in OPENING_AREAS || idea === 'open',
-    );
-    if (
-      figure.type === 'amount' &&
-      phrase.opening[0]?.raw === '-' &&
-      term === phrase.terms[0] &&
-      isOfOpenings
-    )
-      return true;
+    if (isSubtracted(spot)) return true;
     // « moins la piscine (8 × 4) »
     const previous = phrases[phrases.indexOf(phrase) - 1];
     if (previous && phraseSays(previous, 'minus') && !isMeasured(previous)) return true;

@@ -1,10 +1,10 @@
 import { allInPrice, isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import { groupSays, hasFigure, isCounted } from './group';
-import { isTime } from './measures';
+import { isQuantified, isTime } from './measures';
 import { firmActionsIn, hasIdea, thingsIn, tradeActionsIn } from './mentions';
 import { isIncluded, phraseSays } from './phrases';
-import { isQuantified, type Piece } from './sharing';
+import type { Piece } from './sharing';
 import { gap, isA, isFigure, type Price } from './term';
 
 /** A stated price, the piece of work that it was said with, and the unpriced ones before it. */

@@ -6,11 +6,11 @@ import type { Setting } from './describeTask';
 import { groupSays, hasFigure, termsOf, type Group } from './group';
 import { coveredBy } from './matchWork';
 import { hasIdea, type Mention } from './mentions';
-import { isTime, readMeasures } from './measures';
+import { isQuantified, isTime, readMeasures } from './measures';
 import { tidyWording } from './tidyWording';
 import { phraseSays } from './phrases';
 import { settlePrice } from './priceUnits';
-import { isQuantified, type Piece } from './sharing';
+import type { Piece } from './sharing';
 import type { PricedPart } from './statedPrices';
 import { figuresOf, gap, isFigure, says } from './term';
 

@@ -45,8 +45,10 @@ function isWhereItGoes({ scalar, before, terms }: Site, side: ScalarReading): bo
     );
   if (side.unit !== 'm' || !isPlain(scalar)) return false;
   // « agglos de 20 sur 1 m de haut », « tubage de 150 sur 9 m »
+  const hasOwnLink = says(terms[side.next], 'times');
   const isThickness =
-    says(before.at(-1), 'of', 'madeOf') && SOLD_BY_THICKNESS.has(before.at(-2)?.ideas[0] ?? '');
+    says(before.at(-1), 'of', 'madeOf') &&
+    (hasOwnLink || SOLD_BY_THICKNESS.has(before.at(-2)?.ideas[0] ?? ''));
   return isThickness ? scalar.value >= 10 && scalar.value % 5 === 0 : scalar.value >= 60 && !side.axis;
 }
 

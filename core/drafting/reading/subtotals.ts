@@ -91,13 +91,9 @@ function isBrokenDown(head: SaidAmount, rest: readonly SaidAmount[]): boolean {
   const nameNothing = rest.every(
     ({ spot: { figure } }) => figure.type === 'bare' || (figure.type === 'count' && !figure.noun),
   );
-  return (
-    head.spot.figure.type === 'count' &&
-    nameNothing &&
-    sumOf(rest) <= head.value &&
-    !isFurther(next) &&
-    (!isQualified || says(leadOf(next), 'thereIs'))
-  );
+  if (!nameNothing || sumOf(rest) > head.value || isFurther(next)) return false;
+  // "five, there's one on the landing"
+  return says(leadOf(next), 'thereIs') || (head.spot.figure.type === 'count' && !isQualified);
 }
 
 /** Whether the first figure only says what is there, and this one what is to be done. */
@@ -109,7 +105,10 @@ function supersedes({ spot, value }: SaidAmount, head: SaidAmount): boolean {
   if (hasWords(wordsBefore(spot, 2), 'only') && !isFurther(spot) && value < head.value) return true;
   // « la maison a 12 fenêtres, on en change 4 »
   const asks = ({ phrase }: Spot) => firmActionsIn(phrase.mentions).length > 0;
-  return asks(spot) && !asks(head.spot) && !spot.phrase.terms.some((word) => isA(word, 'thing', 'place'));
+  const namesOther = spot.phrase.terms.some(
+    (word) => isA(word, 'thing', 'place') || hasWords([word], 'inside'),
+  );
+  return asks(spot) && !asks(head.spot) && !namesOther;
 }
 
 function withoutSubtotalsIn(all: readonly SaidAmount[]): readonly SaidAmount[] {
