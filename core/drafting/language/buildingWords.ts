@@ -64,8 +64,8 @@ export const FAULTS = ['broken', 'faulty', 'leaking', 'leak'];
 export const BUILDING_WORDS: Vocabulary = {
   actions: {
     want: [
-      'faut|reste à|reste plus qu’à|faudra|faudrait|falloir|veut|veulent|voudrait|voudraient|voudrais|voudrions|souhaiter|souhaiterais|souhaiterions|aimerait|aimerais|aimerions|aimeraient|besoin|prévoir|prévois|prévoit|chiffrer|compter|mettre|faire|passer|demander|devis pour|partir sur|part sur|pars sur|appliquer|application|finir|terminer|refermer en|amener|apporter|apport|rêve de|rêvent de|ont envie|a envie|cherchent|il lui faut|proposer|partent sur|optent pour|opte pour|a choisi|ont choisi',
-      'want|need|would like|d like|require|allow|allow for|quote for|price for|price up|put|do|get|give|go with|go for|looking for|apply|finish|use|sort|sort out|fancy|re after|s after|is after|are after|hoping for|asked for|asking for|keen on|thinking of|interested in|rang about|enquiry for|going for|they’re after|we’re after|they’d like|she’d like|he’d like|we’d like|I’d like',
+      'faut|reste à|reste plus qu’à|faudra|faudrait|falloir|veut|veulent|voudrait|voudraient|voudrais|voudrions|souhaiter|préfère|préfèrent|souhaiterais|souhaiterions|aimerait|aimerais|aimerions|aimeraient|besoin|prévoir|prévois|prévoit|chiffrer|compter|mettre|faire|passer|demander|devis pour|partir sur|part sur|pars sur|appliquer|application|finir|terminer|refermer en|amener|apporter|apport|rêve de|rêvent de|ont envie|a envie|cherchent|il lui faut|proposer|partent sur|optent pour|opte pour|a choisi|ont choisi',
+      'want|need|would like|d like|require|allow|allow for|quote for|price for|price up|put|do|get|give|go with|go for|looking for|apply|finish|use|sort|sort out|fancy|prefer|re after|s after|is after|are after|hoping for|asked for|asking for|keen on|thinking of|interested in|rang about|enquiry for|going for|they’re after|we’re after|they’d like|she’d like|he’d like|we’d like|I’d like',
     ],
     take: ['', 'take|taken|pull'],
     fit: [

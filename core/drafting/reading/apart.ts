@@ -3,8 +3,8 @@ import { isSiteCost } from '../priceBook/works';
 import { hasFigure, isCounted, workCovers, workIn, type Group } from './group';
 import { hasQuantity } from './measures';
 import { firmActionsIn, hasIdea, isNewThing } from './mentions';
-import { isIncluded, phraseSays, startOf } from './phrases';
-import { isA, isFigure } from './term';
+import { isIncluded, phraseSays } from './phrases';
+import { isA } from './term';
 import { weigh, type Signs } from './weigh';
 
 /** A step or a part, and the work whose usual price includes it. */
@@ -15,31 +15,25 @@ interface Part {
 
 const namesThing = ({ lead }: Group) => lead.terms.some((term) => isA(term, 'thing'));
 const verbsOf = ({ phrases }: Group) => phrases.flatMap(({ mentions }) => firmActionsIn(mentions));
-const endsInNumber = ({ phrases }: Group) =>
-  phrases.some(
-    ({ terms }) => isFigure(terms.at(-1), 'bare', 'price') && (terms.at(-1)?.figure?.value ?? 0) >= 50,
-  );
 
 const SIGNS: Signs<Part> = {
-  isCovered: [-2.3, () => true],
-  // « étaiement 450, démolition 900 »
-  bothEndInNumbers: [2, ({ group, host }) => endsInNumber(group) && endsInNumber(host)],
+  isCovered: [-2.8, () => true],
   // « …et changer le siphon »
   isRenewed: [
     2.5,
     ({ group }) => namesThing(group) && hasIdea(verbsOf(group), 'replace', 'repair', 'redo', 'hang'),
   ],
   isStepAskedFor: [
-    1,
+    0.8,
     ({ group }) =>
       phraseSays(group.lead, 'subject') || group.lead.link === 'next' || hasIdea(group.lead.mentions, 'want'),
   ],
-  isUnknownPart: [3, ({ group }) => !group.match && group.lead.terms.some((term) => isA(term, 'unknown'))],
-  hasOwnVerb: [1, ({ group }) => namesThing(group) && firmActionsIn(group.lead.mentions).length > 0],
-  isInOtherSentence: [1.3, ({ group, host }) => group.lead.sentence !== host.lead.sentence],
+  isUnknownPart: [3.1, ({ group }) => !group.match && group.lead.terms.some((term) => isA(term, 'unknown'))],
+  hasOwnVerb: [1.3, ({ group }) => namesThing(group) && firmActionsIn(group.lead.mentions).length > 0],
+  isInOtherSentence: [1.2, ({ group, host }) => group.lead.sentence !== host.lead.sentence],
   // « une ligne pour le four » is no part of the fuse board.
   isForOtherThing: [
-    3,
+    2.8,
     ({ group, host }) =>
       namesThing(group) &&
       !!group.match?.used.some(
@@ -48,7 +42,7 @@ const SIGNS: Signs<Part> = {
       ),
   ],
   followsRemoval: [
-    3.4,
+    3.5,
     ({ group, host }) =>
       namesThing(group) &&
       hasIdea(host.mentions, 'remove') &&
@@ -65,27 +59,25 @@ const SIGNS: Signs<Part> = {
       (hasQuantity(host) || isCounted(host)),
   ],
   // « un placard, quatre tablettes », « un WC, un robinet d'arrêt »
-  hasOwnCount: [1.8, ({ group }) => hasFigure([group.lead], 'count')],
+  hasOwnCount: [2.1, ({ group }) => hasFigure([group.lead], 'count')],
   isNewItem: [
-    2.1,
+    1.5,
     ({ group }) => isCounted(group) && isNewThing(group.lead) && !phraseSays(group.lead, 'several'),
   ],
   isRatedItem: [
-    3,
+    3.2,
     ({ group }) =>
       isCounted(group) &&
       ['comma', 'none', 'plus'].includes(group.lead.link) &&
       hasFigure([group.lead], 'rating'),
   ],
-  bothAreCounted: [0, ({ group, host }) => isCounted(group) && isCounted(host)],
-  isAdded: [0.8, ({ group }) => ['and', 'next'].includes(group.lead.link)],
-  isAddedWithPlus: [1.1, ({ group }) => group.lead.link === 'plus' && namesThing(group)],
-  comesFirst: [0, ({ group, host }) => startOf(group.lead) < startOf(host.lead)],
+  isAdded: [1, ({ group }) => ['and', 'next'].includes(group.lead.link)],
+  isAddedWithPlus: [0.9, ({ group }) => group.lead.link === 'plus' && namesThing(group)],
 
   // « une clôture, 12 poteaux »
-  isPieceOfRun: [-0.7, ({ group, host }) => isCounted(group) && !isCounted(host)],
+  isPieceOfRun: [-1.2, ({ group, host }) => isCounted(group) && !isCounted(host)],
   comesWithIt: [
-    -1.5,
+    -1.3,
     ({ group, host }) => [group.lead, ...host.phrases.slice(1)].some(({ link }) => link === 'with'),
   ],
   isSaidIncluded: [-2, ({ group }) => isIncluded(group.lead)],

@@ -1,12 +1,12 @@
 import { FAULTS, SURFACES } from '../language/buildingWords';
 import { allInPrice, isSiteCost } from '../priceBook/works';
-import { isDeedOfOthers, isDescribed } from './described';
+import { isDeedOfOthers, isDescribed, isThirdPerson } from './described';
 import { groupSays, hasFigure, isCounted, termsOf, unitsIn, workIn, type Group } from './group';
 import { patternsOf } from './matchWork';
 import { actionsIn, articleIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays, startOf, type Phrase } from './phrases';
 import { isRemedy } from './startGroup';
-import { isA, isArticle, says, type Term } from './term';
+import { isA, says, type Term } from './term';
 import { weigh, type Signs } from './weigh';
 
 /** A group that names a kind of work, among its neighbours. */
@@ -30,7 +30,10 @@ const hasOwnUnit = ({ phrases, match }: Group) => !!match && unitsIn(phrases).ha
 const firstPhrase = (group: Group) => group.phrases[0] ?? group.lead;
 
 const isBeforeColon = (group: Group, next: Group | undefined) =>
-  !!next?.isWork && opensWith(firstPhrase(next), 'colon') && !isPriced(group);
+  !!next?.isWork &&
+  opensWith(firstPhrase(next), 'colon') &&
+  !isPriced(group) &&
+  !hasIdea(group.mentions, 'paint');
 
 /** Whether the price book knows the other work as something done to this thing, for much less than a new one. */
 function isPartOrUpkeepOf({ match, mentions }: Group, other: Group): boolean {
@@ -49,84 +52,84 @@ function isPartOrUpkeepOf({ match, mentions }: Group, other: Group): boolean {
   );
 }
 
-/** The words of the lead before and after the thing that it is about. */
-function wordsAround({ lead }: Group) {
-  const at = lead.terms.findIndex((term) => term === thingsIn(lead.mentions)[0]?.term);
-  return { before: lead.terms.slice(0, Math.max(at, 0)), after: at < 0 ? [] : lead.terms.slice(at + 1) };
+function wordsBeforeThing({ lead }: Group): Term[] {
+  const start = thingsIn(lead.mentions)[0]?.term.start ?? 0;
+  return lead.terms.filter((term) => term.start < start);
 }
 
-const isTalk = (term: Term | undefined) => isA(term, 'everyday') && (term?.raw.length ?? 0) > 2;
+function wordsAfterThing({ lead }: Group): Term[] {
+  const end = thingsIn(lead.mentions)[0]?.term.end ?? Infinity;
+  return lead.terms.filter((term) => term.start >= end).slice(0, 2);
+}
 
-const isBareNoun = ({ terms }: Phrase) => terms.every((term) => isArticle(term) || isA(term, 'thing'));
-const isInventory = ({ phrases }: Group) =>
-  phrases.some(
-    (phrase) =>
-      phraseSays(phrase, 'thereIs', 'is') &&
-      isA(phrase.terms.at(-1), 'thing') &&
-      says(phrase.terms.at(-2), 'indefinite'),
-  );
+const continuesRemark = ({ link }: Phrase, remark: Phrase | undefined) =>
+  !!remark &&
+  actionsIn(remark.mentions).length === 0 &&
+  phraseSays(remark, 'subject', 'thereIs') &&
+  (link === 'with' ||
+    (link === 'and' && isA(remark.terms.at(-1), 'thing')) ||
+    (link === 'none' && says(remark.terms.at(-1), 'notNow')));
+
+const isTalk = (term: Term | undefined) => isA(term, 'everyday') && (term?.raw.length ?? 0) > 2;
 
 /** Most signs only matter for a thing that has no verb to settle it. */
 const verbless = (holds: (naming: Naming) => boolean) => (naming: Naming) =>
   !hasVerb(naming.group.lead) && holds(naming);
 
+const unmeasured = (holds: (naming: Naming) => boolean) =>
+  verbless(
+    (naming) =>
+      !naming.group.lead.terms.some(({ figure }) => figure) &&
+      !isFaulty(naming.group) &&
+      !groupSays(naming.group, 'clientSupplies') &&
+      holds(naming),
+  );
+
 const SIGNS: Signs<Naming> = {
-  namesWork: [-0.7, () => true],
-  readsAsRequest: [1.6, ({ group }) => group.isWork],
+  namesWork: [-1.2, () => true],
+  readsAsRequest: [1.9, ({ group }) => group.isWork],
   // « changer le WC et le lavabo »
-  sharesVerb: [0.4, verbless(({ group }) => hasVerb(group))],
+  sharesVerb: [0.2, verbless(({ group }) => hasVerb(group))],
   // « il faut une prise », "a new tap"
-  isWanted: [0.6, verbless(({ group }) => actionsIn(group.lead.mentions).length > 0)],
-  isNew: [0.7, verbless(({ group }) => group.isWork && isNewThing(group.lead))],
-  isProvided: [1.2, verbless(({ group }) => groupSays(group, 'clientSupplies'))],
-  isIncluded: [1.3, ({ group }) => isIncluded(group.lead)],
-  isSiteCost: [1.7, ({ group }) => isSiteCost(group.match?.work ?? null)],
+  isWanted: [0.7, verbless(({ group }) => actionsIn(group.lead.mentions).length > 0)],
+  isNew: [0.8, verbless(({ group }) => group.isWork && isNewThing(group.lead))],
+  isProvided: [1, verbless(({ group }) => groupSays(group, 'clientSupplies'))],
+  isIncluded: [1.2, ({ group }) => isIncluded(group.lead)],
+  isSiteCost: [1.8, ({ group }) => isSiteCost(group.match?.work ?? null)],
   // « l'évier est bouché »
-  isRemedy: [1.3, ({ group }) => isRemedy(group.match)],
-  isFaulty: [1.6, verbless(({ group }) => isFaulty(group))],
-  hasPrice: [0.7, ({ group }) => isPriced(group)],
-  hasQuantity: [2, ({ group }) => hasOwnUnit(group)],
+  isRemedy: [0.4, ({ group }) => isRemedy(group.match)],
+  isFaulty: [1.3, verbless(({ group }) => isFaulty(group))],
+  hasPrice: [0.6, ({ group }) => isPriced(group)],
+  hasQuantity: [1.8, ({ group }) => hasOwnUnit(group)],
   // « ballon 200 L », "oak door"
   hasRating: [1.3, verbless(({ group }) => hasFigure(group.phrases, 'rating'))],
   hasSize: [0.7, verbless(({ group }) => hasFigure([group.lead], 'size', 'bare'))],
-  hasFinish: [0.9, verbless(({ group }) => group.lead.terms.some((term) => isA(term, 'quality')))],
+  hasFinish: [0.7, verbless(({ group }) => group.lead.terms.some((term) => isA(term, 'quality')))],
   isListed: [
-    0.4,
+    0.6,
     ({ group, previous }) => !!previous?.isWork && ['and', 'plus', 'next'].includes(group.lead.link),
   ],
   // « …donc un mitigeur »
-  isConclusion: [0.4, ({ group }) => opensWith(firstPhrase(group), 'therefore')],
-  isOnlyWork: [3.2, ({ others }) => others.length === 0],
-  nothingIsPlainer: [0.1, ({ others }) => !others.some(isPlainlyAsked)],
+  isConclusion: [1, ({ group }) => opensWith(firstPhrase(group), 'therefore')],
+  isOnlyWork: [3, ({ others }) => others.length === 0],
+  nothingIsPlainer: [0.2, ({ others }) => !others.some(isPlainlyAsked)],
   isOfSameTrade: [
-    0.5,
+    0.8,
     ({ group, others }) => others.some((other) => workIn(other)?.trade === group.match?.work.trade),
   ],
 
   // « la cheminée », « son ballon »
   isDefinite: [
-    -0.4,
+    -0.6,
     verbless(({ group }) => says(articleIn(group.lead), 'definite') && !isNewThing(group.lead)),
   ],
   // « le tableau est à 5 m », « la dalle est déjà là »
-  isDescribed: [-0.2, ({ group }) => isDescribed(group.lead)],
-  isOthersDeed: [-1, ({ group }) => isDeedOfOthers(group.lead)],
-  // « y a une baignoire, un lavabo et un WC »
-  extendsDescription: [
-    -3,
-    verbless(
-      ({ group, previous }) =>
-        !!previous &&
-        !previous.isWork &&
-        isInventory(previous) &&
-        ['none', 'comma', 'and'].includes(group.lead.link) &&
-        isBareNoun(group.lead) &&
-        !opensWith(group.lead, 'therefore'),
-    ),
-  ],
+  isDescribed: [0, ({ group }) => isDescribed(group.lead)],
+  // « ils ont fait changer les fenêtres »
+  isOthersDeed: [-2.8, ({ group }) => isDeedOfOthers(group.lead)],
   // « …on change juste le lavabo »
   isBesideTheOnlyWork: [
-    -1.3,
+    -0.5,
     verbless(({ group, others }) =>
       others.some(
         ({ lead }) =>
@@ -135,15 +138,40 @@ const SIGNS: Signs<Naming> = {
       ),
     ),
   ],
-  isSound: [-1.7, verbless(({ group }) => phraseSays(group.lead, 'sound'))],
-  // "they sent me a picture", « le ballon chauffe toute la journée »
-  isObjectOfTalk: [-0.9, verbless(({ group }) => wordsAround(group).before.some(isTalk))],
-  isSubjectOfTalk: [-0.4, verbless(({ group }) => isA(wordsAround(group).after[0], 'everyday', 'unknown'))],
+  isSound: [-1.3, verbless(({ group }) => phraseSays(group.lead, 'sound'))],
+  // "they sent me a picture"
+  isObjectOfTalk: [-0.5, verbless(({ group }) => wordsBeforeThing(group).some(isTalk))],
+  // « la porte ferme bien », « ils pousseront le canapé »
+  isSubjectOfRemark: [
+    -1.1,
+    unmeasured(
+      ({ group }) =>
+        says(articleIn(group.lead), 'definite') &&
+        !hasVerb(group) &&
+        wordsAfterThing(group).some((term) => isTalk(term) || isA(term, 'unknown')),
+    ),
+  ],
+  isDoneToByOthers: [
+    -1.2,
+    unmeasured(
+      ({ group }) =>
+        actionsIn(group.lead.mentions).length === 0 &&
+        wordsBeforeThing(group).some((term) => isThirdPerson(term)),
+    ),
+  ],
+  // « ils se chauffent avec un poêle », "the house with the red door"
+  hangsOnRemark: [
+    -3,
+    unmeasured(
+      ({ group, previous }) =>
+        !!previous && !previous.isWork && continuesRemark(group.lead, previous.phrases.at(-1)),
+    ),
+  ],
   // "room for the barbecue"
-  isPurpose: [-1.5, verbless(({ group }) => wordsAround(group).before.some((term) => says(term, 'purpose')))],
+  isPurpose: [-1.3, verbless(({ group }) => wordsBeforeThing(group).some((term) => says(term, 'purpose')))],
   // « murs en brique »
   isSurface: [
-    -2.2,
+    -1.9,
     verbless(
       ({ group }) =>
         SURFACES.has(group.lead.terms.find((term) => !isA(term, 'cue'))?.ideas[0] ?? '') &&
@@ -151,36 +179,20 @@ const SIGNS: Signs<Naming> = {
         !termsOf(group).some(({ figure }) => figure),
     ),
   ],
-  // "the staircase needs a bit of love", « le volet, il force »
-  isTalkedAbout: [
-    -0.3,
-    verbless(
-      ({ group }) =>
-        !hasVerb(group) &&
-        group.phrases.some(
-          (phrase) =>
-            phrase !== group.lead &&
-            phrase.link === 'none' &&
-            phrase.terms.some(isTalk) &&
-            !phrase.terms.some(({ figure }) => figure),
-        ),
-    ),
-  ],
-  isBracketed: [-2.1, verbless(({ group }) => group.lead.opening.at(-1)?.raw === '(')],
-  isRunOn: [-0.4, verbless(({ group }) => group.lead.link === 'none')],
+  isBracketed: [-2, verbless(({ group }) => group.lead.opening.at(-1)?.raw === '(')],
+  isRunOn: [-0.3, verbless(({ group }) => group.lead.link === 'none')],
   // « parce que… », "but…", "if…"
-  isReason: [-1.2, ({ group }) => opensWith(group.lead, 'reason')],
+  isReason: [-1.1, ({ group }) => opensWith(group.lead, 'reason')],
   // « chaudière gaz : … », « le portail force, donc… »
-  opensText: [0, verbless(({ previous, others }) => !previous && others.length > 0)],
-  isLabelOfList: [-3.3, verbless(({ group, next }) => isBeforeColon(group, next))],
+  isLabelOfList: [-2.8, verbless(({ group, next }) => isBeforeColon(group, next))],
   isBeforeConclusion: [
-    -2.3,
+    -1.4,
     ({ group, next }) =>
       !!next && !!workIn(next) && opensWith(firstPhrase(next), 'therefore') && !hasVerb(group),
   ],
   // « murs en briques 26 m² : plâtre »
   lendsItsMeasure: [
-    -2.5,
+    -2.6,
     verbless(
       ({ group, next }) =>
         isBeforeColon(group, next) &&
@@ -192,7 +204,7 @@ const SIGNS: Signs<Naming> = {
   ],
   // « chaudière gaz, échangeur à changer »
   isWholeOfPart: [
-    -1.2,
+    -0.9,
     verbless(
       ({ group, others }) =>
         !isNewThing(group.lead) &&
@@ -200,7 +212,7 @@ const SIGNS: Signs<Naming> = {
     ),
   ],
   isActedOnElsewhere: [
-    -0.1,
+    -0.3,
     verbless(({ group, others }) =>
       others.some(
         (other) => hasVerb(other) && hasIdea(other.mentions, thingsIn(group.mentions)[0]?.idea ?? '-'),
@@ -208,12 +220,12 @@ const SIGNS: Signs<Naming> = {
     ),
   ],
   lacksPrice: [
-    -0.5,
+    -0.8,
     ({ group, others }) => !isPriced(group) && others.length > 0 && others.every(isPriced) && !hasVerb(group),
   ],
   // « abri de jardin, 16 m² »
   hasOtherUnit: [
-    -1.3,
+    -1.4,
     verbless(({ group }) => isCounted(group) && !hasOwnUnit(group) && hasFigure(group.phrases, 'amount')),
   ],
 };
@@ -221,6 +233,10 @@ const SIGNS: Signs<Naming> = {
 /** People name much that they will not touch. Short of an order or a price, it is a matter of evidence. */
 export function isAskedFor(naming: Naming): boolean {
   const { group } = naming;
-  const isOrdered = hasVerb(group.lead) ? !isDeedOfOthers(group.lead) : hasFigure([group.lead], 'price');
+  const isOrder = (phrase: Phrase) =>
+    hasVerb(phrase) &&
+    !isDeedOfOthers(phrase) &&
+    (phrase === group.lead || thingsIn(phrase.mentions).length > 0);
+  const isOrdered = group.phrases.some(isOrder) || hasFigure([group.lead], 'price');
   return (group.isWork && isOrdered) || weigh(SIGNS, naming) > 0;
 }

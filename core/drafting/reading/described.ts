@@ -1,6 +1,6 @@
 import { ROOM_LIKE } from '../language/places';
-import { hasFigure } from './group';
-import { actionsIn, articleIn, firmActionsIn, thingsIn } from './mentions';
+import { hasFigure, type Group } from './group';
+import { actionsIn, articleIn, firmActionsIn, hasIdea, thingsIn } from './mentions';
 import { opensWith, phraseSays, type Phrase } from './phrases';
 import { figuresOf, isA, isArticle, isFigure, isVerbToBe, says, type Term } from './term';
 
@@ -27,15 +27,43 @@ function isAlreadyDone({ terms, mentions }: Phrase): boolean {
   return isBefore ? isArticle(terms[terms.indexOf(done) + 1]) : terms.length === 2 && done.raw.endsWith('ed');
 }
 
+/** « Ils ont fait changer les fenêtres », "he mentioned a pergola" */
+const isNotNow = (phrase: Phrase): boolean =>
+  phraseSays(phrase, 'notNow') &&
+  !hasIdea(phrase.mentions, 'want') &&
+  !phraseSays(phrase, 'toDo') &&
+  !hasFigure([phrase], 'price', 'size');
+
+export const isThirdPerson = ({ raw }: Term): boolean =>
+  /^(ils?|elles?|ça|qui|he|she|they|which)($|['’])/i.test(raw);
+
 /** « Ils tirent la chasse », "he can run the lights": what others do is talk, unless they want it done. */
-export function isDeedOfOthers({ terms, mentions }: Phrase): boolean {
+export function isDeedOfOthers(phrase: Phrase): boolean {
+  const { terms, mentions } = phrase;
+  if (isNotNow(phrase)) return true;
   const [verb] = firmActionsIn(mentions);
   const before = terms.slice(0, verb ? terms.indexOf(verb.term) : 0);
-  const isThirdPerson = before.some((term) => /^(ils?|elles?|ça|qui|he|she|they|which)$/i.test(term.raw));
+
   return (
-    isThirdPerson &&
+    before.some(isThirdPerson) &&
     !before.some((term) => isA(term, 'action', 'thing') || says(term, 'toDo')) &&
     !/(er|ir|[^iv]re)$/.test(verb?.term.raw ?? '')
+  );
+}
+
+/** « Y a une baignoire, un lavabo et un WC »: the list of what stands there goes on. */
+export function extendsInventory(phrase: Phrase, { isWork, phrases }: Group): boolean {
+  const isBareNoun = ({ terms }: Phrase) =>
+    terms.length === 2 && says(terms[0], 'indefinite') && isA(terms[1], 'thing');
+  const first = phrases.findLast((said) => !isBareNoun(said));
+  const isInventory =
+    !!first && phraseSays(first, 'thereIs', 'is') && isBareNoun({ ...first, terms: first.terms.slice(-2) });
+  return (
+    !isWork &&
+    isInventory &&
+    isBareNoun(phrase) &&
+    ['none', 'comma', 'and'].includes(phrase.link) &&
+    !opensWith(phrase, 'therefore')
   );
 }
 
@@ -52,6 +80,7 @@ const isQuantified = (phrase: Phrase) =>
 /** A thing that the speaker only describes: « le tableau est à 5 m », « la dalle existe déjà ». */
 export function isDescribed(phrase: Phrase): boolean {
   const { mentions, terms } = phrase;
+  if (isNotNow(phrase)) return true;
   if (
     firmActionsIn(mentions).length > 0 ||
     phraseSays(phrase, 'clientSupplies') ||

@@ -92,7 +92,8 @@ function rulesOutSetting({ terms, mentions }: Phrase): boolean {
 
 function isRuledOut(phrase: Phrase): boolean {
   if (phraseSays(phrase, 'cancel')) return true;
-  if (phraseSays(phrase, 'clientSupplies') || isBroughtByClient(phrase)) return false;
+  const isSupplied = phrase.terms.some((term) => says(term, 'clientSupplies') && !isArticle(term));
+  if (isSupplied || isBroughtByClient(phrase)) return false;
   const isSomeoneElses =
     phraseSays(phrase, 'someoneElse') &&
     !phraseSays(phrase, 'labour', 'priced') &&

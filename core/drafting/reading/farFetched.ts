@@ -23,29 +23,26 @@ function isPartOfName({ lead: { terms }, match }: Group): boolean {
 }
 
 const SIGNS: Signs<Found> = {
-  isFound: [-3.4, () => true],
-  isPartOfName: [0, ({ group }) => isPartOfName(group)],
-  hasRareWord: [1, ({ group }) => group.lead.terms.some(isRare)],
-  hasTwoRareWords: [0.5, ({ group }) => group.lead.terms.filter(isRare).length > 1],
+  isFound: [-2.3, () => true],
+  hasTwoRareWords: [0.4, ({ group }) => group.lead.terms.filter(isRare).length > 1],
   isAmongRareWords: [
-    2,
+    1.9,
     ({ group, around }) => rareWordsIn([group, ...around]) * 10 > [group, ...around].flatMap(termsOf).length,
   ],
   isBesideUnknownWork: [
-    2,
-    ({ around }) => around.some(({ isWork, match, inOwnWords }) => isWork && (!match || inOwnWords)),
-  ],
-  isAloneInItsTrade: [
-    0.2,
-    ({ group, around }) => !around.some((other) => workIn(other)?.trade === workIn(group)?.trade),
+    2.1,
+    ({ around }) =>
+      around.some(
+        ({ isWork, match, inOwnWords, lead }) => isWork && (!match || inOwnWords) && lead.terms.length > 2,
+      ),
   ],
 
   isMeasuredAsUsual: [
     -0.6,
     ({ group }) => !isCounted(group) && unitsIn(group.phrases).has(workIn(group)?.unit ?? 'lot'),
   ],
-  isRatedAsUsual: [-2.3, ({ group }) => hasFigure(group.phrases, 'rating')],
-  isSideCost: [-1.6, ({ group }) => isSiteCost(workIn(group))],
+  isRatedAsUsual: [-1.6, ({ group }) => hasFigure(group.phrases, 'rating')],
+  isSideCost: [-3, ({ group }) => isSiteCost(workIn(group))],
 };
 
 const REACH = 6;
@@ -56,12 +53,13 @@ const WRONG = 0.3;
 export function withoutFarFetchedMatches(groups: readonly Group[]): Group[] {
   return groups.map((group, index) => {
     const work = workIn(group);
-    if (!work) return group;
+    if (!work || !group.lead.terms.some(isRare)) return group;
     const around = groups.slice(Math.max(0, index - REACH), index + REACH).filter((other) => other !== group);
     const doubt = weigh(SIGNS, { group, around });
     const isOtherThing =
       isPartOfName(group) &&
       !unitsIn(group.phrases).has(work.unit) &&
+      !hasFigure([group.lead], 'size') &&
       tradeActionsIn(group.match?.used ?? []).length === 0;
     if (doubt > WRONG && isOtherThing) return { ...group, match: null };
     return doubt > DOUBTFUL ? { ...group, inOwnWords: true } : group;

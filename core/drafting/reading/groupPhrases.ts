@@ -1,6 +1,7 @@
 import { SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
 import type { Unit } from '../units';
+import { extendsInventory } from './described';
 import { areApart, givesTime, hasFigure, matchIn, placesIn, surfaceIn, workIn, type Group } from './group';
 import { matchLoosely } from './looseMatch';
 import {
@@ -177,7 +178,7 @@ export function groupPhrases(phrases: readonly Phrase[], units: readonly Unit[] 
   phrases.forEach((phrase, index) => {
     const last = groups.at(-1);
     const current = last && last.phrases.length < LONGEST_GROUP ? last : undefined;
-    if (current && qualifies(phrase, current)) {
+    if (current && (qualifies(phrase, current) || extendsInventory(phrase, current))) {
       current.phrases.push(phrase);
       return;
     }

@@ -2,7 +2,7 @@ import { BUILDING_WORDS, FAULTS, WAYS_OF_FITTING } from '../language/buildingWor
 import { allInPrice, workOf } from '../priceBook/works';
 import { hasFigure, matchIn, unitsIn, type Group } from './group';
 import type { WorkMatch } from './matchWork';
-import { actionsIn, firmActionsIn, hasIdea, thingsIn, tradeActionsIn } from './mentions';
+import { actionsIn, firmActionsIn, hasIdea, isNewThing, thingsIn, tradeActionsIn } from './mentions';
 import { phraseSays } from './phrases';
 import { says } from './term';
 
@@ -45,7 +45,9 @@ function workOfVerb(group: Group): WorkMatch | null {
 /** « Planter un piquet de terre », "cut in the insulation": these verbs are only a way of fitting a product. */
 function workOfProduct(group: Group): WorkMatch | null {
   const actions = tradeActionsIn(group.mentions);
-  const match = actions.every(({ idea }) => WAYS_OF_FITTING.has(idea))
+  // Whatever the verb, « un carrelage » is not there yet.
+  const isNew = isNewThing(group.lead) || phraseSays(group.lead, 'clientSupplies');
+  const match = actions.every(({ idea }) => WAYS_OF_FITTING.has(idea) || (idea === 'unknownAction' && isNew))
     ? matchIn(
         group,
         group.mentions.filter((mention) => !actions.includes(mention)),

@@ -2,7 +2,7 @@ import { FAULTS, SURFACES } from '../language/buildingWords';
 import { isDeedOfOthers } from './described';
 import { givesTime, hasFigure, isCounted, type Group } from './group';
 import { coveredBy } from './matchWork';
-import { actionsIn, firmActionsIn, hasIdea, isFirmAction, thingsIn, unknownsIn } from './mentions';
+import { actionsIn, articleIn, firmActionsIn, hasIdea, isFirmAction, thingsIn, unknownsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays, type Phrase } from './phrases';
 import { figuresOf, isA, isArticle, isFigure, says, type Term } from './term';
 import { weigh, type Signs } from './weigh';
@@ -16,7 +16,7 @@ interface Unmatched {
   nouns: readonly Term[];
   /** The work before it, unless a scene came between. */
   work: Group | undefined;
-  next: Phrase | undefined;
+  following: readonly Phrase[];
 }
 
 /** Any word after « un » or a count is a noun, even one that the vocabulary lacks or takes for small talk. */
@@ -65,44 +65,44 @@ const named = (holds: (phrase: Unmatched) => boolean) => (phrase: Unmatched) =>
   phrase.nouns.length > 0 && holds(phrase);
 
 const SIGNS: Signs<Unmatched> = {
-  isUnknown: [-2.8, () => true],
+  isUnknown: [-2.3, () => true],
   // « sceller un cadran solaire », « à redresser », « …et la girouette »
-  hasVerbAndObject: [2.3, (phrase) => hasVerb(phrase) && hasObject(phrase)],
+  hasVerbAndObject: [2, (phrase) => hasVerb(phrase) && hasObject(phrase)],
   isOrder: [
-    0.9,
+    0.6,
     ({ lead, nouns }) =>
       !isDeedOfOthers(lead) &&
       firmActionsIn(lead.mentions).some(({ term }) =>
         nouns.some((noun) => noun.start > term.start && !SURFACES.has(noun.ideas[0] ?? '')),
       ),
   ],
-  hasNoun: [1.2, ({ nouns }) => nouns.length > 0],
+  hasNoun: [0.7, ({ nouns }) => nouns.length > 0],
   // « ils veulent un mât », "a bat box"
   isAskedByName: [
-    1.3,
+    1.6,
     verbless(
       ({ lead, nouns }) =>
         actionsIn(lead.mentions).length > 0 && nouns.some((noun) => !isA(noun, 'everyday')),
     ),
   ],
   isIndefinite: [
-    0.9,
+    1.1,
     named(({ lead }) =>
       lead.terms.some((term) => says(term, 'indefinite', 'new') && !says(term, 'definite')),
     ),
   ],
   isCountedItem: [
-    2.2,
+    2.1,
     named(({ lead }) =>
       figuresOf(lead.terms, 'count').some(
         ({ noun }) => !isA(noun ?? undefined, 'place', 'cue') && !SURFACES.has(noun?.ideas[0] ?? ''),
       ),
     ),
   ],
-  isMeasuredItem: [1.3, ({ run }) => isMeasured(run)],
+  isMeasuredItem: [0.3, ({ run }) => isMeasured(run)],
   // « …, soudure à chaud 30 ml », after work that has its own measure or needs none
   hasSecondMeasure: [
-    1.5,
+    1.7,
     ({ lead, work }) =>
       !!work &&
       (isMeasured(work.phrases) || isCounted(work)) &&
@@ -112,13 +112,19 @@ const SIGNS: Signs<Unmatched> = {
       !givesTime(lead),
   ],
   hasOwnPrice: [
-    3.9,
+    3.7,
     named(
       ({ lead, run, work }) =>
         hasFigure(run, 'price') &&
         (!work || hasFigure(work.phrases, 'price')) &&
         !isShareOfPrice(lead) &&
         !phraseSays(lead, 'sound'),
+    ),
+  ],
+  isPricedItem: [
+    1.2,
+    named(
+      ({ lead }) => hasFigure([lead], 'price') && phraseSays(lead, 'indefinite') && !isShareOfPrice(lead),
     ),
   ],
   // "…, wifi controller 210"
@@ -131,21 +137,21 @@ const SIGNS: Signs<Unmatched> = {
   ],
   // « gradateur 400 W », "sliding vivarium"
   isSpecified: [
-    1,
+    1.5,
     named(
       ({ lead }) =>
         hasFigure([lead], 'rating', 'bare', 'size') || lead.terms.some((term) => isA(term, 'quality')),
     ),
   ],
-  followsTherefore: [1.3, named(({ lead }) => opensWith(lead, 'therefore'))],
-  isBroken: [1.4, named(({ lead }) => hasIdea(lead.mentions, ...FAULTS))],
-  hasRareWords: [0.5, ({ lead }) => lead.terms.filter((term) => isA(term, 'unknown')).length > 1],
+  followsTherefore: [0.9, named(({ lead }) => opensWith(lead, 'therefore'))],
+  isBroken: [1.1, named(({ lead }) => hasIdea(lead.mentions, ...FAULTS))],
+  hasRareWords: [0.4, ({ lead }) => lead.terms.filter((term) => isA(term, 'unknown')).length > 1],
   followsPlus: [
     2.1,
     ({ lead }) =>
       opensWith(lead, 'plus') && (lead.link === 'stop' || lead.opening.some(({ raw }) => raw !== '-')),
   ],
-  followsAnd: [1.3, ({ lead }) => opensWith(lead, 'and', 'next')],
+  followsAnd: [0.9, ({ lead }) => opensWith(lead, 'and', 'next')],
   isLineOfList: [
     3,
     named(
@@ -157,11 +163,11 @@ const SIGNS: Signs<Unmatched> = {
     ),
   ],
   // « chambre d'enfant : ciel étoilé »
-  followsLabel: [2.1, ({ lead, work }) => !work && opensWith(lead, 'colon')],
-  opensList: [1.6, ({ work, next }) => !work && !!next && opensWith(next, 'plus')],
+  followsLabel: [2.3, ({ lead, work }) => !work && opensWith(lead, 'colon')],
+  opensList: [1.3, ({ work, following: [next] }) => !work && !!next && opensWith(next, 'plus')],
   // « 8 volets, fresque murale »
   isTerseItem: [
-    2,
+    1.7,
     ({ lead, work }) =>
       !!work &&
       opensWith(lead, 'comma') &&
@@ -171,7 +177,7 @@ const SIGNS: Signs<Unmatched> = {
   ],
   // « …un adoucisseur un disconnecteur », "…, new diverter"
   isNextItem: [
-    1.2,
+    1,
     named(
       ({ lead, work }) =>
         !!work &&
@@ -180,23 +186,22 @@ const SIGNS: Signs<Unmatched> = {
         !says(lead.terms[0], 'definite'),
     ),
   ],
-  startsSentence: [0.7, ({ lead }) => lead.link === 'stop'],
 
   // "…rebuilt with new spokes", « …, le déposer »: more about the same work
   continuesWork: [
-    -2.6,
+    -2.5,
     ({ lead, work }) =>
       !!work &&
       !work.match &&
       ['none', 'with', 'instead'].includes(lead.link) &&
       !phraseSays(lead, 'subject'),
   ],
-  lacksOwnObject: [-1.8, ({ nouns, work }) => !!work && nouns.length === 0],
+  lacksOwnObject: [-1.6, ({ nouns, work }) => !!work && nouns.length === 0],
   // « changer les mitigeurs par des thermostatiques » is one line.
-  isNewKind: [-5, ({ lead, work }) => !!work?.match && lead.link === 'instead'],
-  isInBrackets: [-2.1, ({ lead }) => lead.opening.at(-1)?.raw === '('],
+  isNewKind: [-4.2, ({ lead, work }) => !!work?.match && lead.link === 'instead'],
+  isInBrackets: [-2, ({ lead }) => lead.opening.at(-1)?.raw === '('],
   isCoveredStep: [
-    -1.8,
+    -1.7,
     ({ lead, work }) =>
       lead.mentions.some(
         ({ idea, role }) => role === 'main' && !!work?.match && coveredBy(work.match.work).has(idea),
@@ -205,34 +210,58 @@ const SIGNS: Signs<Unmatched> = {
   // « pour cacher la descente »
   givesPurpose: [-3, ({ lead, work }) => !!work && lead.link !== 'stop' && says(lead.terms[0], 'purpose')],
   describes: [
-    -1.1,
+    -1,
     verbless(
       ({ lead }) => phraseSays(lead, 'is', 'sound', 'old', 'clientSupplies', 'minus') || isIncluded(lead),
     ),
   ],
   // « ils tirent la chasse », « l'humidité qui remonte »
-  isDeedOfOthers: [-2.3, ({ lead }) => isDeedOfOthers(lead)],
+  isDeedOfOthers: [-2, ({ lead }) => isDeedOfOthers(lead)],
   tellsStory: [
-    -2,
+    -2.1,
     ({ lead }) => actionsIn(lead.mentions).length === 0 && phraseSays(lead, 'subject', 'thereIs'),
   ],
   isOnlySurface: [
-    -2.4,
+    -1.7,
     verbless(named(({ nouns }) => nouns.every(({ ideas }) => SURFACES.has(ideas[0] ?? '')))),
   ],
   // « chambre mansardée 12 m² »
   isPlace: [
-    -2,
+    -1.6,
     verbless(
       ({ lead }) => lead.terms.find((term) => isA(term, 'place', 'thing', 'unknown'))?.kind === 'place',
     ),
   ],
+  // « orangerie 5 × 4, carrelage… »: an unknown place, before the work that is done there
+  hasRoomSize: [
+    -0.8,
+    verbless(
+      ({ run, work }) =>
+        !work &&
+        run.some(({ terms }) =>
+          figuresOf(terms, 'size').some(({ sides, value }) => sides.length > 1 && value < 15),
+        ),
+    ),
+  ],
+  // « marquage, 12 emplacements »
+  countsTheWork: [
+    -1.9,
+    verbless(
+      ({ lead, work }) =>
+        !!work &&
+        isFigure(lead.terms[0], 'count') &&
+        ['none', 'comma'].includes(lead.link) &&
+        !hasFigure(work.phrases, 'count', 'amount', 'size', 'price') &&
+        (!articleIn(work.lead) || !!thingsIn(work.mentions)[0]?.term.plural),
+    ),
+  ],
   isLabel: [
-    -1.8,
-    ({ next }) => !!next && opensWith(next, 'colon') && next.mentions.some(({ role }) => role === 'main'),
+    -1.9,
+    ({ following: [next] }) =>
+      !!next && opensWith(next, 'colon') && next.mentions.some(({ role }) => role === 'main'),
   ],
   // « faire un devis », "a bit of love"
-  isEverydayNoun: [-2.2, named(({ nouns }) => nouns.every((noun) => isA(noun, 'everyday')))],
+  isEverydayNoun: [-2, named(({ nouns }) => nouns.every((noun) => isA(noun, 'everyday')))],
   isProperName: [
     -1.6,
     verbless(
@@ -260,7 +289,7 @@ export function needsOwnLine(
     run: runOf(lead, following),
     nouns: nounsIn(lead),
     work: current?.isWork ? current : undefined,
-    next: following[0],
+    following,
   };
   return (
     (hasVerb(phrase) ||

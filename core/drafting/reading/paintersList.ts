@@ -3,6 +3,7 @@ import { isSiteCost } from '../priceBook/works';
 import { isDescribed } from './described';
 import { borrow, hasFigure, workIn, type Group } from './group';
 import { firmActionsIn, hasIdea, isNewThing, thingsIn, type Mention } from './mentions';
+import { awaitsAction } from './unsaidAction';
 
 const REACH = 6;
 const FINISHES = ['sheen', 'coats'];
@@ -15,8 +16,14 @@ const hasColour = ({ phrases }: Group) => phrases.some(({ mentions }) => hasIdea
 
 /** Nothing says that it is to be fitted: no verb, no « un », no rating, no material that is left unpainted. */
 function isAlreadyThere(group: Group): boolean {
-  const { lead, mentions, match } = group;
-  if (firmActionsIn(mentions).length > 0 || isNewThing(lead) || isDescribed(lead) || lead.link === 'with')
+  const { lead, match } = group;
+  if (
+    firmActionsIn(lead.mentions).length > 0 ||
+    !awaitsAction(group) ||
+    isNewThing(lead) ||
+    isDescribed(lead) ||
+    lead.link === 'with'
+  )
     return false;
   if (isBareSurface(group)) return hasFigure([lead], 'amount') || hasColour(group);
   const isPaintable = lead.mentions.every(

@@ -1,8 +1,10 @@
 import type { Locale } from '../../text/locale';
 import type { Cue } from '../language/grammar';
 import { ROOM_LIKE } from '../language/places';
-import { actionsIn, isFirmAction, mentionsIn, precedesNoun, type Mention } from './mentions';
-import { borderAt, isContent, isPlainAction, type Cursor } from './phraseBorders';
+import { actionsIn, isFirmAction, type Mention } from './mentions';
+import { mentionsIn, precedesNoun } from './roles';
+import { borderAt } from './phraseBorders';
+import { isContent, isPlainAction, type Cursor } from './nounBorders';
 import { between, isA, isArticle, isFigure, says, type Term } from './term';
 
 /** How a phrase follows the one before, from the closest to the most separate. */

@@ -1,6 +1,6 @@
 import { givesTime, hasFigure, mergeInto, type Group } from './group';
 import { hasIdea, thingsIn } from './mentions';
-import { isPlainAction } from './phraseBorders';
+import { isPlainAction } from './nounBorders';
 import { isIncluded, phraseSays, type Phrase } from './phrases';
 import { startGroup } from './startGroup';
 import { shareOf } from './statedPrices';

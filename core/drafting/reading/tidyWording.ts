@@ -49,14 +49,14 @@ function tellingPart(
     !/^(while|until|que?|tout)$/.test(term.raw) &&
     (says(terms[index - 1], 'of', 'definite', 'indefinite', 'locative', 'madeOf') ||
       isFigure(terms[index - 1], 'count') ||
-      (language === 'en' && isA(terms[index - 1], 'unknown', 'quality')));
+      ((language === 'en' || index === terms.length - 1) && isA(terms[index - 1], 'unknown', 'quality')));
 
   const heads = [...firmActionsIn(mentions), ...thingsIn(mentions), ...unknownsIn(mentions)].map(
     ({ term }) => term,
   );
   const opens = (term: Term, index: number) =>
     isFirst
-      ? heads.includes(term) ||
+      ? heads.some(({ start }) => start <= term.start) ||
         isA(term, 'quality') ||
         ((language === 'en' || heads.length === 0) && tells(term) && !isA(term, 'place')) ||
         (says(terms[index - 1], 'indefinite') && isPlainNoun(term, index))
@@ -95,15 +95,14 @@ export function tidyWording(piece: Piece, text: string, language: Locale): strin
   const verb = openingVerb(group, language);
   let wording = '';
   for (const phrase of group.phrases.filter((said) => isWorthPrinting(said, group))) {
-    const terms = withoutFigures(tellingPart(phrase, !wording, piece, language), piece).filter(
-      (term) => term !== verb?.term,
-    );
+    const rest = { ...phrase, terms: phrase.terms.filter((term) => term !== verb?.term) };
+    const terms = withoutFigures(tellingPart(rest, !wording, piece, language), piece);
     terms.forEach((term, index) => {
       const previous = terms[index - 1];
       const isConjugated =
         isA(term, 'action') &&
         !term.participle &&
-        (language === 'en' ? !wording : !previous && phraseSays(phrase, 'subject'));
+        (language === 'en' ? !wording && /ing\b/.test(term.raw) : !previous && phraseSays(phrase, 'subject'));
       if (!previous) wording += wording && linkBefore(phrase, term);
       else if (!touches(previous, term))
         wording += term.start - previous.end === 1 ? text[previous.end] : ' ';

@@ -63,7 +63,7 @@ function continuesList(phrase: Phrase, source: Group, following: readonly Phrase
 }
 
 /** Painting or removing is done to what is there and sound: « une terrasse » and « parquet 20 m² » are work of their own. */
-function isWorkOfItsOwn(group: Group): boolean {
+function isWorkOfItsOwn(group: Group, source: Group): boolean {
   const { lead, match } = group;
   if (!match) return false;
   const article = articleIn(lead);
@@ -76,7 +76,9 @@ function isWorkOfItsOwn(group: Group): boolean {
     hasFigure([lead], 'amount') &&
     !says(article, 'definite') &&
     !phraseSays(lead, 'old');
-  return isNew || isNewSurface || hasIdea(lead.mentions, 'leaking', 'faulty');
+  // « primaire et carrelage »
+  const isNextStep = !article && match.work.unit === 'm2' && thingsIn(source.lead.mentions).length === 0;
+  return isNew || isNewSurface || isNextStep || hasIdea(lead.mentions, 'leaking', 'faulty');
 }
 
 /** A thing with no action takes the one before it: « repeindre les murs et le plafond ». */
@@ -88,7 +90,14 @@ export function borrowAction(group: Group, earlier: readonly Group[], following:
       ({ isWork, mentions }) =>
         (isWork || actionsIn(mentions).length > 0) && !hasIdea(mentions, 'superseded'),
     );
-  if (!source || phraseSays(lead, 'new', 'clientSupplies', 'thereIs', 'is')) return;
+  if (
+    !source ||
+    (!source.match &&
+      hasFigure([lead], 'amount', 'count', 'size') &&
+      unknownsIn(source.mentions).length > 0) ||
+    phraseSays(lead, 'new', 'clientSupplies', 'thereIs', 'is')
+  )
+    return;
   // « et les vieilles portes » is asked for; « portes existantes » is not, except in a removal.
   const isOldOne =
     phraseSays(lead, 'old') && (hasIdea(source.mentions, 'remove') || !says(lead.terms.at(-1), 'old'));
@@ -118,7 +127,7 @@ export function borrowAction(group: Group, earlier: readonly Group[], following:
   if (
     !isHeading &&
     (!continuesList(lead, source, following) ||
-      (isTrades ? isWorkOfItsOwn(group) : matchIn(group, mentions)?.work.overall))
+      (isTrades ? isWorkOfItsOwn(group, source) : matchIn(group, mentions)?.work.overall))
   )
     return;
 

@@ -41,7 +41,14 @@ function settles(action: Group, topic: Group): boolean {
     hasFigure(topic.phrases, 'amount') &&
     (lead.terms.some(({ raw }) => /^(over|dessus)$/.test(raw)) ||
       (hasFigure([lead], 'amount') && !givesTime(lead)));
-  if (!awaitsAction(topic) || isOrdered || isPricedApart || isLayer) return false;
+  // "stud wall, skim both sides"
+  const isBuiltFirst =
+    topic.isWork &&
+    workIn(topic)?.trade === workIn(action)?.trade &&
+    hasIdea(lead.mentions, 'skim') &&
+    lead.link === 'comma' &&
+    !phraseSays(topic.lead, 'definite');
+  if (!awaitsAction(topic) || isOrdered || isPricedApart || isLayer || isBuiltFirst) return false;
 
   const { link } = topic.phrases.findLast(({ mentions }) => unknownsIn(mentions).length > 0) ?? lead;
   const isFurtherWork = ['with', 'and', 'plus', 'next'].includes(link) || phraseSays(lead, 'old', 'included');

@@ -16,6 +16,8 @@ interface Use {
 type Rule = (use: Use) => Partial<Term> | false;
 
 const REACH = 12;
+const VAGUE_NOUNS =
+  /^(.{1,3}|tout|reste?|ensemble|totalité|moitié|partie|part|côté|dessus|truc|thing|stuff|unit|system|existant|premier|second|first)e?s?$/;
 const AS_ADJECTIVE: Partial<Term> = { kind: 'quality' };
 const AS_SMALL_TALK: Partial<Term> = { kind: 'everyday', ideas: [] };
 
@@ -77,7 +79,8 @@ const unknownVerb: Rule = (use) => {
 
 /** "the connecting door", "two clear sheets": a verb inside a noun group describes the noun. */
 const verbBeforeNoun: Rule = ({ term, clause, next }) => {
-  if (!isFirmAction(term) || !isA(next, 'thing', 'unknown')) return false;
+  if (!isFirmAction(term) || !(isA(next, 'thing', 'unknown') || isSpelt(next, /^(type|ones?)$/)))
+    return false;
   const opener = clause.slice(-3).findLast((word) => !isA(word, 'quality', 'unknown'));
   return (
     ((isArticle(opener) && !says(opener, 'both', 'pronoun')) ||
@@ -100,7 +103,7 @@ const nounAfterAdjective: Rule = (use) => {
   const opener = clause.findLast((word) => !isA(word, 'quality', 'unknown'));
   const things = term.ideas.filter((idea) => kindOfIdea(idea) === 'thing');
   return (
-    says(opener, 'indefinite', 'client', 'theirs') && {
+    says(opener, 'indefinite', 'client', 'theirs', 'old', 'clientSupplies') && {
       kind: things.length > 0 ? 'thing' : 'unknown',
       ideas: things,
     }
@@ -150,6 +153,23 @@ const likewise: Rule = ({ term, clause, previous, next }) =>
   !isA(next, 'thing', 'action') &&
   !isArticle(next) && { kind: 'cue', ideas: ['same'] };
 
+/** « démonter le vieux métier »: what is removed, replaced or repaired is a thing, however ordinary its name. */
+const plainObject: Rule = ({ term, clause, next }) => {
+  const [verb, article] = clause.filter((word) => !says(word, 'old', 'about')).slice(-2);
+  const isObject =
+    isArticle(article) &&
+    !says(article, 'locative') &&
+    ['remove', 'replace', 'repair'].includes(verb?.ideas[0] ?? '') &&
+    !verb?.participle;
+  return (
+    isA(term, 'everyday') &&
+    isObject &&
+    !isSpelt(term, VAGUE_NOUNS) &&
+    !isA(next, 'thing', 'quality', 'place') &&
+    !says(next, 'of') && { kind: 'unknown' }
+  );
+};
+
 /** « vieux rose » is a colour. */
 const oldAsShade: Rule = ({ term, next }) =>
   says(term, 'old') && next?.ideas[0] === 'colour' && AS_SMALL_TALK;
@@ -169,6 +189,7 @@ const RULES: Record<Locale, Rule[]> = {
     verbToHave,
     unknownVerb,
     newOne,
+    plainObject,
     theOthers,
     likewise,
     oldAsShade,
@@ -180,6 +201,7 @@ const RULES: Record<Locale, Rule[]> = {
     verbAfterPreposition,
     objectPronoun,
     newOne,
+    plainObject,
     theOthers,
     likewise,
   ],

@@ -170,7 +170,7 @@ export const painting: Trade = {
   },
   works: {
     walls: {
-      when: 'paint wall, paint, paint partition|plasterboard|liningPaper|lining|wallpaper, wall sheen|coats, coats sheen|colour, coats ~skim|fill|prime|wash|prepare|liningPaper, wall redo colour, paint chimneyBreast, wall ~paint, wall colour ~wallpaper|ceiling|skim|fill|prime|liningPaper, sheen ~skim|prime|fill want, wall redo ~bedroom|livingRoom|diningRoom|hall|corridor|office',
+      when: 'paint wall, paint, paint partition|plasterboard|liningPaper|lining|wallpaper, wall sheen|coats, coats sheen|colour, coats|sheen ~skim|fill|prime|wash|prepare|liningPaper, wall redo colour, paint chimneyBreast, wall ~paint, wall colour ~wallpaper|ceiling|skim|fill|prime|liningPaper, wall redo ~bedroom|livingRoom|diningRoom|hall|corridor|office',
       fr: 'Peinture des murs, protection et préparation légère comprises',
       en: 'Painting of walls, including protection and light preparation',
       unit: 'm2',
