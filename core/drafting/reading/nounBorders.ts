@@ -1,7 +1,7 @@
 import type { Locale } from '../../text/locale';
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
 import { isFirmAction, namesThing } from './mentions';
-import { givesPurpose, startOfNounGroup } from './roles';
+import { givesPurpose, startOfNounGroup } from './nounGroups';
 import { isA, isArticle, isBreak, isFigure, says, type Term } from './term';
 
 /** A term, with the phrase so far and the few terms after it. */

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { workOn } from '../testing';
 
 const kindsOf = (text: string, locale: Locale) =>
@@ -78,7 +78,7 @@ describe('work that the price book lacks', () => {
   reads([
     ['fr', 'poser deux prises un gnomon lumineux', ['electrical-socket', '?Gnomon lumineux']],
     ['fr', 'virer le vieux pétrin', ['?Déposer le vieux pétrin']],
-    ['fr', 'on calfate la barque', []],
+    ['fr', 'on calfate la barque', ['?Calfater la barque']],
     ['en', 'the old mangle has to come out', ['?Remove mangle']],
     [
       'en',

@@ -159,7 +159,7 @@ const plainObject: Rule = ({ term, clause, next }) => {
   const isObject =
     isArticle(article) &&
     !says(article, 'locative') &&
-    ['remove', 'replace', 'repair'].includes(verb?.ideas[0] ?? '') &&
+    ['remove', 'replace', 'repair', 'unknownAction'].includes(verb?.ideas[0] ?? '') &&
     !verb?.participle;
   return (
     isA(term, 'everyday') &&
