@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { workOn } from '../testing';
+import { draftOf, workOn } from '../testing';
 
 const kindsOf = (text: string, locale: Locale) =>
   workOn(text, { locale }).map((line) => line.replace(/ [\d.]+ \S+$/, ''));
