@@ -9,10 +9,10 @@ const LOOKALIKES: Record<Locale, string> = {
     chargement chaussée chercheur citer citron classer clavier climat collier complément compléter complexe composé
     compositeur condensat conduire connecter contrer coton courage cuisinier cuisson débiteur débord décalage
     déceler décor découle déménageur démontrer dérapage détaillé entamer espagnol évaluation évaluer extrait
-    fausse figurer flotte forêt fourneau fringue fruit généreux glisser gravité horizon importe impose inférieur interdit italien
+    facturer fausse fiente figurer flotte forêt fourneau fringue fruit généreux glisser gravité horizon importe impose inférieur interdit italien
     lait livret marc marre mélanger mobiliser montagne montre montrer organe ouvert paiement part partent
-    patient pelé pharmacien pistolet pivot plateau platine plomb plonger porc portait portent porter poulet profil quart
-    rapporté récolter recourir reculer relocation repart revendre salaire sang saut scolaire sent souffre
+    patient pelé pharmacien pigeon pistolet pivot plateau platine plomb plonger porc portait portent porter poulet profil quart
+    rapporté récolter recourir reculer relocation relouer renfoncement repart revendre salaire sang saut scolaire sent souffre
     statut tailleur teint traîner trait traiteur trancher triangle verser vidéo violent virage volaille
   `,
   en: `
@@ -22,7 +22,7 @@ const LOOKALIKES: Record<Locale, string> = {
     hitting horizon infection insect interval invest joining leading leasing lending letter lightning logging
     longer machine magnet manner mental million misting multiple officer packing payment planner printing
     programme projection protest provider racing radical recovery relying research resort retail retreat
-    sailing sampling seating seeing seeking seller shipped shooting shorter speed spelled spelling status stream
+    sailing sampling seating seeing seeking seller shipped shooting shorter speed spelled spelling stacking status stream
     stripe studying thread thumb ticket tough trapping unlock
   `,
 };

@@ -60,7 +60,10 @@ const lettersOf = (word: string) => [...word].sort().join('');
 /** The trade words one slip of the finger away: a letter changed, added or left out, or two swapped. */
 export function mistypedAs(word: string, language: Locale): Senses[] {
   if (word.length < SHORTEST_TYPO) return [];
-  const isNear = ({ form }: Listed) => {
+  // « souffleur » and « tapissier » are who does the work, and no slip for the verb.
+  const isAgent = /(eur|ier)$/.test(word);
+  const isNear = ({ form, senses }: Listed) => {
+    if (isAgent && senses[0]?.kind === 'action' && form.endsWith('er') && !form.endsWith('ier')) return false;
     const slips = distance(word, form);
     // One letter changed in a short word is more often another word than a typo.
     if (slips === 1) return Math.max(word.length, form.length) > SHORTEST_TYPO;

@@ -32,6 +32,7 @@ const FRENCH: Rules = [
   [/[ae][nm](?![aeiouEnm])/g, 'A'],
   [/om(?=[bp])/g, 'on'],
   [/[ae]i(?!i)|o?eu/g, 'E'],
+  [/(?<=[aeiouAIE][^aeiouAIE]{1,2})e(?=[^aeiouAIE][aiouAIE])/g, ''],
   [/(..)([tdsxgp]|e)$/, '$1'],
   [/E/g, 'e'],
   [/Y/g, 'i'],

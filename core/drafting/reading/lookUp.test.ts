@@ -26,6 +26,8 @@ describe('a term split into other words is heard', () => {
     ['fr', 'un strate y fier gris', 'laminate'],
     ['fr', 'changer la vé aime c’est et deux prises', 'ventilation'],
     ['fr', 'trente mètres de poly styrène', 'foamBoard'],
+    ['fr', 'le des caisses ment de la cour', 'dig'],
+    ['fr', 'peindre après avoir fait des tapisser', 'remove'],
     ['en', 'a boiler and a new flew liner', 'flueLiner'],
   ])('%s: %s', (language, text, idea) => expect(ideasIn(text, language)).toContain(idea));
 
@@ -45,6 +47,9 @@ test.each([
   ['fr', 'tailler la haie avec Boris', 'stoneFeature'],
   ['fr', 'la fenêtre que son fils a cassée', 'cabinet'],
   ['en', 'two sockets, they have got power', 'circuit'],
+  ['fr', 'la colle est dans mes prix', 'commission'],
+  ['fr', 'le chêne a le jet d’eau pourri', 'lop'],
+  ['fr', 'le tapissier viendra', 'wallpaper'],
   ['en', 'screw new boards to the joists', 'showerScreen'],
   ['en', 'the trough needs bedding', 'skirting'],
 ])('ordinary words are left as they are in %s: %s', (language, text, idea) => {

@@ -56,7 +56,12 @@ export function matcherFor(tokens: readonly Token[], language: Locale): (from: n
       const senses = mishearing(heard, () => topicAt(from, length), language);
       const addsNothing =
         senses?.[0]?.ideas === exact?.senses[0]?.ideas && heard.every(({ kind }) => kind !== 'strange');
-      if (senses && !addsNothing) return { senses, length };
+      // « a le jet d'eau » is not « alléger »: its last word begins a term.
+      const cutsTerm = () => {
+        const next = exactMatch(tokens, from + length - 1, language);
+        return next !== null && next.length > 1 && next.senses.some(isTradeWord);
+      };
+      if (senses && !addsNothing && !cutsTerm()) return { senses, length };
     }
     return null;
   }

@@ -28,7 +28,8 @@ const SHORTEST_MISHEARING = [[6], [4, 9], [4, 6, 9], [3, 5, 7]] as const;
 
 const MOST_SLIPS = 2;
 
-const isLink = (word: Heard | undefined) => word?.kind === 'cue' || word?.key.length === 1;
+const isLink = (word: Heard | undefined) =>
+  word?.kind === 'cue' || word?.kind === 'number' || word?.key.length === 1;
 
 const soundOfAll = (words: readonly Heard[]) => joinSounds(words.map(({ sound }) => sound));
 
@@ -69,6 +70,8 @@ function readsAsWritten(words: readonly Heard[], term: Senses, topic: Topic, lan
     const sense = match?.length === words.length - 1 ? match.senses.find(isTradeWord) : undefined;
     return sense !== undefined && (!sense.trade || weightIn(topic, sense) >= weightIn(topic, term[0]));
   };
+  // No verb follows « des », so « des tapisser » is one word.
+  if (words[0]?.key === 'des' && term[0]?.kind === 'action' && words[1]?.key.endsWith('er')) return false;
   const isShort = (word: Heard | undefined) => isSmall(word) && (word?.key.length ?? 0) <= 3;
   return (isShort(words[0]) && isTradeTerm(1)) || (isShort(words.at(-1)) && isTradeTerm(0));
 }
@@ -76,7 +79,7 @@ function readsAsWritten(words: readonly Heard[], term: Senses, topic: Topic, lan
 /** Known words are taken as they are when they hold a figure, or begin and end with a little word: « que son ». */
 function makeSense(words: readonly Heard[]): boolean {
   const isLittle = (word: Heard | undefined) =>
-    isLink(word) || (word?.kind === 'everyday' && word.key.length <= 3);
+    word !== undefined && word.key.length <= (isLink(word) ? 4 : word.kind === 'everyday' ? 3 : 0);
   const hasFigure = words.some(({ kind }) => kind === 'number' || kind === 'unit');
   return hasFigure || words.length === LONGEST_MISHEARING || (isLittle(words[0]) && isLittle(words.at(-1)));
 }

@@ -1,5 +1,5 @@
 import type { Locale } from '../../text/locale';
-import type { Meaning, Senses } from '../language/lexicon';
+import { isTradeWord, type Meaning, type Senses } from '../language/lexicon';
 import { UNITS_WHEN_ATTACHED } from '../language/measureWords';
 import { isA, isArticle, isBreak, says, touches, type Term } from './term';
 
@@ -12,6 +12,8 @@ export interface Context {
   isElided: boolean;
   language: Locale;
 }
+
+const INITIALS = /^[A-Z]+$/;
 
 function canBeUnit({ word, before, isElided }: Context): boolean {
   const previous = before.at(-1);
@@ -26,7 +28,7 @@ function canBeUnit({ word, before, isElided }: Context): boolean {
 /** How far a word is from a spelling that it shares a key with: « bouché » is not « bouche », nor "slabs" "slab". */
 function mismatch({ written, kind, isConjugated }: Meaning, raw: string): number {
   const differIn = (pattern: RegExp) => Number(pattern.test(written) !== pattern.test(raw));
-  const isAcronym = /^[A-Z]+$/.test(written) && written !== raw;
+  const isAcronym = INITIALS.test(written) && written !== raw;
   return (
     differIn(/(é|[ée]e)s?$/i) +
     differIn(/s$/i) * (/s$/i.test(raw) ? 0.2 : 1) +
@@ -90,9 +92,20 @@ function isVerbHere(verb: Meaning, other: Meaning, context: Context): boolean {
   return !expectsNoun(context) && !word.participle && !word.plural && (!verb.isConjugated || isGerund);
 }
 
+/** « mes » is no « MES » (mise en service): a small word as it is spelt is not a set of initials. */
+function withoutInitials(senses: Senses, raw: string): Senses {
+  const isSmallWord = senses.some(
+    (sense) => !isTradeWord(sense) && sense.kind !== 'unit' && sense.written === raw.toLowerCase(),
+  );
+  return isSmallWord && raw !== raw.toUpperCase()
+    ? senses.filter(({ written }) => !INITIALS.test(written))
+    : senses;
+}
+
 /** Which of a word's meanings is meant: by its exact spelling first, and then by the words around it. */
-export function chooseSense(senses: Senses, context: Context): Meaning | undefined {
+export function chooseSense(possible: Senses, context: Context): Meaning | undefined {
   const { word, before } = context;
+  const senses = withoutInitials(possible, word.raw);
   const unit = senses.find(({ kind }) => kind === 'unit');
   const verb = senses.find(({ kind }) => kind === 'action');
   const [other] = senses

@@ -38,7 +38,7 @@ export const electrical: Trade = {
       'switch|light switch|pull cord|1 gang switch|rocker switch|pull switch',
     ],
     twoWay: [
-      'va-et-vient≈va et viens≈va est vient≈VV≈V&V≈VetV|interrupteur va-et-vient|télérupteur|permutateur|commande en haut et en bas',
+      'va-et-vient≈va et viens≈va est vient≈VV≈V&V≈VetV|interrupteur va-et-vient|permutateur|commande en haut et en bas',
       '2 way switch|2 way switching|2 way light switch|2 way lighting|2 way|intermediate switch',
     ],
     dimmer: ['variateur≈gradateur', 'dimmer|dimmer switch'],
@@ -66,11 +66,11 @@ export const electrical: Trade = {
       'sensor|motion sensor|motion detector|timer|PIR sensor',
     ],
     consumerUnit: [
-      'tableau≈tableau élec≈tablo|tableau électrique|TGBT|coffret électrique|armoire électrique|tableau de répartition|boîte à fusibles|tableau à fusibles|tableau de fusibles|coffret à fusibles|coffret à porcelaines|tableau porcelaine|tableau général|tableau principal|les plombs',
+      'tableau≈tableau élec≈tablo≈coffret|tableau électrique|TGBT|coffret électrique|armoire électrique|tableau de répartition|boîte à fusibles|tableau à fusibles|tableau de fusibles|coffret à fusibles|coffret à porcelaines|tableau porcelaine|tableau général|tableau principal|les plombs',
       'consumer unit≈fuseboard≈fuse box≈fusebox≈CU≈DB≈consumer board|fuse board|distribution board|electrical panel|breaker panel|tableau|main board|fuse panel|breaker box|breaker board|electric board|mains board|RCBO board',
     ],
     subBoard: [
-      'tableau divisionnaire≈petit tableau≈mini tableau|tableau secondaire|sous-tableau|coffret|coffret divisionnaire',
+      'tableau divisionnaire≈petit tableau≈mini tableau|tableau secondaire|sous-tableau|coffret divisionnaire|coffret piscine|coffret de piscine|petit coffret|coffret étanche',
       'sub board≈little board≈small board|sub panel|garage board|secondary board|mini consumer unit|garage unit',
     ],
     breaker: [
@@ -179,7 +179,7 @@ export const electrical: Trade = {
       'inverter|storage battery|generator|battery bank|home battery|powerwall',
     ],
     serviceDuct: ['GTL|gaine technique logement|goulotte GTL', 'GTL'],
-    'switch named': ['commande de volet|commande volets|inverseur de volet', 'shutter switch'],
+    'switch named': ['commande de volet|commande volets|inverseur de volet|inverseur', 'shutter switch'],
     'circuit cooker': [
       'circuit 32 A≈une 32 ampères≈une 32A',
       'cooker point|cooker outlet|cooker circuit|hob circuit',
@@ -190,6 +190,7 @@ export const electrical: Trade = {
       '3 phase conversion|phase balancing',
     ],
     workstation: ['poste de travail|perche de bureau|nourrice de bureau', 'workstation|desk module'],
+    relay: ['télérupteur', 'impulse relay|latching relay'],
   },
   qualities: {
     named: [
@@ -202,7 +203,7 @@ export const electrical: Trade = {
       'mise à la terre≈terre|piquet de terre≈piquet|barrette de terre≈barrette',
       'earthing≈earth|earth rod≈rod≈spike≈stake',
     ],
-    consumerUnit: ['', 'consumer unit≈board≈panel'],
+
     cooker: ['plaque de cuisson≈plaque', 'range'],
     'trunking named': ['moulure|baguette|tube', ''],
     'light named': ['', 'batten|tube|bulkhead'],
@@ -214,12 +215,13 @@ export const electrical: Trade = {
     dataCabinet: ['baie', 'rack'],
     '': [
       'compteur|linky|phase|neutre|courant|ohm|tension|écran|corniche',
-      'meter box|linky|live|neutral|gang|mains',
+      'meter box|linky|live|neutral|gang|mains|screen|monitor',
     ],
     cable: ['arrivée|liaison', ''],
     electricStrike: ['ventouse', ''],
     'electricPart named': ['horloge', 'clock'],
     electricHeater: ['soufflant', ''],
+    'intercom named': ['combiné', 'handset'],
   },
   works: {
     socket: {
@@ -266,7 +268,7 @@ export const electrical: Trade = {
       usual: 2,
     },
     lightPoint: {
-      when: 'lightPoint, light build',
+      when: 'lightPoint, wallLight build, light build ~switch|twoWay',
       fr: 'point lumineux, câblage compris',
       en: 'lighting point, including wiring',
       unit: 'u',
@@ -320,7 +322,7 @@ export const electrical: Trade = {
       covers: 'sensor cable foamBoard wiring',
     },
     consumerUnit: {
-      when: 'consumerUnit, consumerUnit wiring, board ~rcd|breaker|socket|circuit|modules|rows',
+      when: 'consumerUnit, consumerUnit wiring, board ~rcd|breaker|socket|circuit|modules|rows, board ~surgeProtector|earthing|light|cable replace|fit|supply',
       fr: 'tableau électrique, protections et repérage des circuits compris',
       en: 'consumer unit (fuse board), with breakers and labelling',
       unit: 'u',
@@ -820,6 +822,16 @@ export const electrical: Trade = {
       product: 110,
       usual: 4,
       covers: 'cable',
+    },
+    relay: {
+      when: 'relay',
+      fr: 'télérupteur',
+      en: 'impulse relay',
+      unit: 'u',
+      labour: 55,
+      product: 40,
+      removal: 0,
+      usual: 1,
     },
   },
 };

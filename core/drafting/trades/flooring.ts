@@ -61,7 +61,10 @@ export const flooring: Trade = {
       'fill gaps|fill the gaps|gap fill|gap filling|resin fill|sliver',
     ],
     tighten: ['revisser|reclouer|retendre|resserrer', 'restretch|screw down|tighten'],
-    sand: ['remettre à nu|remise à nu|mise à blanc', 'refinish|take back to bare wood'],
+    sand: [
+      'remettre à nu|remise à nu|mise à blanc',
+      'refinish|take back to bare wood|buff|screen and recoat',
+    ],
     'fit subfloor': [
       'planchéier',
       'board the loft|board out the loft|floor the loft|board the attic|floor the attic|ply over|overply|ply line',

@@ -8,7 +8,10 @@ export const handyman: Trade = {
       'débarrasser|débarras|vider|ramasser|ramassage|désencombrer|vide-maison|faire le vide',
       'clear|clear out|clearance|tidy|tidy up|empty|house clearance|declutter',
     ],
-    boardUp: ['fermeture provisoire|mise en sécurité provisoire|barricader', 'board up'],
+    boardUp: [
+      'fermeture provisoire|mise en sécurité provisoire|barricader',
+      'board up the|board it up|boarding up|board up a',
+    ],
     extract: ['extraction|extraire', 'extract'],
     'fit armouring': ['blinder', 'armour plate'],
   },
@@ -18,7 +21,7 @@ export const handyman: Trade = {
       'lock|mortice lock|mortise lock|deadlock|sash lock|night latch|latch|door lock|yale|rim lock|nightlatch|5 lever|lock case|smart lock|code lock|digital lock|bathroom lock|keep plate|strike plate|thumb turn lock',
     ],
     multipointLock: [
-      'serrure multipoints|multipoint|serrure 3 points|serrure 5 points|serrure 3 pts|serrure 5 pts|serrure carénée|crémone à clé',
+      'serrure multipoints≈une 5 points≈une 3 points≈une 5 pts≈une 3 pts|multipoint|serrure 3 points|serrure 5 points|serrure 3 pts|serrure 5 pts|serrure carénée|crémone à clé',
       'multipoint lock|multi-point lock|multipoint|3 point lock|5 point lock|multipoint mechanism|locking strip|3 point mechanism|5 point mechanism',
     ],
     cylinder: [
@@ -26,7 +29,7 @@ export const handyman: Trade = {
       'cylinder|barrel|euro cylinder|lock barrel|lock cylinder|euro lock|eurocylinder|euro barrel|thumbturn|thumb turn|rim cylinder',
     ],
     'bolt named': [
-      'verrou|targette|loquet|cadenas|entrebâilleur|chaîne de sécurité|barre de sécurité|butée de porte|butoir|butée|bloque-porte|bloque-fenêtre|barre de volet|arrêt de porte|moraillon',
+      'verrou|targette|loquet|cadenas|entrebâilleur|chaîne de sécurité|barre de sécurité|butée de porte|butoir|butée|bloque-porte|bloque-fenêtre|barre de volet|arrêt de porte|moraillon|butée au sol|butée de sol',
       'bolt|padlock|door chain|security chain|hasp|window lock|deadbolt|chain|door stop|door guard|sash jammer|window restrictor|restrictor|hinge bolt|door wedge|doorstop',
     ],
     key: ['clé|clef|badge', 'key|fob'],
@@ -43,7 +46,7 @@ export const handyman: Trade = {
       'handle|door handle|knob|door knob|ironmongery|door furniture',
     ],
     'hinge named': ['charnière|paumelle|gond|penture|ferrure|arrêt de volet', 'hinge'],
-    doorCloser: ['ferme-porte≈groom', 'door closer|closer'],
+    doorCloser: ['ferme-porte≈groom≈groume', 'door closer|closer'],
     'peephole named': [
       'judas|œilleton|heurtoir',
       'peephole|spy hole|door viewer|spyhole|door knocker|knocker',
@@ -87,7 +90,10 @@ export const handyman: Trade = {
     ],
     cookerHood: ['hotte|hotte aspirante', 'cooker hood|extractor hood|hood|range hood'],
     bulb: ['ampoule', 'bulb|light bulb|lightbulb'],
-    stairGate: ['barrière de sécurité|barrière bébé', 'stair gate|baby gate|safety gate'],
+    stairGate: [
+      'barrière de sécurité|barrière bébé|barrière d’escalier|barrière enfant',
+      'stair gate|baby gate|safety gate',
+    ],
     washingLine: ['étendoir|corde à linge|séchoir', 'washing line|clothes line|rotary dryer|airer'],
     spareKey: [
       'clé supplémentaire|double de clé|clé en plus|double des clés|clé sup',
@@ -104,6 +110,8 @@ export const handyman: Trade = {
       'microwave|fridge freezer|integrated fridge|appliance',
     ],
     armouring: ['blindage|blindage de porte', 'door armouring'],
+    poolCover: ['bâche de piscine|bâche d’hivernage|couverture de piscine', 'pool cover|winter cover'],
+    birdNet: ['filet anti-pigeons|filet anti-oiseaux', 'bird net|bird netting|pigeon net|pigeon netting'],
   },
   states: {
     slammed: [
@@ -544,6 +552,23 @@ export const handyman: Trade = {
       product: 950,
       usual: 1,
       covers: 'antiPry',
+    },
+    poolCover: {
+      when: 'poolCover',
+      fr: 'Mise en place de la bâche de piscine',
+      en: 'Putting on the pool cover',
+      unit: 'u',
+      labour: 70,
+      usual: 1,
+    },
+    birdNet: {
+      when: 'birdNet',
+      fr: 'filet anti-oiseaux',
+      en: 'bird netting',
+      unit: 'm2',
+      labour: 22,
+      product: 6,
+      usual: 10,
     },
   },
 };

@@ -112,10 +112,10 @@ export const heating: Trade = {
     ],
     oilTank: ['cuve à fioul|cuve fioul|cuve|citerne', 'oil tank|fuel tank'],
     bufferTank: ['ballon tampon', 'buffer tank|buffer vessel'],
-    burner: ['brûleur|gicleur', 'oil burner|burner nozzle|burner'],
+    burner: ['brûleur', 'oil burner|burner'],
     'boilerPart named': [
-      'carte électronique|échangeur|bougie d’allumage|thermocouple|sonde|purgeur|vis sans fin|pompe à condensats|pompe de relevage des condensats|té de réglage|pressostat|joint de porte de poêle|vitre d’insert|vitre de poêle|brique de foyer|échangeur à plaques|échangeur sanitaire|électrode|électrode d’allumage|bloc gaz|extracteur de fumée|motoréducteur|creuset|manomètre|aquastat|condensateur|purgeur automatique|coude de réglage|pompe fioul|filtre fioul|débitmètre|pompe de relevage condensats',
-      'PCB|heat exchanger|thermocouple|igniter|condensate pump|auger|filling loop|lockshield|auto air vent|stove rope|rope seal|stove glass|fire brick|baffle|plate heat exchanger|electrode|gas valve|pressure gauge|pressure sensor|flow switch|circuit board|capacitor|nozzle|oil pump|oil filter|photocell|bleed valve|actuator|door rope|grate',
+      'carte électronique|échangeur|bougie d’allumage|thermocouple|sonde|purgeur|vis sans fin|pompe à condensats|pompe de relevage des condensats|té de réglage|pressostat|joint de porte de poêle|vitre d’insert|vitre de poêle|brique de foyer|échangeur à plaques|échangeur sanitaire|électrode|électrode d’allumage|bloc gaz|extracteur de fumée|motoréducteur|creuset|manomètre|aquastat|condensateur|purgeur automatique|coude de réglage|pompe fioul|filtre fioul|débitmètre|pompe de relevage condensats|gicleur',
+      'PCB|heat exchanger|thermocouple|igniter|condensate pump|auger|filling loop|lockshield|auto air vent|stove rope|rope seal|stove glass|fire brick|baffle|plate heat exchanger|electrode|gas valve|pressure gauge|pressure sensor|flow switch|circuit board|capacitor|nozzle|oil pump|oil filter|photocell|bleed valve|actuator|door rope|grate|burner nozzle',
     ],
     pelletStore: ['silo|silo à granulés', 'pellet store|hopper|pellet silo'],
     'fanHeater named': [
@@ -144,6 +144,7 @@ export const heating: Trade = {
       'arrivée gaz|arrivée de gaz|alimentation gaz|conduite de gaz|ligne gaz',
       'gas supply|gas run|gas line',
     ],
+    roofOutlet: ['souche métallique|sortie de toit isolée', 'flue terminal'],
   },
   jargon: {
     'boilerPart named': [
@@ -157,7 +158,6 @@ export const heating: Trade = {
     radiatorValve: ['tête thermostatique≈tête|robinet', 'radiator valve≈valve≈head'],
     heatingSystem: ['circuit|réseau', 'system|circuit'],
     airConditioner: ['cassette', 'cassette|wall unit'],
-    oilTank: ['', 'oil tank≈tank'],
 
     thermostat: ['', 'controller|controls|nest|timer'],
 
@@ -165,10 +165,11 @@ export const heating: Trade = {
     '': ['retour|départ|puissance|fumée', 'return|flow|output'],
     'vent named': ['grille', 'grille'],
     expansionVessel: ['vase d’expansion≈vase', 'expansion vessel≈vessel'],
-    flue: ['sortie de toit', ''],
+
     bufferTank: ['ballon tampon≈tampon', 'buffer tank≈buffer'],
     chimneyCap: ['chapeau', 'cap'],
     safetyValve: ['', 'PRV'],
+    roofOutlet: ['sortie de toit|sortie de toiture|sortie toit', 'roof terminal'],
   },
   qualities: {
     named: ['chauffage seul', 'heating only'],
@@ -576,7 +577,7 @@ export const heating: Trade = {
       covers: 'adjust',
     },
     oilTank: {
-      when: 'oilTank',
+      when: 'oilTank, vessel ~fuelOil',
       fr: 'cuve à fioul',
       en: 'oil tank',
       unit: 'u',
@@ -658,7 +659,7 @@ export const heating: Trade = {
       covers: 'remove rebuild',
     },
     waterTreatment: {
-      when: 'inhibitor, treat heatingSystem, inhibitor recharge',
+      when: 'inhibitor, treat heatingSystem, inhibitor recharge, inhibitor fill',
       fr: 'Traitement de l’eau de chauffage (inhibiteur)',
       en: 'Heating water treatment (inhibitor)',
       unit: 'lot',
@@ -731,6 +732,25 @@ export const heating: Trade = {
       usual: 1,
       covers: 'recharge drain',
       family: true,
+    },
+    roofOutlet: {
+      when: 'roofOutlet',
+      fr: 'sortie de toit pour conduit de fumée',
+      en: 'flue roof terminal',
+      unit: 'u',
+      labour: 240,
+      product: 380,
+      usual: 1,
+      covers: 'flashing chimneyCap',
+    },
+    glycol: {
+      when: 'inhibitor',
+      fr: 'antigel (glycol) ou inhibiteur, au litre',
+      en: 'antifreeze (glycol) or inhibitor, per litre',
+      unit: 'l',
+      labour: 3,
+      product: 8,
+      usual: 5,
     },
   },
 };

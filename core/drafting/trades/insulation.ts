@@ -18,7 +18,7 @@ export const insulation: Trade = {
       'ITI|isolation par l’intérieur|isolation thermique par l’intérieur|isolation intérieure',
       'IWI|internal wall insulation',
     ],
-    blow: ['souffler|soufflage|insuffler|insufflation|épandre', 'blow|blow in'],
+    blow: ['souffler|soufflage|insuffler|insufflation|épandre|ressouffler', 'blow|blow in'],
     lag: ['calorifuger|calorifugeage|calorifuge', 'lag'],
     spray: ['projeter|projection', ''],
     sealAir: ['étanchéité à l’air', 'airtightness|air sealing'],
@@ -82,6 +82,7 @@ export const insulation: Trade = {
       'panneau acoustique|baffle acoustique|dalle absorbante',
       'acoustic panel|acoustic felt panel|acoustic baffle|sound absorbing panel',
     ],
+    'subfloor named': ['', 'chipboard decking|loft decking'],
   },
   states: {
     underside: [
@@ -99,7 +100,7 @@ export const insulation: Trade = {
     insulate: ['', 'top up'],
     sprayFoam: ['mousse', ''],
     lagging: ['', 'sleeve'],
-    '': ['lambda|pont thermique|résistance|DPE|CEE', 'lambda|cold bridge|DPE|EPC'],
+    '': ['lambda|pont thermique|résistance|DPE|CEE|scotch|adhésif', 'lambda|cold bridge|DPE|EPC|tape'],
     'foamBoard named': ['polyuréthane≈PU', ''],
     'loftFitting named': ['repérage boîtiers|repérage des boîtiers', ''],
     'subfloor named': ['', 'loft boards≈boards'],
@@ -153,7 +154,7 @@ export const insulation: Trade = {
       covers: 'insulate insulant wool woodFibre foamBoard vapourBarrier framing panel',
     },
     external: {
-      when: 'insulate facade, insulate wall outdoor, insulate facade foamBoard|wool|woodFibre|render, foamBoard|insulant facade',
+      when: 'insulate facade, insulate wall outdoor, insulate facade foamBoard|wool|woodFibre|render, foamBoard|insulant facade, insulate facade wall, insulate facade wall foamBoard|wool|woodFibre',
       fr: 'isolation thermique des murs par l’extérieur, finition enduit comprise',
       en: 'external wall insulation, with render finish',
       unit: 'm2',
@@ -271,7 +272,7 @@ export const insulation: Trade = {
       usual: 6,
     },
     garageDoor: {
-      when: 'garageDoor|door|rollerShutter|boxing insulate, shutter|frontDoor|backDoor insulate',
+      when: 'garageDoor|door|rollerShutter|boxing insulate, shutter|frontDoor|backDoor insulate, garageDoor insulant',
       fr: 'Isolation de porte de garage ou de coffre de volet',
       en: 'Insulation of garage door or shutter box',
       unit: 'u',

@@ -10,6 +10,7 @@ export const joinery: Trade = {
     ],
     clad: ['habiller|habillage', 'clad'],
     'fit draughtSeal': ['', 'draught proof|draught strip|draughtproof|weather strip'],
+    'replace glazing': ['revitrer', 'reglaze|re-glaze'],
   },
   things: {
     window: [
@@ -23,7 +24,7 @@ export const joinery: Trade = {
     ],
     glazing: [
       'vitrage≈DV|vitre|double vitrage|simple vitrage|triple vitrage|survitrage|vitrine|verre cassé|carreau de fenêtre|vitrail',
-      'glazing≈dbl glazed|double glazing|pane|double glazed|triple glazed|single glazed|sealed unit|glazed unit|double glazed unit|window pane|misted unit|blown unit|glass unit|DGU|pane of glass|leaded light|stained glass|glazing unit',
+      'glazing≈dbl glazed|double glazing|pane|double glazed|triple glazed|single glazed|sealed unit|glazed unit|double glazed unit|window pane|misted unit|blown unit|glass unit|DGU|pane of glass|leaded light|stained glass|glazing unit|DG unit',
     ],
     windowFrame: [
       'dormant|ouvrant|petits bois|tapée|cadre dormant|bâti dormant',
@@ -64,7 +65,10 @@ export const joinery: Trade = {
       'dressing|penderie',
       'fitted wardrobe|built-in wardrobe|walk-in wardrobe|dressing room|hanging rail|alcove cupboard|built-in cupboard|fitted cupboard',
     ],
-    bookcase: ['bibliothèque', 'bookcase|bookshelf|bookshelves|alcove unit|library|alcove shelves'],
+    bookcase: [
+      'bibliothèque',
+      'bookcase|bookshelf|bookshelves|alcove unit|library|alcove shelves|built-in shelving|fitted shelving|alcove shelving',
+    ],
     drawer: ['tiroir', 'drawer'],
     'cabinet named': [
       'caisson|meuble de cuisine|meuble haut|meuble bas|élément de cuisine|élément haut|élément bas|meuble cuisine|îlot|colonne',
@@ -123,7 +127,7 @@ export const joinery: Trade = {
       'jet d’eau|pièce d’appui|traverse basse|parclose|roulette|galet de baie|galet de roulement|chariot|rail de baie|compas|ferrure oscillo-battante|rejet d’eau',
       'bottom rail|sash cord|glazing bead|roller|gearbox|friction stay|window stay|sash weight|door runner|espag|drip bar',
     ],
-    'window named': ['oscillo-battante≈OB≈oscillo', ''],
+    'window named': ['oscillo-battante≈OB≈oscillo', 'tilt and turn≈tilt & turn≈tilt n turn'],
     sunBlind: [
       'BSO|brise-soleil|brise-soleil orientable|store screen|store zip',
       'external blind|brise soleil',
@@ -137,6 +141,10 @@ export const joinery: Trade = {
     shutterSlat: ['', 'shutter slat'],
     slatScreen: ['claustra', 'slatted screen|room screen'],
     edgeBand: ['chant|chant de plan de travail', 'edging tape|worktop edging'],
+    'doorPart named': [
+      'ressort|ressort de porte de garage|câble de porte de garage|contrepoids',
+      'spring set|garage door spring|door spring|torsion spring|pulley',
+    ],
   },
   jargon: {
     glazing: ['vitre≈carreau', 'glazing≈glass≈unit'],
@@ -160,7 +168,7 @@ export const joinery: Trade = {
       covers: 'glazing windowFrame handle vent joint silicone clad',
     },
     timberWindow: {
-      when: 'window wood',
+      when: 'window wood, glazing wood ~window',
       fr: 'fenêtre en bois à double vitrage, étanchéité et finitions comprises',
       en: 'double-glazed timber window, sealed and finished',
       unit: 'u',
@@ -833,6 +841,17 @@ export const joinery: Trade = {
       unit: 'u',
       labour: 35,
       usual: 2,
+    },
+    doorPart: {
+      when: 'doorPart',
+      fr: 'pièce de mécanisme de porte',
+      en: 'door mechanism part',
+      unit: 'u',
+      labour: 110,
+      product: 90,
+      removal: 0,
+      usual: 1,
+      family: true,
     },
   },
 };

@@ -37,7 +37,7 @@ export const landscaping: Trade = {
       'fell|cut down|chop down|section fell|dismantle in sections|drop the tree',
     ],
     strim: [
-      'débroussailler|débroussaillage|débroussaillement|faucher|fauchage|défricher|défrichage|gyrobroyer|débroussailleuse|rotofil|gyrobroyeur|gyrobroyage|girobroyer|passer la débroussailleuse',
+      'débroussailler|débroussaillage|débroussaillement|faucher|fauchage|défricher|défrichage|gyrobroyer|débroussailleuse|rotofil|gyrobroyeur|gyrobroyage|girobroyer|passer la débroussailleuse|gyro|passer au gyro',
       'strim|brush cut|brushcut|brush cutting|scythe|flail|strimmer|brush cutter|brushcutter|slash|hack back|top the field',
     ],
     weed: ['désherber|désherbage|biner|sarcler', 'weed'],
@@ -83,16 +83,16 @@ export const landscaping: Trade = {
       'gazon synthétique≈gazon synthé|pelouse synthétique|gazon artificiel|synthétique',
       'artificial grass≈fake grass≈astro|astroturf|artificial turf|artificial lawn|astro turf',
     ],
-    hedge: ['haie', 'hedge|hedging|hedgerow'],
+    hedge: ['haie|charmille', 'hedge|hedging|hedgerow'],
     shrub: ['arbuste|plante|plant|vivace|buisson|végétaux|fleur|graminée', 'shrub|plant|bush|perennial|whip'],
     'shrub named': [
-      'laurier|thuya≈tuya|photinia|rosier|lavande|buis|troène|charmille|hortensia|cyprès|éléagnus|glycine|bambous|laurier-rose|laurier palme|laurier-tin|leylandii|cyprès de Leyland|pyracantha|forsythia|lilas|camélia|rhododendron|fusain|cotonéaster|pittosporum|escallonia|aubépine|noisetier|if|houx|charme|agapanthe|romarin|framboisier|clématite|jasmin|chèvrefeuille|grimpante|bulbe|couvre-sol|conifère|oléandre|pied de vigne|cep|treille',
+      'laurier|thuya≈tuya|photinia|rosier|lavande|buis|troène|hortensia|cyprès|éléagnus|glycine|bambous|laurier-rose|laurier palme|laurier-tin|leylandii|cyprès de Leyland|pyracantha|forsythia|lilas|camélia|rhododendron|fusain|cotonéaster|pittosporum|escallonia|aubépine|noisetier|if|houx|charme|agapanthe|romarin|framboisier|clématite|jasmin|chèvrefeuille|grimpante|bulbe|couvre-sol|conifère|oléandre|pied de vigne|cep|treille',
       'laurel|leylandii|conifer|rose|lavender|privet|photinia|hornbeam|hydrangea|wisteria|yew|bamboos|cherry laurel|portuguese laurel|box ball|buxus|hawthorn|blackthorn|holly|hazel|lilac|camellia|rhododendron|buddleia|pyracantha|griselinia|thuja|cypress|oleander|clematis|jasmine|honeysuckle|climber|climbing rose|ornamental grass|ground cover|rosemary bush|pampas|vine|grapevine',
     ],
     tree: ['arbre|fruitier|arbre fruitier|branche|tronc', 'tree|fruit tree|branch|limb|trunk'],
     'tree named': [
-      'bouleau|tilleul|érable|olivier|pommier|cerisier|platane|saule|palmier|cèdre|marronnier|poirier|prunier|figuier|mûrier|eucalyptus|magnolia|abricotier|amandier|citronnier|mimosa|catalpa|albizia|tulipier|séquoia|cognassier|liquidambar|aulne|pin parasol|pin maritime|chêne vert|chêne truffier|saule pleureur|résineux|feuillu|baliveau|cépée|charpentière',
-      'birch|willow|sycamore|poplar|apple tree|cherry tree|olive tree|lime tree|ash|maple|palm|plane tree|silver birch|eucalyptus|oak tree|pine tree|walnut tree|plum tree|pear tree|fig tree|beech tree|chestnut tree|ash tree|fir|fir tree|cedar tree|alder|rowan|acacia|mimosa|horse chestnut|weeping willow|scots pine|sapling|acer|mulberry|bough|dead oak|dead pine|dead elm',
+      'bouleau|tilleul|érable|olivier|pommier|cerisier|platane|saule|palmier|cèdre|marronnier|poirier|prunier|figuier|mûrier|eucalyptus|magnolia|abricotier|amandier|citronnier|mimosa|catalpa|albizia|tulipier|séquoia|cognassier|liquidambar|aulne|pin parasol|pin maritime|chêne vert|chêne truffier|saule pleureur|résineux|feuillu|baliveau|cépée|charpentière|érable du Japon',
+      'birch|willow|sycamore|poplar|apple tree|cherry tree|olive tree|lime tree|ash|maple|palm|plane tree|silver birch|eucalyptus|oak tree|pine tree|walnut tree|plum tree|pear tree|fig tree|beech tree|chestnut tree|ash tree|fir|fir tree|cedar tree|alder|rowan|acacia|mimosa|horse chestnut|weeping willow|scots pine|sapling|acer|mulberry|bough|dead oak|dead pine|dead elm|japanese maple',
     ],
     stump: ['souche|racine', 'stump|tree stump|root'],
     scrub: [
@@ -159,7 +159,10 @@ export const landscaping: Trade = {
       'occultant|brise-vue|lame occultante|kit occultant|kit d’occultation|occultation|canisse|latte occultante|lamelle|latte PVC|lattes d’occultation|brande|brande de bruyère|haie artificielle|toile brise-vue',
       'privacy screen|privacy slat|screening|trellis|reed screening|bamboo screening|windbreak|privacy strip',
     ],
-    gate: ['portail', 'gate|field gate|driveway gate|entrance gate|5 bar gate'],
+    gate: [
+      'portail|barrière de pré|barrière de prairie|barrière d’herbage|barrière galva|barrière agricole',
+      'gate|field gate|driveway gate|entrance gate|5 bar gate',
+    ],
     sideGate: ['portillon', 'side gate|garden gate|pedestrian gate'],
     irrigation: [
       'arrosage|arrosage automatique|arrosage enterré|arrosage intégré',
@@ -234,7 +237,7 @@ export const landscaping: Trade = {
       covers: 'lawn',
     },
     hedgeTrimming: {
-      when: 'hedge prune|cut|lop, hedge shrub prune|cut|lop, hedge|shrub paint freshened, shrub prune ~hedge',
+      when: 'hedge prune|cut|lop, hedge shrub prune|cut|lop, hedge|shrub paint freshened, shrub prune ~hedge, hedge ~lop|mow|strim|prune ~greenWaste|dispose|lop|mow',
       fr: 'Taille de haie',
       en: 'Hedge trimming (cutting)',
       unit: 'm',
@@ -963,6 +966,14 @@ export const landscaping: Trade = {
       labour: 32,
       usual: 15,
       covers: 'stump grind',
+    },
+    leafClearing: {
+      when: 'leaves clear|remove|clean|dispose|rake|blow',
+      fr: 'Ramassage des feuilles, au m²',
+      en: 'Leaf clearing, per m²',
+      unit: 'm2',
+      labour: 0.35,
+      usual: 400,
     },
   },
 };

@@ -61,7 +61,7 @@ export const masonry: Trade = {
     underpin: ['reprise en sous-œuvre', 'underpin'],
     'repair crack': ['ponter|pontage|matage', ''],
     'repair crack wallTie': ['agrafer|agrafage', 'stitch|crack stitch'],
-    open: ['', 'knock through|knock-through'],
+    open: ['', 'knock through|knock-through|knocked through'],
   },
   things: {
     slab: [
@@ -225,7 +225,7 @@ export const masonry: Trade = {
       covers: 'mesh polythene boxing concrete joint skim',
     },
     concrete: {
-      when: 'concrete',
+      when: 'concrete build|fit|supply|want|remove',
       fr: 'béton',
       en: 'concrete',
       unit: 'm3',
@@ -261,7 +261,7 @@ export const masonry: Trade = {
       covers: 'dig mesh',
     },
     blockWall: {
-      when: 'block, block wall|gardenWall|facade, gardenWall, wall build|assemble, wall|gardenWall widen, block outbuilding|utilityRoom|garage',
+      when: 'block, block wall|gardenWall|facade, gardenWall, wall build|assemble, wall|gardenWall widen, block outbuilding|utilityRoom|garage, fill|blockUp block',
       fr: 'mur en parpaings (blocs béton), montés au mortier',
       en: 'concrete block wall, laid in mortar',
       unit: 'm2',
@@ -516,7 +516,7 @@ export const masonry: Trade = {
       labour: 380,
     },
     steps: {
-      when: 'step|stairs concrete|stone|brick|outdoor|block, step|stairs concrete|stone|brick|outdoor repair|rebuild, step|stairs garden, step rebuild, step ~frontDoor|backDoor|terrace|path|garden build|redo',
+      when: 'step|stairs concrete|stone|brick|outdoor|block, step|stairs concrete|stone|brick|outdoor repair|rebuild, step|stairs garden, step rebuild, step ~frontDoor|backDoor|terrace|path|garden build|redo, step|stairs raisedBed, step ~geotextile|shrub|lawn|mulch|gravel',
       fr: 'Marche d’escalier maçonnée, fournitures comprises',
       en: 'Masonry or concrete step, materials included',
       unit: 'u',

@@ -80,7 +80,7 @@ export const painting: Trade = {
   preparation: { worn: 'painting.preparation', damaged: 'plastering.skim' },
   actions: {
     paint: [
-      'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture|remise en blanc|mise en blanc|mise en couleur|coup de pinceau|coup de rouleau|coup de propre|barbouiller|alkyde|tollens|seigneurie|zolpan|ripolin|passer au blanc|peinturer|au pistolet|coup de jeune|coup de satin|coup de mat|coup de laque|coup de neuf',
+      'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique≈acryl|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture|remise en blanc|mise en blanc|mise en couleur|coup de pinceau|coup de rouleau|coup de propre|barbouiller|alkyde|tollens|seigneurie|zolpan|ripolin|passer au blanc|peinturer|au pistolet|coup de jeune|coup de satin|coup de mat|coup de laque|coup de neuf|repasser en blanc|refaire en blanc',
       'paint|repaint|painting|decorate|redecorate|decoration|redecoration|emulsion|gloss|lick of paint|freshen up|freshen|refresh|spray|paintwork|satinwood|topcoat|top coat|respray|recoat|re-coat|paint out|colour change|cut in and roll|gone over|go over|going over|dulux|hammerite|paint job|coat of paint|paint up|redec|spruce up|overpaint|paint over',
     ],
     prime: [
@@ -136,7 +136,7 @@ export const painting: Trade = {
     ],
     marking: [
       'marquage|marquage au sol|place de stationnement|traçage|ligne de parking|signalisation au sol|bande de marquage|place handicapé|place PMR',
-      'line marking|bay marking|white line|white lining|disabled bay|disabled space|floor marking',
+      'line marking|bay marking|white line|white lining|disabled bay|disabled space|floor marking|bays|disabled symbol',
     ],
     graffiti: ['graffiti|tag', 'graffiti'],
     'texture named': ['gouttelette|crépi intérieur|enduit gouttelette', 'textured coating|textured paint'],
@@ -431,7 +431,7 @@ export const painting: Trade = {
       covers: 'coats sheen',
     },
     kitchenUnits: {
-      when: 'cabinet|furniture|wardrobe|cabinetDoor paint|varnish',
+      when: 'cabinet|furniture|wardrobe|cabinetDoor paint|varnish, cabinet|cabinetDoor clean|sand ~paint',
       fr: 'Peinture de meuble ou de façade de cuisine',
       en: 'Painting of cabinet or kitchen unit door',
       unit: 'u',
@@ -715,6 +715,35 @@ export const painting: Trade = {
       supplies: [{ ...WOOD_PAINT, perUnit: 0.03 }],
       usual: 15,
       covers: 'sand prime coats sheen',
+    },
+    grille: {
+      when: 'grille paint|stain, bollard paint',
+      fr: 'Peinture de grille de défense ou de petite ferronnerie',
+      en: 'Painting of grille, bollard or small ironwork',
+      unit: 'u',
+      labour: 60,
+      supplies: [{ ...METAL_PAINT, perUnit: 0.25 }],
+      usual: 3,
+      covers: 'sand scrape prime coats sheen',
+    },
+    frames: {
+      when: 'woodwork paint|stain|varnish, woodwork sheen',
+      fr: 'Peinture d’huisserie ou d’encadrement',
+      en: 'Painting of door frame',
+      unit: 'u',
+      labour: 35,
+      supplies: [{ ...WOOD_PAINT, perUnit: 0.15 }],
+      usual: 4,
+      covers: 'sand prime coats sheen',
+    },
+    beamStripping: {
+      when: 'beam scrape|sand|blast',
+      fr: 'Décapage ou aérogommage de poutres',
+      en: 'Stripping or blasting of beams',
+      unit: 'm',
+      labour: 26,
+      usual: 20,
+      covers: 'sand scrape blast',
     },
   },
 };

@@ -44,7 +44,7 @@ export const plastering: Trade = {
       'cloisonner|cloisonnement|partager en deux|couper en deux|séparer en deux|diviser en deux',
       'partition off|split in two|divide in two',
     ],
-    'fit boxing': ['coffrer', 'box in|box off|box'],
+    'fit boxing': ['coffrer|encoffrer', 'box in|box off|box|encase'],
     'fit tape': [
       'calicoter|faire les bandes',
       'tape|tape and joint|taped and jointed|tape and fill|taping and jointing|tape & joint|tape + fill|tape + joint|tape up|joint and tape|tape and skim the joints|ames tape',
@@ -57,8 +57,8 @@ export const plastering: Trade = {
       'partition≈studwork≈stud|partition wall|stud wall|stud partition|dividing wall|knee wall|dwarf partition|metal stud wall|timber stud wall|stud work|studding|studwall|room divider|false wall',
     ],
     plasterboard: [
-      'placo≈placoplatre≈placo plâtre≈place au≈plaque au|plaque de plâtre|BA13|BA 10|BA 15|BA 18|BA 25|fermacell|plaque BA13|placo feu|habito|plaque phonique|placoflam|placo phonique|plaque ciment|aquapanel|knauf|prégy|plaque hydro|plaque de placo|plaques de BA13|placopan',
-      'plasterboard≈plaster board≈drywall≈dry wall≈gyproc≈sheetrock≈placo|BA13|fermacell|cement board|backer board|soundbloc|fireline|aquapanel|wallboard|gypsum board|gyprock|hardiebacker|sound block|soundblock|tapered edge board|duplex board',
+      'placo≈placoplatre≈placo plâtre≈place au≈plaque au|plaque de plâtre|BA13≈bé a 13≈b a 13|BA 10|BA 15|BA 18|BA 25|fermacell|plaque BA13|placo feu|habito|plaque phonique|placoflam|placo phonique|plaque ciment|aquapanel|knauf|prégy|plaque hydro|plaque de placo|plaques de BA13|placopan',
+      'plasterboard≈plaster board≈drywall≈dry wall≈gyproc≈sheetrock≈placo|BA13|fermacell|cement board|backer board|soundbloc|fireline|aquapanel|wallboard|gypsum board|gyprock|hardiebacker|sound block|soundblock|tapered edge board|duplex board|fireline board|fire board',
     ],
     plasterwork: [
       'plâtre|enduit plâtre|lattis|enduit d’assainissement|lattis plâtre|bacula|plâtre projeté|plâtre à la main',
@@ -70,7 +70,7 @@ export const plastering: Trade = {
     ],
     falseCeiling: [
       'faux plafond|plafond suspendu|plafond autoportant|plafond placo|plafond en placo|plafond BA13|plafond rapporté|plafond sur ossature|plafond sur suspentes|fx plafond|fx plaf|faux plaf',
-      'false ceiling|suspended ceiling|dropped ceiling|drop ceiling|MF ceiling|lowered ceiling|metal frame ceiling',
+      'false ceiling|suspended ceiling|dropped ceiling|drop ceiling|MF ceiling≈MF|lowered ceiling|metal frame ceiling',
     ],
     gridCeiling: [
       'plafond démontable|dalle de plafond|faux plafond démontable|dalle minérale|plafond en dalles|faux plafond dalles|faux plafond en dalles|dalle acoustique|dalle de faux plafond|plafond armstrong|dalle armstrong|plafond modulaire|ossature T24|plafond dalles',
@@ -145,6 +145,7 @@ export const plastering: Trade = {
     '': ['passe|peau|sac', 'skin|bag|pass'],
     ceiling: ['', 'ceiling≈sealing'],
     partition: ['', 'partition≈petition'],
+    opening: ['passage', ''],
   },
   works: {
     partition: {
@@ -248,7 +249,7 @@ export const plastering: Trade = {
       shape: 'walls',
     },
     patch: {
-      when: 'hole repair, hole fill plasterboard|partition|ceiling, plasterboard|plasterwork|partition|ceiling|falseCeiling repair, hatch|opening|vent plasterboard',
+      when: 'hole repair, hole fill plasterboard|partition|ceiling, plasterboard|plasterwork|partition|ceiling|falseCeiling repair, hatch|opening|vent plasterboard, opening fill plasterboard',
       fr: 'Réparation et rebouchage de plâtre ou de placo',
       en: 'Patch repair to plaster or plasterboard',
       unit: 'u',
@@ -458,7 +459,7 @@ export const plastering: Trade = {
       usual: 1,
     },
     boxingEach: {
-      when: 'boxing|clad frameUnit, frameUnit clad, boxing, boxing boiler|waterHeater|consumerUnit',
+      when: 'boxing|clad frameUnit, frameUnit clad, boxing, boxing boiler|waterHeater|consumerUnit, boxing toilet|frameUnit',
       fr: 'coffrage ou habillage en plaques de plâtre, à l’unité',
       en: 'plasterboard boxing, as one unit',
       unit: 'u',

@@ -20,6 +20,7 @@ export const plumbing: Trade = {
     ],
     jet: ['hydrocurer|hydrocurage|hydrocureur|camion hydrocureur', 'jet|jetting|drain jetting'],
     blockUp: ['bouchonner', 'blank off'],
+    'detect leak': ['test d’étanchéité|mise sous azote', 'leak test|leak check|pressure test'],
   },
   things: {
     waterHeater: [
@@ -27,7 +28,7 @@ export const plumbing: Trade = {
       'water heater≈hot water tank≈water tank≈cumulus≈chauffe-eau≈ballon≈HW cylinder≈HW tank|hot water cylinder|water cylinder|immersion heater|unvented cylinder≈unvented|megaflo|hot water heater|electric cylinder|immersion tank|undersink heater|under sink heater|instant water heater',
     ],
     toilet: [
-      'WC≈toilette≈vécé≈chiotte≈w.c≈vé cé≈double vé cé≈gogues|cuvette|pack WC|pack complet|bloc WC|WC japonais|WC lavant|toilettes sèches',
+      'WC≈toilette≈vécé≈chiotte≈w.c≈vé cé≈double vé cé≈gogues|cuvette|pack WC|pack complet|bloc WC|WC japonais|WC lavant|toilettes sèches|ensemble WC',
       'toilet≈loo≈lavatory≈WCs≈bog≈khazi|WC|pan|toilet pan|toilet suite|WC pan|close coupled suite',
     ],
     frameUnit: [
@@ -37,7 +38,7 @@ export const plumbing: Trade = {
     macerator: ['sanibroyeur≈SFA|broyeur|WC broyeur|sanitrit|sanicompact', 'macerator|saniflo'],
     'flush named': [
       'chasse|chasse d’eau|mécanisme|mécanisme de chasse|flotteur|robinet flotteur|réservoir|mécanisme WC|cloche de chasse|joint de cloche|joint de chasse|bouton de chasse',
-      'flush|cistern|flush mechanism|flush valve|fill valve|float valve|ballcock|ball valve|syphon|inlet valve|flush button|flush handle|siphon unit|cistern internals|cistern innards|flapper|dual flush valve|doughnut washer',
+      'flush|cistern|flush mechanism|flush valve|fill valve|float valve|ballcock|ball valve|syphon|inlet valve|flush button|flush handle|siphon unit|cistern internals|cistern innards|flapper|dual flush valve|doughnut washer|innards',
     ],
     toiletSeat: ['abattant|lunette', 'toilet seat≈loo seat'],
     'basin named': [
@@ -91,17 +92,17 @@ export const plumbing: Trade = {
       'bidet|urinal|bidet spray|douche spray',
     ],
     pipe: [
-      'tuyau≈EF≈EC|tuyauterie|canalisation|conduite|tube|plomberie|réseau d’eau|alimentation en eau|alimentation eau|alimentation d’eau|colonne montante|distribution d’eau|colonne d’eau|adduction|adduction d’eau|branchement d’eau',
+      'tuyau≈EF≈EC≈alim EF/EC≈alim EC/EF≈EF/EC≈EC/EF|tuyauterie|canalisation|conduite|tube|plomberie|réseau d’eau|alimentation en eau|alimentation eau|alimentation d’eau|colonne montante|distribution d’eau|colonne d’eau|adduction|adduction d’eau|branchement d’eau',
       'pipe|pipework|piping|plumbing|water main|water supply|supply pipe|pipe run|water pipe|rising main|mains pipe|incoming main|hot and cold pipes|lead pipe|lead main',
     ],
     'pipe named': ['multicouche|multi-couche|PER', 'multilayer|PEX|speedfit|hep2o'],
     buriedPipe: ['PE|PEHD|polyéthylène|tuyau PE|tube PE', 'MDPE|blue pipe|poly pipe|alkathene'],
     wastePipe: [
-      'tuyau d’évacuation≈EU≈EV|évacuation PVC|évac PVC|évacuation en PVC|eaux usées|évacuation des eaux usées|évacuation eaux usées|colonne d’évacuation|eaux vannes|chute d’eaux usées|canalisation d’évacuation|colonne fonte|colonne en fonte|colonne d’eaux usées|colonne EU|descente d’eaux usées|chute EU|collecteur EU|refoulement|tuyau de refoulement|vidange PVC|descente EU',
+      'tuyau d’évacuation≈EU≈EV|évacuation PVC|évac PVC|évacuation en PVC|eaux usées|évacuation des eaux usées|évacuation eaux usées|colonne d’évacuation|eaux vannes|chute d’eaux usées|canalisation d’évacuation|colonne fonte|colonne en fonte|colonne d’eaux usées|colonne EU|descente d’eaux usées|chute EU|collecteur EU|refoulement|tuyau de refoulement|vidange PVC|descente EU|collecteur en fonte|collecteur fonte|collecteur d’eaux usées',
       'waste pipe|soil pipe|soil stack|waste run|drain|sewer pipe|drain pipe|foul drain|drain run|stack|soil and vent pipe|SVP|discharge pipe|waste pipework|foul pipe|underground drainage|kitchen waste|sink waste|basin waste pipe|bath waste pipe',
     ],
     waterPoint: [
-      'arrivée d’eau≈arrivée + évac≈arrivée et évac≈alim + évac≈alim et évac≈arrivée d’eau et une évacuation≈arrivée et une évacuation≈arrivée et l’évacuation≈arrivée eau + évac≈l’eau et l’évacuation≈eau + évac|arrivée|arrivée eau|attente|arrivée et évacuation|arrivée + évacuation|alimentation et évacuation|arrivée d’eau et évacuation|arrivée d’eau et l’évacuation|eau et évacuation',
+      'arrivée d’eau≈arrivée + évac≈arrivée et évac≈alim + évac≈alim et évac≈arrivée d’eau et une évacuation≈arrivée et une évacuation≈arrivée et l’évacuation≈arrivée eau + évac≈l’eau et l’évacuation≈eau + évac|arrivée eau|attente|arrivée et évacuation|arrivée + évacuation|alimentation et évacuation|arrivée d’eau et évacuation|arrivée d’eau et l’évacuation|eau et évacuation|eau chaude et eau froide|eau chaude eau froide|eau froide et eau chaude',
       'water feed≈feed + waste|cold feed|feed and waste|supply and waste|hot and cold|water and waste',
     ],
     washingMachine: [
@@ -178,7 +179,7 @@ export const plumbing: Trade = {
     drainField: ['épandage|drain d’épandage|tranchée d’épandage', 'drainage field|leach field'],
     rainTank: [
       'cuve enterrée|cuve eau de pluie|citerne eau de pluie',
-      'underground rainwater tank|cold water tank|header tank',
+      'underground rainwater tank|cold water tank|header tank|buried tank|underground tank',
     ],
     gardenShower: [
       'douche extérieure|douche solaire|douche de jardin',
@@ -219,8 +220,9 @@ export const plumbing: Trade = {
     wastePipe: ['descente|chute|écoulement', 'waste'],
     'flush named': ['cloche', 'handle'],
     'cartridge named': ['tête', 'hose|head'],
-    '': ['compteur|filasse|téflon|pression|débit', 'pressure|flow|PTFE'],
+    '': ['compteur|filasse|téflon|pression|débit|cuve', 'pressure|flow|PTFE'],
     stopcock: ['', 'isolator'],
+    waterPoint: ['arrivée d’eau≈arrivée', ''],
   },
   works: {
     waterHeater: {
@@ -530,7 +532,7 @@ export const plumbing: Trade = {
     },
     waterPoint: {
       when: 'waterPoint, waterPoint move|travel|craft',
-      fr: 'Création ou déplacement d’une arrivée d’eau avec évacuation',
+      fr: 'Création ou déplacement d’un poste d’eau, arrivée et évacuation',
       en: 'New or moved water feed and waste',
       unit: 'u',
       labour: 260,

@@ -141,7 +141,7 @@ export const roofing: Trade = {
       'woodworm≈wood warm|termite|beetle|dry rot',
     ],
     'gutterPart named': [
-      'naissance|boîte à eau|trop-plein|coude de descente|entrée d’eau pluviale|fond de gouttière',
+      'boîte à eau|trop-plein|coude de descente|entrée d’eau pluviale|fond de gouttière',
       'hopper head|gutter outlet|stop end|swan neck|rainwater outlet|downpipe shoe|gutter union|running outlet|gutter corner',
     ],
     'roofOrnament named': [
@@ -149,8 +149,8 @@ export const roofing: Trade = {
       'finial|weather vane|weathervane|lightning conductor',
     ],
     'snowGuard named': [
-      'arrêt de neige|barre à neige|crochet à neige|ligne de vie|pic anti-pigeons|fil de cuivre anti-mousse',
-      'snow guard|bird spike|pigeon spike|bird comb|copper strip',
+      'arrêt de neige|barre à neige|crochet à neige|ligne de vie|pic anti-pigeons|fil de cuivre anti-mousse|pics inox|pics à pigeons',
+      'snow guard|bird spike|pigeon spike|bird comb|copper strip|spikes',
     ],
     roofDome: ['lanterneau|skydome|coupole|exutoire', 'roof dome|roof lantern|lantern light'],
     glassRoof: ['verrière de toit', 'glass roof|roof glazing'],
@@ -172,6 +172,7 @@ export const roofing: Trade = {
       'about de faîtage|about d’arêtier|crochet de sécurité|crochet d’échelle|point d’ancrage',
       'ridge end|hip iron|ladder hook|roof anchor',
     ],
+    dormerCheek: ['jouée', 'dormer cheek|cheek'],
   },
   jargon: {
     roofVent: ['chatière', 'vent'],
@@ -191,7 +192,10 @@ export const roofing: Trade = {
     'fascia named': ['sous-face', ''],
     leafGuard: ['grille', 'mesh|hedgehog'],
     '': ['égout|pureau', 'gauge|split|survey'],
-    'gutterPart named': ['coude', 'shoe|union|outlet|hopper'],
+    'gutterPart named': ['coude|naissance', 'shoe|union|outlet|hopper'],
+  },
+  qualities: {
+    named: ['feutre anti-condensation', 'anti-condensation felt'],
   },
   works: {
     tiles: {
@@ -353,7 +357,7 @@ export const roofing: Trade = {
       covers: 'hook',
     },
     gutterCleaning: {
-      when: 'gutter clean|clear|unblock|blocked|service|drain, gutter dredge, leaves|moss gutter clear|remove|clean, valley|downpipe clean|clear|unblock|blocked',
+      when: 'gutter clean|clear|unblock|blocked|service|drain, gutter dredge, leaves|moss gutter clear|remove|clean, valley|downpipe clean|clear|unblock|blocked, blocked ~gutter',
       fr: 'Nettoyage des gouttières',
       en: 'Clearing and cleaning of gutters',
       unit: 'm',
@@ -844,6 +848,15 @@ export const roofing: Trade = {
       product: 35,
       usual: 2,
       family: true,
+    },
+    dormerCheek: {
+      when: 'dormerCheek, dormerCheek slate|clad|repair',
+      fr: 'Réfection de jouée de lucarne, fournitures comprises',
+      en: 'Recladding of dormer cheek, materials included',
+      unit: 'u',
+      labour: 390,
+      usual: 2,
+      covers: 'slate clad',
     },
   },
 };

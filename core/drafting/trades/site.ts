@@ -17,7 +17,7 @@ export const site: Trade = {
       'travel|call-out|callout|call out charge|call out fee|travel charge|mileage|travelling|travel time|travel costs|fuel charge|attendance fee',
     ],
     rubble: [
-      'gravats≈gravas|déchets|encombrants|déblais|détritus|plâtras|décombres|DIB',
+      'gravats≈gravas|déchets|encombrants|déblais|détritus|plâtras|décombres|DIB|descente des gravats|descente gravats',
       'rubble≈rubbish≈junk|waste|debris|spoil|arisings|builders waste|muck|rubble bag|hippo bag',
     ],
     greenWaste: [

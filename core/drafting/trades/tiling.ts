@@ -71,7 +71,7 @@ export const tiling: Trade = {
     ],
     'cementTile named': [
       'carreau de ciment≈tommette|carreau ciment|tomette|terre cuite ancienne|carreau de terre cuite|carreau en terre cuite|parefeuille',
-      'cement tile|encaustic tile|terracotta tile|tomette|terracotta floor|pamment',
+      'cement tile|encaustic tile|terracotta tile|tomette|terracotta floor|pamment|reclaimed terracotta',
     ],
     mosaic: [
       'mosaïque|pâte de verre|émaux|galets sur trame|galets sur filet|émaux de verre|émaux de Briare|tesselle',
@@ -101,8 +101,8 @@ export const tiling: Trade = {
     ],
     microcement: ['béton ciré|micro-ciment', 'microcement|micro cement|polished concrete'],
     decoupling: [
-      'natte de désolidarisation|désolidarisation|ditra',
-      'decoupling mat|decoupling membrane|uncoupling membrane|ditra',
+      'natte de désolidarisation|désolidarisation|ditra|natte de drainage|natte drainante|natte ditra',
+      'decoupling mat|decoupling membrane|uncoupling membrane|ditra|drainage mat|drainage membrane',
     ],
     wetRoom: [
       'douche à l’italienne≈douche italienne≈douche à litalienne≈italienne|receveur à carreler|bac à carreler|wedi|receveur maçonné|douche maçonnée|douche de plain-pied',
@@ -125,6 +125,7 @@ export const tiling: Trade = {
       'tile backer|tile backer board|wedi board|marmox',
     ],
     waterline: ['ligne d’eau', 'waterline|water line'],
+    pedestal: ['', 'adjustable feet|adjustable pedestal'],
   },
   qualities: {
     herringbone: ['point de Hongrie|bâtons rompus|bâton rompu|en chevrons|Versailles', 'herringbone|chevron'],
@@ -143,7 +144,7 @@ export const tiling: Trade = {
   },
   works: {
     floor: {
-      when: 'tile, tile floor, format ~screed|skirting|level|floor|prime, format named',
+      when: 'tile, tile floor, format ~screed|skirting|level|floor|prime, format named, board format',
       fr: 'carrelage au sol, joints compris',
       en: 'floor tiles, including grouting',
       unit: 'm2',
@@ -295,7 +296,7 @@ export const tiling: Trade = {
       covers: 'waterproof coats shower membrane',
     },
     skirting: {
-      when: 'skirting ~tile|cementTile',
+      when: 'skirting ~tile|cementTile, coving tile',
       fr: 'plinthes assorties au carrelage',
       en: 'tile skirting',
       unit: 'm',
@@ -371,7 +372,7 @@ export const tiling: Trade = {
       covers: 'coats varnish seal prime',
     },
     decoupling: {
-      when: 'decoupling',
+      when: 'decoupling, decoupling tank',
       fr: 'natte de désolidarisation',
       en: 'decoupling membrane',
       unit: 'm2',
