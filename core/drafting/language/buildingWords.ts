@@ -158,7 +158,7 @@ export const BUILDING_WORDS: Vocabulary = {
       'mur|pan de mur|murs intérieurs|maçonnerie|murs et cloisons',
       'wall|feature wall|masonry|accent wall|party wall',
     ],
-    ceiling: ['plafond|plaf|plfd|plafd', 'ceiling≈the sealing|clg|ceil|the sealing'],
+    ceiling: ['plafond|plaf|plfd|plafd', 'ceiling≈the sealing|clg|ceil'],
     floor: [
       'sol|par terre|revêtement de sol|revêtement de sol souple|revêtement existant|ancien revêtement',
       'floor|flr|flooring|floor covering|subfloor',
@@ -279,7 +279,7 @@ export const BUILDING_WORDS: Vocabulary = {
       'complete|full|completely|throughout|whole house|top to bottom',
     ],
     broken: [
-      'cassé|HS|mort|foutu|percé|fendu|fêlé|pourri|abîmé|endommagé|usé|rouillé|fissuré|vermoulu|effondré|écroulé|tombé|arraché|manquant|grillé|brisé|descellé|décollé|envolé|fatigué|noirci|moisi|écaillé|cloqué|lâché|hors service|dégradé|sonnent creux|déplacé|glissé|embué|gelé|éclaté|fichu|cuit|flingué|nase|naze|bouffé|mangé|rongé|défoncé|fracturé|tordu|gondolé|gonflé|bombé|troué|crevé|effrité|s’effrite|s’écaille|se décolle|se décollent|cloque|part en morceaux|tombe en ruine|en ruine|en fin de vie|rendu l’âme|a rendu l’âme|affaissé|s’affaisse|tassé|sonne creux|ébréché|rayé|brûlé|fondu|oxydé|corrodé|poreux|branlant|branle|branlent|délabré|esquinté|bousillé|jauni|après dégât des eaux|dégât des eaux|DDE|soulevé|se soulève|se soulèvent|déformé|saccagé|encrassé|menace de tomber',
+      'cassé|HS|mort|foutu|percé|fendu|fêlé|pourri|abîmé|endommagé|usé|rouillé|fissuré|vermoulu|effondré|écroulé|tombé|arraché|manquant|grillé|brisé|descellé|décollé|envolé|fatigué|noirci|moisi|écaillé|cloqué|lâché|hors service|dégradé|sonnent creux|déplacé|glissé|embué|gelé|éclaté|fichu|cuit|flingué|nase|naze|bouffé|mangé|rongé|défoncé|fracturé|tordu|gondolé|gonflé|bombé|troué|crevé|effrité|s’effrite|s’écaille|se décolle|se décollent|cloque|part en morceaux|tombe en ruine|en ruine|en fin de vie|rendu l’âme|a rendu l’âme|affaissé|s’affaisse|tassé|sonne creux|ébréché|rayé|brûlé|fondu|oxydé|corrodé|poreux|branlant|branle|branlent|délabré|esquinté|bousillé|jauni|après dégât des eaux|dégât des eaux|DDE|se soulève|se soulèvent|déformé|saccagé|encrassé|menace de tomber',
       'broken|dead|cracked|rotten|rotted|damaged|worn|rusty|rusted|shot|knackered|blown|collapsed|fallen|missing|smashed|split|loose|slipped|perished|wormy|came down|gone|mouldy|flaking|peeling|misted|failed|had it|packed up|packed in|chipped|snapped|come down|wrecked|ruined|past it|falling apart|leaning|sagging|frozen|come away|come loose|come off the wall|hanging off|swollen|warped|buckled|bowed|crumbling|crumbled|spalled|spalling|corroded|burnt out|burned out|melted|scratched|hollow|wobbly|wobbles|sunk|sunken|blown down|blew down|blown off|on its last legs|given up|died|kaput|bust|busted|beyond repair|condemned|eaten|rusted through|fallen off|fell off|fallen down|torn|threadbare|worn out|forced|water damaged|water damage|overflowed|brittle|crumbly|blistered|rusting|wobbling|flooded',
     ],
     faulty: [

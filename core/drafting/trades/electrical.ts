@@ -179,7 +179,7 @@ export const electrical: Trade = {
       'inverter|storage battery|generator|battery bank|home battery|powerwall',
     ],
     serviceDuct: ['GTL|gaine technique logement|goulotte GTL', 'GTL'],
-    'switch named': ['commande de volet|commande volets|inverseur de volet|inverseur', 'shutter switch'],
+    'switch named': ['commande de volet|commande volets|inverseur de volet', 'shutter switch'],
     'circuit cooker': [
       'circuit 32 A≈une 32 ampères≈une 32A',
       'cooker point|cooker outlet|cooker circuit|hob circuit',
@@ -222,6 +222,7 @@ export const electrical: Trade = {
     'electricPart named': ['horloge', 'clock'],
     electricHeater: ['soufflant', ''],
     'intercom named': ['combiné', 'handset'],
+    consumerUnit: ['', 'consumer unit≈board≈panel'],
   },
   works: {
     socket: {
@@ -322,7 +323,7 @@ export const electrical: Trade = {
       covers: 'sensor cable foamBoard wiring',
     },
     consumerUnit: {
-      when: 'consumerUnit, consumerUnit wiring, board ~rcd|breaker|socket|circuit|modules|rows, board ~surgeProtector|earthing|light|cable replace|fit|supply',
+      when: 'consumerUnit, consumerUnit wiring, board ~rcd|breaker|socket|circuit|modules|rows',
       fr: 'tableau électrique, protections et repérage des circuits compris',
       en: 'consumer unit (fuse board), with breakers and labelling',
       unit: 'u',

@@ -27,7 +27,7 @@ export const insulation: Trade = {
     insulant: ['isolant|laine|isolant mince|multicouche réflecteur', 'insulation|wool|batts|quilt|multifoil'],
     'wool named': [
       'laine de verre≈ldv|laine de roche≈ldr|laine minérale|GR32|laine de mouton|laine de chanvre|chanvre|laine de coton|IBR|isover|isoconfort|ursa|rockwool|comblissimo|métisse|biofib|laine de lin|botte de paille|textile recyclé|coton recyclé|panneau de laine de roche|panneau de laine de verre',
-      'glass wool|rock wool≈rockwool≈rock wall|mineral wool|sheep’s wool|hemp|glass fibre|fibreglass insulation|earthwool|isover|knauf wool|loft roll|sheep wool|sheeps wool|fleece|thermafleece|straw bale|acoustic wool|acoustic roll|RWA45|recycled cotton|rockwool slab',
+      'glass wool|rock wool≈rockwool≈rock wall|mineral wool|sheep’s wool|hemp|glass fibre|fibreglass insulation|earthwool|isover|knauf wool|loft roll|sheep wool|fleece|thermafleece|straw bale|acoustic wool|acoustic roll|RWA45|recycled cotton|rockwool slab',
     ],
     'woodFibre named': [
       'fibre de bois|laine de bois|liège|steico|pavatex|fibralith|fibrastyrène|liège expansé|panneau de liège',
@@ -39,7 +39,7 @@ export const insulation: Trade = {
     ],
     'foamBoard named': [
       'polystyrène|PSE|XPS|polyuréthane≈panneau PU≈plaque PU|PIR|TMS|styrodur|polystyrène extrudé|polystyrène expansé|efisol|knauf therm|polyiso|panneau isolant|plaque isolante|dalle isolante',
-      'polystyrene|EPS|XPS|PIR board|kingspan|insulation board|rigid board|foam board|PIR insulation|PIR|celotex≈seller tex|recticel|ecotherm|jablite|phenolic board|polyurethane|PUR|rigid insulation|rigid foam',
+      'polystyrene|EPS|XPS|PIR board|kingspan|insulation board|rigid board|foam board|PIR insulation|PIR|celotex≈seller tex|recticel|ecotherm|jablite|phenolic board|polyurethane|PUR|rigid insulation|rigid foam|kingspan board|celotex board',
     ],
     sprayFoam: [
       'mousse polyuréthane|mousse projetée|polyuréthane projeté|flocage|mousse PU|projection PU|projection polyuréthane|projection de mousse|PU projeté',

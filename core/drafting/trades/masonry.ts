@@ -225,7 +225,7 @@ export const masonry: Trade = {
       covers: 'mesh polythene boxing concrete joint skim',
     },
     concrete: {
-      when: 'concrete build|fit|supply|want|remove',
+      when: 'concrete',
       fr: 'béton',
       en: 'concrete',
       unit: 'm3',

@@ -80,7 +80,7 @@ export const painting: Trade = {
   preparation: { worn: 'painting.preparation', damaged: 'plastering.skim' },
   actions: {
     paint: [
-      'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique≈acryl|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture|remise en blanc|mise en blanc|mise en couleur|coup de pinceau|coup de rouleau|coup de propre|barbouiller|alkyde|tollens|seigneurie|zolpan|ripolin|passer au blanc|peinturer|au pistolet|coup de jeune|coup de satin|coup de mat|coup de laque|coup de neuf|repasser en blanc|refaire en blanc',
+      'peindre|repeindre|peinture|peint|mise en peinture|remise en peinture|coup de peinture|coup de blanc|coup de frais|laquer|laquage|laque|blanchir|mettre en blanc|réchampir|glycéro|acrylique|microporeuse|antirouille|repeinte|remettre en blanc|passer en blanc|relaquer|pistoleter|pistolage|airless|reprise peinture|reprise de peinture|reprises de peinture|remise en blanc|mise en blanc|mise en couleur|coup de pinceau|coup de rouleau|coup de propre|barbouiller|alkyde|tollens|seigneurie|zolpan|ripolin|passer au blanc|peinturer|au pistolet|coup de jeune|coup de satin|coup de mat|coup de laque|coup de neuf|repasser en blanc|refaire en blanc',
       'paint|repaint|painting|decorate|redecorate|decoration|redecoration|emulsion|gloss|lick of paint|freshen up|freshen|refresh|spray|paintwork|satinwood|topcoat|top coat|respray|recoat|re-coat|paint out|colour change|cut in and roll|gone over|go over|going over|dulux|hammerite|paint job|coat of paint|paint up|redec|spruce up|overpaint|paint over',
     ],
     prime: [
@@ -136,7 +136,7 @@ export const painting: Trade = {
     ],
     marking: [
       'marquage|marquage au sol|place de stationnement|traçage|ligne de parking|signalisation au sol|bande de marquage|place handicapé|place PMR',
-      'line marking|bay marking|white line|white lining|disabled bay|disabled space|floor marking|bays|disabled symbol',
+      'line marking|bay marking|white line|white lining|disabled bay|disabled space|floor marking|disabled symbol',
     ],
     graffiti: ['graffiti|tag', 'graffiti'],
     'texture named': ['gouttelette|crépi intérieur|enduit gouttelette', 'textured coating|textured paint'],

@@ -145,7 +145,6 @@ export const plastering: Trade = {
     '': ['passe|peau|sac', 'skin|bag|pass'],
     ceiling: ['', 'ceiling≈sealing'],
     partition: ['', 'partition≈petition'],
-    opening: ['passage', ''],
   },
   works: {
     partition: {
