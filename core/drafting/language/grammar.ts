@@ -182,7 +182,7 @@ export const CUES = {
   ],
   priced: [
     'prix|tarif|je prends|je lui prends|je leur prends|vends|facture|facturé|annoncé|coûte|coût|PU|montant|on s’est mis d’accord|je lui ai dit|je leur ai dit|convenu|je suis à|je le fais à|je la fais à|je les fais à|ça fera|ça vaut|vendu|revient à|je le compte|je la compte|je les compte|je demande|je lui fais|je leur fais|chiffre à|chiffré|je la facture|je le facture|je les facture',
-    'price|priced|rate|day rate|hourly rate|daily rate|charge|charging|quoted|told them|told her|told him|cost|sell|selling|fee|agreed|shook hands on|I said|comes to|that’ll be|it’ll be|going to be|settled on|I’ve said|come to|comes in at|works out at|I’m asking|charged',
+    'price|priced|rate|day rate|hourly rate|daily rate|charge|charging|quoted|told them|told her|told him|cost|sell|selling|fee|agreed|shook hands on|I said|comes to|that’ll be|it’ll be|going to be|settled on|I’ve said|come to|comes in at|works out at|I’m asking|charged|quoted her|quoted him|quoted them|charge her|charge him|charge them|charging her|charging him|charging them',
   ],
   formerPrice: [
     'j’avais dit|je lui avais dit|je leur avais dit|j’avais annoncé|j’avais compté|j’étais à|d’habitude|au départ|j’ai dit|je lui ai dit',

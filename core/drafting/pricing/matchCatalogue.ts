@@ -104,7 +104,9 @@ function rateFor(rates: readonly Entry[], work: Work | null, locale: Locale): En
 
 /** Looks in the catalogue for what prices a task: by meaning and compatible unit, never by one shared word. */
 export function catalogueFor(task: Task, work: Work | null, index: CatalogueIndex, locale: Locale) {
-  const name = task.wording || (work ? workWording(work, 'fit', locale).split(', ')[0] : '');
+  // Of « lavabo ou vasque », only what the user said may tell items apart.
+  const listed = work ? workWording(work, 'fit', locale).split(', ')[0] : '';
+  const name = task.wording || (task.sourceWords ? listed?.replace(/ .* (ou|or) .*/, '') : listed);
   const text = [name, task.details, task.sourceWords.slice(0, 300)].join(' ; ');
   const meaning = lazy(() => meaningOf(text, locale));
   const ideas = work ? [...ideasOfWork(work)] : [];

@@ -50,7 +50,7 @@ export interface ItemMeaning extends Meaning {
 }
 
 const stemOf = (word: string): string =>
-  fold(word).replace(/(...)(?:ations?|ements?|ages?|ing|ed|er|ee?s?|[sx])$/, '$1');
+  fold(word).replace(/(...)(?:ations?|ements?|ages?|ante?s?|ing|ed|er|ee?s?|[sx])$/, '$1');
 
 export const isSaidIn = ({ ideas, words }: Meaning, { stem, idea }: Name): boolean =>
   words.has(stem) || (idea !== '' && ideas.has(idea));
@@ -63,8 +63,11 @@ function lengthOf({ value, unit }: Scalar): Size {
   return [metres < 0.5 ? 'thickness' : metres < 5 ? 'length' : 'run', metres];
 }
 
-function sizesOf({ figure, spelling }: Term): Size[] {
+function sizesOf({ figure, spelling }: Term, index: number, terms: readonly Term[]): Size[] {
   switch (figure?.type) {
+    case 'bare':
+      // « zone 2 »
+      return figure.value < 10 ? [[`${terms[index - 1]?.spelling} #`, figure.value]] : [];
     case 'count':
       return figure.noun?.ideas[0] ? [[figure.noun.ideas[0], figure.value]] : [];
     case 'amount':

@@ -157,7 +157,8 @@ export function isForWork(entry: Entry, work: Work, task: Meaning): boolean {
 }
 
 /** For work outside the price book: most of the item's name was said, and more than one word unless it has no other. */
-export function isInSameWords({ meaning }: Entry, task: Meaning): boolean {
+export function isInSameWords(entry: Entry, task: Meaning): boolean {
+  const { meaning } = entry;
   const shared = meaning.names.filter((name) => name.parts.length > 0 && isSaidIn(task, name));
   const missing = meaning.names.filter(
     (name) => name.isInTitle && !shared.includes(name) && !SURFACES.has(name.idea),
@@ -169,11 +170,10 @@ export function isInSameWords({ meaning }: Entry, task: Meaning): boolean {
   const isOtherThing =
     meaning.subjects.some(({ idea }) => !task.ideas.has(idea) && !SURFACES.has(idea)) ||
     (asked !== undefined && !meaning.ideas.has(asked) && meaning.works.length > 0);
+  const isAboutIt = task.names.slice(0, 2).some((name) => isSaidIn(meaning, name));
+  if (!isOtherOperation && task.names[0]?.stem === meaning.names[0]?.parts[0] && isCalledByName(entry, task))
+    return true;
   if ((isOtherOperation || isOtherThing) && !meaning.hasAlternatives) return false;
   if (shared.length > 1) return shared.length > missing.length;
-  return (
-    shared[0] !== undefined &&
-    missing.length === 0 &&
-    task.names.slice(0, 2).some((name) => isSaidIn(meaning, name))
-  );
+  return shared[0] !== undefined && missing.length === 0 && isAboutIt;
 }

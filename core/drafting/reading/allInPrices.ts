@@ -1,12 +1,12 @@
 import { isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
-import { groupSays, termsOf } from './group';
+import { groupSays, hasFigure, termsOf } from './group';
 import { isQuantified, isTime } from './measures';
-import { articleIn, thingsIn } from './mentions';
+import { actionsIn, articleIn, isNewThing, thingsIn } from './mentions';
 import { estimateOf, hasOwnMeasure, paidBy } from './paidWork';
 import { isIncluded, phraseSays, startOf } from './phrases';
 import type { Piece } from './sharing';
-import { figuresOf, isFigure, says, type Price, type Term } from './term';
+import { figuresOf, isA, isFigure, says, type Price, type Term } from './term';
 
 // In pieces of work: how far back a price can reach.
 const REACH = 6;
@@ -109,8 +109,46 @@ function hasSameQuantity(piece: Piece, previous: Piece): boolean {
   );
 }
 
+/** « 128 € tout compris (dépose, lattage) », "52 a metre with adhesive and grout" */
+function detailsPrice(piece: Piece, priced: Piece): boolean {
+  const { lead } = piece.group;
+  const since = [priced.group, ...priced.group.includes, piece.group]
+    .flatMap(({ phrases }) => phrases)
+    .filter((phrase) => startOf(phrase) > startOfPrice(priced) && startOf(phrase) <= startOf(lead))
+    .sort((a, b) => startOf(a) - startOf(b));
+  const opening = since[0]?.opening.at(-1);
+  const isOpened =
+    says(opening, 'with') ||
+    (groupSays(priced.group, 'allIn') && (opening?.raw === '(' || says(opening, 'colon')));
+  const isOneList = since
+    .slice(1)
+    .every(
+      ({ link, opening: marks, terms }) =>
+        ['and', 'comma'].includes(link) && terms.length <= 5 && marks.every(({ raw }) => raw !== ')'),
+    );
+  return isOpened && isOneList && !hasOwnMeasure(piece) && !isNewThing(lead) && !hasFigure(since, 'vat');
+}
+
+/** « Fuite au compteur. Tranchée 600, tuyau 150. La pelle passe par le portail »: talk around a list of prices. */
+function isContext(piece: Piece, index: number, { first, last }: { first: number; last: number }): boolean {
+  const { lead } = piece.group;
+  const isAskedFor =
+    actionsIn(lead.mentions).length > 0 ||
+    isNewThing(lead) ||
+    hasOwnMeasure(piece) ||
+    ['and', 'plus', 'next'].includes(lead.link);
+  if (isAskedFor || first < 0) return false;
+  const isSubjectOfRemark = lead.terms.some(
+    (term, at) => isA(term, 'thing') && isA(lead.terms[at + 1], 'everyday'),
+  );
+  if (index > last) return isSubjectOfRemark;
+  return index < first && first < last && !isSiteCost(piece.work) && !piece.work?.product;
+}
+
 /** Puts the work that a stated price includes on that price's line. */
-export function foldIntoPrices(pieces: readonly Piece[]): Piece[] {
+export function foldIntoPrices(said: readonly Piece[]): Piece[] {
+  const priced = { first: said.findIndex(priceOf), last: said.findLastIndex(priceOf) };
+  const pieces = said.filter((piece, index) => !isContext(piece, index, priced));
   const isInPriceList = pieces.filter(priceOf).length > 1;
   const kept: Piece[] = [];
   pieces.forEach((piece, index) => {
@@ -121,10 +159,10 @@ export function foldIntoPrices(pieces: readonly Piece[]): Piece[] {
       if (previous && hasSameQuantity(piece, previous)) piece.measures = previous.measures;
       const unpriced = recent.slice(recent.findLastIndex(priceOf) + 1);
       const paid = paidBy({ price, host: piece, unpriced, isInPriceList });
-      const alike = isRateForAll(piece, price)
-        ? unpriced.filter((other) => other.work?.unit === price.per && !paid.includes(other))
-        : [];
-      for (const other of alike) copyPrice(piece, other);
+      // « 3 appliques dans le couloir + 4 dans l'escalier, 35 € pièce »
+      const hasSameRate = ({ work }: Piece) =>
+        work?.unit === price.per && (work === piece.work || isRateForAll(piece, price));
+      for (const other of unpriced) if (hasSameRate(other) && !paid.includes(other)) copyPrice(piece, other);
       kept.push(...recent.filter((other) => !paid.includes(other)), combine(piece, price, paid));
       return;
     }
@@ -133,6 +171,7 @@ export function foldIntoPrices(pieces: readonly Piece[]): Piece[] {
       lastPriced &&
       (isBeforeItsPrice(piece, lastPriced) ||
         followsOpeningPrice(piece, lastPriced) ||
+        detailsPrice(piece, lastPriced) ||
         isSaidIncluded(piece, pieces.slice(index + 1, index + 4), recent.at(-1)));
     if (isPaid) lastPriced.group.includes.push(piece.group);
     else recent.push(piece);

@@ -3,9 +3,9 @@ import type { Task } from '../jobSheet';
 import { phrasing } from '../phrasing';
 import { shortName, uncapitalise } from '../priceBook/wording';
 import { isSiteCost, LABOUR, MATERIALS, workOf } from '../priceBook/works';
-import { givesTime, hasFigure, type Group } from './group';
+import { givesTime, groupSays, hasFigure, type Group } from './group';
 import { isQuantified, isTime, readMeasures } from './measures';
-import { hasIdea, thingsIn } from './mentions';
+import { hasIdea, isNewThing, thingsIn } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
 import type { Piece } from './sharing';
 import { shareOf } from './statedPrices';
@@ -104,6 +104,18 @@ export function deductJobWideCosts(tasks: readonly { task: Task; piece: Piece }[
     labour.task.includes.push(uncapitalise(task.wording || (work ? shortName(work, locale) : '')));
     const hasSupplies =
       work?.unit === 'u' ? work.product : (work?.product ?? work?.supplies) && isQuantified(piece);
-    return hasSupplies && !materials && task.scope !== 'fitOnly' ? [{ ...task, scope: 'supplyOnly' }] : [];
+    const isWanted =
+      work?.unit !== 'u' ||
+      task.replaces ||
+      isNewThing(group.lead) ||
+      isQuantified(piece) ||
+      hasIdea(group.mentions, 'supply');
+    return hasSupplies &&
+      isWanted &&
+      !materials &&
+      !groupSays(labour.piece.group, 'fitOnly') &&
+      task.scope !== 'fitOnly'
+      ? [{ ...task, scope: 'supplyOnly' }]
+      : [];
   });
 }

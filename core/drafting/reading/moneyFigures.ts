@@ -67,7 +67,8 @@ function readPer(terms: readonly Term[], from: number): Omit<PriceTerms, 'includ
       : from;
   const [term, following] = [terms[at], terms[at + 1]];
   const unit = says(term, 'per') ? PRICE_UNITS[unitOf(following) ?? 'other'] : undefined;
-  if (unit) return { per: unit, next: at + 2 };
+  // "24 euros, an hour and a half of my time"
+  if (unit) return says(terms[at + 2], 'andAHalf', 'andAQuarter') ? null : { per: unit, next: at + 2 };
   // « 45 € m² »
   const isRunOn =
     unitOf(terms[at - 1]) === 'euro' && (unitOf(term) === 'm2' || unitOf(term) === 'linearMetre');
@@ -172,6 +173,8 @@ function isPriceWithoutCurrency(site: Site, { per, includesVat, next }: PriceTer
   } = site;
   const after = terms.slice(from, from + 3);
   if (measuresSomething(site, after)) return false;
+  // « refait à neuf »
+  if (terms[from - 1]?.raw === 'neuf' && !per && !before.at(-2)?.figure) return false;
   if (includesVat !== null) return true;
   if ((value > 4 || !Number.isInteger(value)) && ANNOUNCEMENTS.some((announces) => announces(site, after)))
     return true;

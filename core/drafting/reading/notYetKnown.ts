@@ -4,9 +4,9 @@ import { isSiteCost, workOf } from '../priceBook/works';
 
 // People speak of counting or measuring, and give no figure, only when they have not done it yet.
 const OF_COUNTING =
-  /\b(combien|le nombre|la liste|inventaire|pas (encore )?comptee?s?\b|how many|the number|head ?count|(not|\w+n't) counted)/;
+  /\b(combien|le nombre|la liste|inventaire|pas (encore )?comptee?s?\b|how many|the number|head ?count|(think|forgot|need|have) to count|loads of them|(not|\w+n't) counted)/;
 const OF_MEASURING =
-  /\b(mesur|cotes\b|dimensions|relever?\b|a (confirmer|definir|voir)|measur|sizes\b|how (big|long|far)|tb[cd]\b)/;
+  /\b(mesur|cotes\b|dimensions|relever?\b|a (confirmer|definir|voir)|measur|sizes\b|how (big|long|far)|what size|no idea|couldn't (tell|say)|laser|inconnu|sais pas|tb[cd]\b)/;
 
 /** « Je sais pas combien il y en a »: the user's own doubt makes the quantity worth asking. */
 export function withAdmittedDoubts(tasks: readonly Task[], text: string): Task[] {
@@ -15,6 +15,8 @@ export function withAdmittedDoubts(tasks: readonly Task[], text: string): Task[]
   const isUnmeasured = isUncounted || OF_MEASURING.test(words);
   return tasks.map((task) => {
     const work = workOf(task.workKey);
-    return (work ? isUncounted && !isSiteCost(work) : isUnmeasured) ? { ...task, isUncounted: true } : task;
+    return !isSiteCost(work) && (work && !task.isSeveral ? isUncounted : isUnmeasured)
+      ? { ...task, isUncounted: true }
+      : task;
   });
 }

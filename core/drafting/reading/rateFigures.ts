@@ -23,7 +23,8 @@ const SIGNS_OF_VAT: readonly ((candidate: Candidate) => boolean)[] = [
   // « TVA à 10 »
   ({ lead }) => says(lead, 'vat'),
   // « 10 % de TVA », "5.5 VAT"
-  ({ following, isPercent, value }) => says(following, 'vat') && (isPercent || value < 6),
+  ({ following, after, isPercent, value }) =>
+    says(following, 'vat') && (isPercent || says(after[0], 'of') || value < 6),
   // « c'est de la rénovation donc 10 % »
   (candidate) => candidate.isPercent && !isShareOfSomething(candidate),
   // « TTC à 10 », "plus VAT at twenty"

@@ -47,6 +47,9 @@ describe('nothing is charged twice', () => {
     ['remplacer le WC 350 € au lieu de 400 €', '1 × 350'],
     ['carrelage 15 m2, j’avais dit 70 € le m2 mais mets 75', '15 × 75'],
     ['1200 euros pour la dépose de la baignoire et la pose du receveur', '1 × 1200'],
+    ['couverture en tuiles 90 m2, 128 € le m2 tout inclus (dépose, lattage, échafaudage)', '90 × 128'],
+    ['Fuite au jardin. Tranchée 16 ml à 38 €, tuyau PE 16 ml à 9 €', '16 × 38, 16 × 9'],
+    ['peindre 7 portes à 110 € pièce on est à dix de TVA', '7 × 110'],
     ['deux lavabos avec leur robinet à 310 pièce', '2 × 310'],
     ['détartrage du ballon et changement de l’anode, prix global 220 €', '1 × 220'],
   ])('%s', (text, expected) => expect(sums(text)).toBe(expected));

@@ -62,6 +62,7 @@ function endsItem(terms: readonly Term[], index: number): boolean {
       'comma',
       'thereIs',
       'purpose',
+      'old',
     );
   // "85 fitted", "390 at 10%"
   const isQualified =

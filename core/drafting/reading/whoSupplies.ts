@@ -68,7 +68,7 @@ function isClientsOwn({ lead: { terms }, mentions }: Group): boolean {
 /** « poser ses tringles », "refit the existing gutter", « dépose et repose »: what is already there needs no supplying. */
 function isAlreadyThere({ lead, mentions }: Group): boolean {
   const { terms, link } = lead;
-  if (!hasIdea(lead.mentions, 'fit', 'hang', 'assemble', 'connect', 'craft')) return false;
+  if (!hasIdea(mentions, 'fit', 'hang', 'assemble', 'connect', 'craft')) return false;
   const at = terms.findIndex((term) => term === thingsIn(mentions)[0]?.term);
   const isPutBack =
     /^(repose|refit|rehang)/.test(terms[0]?.spelling ?? '') &&
@@ -106,7 +106,7 @@ function wasObtainedByClient(group: Group, remarks: readonly Phrase[]): boolean 
     const isOtherWork = !isOwn && firmActionsIn(remark.mentions).some(({ idea }) => !COATINGS.has(idea));
     return (
       Math.abs(startOf(remark) - startOf(group.lead)) < NEAR &&
-      named.some(({ idea }) => isUsed(idea)) &&
+      (named.some(({ idea }) => isUsed(idea)) || (isOwn && work?.unit !== 'u')) &&
       !isOldOne &&
       !isOtherWork
     );
