@@ -27,3 +27,15 @@ test('an aside does not repeat the name', () => {
   expect(draftOf('put up three shelves', en).lines[0]?.description).not.toContain('(');
   expect(draftOf('lay 10 m2 of oak flooring', en).lines[0]?.description).toMatch(/\(oak\)$/);
 });
+
+test.each([
+  ['en', 'Full bathroom renovation, 6 square metres', ['plumbing-bathroom 6 m²']],
+  ['en', 'Replace three windows with double glazing', ['joinery-window 3 each']],
+  ['en', 'Paint a 16 m2 bedroom', ['painting-walls 40 m²']],
+  ['en', 'Tile the bathroom walls and floor', ['tiling-wall 15 m²', 'tiling-floor 5 m²']],
+  ['en', 'replace the sink tile the floor 6 m2', ['plumbing-sink 1 each', 'tiling-floor 6 m²']],
+  ['fr', 'Aménager les combles 35 m²', ['plastering-loftconversion 35 m²']],
+  ['fr', 'peinture murs 20 ㎡\rcarrelage 8 ㎡', ['painting-walls 20 m²', 'tiling-floor 8 m²']],
+] as const)('reads a plain request (%s): %s', (locale, text, work) => {
+  expect(workOn(text, { locale })).toEqual(work);
+});

@@ -80,7 +80,7 @@ export const BUILDING_WORDS: Vocabulary = {
     ],
     replace: [
       'remplacer|remplacement|changer|changement|rempl|remplt|rplt|remp|chgt|chgmt|échanger|échange|renouveler|transformer|transformation',
-      'replace|replacement|change|swap|swap out|renew|upgrade|switch out|convert|repl|change over|rerun|re-run|cut out and replace',
+      'replace|replacement|change|swap|swap out|renew|renewal|upgrade|switch out|convert|conversion|repl|change over|rerun|re-run|cut out and replace',
     ],
     redo: [
       'refaire|réfection|rénover|rénovation|réno|remettre à neuf|remise à neuf|moderniser|recouvrir|réhabiliter|couvrir',
@@ -101,7 +101,7 @@ export const BUILDING_WORDS: Vocabulary = {
     ],
     remove: [
       'déposer|dépose|enlever|enlèvement|retirer|retrait|démonter|démontage|arracher|arrachage|virer|supprimer|suppression|décoller|décollage|décollement|casser|démolir|démolition|démol|dégager|ôter|faire sauter|faire tomber|péter|détruire|piocher|piochage|décroûter|décroûtage|neutraliser|neutralisation|sortir l’ancien|sortir l’ancienne|désinstaller|aspirer|débrancher|bazarder|mettre à nu|piquer|piquage|sors l’ancien|sors l’ancienne|sors le vieux|sors la vieille|sort l’ancien|sort l’ancienne|sort le vieux|sort la vieille|doit partir|qui saute|qui dégage|décrocher|desceller|buriner|burinage|déclouer|dévisser|dégommer|foutre en l’air|mettre par terre|mettre à la benne|se débarrasser|déshabiller|descendre le vieux|descendre la vieille|descendre l’ancien|descendre l’ancienne',
-      'remove|removal|take out|take up|take off|take down|taken out|taken up|taken off|taken down|rip|rip out|rip up|rip off|strip|strip out|strip off|lift|pull up|pull out|pull down|tear out|tear down|knock down|knock out|demolish|demolition|dismantle|break up|break out|get rid of|hack off|hack|chip off|come out|come off|come up|steam off|disconnect|uplift|grub out|grub up|dig up|bag up|decommission|suck out|vacuum out|smash out|knock off the|chisel off|cap off|cut away|scrape up|take away the old|ditch|has to go|have to go|needs to go|s coming out|chop out|cut out and remove|up with|out with|strip back to brick|rip down|pull off|peel off|sledge out|kango|kango out|unscrew|prise off|scrape away|bin the|bring down|steamed off',
+      'remove|removal|take out|take up|take off|take down|taken out|taken up|taken off|taken down|rip|rip out|gut|rip up|rip off|strip|strip out|strip off|lift|pull up|pull out|pull down|tear out|tear down|knock down|knock out|demolish|demolition|dismantle|break up|break out|get rid of|hack off|hack|chip off|come out|come off|come up|steam off|disconnect|uplift|grub out|grub up|dig up|bag up|decommission|suck out|vacuum out|smash out|knock off the|chisel off|cap off|cut away|scrape up|take away the old|ditch|has to go|have to go|needs to go|s coming out|chop out|cut out and remove|up with|out with|strip back to brick|rip down|pull off|peel off|sledge out|kango|kango out|unscrew|prise off|scrape away|bin the|bring down|steamed off',
     ],
     'remove superseded': [
       'à la place du|à la place de|à la place des|à la place d|en remplacement du|en remplacement de|en remplacement des|en remplacement d',

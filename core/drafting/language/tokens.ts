@@ -21,9 +21,16 @@ const LETTER = 'A-Za-zÀ-ÖÙ-öù-ÿŒœ\\u0300-\\u036f';
 // A space groups thousands only where it can't be two numbers: « 1 450 € », but « 2 200 litres ».
 const SPACED_THOUSANDS = String.raw`(?<![\w/-])(?:\d{1,3}(?:[\u00a0\u202f]\d{3}| 000)|\d\d? \d{3}(?=(?:,\d\d)? ?(?:€|eur|ht\b|ttc|hors t|m2|m²)))(?:,\d\d)?(?!\d)`;
 const TOKEN = new RegExp(
-  String.raw`${SPACED_THOUSANDS}|\d{13,}|\d{1,12}(?:,\d{3}\.\d+|\.\d{3},\d+|[.,]\d{1,6})?|mm?(?:[²³]|[23](?!\d))|[cm]?m(?=x ?\d)|[${LETTER}]+|[-=]>|\n|\S`,
+  String.raw`${SPACED_THOUSANDS}|\d{13,}|\d{1,12}(?:,\d{3}\.\d+|\.\d{3},\d+|[.,]\d{1,6})?|mm?(?:[²³]|[23](?!\d))|[cm]?m(?=x ?\d)|[${LETTER}]+|[-=]>|\r(?!\n)|[\n\u2028\u2029]|\S`,
   'gi',
 );
+const PLAIN_FORMS: Partial<Record<string, string>> = {
+  '\r': '\n',
+  '\u2028': '\n',
+  '\u2029': '\n',
+  '㎡': 'm²',
+  '㎥': 'm³',
+};
 const SAME_AS: Record<Locale, Partial<Record<string, string>>> = {
   fr: { '\n': '.', '&': 'et' },
   en: { '\n': '.', '&': 'and' },
@@ -56,7 +63,8 @@ const isFootMark = (mark: string, start: number, text: string) =>
 
 export function tokenize(text: string, language: Locale): Token[] {
   const tokens: Token[] = [];
-  for (const { 0: raw, index: start } of text.matchAll(TOKEN)) {
+  for (const { 0: written, index: start } of text.matchAll(TOKEN)) {
+    const raw = (written.length === 1 && PLAIN_FORMS[written]) || written;
     if (language === 'en' && isFootMark(raw, start, text)) {
       tokens.push({ raw, folded: 'ft', key: 'ft', value: null, start, end: start + 1 });
       continue;
@@ -68,7 +76,7 @@ export function tokenize(text: string, language: Locale): Token[] {
       value === null
         ? (raw.length === 1 && SAME_AS[language][raw]) || baseForm(folded, language)
         : String(value);
-    tokens.push({ raw, folded, key, value, start, end: start + raw.length });
+    tokens.push({ raw, folded, key, value, start, end: start + written.length });
   }
   return tokens;
 }

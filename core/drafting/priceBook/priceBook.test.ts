@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { catalogItemSchema } from '../../records/catalogItem';
 import { LOCALES } from '../../text/locale';
+import { CUES } from '../language/grammar';
 import { kindOfIdea } from '../language/lexicon';
 import { MEASURE_WORDS } from '../language/measureWords';
 import { priceListByTrade } from '../priceList';
@@ -11,7 +12,7 @@ import { listedWorks, workOf } from './works';
 test('every idea that a work names is in the vocabulary', () => {
   const ideas = listedWorks().flatMap(({ when, covers = '' }) => `${when} ${covers}`.split(/[ ,|~]+/));
   const isFigure = (idea) => idea === 'format' || idea.replace(/^\d+/, '') in MEASURE_WORDS;
-  expect(ideas.filter((idea) => idea && !kindOfIdea(idea) && !isFigure(idea))).toEqual([]);
+  expect(ideas.filter((idea) => idea && !kindOfIdea(idea) && !isFigure(idea) && !(idea in CUES))).toEqual([]);
 });
 
 test('every preparation is a kind of work', () => {

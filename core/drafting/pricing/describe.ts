@@ -10,9 +10,9 @@ import { spellFigure } from '../reading/figures';
 import type { Costing } from './line';
 import { statedSize } from './productSize';
 
-/** Enough of a word to find its plural or its adjective: "shelves" in "shelf", « électricité » in « électrique ». */
+/** Enough of a word to find its plural or its adjective: « électricité » in « électrique ». */
 const stemOf = (word: string) =>
-  /\d/.test(word) ? word : word.replace(/lves$/, 'l').slice(0, Math.max(4, Math.min(7, word.length - 2)));
+  /\d/.test(word) ? word : word.slice(0, Math.max(4, Math.min(7, word.length - 2)));
 
 /** Beside "wood flooring", "oak flooring" adds only "oak". */
 function withoutSharedNoun(detail: string, wording: string): string {

@@ -12,6 +12,7 @@ const DOMINANT_SHARE = 0.8;
 const PLACE_SHARE = 0.5;
 // So many tasks, of several trades and in one room, are its renovation.
 const RENOVATION_TASKS = 3;
+const LONGEST_PAIR = 60;
 
 /** The names that lines go by, each with its share of the total, the largest first. */
 function sharesBy(lines: readonly DraftLine[], nameOf: (line: DraftLine) => string) {
@@ -38,6 +39,14 @@ function pair(first: string, second: string, locale: Locale): string {
   return first + ((first + second).includes(and) ? ', ' : and) + uncapitalise(second);
 }
 
+/** Says once what both begin or end with: "Painting of walls and ceiling", « Ponçage et vitrification du parquet ». */
+function pairOfTasks(first: string, second: string, locale: Locale): string {
+  const split = (name: string) => /^(\S+ of|\S+(?= d(?:e |u |es |’))) (.+)/.exec(name)?.slice(1) ?? [];
+  const [[verb, object], [otherVerb, otherObject]] = [split(first), split(second)];
+  if (verb === otherVerb && otherObject) return pair(first, otherObject, locale);
+  return pair(verb && object === otherObject ? verb.replace(/ of$/, '') : first, second, locale);
+}
+
 const isIndoors = ({ costing: { work } }: DraftLine) => (work?.trade.surface ?? 'floor') === 'floor';
 
 /** Names a quote after the room that is renovated, its main work or its trades. */
@@ -45,12 +54,14 @@ export function titleOf(all: readonly DraftLine[], locale: Locale): string {
   const work = all.filter(({ costing }) => !isSiteCost(costing.work));
   const lines = work.length > 0 ? work : all;
   const tasks = sharesBy(lines, taskName);
-  const [main] = tasks;
+  const [main, second] = tasks;
   if (!main) return '';
   const [trade, otherTrade] = sharesBy(lines, ({ costing }) => costing.work?.trade.name[locale] ?? '');
   const [room, otherRoom] = sharesBy(lines, ({ costing }) => costing.task.place);
   const place = room && !otherRoom && room.share >= PLACE_SHARE ? room.name : '';
 
+  const both = second && tasks.length === 2 ? pairOfTasks(main.name, second.name, locale) : '';
+  if (both && both.length <= LONGEST_PAIR) return withPlace(both, place);
   if (!trade || main.share >= DOMINANT_SHARE) return withPlace(main.name, place);
   if (place && otherTrade && tasks.length >= RENOVATION_TASKS && lines.every(isIndoors))
     return capitalise(phrasing(locale).renovation(place));

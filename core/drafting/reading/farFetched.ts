@@ -27,7 +27,9 @@ const SIGNS: Signs<Found> = {
   hasTwoRareWords: [0.4, ({ group }) => group.lead.terms.filter(isRare).length > 1],
   isAmongRareWords: [
     1.9,
-    ({ group, around }) => rareWordsIn([group, ...around]) * 10 > [group, ...around].flatMap(termsOf).length,
+    ({ group, around }) =>
+      rareWordsIn([group, ...around]) * 10 >
+      Math.max(isPartOfName(group) ? 0 : 10, [group, ...around].flatMap(termsOf).length),
   ],
   isBesideUnknownWork: [
     2.1,

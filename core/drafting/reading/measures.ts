@@ -40,6 +40,8 @@ function isAreaOfFloor(spot: Spot): boolean {
   const after = wordsAfter(spot, 2);
   if (says(after[0], 'locative', 'of') && after[1]?.ideas[0] === 'floor') return true;
   const lead = leadOf(spot);
+  // "a 50 m² apartment"
+  if (says(lead, 'indefinite') && isA(after[0], 'place') && !isA(after[1], 'thing')) return true;
   const isOfWalls =
     hasIdea(phrase.mentions, 'wall') && (phrase.terms.some(isVerbToBe) || after[1]?.ideas[0] === 'wall');
   return isA(nounBefore(spot), 'place') && (says(lead, 'of') || isVerbToBe(lead)) && !isOfWalls;

@@ -52,6 +52,7 @@ function borderAtAction({ said, term, ahead, language }: Cursor): number | null 
       (word) =>
         isPlainAction(word) ||
         word.kind === 'place' ||
+        word.ideas[0] === 'whole' ||
         (isFigure(word, 'rating', 'count') && !isArticle(ahead[0])) ||
         (says(previous, 'of') && word.figure) ||
         (language === 'en' && word === previous && word.kind === 'unknown'),

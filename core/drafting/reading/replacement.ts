@@ -31,12 +31,31 @@ export function nameReplacement(group: Group, previous: Group | undefined): bool
   return true;
 }
 
+/** "Replace the windows with double glazing" asks for windows. */
+function isOnlyItsKind(old: Group, replacement: Group): boolean {
+  const kinds = thingsIn(replacement.mentions)
+    .filter(({ idea }) => !hasIdea(old.mentions, idea))
+    .map((thing): Mention => ({ ...thing, role: 'modifier' }));
+  const both = matchIn(old, [...old.mentions, ...kinds]);
+  return (
+    !!both?.work.product &&
+    both.work === old.match?.work &&
+    both.work !== replacement.match?.work &&
+    both.used.some((used) => kinds.includes(used))
+  );
+}
+
 /** « Remplacer la baignoire par une douche »: the first is taken out, or is just the old form of the second. */
 export function supersede(old: Group, replacement: Group): void {
   const replace = actionsIn(old.mentions).filter(({ idea }) => idea === 'replace');
   const nouns = old.mentions.filter(({ kind }) => kind !== 'action');
   const mentions = [...nouns, ...replace.map((action): Mention => ({ ...action, idea: 'remove' }))];
   const match = matchIn(old, mentions);
+  if (isOnlyItsKind(old, replacement)) {
+    mergeInto(old, replacement);
+    Object.assign(replacement, { phrases: [], isWork: false });
+    return;
+  }
   if (match && !thingsIn(nouns).some(({ idea }) => hasIdea(replacement.mentions, idea))) {
     Object.assign(old, { mentions, match, isWork: true });
     return;

@@ -1,8 +1,10 @@
 import type { Measure } from '../jobSheet';
+import { SURFACES } from '../language/buildingWords';
 import { hasFigure, placesIn, termsOf, type Group } from './group';
 import { isAmount } from './measures';
 import { firmActionsIn, thingsIn } from './mentions';
 import type { Phrase } from './phrases';
+import { canShare } from './sameExtent';
 import type { Piece } from './sharing';
 import { figuresOf, isFigure, says, type Term } from './term';
 
@@ -85,3 +87,13 @@ export const withHeight = (measures: readonly Measure[], height: number | null):
   measures.map((measure) =>
     isAmount(measure) || measure.times < 0 ? measure : { ...measure, height: measure.height ?? height },
   );
+
+/** Where a step with no place is done: "the bathroom walls and floor", « enduire et peindre la chambre ». */
+export function placesBeside(piece: Piece, previous: Piece | undefined, after: readonly Piece[]): Term[] {
+  const { link, mentions, sentence } = piece.group.lead;
+  const isNextSurface =
+    link === 'and' && firmActionsIn(mentions).length === 0 && SURFACES.has(thingsIn(mentions)[0]?.idea ?? '');
+  if (previous && (isNextSurface || canShare(piece, previous))) return previous.places;
+  const placed = after.find(({ places, group }) => places.length > 0 && group.lead.sentence === sentence);
+  return placed && canShare(piece, placed) ? placed.places : [];
+}

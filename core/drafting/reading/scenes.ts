@@ -59,6 +59,19 @@ function continues(scene: Group, previous: Group, next: Group | undefined): bool
   if (placesIn(scene.phrases).length === 0 && !hasOwnSubject)
     return !isMeasured(scene) || !isMeasured(previous);
   if (['stop', 'next'].includes(scene.lead.link)) return false;
+  // "Paint the bedroom and the hall, walls and ceilings"
+  const isNextRoom =
+    scene.lead.link === 'and' &&
+    !hasOwnSubject &&
+    !isMeasured(scene) &&
+    placesIn(previous.phrases).length > 0;
+  if (
+    isNextRoom &&
+    thingsIn(previous.mentions).length === 0 &&
+    !isMeasured(previous) &&
+    workIn(next) === workIn(previous)
+  )
+    return true;
   const nextLink = next?.phrases[0]?.link ?? 'stop';
   if (['stop', 'next', 'plus', 'and', 'with'].includes(nextLink)) return true;
   const placeFollowsWork =

@@ -5,8 +5,7 @@ import { areApart, hasFigure, placesIn, workIn, type Group } from './group';
 import { isAmount, isQuantified, readMeasures, type Measured } from './measures';
 import { multiplyByRooms } from './perRoom';
 import type { Phrase } from './phrases';
-import { ceilingHeightIn, continuesList, ownPhrases, withHeight } from './rooms';
-import { canShare } from './sameExtent';
+import { ceilingHeightIn, continuesList, ownPhrases, placesBeside, withHeight } from './rooms';
 import { repeatsElsewhere } from './scenes';
 import { says, type Term } from './term';
 
@@ -43,8 +42,7 @@ function shareMeasures(pieces: readonly Piece[]): void {
       borrowFromScene(piece) ||
       after.some((source) => borrowFromWork(piece, source));
     // Steps that wait for the same measure are in the same place, and so share one question.
-    if (!isFound && piece.places.length === 0 && before[0] && canShare(piece, before[0]))
-      piece.places = before[0].places;
+    if (!isFound && piece.places.length === 0) piece.places = placesBeside(piece, before[0], after);
   });
 }
 

@@ -180,6 +180,25 @@ const objectPronoun: Rule = ({ term, previous, next }) =>
   (says(previous, 'locative', 'of', 'purpose') || (isFirmAction(previous) && !isA(next, 'action'))) &&
   !says(next, 'is') && { ideas: ['pronoun'] };
 
+/** "a 40 m² flat" is a home, and no flat rate. */
+const flatAsHome: Rule = ({ term, previous, next }) =>
+  isSpelt(term, /^flat$/) &&
+  (isFigure(previous, 'amount') || isSpelt(previous, /^(a|bed|bedroom|studio|my|small|rental)$/)) &&
+  !isA(next, 'thing', 'figure', 'quality', 'unknown', 'place') && { kind: 'place', ideas: ['home'] };
+
+/** "a two bedroom flat" says how large the home is, not where the work is. */
+const sizeOfHome: Rule = ({ term, next }) =>
+  isSpelt(term, /^bed(room)?$/) &&
+  (isSpelt(next, /^flat$/) || next?.ideas[0] === 'home') && { ideas: ['room'] };
+
+/** "…change the sink tile the floor": a covering with an object of its own is a verb. */
+const coveringAsVerb: Rule = ({ term, previous, next }) =>
+  isSpelt(term, /^(tile|carpet|wallpaper|turf)$/) &&
+  isA(term, 'thing') &&
+  isA(previous, 'thing') &&
+  !SURFACES.has(previous?.ideas[0] ?? '') &&
+  isSpelt(next, /^the$/) && { kind: 'action', ideas: ['fit', ...term.ideas.slice(0, 1)] };
+
 const RULES: Record<Locale, Rule[]> = {
   fr: [
     occasion,
@@ -200,6 +219,9 @@ const RULES: Record<Locale, Rule[]> = {
     nounAfterAdjective,
     verbAfterPreposition,
     objectPronoun,
+    flatAsHome,
+    sizeOfHome,
+    coveringAsVerb,
     newOne,
     plainObject,
     theOthers,

@@ -281,7 +281,7 @@ export const electrical: Trade = {
     spotlight: {
       when: 'spotlight, light recessed',
       fr: 'spot LED encastré, câblage compris',
-      en: 'recessed LED downlight (spotlight), including wiring',
+      en: 'recessed LED downlight, including wiring',
       unit: 'u',
       labour: 38,
       product: 22,
@@ -325,7 +325,7 @@ export const electrical: Trade = {
     consumerUnit: {
       when: 'consumerUnit, consumerUnit wiring, board ~rcd|breaker|socket|circuit|modules|rows',
       fr: 'tableau électrique, protections et repérage des circuits compris',
-      en: 'consumer unit (fuse board), with breakers and labelling',
+      en: 'consumer unit, with breakers and labelling',
       unit: 'u',
       labour: 520,
       product: 480,
@@ -337,7 +337,7 @@ export const electrical: Trade = {
     subBoard: {
       when: 'subBoard',
       fr: 'tableau divisionnaire',
-      en: 'secondary consumer unit (sub board)',
+      en: 'secondary consumer unit',
       unit: 'u',
       labour: 240,
       product: 190,

@@ -232,7 +232,7 @@ export const flooring: Trade = {
     vinylSheet: {
       when: 'vinyl',
       fr: 'sol souple PVC ou lino',
-      en: 'sheet vinyl (lino) flooring',
+      en: 'sheet vinyl flooring',
       unit: 'm2',
       labour: 17,
       product: 20,
@@ -365,14 +365,14 @@ export const flooring: Trade = {
     threshold: {
       when: 'threshold',
       fr: 'barre de seuil',
-      en: 'threshold strip (door bar)',
+      en: 'threshold strip',
       unit: 'u',
       labour: 14,
       product: 15,
       usual: 2,
     },
     underlay: {
-      when: 'underlay ~laminate|parquet|engineered|vinylPlank|carpet|vinyl, underlay acoustic, underlay ~skirting|floor',
+      when: 'underlay ~laminate|parquet|engineered|vinylPlank|carpet|vinyl, underlay acoustic, underlay ~skirting|floor, underlay fit',
       fr: 'sous-couche isolante',
       en: 'underlay',
       unit: 'm2',

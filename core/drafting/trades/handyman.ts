@@ -150,7 +150,7 @@ export const handyman: Trade = {
     cylinder: {
       when: 'cylinder, cylinder door',
       fr: 'cylindre de serrure (barillet)',
-      en: 'lock cylinder (barrel)',
+      en: 'lock cylinder',
       unit: 'u',
       labour: 50,
       product: 65,

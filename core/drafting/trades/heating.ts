@@ -90,7 +90,7 @@ export const heating: Trade = {
       'underfloor heating≈under floor heating≈UFH|heating mat|heated floor|heat mat|underfloor mat',
     ],
     heatingSystem: [
-      'chauffage|chauffage central|circuit de chauffage|réseau de chauffage|installation de chauffage',
+      'chauffage|chauffage central|circuit de chauffage|réseau de chauffage',
       'heating|central heating|heating system',
     ],
     circulator: [
@@ -322,7 +322,7 @@ export const heating: Trade = {
     electricHeater: {
       when: 'electricHeater, radiator electric|electricHeater, radiator watt',
       fr: 'radiateur électrique à inertie',
-      en: 'electric radiator (heater)',
+      en: 'electric radiator',
       unit: 'u',
       labour: 85,
       product: 340,

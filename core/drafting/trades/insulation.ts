@@ -43,7 +43,7 @@ export const insulation: Trade = {
     ],
     sprayFoam: [
       'mousse polyuréthane|mousse projetée|polyuréthane projeté|flocage|mousse PU|projection PU|projection polyuréthane|projection de mousse|PU projeté',
-      'spray foam|sprayed foam',
+      'spray foam|spray foam insulation|sprayed foam',
     ],
     vapourBarrier: [
       'pare-vapeur|frein-vapeur|membrane d’étanchéité à l’air|membrane pare-vapeur|vario|par vapeur|membrane hygrovariable|membrane hygro-régulante|frein vapeur hygrovariable|film pare-vapeur',

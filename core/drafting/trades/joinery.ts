@@ -149,7 +149,7 @@ export const joinery: Trade = {
   jargon: {
     glazing: ['vitre≈carreau', 'glazing≈glass≈unit'],
     windowFrame: ['cadre|bâti', 'frame'],
-    window: ['coulissante|fenêtre≈croisées', ''],
+    window: ['fenêtre≈croisées≈une coulissante', ''],
     'cabinet named': ['élément', ''],
     'woodwork named': ['', 'lining|casing'],
     'windowPart named': ['galet', 'runner|wheel'],
@@ -402,6 +402,15 @@ export const joinery: Trade = {
       unit: 'lot',
       labour: 1700,
       covers: 'cabinet worktop handle drawer cut skirting cabinetDoor',
+    },
+    kitchenRenovation: {
+      when: 'kitchen redo',
+      fr: 'Rénovation complète de cuisine, meubles compris, hors électroménager',
+      en: 'Complete kitchen renovation, including units, excluding appliances',
+      unit: 'm2',
+      labour: 850,
+      usual: 10,
+      overall: true,
     },
     kitchenRemoval: {
       when: 'kitchen|fittedKitchen remove',

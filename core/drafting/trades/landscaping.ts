@@ -30,7 +30,7 @@ export const landscaping: Trade = {
     ],
     lop: [
       'élaguer|élagage|ébrancher|émonder|éclaircir|éclaircissage|taille douce|taille sanitaire|réduction de couronne|alléger|allègement|remonter la couronne|relever la couronne|enlever le bois mort|démontage de branches|éhouper',
-      'lop|crown reduce|crown reduction|crown lift|pollard|deadwood|thin out|thin|crown thin|lift the crown|reduce the crown|dead wood|re-pollard|crown clean|limb up|lift the canopy|raise the canopy',
+      'lop|tree surgery|crown reduce|crown reduction|crown lift|pollard|deadwood|thin out|thin|crown thin|lift the crown|reduce the crown|dead wood|re-pollard|crown clean|limb up|lift the canopy|raise the canopy',
     ],
     fell: [
       'abattre|abattage|démontage par rétention|abattage par démontage',
@@ -103,7 +103,7 @@ export const landscaping: Trade = {
     weeds: ['mauvaise herbe', 'weeds'],
     leaves: ['feuille morte|feuilles', 'leaves|leaf'],
     flowerBed: [
-      'massif de fleurs≈un massif|parterre|plate-bande|massifs|rocaille|massif de vivaces|massif d’arbustes|massif fleuri|massif arbustif',
+      'massif de fleurs≈un massif≈de massif|parterre|plate-bande|massifs|rocaille|massif de vivaces|massif d’arbustes|massif fleuri|massif arbustif',
       'flower bed|flowerbed|border|beds|planting bed|shrub bed',
     ],
     'raisedBed named': [
@@ -138,7 +138,7 @@ export const landscaping: Trade = {
       'bordure|bordurette|volige acier|volige alu|volige métal|volige corten|chaînette|bordurage',
       'edging|kerb|kerbstone|edging stone|lawn edging|log roll|edge restraint|border edging|path edging|everedge|kerbing',
     ],
-    decking: ['caillebotis|deck', 'decking|deck'],
+    decking: ['caillebotis|deck', 'decking|deck|timber decking|wood deck|wooden deck|wooden decking'],
     'decking board': ['lame de terrasse', 'deck board|decking board'],
     fence: ['clôture|barrière', 'fence|fencing'],
     meshFence: [
@@ -239,7 +239,7 @@ export const landscaping: Trade = {
     hedgeTrimming: {
       when: 'hedge prune|cut|lop, hedge shrub prune|cut|lop, hedge|shrub paint freshened, shrub prune ~hedge, hedge ~lop|mow|strim|prune ~greenWaste|dispose|lop|mow',
       fr: 'Taille de haie',
-      en: 'Hedge trimming (cutting)',
+      en: 'Hedge trimming',
       unit: 'm',
       labour: 8,
       usual: 25,
@@ -672,7 +672,7 @@ export const landscaping: Trade = {
     gateMotor: {
       when: 'gate motorise, motor gate, motorise ~gate, motor ~gate',
       fr: 'motorisation de portail',
-      en: 'gate motor (automation)',
+      en: 'gate motor',
       unit: 'u',
       labour: 420,
       product: 680,
@@ -912,7 +912,7 @@ export const landscaping: Trade = {
     irrigationTimer: {
       when: 'irrigationTimer',
       fr: 'programmateur d’arrosage',
-      en: 'irrigation controller (timer)',
+      en: 'irrigation controller',
       unit: 'u',
       labour: 70,
       product: 130,

@@ -382,7 +382,7 @@ export const masonry: Trade = {
       covers: 'block brick fill',
     },
     render: {
-      when: 'render, skim facade|gardenWall|block|outdoor, render facade|wall|gardenWall, skim ~block|gardenWall, spray render|skim, render block|brick|retainingWall|pillar, skim retainingWall|pillar, render|skim plinth',
+      when: 'render, skim facade|gardenWall|block|outdoor, render facade|wall|gardenWall, skim ~block|gardenWall, spray render|skim, render block|brick|retainingWall|pillar, skim retainingWall|pillar, render|skim plinth, skim wall block',
       fr: 'Enduit de façade (crépi)',
       en: 'Rendering of exterior wall',
       unit: 'm2',
@@ -549,7 +549,7 @@ export const masonry: Trade = {
     excavation: {
       when: 'dig, dig path|yard|terrace|floor',
       fr: 'Terrassement et décaissement',
-      en: 'Excavation (digging out)',
+      en: 'Excavation',
       unit: 'm2',
       labour: 16,
       covers: 'soil lawn',

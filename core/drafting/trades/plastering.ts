@@ -98,7 +98,7 @@ export const plastering: Trade = {
     ],
     'cornice named': [
       'corniche|moulure|cimaise|staff|corniche en staff|gorge',
-      'cornice|moulding|dado rail|picture rail|coving≈cove in≈cove|plaster moulding|cornicing',
+      'cornice|moulding|crown molding|crown moulding|dado rail|picture rail|coving≈cove in≈cove|plaster moulding|cornicing',
     ],
     ceilingRose: ['rosace', 'ceiling rose'],
     niche: ['niche', 'niche|alcove|recess'],
@@ -529,6 +529,24 @@ export const plastering: Trade = {
       labour: 5,
       usual: 30,
       covers: 'sand skim joint cornerBead',
+    },
+    loftConversion: {
+      when: 'loft build|replace',
+      fr: 'Aménagement de combles, isolation, cloisons et finitions, hors escalier',
+      en: 'Loft conversion, with insulation, partitions and finishes, excluding stairs',
+      unit: 'm2',
+      labour: 750,
+      usual: 30,
+      overall: true,
+    },
+    homeRenovation: {
+      when: 'home redo whole',
+      fr: 'Rénovation complète de logement, tous corps d’état, fournitures comprises',
+      en: 'Complete home renovation, all trades, materials included',
+      unit: 'm2',
+      labour: 950,
+      usual: 60,
+      overall: true,
     },
   },
 };

@@ -171,7 +171,10 @@ export const plumbing: Trade = {
       'flexible gaz|robinet gaz|ROAI|détendeur gaz|vanne gaz|about gaz|lyre|inverseur gaz',
       'gas hose|gas tap|gas regulator|bayonet fitting|gas point|gas cock|gas bayonet',
     ],
-    wasteDisposer: ['broyeur d’évier', 'waste disposal unit|waste disposer'],
+    wasteDisposer: [
+      'broyeur d’évier',
+      'waste disposal unit|waste disposer|garbage disposal|garbage disposer',
+    ],
     'stackVent named': [
       'ventilation primaire|aérateur à membrane|clapet aérateur',
       'air admittance valve|durgo valve',
@@ -691,7 +694,7 @@ export const plumbing: Trade = {
       covers: 'stopcock',
     },
     cameraSurvey: {
-      when: 'camera ~unblock|blocked|pipe|wastePipe|sewer, drainCamera, drainCamera pipe|wastePipe|sewer',
+      when: 'camera ~unblock|blocked|pipe|wastePipe|sewer, drainCamera, drainCamera pipe|wastePipe|sewer, pipe|wastePipe|sewer service camera',
       fr: 'Inspection de canalisation par caméra',
       en: 'CCTV drain camera survey',
       unit: 'lot',
@@ -725,7 +728,7 @@ export const plumbing: Trade = {
       labour: 2800,
     },
     bathroom: {
-      when: 'bathroom redo|build|fit|replace',
+      when: 'bathroom redo|build|fit|replace, bathroom new',
       fr: 'Rénovation complète de salle de bains, fournitures comprises',
       en: 'Complete bathroom refit, materials included',
       unit: 'm2',

@@ -451,7 +451,7 @@ export const roofing: Trade = {
       usual: 4,
     },
     fascia: {
-      when: 'fascia, fascia clad, verge clad, fascia repair',
+      when: 'fascia, fascia clad, verge clad, fascia repair, fascia board',
       fr: 'habillage de planche de rive et dessous de toit',
       en: 'fascia and soffit boards',
       unit: 'm',
