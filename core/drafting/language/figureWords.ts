@@ -14,6 +14,7 @@ const FIGURE_WORDS = {
   opensRange: ['entre', 'between'],
   joinsRange: ['à', 'to'],
   leadsCrew: ['à|sera|serons|est', 'be'],
+  apologises: ['pardon', 'sorry'],
   confirms: ['oui|toujours|dit', 'yes|still|said'],
   counted: ['compté|relevé', 'counted'],
   further: ['autre|autres|encore', 'another|more|extra|further'],
@@ -33,7 +34,7 @@ const FIGURE_WORDS = {
   ],
   /** Before a time, these make it a date or a wait. */
   leadsDelay: [
-    'depuis|dans|d’ici|sous|toutes les|tous les|au bout de|passé y a|passé il y a|venu y a|venu il y a|posé il y a|fait il y a|valable|validité|garanti|garantie|délai|délai de|paiement à|règlement à|payable à|chantier est à|habite à|habitent à|séchage|sécher|sèche|durcir|attendre|absent|absente|absents|partent|fini en|terminé en',
+    'depuis|dans|avant|à partir de|ouverture de|ouvre à|ferme à|d’ici|sous|toutes les|tous les|au bout de|passé y a|passé il y a|venu y a|venu il y a|posé il y a|fait il y a|valable|validité|garanti|garantie|délai|délai de|paiement à|règlement à|payable à|chantier est à|habite à|habitent à|séchage|sécher|sèche|durcir|attendre|absent|absente|absents|partent|fini en|terminé en',
     'since|within|every|valid|valid for|away for|water for|heating for|leaking for|dripping for|been there|dry for|cure for|payment|lead time|start in|starting in|finished in|back in',
   ],
   followsDelay: [

@@ -281,7 +281,7 @@ export const CUES = {
     'short side|shorter side|far end|bottom end|short end',
   ],
   worker: [
-    'gars|personne|ouvrier|compagnon|homme|bonhomme|technicien',
+    'gars|personne|pers|ouvrier|compagnon|homme|bonhomme|technicien',
     'men|man|guys|lads|people|workers|of us|blokes',
   ],
   about: [

@@ -93,6 +93,12 @@ function isOrdinaryWord(
   if (folded === 'couple') return following?.folded !== 'of';
   if (folded !== 'neuf') return /^(une?|grand)$/.test(folded);
   if (!previous && !following) return false;
+  // « dix mètres devant et neuf derrière »
+  if (
+    /^(et|plus)$/.test(previous?.folded ?? '') &&
+    /^(derriere|devant|en|dans|au|de)$/.test(following?.folded ?? '')
+  )
+    return false;
   if (/^(sur|par|de|a|ai|fait|soit|non|pardon|enfin|(re)?compte)$/.test(previous?.raw ?? '')) return false;
   return !/^(m[2²3l]?|(?!dans|sans|sous|puis|plus|mais|alors|apres|trois|deux|vous|nous).{3,}[sx])$/.test(
     following?.folded ?? '',

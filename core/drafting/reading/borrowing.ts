@@ -9,6 +9,7 @@ import type { Phrase } from './phrases';
 import { aboutRooms, isOnlyPartOf, sizesOfRooms } from './rooms';
 import { canShare } from './sameExtent';
 import type { Piece } from './sharing';
+import { figuresOf } from './term';
 
 /** Whether an area lent by a group is that of a room's floor: a scene's, or a floor covering's for its skirtings. */
 function lendsFloorArea(owner: Group, work: Work | null): boolean {
@@ -46,7 +47,9 @@ export function borrow(piece: Piece, lent: readonly Phrase[], owner: Group): boo
     ...(work?.unit === 'u' ? owner.mentions : []),
   ]);
   // A thickness, a height or a choice of sides of its own completes the other's dimensions.
-  const mayComplete = work?.unit === 'm3' || work?.shape !== undefined || groupSays(group, 'allRound');
+  const hasThickness = figuresOf(termsOf(group), 'size').some(({ sides }) => sides[0]?.axis === 'thickness');
+  const mayComplete =
+    hasThickness || work?.unit === 'm3' || work?.shape !== undefined || groupSays(group, 'allRound');
   const { measures } = mayComplete
     ? readMeasures([...phrases, ...group.phrases], work, group.mentions)
     : read;

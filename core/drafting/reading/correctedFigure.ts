@@ -44,7 +44,14 @@ export function corrected(wrong: Figure, right: Figure): Figure | null {
     return sides && { type: 'size', value: sides[0]?.value ?? value, sides };
   }
   if (wrong.type === 'price' && right.type === 'price') {
-    return { ...right, per: right.per ?? wrong.per, includesVat: right.includesVat ?? wrong.includesVat };
+    // "four euros, no, four fifty"
+    const isInCents = right.mayBeCents && gap(wrong.value, value / 100) < gap(wrong.value, value);
+    return {
+      ...right,
+      ...(isInCents && { value: value / 100, mayBeCents: false }),
+      per: right.per ?? wrong.per,
+      includesVat: right.includesVat ?? wrong.includesVat,
+    };
   }
   const thing = right.type === 'count' && isA(right.noun ?? undefined, 'thing') ? right.noun : null;
   if (thing && wrong.type === 'count')

@@ -114,9 +114,11 @@ function correctFigure({ terms, dropped, language }: Revision, index: number): b
   if (!right?.figure) return false;
   const earlier = between(terms, index - BEHIND_WHEN_NAMED, index).filter((term) => !dropped.has(term));
   const aside = ahead.slice(0, ahead.indexOf(right));
-  const isNewSubject = (term: Term) =>
-    isA(term, 'thing') && !earlier.some(({ ideas }) => ideas[0] === term.ideas[0]);
-  if (aside.some((term) => isNewSubject(term) || says(term, 'next', 'plus'))) return false;
+  const isNewSubject = (term: Term, at: number) =>
+    isA(term, 'thing') &&
+    !says(aside[at - 1], 'locative') &&
+    !earlier.some(({ ideas }) => ideas[0] === term.ideas[0]);
+  if (aside.some((term, at) => isNewSubject(term, at) || says(term, 'next', 'plus'))) return false;
 
   // « cinq sur quatre, non, sur quatre et demi »
   const isWidth = says(aside.at(-1), 'by') && right.figure.type === 'bare';
@@ -210,6 +212,10 @@ export function applyCorrections(said: readonly Term[], language: Locale): Term[
     else if (said[index + 1]?.figure && isNegation(said, index)) dropDeniedFigure(revision, index);
     else if (isCorrection(said, index)) {
       dropped.add(term);
+      // "two poplars by the stream, three, sorry"
+      const followsRightFigure =
+        isFigure(said[index - 1], 'bare') && endsWithWords([term], 'apologises') && !said[index + 1]?.figure;
+      if (followsRightFigure && correctFigure(revision, index - 2)) return;
       if (!correctFigure(revision, index) && !correctArticle(revision, index)) correctWord(revision, index);
     }
   });

@@ -1,7 +1,7 @@
 import type { Dimensions } from '../jobSheet';
 import type { Work } from '../priceBook/works';
 import { inMetres, isProductSize, THICKEST_LAYER } from './lengths';
-import { isUpright, nounBefore, wordsBefore, type Spot } from './spots';
+import { isUpright, nounBefore, wordsAfter, wordsBefore, type Spot } from './spots';
 import { isA, type Axis, type Scalar } from './term';
 
 export type Box = Dimensions & { times: number };
@@ -9,6 +9,8 @@ export type Box = Dimensions & { times: number };
 // In metres.
 const TALLEST_FENCE = 2.5;
 const TALLEST_ROOM = 3.5;
+
+const FACES = new Set(['wall', 'facade', 'partition', 'gardenWall']);
 
 const totalLength = (boxes: readonly Box[]) =>
   boxes.reduce((sum, { length, times }) => sum + length * times, 0);
@@ -32,7 +34,7 @@ function runsOf(boxes: readonly Box[], work: Work): Box[] {
 /** « Un mur de 4 sur 2,50 » is one face, where « une chambre de 4 sur 3 » is a room. */
 function isOneFace(spot: Spot, { width, times }: Box): boolean {
   const noun = nounBefore(spot);
-  const wall = wordsBefore(spot, 8).find(({ ideas }) => ideas[0] === 'wall' || ideas[0] === 'facade');
+  const wall = wordsBefore(spot, 8).find(({ ideas }) => FACES.has(ideas[0] ?? ''));
   const isRun = spot.figure.type === 'size' && spot.figure.sides[0]?.unit === 'linearMetre';
   if (times < 0 || isRun || noun?.ideas[0] === 'facade') return true;
   if ((width ?? 0) > TALLEST_ROOM && times === 1) return false;
@@ -65,7 +67,9 @@ export class BoxBuilder {
   /** Returns whether the size is a measure of the job. `isOwn`: it was said of this very work. */
   add(spot: Spot, sides: readonly Scalar[], times: number, isOwn: boolean): boolean {
     const { work } = this;
-    const subject = { work, noun: nounBefore(spot) };
+    // "5x5 mosaic"
+    const product = wordsAfter(spot, 1).find(({ ideas }) => ideas[0] === 'mosaic');
+    const subject = { work, noun: product ?? nounBefore(spot) };
     const metres = inMetres(sides, subject);
     const [first = 0, second = 0] = metres;
     // An opening or a wardrobe « de 180 x 250 » is sold by its width.

@@ -7,7 +7,7 @@ import { isWorkingTime } from './durations';
 import { readPrice, type FigureReading, type Site } from './moneyFigures';
 import { readRate } from './rateFigures';
 import { readReference } from './references';
-import { readScalar, settleHeightMarks, unitOf } from './scalars';
+import { readScalar, settleMarks, unitOf } from './scalars';
 import { readSize } from './sizes';
 import { isA, says, touches, type Figure, type Scalar, type Term } from './term';
 
@@ -78,7 +78,7 @@ function ideasOf(figure: Figure, raw: string, language: Locale): readonly string
 
 /** Replaces each number, with the words that belong to it, by one figure. */
 export function readFigures(words: readonly Term[], text: string, language: Locale): Term[] {
-  const terms = settleHeightMarks(words);
+  const terms = settleMarks(words);
   const before: Term[] = [];
   let free = 0;
   for (let index = 0, first = terms[0]; first; first = terms[index]) {

@@ -70,6 +70,7 @@ export function inMetres(sides: readonly Scalar[], subject: Subject): number[] {
 function isFormat(first: number, second: number, subject: Subject): boolean {
   const hasFormats =
     subject.work?.trade.surface === 'floor' || SOLD_BY_FORMAT.has(subject.noun?.ideas[0] ?? '');
+  if (first === second && subject.noun?.ideas[0] === 'mosaic') return true;
   if (first === second) return first >= (hasFormats ? 10 : SMALLEST_IN_CENTIMETRES) && first <= 1200;
   if (second < SMALLEST_IN_CENTIMETRES || (first < 20 && first > second)) return false;
   const isBoard = first % 100 === 0 && second % 300 === 0 && first < second && first <= 1200;

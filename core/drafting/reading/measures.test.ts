@@ -18,6 +18,9 @@ describe('numbers and their units', () => {
     ['parquet flottant six mètres sur quatre vingt', 25.2],
     ['repeindre une demi-douzaine de portes', 6],
     ['tonte de 8 ares', 800],
+    ['1/2h de main d’œuvre à 60 €/h', 0.5],
+    ['terrain 40 x 25 : grillage 1m50 tout le tour', 130],
+    ['gouttière zinc onze mètres devant et neuf derrière', 20],
     ['moquette un peu moins de vingt mètres carrés', 20],
     ['moquette quatre mètres zéro cinq sur deux', 8.1],
     ['ragréage sur 12 m² et du stratifié sur vingt', 12, 20],
@@ -103,6 +106,9 @@ describe('a measure said for one of several', () => {
     ['peindre les murs du couloir, 6 m de long, 2,5 de haut, des deux côtés', 30],
     ['mur en parpaings deux de cinq mètres et un de trois sur deux mètres de haut', 26],
     ['poser des spots, 2 rangées de 5', 10],
+    ['tailler la haie deux côtés de 18 m et un de 11', 47],
+    ['peindre les deux murs qui font 10 m chacun sur 2,40 m', 48],
+    ['main d’œuvre 4j x 2 gars à 240 €/j', 8],
     ['un radiateur dans le bureau et deux dans le salon', 3],
     ['changer la fenêtre du bureau et celle du salon', 2],
     ['une applique de chaque côté du miroir', 2],
@@ -111,7 +117,13 @@ describe('a measure said for one of several', () => {
     ['tonte 2 passages par mois pendant 6 mois à 80 € le passage', 12],
     ['changer 4 fenêtres et mettre un volet roulant sur chacune', 4, 4],
   ]);
-  measures([['fit three sockets in each of the four bedrooms', 12]], 'en');
+  measures(
+    [
+      ['fit three sockets in each of the four bedrooms', 12],
+      ['new guttering, 3 runs of 7m', 21],
+    ],
+    'en',
+  );
 });
 
 describe('a measure shared by tasks', () => {

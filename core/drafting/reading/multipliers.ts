@@ -11,7 +11,15 @@ const MOST_WORKERS = 6;
 function crewAround(spot: Spot): number {
   const words = [...wordsBefore(spot, 7), spot.term, ...wordsAfter(spot, 3)];
   if (words.some((word) => says(word, 'total'))) return 1;
-  const named = figuresOf(words, 'count').find(({ noun }) => says(noun ?? undefined, 'worker'));
+  // « 3 j x 2 gars », « 2 jardiniers x 3 jours »
+  const isCrew = (word: Term, at: number) =>
+    word.figure?.type === 'count'
+      ? says(word.figure.noun ?? words[at + 1], 'worker')
+      : isFigure(word, 'bare') &&
+        words[at + 1]?.plural &&
+        says(words[at + 2], 'times') &&
+        words[at + 3] === spot.term;
+  const named = words.find(isCrew)?.figure;
   if (named || !spot.terms.some((word) => says(word, 'worker', 'each'))) return named?.value ?? 1;
   const announced = words.filter((_, at) => hasWords([words[at - 1]], 'leadsCrew'));
   return (
@@ -56,6 +64,12 @@ function loneFactor(spot: Spot): number | undefined {
     : undefined;
 }
 
+/** « …et une porte de », « …et un de » */
+const startsOtherCount = (previous: Term | undefined, term: Term) =>
+  isA(term, 'thing')
+    ? isArticle(previous) || isFigure(previous, 'count')
+    : isFigure(previous, 'bare') && says(term, 'of');
+
 /** "Two rooms, 4 x 3 and 3 x 3": each has a measure of its own. */
 function areListed({ terms, index, figure: own }: Spot, count: number): boolean {
   const ownSide = loneSide(own);
@@ -64,16 +78,18 @@ function areListed({ terms, index, figure: own }: Spot, count: number): boolean 
     return side ? side.axis === ownSide?.axis && side.unit === ownSide.unit : figure?.type === own.type;
   };
   const ahead = terms.slice(index, index + 5 * Math.min(count, 5));
-  const end = ahead.findIndex(
-    (term, at) => isA(term, 'thing') && (isArticle(ahead[at - 1]) || isFigure(ahead[at - 1], 'count')),
+  const end = ahead.findIndex((term, at) => startsOtherCount(ahead[at - 1], term));
+  return (
+    ahead
+      .slice(0, end < 0 ? undefined : end)
+      .filter((term, at) => isAlike(term) && !says(ahead[at - 1], 'by')).length >= count
   );
-  return ahead.slice(0, end < 0 ? undefined : end).filter(isAlike).length >= count;
 }
 
 const changesSubject = (term: Term) =>
   isA(term, 'thing', 'place') ||
   says(term, 'total') ||
-  /^(il|elle|it)$/.test(term.raw) ||
+  /^(il|elle|une?|it)$/.test(term.raw) ||
   (says(term, 'locative') && !says(term, 'at'));
 
 /** Whether a measure is that of each thing counted: « deux pans de 12 × 5 », « 3 chambres, 11 m² chacune ». */
@@ -84,7 +100,7 @@ function isOfEach(spot: Spot, count: Count, link: readonly Term[]): boolean {
   if ((count.noun?.start ?? 0) > spot.term.start || [...link, ...after].some((term) => says(term, 'each')))
     return true;
   if (link.some(changesSubject)) return false;
-  if (link.some((term) => says(term, 'of', 'at'))) return true;
+  if (link.some((term) => says(term, 'of', 'at')) || count.noun?.raw.endsWith(' of')) return true;
   // « 2 x 35 m² », « 2 versants 12 m de long »
   const isLengthOfSide = says(count.noun ?? undefined, 'side') && loneSide(spot.figure)?.axis === 'length';
   if (link.length === 0 && (!count.noun || isLengthOfSide)) return true;

@@ -1,11 +1,12 @@
 import { SURFACES } from '../language/buildingWords';
+import { ROOM_LIKE } from '../language/places';
 import type { Work } from '../priceBook/works';
 import { areApart, groupSays, hasFigure, isCounted, surfaceIn, termsOf, type Group } from './group';
 import { isAmount } from './measures';
 import { hasIdea, thingsIn } from './mentions';
 import { startOf } from './phrases';
 import type { Piece } from './sharing';
-import { between, isA, says } from './term';
+import { isA, says } from './term';
 
 /** A task with no measure, and a neighbour that has one. */
 interface Pair {
@@ -86,7 +87,8 @@ function sharesLength(pair: Pair): boolean {
   if (source.work?.unit === 'm') return areLayers(pair) || areMeasuredTogether(pair);
   // Skirtings go round a floor; a lawn has an edging all round only if that is said.
   const goesRound =
-    work.shape === 'perimeter' && (work.trade.surface !== 'ground' || groupSays(group, 'bothSides'));
+    work.shape === 'perimeter' &&
+    (work.trade.surface !== 'ground' || groupSays(group, 'bothSides', 'longSide', 'shortSide'));
   const runsAlongWall =
     isSameTrade(pair) && source.work?.shape === 'upright' && !hasIdea(group.mentions, 'repair', 'crack');
   return groupSays(group, 'allRound') || goesRound || runsAlongWall;
@@ -105,16 +107,15 @@ function sharesArea(pair: Pair): boolean {
 }
 
 /** « …une barre de seuil, le tout sur 35 m² », "shed roof 4 x 2": a measure that is not of the counted thing. */
-const measuresSite = (group: Group) =>
-  termsOf(group).some(({ figure }, at, terms) =>
-    figure?.type === 'amount'
-      ? figure.unit === 'm2'
-      : figure?.type === 'size' &&
-        figure.sides.length > 1 &&
-        between(terms, at - 2, at).some(
-          ({ kind, ideas }) => kind === 'place' || SURFACES.has(ideas[0] ?? ''),
-        ),
-  );
+function measuresSite(group: Group): boolean {
+  return termsOf(group).some(({ figure }, at, terms) => {
+    if (figure?.type !== 'size') return figure?.type === 'amount' && figure.unit === 'm2';
+    const noun = terms.slice(0, at).findLast((term) => isA(term, 'thing', 'place'));
+    const idea = noun?.ideas[0] ?? '';
+    const isOfRoom = isA(noun, 'place') && noun === terms[at - 1] && !says(terms[at - 2], 'of', 'definite');
+    return figure.sides.length > 1 && (isOfRoom || SURFACES.has(idea) || ROOM_LIKE.has(idea));
+  });
+}
 
 /** Whether a task with no measure can be on what another measured. */
 export function canShare(piece: Piece, source: Piece): boolean {

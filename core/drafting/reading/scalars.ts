@@ -71,12 +71,15 @@ function isCeilingHeight(terms: readonly Term[], index: number): boolean {
   );
 }
 
-export const settleHeightMarks = (terms: readonly Term[]): Term[] =>
-  terms.map((term, index) =>
-    isHeightMark(terms, index) || isCeilingHeight(terms, index)
-      ? { ...term, kind: 'cue', ideas: ['height'] }
-      : term,
-  );
+/** Settles the letters and words that only their neighbouring numbers explain. */
+export const settleMarks = (terms: readonly Term[]): Term[] =>
+  terms.map((term, index) => {
+    // « 1/2h », « 1/2 j »
+    if (says(terms[index - 1], 'half') && /^[hj]$/.test(term.raw))
+      return { ...term, kind: 'unit', ideas: [term.raw === 'h' ? 'h' : 'day'] };
+    const isHeight = isHeightMark(terms, index) || isCeilingHeight(terms, index);
+    return isHeight ? { ...term, kind: 'cue', ideas: ['height'] } : term;
+  });
 
 type Value = Omit<ScalarReading, 'unit' | 'axis'>;
 

@@ -25,9 +25,12 @@ const REACH = 7;
 
 function needsMeasure(piece: Piece): boolean {
   const { work, group, measures } = piece;
-  const isPricedByRun =
-    work?.unit === 'm2' && hasFigure(group.phrases, 'price') && quantityOf(measures, 'm') !== null;
-  return work?.unit !== 'lot' && !isQuantified(piece) && !isPricedByRun;
+  // « 5 huisseries à 35 € » need no area.
+  const isPricedOtherwise =
+    work?.unit === 'm2' &&
+    hasFigure(group.phrases, 'price') &&
+    (quantityOf(measures, 'm') ?? quantityOf(measures, 'u')) !== null;
+  return work?.unit !== 'lot' && !isQuantified(piece) && !isPricedOtherwise;
 }
 
 function shareMeasures(pieces: readonly Piece[]): void {

@@ -34,6 +34,14 @@ const isPlain = ({ unit, axis }: Scalar) => !unit && !axis;
 function isWhereItGoes({ scalar, before, terms }: Site, side: ScalarReading): boolean {
   // « 1,50 m sur 65 ml »
   if (side.unit === 'linearMetre') return true;
+  // « zinc 0,65 sur 4,5 x 2 m »
+  if (
+    isPlain(scalar) &&
+    says(terms[side.next], 'times') &&
+    isA(terms[side.next + 1], 'number') &&
+    terms[side.next]?.raw !== 'fois'
+  )
+    return true;
   // « 20 m sur 3 murs »
   const noun = terms[side.next];
   if (!side.unit)
@@ -45,10 +53,8 @@ function isWhereItGoes({ scalar, before, terms }: Site, side: ScalarReading): bo
     );
   if (side.unit !== 'm' || !isPlain(scalar)) return false;
   // « agglos de 20 sur 1 m de haut », « tubage de 150 sur 9 m »
-  const hasOwnLink = says(terms[side.next], 'times');
   const isThickness =
-    says(before.at(-1), 'of', 'madeOf') &&
-    (hasOwnLink || SOLD_BY_THICKNESS.has(before.at(-2)?.ideas[0] ?? ''));
+    says(before.at(-1), 'of', 'madeOf') && SOLD_BY_THICKNESS.has(before.at(-2)?.ideas[0] ?? '');
   return isThickness ? scalar.value >= 10 && scalar.value % 5 === 0 : scalar.value >= 60 && !side.axis;
 }
 

@@ -67,6 +67,20 @@ const asCeilingHeight: Rereading = (spot) => {
     : undefined;
 };
 
+/** « Grillage 1m20 », « deux murs de 12 m chacun sur 2,60 m » */
+const asHeight: Rereading = (spot, work) => {
+  const side = loneSide(spot.figure);
+  if (side?.unit !== 'm' || side.axis) return undefined;
+  const isOfFence =
+    work?.unit === 'm' && work.trade.surface === 'ground' && (work.usual ?? 0) >= 15 && side.value <= 2.2;
+  const isOfWall =
+    isUpright(work) &&
+    side.value <= 3.5 &&
+    says(leadOf(spot), 'by') &&
+    wordsBefore(spot, 4).some((word) => loneSide(word.figure));
+  return isOfFence || isOfWall ? sizeOf({ ...side, axis: 'height' }) : undefined;
+};
+
 /** « 4 m de côté », « 4 m de diamètre » */
 const asSquareOrCircle: Rereading = (spot, work) => {
   const side = loneSide(spot.figure);
@@ -146,7 +160,9 @@ const asAmountOfWork: Rereading = (spot, work) => {
     ? SURFACES.has(lead?.ideas[0] ?? '') && isBreak(following)
     : wordsBefore(spot, 2).some((term) => isA(term, 'place'));
   const isAnnounced =
-    (says(lead, 'total') || hasWords([lead], 'announces') || isVerbToBe(lead)) &&
+    (says(lead, 'total') ||
+      hasWords([lead], 'announces') ||
+      (isVerbToBe(lead) && says(wordsBefore(spot, 2)[0], 'subject'))) &&
     spot.term === spot.phrase.terms.at(-1);
   const isAlone = !terms.some((term) => isFigure(term, 'amount') || loneSide(term.figure)?.unit === 'm');
   return (isOfRoom && work.unit === 'm2') || (isAnnounced && isAlone && figure.value >= 10)
@@ -157,6 +173,7 @@ const asAmountOfWork: Rereading = (spot, work) => {
 const REREADINGS = [
   asLevel,
   asCeilingHeight,
+  asHeight,
   asSquareOrCircle,
   asSquareMetres,
   asSlope,

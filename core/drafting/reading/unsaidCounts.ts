@@ -1,5 +1,6 @@
 import type { Measure } from '../jobSheet';
 import { hasWords } from '../language/figureWords';
+import type { Cue } from '../language/grammar';
 import type { Work } from '../priceBook/works';
 import { thingsIn, type Mention } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
@@ -28,7 +29,8 @@ const isOnEachSide = ({ terms }: Phrase) =>
 
 function howMany(counts: readonly Spot[], phrases: readonly Phrase[], mentions: readonly Mention[]): number {
   const [first] = counts;
-  if (!first && phrases.some((phrase) => phraseSays(phrase, 'frontAndBack'))) return 2;
+  const isSaid = (cue: Cue) => phrases.some((phrase) => phraseSays(phrase, cue));
+  if (!first && isSaid('frontAndBack')) return isSaid('several') ? 0 : 2;
   const subject = thingsIn(mentions)[0]?.term;
   const at = phrases.findIndex(({ terms }) => subject && terms.includes(subject));
   const lead = phrases[at];

@@ -15,9 +15,8 @@ function inUnitOf(term: Term, model: Term | undefined): Term {
   if (!figure || gap(value, figure.value) > WIDEST_GAP) return term;
   if (figure.type === 'amount') return { ...term, figure: { ...figure, value } };
   const unit = loneSide(figure)?.unit;
-  return unit === 'm' || unit === 'linearMetre'
-    ? { ...term, figure: sizeOf({ value, unit: 'm', axis: null }) }
-    : term;
+  const isRun = unit === 'm' || unit === 'linearMetre' || unit === 'foot';
+  return isRun ? { ...term, figure: sizeOf({ value, unit, axis: null }) } : term;
 }
 
 /** Whether a number stands where the measure of one more room, surface or stretch would. */
@@ -53,7 +52,9 @@ function isListedMeasure(terms: readonly Term[], index: number, value: number): 
   const isLinked =
     says(following, 'of', 'locative') ||
     (isA(following, 'action') && following?.raw.endsWith('ing') === true);
-  return isBreak(previous) && isLinked && !isOfCostOrSize;
+  // « 3 h le matin et deux l'après-midi »
+  const isDated = says(previous, 'and') && says(following, 'definite') && isA(terms[index + 2], 'everyday');
+  return isBreak(previous) && (isLinked || isDated) && !isOfCostOrSize;
 }
 
 /** The later figure whose unit a number waits for: « 14 + 11 + 9,5 m² », « une de 12 et une de 10 m² ». */
