@@ -3,7 +3,7 @@ import type { Trade } from '../priceBook/types';
 export const electrical: Trade = {
   name: { fr: 'Électricité', en: 'Electrical work' },
   hourlyRate: 52,
-  signs: 'electric amp modules',
+  signs: 'electric amp',
   actions: {
     'redo wiring whole': [
       'recâbler|mise aux normes|remise aux normes|mettre aux normes|remettre aux normes|mise en conformité|réno élec|rénovation élec|rénovation électrique|réno électrique|recâblage|mise aux normes électrique|mettre en conformité',
