@@ -25,7 +25,7 @@ export interface Search {
 // Reading a name in full is slow, so only the few names that share the most with a task are read.
 const SHORTLIST = 5;
 // Of the best name's score: below this, a name is not worth reading.
-const CUT_OFF = 0.4;
+const CUT_OFF = 0.55;
 // Of two names that share as much with a task, the shorter is the closer.
 const HANDICAP_PER_KEYWORD = 0.125;
 

@@ -21,6 +21,7 @@ describe('no stated price is lost', () => {
     ['dépose 450, plomberie 1200, prix HT', '1 × 450, 1 × 1200'],
     ['un insert 1800 euros le tubage 650', '1 × 1800, 1 × 650'],
     ['une journée à 350 pour nettoyer le jardin plus 60 de déchetterie', '1 × 350, 1 × 60'],
+    ['plinthes 28 ml, annoncé 60 euros le mètre', '28 × 60'],
     ['skim 2 ceilings 180 each', '2 × 180'],
     ['clinique véto : ragréage 43 m2 à 14 €', '43 × 14'],
   ])('%s', (text, expected) => expect(sums(text)).toBe(expected));

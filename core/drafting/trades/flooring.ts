@@ -149,7 +149,7 @@ export const flooring: Trade = {
     underlay: ['mousse', ''],
     'subfloor named': ['contreplaqué', ''],
     varnish: ['', 'seal'],
-    '': ['grain|lé|paquet|botte|passe', 'grit|pack|roll'],
+    '': ['grain|paquet|botte|passe', 'grit|pack|roll'],
     stain: ['teinte', ''],
     stairRod: ['tringle', 'rod'],
   },
