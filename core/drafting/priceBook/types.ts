@@ -49,7 +49,7 @@ export interface WorkEntry extends Wording {
   covers?: string;
   /** A whole job at an overall rate, which gives way when its parts are listed. */
   overall?: true;
-  /** The ideas that name those parts, where not all other work is one. */
+  /** The ideas that name those parts, where they are not simply its trade's other work. */
   parts?: string;
   /** Its wording stands for several products, so a line names the one that was said. */
   family?: true;
@@ -59,6 +59,8 @@ export interface WorkEntry extends Wording {
 
 export interface Trade extends Vocabulary {
   name: Wording;
+  /** What a quote's title calls it, where its name says too much. */
+  title?: Wording;
   /** What an hour is worth in this trade's labour prices. */
   hourlyRate: number;
   /** What its areas lie on, unless a description says otherwise. Tasks on one surface share a measure. */

@@ -29,9 +29,12 @@ function taskName({ costing }: DraftLine): string {
   const { task, work, locale } = costing;
   if (isSiteCost(work) && task.includes[0]) return capitalise(task.includes[0]);
   if (!work || task.wording) return nameOfTask({ ...task, workKey: null }, locale);
-  const operation = task.scope === 'supplyOnly' ? 'supply' : task.replaces ? 'replace' : 'fit';
+  const operation = task.replaces ? 'replace' : task.scope === 'supplyOnly' ? 'supply' : 'fit';
   return jobName(asNamed(work, costing), operation, locale);
 }
+
+const tradeName = ({ costing: { work, locale } }: DraftLine) =>
+  (work?.trade.title ?? work?.trade.name)?.[locale] ?? '';
 
 /** "Plumbing and tiling", but "Plumbing, heating and cooling". */
 function pair(first: string, second: string, locale: Locale): string {
@@ -54,13 +57,14 @@ export function titleOf(all: readonly DraftLine[], locale: Locale): string {
   const work = all.filter(({ costing }) => !isSiteCost(costing.work));
   const lines = work.length > 0 ? work : all;
   const tasks = sharesBy(lines, taskName);
-  const [main, second] = tasks;
+  const [main] = tasks;
   if (!main) return '';
-  const [trade, otherTrade] = sharesBy(lines, ({ costing }) => costing.work?.trade.name[locale] ?? '');
+  const [trade, otherTrade] = sharesBy(lines, tradeName);
   const [room, otherRoom] = sharesBy(lines, ({ costing }) => costing.task.place);
   const place = room && !otherRoom && room.share >= PLACE_SHARE ? room.name : '';
 
-  const both = second && tasks.length === 2 ? pairOfTasks(main.name, second.name, locale) : '';
+  const [first, second, third] = new Set(lines.filter(({ costing }) => !costing.work?.removes).map(taskName));
+  const both = first && second && !third ? pairOfTasks(first, second, locale) : '';
   if (both && both.length <= LONGEST_PAIR) return withPlace(both, place);
   if (!trade || main.share >= DOMINANT_SHARE) return withPlace(main.name, place);
   if (place && otherTrade && tasks.length >= RENOVATION_TASKS && lines.every(isIndoors))

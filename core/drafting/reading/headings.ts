@@ -68,14 +68,32 @@ function isSymptom(group: Group, next: Group): boolean {
   return isFault && isRemedy;
 }
 
-/** A tray and a screen spell out a shower; a toilet and a basin leave it to be fitted. */
-function isItemised(whole: Group, listed: readonly Group[]): boolean {
-  const parts = workIn(whole)?.parts?.split(' ');
+const isWholeRoom = ({ match }: Group) =>
+  match?.used[0]?.kind === 'place' && match.work.trade.surface !== 'ground';
+
+/** Anything is part of a room's renovation. A socket is part of a rewire and a tray of a shower, but a boiler of neither. */
+function isPartOf(whole: Group, part: Group): boolean {
+  const work = workIn(whole);
   const isOrdered = actionsIn(whole.mentions).length > 0 || isNewThing(whole.lead);
-  return (
-    listed.length > 1 &&
-    (!parts || !isOrdered || listed.some(({ lead }) => hasIdea(thingsIn(lead.mentions), ...parts)))
-  );
+  const [thing] = thingsIn(part.lead.mentions);
+  if (isWholeRoom(whole) || !isOrdered) return true;
+  if (!work?.parts) return workIn(part)?.trade === work?.trade;
+  return thing ? work.parts.split(' ').includes(thing.idea) : !isCounted(whole);
+}
+
+/** A job at an overall rate gives way to its parts. */
+function isItemised(whole: Group, listed: readonly Group[]): boolean {
+  const [first, second] = listed.filter((part) => isPartOf(whole, part));
+  if (!first) return false;
+  const isItsMethod = !isCounted(whole) && workIn(first)?.unit === 'm2' && !hasQuantity(first);
+  // « Rénovation cuisine, peinture des murs »
+  const isOnlyTitle =
+    isWholeRoom(whole) &&
+    !hasQuantity(whole) &&
+    !hasIdea(whole.mentions, 'whole') &&
+    ['comma', 'stop'].includes(first.lead.link);
+  if (second || (isCounted(whole) && listed.length > 1)) return true;
+  return first === listed[0] && (isItsMethod || isOnlyTitle) && !isIncluded(first.lead);
 }
 
 /** Whether a group only introduces the work after it, and so needs no line. */
@@ -85,12 +103,7 @@ export function isHeading(group: Group, after: readonly Group[]): boolean {
   );
   const [next] = listed;
   if (!next || hasFigure(group.phrases, 'price')) return false;
-  if (workIn(group)?.overall)
-    return (
-      isItemised(group, listed) ||
-      opensWithColon(next) ||
-      (!isCounted(group) && workIn(next)?.unit === 'm2' && !hasQuantity(next) && !isIncluded(next.lead))
-    );
+  if (workIn(group)?.overall) return opensWithColon(next) || isItemised(group, listed);
   return (
     isTheme(group, next) || isSymptom(group, next) || (next === after[0] && isLabel(group, next, listed))
   );

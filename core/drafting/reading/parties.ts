@@ -11,6 +11,7 @@ export interface Parties extends Pick<JobSheet, 'client' | 'siteAddress'> {
 }
 
 const TITLES = /^(monsieur|madame|mademoiselle|mr|mme|mlle|mrs|ms|miss|dr|docteur|famille)$/;
+const QUOTE_WORDS = /^(devis|chantier|quote|quotation|estimate|job)$/;
 const STREETS = /^(rue|avenue|av|boulevard|bd|impasse|route|quai|lotissement|residence|lieu|faubourg)$/;
 // These are also things to build, so they are a street only when a name follows.
 const LANES = /^(chemin|allee|place)$/;
@@ -40,6 +41,26 @@ function endOfName(tokens: readonly Token[], from: number, language: Locale, isA
   return end;
 }
 
+/** "Quote for John Smith", « pour les Dupont ». A lone name could be a brand or a day, unless the quote is for it. */
+function nameAfterFor(tokens: readonly Token[], index: number, language: Locale): [number, number] | null {
+  const from = /^(the|les)$/.test(tokens[index + 1]?.raw ?? '') ? index + 2 : index + 1;
+  if (!/^\p{Lu}\p{Ll}/u.test(tokens[from]?.raw ?? '') || TITLES.test(tokens[from]?.folded ?? '')) return null;
+  let end = from;
+  while (
+    end < from + 3 &&
+    isCapitalised(tokens[end]) &&
+    (end === from || exactMatch(tokens, end, language)?.senses[0]?.kind !== 'action')
+  )
+    end += 1;
+  const isAnnounced = QUOTE_WORDS.test(tokens[index - 1]?.folded ?? '');
+  const isFullName = end - from > 1;
+  const isKnownWord = exactMatch(tokens, from, language) !== null;
+  const isName = isAnnounced
+    ? isFullName || !isKnownWord
+    : !isKnownWord && (isFullName || (from > index + 1 && !isWord(tokens[end]?.raw ?? '')));
+  return isName ? [from, end] : null;
+}
+
 function findName(tokens: readonly Token[], language: Locale): [number, number] | null {
   for (const [index, token] of tokens.entries()) {
     const isTitle = (at: number) =>
@@ -58,6 +79,9 @@ function findName(tokens: readonly Token[], language: Locale): [number, number] 
       const end =
         isTitle(from) || !isCapitalised(tokens[from]) ? from : endOfName(tokens, from, language, false);
       if (end > from) return [from, end];
+    } else if (/^(for|pour)$/.test(token.folded)) {
+      const name = nameAfterFor(tokens, index, language);
+      if (name) return name;
     }
   }
   return null;

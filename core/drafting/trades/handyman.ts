@@ -2,6 +2,7 @@ import type { Trade } from '../priceBook/types';
 
 export const handyman: Trade = {
   name: { fr: 'Serrurerie et petits travaux', en: 'Locks and odd jobs' },
+  title: { fr: 'Petits travaux', en: 'Odd jobs' },
   hourlyRate: 45,
   actions: {
     clear: [

@@ -431,6 +431,7 @@ export const masonry: Trade = {
       shape: 'upright',
       usual: 120,
       overall: true,
+      parts: 'facade wall crack joint stone brick plinth moss',
     },
     facadeCleaning: {
       when: 'clean facade|wall|gardenWall|render, clean pressure ~facade|render, clean pressure facade|wall|gardenWall|render, demoss facade|wall|gardenWall, clean brick|stoneFacing|cladding|pillar',

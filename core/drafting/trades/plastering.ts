@@ -540,7 +540,7 @@ export const plastering: Trade = {
       overall: true,
     },
     homeRenovation: {
-      when: 'home redo whole',
+      when: 'home redo',
       fr: 'Rénovation complète de logement, tous corps d’état, fournitures comprises',
       en: 'Complete home renovation, all trades, materials included',
       unit: 'm2',
