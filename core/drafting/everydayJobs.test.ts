@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { draftOf, workOn } from './testing';
 
@@ -34,8 +35,50 @@ test.each([
   ['en', 'Paint a 16 m2 bedroom', ['painting-walls 40 m²']],
   ['en', 'Tile the bathroom walls and floor', ['tiling-wall 15 m²', 'tiling-floor 5 m²']],
   ['en', 'replace the sink tile the floor 6 m2', ['plumbing-sink 1 each', 'tiling-floor 6 m²']],
+  ['en', 'Redo the kitchen and the bathroom', ['joinery-kitchenrenovation 10 m²', 'plumbing-bathroom 5 m²']],
+  [
+    'en',
+    'In the bathroom, swap the sink and paint the ceiling',
+    ['plumbing-basin 1 each', 'painting-ceiling 5 m²'],
+  ],
+  ['fr', 'Peinture séjour 25 m² murs et plafond', ['painting-walls 50 m²', 'painting-ceiling 25 m²']],
   ['fr', 'Aménager les combles 35 m²', ['plastering-loftconversion 35 m²']],
   ['fr', 'peinture murs 20 ㎡\rcarrelage 8 ㎡', ['painting-walls 20 m²', 'tiling-floor 8 m²']],
 ] as const)('reads a plain request (%s): %s', (locale, text, work) => {
   expect(workOn(text, { locale })).toEqual(work);
+});
+
+test.each([
+  ['en', 'Quote for John Smith, replace the kitchen tap', 'John Smith'],
+  ['fr', 'Devis pour Pierre Martin : changer le robinet', 'Pierre Martin'],
+] as const)('a client named without a title is no line (%s): %s', (locale, text, name) => {
+  expect(draftOf(text, { locale }).client).toEqual({ id: null, name });
+  expect(workOn(text, { locale })).toHaveLength(1);
+});
+
+const REQUESTS = [
+  ['electrical-rewiring', 'refaire l’électricité', 'rewire the house'],
+  ['plumbing-shower', 'poser une douche', 'fit a shower'],
+  ['plumbing-toilet', 'remplacer le WC', 'replace the toilet'],
+  ['heating-gasboiler', 'changer la chaudière', 'replace the boiler'],
+  ['painting-ceiling', 'peindre le plafond', 'paint the ceiling'],
+  ['joinery-window', 'remplacer trois fenêtres', 'replace three windows'],
+  ['roofing-guttercleaning', 'nettoyer les gouttières', 'clean the gutters'],
+  ['insulation-blownloft', 'isoler les combles', 'insulate the loft'],
+  ['landscaping-mowing', 'tondre la pelouse', 'mow the lawn'],
+  ['flooring-skirting', 'poser des plinthes', 'fit skirting boards'],
+];
+
+test('a plain request keeps its work in any list, with or without punctuation', () => {
+  const lists = fc.shuffledSubarray(REQUESTS, { minLength: 1, maxLength: 3 });
+  const links = fc.constantFrom([', ', ', '], [' et ', ' and '], [' ', ' ']);
+  const keysOf = (text, locale) => workOn(text, { locale }).map((line) => line.split(' ')[0]);
+  fc.assert(
+    fc.property(lists, links, (list, [inFrench, inEnglish]) => {
+      const keys = list.map(([key]) => key);
+      expect(keysOf(list.map((request) => request[1]).join(inFrench), 'fr')).toEqual(keys);
+      expect(keysOf(list.map((request) => request[2]).join(inEnglish), 'en')).toEqual(keys);
+    }),
+    { seed: 20270107, numRuns: 150 },
+  );
 });

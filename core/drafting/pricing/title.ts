@@ -50,7 +50,8 @@ function pairOfTasks(first: string, second: string, locale: Locale): string {
   return pair(verb && object === otherObject ? verb.replace(/ of$/, '') : first, second, locale);
 }
 
-const isIndoors = ({ costing: { work } }: DraftLine) => (work?.trade.surface ?? 'floor') === 'floor';
+const isInRoom = ({ costing: { work, task } }: DraftLine) =>
+  task.place !== '' && (work?.trade.surface ?? 'floor') === 'floor';
 
 /** Names a quote after the room that is renovated, its main work or its trades. */
 export function titleOf(all: readonly DraftLine[], locale: Locale): string {
@@ -63,12 +64,16 @@ export function titleOf(all: readonly DraftLine[], locale: Locale): string {
   const [room, otherRoom] = sharesBy(lines, ({ costing }) => costing.task.place);
   const place = room && !otherRoom && room.share >= PLACE_SHARE ? room.name : '';
 
-  const [first, second, third] = new Set(lines.filter(({ costing }) => !costing.work?.removes).map(taskName));
+  if (place && otherTrade && tasks.length >= RENOVATION_TASKS && lines.every(isInRoom))
+    return capitalise(phrasing(locale).renovation(place));
+  const [first, second, third] = new Set(
+    lines
+      .filter(({ costing }) => !costing.work?.removes && costing.task.scope !== 'supplyOnly')
+      .map(taskName),
+  );
   const both = first && second && !third ? pairOfTasks(first, second, locale) : '';
   if (both && both.length <= LONGEST_PAIR) return withPlace(both, place);
   if (!trade || main.share >= DOMINANT_SHARE) return withPlace(main.name, place);
-  if (place && otherTrade && tasks.length >= RENOVATION_TASKS && lines.every(isIndoors))
-    return capitalise(phrasing(locale).renovation(place));
   return withPlace(
     otherTrade && trade.share < DOMINANT_SHARE ? pair(trade.name, otherTrade.name, locale) : trade.name,
     place,

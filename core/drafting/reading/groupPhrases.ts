@@ -2,7 +2,18 @@ import { SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
 import type { Unit } from '../units';
 import { extendsInventory } from './described';
-import { areApart, givesTime, hasFigure, matchIn, placesIn, surfaceIn, workIn, type Group } from './group';
+import {
+  areApart,
+  borrow,
+  givesTime,
+  hasFigure,
+  matchIn,
+  placesIn,
+  surfaceIn,
+  workIn,
+  type Group,
+} from './group';
+import { isWholeRoom } from './headings';
 import { matchLoosely } from './looseMatch';
 import {
   actionsIn,
@@ -124,6 +135,9 @@ function complete(group: Group, groups: readonly Group[], following: readonly Ph
   if (namesObject(mentions) || usesNoun) return completeObject(group, groups, following);
   if (firmActionsIn(mentions).length > 0) return completeAction(group, groups, following);
   if (group.match) borrowObject(group, groups, []);
+  // "Redo the kitchen and the bathroom"
+  else if (current && isWholeRoom(current) && group.lead.link === 'and')
+    borrow(group, firmActionsIn(current.mentions), group.lead.mentions);
   else if (current && namesOtherSurface(group, current)) borrowAction(group, groups, following);
   else group.isWork = needsOwnLine(group, current, following);
   return group.isWork;

@@ -68,13 +68,16 @@ function isSymptom(group: Group, next: Group): boolean {
   return isFault && isRemedy;
 }
 
-const isWholeRoom = ({ match }: Group) =>
+export const isWholeRoom = ({ match }: Group): boolean =>
   match?.used[0]?.kind === 'place' && match.work.trade.surface !== 'ground';
 
 /** Anything is part of a room's renovation. A socket is part of a rewire and a tray of a shower, but a boiler of neither. */
 function isPartOf(whole: Group, part: Group): boolean {
   const work = workIn(whole);
-  const isOrdered = actionsIn(whole.mentions).length > 0 || isNewThing(whole.lead);
+  const isOrdered =
+    actionsIn(whole.mentions).length > 0 ||
+    isNewThing(whole.lead) ||
+    ['comma', 'and'].includes(whole.lead.link);
   const [thing] = thingsIn(part.lead.mentions);
   if (isWholeRoom(whole) || !isOrdered) return true;
   if (!work?.parts) return workIn(part)?.trade === work?.trade;
@@ -92,7 +95,7 @@ function isItemised(whole: Group, listed: readonly Group[]): boolean {
     !hasQuantity(whole) &&
     !hasIdea(whole.mentions, 'whole') &&
     ['comma', 'stop'].includes(first.lead.link);
-  if (second || (isCounted(whole) && listed.length > 1)) return true;
+  if (second || (workIn(whole)?.product && listed.length > 1)) return true;
   return first === listed[0] && (isItsMethod || isOnlyTitle) && !isIncluded(first.lead);
 }
 

@@ -1,10 +1,12 @@
 import type { Measure } from '../jobSheet';
 import { SURFACES } from '../language/buildingWords';
-import { hasFigure, placesIn, termsOf, type Group } from './group';
+import { isSiteCost } from '../priceBook/works';
+import { hasFigure, placesIn, surfaceIn, termsOf, type Group } from './group';
+import { isWholeRoom } from './headings';
 import { isAmount } from './measures';
 import { firmActionsIn, thingsIn } from './mentions';
 import type { Phrase } from './phrases';
-import { canShare } from './sameExtent';
+import { canShare, isStep } from './sameExtent';
 import type { Piece } from './sharing';
 import { figuresOf, isFigure, says, type Term } from './term';
 
@@ -95,5 +97,32 @@ export function placesBeside(piece: Piece, previous: Piece | undefined, after: r
     link === 'and' && firmActionsIn(mentions).length === 0 && SURFACES.has(thingsIn(mentions)[0]?.idea ?? '');
   if (previous && (isNextSurface || canShare(piece, previous))) return previous.places;
   const placed = after.find(({ places, group }) => places.length > 0 && group.lead.sentence === sentence);
-  return placed && canShare(piece, placed) ? placed.places : [];
+  return placed && isStep(piece) && canShare(piece, placed) ? placed.places : [];
+}
+
+/** "Gut the bathroom, …", « Dans la cuisine, … »: a room that opens the description, and stays the only one, holds its work. */
+export function placeInOnlyRoom(pieces: readonly Piece[], groups: readonly Group[]): void {
+  const [opening] = groups;
+  const [room, ...others] = placesIn(groups.flatMap(({ phrases }) => phrases));
+  if (!opening || !room || others.some(({ ideas }) => ideas[0] !== room.ideas[0])) return;
+  const { terms } = opening.phrases[0] ?? opening.lead;
+  const setsScene = !opening.isWork || isWholeRoom(opening) || says(terms[0], 'locative');
+  if (!setsScene || !terms.includes(room)) return;
+  for (const piece of pieces) {
+    const { work, group, places } = piece;
+    const isIndoors = (work?.trade.surface ?? 'floor') === 'floor' && surfaceIn(group) !== 'facade';
+    if (places.length === 0 && isIndoors && !isSiteCost(work)) piece.places = [room];
+  }
+}
+
+/** « Salon 30 m² murs et plafond »: one area for both surfaces is the floor's. */
+export function measuresWholeRoom(walls: Piece, ceiling: Piece): boolean {
+  const { terms } = walls.group.lead;
+  const followsRoom = terms[terms.findIndex((term) => isFigure(term, 'amount')) - 1]?.kind === 'place';
+  return (
+    followsRoom &&
+    surfaceIn(walls.group) === 'wall' &&
+    surfaceIn(ceiling.group) === 'ceiling' &&
+    ceiling.group.lead.link === 'and'
+  );
 }

@@ -22,7 +22,7 @@ function isOnWall({ group, work }: Piece): boolean | undefined {
   return surface ? false : undefined;
 }
 
-const isStep = ({ group: { lead, mentions } }: Piece) =>
+export const isStep = ({ group: { lead, mentions } }: Piece): boolean =>
   thingsIn(lead.mentions).length === 0 || hasIdea(mentions, 'remove');
 const isSameTrade = ({ work, source }: Pair) => work.trade === source.work?.trade;
 const comesAfter = (a: Piece, b: Piece) => startOf(a.group.lead) > startOf(b.group.lead);

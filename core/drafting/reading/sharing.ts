@@ -5,7 +5,15 @@ import { areApart, hasFigure, placesIn, workIn, type Group } from './group';
 import { isAmount, isQuantified, readMeasures, type Measured } from './measures';
 import { multiplyByRooms } from './perRoom';
 import type { Phrase } from './phrases';
-import { ceilingHeightIn, continuesList, ownPhrases, placesBeside, withHeight } from './rooms';
+import {
+  ceilingHeightIn,
+  continuesList,
+  ownPhrases,
+  measuresWholeRoom,
+  placeInOnlyRoom,
+  placesBeside,
+  withHeight,
+} from './rooms';
 import { repeatsElsewhere } from './scenes';
 import { says, type Term } from './term';
 
@@ -38,6 +46,7 @@ function shareMeasures(pieces: readonly Piece[]): void {
     if (!needsMeasure(piece)) return;
     const before = pieces.slice(Math.max(0, index - REACH), index).reverse();
     const after = pieces.slice(index + 1, index + REACH);
+    if (before[0] && measuresWholeRoom(before[0], piece)) before[0].isFloorArea = true;
     const isFound =
       coverAll(piece, [...before, ...after]) ||
       after.some((source) => borrowFromRoom(piece, source)) ||
@@ -118,6 +127,7 @@ export function measureGroups(groups: readonly Group[]): Piece[] {
     });
   });
   shareMeasures(pieces);
+  placeInOnlyRoom(pieces, groups);
   shareCeilingHeight(pieces, groups);
   multiplyByRooms(pieces, groups);
   return pieces;

@@ -1,19 +1,10 @@
 import type { Locale } from '../../text/locale';
 import { SURFACES } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
+import { HOUSE_RULES } from './houseWords';
 import { isFirmAction } from './mentions';
 import { between, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
-
-/** A term, with the few before it, those of them that are in its clause, and its neighbours there. */
-interface Use {
-  term: Term;
-  earlier: readonly Term[];
-  clause: readonly Term[];
-  previous: Term | undefined;
-  next: Term | undefined;
-}
-
-type Rule = (use: Use) => Partial<Term> | false;
+import { isSpelt, type Rule, type Use } from './wordRule';
 
 const REACH = 12;
 const VAGUE_NOUNS =
@@ -21,7 +12,6 @@ const VAGUE_NOUNS =
 const AS_ADJECTIVE: Partial<Term> = { kind: 'quality' };
 const AS_SMALL_TALK: Partial<Term> = { kind: 'everyday', ideas: [] };
 
-const isSpelt = (term: Term | undefined, pattern: RegExp) => pattern.test(term?.raw.toLowerCase() ?? '');
 const takesObject = ({ next }: Use) =>
   (isArticle(next) && !says(next, 'locative')) || isFigure(next, 'count');
 const isClitic = (term: Term) => says(term, 'pronoun') || isSpelt(term, /^(lui|leur|me|m|se|s|ne|n|y)$/);
@@ -180,25 +170,6 @@ const objectPronoun: Rule = ({ term, previous, next }) =>
   (says(previous, 'locative', 'of', 'purpose') || (isFirmAction(previous) && !isA(next, 'action'))) &&
   !says(next, 'is') && { ideas: ['pronoun'] };
 
-/** "a 40 m² flat" is a home, and no flat rate. */
-const flatAsHome: Rule = ({ term, previous, next }) =>
-  isSpelt(term, /^flat$/) &&
-  (isFigure(previous, 'amount') || isSpelt(previous, /^(a|bed|bedroom|studio|my|small|rental)$/)) &&
-  !isA(next, 'thing', 'figure', 'quality', 'unknown', 'place') && { kind: 'place', ideas: ['home'] };
-
-/** "a two bedroom flat" says how large the home is, not where the work is. */
-const sizeOfHome: Rule = ({ term, next }) =>
-  isSpelt(term, /^bed(room)?$/) &&
-  (isSpelt(next, /^flat$/) || next?.ideas[0] === 'home') && { ideas: ['room'] };
-
-/** "…change the sink tile the floor": a covering with an object of its own is a verb. */
-const coveringAsVerb: Rule = ({ term, previous, next }) =>
-  isSpelt(term, /^(tile|carpet|wallpaper|turf)$/) &&
-  isA(term, 'thing') &&
-  isA(previous, 'thing') &&
-  !SURFACES.has(previous?.ideas[0] ?? '') &&
-  isSpelt(next, /^the$/) && { kind: 'action', ideas: ['fit', ...term.ideas.slice(0, 1)] };
-
 const RULES: Record<Locale, Rule[]> = {
   fr: [
     occasion,
@@ -212,6 +183,7 @@ const RULES: Record<Locale, Rule[]> = {
     theOthers,
     likewise,
     oldAsShade,
+    ...HOUSE_RULES.fr,
   ],
   en: [
     occasion,
@@ -219,9 +191,7 @@ const RULES: Record<Locale, Rule[]> = {
     nounAfterAdjective,
     verbAfterPreposition,
     objectPronoun,
-    flatAsHome,
-    sizeOfHome,
-    coveringAsVerb,
+    ...HOUSE_RULES.en,
     newOne,
     plainObject,
     theOthers,

@@ -436,7 +436,7 @@ export const plumbing: Trade = {
       covers: 'toilet',
     },
     flush: {
-      when: 'flush, flush repair|leaking, toilet repair|leaking',
+      when: 'flush, flush repair|leaking, toilet repair|leaking, toilet faulty',
       fr: 'mécanisme de chasse d’eau',
       en: 'toilet flush mechanism',
       unit: 'u',
@@ -744,7 +744,7 @@ export const plumbing: Trade = {
       labour: 420,
     },
     replumbing: {
-      when: 'pipe redo whole, pipe redo home',
+      when: 'pipe redo whole, pipe redo home, pipe redo ~home ~wiring',
       fr: 'Réfection complète de la plomberie, tuyauteries comprises, par m² habitable',
       en: 'Complete replumbing, including pipework, per m² of floor',
       unit: 'm2',
