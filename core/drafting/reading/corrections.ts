@@ -129,7 +129,15 @@ function correctFigure({ terms, dropped, language }: Revision, index: number): b
   const onlyHesitates =
     endsWithWords([terms[index]], 'hesitates') && !aside.some((term) => says(term, 'correction'));
   const recent = onlyHesitates ? sinceLastItem(earlier.slice(-BEHIND)) : earlier.slice(-BEHIND);
-  const suspects = [...(topic ? besideMention(topic, earlier) : []), ...recent.reverse()];
+  // "it's eight metres, not seven" finds the seven however far back.
+  const denied = ahead
+    .slice(0, aside.length + 4)
+    .find((term, at) => term.figure && isNegation(ahead, at - 1))?.figure;
+  const suspects = [
+    ...earlier.filter(({ figure }) => denied && figure?.value === denied.value),
+    ...(topic ? besideMention(topic, earlier) : []),
+    ...recent.reverse(),
+  ];
   const candidates = suspects.flatMap((term) => {
     const figure = term.figure && corrected(term.figure, said);
     return figure ? [{ term, figure }] : [];
@@ -145,7 +153,11 @@ function correctFigure({ terms, dropped, language }: Revision, index: number): b
       ? { spelling: right.spelling, ideas: right.ideas }
       : { spelling: spellFigure(figure, language) };
   terms[terms.lastIndexOf(term, index)] = { ...term, ...wording, figure };
-  for (const word of [...aside, right]) dropped.add(word);
+  const end = Math.max(
+    ahead.indexOf(right),
+    ahead.findIndex(({ figure: other }) => other === denied),
+  );
+  for (const word of ahead.slice(0, end + 1)) dropped.add(word);
   return true;
 }
 

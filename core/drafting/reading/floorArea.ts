@@ -39,6 +39,10 @@ export function onChosenWalls(extent: Extent, terms: readonly Term[], locale: Lo
   const walls = wallsChosenIn(terms);
   const [room, other] = extent.measures;
   if (!walls || !room || other || isAmount(room) || room.width === null) return extent;
+  // « Le grand mur… six mètres sur deux et demi » is that wall's own size.
+  if (walls === 1 && !extent.assumption && room.height === null && room.width <= 2.7) {
+    return { ...extent, measures: [{ ...room, width: null, height: room.width }] };
+  }
   return {
     measures: [{ ...room, length: (room.length + room.width) / 2, width: null, times: room.times * walls }],
     assumption: extent.assumption || phrasing(locale).fromMeanWall,

@@ -35,6 +35,14 @@ describe('numbers and their units', () => {
     [
       [`carpet 10'6" x 10'`, 9.75],
       ['laminate 3000 x 4200', 12.6],
+      [
+        'the long wall is in a right old state after all these years so it needs a skim five metres by two point four',
+        12,
+      ],
+      [
+        'lay laminate five metres by two they have had the place a good few years now and never got round to it hang on it’s six metres not five',
+        12,
+      ],
       ['tile the walls eighteen square metres and the floor four and a half', 18, 4.5],
     ],
     'en',
