@@ -24,6 +24,7 @@ export interface Search {
 
 // Reading a name in full is slow, so only the few names that share the most with a task are read.
 const SHORTLIST = 5;
+const FIRST_READ = 3;
 // Of the best name's score: below this, a name is not worth reading.
 const CUT_OFF = 0.55;
 // Of two names that share as much with a task, the shorter is the closer.
@@ -51,6 +52,7 @@ function keywordReader(locale: Locale): (text: string) => Set<string> {
 
 /** Finds the few items of a catalogue that are worth comparing with a task. */
 export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale) {
+  const isLong = catalogue.length > 2 * SHORTLIST;
   const unitOf = lazy(unitOfLabel);
   const keywordsOf = keywordReader(locale);
   const entryOf = lazy((item: CatalogItem): Entry => ({
@@ -80,7 +82,7 @@ export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale
     return scores;
   }
 
-  function closestTo(search: Search): Entry[] {
+  function closestTo(search: Search): CatalogItem[] {
     const scores = scoresFor(search);
     let closest: { item: CatalogItem; score: number }[] = [];
     catalogue.forEach((item, position) => {
@@ -90,13 +92,23 @@ export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale
         return;
       closest = [...closest, { item, score }].sort((a, b) => b.score - a.score).slice(0, SHORTLIST);
     });
-    const least = catalogue.length > 2 * SHORTLIST ? CUT_OFF * (closest[0]?.score ?? 0) : -Infinity;
-    return closest.filter(({ score }) => score >= least).map(({ item }) => entryOf(item));
+    const least = isLong ? CUT_OFF * (closest[0]?.score ?? 0) : -Infinity;
+    return closest.filter(({ score }) => score >= least).map(({ item }) => item);
+  }
+
+  /** In a long catalogue, the end of the shortlist is read only if its start has nothing. */
+  function find(search: Search, isWanted: (entry: Entry) => boolean): Entry[] {
+    const items = catalogue.length > 0 ? closestTo(search) : [];
+    const first = items
+      .splice(0, isLong ? FIRST_READ : SHORTLIST)
+      .map(entryOf)
+      .filter(isWanted);
+    return first.length > 0 ? first : items.map(entryOf).filter(isWanted);
   }
 
   return {
-    closestTo,
-    isEmpty: catalogue.length === 0,
+    find,
+    hasSupplies: catalogue.some(({ type }) => type === 'supply'),
     /** The item saved from a line with this price-book key. */
     savedAs: (key: string): Entry | undefined => {
       const item = byKey.get(key);

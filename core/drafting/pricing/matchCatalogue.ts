@@ -107,7 +107,15 @@ export function catalogueFor(task: Task, work: Work | null, index: CatalogueInde
   // Of « lavabo ou vasque », only what the user said may tell items apart.
   const listed = work ? workWording(work, 'fit', locale).split(', ')[0] : '';
   const name = task.wording || (task.sourceWords ? listed?.replace(/ .* (ou|or) .*/, '') : listed);
-  const text = [name, task.details, task.sourceWords.slice(0, 300)].join(' ; ');
+  const source = task.sourceWords.slice(0, 300);
+  const text = [
+    name,
+    task.details
+      .split(', ')
+      .filter((detail) => !source.includes(detail))
+      .join(', '),
+    source,
+  ].join(' ; ');
   const meaning = lazy(() => meaningOf(text, locale));
   const ideas = work ? [...ideasOfWork(work)] : [];
 
@@ -125,12 +133,18 @@ export function catalogueFor(task: Task, work: Work | null, index: CatalogueInde
   }
 
   function find(search: Search, isWanted: (entry: Entry) => boolean) {
-    const entries = index.isEmpty ? [] : index.closestTo(search).filter(isWanted);
-    return best(entries, (entry) => scoreOf(entry, meaning(), work, task.scope));
+    const scoreFor = lazy((entry: Entry) =>
+      isWanted(entry) ? scoreOf(entry, meaning(), work, task.scope) : null,
+    );
+    return best(
+      index.find(search, (entry) => scoreFor(entry) !== null),
+      scoreFor,
+    );
   }
 
   const hasNoSupplies = task.scope === 'fitOnly' && (work?.product ?? work?.supplies) !== undefined;
-  const isSupply: Search['accepts'] = ({ type }) => type === 'supply';
+  const findSupply = (search: Omit<Search, 'accepts'>, isWanted: (entry: Entry) => boolean) =>
+    index.hasSupplies ? find({ ...search, accepts: ({ type }) => type === 'supply' }, isWanted) : undefined;
   return {
     /** The item for the work itself, with or without its supplies. */
     work: () =>
@@ -138,9 +152,9 @@ export function catalogueFor(task: Task, work: Work | null, index: CatalogueInde
         { text, ideas, accepts: ({ type }, unit) => (type !== 'supply' || !work) && suits(unit) },
         (entry) => isForTask(entry) && (!hasNoSupplies || canLeaveOutProduct(entry)),
       ),
-    product: () => find({ text, ideas, accepts: isSupply }, isForTask),
+    product: () => findSupply({ text, ideas }, isForTask),
     supply: (supply: Supply) =>
-      find({ text: `${supply[locale]} ${task.details}`, ideas: [], accepts: isSupply }, (entry) =>
+      findSupply({ text: `${supply[locale]} ${task.details}`, ideas: [] }, (entry) =>
         isForSupply(entry, subjectOfSupply(locale)(supply[locale]), meaning()),
       ),
     rate: (unit: 'h' | 'day') => rateFor(index.pricedBy(unit), work, locale),

@@ -118,17 +118,15 @@ function namesIn(phrases: readonly Phrase[]): Name[] {
           (candidate) =>
             !PLAIN_ACTIONS.has(candidate) && candidate !== 'unknownAction' && candidate !== 'named',
         ) ?? '';
-      return [
-        {
-          stem: stemOf(spelling),
-          parts: spelling
+      const stem = stemOf(spelling);
+      const parts = spelling.includes(' ')
+        ? spelling
             .split(' ')
-            .filter((word) => word.length > 2 || word === spelling)
-            .map(stemOf),
-          idea,
-          isVariety: ideas.includes('named'),
-          isInTitle: start < titleEnd && !isBrand,
-        },
+            .filter((word) => word.length > 2)
+            .map(stemOf)
+        : [stem];
+      return [
+        { stem, parts, idea, isVariety: ideas.includes('named'), isInTitle: start < titleEnd && !isBrand },
       ];
     });
 }
