@@ -42,6 +42,8 @@ test.each([
     ['plumbing-basin 1 each', 'painting-ceiling 5 m²'],
   ],
   ['fr', 'Peinture séjour 25 m² murs et plafond', ['painting-walls 50 m²', 'painting-ceiling 25 m²']],
+  ['en', 'add two radiators, paint the bedroom', ['heating-radiator 2 each', 'painting-walls 35 m²']],
+  ['fr', 'peindre le plafond, changer le tableau', ['painting-ceiling 15 m²', 'electrical-consumerunit 1 u']],
   ['fr', 'Aménager les combles 35 m²', ['plastering-loftconversion 35 m²']],
   ['fr', 'peinture murs 20 ㎡\rcarrelage 8 ㎡', ['painting-walls 20 m²', 'tiling-floor 8 m²']],
 ] as const)('reads a plain request (%s): %s', (locale, text, work) => {
@@ -66,6 +68,7 @@ const REQUESTS = [
   ['roofing-guttercleaning', 'nettoyer les gouttières', 'clean the gutters'],
   ['insulation-blownloft', 'isoler les combles', 'insulate the loft'],
   ['landscaping-mowing', 'tondre la pelouse', 'mow the lawn'],
+  ['landscaping-hedgetrimming', 'tailler les haies', 'trim the hedge'],
   ['flooring-skirting', 'poser des plinthes', 'fit skirting boards'],
 ];
 

@@ -5,7 +5,7 @@ import { coveredBy } from './matchWork';
 import { hasQuantity } from './measures';
 import { actionsIn, firmActionsIn, hasIdea, isNewThing, thingsIn, tradeActionsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays } from './phrases';
-import { says } from './term';
+import { isA, says } from './term';
 
 const opensWithColon = (group: Group) =>
   group.phrases[0]?.opening.some((term) => says(term, 'colon')) === true;
@@ -33,6 +33,17 @@ function isLabel(group: Group, next: Group, listed: readonly Group[]): boolean {
   return opensWithColon(next) || (lead.link === 'stop' && lead.terms.length === 1 && isRunOn);
 }
 
+/** « Repeindre la chambre » has its object. */
+export const actsOnRoom = ({ match, lead: { terms } }: Group): boolean =>
+  !!match &&
+  terms.some(
+    (term, at) =>
+      isA(term, 'action') &&
+      says(terms[at + 1], 'definite') &&
+      !says(terms[at + 1], 'of', 'locative') &&
+      isA(terms[at + 2], 'place'),
+  );
+
 /** « Refaire le sol », or a bare « peinture », before what that means in detail. */
 function isTheme(group: Group, next: Group): boolean {
   const [action] = tradeActionsIn(group.mentions);
@@ -40,6 +51,7 @@ function isTheme(group: Group, next: Group): boolean {
     return (
       !['and', 'next'].includes(next.lead.link) &&
       thingsIn(group.mentions).length === 0 &&
+      (opensWithColon(next) || !actsOnRoom(group)) &&
       !hasQuantity(group) &&
       hasIdea(next.lead.mentions, action.idea) &&
       workIn(next) !== workIn(group)
@@ -93,7 +105,7 @@ function isItemised(whole: Group, listed: readonly Group[]): boolean {
   const isOnlyTitle =
     isWholeRoom(whole) &&
     !hasQuantity(whole) &&
-    !hasIdea(whole.mentions, 'whole') &&
+    !hasIdea(whole.mentions, 'whole', 'definite') &&
     ['comma', 'stop'].includes(first.lead.link);
   if (second || (workIn(whole)?.product && listed.length > 1)) return true;
   return first === listed[0] && (isItsMethod || isOnlyTitle) && !isIncluded(first.lead);

@@ -1,4 +1,3 @@
-import { SURFACES } from '../language/buildingWords';
 import { isA, isFigure } from './term';
 import { isSpelt, type Rule } from './wordRule';
 
@@ -26,14 +25,6 @@ const bathroomSink: Rule = ({ term, earlier, next }) =>
   earlier.some(({ ideas: [idea = ''] }) => ['bathroom', 'toilet', 'shower', 'bath'].includes(idea)) &&
   !earlier.some(({ ideas }) => ideas.includes('kitchen')) && { ideas: ['basin'] };
 
-/** "…change the sink tile the floor": a covering with an object of its own is a verb. */
-const coveringAsVerb: Rule = ({ term, previous, next }) =>
-  isSpelt(term, /^(tile|carpet|wallpaper|turf)$/) &&
-  isA(term, 'thing') &&
-  isA(previous, 'thing') &&
-  !SURFACES.has(previous?.ideas[0] ?? '') &&
-  isSpelt(next, /^the$/) && { kind: 'action', ideas: ['fit', ...term.ideas.slice(0, 1)] };
-
 /** "200 euros of paint" */
 const paintBought: Rule = ({ term, clause, previous }) =>
   isSpelt(term, /^paint$/) &&
@@ -46,8 +37,12 @@ const kitchenUnits: Rule = ({ term, earlier }) =>
   term.ideas[0] === 'vanity' &&
   earlier.findLast((word) => isA(word, 'place'))?.ideas[0] === 'kitchen' && { ideas: ['cabinet'] };
 
+/** The « tableau » that is changed is neither a picture nor a window's reveal. */
+const fuseBoard: Rule = ({ term, clause }) =>
+  isSpelt(term, /^tableau$/) && clause.at(-2)?.ideas[0] === 'replace' && { ideas: ['consumerUnit'] };
+
 /** Words about a home whose sense depends on their neighbours. */
 export const HOUSE_RULES = {
-  fr: [fittingsOfBathroom, kitchenUnits],
-  en: [flatAsHome, sizeOfHome, bathroomSink, coveringAsVerb, paintBought],
+  fr: [fittingsOfBathroom, kitchenUnits, fuseBoard],
+  en: [flatAsHome, sizeOfHome, bathroomSink, paintBought],
 };

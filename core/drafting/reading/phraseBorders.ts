@@ -47,11 +47,16 @@ function borderAtAction({ said, term, ahead, language }: Cursor): number | null 
   if (says(previous, 'away')) return said.length;
   // « rajoute la porte à repeindre », « enduit à refaire »
   if (language === 'fr' && says(previous, 'at') && !isArticle(ahead[0]) && !isPrice(said.at(-2))) return null;
+  // « refaire la salle de bain changer le chauffe-eau »
+  const isRoomDone =
+    isFirmAction(content[0]) &&
+    isArticle(said.at(-2)) &&
+    (isArticle(ahead[0]) || isFigure(ahead[0], 'count'));
   if (
     content.every(
       (word) =>
         isPlainAction(word) ||
-        word.kind === 'place' ||
+        (word.kind === 'place' && !isRoomDone) ||
         word.ideas[0] === 'whole' ||
         (isFigure(word, 'rating', 'count') && !isArticle(ahead[0])) ||
         (says(previous, 'of') && word.figure) ||

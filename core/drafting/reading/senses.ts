@@ -88,8 +88,18 @@ function isVerbHere(verb: Meaning, other: Meaning, context: Context): boolean {
   // « cloison hydrofuge », but « un hydrofuge »
   if (language === 'fr' && other.kind === 'quality' && !verb.isConjugated)
     return !isA(previous, 'thing', 'number', 'quality', 'unit');
+  // "…mow the lawn trim the hedge"
+  const takesObject =
+    language === 'en' &&
+    isA(previous, 'thing') &&
+    following?.some(({ written }) => written === 'the') === true;
   const isGerund = language === 'en' && (previous?.ideas.includes('want') === true || isBreak(previous));
-  return !expectsNoun(context) && !word.participle && !word.plural && (!verb.isConjugated || isGerund);
+  return (
+    (takesObject || !expectsNoun(context)) &&
+    !word.participle &&
+    !word.plural &&
+    (!verb.isConjugated || isGerund)
+  );
 }
 
 /** « mes » is no « MES » (mise en service): a small word as it is spelt is not a set of initials. */

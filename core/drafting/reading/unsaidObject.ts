@@ -1,6 +1,7 @@
 import { SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
 import { borrow, givesTime, groupSays, hasFigure, surfaceIn, workIn, type Group } from './group';
+import { actsOnRoom } from './headings';
 import { coveredBy } from './matchWork';
 import { actionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn, type Mention } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
@@ -95,7 +96,7 @@ function objectsIn({ isWork, mentions, phrases }: Group): Mention[] {
 /** An action with no object takes the one said just after or before. */
 export function borrowObject(group: Group, earlier: readonly Group[], following: readonly Phrase[]): void {
   const chain = following.filter(({ sentence }) => sentence === group.lead.sentence);
-  if (borrowFromNext(group, chain)) return;
+  if (actsOnRoom(group) || borrowFromNext(group, chain)) return;
 
   // In « portail : décapage, peinture », only the later step tells what the work is.
   const laterSteps = chain.filter(isBareVerb).flatMap(({ mentions }) => tradeActionsIn(mentions));

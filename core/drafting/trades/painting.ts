@@ -613,7 +613,7 @@ export const painting: Trade = {
       usual: 20,
     },
     floorGrinding: {
-      when: 'slab|screed|concrete sand|grind, sand floor ~resin|paint',
+      when: 'slab|screed|concrete sand|grind, sand floor ~resin, sand floor ~paint ~garage|workshop|cellar',
       fr: 'Ponçage du sol en béton au diamant',
       en: 'Diamond grinding (sanding) of concrete floor',
       unit: 'm2',
