@@ -7,7 +7,7 @@ import type { Senses } from '../language/lexicon';
 import { append, lazy } from '../lazy';
 import { exactMatch } from '../language/lexicon';
 import { unitOfLabel, type Unit } from '../units';
-import { meaningOfItem, type ItemMeaning } from './meaning';
+import { meaningOf, meaningOfItem, type ItemMeaning } from './meaning';
 
 export interface Entry {
   item: CatalogItem;
@@ -108,6 +108,8 @@ export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale
 
   return {
     find,
+    /** The same work in several rooms comes with the same words. */
+    meaningOf: lazy((text: string) => meaningOf(text, locale)),
     hasSupplies: catalogue.some(({ type }) => type === 'supply'),
     /** The item saved from a line with this price-book key. */
     savedAs: (key: string): Entry | undefined => {

@@ -116,7 +116,7 @@ export function catalogueFor(task: Task, work: Work | null, index: CatalogueInde
       .join(', '),
     source,
   ].join(' ; ');
-  const meaning = lazy(() => meaningOf(text, locale));
+  const meaning = () => index.meaningOf(text);
   const ideas = work ? [...ideasOfWork(work)] : [];
 
   const suits = lazy((unit: Unit | null) => {

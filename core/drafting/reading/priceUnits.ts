@@ -61,7 +61,13 @@ function guessUnit({ price, phrase, share }: PricedPart, piece: Piece, before: r
   }
   const [rate, quantity] = [goingRate(work, unit), quantityOf(measures, unit, work?.shape)?.value ?? 1];
   const isBesideQuantity = hasFigure([phrase], 'amount', 'count', 'size', 'bare') || share !== null;
-  const lean = isLump ? -WORDING_WEIGHT : isAt ? WORDING_WEIGHT : isBesideQuantity ? 0 : -1;
+  const lean = isLump
+    ? -WORDING_WEIGHT
+    : isAt
+      ? WORDING_WEIGHT
+      : isBesideQuantity || price.value < (rate ?? 0)
+        ? 0
+        : -1;
   const isPerUnit = rate ? gap(price.value, rate) <= gap(price.value, rate * quantity) + lean : isAt;
   return isPerUnit ? unit : 'lot';
 }

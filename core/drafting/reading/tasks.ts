@@ -16,6 +16,7 @@ import { namesAction, withPrice } from './pricedTask';
 import type { Piece } from './sharing';
 import { pricedParts, type PricedPart } from './statedPrices';
 import { figuresOf, isA, type Term } from './term';
+import { withRatesByShare } from './vatRates';
 import { remarksOnSupplies, scopeOf, suppliesEverything } from './whoSupplies';
 
 interface JobTerms {
@@ -93,7 +94,8 @@ function asPurchase(task: Task, { group, work }: Piece, { text }: Setting): Task
     (isA(first, 'action') && thingsIn(group.lead.mentions).length > 0 && leads.length === 1)
   )
     return null;
-  if (work?.product && task.price?.per === work.unit) return { ...task, scope: 'supplyOnly' };
+  if (work?.product && (work.unit === 'u' || task.price?.per === work.unit))
+    return { ...task, scope: 'supplyOnly' };
   if (task.price?.per !== 'lot' && task.measures.length > 0) return null;
   const wording = capitalise(
     first === last ? first.spelling : shorten(text.slice(first.start, last.end), 100),
@@ -135,5 +137,5 @@ export function writeTasks(pieces: readonly Piece[], phrases: readonly Phrase[],
     .filter(({ task }) => !clientSuppliesAll || task.scope !== 'supplyOnly' || task.price);
   for (const { task } of tasks)
     if (clientSuppliesAll && task.scope === 'supplyAndFit') task.scope = 'fitOnly';
-  return deductJobWideCosts(tasks, setting.locale);
+  return withRatesByShare(deductJobWideCosts(tasks, setting.locale), phrases);
 }

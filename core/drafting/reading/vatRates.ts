@@ -1,4 +1,6 @@
 import { VAT_RATES, type VatRate } from '../../money/amounts';
+import type { Task } from '../jobSheet';
+import { workOf } from '../priceBook/works';
 import { termsOf } from './group';
 import { hasIdea } from './mentions';
 import type { Phrase } from './phrases';
@@ -51,4 +53,30 @@ export function readVatRates(phrases: readonly Phrase[], pieces: readonly Piece[
       rates.byPiece.set(piece, rate);
   }
   return rates;
+}
+
+/** « TVA à 20 sur le matériel et 10 sur la pose »: supply and fitting part, each at its own rate. */
+export function withRatesByShare(tasks: Task[], phrases: readonly Phrase[]): Task[] {
+  const rateOn = (isShare: (term: Term) => boolean) =>
+    phrases
+      .flatMap(({ terms }) =>
+        terms.filter(
+          (term, at) =>
+            isFigure(term, 'vat') &&
+            says(terms[at + 1], 'locative') &&
+            terms.slice(at + 2, at + 4).some(isShare),
+        ),
+      )
+      .map(rateOf)[0];
+  const supplyOnly = rateOn((term) => says(term, 'materials') || term.ideas.includes('supply'));
+  const fitOnly = rateOn((term) => says(term, 'labour') || term.ideas.includes('fit'));
+  if (supplyOnly === undefined || fitOnly === undefined) return tasks;
+  return tasks.flatMap((task): Task[] => {
+    if (task.scope !== 'supplyAndFit') return [{ ...task, vatRate: { supplyOnly, fitOnly }[task.scope] }];
+    if (task.price || task.isPart || !workOf(task.workKey)?.product) return [task];
+    return [
+      { ...task, scope: 'fitOnly', vatRate: fitOnly },
+      { ...task, scope: 'supplyOnly', vatRate: supplyOnly },
+    ];
+  });
 }
