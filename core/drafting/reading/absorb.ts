@@ -16,7 +16,7 @@ import {
 import { isHeading } from './headings';
 import { coveredBy } from './matchWork';
 import { hasQuantity } from './measures';
-import { firmActionsIn, hasIdea, thingsIn, tradeActionsIn, type Mention } from './mentions';
+import { firmActionsIn, hasIdea, isNewThing, thingsIn, tradeActionsIn, type Mention } from './mentions';
 import { isOpening } from './openings';
 import { isIncluded, phraseSays, type Phrase } from './phrases';
 import { isArticle, says } from './term';
@@ -30,6 +30,17 @@ const variantsOf = ({ lead }: Group) =>
     .filter(({ kind, role }) => kind === 'figure' || (kind === 'thing' && role === 'modifier'))
     .map(({ idea }) => idea)
     .join();
+
+/** « Le flexible et la douchette », « garde-corps 7 ml, 4 grilles »: two things that the price book prices alike. */
+function isAnotherOfItsKind(guest: Group, host: Group): boolean {
+  const { lead } = guest;
+  const [own, other] = [lead, host.lead].map(({ mentions }) => thingsIn(mentions)[0]?.term.spelling);
+  if (!own || !other || own === other) return false;
+  return (
+    (lead.link === 'and' && isArticle(lead.terms[0])) ||
+    (!isCounted(host) && hasQuantity(host) && lead.link !== 'with' && hasFigure([lead], 'count'))
+  );
+}
 
 /** The same work named again, to add a measure, a price or a detail. */
 function repeats(guest: Group, host: Group): boolean {
@@ -50,11 +61,8 @@ function repeats(guest: Group, host: Group): boolean {
       hasIdea(guest.lead.mentions, 'supply') !== hasIdea(host.lead.mentions, 'supply')
     );
   }
+  if (isAnotherOfItsKind(guest, host)) return false;
   if (!isCounted(guest)) return true;
-  // « le flexible et la douchette » are two things of one kind.
-  const [own, other] = [guest, host].map(({ lead }) => thingsIn(lead.mentions)[0]?.term.spelling);
-  if (own && other && own !== other && guest.lead.link === 'and' && isArticle(guest.lead.terms[0]))
-    return false;
   const agree = (a?: string, b?: string) => !a || !b || a === b;
   return (
     agree(thingsIn(guest.mentions)[0]?.idea, thingsIn(host.mentions)[0]?.idea) &&
@@ -160,6 +168,7 @@ function canGoAhead(guest: Group, host: Group): boolean {
   const isComplete =
     hasFigure(phrases, 'price') ||
     hasFigure([lead], 'count') ||
+    (!!step?.product && (isNewThing(lead) || !isCounted(guest))) ||
     (hasQuantity(guest) && hasFigure([lead], 'amount') && thingsIn(host.lead.mentions).length > 0);
   if (!isWork || isComplete || work?.removes || work === step || isCovered(host, guest)) return false;
   const isAlike = step?.unit === work?.unit || (isCounted(guest) && isCounted(host) && !!work?.product);
@@ -205,6 +214,9 @@ export function absorb(groups: readonly Group[]): Group[] {
     }
     if (workIn(group) && workIn(group) !== workIn(host) && isCovered(group, host) && !isIncluded(group.lead))
       host.parts.push(group);
+    // "The latch has packed up. Fit a new lock": the verb said later is the work's own.
+    if (workIn(group) === workIn(host) && firmActionsIn(host.mentions).length === 0)
+      host.mentions = [...host.mentions, ...firmActionsIn(group.lead.mentions)];
     mergeInto(host, group);
   });
   for (const group of kept) if (workIn(group) && group.phrases.length > 1) refine(group);

@@ -17,20 +17,20 @@ const namesThing = ({ lead }: Group) => lead.terms.some((term) => isA(term, 'thi
 const verbsOf = ({ phrases }: Group) => phrases.flatMap(({ mentions }) => firmActionsIn(mentions));
 
 const SIGNS: Signs<Part> = {
-  isCovered: [-2.8, () => true],
+  isCovered: [-2.6, () => true],
   // « …et changer le siphon »
   isRenewed: [
-    2.5,
+    2.2,
     ({ group }) => namesThing(group) && hasIdea(verbsOf(group), 'replace', 'repair', 'redo', 'hang'),
   ],
   isStepAskedFor: [
-    0.8,
+    1,
     ({ group }) =>
       phraseSays(group.lead, 'subject') || group.lead.link === 'next' || hasIdea(group.lead.mentions, 'want'),
   ],
-  isUnknownPart: [3.1, ({ group }) => !group.match && group.lead.terms.some((term) => isA(term, 'unknown'))],
-  hasOwnVerb: [1.3, ({ group }) => namesThing(group) && firmActionsIn(group.lead.mentions).length > 0],
-  isInOtherSentence: [1.2, ({ group, host }) => group.lead.sentence !== host.lead.sentence],
+  isUnknownPart: [2.8, ({ group }) => !group.match && group.lead.terms.some((term) => isA(term, 'unknown'))],
+  hasOwnVerb: [0.7, ({ group }) => namesThing(group) && firmActionsIn(group.lead.mentions).length > 0],
+  isInOtherSentence: [1.1, ({ group, host }) => group.lead.sentence !== host.lead.sentence],
   // « une ligne pour le four » is no part of the fuse board.
   isForOtherThing: [
     2.8,
@@ -42,7 +42,7 @@ const SIGNS: Signs<Part> = {
       ),
   ],
   followsRemoval: [
-    3.5,
+    3.2,
     ({ group, host }) =>
       namesThing(group) &&
       hasIdea(host.mentions, 'remove') &&
@@ -59,9 +59,9 @@ const SIGNS: Signs<Part> = {
       (hasQuantity(host) || isCounted(host)),
   ],
   // « un placard, quatre tablettes », « un WC, un robinet d'arrêt »
-  hasOwnCount: [2.1, ({ group }) => hasFigure([group.lead], 'count')],
+  hasOwnCount: [1.6, ({ group }) => hasFigure([group.lead], 'count')],
   isNewItem: [
-    1.5,
+    2.2,
     ({ group }) => isCounted(group) && isNewThing(group.lead) && !phraseSays(group.lead, 'several'),
   ],
   isRatedItem: [
@@ -71,16 +71,25 @@ const SIGNS: Signs<Part> = {
       ['comma', 'none', 'plus'].includes(group.lead.link) &&
       hasFigure([group.lead], 'rating'),
   ],
-  isAdded: [1, ({ group }) => ['and', 'next'].includes(group.lead.link)],
-  isAddedWithPlus: [0.9, ({ group }) => group.lead.link === 'plus' && namesThing(group)],
+  // « je change le mitigeur et la bonde », long after the basin
+  followsOtherWork: [
+    0.7,
+    ({ group, host }) =>
+      namesThing(group) &&
+      firmActionsIn(group.mentions).some(
+        (verb) => !host.mentions.includes(verb) && !group.lead.mentions.includes(verb),
+      ),
+  ],
+  isAdded: [1.8, ({ group }) => ['and', 'next'].includes(group.lead.link)],
+  isAddedWithPlus: [0.6, ({ group }) => group.lead.link === 'plus' && namesThing(group)],
 
   // « une clôture, 12 poteaux »
-  isPieceOfRun: [-1.2, ({ group, host }) => isCounted(group) && !isCounted(host)],
+  isPieceOfRun: [-1.4, ({ group, host }) => isCounted(group) && !isCounted(host)],
   comesWithIt: [
-    -1.3,
+    -1.5,
     ({ group, host }) => [group.lead, ...host.phrases.slice(1)].some(({ link }) => link === 'with'),
   ],
-  isSaidIncluded: [-2, ({ group }) => isIncluded(group.lead)],
+  isSaidIncluded: [-2.1, ({ group }) => isIncluded(group.lead)],
 };
 
 /** Whether a part that its host could include is asked for as work of its own. */
@@ -88,5 +97,6 @@ export function standsAlone(group: Group, host: Group): boolean {
   // « …et la pose avec la mise en service 900 € » prices the host's labour.
   if (hasFigure([group.lead], 'price') && hasFigure(host.phrases, 'price'))
     return namesThing(group) || !hasIdea(group.lead.mentions, 'fit');
-  return group.isWork && weigh(SIGNS, { group, host }) > 0;
+  const isCountedExtra = group.lead.link === 'plus' && hasFigure([group.lead], 'count') && isCounted(host);
+  return group.isWork && (isCountedExtra || weigh(SIGNS, { group, host }) > 0);
 }

@@ -1,7 +1,7 @@
 import { FAULTS, SURFACES } from '../language/buildingWords';
 import { allInPrice, isSiteCost } from '../priceBook/works';
 import { isDeedOfOthers, isDescribed, isThirdPerson } from './described';
-import { groupSays, hasFigure, isCounted, termsOf, unitsIn, workIn, type Group } from './group';
+import { groupSays, hasFigure, isCounted, placesIn, termsOf, unitsIn, workIn, type Group } from './group';
 import { patternsOf } from './matchWork';
 import { actionsIn, articleIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays, startOf, type Phrase } from './phrases';
@@ -62,12 +62,12 @@ function wordsAfterThing({ lead }: Group): Term[] {
   return lead.terms.filter((term) => term.start >= end).slice(0, 2);
 }
 
-const continuesRemark = ({ link }: Phrase, remark: Phrase | undefined) =>
+const continuesRemark = ({ link, terms }: Phrase, remark: Phrase | undefined) =>
   !!remark &&
   actionsIn(remark.mentions).length === 0 &&
   phraseSays(remark, 'subject', 'thereIs') &&
   (link === 'with' ||
-    (link === 'and' && isA(remark.terms.at(-1), 'thing')) ||
+    (link === 'and' && isA(remark.terms.at(-1), 'thing') && terms.length <= 2) ||
     (link === 'none' && says(remark.terms.at(-1), 'notNow')));
 
 const isTalk = (term: Term | undefined) => isA(term, 'everyday') && (term?.raw.length ?? 0) > 2;
@@ -86,50 +86,63 @@ const unmeasured = (holds: (naming: Naming) => boolean) =>
   );
 
 const SIGNS: Signs<Naming> = {
-  namesWork: [-1.2, () => true],
-  readsAsRequest: [1.9, ({ group }) => group.isWork],
+  namesWork: [-0.9, () => true],
+  readsAsRequest: [1.5, ({ group }) => group.isWork],
   // « changer le WC et le lavabo »
-  sharesVerb: [0.2, verbless(({ group }) => hasVerb(group))],
+  sharesVerb: [0, verbless(({ group }) => hasVerb(group))],
   // « il faut une prise », "a new tap"
-  isWanted: [0.7, verbless(({ group }) => actionsIn(group.lead.mentions).length > 0)],
-  isNew: [0.8, verbless(({ group }) => group.isWork && isNewThing(group.lead))],
-  isProvided: [1, verbless(({ group }) => groupSays(group, 'clientSupplies'))],
-  isIncluded: [1.2, ({ group }) => isIncluded(group.lead)],
-  isSiteCost: [1.8, ({ group }) => isSiteCost(group.match?.work ?? null)],
+  isWanted: [0.9, verbless(({ group }) => actionsIn(group.lead.mentions).length > 0)],
+  isNew: [0.7, verbless(({ group }) => group.isWork && isNewThing(group.lead))],
+  isProvided: [
+    0.1,
+    verbless(({ group }) => groupSays(group, 'clientSupplies') && !!group.match?.work.product),
+  ],
+  isIncluded: [1.3, ({ group }) => isIncluded(group.lead)],
+  isSiteCost: [
+    1.9,
+    ({ group }) =>
+      isSiteCost(group.match?.work ?? null) &&
+      (isCounted(group) || !phraseSays(group.lead, 'theirs', 'locative')),
+  ],
   // « l'évier est bouché »
-  isRemedy: [0.4, ({ group }) => isRemedy(group.match)],
-  isFaulty: [1.3, verbless(({ group }) => isFaulty(group))],
-  hasPrice: [0.6, ({ group }) => isPriced(group)],
-  hasQuantity: [1.8, ({ group }) => hasOwnUnit(group)],
+  isRemedy: [0.5, ({ group }) => isRemedy(group.match)],
+  isFaulty: [0.3, verbless(({ group }) => isFaulty(group))],
+  isFurtherFault: [
+    1.5,
+    ({ group, previous }) =>
+      isFaulty(group) && !!previous?.isWork && opensWith(group.lead, 'and', 'plus', 'next'),
+  ],
+  hasPrice: [0.5, ({ group }) => isPriced(group)],
+  hasQuantity: [1.5, ({ group }) => hasOwnUnit(group)],
   // « ballon 200 L », "oak door"
-  hasRating: [1.3, verbless(({ group }) => hasFigure(group.phrases, 'rating'))],
+  hasRating: [1.2, verbless(({ group }) => hasFigure(group.phrases, 'rating'))],
   hasSize: [0.7, verbless(({ group }) => hasFigure([group.lead], 'size', 'bare'))],
-  hasFinish: [0.7, verbless(({ group }) => group.lead.terms.some((term) => isA(term, 'quality')))],
+  hasFinish: [0.8, verbless(({ group }) => group.lead.terms.some((term) => isA(term, 'quality')))],
   isListed: [
     0.6,
     ({ group, previous }) => !!previous?.isWork && ['and', 'plus', 'next'].includes(group.lead.link),
   ],
   // « …donc un mitigeur »
-  isConclusion: [1, ({ group }) => opensWith(firstPhrase(group), 'therefore')],
-  isOnlyWork: [3, ({ others }) => others.length === 0],
-  nothingIsPlainer: [0.2, ({ others }) => !others.some(isPlainlyAsked)],
+  isConclusion: [0.1, ({ group }) => opensWith(firstPhrase(group), 'therefore')],
+  isOnlyWork: [2.7, ({ others }) => others.length === 0],
+  nothingIsPlainer: [0.1, ({ others }) => !others.some(isPlainlyAsked)],
   isOfSameTrade: [
-    0.8,
+    0.7,
     ({ group, others }) => others.some((other) => workIn(other)?.trade === group.match?.work.trade),
   ],
 
   // « la cheminée », « son ballon »
   isDefinite: [
-    -0.6,
+    -0.7,
     verbless(({ group }) => says(articleIn(group.lead), 'definite') && !isNewThing(group.lead)),
   ],
   // « le tableau est à 5 m », « la dalle est déjà là »
-  isDescribed: [0, ({ group }) => isDescribed(group.lead)],
+  isDescribed: [-0.2, ({ group }) => isDescribed(group.lead)],
   // « ils ont fait changer les fenêtres »
-  isOthersDeed: [-2.8, ({ group }) => isDeedOfOthers(group.lead)],
+  isOthersDeed: [-2.5, ({ group }) => isDeedOfOthers(group.lead)],
   // « …on change juste le lavabo »
   isBesideTheOnlyWork: [
-    -0.5,
+    -0.2,
     verbless(({ group, others }) =>
       others.some(
         ({ lead }) =>
@@ -138,12 +151,19 @@ const SIGNS: Signs<Naming> = {
       ),
     ),
   ],
-  isSound: [-1.3, verbless(({ group }) => phraseSays(group.lead, 'sound'))],
+  isSound: [
+    -1.2,
+    verbless(
+      ({ group }) =>
+        phraseSays(group.lead, 'sound') ||
+        (phraseSays(group.lead, 'clientSupplies') && phraseSays(group.lead, 'is')),
+    ),
+  ],
   // "they sent me a picture"
-  isObjectOfTalk: [-0.5, verbless(({ group }) => wordsBeforeThing(group).some(isTalk))],
+  isObjectOfTalk: [-0.1, verbless(({ group }) => wordsBeforeThing(group).some(isTalk))],
   // « la porte ferme bien », « ils pousseront le canapé »
   isSubjectOfRemark: [
-    -1.1,
+    -0.9,
     unmeasured(
       ({ group }) =>
         says(articleIn(group.lead), 'definite') &&
@@ -152,7 +172,7 @@ const SIGNS: Signs<Naming> = {
     ),
   ],
   isDoneToByOthers: [
-    -1.2,
+    -0.8,
     unmeasured(
       ({ group }) =>
         actionsIn(group.lead.mentions).length === 0 &&
@@ -168,7 +188,14 @@ const SIGNS: Signs<Naming> = {
     ),
   ],
   // "room for the barbecue"
-  isPurpose: [-1.3, verbless(({ group }) => wordsBeforeThing(group).some((term) => says(term, 'purpose')))],
+  isPurpose: [
+    -1.3,
+    verbless(({ group }) =>
+      wordsBeforeThing(group)
+        .slice(-3)
+        .some((term) => says(term, 'purpose')),
+    ),
+  ],
   // « murs en brique »
   isSurface: [
     -1.9,
@@ -179,14 +206,49 @@ const SIGNS: Signs<Naming> = {
         !termsOf(group).some(({ figure }) => figure),
     ),
   ],
-  isBracketed: [-2, verbless(({ group }) => group.lead.opening.at(-1)?.raw === '(')],
-  isRunOn: [-0.3, verbless(({ group }) => group.lead.link === 'none')],
+  // « piliers et seuil existants »
+  isListedWithOld: [
+    -2,
+    unmeasured(({ group, next }) =>
+      [group.phrases[1], next?.lead].some(
+        (phrase) =>
+          phrase?.link === 'and' &&
+          !hasVerb(phrase) &&
+          phrase.terms.some(
+            (term, at) => says(term, 'old', 'sound') && term.plural && isA(phrase.terms[at - 1], 'thing'),
+          ),
+      ),
+    ),
+  ],
+  // « y en a six avec la porte-fenêtre », "with the plaster"
+  isCountedIn: [
+    -1,
+    unmeasured(
+      ({ group, previous }) =>
+        group.lead.link === 'with' &&
+        says(group.lead.terms[0], 'definite') &&
+        isA(previous?.phrases.at(-1)?.terms.at(-1), 'figure'),
+    ),
+  ],
+  isAloneInItsTrade: [
+    0,
+    unmeasured(
+      ({ group, others }) =>
+        !hasVerb(group) &&
+        !isNewThing(group.lead) &&
+        others.length > 0 &&
+        others.every((other) => workIn(other)?.trade !== group.match?.work.trade) &&
+        !isSiteCost(group.match?.work ?? null),
+    ),
+  ],
+  isBracketed: [-2.2, verbless(({ group }) => group.lead.opening.at(-1)?.raw === '(')],
+  isRunOn: [-0.4, verbless(({ group }) => group.lead.link === 'none')],
   // « parce que… », "but…", "if…"
-  isReason: [-1.1, ({ group }) => opensWith(group.lead, 'reason')],
+  isReason: [-1.4, ({ group }) => opensWith(group.lead, 'reason')],
   // « chaudière gaz : … », « le portail force, donc… »
-  isLabelOfList: [-2.8, verbless(({ group, next }) => isBeforeColon(group, next))],
+  isLabelOfList: [-2.3, verbless(({ group, next }) => isBeforeColon(group, next))],
   isBeforeConclusion: [
-    -1.4,
+    -1.8,
     ({ group, next }) =>
       !!next && !!workIn(next) && opensWith(firstPhrase(next), 'therefore') && !hasVerb(group),
   ],
@@ -204,7 +266,7 @@ const SIGNS: Signs<Naming> = {
   ],
   // « chaudière gaz, échangeur à changer »
   isWholeOfPart: [
-    -0.9,
+    -1,
     verbless(
       ({ group, others }) =>
         !isNewThing(group.lead) &&
@@ -212,7 +274,7 @@ const SIGNS: Signs<Naming> = {
     ),
   ],
   isActedOnElsewhere: [
-    -0.3,
+    -0.2,
     verbless(({ group, others }) =>
       others.some(
         (other) => hasVerb(other) && hasIdea(other.mentions, thingsIn(group.mentions)[0]?.idea ?? '-'),
@@ -220,15 +282,34 @@ const SIGNS: Signs<Naming> = {
     ),
   ],
   lacksPrice: [
-    -0.8,
+    -0.6,
     ({ group, others }) => !isPriced(group) && others.length > 0 && others.every(isPriced) && !hasVerb(group),
   ],
   // « abri de jardin, 16 m² »
   hasOtherUnit: [
-    -1.4,
+    -1.1,
     verbless(({ group }) => isCounted(group) && !hasOwnUnit(group) && hasFigure(group.phrases, 'amount')),
   ],
 };
+
+/** "…when I refill": a lone verb that only another trade prices, by an area that nobody gave. */
+function isStrayVerb({ group, others }: Naming): boolean {
+  const { match, lead } = group;
+  if (
+    !match ||
+    isCounted(group) ||
+    !match.used.every(({ term }) => isA(term, 'action')) ||
+    placesIn([lead]).length > 0
+  )
+    return false;
+  const isInPassing = lead.link === 'none' || opensWith(lead, 'reason');
+  return (
+    isInPassing &&
+    !termsOf(group).some(({ figure }) => figure) &&
+    others.length > 0 &&
+    others.every((other) => isCounted(other) && workIn(other)?.trade !== match.work.trade)
+  );
+}
 
 /** People name much that they will not touch. Short of an order or a price, it is a matter of evidence. */
 export function isAskedFor(naming: Naming): boolean {
@@ -236,7 +317,11 @@ export function isAskedFor(naming: Naming): boolean {
   const isOrder = (phrase: Phrase) =>
     hasVerb(phrase) &&
     !isDeedOfOthers(phrase) &&
-    (phrase === group.lead || thingsIn(phrase.mentions).length > 0);
+    phrase.mentions.some(
+      (mention) =>
+        group.mentions.includes(mention) || (mention.kind === 'thing' && mention.role !== 'setting'),
+    );
   const isOrdered = group.phrases.some(isOrder) || hasFigure([group.lead], 'price');
+  if (isStrayVerb(naming)) return false;
   return (group.isWork && isOrdered) || weigh(SIGNS, naming) > 0;
 }

@@ -95,7 +95,12 @@ export function isDescribed(phrase: Phrase): boolean {
     (term, index) => isVerbToBe(term) && index > 0 && !says(terms[index - 1], 'subject', 'client'),
   );
   const isWanted = actionsIn(mentions).length > 0;
-  if (isWanted && says(articleIn(phrase), 'indefinite') && terms[0]?.kind === 'action') return false;
+  if (
+    isWanted &&
+    says(articleIn(phrase), 'indefinite') &&
+    terms.slice(0, 2).some((term) => isA(term, 'action'))
+  )
+    return false;
   if (verbToBe >= 0 || phraseSays(own, 'sound', 'minus') || isAlreadyDone(phrase) || isRoom(phrase))
     return true;
   // "The radiators need…" something else.

@@ -1,5 +1,5 @@
 import { actionsIn, firmActionsIn, hasIdea, isFirmAction, thingsIn, tradeActionsIn } from './mentions';
-import { phraseSays, type Phrase } from './phrases';
+import { opensWith, phraseSays, type Phrase } from './phrases';
 import { figuresOf, isA, isArticle, isFigure, says } from './term';
 
 const namesWork = ({ terms }: Phrase) =>
@@ -12,7 +12,8 @@ const namesWork = ({ terms }: Phrase) =>
 const isBareNoun = ({ terms, mentions }: Phrase) =>
   actionsIn(mentions).length === 0 && !terms.some(({ figure }) => figure);
 
-const isRunOn = ({ link }: Phrase) => ['none', 'comma', 'colon'].includes(link);
+const isRunOn = ({ link, opening }: Phrase) =>
+  ['none', 'comma', 'colon'].includes(link) || opening[0]?.raw === 'dont';
 
 const subjectOf = ({ mentions }: Phrase) =>
   (thingsIn(mentions)[0] ?? tradeActionsIn(mentions)[0])?.term.spelling;
@@ -35,7 +36,8 @@ function continuesDenial(phrase: Phrase, previous: Phrase): boolean {
     phrase.terms.some(({ figure }) => figure)
   )
     return false;
-  if (phrase.opening.some((term) => says(term, 'or'))) return true;
+  // "not bothering with new skirting"
+  if (opensWith(phrase, 'or') || (phrase.link === 'with' && !namesWork(previous))) return true;
   const isParallel =
     phrase.terms.some(isArticle) === phraseSays(previous, 'definite') && !phraseSays(phrase, 'indefinite');
   return phrase.link === 'and' && isBareNoun(phrase) && isParallel;
@@ -93,7 +95,8 @@ function rulesOutSetting({ terms, mentions }: Phrase): boolean {
 function isRuledOut(phrase: Phrase): boolean {
   if (phraseSays(phrase, 'cancel')) return true;
   const isSupplied = phrase.terms.some((term) => says(term, 'clientSupplies') && !isArticle(term));
-  if (isSupplied || isBroughtByClient(phrase)) return false;
+  if ((isSupplied && !/ pas$/.test(phrase.terms.at(-1)?.raw ?? '')) || isBroughtByClient(phrase))
+    return false;
   const isSomeoneElses =
     phraseSays(phrase, 'someoneElse') &&
     !phraseSays(phrase, 'labour', 'priced') &&
@@ -115,7 +118,15 @@ function reachesBack(phrase: Phrase, previous: Phrase): boolean {
       phrase.terms.slice(1).some((term) => says(term, 'pronoun') || term.raw === 'one');
     const isPlain = phrase.terms.every((term) => isA(term, 'cue', 'action', 'everyday'));
     return (
-      isTopic && (isDeclined || (isPlain && phrase.link !== 'comma' && says(previous.terms[0], 'definite')))
+      isTopic &&
+      (isDeclined ||
+        (isPlain &&
+          (phrase.link === 'comma'
+            ? phrase.terms.some((term) => /^l(e|a|es)$/.test(term.raw))
+            : says(previous.terms[0], 'definite') ||
+              (previous.link === 'stop' &&
+                phrase.terms.length === 1 &&
+                phrase.terms[0]?.raw.includes(' ') === true))))
     );
   }
   const isAboutThem =
@@ -131,13 +142,14 @@ function reachesBack(phrase: Phrase, previous: Phrase): boolean {
 function deniedBefore(phrase: Phrase, earlier: readonly Phrase[]): Phrase[] {
   const previous = earlier.at(-1);
   if (!previous || !reachesBack(phrase, previous)) return [];
-  const isRemark =
-    isRunOn(previous) &&
-    phraseSays(previous, 'subject', 'thereIs') &&
-    !previous.terms.some((term) => isA(term, 'thing', 'place', 'action', 'quality'));
-  const topic = earlier.at(-2);
-  return isRemark && topic && isArticle(topic.terms[0]) && reachesBack(phrase, topic)
-    ? [topic, previous]
+  const isRemark = (said: Phrase) =>
+    (isRunOn(said) || phraseSays(phrase, 'cancel')) &&
+    phraseSays(said, 'subject', 'thereIs') &&
+    !said.terms.some((term) => isA(term, 'thing', 'place', 'quality') || isFirmAction(term));
+  const at = earlier.findLastIndex((said) => !isRemark(said));
+  const topic = earlier[at];
+  return topic && isArticle(topic.terms[0]) && isBareNoun(topic) && reachesBack(phrase, topic)
+    ? earlier.slice(at)
     : [previous];
 }
 
@@ -164,7 +176,7 @@ export function setAsideExclusions(phrases: readonly Phrase[]): { asked: Phrase[
       lastAbout.set(subject, phrase);
       return;
     }
-    for (const denied of deniedBefore(phrase, phrases.slice(Math.max(0, index - 2), index)))
+    for (const denied of deniedBefore(phrase, phrases.slice(Math.max(0, index - 3), index)))
       excluded.add(denied);
     const earlier = subject && takesBack(phrase) ? lastAbout.get(subject) : undefined;
     if (earlier) excluded.add(earlier);

@@ -172,6 +172,15 @@ function isPricedApart(phrase: Phrase, current: Group): boolean {
   );
 }
 
+/** « 26 m² de cloison, et dans la salle d'eau 11 m² en hydro » */
+const isVariantElsewhere = (phrase: Phrase, current: Group): boolean =>
+  phrase.link === 'and' &&
+  !!workIn(current) &&
+  placesIn([phrase]).length > 0 &&
+  thingsIn(phrase.mentions).length === 0 &&
+  [[phrase], current.phrases].every((phrases) => hasFigure(phrases, 'amount')) &&
+  phrase.terms.some((term) => isA(term, 'quality'));
+
 /** A phrase with a place of its own sets a new scene; any other adds to what came before. */
 function setsScene(phrase: Phrase, current: Group): boolean {
   const names = phrase.terms.some(
@@ -200,7 +209,7 @@ export function groupPhrases(phrases: readonly Phrase[], units: readonly Unit[] 
     if (current && phrase.link === 'instead' && !group.match) forgetOldProduct(current);
 
     if (complete(group, groups, phrases.slice(index + 1, index + 5)) || !current) groups.push(group);
-    else if (isPricedApart(phrase, current)) {
+    else if (isPricedApart(phrase, current) || isVariantElsewhere(phrase, current)) {
       const sameWork = placesIn([phrase]).length > 0 && { mentions: current.mentions, match: current.match };
       groups.push({ ...group, isWork: true, ...sameWork });
     } else if (setsScene(phrase, current)) groups.push(group);

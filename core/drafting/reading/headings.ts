@@ -1,11 +1,11 @@
 import { FAULTS, SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
-import { areApart, hasFigure, isCounted, workIn, type Group } from './group';
+import { areApart, hasFigure, isCounted, termsOf, workIn, type Group } from './group';
 import { coveredBy } from './matchWork';
 import { hasQuantity } from './measures';
 import { actionsIn, firmActionsIn, hasIdea, isNewThing, thingsIn, tradeActionsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays } from './phrases';
-import { isA, says } from './term';
+import { figuresOf, isA, says } from './term';
 
 const opensWithColon = (group: Group) =>
   group.phrases[0]?.opening.some((term) => says(term, 'colon')) === true;
@@ -77,7 +77,15 @@ function isSymptom(group: Group, next: Group): boolean {
   const isRemedy =
     ['none', 'comma', 'colon'].includes(next.phrases[0]?.link ?? '') &&
     (actionsIn(next.mentions).length > 0 || opensWith(next.lead, 'therefore'));
-  return isFault && isRemedy;
+  return (
+    isFault &&
+    isRemedy &&
+    !(
+      next.lead.link === 'comma' &&
+      hasFigure([next.lead], 'count') &&
+      workIn(next)?.trade !== workIn(group)?.trade
+    )
+  );
 }
 
 export const isWholeRoom = ({ match }: Group): boolean =>
@@ -111,6 +119,25 @@ function isItemised(whole: Group, listed: readonly Group[]): boolean {
   return first === listed[0] && (isItsMethod || isOnlyTitle) && !isIncluded(first.lead);
 }
 
+/** « Pour faire un dressing, je monte une cloison » */
+const isAim = ({ lead, phrases }: Group, next: Group): boolean =>
+  says(lead.terms[0], 'purpose') &&
+  hasIdea(lead.mentions, 'want') &&
+  phrases.length === 1 &&
+  !lead.terms.some(({ figure }) => figure) &&
+  ['none', 'comma'].includes(next.lead.link) &&
+  phraseSays(next.lead, 'subject');
+
+/** « WC du bas : 1,50 × 1 m » */
+const isRoom = ({ mentions, phrases }: Group): boolean =>
+  hasIdea(thingsIn(mentions), 'toilet') &&
+  firmActionsIn(mentions).length === 0 &&
+  figuresOf(termsOf({ phrases }), 'size').some(({ sides, value }) => sides.length > 1 && value < 10);
+
+/** « Ramasser les feuilles sur 500 m² » is an order, whatever follows. */
+const isMeasuredOrder = ({ lead }: Group): boolean =>
+  firmActionsIn(lead.mentions).some(({ idea }) => idea !== 'redo') && thingsIn(lead.mentions).length > 0 && hasFigure([lead], 'amount');
+
 /** Whether a group only introduces the work after it, and so needs no line. */
 export function isHeading(group: Group, after: readonly Group[]): boolean {
   const listed = after.filter(
@@ -118,8 +145,13 @@ export function isHeading(group: Group, after: readonly Group[]): boolean {
   );
   const [next] = listed;
   if (!next || hasFigure(group.phrases, 'price')) return false;
+  if (isMeasuredOrder(group) && !opensWithColon(next)) return false;
   if (workIn(group)?.overall) return opensWithColon(next) || isItemised(group, listed);
   return (
-    isTheme(group, next) || isSymptom(group, next) || (next === after[0] && isLabel(group, next, listed))
+    isTheme(group, next) ||
+    isAim(group, next) ||
+    isRoom(group) ||
+    isSymptom(group, next) ||
+    (next === after[0] && isLabel(group, next, listed))
   );
 }

@@ -1,6 +1,6 @@
 import { FAULTS } from '../language/buildingWords';
 import { givesTime, hasFigure, type Group } from './group';
-import { actionsIn, firmActionsIn, hasIdea, isNewThing } from './mentions';
+import { actionsIn, firmActionsIn, hasIdea, isNewThing, thingsIn, unknownsIn } from './mentions';
 import type { Phrase } from './phrases';
 import { isRemedy } from './startGroup';
 import { isA, isArticle, says, type Term } from './term';
@@ -10,9 +10,9 @@ function strengthOf({ match, mentions, phrases, lead }: Group): number {
   const hasVerb = firmActionsIn(mentions).some(({ idea }) => idea !== 'unknownAction');
   const isAsked = hasVerb || isRemedy(match) || hasIdea(match?.used ?? [], ...FAULTS);
   const isWanted = isNewThing(lead) && actionsIn(mentions).length > 0;
-  const isMeasured = match
-    ? hasFigure(phrases, 'amount', 'size', 'count', 'price', 'rating')
-    : hasFigure(phrases, 'amount', 'size') && !phrases.some(givesTime);
+  const isMeasured =
+    (hasFigure(phrases, 'amount', 'size') && !phrases.some(givesTime)) ||
+    (!!match && hasFigure(phrases, 'size', 'count', 'price', 'rating'));
   return [match, match && (isAsked || isWanted), isAsked, isMeasured, hasFigure(phrases, 'price')].filter(
     Boolean,
   ).length;
@@ -46,7 +46,8 @@ export function isJob(groups: readonly Group[], phrases: readonly Phrase[]): boo
   const doubts = phrases.filter(isOffTopic).length;
   if (doubts > 0) return strongest >= Math.min(doubts + 1, 3) || strengths.filter(Boolean).length > doubts;
   const hasIntent = ({ mentions, lead }: Group) =>
-    isNewThing(lead) || actionsIn(lead.mentions).length > 0 || hasIdea(mentions, ...FAULTS);
+    thingsIn(mentions).length + unknownsIn(mentions).length > 0 &&
+    (isNewThing(lead) || actionsIn(mentions).length > 0 || hasIdea(mentions, ...FAULTS));
   return (
     strongest > 1 ||
     groups.length > 1 ||

@@ -80,7 +80,12 @@ function workOfMaterial(group: Group): WorkMatch | null {
       says(group.lead.terms[group.lead.terms.indexOf(term) - 1], 'madeOf'),
   );
   const match = material
-    ? matchIn(group, [...actionsIn(group.mentions), { ...material, role: 'main' }])
+    ? matchIn(group, [
+        ...actionsIn(group.mentions).filter(
+          ({ idea }) => !WAYS_OF_FITTING.has(idea) && idea !== 'unknownAction',
+        ),
+        { ...material, role: 'main' },
+      ])
     : null;
   return match?.work.unit === 'm2' && unitsIn(group.phrases).has('m2') ? match : null;
 }

@@ -43,7 +43,7 @@ const patternsByHead = lazy(() => {
 
 const ROLE_WEIGHTS = { main: 3, modifier: 2, setting: 1 };
 const NEARBY_WEIGHT = 0.7;
-const SAME_UNIT_BONUS = 0.8;
+const SAME_UNIT_BONUS = 2;
 const PRODUCT_BONUS = 1.6;
 
 function weightOf({ kind, idea, role }: Mention): number {
@@ -81,6 +81,20 @@ function isAboutUnknownThing(mentions: readonly Mention[]): boolean {
   return !!unknown && !mentions.some(leads);
 }
 
+/** A verb that a pattern only wants nearby is not what that work does: « enduit 2 passes » is no painting. */
+const accountsFor = ({ idea, kind }: Mention, work: Work, slots: readonly Slot[], used: readonly Mention[]) =>
+  coveredBy(work).has(idea) ||
+  (hasIdea(used, idea) &&
+    slots.some(({ ideas, nearby }) => ideas.includes(idea) && !(nearby && kind === 'action')));
+
+function bonusOf({ work, used }: WorkMatch, mentions: readonly Mention[], { units }: Surroundings): number {
+  const isFitted =
+    hasIdea(actionsIn(mentions), 'fit', 'replace', 'supply') &&
+    (work.product ?? work.supplies) &&
+    !used.some(({ idea, kind }) => PLAIN_ACTIONS.has(idea) || (kind === 'state' && !work.product));
+  return (units.includes(work.unit) ? SAME_UNIT_BONUS : 0) + (isFitted ? PRODUCT_BONUS : 0);
+}
+
 /**
  * The kind of work that best accounts for what a phrase mentions. It must account for the action and its
  * object: painting a gate is not fitting one, and is better left unknown than priced as that.
@@ -98,23 +112,13 @@ export function matchWork(mentions: readonly Mention[], around: Surroundings): W
       .filter(({ idea }) => !SURFACES.has(idea))
       .slice(0, 1),
   ];
-  const wantsProduct = hasIdea(actionsIn(mentions), 'fit', 'replace', 'supply');
-
   let best: (WorkMatch & { score: number }) | null = null;
   for (const head of strongest.keys()) {
     for (const { work, slots, rank } of patternsByHead().get(head) ?? []) {
       const filled = fill(slots, strongest, around);
-      const accountsFor = ({ idea, kind }: Mention) =>
-        coveredBy(work).has(idea) ||
-        (hasIdea(filled?.used ?? [], idea) &&
-          slots.some(({ ideas, nearby }) => ideas.includes(idea) && !(nearby && kind === 'action')));
-      if (!filled || !required.every(accountsFor)) continue;
-      const isFitted =
-        wantsProduct &&
-        (work.product ?? work.supplies) &&
-        !filled.used.some(({ idea, kind }) => PLAIN_ACTIONS.has(idea) || (kind === 'state' && !work.product));
-      const bonus = (around.units.includes(work.unit) ? SAME_UNIT_BONUS : 0) + (isFitted ? PRODUCT_BONUS : 0);
-      const score = filled.score + bonus - rank / 1e5;
+      if (!filled || !required.every((mention) => accountsFor(mention, work, slots, filled.used))) continue;
+      // The most usual work comes first in the price book, and wins a tie.
+      const score = filled.score + bonusOf({ work, used: filled.used }, mentions, around) - rank / 1e5;
       if (!best || score > best.score) best = { work, used: filled.used, score };
     }
   }

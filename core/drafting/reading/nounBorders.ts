@@ -72,7 +72,8 @@ function startsPartitive(head: readonly Term[], ahead: readonly Term[], hasArtic
 export function borderAtThing(cursor: Cursor): number | null {
   const { said, term, ahead, language } = cursor;
   const start = startOfNoun(cursor);
-  const [head, lead] = [said.slice(0, start), said[start - 1]];
+  const head = said.slice(0, start);
+  const lead = says(head.at(-1), 'adverb') && isA(head.at(-2), 'action') ? head.at(-2) : head.at(-1);
   if (says(lead, 'minus') || (says(lead, 'several') && says(ahead[0], 'new') && head.some(namesThing)))
     return start - 1;
   if (language === 'en' && says(ahead[0], 'pronoun') && !says(ahead[0], 'thereIs') && isA(lead, 'thing'))

@@ -5,7 +5,16 @@ import { coveredBy } from './matchWork';
 import { actionsIn, articleIn, firmActionsIn, hasIdea, thingsIn, unknownsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays, type Phrase } from './phrases';
 import { figuresOf, isA, isArticle, isFigure, says } from './term';
-import { hasObject, hasVerb, isMeasured, isShareOfPrice, nounsIn, runOf, type Unmatched } from './unmatched';
+import {
+  hasObject,
+  hasVerb,
+  isMeasured,
+  isPlainItem,
+  isShareOfPrice,
+  nounsIn,
+  runOf,
+  type Unmatched,
+} from './unmatched';
 import { weigh, type Signs } from './weigh';
 
 const verbless = (holds: (phrase: Unmatched) => boolean) => (phrase: Unmatched) =>
@@ -14,44 +23,44 @@ const named = (holds: (phrase: Unmatched) => boolean) => (phrase: Unmatched) =>
   phrase.nouns.length > 0 && holds(phrase);
 
 const SIGNS: Signs<Unmatched> = {
-  isUnknown: [-2.3, () => true],
+  isUnknown: [-2.5, () => true],
   // « sceller un cadran solaire », « à redresser », « …et la girouette »
   hasVerbAndObject: [2, (phrase) => hasVerb(phrase) && hasObject(phrase)],
   isOrder: [
-    0.6,
+    0.5,
     ({ lead, nouns }) =>
       !isDeedOfOthers(lead) &&
       firmActionsIn(lead.mentions).some(({ term }) =>
         nouns.some((noun) => noun.start > term.start && !SURFACES.has(noun.ideas[0] ?? '')),
       ),
   ],
-  hasNoun: [0.7, ({ nouns }) => nouns.length > 0],
+  hasNoun: [0.6, ({ nouns }) => nouns.length > 0],
   // « ils veulent un mât », "a bat box"
   isAskedByName: [
-    1.6,
+    1.9,
     verbless(
       ({ lead, nouns }) =>
         actionsIn(lead.mentions).length > 0 && nouns.some((noun) => !isA(noun, 'everyday')),
     ),
   ],
   isIndefinite: [
-    1.1,
+    0.8,
     named(({ lead }) =>
       lead.terms.some((term) => says(term, 'indefinite', 'new') && !says(term, 'definite')),
     ),
   ],
   isCountedItem: [
-    2.1,
+    2.3,
     named(({ lead }) =>
       figuresOf(lead.terms, 'count').some(
         ({ noun }) => !isA(noun ?? undefined, 'place', 'cue') && !SURFACES.has(noun?.ideas[0] ?? ''),
       ),
     ),
   ],
-  isMeasuredItem: [0.3, ({ run }) => isMeasured(run)],
+  isMeasuredItem: [0.4, ({ run }) => isMeasured(run)],
   // « …, soudure à chaud 30 ml », after work that has its own measure or needs none
   hasSecondMeasure: [
-    1.7,
+    1.5,
     ({ lead, work }) =>
       !!work &&
       (isMeasured(work.phrases) || isCounted(work)) &&
@@ -71,7 +80,7 @@ const SIGNS: Signs<Unmatched> = {
     ),
   ],
   isPricedItem: [
-    1.2,
+    1.5,
     named(
       ({ lead }) => hasFigure([lead], 'price') && phraseSays(lead, 'indefinite') && !isShareOfPrice(lead),
     ),
@@ -86,21 +95,21 @@ const SIGNS: Signs<Unmatched> = {
   ],
   // « gradateur 400 W », "sliding vivarium"
   isSpecified: [
-    1.5,
+    1.4,
     named(
       ({ lead }) =>
         hasFigure([lead], 'rating', 'bare', 'size') || lead.terms.some((term) => isA(term, 'quality')),
     ),
   ],
-  followsTherefore: [0.9, named(({ lead }) => opensWith(lead, 'therefore'))],
-  isBroken: [1.1, named(({ lead }) => hasIdea(lead.mentions, ...FAULTS))],
-  hasRareWords: [0.4, ({ lead }) => lead.terms.filter((term) => isA(term, 'unknown')).length > 1],
+  followsTherefore: [1.3, named(({ lead }) => opensWith(lead, 'therefore'))],
+  isBroken: [1.4, named(({ lead }) => hasIdea(lead.mentions, ...FAULTS))],
+  hasRareWords: [0.6, ({ lead }) => lead.terms.filter((term) => isA(term, 'unknown')).length > 1],
   followsPlus: [
-    2.1,
+    1.6,
     ({ lead }) =>
       opensWith(lead, 'plus') && (lead.link === 'stop' || lead.opening.some(({ raw }) => raw !== '-')),
   ],
-  followsAnd: [0.9, ({ lead }) => opensWith(lead, 'and', 'next')],
+  followsAnd: [1.4, ({ lead }) => opensWith(lead, 'and', 'next')],
   isLineOfList: [
     3,
     named(
@@ -112,11 +121,11 @@ const SIGNS: Signs<Unmatched> = {
     ),
   ],
   // « chambre d'enfant : ciel étoilé »
-  followsLabel: [2.3, ({ lead, work }) => !work && opensWith(lead, 'colon')],
-  opensList: [1.3, ({ work, following: [next] }) => !work && !!next && opensWith(next, 'plus')],
+  followsLabel: [2.4, ({ lead, work }) => !work && opensWith(lead, 'colon')],
+  opensList: [1.4, ({ work, following: [next] }) => !work && !!next && opensWith(next, 'plus')],
   // « 8 volets, fresque murale »
   isTerseItem: [
-    1.7,
+    1.8,
     ({ lead, work }) =>
       !!work &&
       opensWith(lead, 'comma') &&
@@ -126,7 +135,7 @@ const SIGNS: Signs<Unmatched> = {
   ],
   // « …un adoucisseur un disconnecteur », "…, new diverter"
   isNextItem: [
-    1,
+    1.2,
     named(
       ({ lead, work }) =>
         !!work &&
@@ -138,19 +147,19 @@ const SIGNS: Signs<Unmatched> = {
 
   // "…rebuilt with new spokes", « …, le déposer »: more about the same work
   continuesWork: [
-    -2.5,
+    -1.1,
     ({ lead, work }) =>
       !!work &&
       !work.match &&
       ['none', 'with', 'instead'].includes(lead.link) &&
       !phraseSays(lead, 'subject'),
   ],
-  lacksOwnObject: [-1.6, ({ nouns, work }) => !!work && nouns.length === 0],
+  lacksOwnObject: [-1.1, ({ nouns, work }) => !!work && nouns.length === 0],
   // « changer les mitigeurs par des thermostatiques » is one line.
-  isNewKind: [-4.2, ({ lead, work }) => !!work?.match && lead.link === 'instead'],
-  isInBrackets: [-2, ({ lead }) => lead.opening.at(-1)?.raw === '('],
+  isNewKind: [-4.3, ({ lead, work }) => !!work?.match && lead.link === 'instead'],
+  isInBrackets: [-2.1, ({ lead }) => lead.opening.at(-1)?.raw === '('],
   isCoveredStep: [
-    -1.7,
+    -1.5,
     ({ lead, work }) =>
       lead.mentions.some(
         ({ idea, role }) => role === 'main' && !!work?.match && coveredBy(work.match.work).has(idea),
@@ -159,31 +168,31 @@ const SIGNS: Signs<Unmatched> = {
   // « pour cacher la descente »
   givesPurpose: [-3, ({ lead, work }) => !!work && lead.link !== 'stop' && says(lead.terms[0], 'purpose')],
   describes: [
-    -1,
+    -0.8,
     verbless(
       ({ lead }) => phraseSays(lead, 'is', 'sound', 'old', 'clientSupplies', 'minus') || isIncluded(lead),
     ),
   ],
   // « ils tirent la chasse », « l'humidité qui remonte »
-  isDeedOfOthers: [-2, ({ lead }) => isDeedOfOthers(lead)],
+  isDeedOfOthers: [-1.7, ({ lead }) => isDeedOfOthers(lead)],
   tellsStory: [
-    -2.1,
+    -1.9,
     ({ lead }) => actionsIn(lead.mentions).length === 0 && phraseSays(lead, 'subject', 'thereIs'),
   ],
   isOnlySurface: [
-    -1.7,
+    -1.4,
     verbless(named(({ nouns }) => nouns.every(({ ideas }) => SURFACES.has(ideas[0] ?? '')))),
   ],
   // « chambre mansardée 12 m² »
   isPlace: [
-    -1.6,
+    -1.3,
     verbless(
       ({ lead }) => lead.terms.find((term) => isA(term, 'place', 'thing', 'unknown'))?.kind === 'place',
     ),
   ],
   // « orangerie 5 × 4, carrelage… »: an unknown place, before the work that is done there
   hasRoomSize: [
-    -0.8,
+    -1.3,
     verbless(
       ({ run, work }) =>
         !work &&
@@ -194,7 +203,7 @@ const SIGNS: Signs<Unmatched> = {
   ],
   // « marquage, 12 emplacements »
   countsTheWork: [
-    -1.9,
+    -2.1,
     verbless(
       ({ lead, work }) =>
         !!work &&
@@ -205,12 +214,12 @@ const SIGNS: Signs<Unmatched> = {
     ),
   ],
   isLabel: [
-    -1.9,
+    -2.1,
     ({ following: [next] }) =>
       !!next && opensWith(next, 'colon') && next.mentions.some(({ role }) => role === 'main'),
   ],
   // « faire un devis », "a bit of love"
-  isEverydayNoun: [-2, named(({ nouns }) => nouns.every((noun) => isA(noun, 'everyday')))],
+  isEverydayNoun: [-1.8, named(({ nouns }) => nouns.every((noun) => isA(noun, 'everyday')))],
   isProperName: [
     -1.6,
     verbless(
@@ -240,11 +249,8 @@ export function needsOwnLine(
     work: current?.isWork ? current : undefined,
     following,
   };
-  return (
-    (hasVerb(phrase) ||
-      phrase.nouns.length > 0 ||
-      isA(lead.terms[0], 'unknown') ||
-      (isMeasured([lead]) && lead.terms.some((term) => isA(term, 'quality', 'unknown')))) &&
-    weigh(SIGNS, phrase) > 0
-  );
+  if (isPlainItem(phrase)) return true;
+  const namesSomething = phrase.nouns.length > 0 || isA(lead.terms[0], 'unknown');
+  const isMeasuredKind = isMeasured([lead]) && lead.terms.some((term) => isA(term, 'quality', 'unknown'));
+  return (hasVerb(phrase) || namesSomething || isMeasuredKind) && weigh(SIGNS, phrase) > 0;
 }

@@ -174,6 +174,7 @@ export function borderAt(cursor: Cursor): number | null {
   if (says(term, 'ruledOut', 'sound') || isVerbToBe(term)) return startOfLastSubject(said);
   if (says(term, 'not', 'cancel'))
     return says(term, 'notAfterVerb') &&
+      !says(said.at(-2), 'indefinite') &&
       content.every(({ kind }) => kind === 'action') &&
       isA(said.at(-1), 'action')
       ? null

@@ -39,7 +39,13 @@ function roleOfNoun(terms: readonly Term[], index: number, roles: readonly Role[
   // « 15 à 20 tuiles »
   const isRange = isFigure(terms[start - 2], 'bare') && isFigure(terms[start], 'count');
   if (isTopic || isRange || isObjectOfChoice(terms, start)) return 'main';
-  if (isStartOfRun(terms, start) || givesPurpose(terms, start)) return 'setting';
+  // « à six mètres du tableau »
+  const isLandmark =
+    says(lead, 'of') &&
+    isFigure(terms[start - 2], 'size') &&
+    says(terms[start - 3], 'at') &&
+    (isArticle(lead) || !isBare);
+  if (isLandmark || isStartOfRun(terms, start) || givesPurpose(terms, start)) return 'setting';
   if (
     says(lead, 'locative') ||
     (lead?.raw === '/' && isA(terms[start - 2], 'place')) ||

@@ -22,7 +22,8 @@ function promoteTarget(group: Pick<Group, 'lead' | 'phrases' | 'around'>): void 
   const { mentions, terms } = group.lead;
   const target = mentions.find(({ kind, role }) => kind === 'thing' && role === 'setting');
   const lacksObject =
-    tradeActionsIn(mentions).length > 0 && thingsIn(mentions).length + unknownsIn(mentions).length === 0;
+    (tradeActionsIn(mentions).length > 0 || hasIdea(mentions, 'sheen')) &&
+    thingsIn(mentions).length + unknownsIn(mentions).length === 0;
   const goesOn =
     says(
       terms.find((term) => says(term, 'locative')),

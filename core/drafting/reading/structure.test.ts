@@ -31,6 +31,29 @@ describe('what is ruled out, and what only seems so', () => {
   ]);
 });
 
+describe('work that stays beside its neighbour', () => {
+  reads([
+    [
+      'fr',
+      'il manque des prises j’en rajoute cinq et un variateur',
+      ['electrical-socket', 'electrical-dimmer'],
+    ],
+    [
+      'fr',
+      'on arrache le lino 20 m² on met de la moquette',
+      ['flooring-vinylsheet-removal', 'flooring-carpet'],
+    ],
+    ['en', 'The lock has packed up. Fit a new lock, 3 keys', ['handyman-lock', 'handyman-keys']],
+  ]);
+});
+
+describe('what only introduces the work', () => {
+  reads([
+    ['fr', 'pour faire un dressing je monte une cloison 9 m²', ['plastering-partition']],
+    ['fr', 'je tire une ligne pour le congélateur c’est à huit mètres du tableau', ['electrical-circuit']],
+  ]);
+});
+
 describe('a verb used as another word', () => {
   reads([
     ['fr', 'poser un projecteur à détection', ['electrical-outdoorlight']],

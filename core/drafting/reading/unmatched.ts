@@ -54,3 +54,18 @@ export const isMeasured = (phrases: readonly Phrase[]) =>
 export const isShareOfPrice = (lead: Phrase) =>
   givesTime({ ...lead, terms: lead.terms.slice(0, 2) }) ||
   phraseSays(lead, 'labour', 'materials', 'total', 'priced');
+
+/** « 13 ml de passementerie », « …et sceller un gnomon »: an item that is given a line whatever else is said. */
+export function isPlainItem({ lead, nouns }: Unmatched): boolean {
+  const [first, second, third] = lead.terms;
+  if (
+    ['none', 'with', 'instead'].includes(lead.link) ||
+    !third ||
+    !nouns.includes(third) ||
+    !isA(third, 'unknown')
+  )
+    return false;
+  return isFirmAction(first)
+    ? lead.link !== 'stop' && isArticle(second)
+    : isMeasured([lead]) && isA(first, 'figure');
+}

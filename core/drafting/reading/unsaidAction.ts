@@ -38,6 +38,8 @@ export function shareBackwards(action: Group, from: Phrase, earlier: readonly Gr
 /** Whether a thing listed after a removal is removed too, and is not what replaces it. */
 function isAlsoRemoved(phrase: Phrase, following: readonly Phrase[]): boolean {
   if (phraseSays(phrase, 'old')) return true;
+  // « on met de la moquette »
+  if (phraseSays(phrase, 'subject') && actionsIn(phrase.mentions).length > 0) return false;
   if (isNewThing(phrase) && !phraseSays(phrase, 'of')) return false;
   if (phrase.mentions.some(({ kind }) => kind === 'quality') || phrase.terms[0]?.figure?.value === 1)
     return false;

@@ -39,9 +39,9 @@ function settles(action: Group, topic: Group): boolean {
   // « toile de verre 19 m², peinture 88 m² », "lining paper, two coats over it"
   const isLayer =
     topic.isWork &&
-    hasFigure(topic.phrases, 'amount') &&
+    hasFigure(topic.phrases, 'amount', 'size') &&
     (lead.terms.some(({ raw }) => /^(over|dessus)$/.test(raw)) ||
-      (hasFigure([lead], 'amount') && !givesTime(lead)));
+      (hasFigure([lead], 'amount', 'count') && !givesTime(lead)));
   // "stud wall, skim both sides"
   const isBuiltFirst =
     topic.isWork &&
@@ -73,7 +73,7 @@ function borrowFromNext(group: Group, chain: readonly Phrase[]): boolean {
   const { lead } = group;
   const hasPronoun = lead.terms.some(
     (term, index) =>
-      says(term, 'pronoun') &&
+      says(term, 'pronoun', 'everything') &&
       (says(lead.terms[index - 1], 'subject') || isA(lead.terms[index - 1], 'action')),
   );
   if (!isBareVerb(lead) || hasPronoun || chain[0]?.link === 'next') return false;

@@ -29,12 +29,18 @@ const complementOfNoun: Rule = (use) => {
 /** « avant relocation », « condamnée par le contrôle », "beyond repair": an occasion, and no order. */
 const occasion: Rule = ({ term, clause, next }) => {
   const preposition = clause.findLast((word) => !isArticle(word) && !isSpelt(word, /^de?$/));
+  const isOpinion =
+    says(clause.at(-1), 'toDo') && isSpelt(clause.at(-2), /^(facile|difficile|dure?|easy|hard)s?$/);
   const isOccasion = isSpelt(
     preposition,
     /^(avant|par|suite|depuis|jusqu|pendant|before|beyond|during|since)/,
   );
   return (
-    isFirmAction(term) && isOccasion && !isA(next, 'thing', 'figure') && !isArticle(next) && AS_SMALL_TALK
+    isFirmAction(term) &&
+    (isOccasion || isOpinion) &&
+    !isA(next, 'thing', 'figure') &&
+    !isArticle(next) &&
+    AS_SMALL_TALK
   );
 };
 
@@ -43,7 +49,8 @@ const plusAsAdverb: Rule = ({ term, clause, previous, next }) => {
   if (!isSpelt(term, /^plus$/)) return false;
   if (clause.slice(-3).some((word) => isSpelt(word, /^ne?$/))) return { kind: 'state', ideas: ['faulty'] };
   return (
-    (isSpelt(previous, /^(pour|le|la|de)$/) || (isSpelt(previous, /^en$/) && says(next, 'locative'))) &&
+    (isSpelt(previous, /^(pour|le|la|de|peu[tx]|peuvent)$/) ||
+      (isSpelt(previous, /^en$/) && says(next, 'locative'))) &&
     AS_SMALL_TALK
   );
 };
@@ -160,6 +167,11 @@ const plainObject: Rule = ({ term, clause, next }) => {
   );
 };
 
+/** « dalle faite » */
+const alreadyDone: Rule = ({ term, previous }) =>
+  isSpelt(term, /^fait(e|es|s)$/) &&
+  (isA(previous, 'thing', 'action') || says(previous, 'is')) && { kind: 'cue', ideas: ['sound', 'ruledOut'] };
+
 /** « vieux rose » is a colour. */
 const oldAsShade: Rule = ({ term, next }) =>
   says(term, 'old') && next?.ideas[0] === 'colour' && AS_SMALL_TALK;
@@ -183,6 +195,7 @@ const RULES: Record<Locale, Rule[]> = {
     theOthers,
     likewise,
     oldAsShade,
+    alreadyDone,
     ...HOUSE_RULES.fr,
   ],
   en: [
