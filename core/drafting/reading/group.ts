@@ -6,7 +6,7 @@ import type { Unit } from '../units';
 import { coveredBy, matchWork, type Surroundings, type WorkMatch } from './matchWork';
 import { firmActionsIn, type Mention } from './mentions';
 import { phraseSays, startOf, type Phrase } from './phrases';
-import { figuresOf, isFigure, type Figure, type Term } from './term';
+import { figuresOf, isFigure, says, type Figure, type Term } from './term';
 
 /** The phrases about one piece of work, or about a scene: a room or what stands there. */
 export interface Group {
@@ -79,6 +79,8 @@ function unitSuggestedBy({ figure }: Term, index: number, terms: readonly Term[]
       : [];
   if (figure?.type !== 'size') return [];
   if (figure.sides.length > 1) return figure.value < 15 ? ['m2'] : [];
+  // « à huit mètres du tableau » is a distance.
+  if (says(terms[index - 1], 'at') && says(terms[index + 1], 'of')) return [];
   const [side] = figure.sides;
   return side?.unit === 'mm' || side?.unit === 'cm' || side?.axis === 'height' ? [] : ['m'];
 }

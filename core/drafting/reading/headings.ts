@@ -136,7 +136,9 @@ const isRoom = ({ mentions, phrases }: Group): boolean =>
 
 /** « Ramasser les feuilles sur 500 m² » is an order, whatever follows. */
 const isMeasuredOrder = ({ lead }: Group): boolean =>
-  firmActionsIn(lead.mentions).some(({ idea }) => idea !== 'redo') && thingsIn(lead.mentions).length > 0 && hasFigure([lead], 'amount');
+  firmActionsIn(lead.mentions).some(({ idea }) => idea !== 'redo') &&
+  thingsIn(lead.mentions).length > 0 &&
+  hasFigure([lead], 'amount');
 
 /** Whether a group only introduces the work after it, and so needs no line. */
 export function isHeading(group: Group, after: readonly Group[]): boolean {

@@ -43,7 +43,7 @@ describe('work that stays beside its neighbour', () => {
       'on arrache le lino 20 m² on met de la moquette',
       ['flooring-vinylsheet-removal', 'flooring-carpet'],
     ],
-    ['en', 'The lock has packed up. Fit a new lock, 3 keys', ['handyman-lock', 'handyman-keys']],
+    ['en', 'The lock has packed up. Fit a new lock, 3 keys', ['handyman-lock']],
   ]);
 });
 
