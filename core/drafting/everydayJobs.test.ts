@@ -21,6 +21,7 @@ test('a shower stays beside other fittings, and gives way only to its own parts'
 
 test('a room that was not measured has the usual size of its kind', () => {
   expect(workOn('tile the bathroom floor', en)).toEqual(['tiling-floor 5 m²']);
+  expect(workOn('lay laminate in three bedrooms', en)).toEqual(['flooring-laminate 36 m²']);
   expect(workOn('carreler le sol du séjour')).toEqual(['tiling-floor 25 m²']);
 });
 

@@ -25,11 +25,11 @@ function sharesBy(lines: readonly DraftLine[], nameOf: (line: DraftLine) => stri
     .sort((a, b) => b.share - a.share);
 }
 
-function taskName({ costing }: DraftLine): string {
+function nameOfJob({ costing }: DraftLine, isSaleOnly: boolean): string {
   const { task, work, locale } = costing;
   if (isSiteCost(work) && task.includes[0]) return capitalise(task.includes[0]);
   if (!work || task.wording) return nameOfTask({ ...task, workKey: null }, locale);
-  const operation = task.replaces ? 'replace' : task.scope === 'supplyOnly' ? 'supply' : 'fit';
+  const operation = isSaleOnly ? 'supply' : task.replaces ? 'replace' : 'fit';
   return jobName(asNamed(work, costing), operation, locale);
 }
 
@@ -57,6 +57,8 @@ const isInRoom = ({ costing: { work, task } }: DraftLine) =>
 export function titleOf(all: readonly DraftLine[], locale: Locale): string {
   const work = all.filter(({ costing }) => !isSiteCost(costing.work));
   const lines = work.length > 0 ? work : all;
+  const isSaleOnly = all.every(({ line }) => line.type === 'supply');
+  const taskName = (line: DraftLine) => nameOfJob(line, isSaleOnly);
   const tasks = sharesBy(lines, taskName);
   const [main] = tasks;
   if (!main) return '';

@@ -1,8 +1,9 @@
 import type { Locale } from '../../text/locale';
 import type { Task } from '../jobSheet';
 import { workOf, type Work } from '../priceBook/works';
-import { placesIn } from '../reading/group';
+import { placesIn, termsOf } from '../reading/group';
 import { phrasesOf } from '../reading/readText';
+import { figuresOf } from '../reading/term';
 import { quantityOf, USUAL_HEIGHT } from './quantity';
 import { sizeQuestionId } from './sizeQuestions';
 
@@ -27,12 +28,14 @@ const coversFloorOrCeiling = ({ shape, trade, when, usual = 0 }: Work) =>
   !shape && usual >= 12 && (trade.surface === 'floor' || /ceiling/i.test(when));
 
 /** The area of the rooms that a task names, or 0 if one of them has no usual size. */
-function areaOfRooms({ place, measures }: Task, work: Work, locale: Locale): number {
+function areaOfRooms({ place, measures, sourceWords }: Task, work: Work, locale: Locale): number {
   const fillsRoom = work.unit === 'm2' && (coversWalls(work) || coversFloorOrCeiling(work));
   if (!place || !fillsRoom || quantityOf(measures, 'm2', work.shape)) return 0;
+  const counts = figuresOf(termsOf({ phrases: phrasesOf(sourceWords, locale) }), 'count');
   const areas = placesIn(phrasesOf(place, locale)).map(({ ideas: [room = ''], plural }) => {
     const floor = USUAL_FLOORS[room] ?? 0;
-    return Math.round(coversWalls(work) ? 4 * Math.sqrt(floor) * USUAL_HEIGHT : floor) * (plural ? 2 : 1);
+    const rooms = counts.find(({ noun }) => noun?.ideas[0] === room)?.value ?? (plural ? 2 : 1);
+    return Math.round(coversWalls(work) ? 4 * Math.sqrt(floor) * USUAL_HEIGHT : floor) * rooms;
   });
   return areas.includes(0) ? 0 : areas.reduce((sum, area) => sum + area, 0);
 }
