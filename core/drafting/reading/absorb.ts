@@ -168,8 +168,11 @@ function canGoAhead(guest: Group, host: Group): boolean {
   const isComplete =
     hasFigure(phrases, 'price') ||
     hasFigure([lead], 'count') ||
-    (!!step?.product && (isNewThing(lead) || !isCounted(guest))) ||
-    (hasQuantity(guest) && hasFigure([lead], 'amount') && thingsIn(host.lead.mentions).length > 0);
+    (!!step?.product &&
+      (isNewThing(lead) || !isCounted(guest) || phrases.some((said) => hasIdea(said.mentions, 'fit')))) ||
+    (hasQuantity(guest) &&
+      (step?.trade !== work?.trade ||
+        (hasFigure([lead], 'amount') && thingsIn(host.lead.mentions).length > 0)));
   if (!isWork || isComplete || work?.removes || work === step || isCovered(host, guest)) return false;
   const isAlike = step?.unit === work?.unit || (isCounted(guest) && isCounted(host) && !!work?.product);
   return (isAlike || thingsIn(mentions).length === 0) && lead.mentions.some(({ role }) => role === 'main');

@@ -1,7 +1,7 @@
 import { SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
 import { isDeedOfOthers, isDescribed, isThirdPerson } from './described';
-import { groupSays, hasFigure, isCounted, placesIn, termsOf, workIn } from './group';
+import { groupSays, hasFigure, isCounted, termsOf, workIn } from './group';
 import { actionsIn, articleIn, hasIdea, isNewThing, thingsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays, startOf, type Phrase } from './phrases';
 import { isRemedy } from './startGroup';
@@ -16,6 +16,7 @@ import {
   isPartOrUpkeepOf,
   isPlainlyAsked,
   isPriced,
+  nextWorkOf,
   isTalk,
   type Naming,
   unmeasured,
@@ -49,8 +50,11 @@ const SIGNS: Signs<Naming> = {
   isFaulty: [0.3, verbless(({ group }) => isFaulty(group))],
   isFurtherFault: [
     1.5,
-    ({ group, previous }) =>
-      isFaulty(group) && !!previous?.isWork && opensWith(group.lead, 'and', 'plus', 'next'),
+    ({ group, previous, next }) =>
+      isFaulty(group) &&
+      !!previous?.isWork &&
+      opensWith(group.lead, 'and', 'plus', 'next') &&
+      workIn(next) !== group.match?.work,
   ],
   hasPrice: [0.5, ({ group }) => isPriced(group)],
   hasQuantity: [1.5, ({ group }) => hasOwnUnit(group)],
@@ -186,7 +190,7 @@ const SIGNS: Signs<Naming> = {
   // « parce que… », "but…", "if…"
   isReason: [-1.4, ({ group }) => opensWith(group.lead, 'reason')],
   // « chaudière gaz : … », « le portail force, donc… »
-  isLabelOfList: [-2.3, verbless(({ group, next }) => isBeforeColon(group, next))],
+  isLabelOfList: [-2.3, verbless((naming) => isBeforeColon(naming.group, nextWorkOf(naming)))],
   isBeforeConclusion: [
     -1.8,
     ({ group, next }) =>
@@ -195,14 +199,11 @@ const SIGNS: Signs<Naming> = {
   // « murs en briques 26 m² : plâtre »
   lendsItsMeasure: [
     -2.6,
-    verbless(
-      ({ group, next }) =>
-        isBeforeColon(group, next) &&
-        hasFigure(group.phrases, 'amount', 'size') &&
-        !!next &&
-        !isCounted(next) &&
-        !hasFigure(next.phrases, 'amount'),
-    ),
+    verbless((naming) => {
+      const [{ group }, next] = [naming, nextWorkOf(naming)];
+      const lacksMeasure = !!next && !isCounted(next) && !hasFigure(next.phrases, 'amount');
+      return lacksMeasure && isBeforeColon(group, next) && hasFigure(group.phrases, 'amount', 'size');
+    }),
   ],
   // « chaudière gaz, échangeur à changer »
   isWholeOfPart: [
@@ -239,7 +240,7 @@ function isStrayVerb({ group, others }: Naming): boolean {
     !match ||
     isCounted(group) ||
     !match.used.every(({ term }) => isA(term, 'action')) ||
-    placesIn([lead]).length > 0
+    !isA(lead.terms.at(-1), 'action')
   )
     return false;
   const isInPassing = lead.link === 'none' || opensWith(lead, 'reason');

@@ -93,11 +93,12 @@ function completeObject(group: Group, groups: readonly Group[], following: reado
   const [thing] = thingsIn(lead.mentions);
   const [action] = firmActionsIn(group.match?.used.length === 1 ? lead.mentions : group.mentions);
   if (lead.link === 'instead' && current && group.match) supersede(current, group);
-  else if (thing && action) {
+  else if (thing && action && !says(thing.term, 'theOther')) {
     resumeTopic(group, groups);
     if (action.term.start > thing.term.start) shareBackwards(group, lead, groups);
   } else if (
     thing &&
+    !action &&
     (actionsIn(lead.mentions).length === 0 || (phraseSays(lead, 'definite') && !isNewThing(lead)))
   )
     borrowAction(group, groups, following);

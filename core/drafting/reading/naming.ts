@@ -3,7 +3,7 @@ import { allInPrice } from '../priceBook/works';
 import { groupSays, hasFigure, unitsIn, workIn, type Group } from './group';
 import { patternsOf } from './matchWork';
 import { actionsIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
-import { opensWith, phraseSays, type Phrase } from './phrases';
+import { opensWith, phraseSays, startOf, type Phrase } from './phrases';
 import { isRemedy } from './startGroup';
 import { isA, says, type Term } from './term';
 
@@ -26,6 +26,9 @@ export const isPlainlyAsked = (group: Group) =>
   hasFigure(group.phrases, 'amount', 'size', 'count', 'price', 'rating');
 export const hasOwnUnit = ({ phrases, match }: Group) => !!match && unitsIn(phrases).has(match.work.unit);
 export const firstPhrase = (group: Group) => group.phrases[0] ?? group.lead;
+
+export const nextWorkOf = ({ group: { lead }, others }: Naming): Group | undefined =>
+  others.find((other) => other.lead.sentence === lead.sentence && startOf(other.lead) > startOf(lead));
 
 export const isBeforeColon = (group: Group, next: Group | undefined) =>
   !!next?.isWork &&

@@ -149,5 +149,9 @@ export function borderAtUnknownWord(cursor: Cursor): number | null {
   const isIntroduced = introduction.some(
     (word) => (says(word, 'indefinite') && !says(word, 'of')) || isFigure(word, 'count', 'amount', 'size'),
   );
-  return isIntroduced ? borderAtThing(cursor) : null;
+  // « fixer au mur 12 m de lisse »
+  const awaitsObject = cursor.said.some(
+    (word, index) => isFirmAction(word) && says(cursor.said[index + 1], 'locative'),
+  );
+  return isIntroduced && !awaitsObject ? borderAtThing(cursor) : null;
 }

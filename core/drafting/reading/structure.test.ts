@@ -43,6 +43,13 @@ describe('work that stays beside its neighbour', () => {
       'on arrache le lino 20 m² on met de la moquette',
       ['flooring-vinylsheet-removal', 'flooring-carpet'],
     ],
+    ['fr', 'il a acheté la porte je la pose et je fournis la serrure', ['joinery-door', 'handyman-lock']],
+    [
+      'fr',
+      'un mur en papier peint 9 m² les trois autres en blanc velours',
+      ['painting-wallpaper', 'painting-walls'],
+    ],
+    ['en', 'patio 40 sqm jet wash it and repoint', ['landscaping-terracecleaning', 'masonry-repointing']],
     ['en', 'The lock has packed up. Fit a new lock, 3 keys', ['handyman-lock']],
   ]);
 });

@@ -138,7 +138,7 @@ const theOthers: Rule = ({ term, earlier, previous, next }) => {
     isSpelt(term, /^(autres|others|rest)$/) &&
     (isArticle(previous) || isA(previous, 'figure')) &&
     says(next, 'madeOf');
-  return standsAlone && !!surface && { kind: 'thing', ideas: surface.ideas, plural: true };
+  return standsAlone && !!surface && { kind: 'thing', ideas: [...surface.ideas, 'theOther'], plural: true };
 };
 
 /** « …et le couloir aussi » */
