@@ -61,11 +61,12 @@ function guessUnit({ price, phrase, share }: PricedPart, piece: Piece, before: r
   }
   const [rate, quantity] = [goingRate(work, unit), quantityOf(measures, unit, work?.shape)?.value ?? 1];
   const isBesideQuantity = hasFigure([phrase], 'amount', 'count', 'size', 'bare') || share !== null;
+  const isBelowOnePiece = unit === 'u' && thingsIn(phrase.mentions).length > 0 && price.value < (rate ?? 0);
   const lean = isLump
     ? -WORDING_WEIGHT
     : isAt
       ? WORDING_WEIGHT
-      : isBesideQuantity || price.value < (rate ?? 0)
+      : isBesideQuantity || isBelowOnePiece
         ? 0
         : -1;
   const isPerUnit = rate ? gap(price.value, rate) <= gap(price.value, rate * quantity) + lean : isAt;
