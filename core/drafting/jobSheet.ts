@@ -87,6 +87,8 @@ export interface JobSheet {
   tasks: Task[];
   /** The words by which work was ruled out. */
   exclusions: string[];
+  /** The words around each measure or price that was said and reached no task. */
+  unusedFigures: string[];
   /** Said for the whole job. A task's own rate comes first. */
   vatRate: VatRate | null;
   /** `id` is set when the name is in the directory. */
@@ -123,6 +125,7 @@ export const blankSheet = (): JobSheet => ({
   title: '',
   tasks: [],
   exclusions: [],
+  unusedFigures: [],
   vatRate: null,
   client: null,
   siteAddress: '',

@@ -23,6 +23,8 @@ const fr = {
   assumedSize: 'Taille non précisée\u00a0: un modèle courant est compté.',
   unusualQuantity: 'Quantité inhabituelle pour ces travaux\u00a0: à vérifier.',
   unusualPrice: 'Prix très éloigné des prix courants\u00a0: vérifiez le montant et son unité.',
+  unusedFigure: (words: string) =>
+    `«\u00a0${words}\u00a0»\u00a0: ce chiffre n’est repris sur aucune ligne, à vérifier.`,
 
   askArea: (work: string) => `${work}\u00a0: quelle surface, ou quelles dimensions\u00a0?`,
   askLength: (work: string) => `${work}\u00a0: quelle longueur, en mètres\u00a0?`,
@@ -66,6 +68,7 @@ const en: typeof fr = {
   assumedSize: 'No size was given: a common model is priced.',
   unusualQuantity: 'An unusual quantity for this work: please check it.',
   unusualPrice: 'Far from the usual price: check the amount and its unit.',
+  unusedFigure: (words) => `“${words}”: this figure is on no line, please check it.`,
 
   askArea: (work) => `${work}: what area, or what dimensions?`,
   askLength: (work) => `${work}: what length, in metres?`,

@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import type { VatRate } from '../money/amounts';
 import type { VatMode } from '../money/totals';
 import type { CatalogItem } from '../records/catalogItem';
@@ -26,12 +27,13 @@ export interface PricingContext {
 }
 
 /** A text that is no job gives no lines. */
-export interface Draft extends Omit<JobSheet, 'tasks' | 'vatRate'> {
+export interface Draft extends Omit<JobSheet, 'tasks' | 'vatRate' | 'unusedFigures'> {
   lines: QuoteLine[];
   assumptions: string[];
 }
 
 const MOST_QUESTIONS = 3;
+const LONGEST_QUOTATION = 200;
 const FALLBACK_QUANTITIES: Partial<Record<Unit, number>> = { m2: 20, m: 10, m3: 3, u: 3, h: 4 };
 
 function costingsOf(
@@ -103,7 +105,7 @@ function withDistinctSupplies(lines: readonly DraftLine[]): QuoteLine[] {
 
 /** Turns a job sheet from either reader into priced lines, questions and assumptions. */
 export function priceJob(sheet: JobSheet, context: PricingContext): Draft {
-  const { tasks, vatRate: _vatRate, ...about } = sheet;
+  const { tasks, vatRate: _vatRate, unusedFigures, ...about } = sheet;
   const { locale } = context;
   const costings = costingsOf(sheet, context);
   const entries = costings.map((costing) =>
@@ -122,13 +124,16 @@ export function priceJob(sheet: JobSheet, context: PricingContext): Draft {
     .map(({ line, costing }) =>
       shorten(`${nameOfTask(costing.task, locale) || phrasing(locale).otherWork} – ${line.assumption}`, 300),
     );
+  const unused = unusedFigures.map((words) =>
+    phrasing(locale).unusedFigure(shorten(words, LONGEST_QUOTATION)),
+  );
   // A question about a photo is the only way that the photo counts, so one keeps its place.
   const onMeasures = measureQuestions(lines).slice(0, MOST_QUESTIONS - Math.min(sheet.questions.length, 1));
   return {
     ...about,
     title: shorten(sheet.title || titleOf(lines, locale), 200),
     lines: withDistinctSupplies(lines),
-    assumptions: [...new Set(assumptions)],
+    assumptions: [...new Set([...unused, ...assumptions])].slice(0, LIMITS.quoteLines),
     questions: lines.length > 0 ? [...onMeasures, ...sheet.questions].slice(0, MOST_QUESTIONS) : [],
   };
 }

@@ -15,6 +15,7 @@ function addTo(sheet: JobSheet, addition: JobSheet): JobSheet {
       ...addition.tasks.map((task) => ({ ...task, vatRate: task.vatRate ?? addition.vatRate })),
     ],
     exclusions: [...sheet.exclusions, ...addition.exclusions],
+    unusedFigures: [...sheet.unusedFigures, ...addition.unusedFigures],
     vatRate: (addition.tasks.length === 0 ? addition.vatRate : null) ?? sheet.vatRate,
     client: sheet.client ?? addition.client,
     siteAddress: sheet.siteAddress || addition.siteAddress,

@@ -21,6 +21,8 @@ const FIGURE_WORDS = {
   only: ['que|seulement', 'only|just'],
   inside: ['dans|ds', 'in'],
   everywhere: ['partout|le tout|l’ensemble', 'throughout|everywhere|all over|the lot'],
+  /** Which face of a building. « Est » is left out, since it is mostly a verb. */
+  faces: ['nord|sud|ouest|avant|arrière|gauche|droite', 'north|south|east|west|front|rear|left|right'],
   half: ['moitié', 'half of|half the'],
   sets: ['rangées|rangs|lignes|séries|jeux|lots', 'rows|sets|banks'],
   /** What materials come in, or are reached with. */

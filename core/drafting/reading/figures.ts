@@ -9,6 +9,7 @@ import { readRate } from './rateFigures';
 import { readReference } from './references';
 import { readScalar, settleMarks, unitOf } from './scalars';
 import { readSize } from './sizes';
+import { joinSpacedDecimals } from './spacedDecimals';
 import { isA, says, touches, type Figure, type Scalar, type Term } from './term';
 
 const NAMED_RATES: Partial<Record<string, number>> = { noVat: 0, intermediateVat: 10, standardVat: 20 };
@@ -78,7 +79,7 @@ function ideasOf(figure: Figure, raw: string, language: Locale): readonly string
 
 /** Replaces each number, with the words that belong to it, by one figure. */
 export function readFigures(words: readonly Term[], text: string, language: Locale): Term[] {
-  const terms = settleMarks(words);
+  const terms = settleMarks(joinSpacedDecimals(words));
   const before: Term[] = [];
   let free = 0;
   for (let index = 0, first = terms[0]; first; first = terms[index]) {

@@ -168,3 +168,50 @@ test.each([
     assumption: '',
   });
 });
+
+describe('a space after a decimal comma', () => {
+  measures([
+    ['carrelage 10, 5 m2', 10.5],
+    ['poser des plinthes sur 8, 50 m', 8.5],
+    ['moquette chambre 2, 9 m2', 9],
+    ['carrelage 60 x 60, 5 m2', 5],
+    ['mur en agglos de 20, 8 m2', 8],
+    ['gouttière zinc 25, 8 m', 8],
+  ]);
+  measures([['tile the floor 10, 5 m2', 10.5]], 'en');
+});
+
+describe('a unit said once for a list of steps or of faces', () => {
+  measures([
+    ['lessivage 60 m2, enduit 20', 60, 20],
+    ['ravalement façade nord 45 sud 45 est 30 m2', 120],
+    ['ravalement façade est 30 m2, ouest 35, nord 45', 110],
+  ]);
+  measures(
+    [
+      ['wash down 60 m2, skim 20', 60, 20],
+      ['render north wall 45 south 45 east 30 m2', 120],
+    ],
+    'en',
+  );
+});
+
+describe('making something smaller or larger', () => {
+  measures([
+    ['haie 40 m à rabattre de 3 m à 2 m', 40],
+    ['haie 25 m à rabattre de 3 m', 25],
+    ['tailler la haie de 40 m à 2 m', 40],
+    ['taille de 30 m de haie', 30],
+    ['agrandir la terrasse de 20 m² de 8 m²', 8],
+    ['agrandir la terrasse de 20 m² à 28 m²', 8],
+    ['prolonger la clôture de 30 m de 12 m', 12],
+  ]);
+  measures(
+    [
+      ['40 m hedge to cut back from 3 m to 2 m', 40],
+      ['extend the 20 m2 patio by 8 m2', 8],
+      ['extend the patio from 20 m2 to 28 m2', 8],
+    ],
+    'en',
+  );
+});

@@ -24,6 +24,7 @@ import { measureGroups } from './sharing';
 import { writeTasks } from './tasks';
 import { figuresOf } from './term';
 import { dropFormerPrices, shareTaxMark } from './unsaidPrices';
+import { unusedFigures } from './unusedFigures';
 import { readVatRates } from './vatRates';
 import { asUsed } from './wordUses';
 
@@ -55,14 +56,16 @@ export function readText(text: string, locale: Locale, clients: JobDescription['
   );
   const { forJob, byPiece } = readVatRates(phrases, pieces);
   const terms = phrases.flatMap((phrase) => phrase.terms);
+  const tasks = isJob(
+    pieces.map(({ group }) => group),
+    said,
+  )
+    ? addUpRooms(writeTasks(foldIntoPrices(pieces), phrases, { text, language, locale, vatRates: byPiece }))
+    : [];
   return {
     ...blankSheet(),
-    tasks: isJob(
-      pieces.map(({ group }) => group),
-      said,
-    )
-      ? addUpRooms(writeTasks(foldIntoPrices(pieces), phrases, { text, language, locale, vatRates: byPiece }))
-      : [],
+    tasks,
+    unusedFigures: unusedFigures(phrases, pieces, tasks, text),
     exclusions: excluded.map((phrase) => sourceOf([phrase], text)),
     vatRate: forJob,
     client,

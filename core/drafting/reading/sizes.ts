@@ -5,7 +5,7 @@ import { readScalar, type ScalarReading } from './scalars';
 import { AXES, isA, says, touches, type Figure, type Scalar } from './term';
 
 /** Sold by their thickness, in a unit that goes unsaid: « des agglos de 20 ». */
-const SOLD_BY_THICKNESS = new Set([
+export const SOLD_BY_THICKNESS = new Set([
   'block',
   'brick',
   'plasterBlock',

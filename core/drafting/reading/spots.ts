@@ -3,6 +3,7 @@ import { hasWords } from '../language/figureWords';
 import type { Work } from '../priceBook/works';
 import type { Unit } from '../units';
 import type { Phrase } from './phrases';
+import { asCutHeight, asExtension } from './resizing';
 import { loneSide, sizeOf } from './sizes';
 import {
   between,
@@ -171,6 +172,8 @@ const asAmountOfWork: Rereading = (spot, work) => {
 };
 
 const REREADINGS = [
+  asExtension,
+  asCutHeight,
   asLevel,
   asCeilingHeight,
   asHeight,

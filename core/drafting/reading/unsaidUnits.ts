@@ -8,6 +8,25 @@ import { between, gap, isA, isBreak, isFigure, isVerbToBe, says, type Term } fro
 const REACH = 12;
 // Figures further apart than this, about twelve times, are not of one list.
 const WIDEST_GAP = 2.5;
+// After these a bare number is an area. After « isolation » or « placo » it is a thickness.
+const DONE_BY_AREA = new Set([
+  'wash',
+  'fill',
+  'paint',
+  'stain',
+  'varnish',
+  'waterproof',
+  'render',
+  'parquet',
+  'laminate',
+  'vinyl',
+  'skim',
+  'prime',
+  'level',
+  'tile',
+  'carpet',
+  'wallpaper',
+]);
 
 function inUnitOf(term: Term, model: Term | undefined): Term {
   const value = term.figure?.value ?? 0;
@@ -19,10 +38,24 @@ function inUnitOf(term: Term, model: Term | undefined): Term {
   return isRun ? { ...term, figure: sizeOf({ value, unit, axis: null }) } : term;
 }
 
+/** « nord 45 », "south wall 45", and the « est 30 » that follows or comes before them. */
+function isOfFace(terms: readonly Term[], index: number): boolean {
+  const previous = terms[index - 1];
+  if (previous?.raw.toLowerCase() === 'est') return hasWords(between(terms, index - 5, index + 4), 'faces');
+  return hasWords([SURFACES.has(previous?.ideas[0] ?? '') ? terms[index - 2] : previous], 'faces');
+}
+
+/** « lessivage 60 m², enduit 20 » */
+function isOfFinish(terms: readonly Term[], index: number): boolean {
+  const idea = terms[index - 1]?.ideas.at(-1) ?? '';
+  return DONE_BY_AREA.has(idea) && isBreak(terms[index + 1]);
+}
+
 /** Whether a number stands where the measure of one more room, surface or stretch would. */
 function isListedMeasure(terms: readonly Term[], index: number, value: number): boolean {
   const [earlier, previous, following] = [terms[index - 2], terms[index - 1], terms[index + 1]];
   const subject = previous?.ideas[0] ?? '';
+  if (value > 4 && (isOfFace(terms, index) || isOfFinish(terms, index))) return true;
   // « chambre 2 » is a name, and « couloir 4 » an area.
   if (isA(previous, 'place'))
     return (
@@ -59,6 +92,10 @@ function isListedMeasure(terms: readonly Term[], index: number, value: number): 
 
 /** The later figure whose unit a number waits for: « 14 + 11 + 9,5 m² », « une de 12 et une de 10 m² ». */
 function nextInSum(terms: readonly Term[], index: number): Term | undefined {
+  if (isOfFace(terms, index)) {
+    const next = index + 1 + between(terms, index + 1, index + 6).findIndex(({ figure }) => figure);
+    if (next > index && isOfFace(terms, next)) return terms[next];
+  }
   const [previous, link, afterNext] = [terms[index - 1], terms[index + 1], terms[index + 3]];
   const mayBeProductSize =
     isA(previous, 'thing', 'quality') || says(previous, 'madeOf') || isA(terms[index - 2], 'thing');

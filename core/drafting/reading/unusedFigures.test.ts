@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+import { blankTask } from '../jobSheet';
+import { draftOf } from '../testing';
+import { phrasesOf } from './readText';
+import { unusedFigures } from './unusedFigures';
+
+test.each([
+  ['fr', 'carrelage 20 m2 et 14 ml', /14 ml.*aucune ligne/],
+  ['fr', 'carrelage 20 m2, 3 m3', /3 m3.*aucune ligne/],
+  ['fr', 'lessivage 60 m2, ponçage 150', /ponçage 150.*aucune ligne/],
+  ['en', 'paint the walls 40 m2. The landing is 9 m2. Replace the toilet', /The landing is 9 m2.*on no line/],
+])('a figure that reaches no line is reported, and not asked about: %s, %s', (locale, text, report) => {
+  expect(draftOf(text, { locale })).toMatchObject({
+    assumptions: [expect.stringMatching(report)],
+    questions: [],
+  });
+});
+
+test('so is one in an addition', () => {
+  expect(draftOf('changer le WC', { additions: ['carrelage 20 m2 et 14 ml'] }).assumptions).toEqual([
+    expect.stringContaining('14 ml'),
+  ]);
+});
+
+test.each([
+  'peinture 30 m2 à 25 € non 28 €',
+  'carrelage 60 x 60 sur 4 m par 3, soit 12 m2',
+  'poser 4 prises, le tableau est à 5 m',
+  'peinture murs 40 m2, on ne fait pas le plafond de 12 m2',
+  'changer le WC 300 €, le lavabo 200 €, total 500 €',
+])('nothing is reported of a draft that is right: %s', (text) => {
+  expect(draftOf(text).assumptions).toEqual([]);
+});
+
+test('a price that no task carries is reported', () => {
+  const text = 'changer le WC 300 €, le lavabo 200 €';
+  const task = { ...blankTask(), price: { euros: 300, per: 'lot', includesVat: false } };
+  expect(unusedFigures(phrasesOf(text, 'fr'), [], [task], text)).toEqual(['le lavabo 200 €']);
+});
