@@ -191,7 +191,7 @@ export const CUES = {
   notCharged: ['au lieu|plutôt que|dont', 'instead of|rather than|down from|of which'],
   however: ['mais|finalement|non', 'but|no'],
   notMyPrice: [
-    'budget|a eu un devis|ont eu un devis|autre devis à|concurrent|prix d’achat|l’a payé|les a payés|l’ont payé|a coûté|prime|aide|franchise de',
+    'budget|a eu un devis|ont eu un devis|autre devis à|concurrent|prix d’achat|l’a payé|a payé son|a payé sa|a payé ses|ont payé leur|les a payés|l’ont payé|a coûté|prime|aide|franchise de',
     'budget|had a quote|were quoted|was quoted|been quoted|cost price|paid|grant|excess',
   ],
   intermediateVat: ['taux intermédiaire|TVA intermédiaire|TVA rénovation|TVA réno', 'intermediate rate'],

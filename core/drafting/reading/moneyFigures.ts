@@ -198,6 +198,16 @@ function perOfTime({ before, scalar }: Site): Price['per'] {
     : null;
 }
 
+/** « acompte de 200 € », « 50 € de remise », but not « peindre la remise 300 € » or « 30 % d'acompte 900 € ». */
+function isDepositOrDiscount({ before, terms }: Site, next: number): boolean {
+  if (says(terms[next], 'of') && says(terms[next + 1], 'deposit', 'discount')) return true;
+  const lead = leadOf(before);
+  if (!lead || !says(lead, 'deposit', 'discount')) return false;
+  const at = before.lastIndexOf(lead);
+  const isShed = says(lead, 'discount') && says(before[at - 1], 'definite');
+  return !isShed && ![1, 2].some((back) => isFigure(before[at - back], 'deposit', 'discount', 'otherSum'));
+}
+
 export function readPrice(site: Site): FigureReading | null {
   const { scalar, before, terms } = site;
   const { value } = scalar;
@@ -213,6 +223,7 @@ export function readPrice(site: Site): FigureReading | null {
     (term) => says(term, 'notMyPrice'),
   );
   if (isSomeoneElses) return { figure: { type: 'rating', value, unit: 'other' }, next };
+  if (!per && isDepositOrDiscount(site, next)) return { figure: { type: 'otherSum', value }, next };
 
   const item = terms.slice(scalar.next, next).find((term) => isA(term, 'thing'))?.ideas[0] ?? null;
   const figure: Price = {

@@ -29,6 +29,8 @@ export type Figure =
   | Price
   /** `bare` is a number whose meaning only its task can tell. */
   | { type: 'bare' | 'vat' | 'deposit' | 'discount'; value: number }
+  /** A deposit or a discount said in euros: a quote holds both as percentages. */
+  | { type: 'otherSum'; value: number }
   | { type: 'count'; value: number; noun: Term | null; inPairs: boolean }
   | { type: 'amount'; value: number; unit: Unit }
   /** One length or several multiplied: a room's size or a tile's. */

@@ -37,3 +37,21 @@ test('a price that no task carries is reported', () => {
   const task = { ...blankTask(), price: { euros: 300, per: 'lot', includesVat: false } };
   expect(unusedFigures(phrasesOf(text, 'fr'), [], [task], text)).toEqual(['le lavabo 200 €']);
 });
+
+test.each([
+  ['fr', 'changer le WC, acompte 200 €'],
+  ['fr', 'changer le WC, remise de 200 €'],
+  ['fr', 'changer le WC avec 200 € d’acompte'],
+  ['en', 'replace the toilet, deposit of 200 euros'],
+])('a deposit or a discount in euros prices no work, and is reported: %s, %s', (locale, text) => {
+  const { lines, assumptions } = draftOf(text, { locale });
+  expect(lines.map(({ priceOrigin }) => priceOrigin)).toEqual(['priceBook', 'priceBook']);
+  expect(assumptions).toEqual([expect.stringContaining('200')]);
+});
+
+test('a price stays a price beside a deposit in percent', () => {
+  expect(draftOf('changer le WC 400 € acompte 30 %')).toMatchObject({
+    depositPercent: 30,
+    lines: [{ unitPrice: 40_000 }],
+  });
+});

@@ -59,6 +59,7 @@ export function unusedFigures(
   const printed = tasks.map(({ wording, details }) => `${wording} ${details}`).join(' ');
   const isUnused = (term: Term, lead: Term | undefined, next: Term | undefined) => {
     const { figure, raw, spelling } = term;
+    if (figure?.type === 'otherSum') return true;
     if (figure?.type === 'price')
       return !prices.has(figure.value) && !(figure.mayBeCents && prices.has(figure.value / 100));
     if (
