@@ -26,6 +26,13 @@ export const WAYS_OF_FITTING: ReadonlySet<string> = new Set([
   'plaster',
 ]);
 
+/** What is done to a thing that is there. No product is sold so: "gutters cleared" asks, where "oiled oak" describes. */
+export const UPKEEP: ReadonlySet<string> = new Set(
+  'clean clear wash unblock descale desludge drain sweep service demoss repair repoint remove move mow prune lop fell strim weed scarify'.split(
+    ' ',
+  ),
+);
+
 /** What work is done on. Naming one asks for nothing by itself. */
 export const SURFACES: ReadonlySet<string> = new Set([
   'wall',

@@ -29,10 +29,16 @@ function conjugateFrench(verb: string): string[] {
   return endings.split(' ').map((ending) => verb.slice(0, -infinitive.length) + ending);
 }
 
+const IRREGULAR_PARTICIPLES = new Map([
+  ['bleed', 'bled'],
+  ['mow', 'mown'],
+]);
+
 function conjugateEnglish(verb: string): string[] {
   const stem = verb.replace(/e$/, '');
   const stems = /[^aeiou][aeiou][bdglmnpt]$/.test(verb) ? [stem, verb + verb.slice(-1)] : [stem];
-  return stems.flatMap((start) => [`${start}ing`, `${start.replace(/([^aeiou])y$/, '$1i')}ed`]);
+  const forms = stems.flatMap((start) => [`${start}ing`, `${start.replace(/([^aeiou])y$/, '$1i')}ed`]);
+  return forms.concat(IRREGULAR_PARTICIPLES.get(verb) ?? []);
 }
 
 export const conjugations = (verb: string, language: Locale): string[] =>

@@ -7,7 +7,7 @@ import { isAmount, isQuantified, isTime, readMeasures } from './measures';
 import { hasIdea, thingsIn } from './mentions';
 import type { Phrase } from './phrases';
 import { aboutRooms, isOnlyPartOf, sizesOfRooms } from './rooms';
-import { canShare } from './sameExtent';
+import { canShare, isTrimBeside } from './sameExtent';
 import type { Piece } from './sharing';
 import { figuresOf } from './term';
 
@@ -70,7 +70,7 @@ export function borrow(piece: Piece, lent: readonly Phrase[], owner: Group): boo
 
 export function borrowFromScene(piece: Piece): boolean {
   const { scene, work, group } = piece;
-  if (!scene || isOnlyPartOf(scene, piece)) return false;
+  if (!scene || isOnlyPartOf(scene, piece) || isTrimBeside(group, scene)) return false;
   const countsIt = thingsIn(group.mentions).some(({ idea }) => hasIdea(scene.mentions, idea));
   return (work?.unit !== 'u' || countsIt) && borrow(piece, scene.phrases, scene);
 }

@@ -1,5 +1,12 @@
 import type { Locale } from '../../text/locale';
-import { exactMatch, isTradeWord, lexiconOf, type Match, type Senses } from '../language/lexicon';
+import {
+  exactMatch,
+  isTradeWord,
+  lexiconOf,
+  type Match,
+  type Senses,
+  type WordKind,
+} from '../language/lexicon';
 import { isLookalike } from '../language/lookalikes';
 import { clippedFrom, mistypedAs } from '../language/nearWords';
 import { isWord, type Token } from '../language/tokens';
@@ -41,6 +48,27 @@ function nearWord(word: Heard, topic: () => Topic, language: Locale): Senses | u
   );
 }
 
+/** "Paint the ceiling tile the floor" names no ceiling tile: its last word is a verb, with an object of its own. */
+function endsInVerb(tokens: readonly Token[], from: number, { senses, length }: Match): boolean {
+  const end = from + length;
+  if (length < 2 || senses[0]?.kind !== 'thing' || !/^(the|an?)$/.test(tokens[end]?.key ?? '')) return false;
+  const last = tokens[end - 1];
+  const object = exactMatch(tokens, end + 1, 'en');
+  const canBe = (match: Match | null, ...kinds: WordKind[]) =>
+    match?.senses.some(({ kind, isConjugated }) => kinds.includes(kind) && !isConjugated) === true;
+  // "replace the ceiling tile the grid is fine"
+  const isSubject = /^(is|are|was|were|s|has|have|need|stay)$/.test(
+    tokens[end + 1 + (object?.length ?? 1)]?.key ?? '',
+  );
+  return (
+    last?.key === last?.folded &&
+    canBe(exactMatch(tokens, end - 1, 'en'), 'action') &&
+    canBe(exactMatch(tokens.slice(from, end - 1), 0, 'en'), 'thing', 'place') &&
+    canBe(object, 'thing', 'place') &&
+    !isSubject
+  );
+}
+
 /** Looks words up as they sound together, then in the trade's jargon, then as written, then as typos. */
 export function matcherFor(tokens: readonly Token[], language: Locale): (from: number) => Match | null {
   const words = tokens.map((token, at) => asHeard(token, tokens[at - 1], language));
@@ -75,6 +103,8 @@ export function matcherFor(tokens: readonly Token[], language: Locale): (from: n
       if (rival && rival.length > 1 && rival.senses.some(isTradeWord))
         return exactMatch(tokens.slice(from, last), 0, language);
     }
+    if (exact && language === 'en' && endsInVerb(tokens, from, exact))
+      return exactMatch(tokens.slice(from, from + exact.length - 1), 0, language);
     const heard = misheard(from, exact);
     // « la veau lige » is « la volige » before it is « lave-linge ».
     if (heard && !(isSmall(words[from]) && (misheard(from + 1, null)?.length ?? -1) >= heard.length - 1))

@@ -1,5 +1,5 @@
 import type { Locale } from '../../text/locale';
-import { BUILDING_WORDS, COATINGS, PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { BUILDING_WORDS, COATINGS, PLAIN_ACTIONS, SURFACES, UPKEEP } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
 import { givesPurpose, ownerOf, precedesNoun, startOfNounGroup } from './nounGroups';
 import { isA, isArticle, isFigure, says, type Term } from './term';
@@ -78,6 +78,29 @@ export function isOldCoating(before: readonly Term[], term: Term | undefined): b
   );
 }
 
+/** "gutters cleared", « haie taillée »: with no other verb, and no sign that it was done before. */
+function asksAfterNoun(terms: readonly Term[], index: number, language: Locale): boolean {
+  const idea = terms[index]?.ideas[0] ?? '';
+  // English would put a finish that only describes before its noun.
+  const isOrder = UPKEEP.has(idea) || (language === 'en' && COATINGS.has(idea));
+  const noun = terms.slice(0, index).findLast((term) => !isA(term, 'quality', 'figure'));
+  // « murs lessivés », « ancien carrelage déposé » tell how the site will be found.
+  const isStateOfSite =
+    language === 'fr' &&
+    (['wall', 'ceiling', 'floor'].includes(noun?.ideas[0] ?? '') || terms.some((term) => says(term, 'old')));
+  return (
+    isOrder &&
+    !isStateOfSite &&
+    isA(noun, 'thing') &&
+    !isA(terms[index + 1], 'thing') &&
+    !terms.some(
+      (term, at) =>
+        (at !== index && isFirmAction(term)) ||
+        says(term, 'already', 'sound', 'is', 'thereIs', 'notNow', 'byClient', 'new', 'readyFor'),
+    )
+  );
+}
+
 function roleOfAction(
   terms: readonly Term[],
   index: number,
@@ -117,6 +140,7 @@ function roleOfAction(
 
   // « parquet huilé » and "painted shutters" describe; "painted the shutters" and « changé le WC » ask.
   if (says(lead, 'is', 'sound', 'thereIs')) return 'setting';
+  if (asksAfterNoun(terms, index, language)) return 'main';
   if (language === 'fr')
     return !lead &&
       (isArticle(following) || isA(following, 'thing', 'figure')) &&

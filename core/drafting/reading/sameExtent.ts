@@ -8,6 +8,8 @@ import { startOf } from './phrases';
 import type { Piece } from './sharing';
 import { isA, says } from './term';
 
+const TRIM = ['woodwork', 'panelling', 'cupboard', 'beam', 'post', 'pillar', 'fascia', 'plinth'];
+
 /** A task with no measure, and a neighbour that has one. */
 interface Pair {
   piece: Piece;
@@ -94,11 +96,32 @@ function sharesLength(pair: Pair): boolean {
   return groupSays(group, 'allRound') || goesRound || runsAlongWall;
 }
 
+/** « les autres murs », "the other three" */
+const isOnOtherWalls = ({ group }: Piece) =>
+  surfaceIn(group) === 'wall' &&
+  group.lead.terms.some(
+    (term, at, terms) =>
+      (says(term, 'theOther') || /^(autres?|other|remaining)$/.test(term.raw)) &&
+      terms.slice(at, at + 3).some(({ ideas }) => ideas[0] === 'wall'),
+  );
+
+const isPaintedTrim = ({ match, mentions }: Group) =>
+  hasIdea(match?.used ?? [], ...TRIM) && hasIdea(mentions, 'paint', 'stain', 'varnish');
+
+/** "Paint the facade and the trim": what is painted beside a surface has an area of its own. */
+export const isTrimBeside = (trim: Group, other: Group): boolean =>
+  isPaintedTrim(trim) &&
+  !hasIdea(other.mentions, ...TRIM) &&
+  hasIdea(other.mentions, 'wall', 'facade', 'outdoor');
+
 function sharesArea(pair: Pair): boolean {
   const { piece, source, work } = pair;
   if (isSameTrade(pair) && work.trade.surface === 'ground') return areLayers(pair);
   const [here, there] = [isOnWall(piece), isOnWall(source)];
-  if (here === undefined || there === undefined || here === there) return true;
+  if (isTrimBeside(piece.group, source.group) || isTrimBeside(source.group, piece.group)) return false;
+  const mayBeSameSurface = here === undefined || there === undefined || here === there;
+  const areOtherWalls = isOnOtherWalls(comesAfter(piece, source) ? piece : source);
+  if (mayBeSameSurface && !areOtherWalls) return true;
   // A room's dimensions give both its walls and its floor.
   const hasDimensions =
     source.work?.shape !== 'upright' &&

@@ -92,7 +92,7 @@ function isVerbHere(verb: Meaning, other: Meaning, context: Context): boolean {
   const takesObject =
     language === 'en' &&
     isA(previous, 'thing') &&
-    following?.some(({ written }) => written === 'the') === true;
+    following?.some(({ written }) => /^(the|an?)$/.test(written)) === true;
   const isGerund = language === 'en' && (previous?.ideas.includes('want') === true || isBreak(previous));
   return (
     (takesObject || !expectsNoun(context)) &&

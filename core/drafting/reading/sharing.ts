@@ -2,6 +2,7 @@ import { isSiteCost, type Work } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import { borrow, borrowFromRoom, borrowFromScene, borrowFromWork, coverAll } from './borrowing';
 import { areApart, hasFigure, placesIn, workIn, type Group } from './group';
+import { onListedSurfaces } from './listedSurfaces';
 import { isAmount, isQuantified, readMeasures, type Measured } from './measures';
 import { multiplyByRooms } from './perRoom';
 import type { Phrase } from './phrases';
@@ -88,8 +89,8 @@ function repeatIn(scene: Group, pieces: readonly Piece[]): Piece[] {
     });
 }
 
-/** Measures each piece of work, sharing what was said once for a room or for several tasks. */
-export function measureGroups(groups: readonly Group[]): Piece[] {
+/** Each piece of work with its place and the measures said with it. */
+function piecesOf(groups: readonly Group[]): Piece[] {
   const pieces: Piece[] = [];
   let scene: Group | null = null;
   groups.forEach((group, index) => {
@@ -126,6 +127,12 @@ export function measureGroups(groups: readonly Group[]): Piece[] {
       ...readMeasures(measuredIn, work, group.mentions),
     });
   });
+  return pieces;
+}
+
+/** Measures each piece of work, sharing what was said once for a room or for several tasks. */
+export function measureGroups(groups: readonly Group[]): Piece[] {
+  const pieces = onListedSurfaces(piecesOf(groups), groups);
   shareMeasures(pieces);
   placeInOnlyRoom(pieces, groups);
   shareCeilingHeight(pieces, groups);

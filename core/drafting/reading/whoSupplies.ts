@@ -10,6 +10,18 @@ import { between, isA, isArticle, isFigure, says, type Term } from './term';
 // In characters: how far from a piece of work a remark on its supplies can be.
 const NEAR = 160;
 
+const SUNDRIES = new Set([
+  'adhesive',
+  'underlay',
+  'screed',
+  'slab',
+  'joist',
+  'batten',
+  'post',
+  'cable',
+  'pipe',
+]);
+
 const isInBrackets = ({ opening }: Phrase) => opening.at(-1)?.raw === '(';
 
 /** « (fournis) », "(client's)" */
@@ -30,9 +42,14 @@ const saysClientSupplies = (phrase: Phrase) =>
   (phraseSays(phrase, 'clientSupplies') && !isSpeakers(phrase));
 
 /** « un sèche-serviettes, le câble est déjà là » */
-function isOnlyOfPart({ mentions }: Phrase, group: Group): boolean {
+function isOnlyOfPart({ mentions, terms }: Phrase, group: Group): boolean {
   const [work, [thing]] = [workIn(group), thingsIn(mentions)];
-  return work?.unit === 'u' && thing !== undefined && !hasIdea(group.mentions, thing.idea);
+  if (!thing || hasIdea(group.mentions, thing.idea)) return false;
+  // Measured work names its product in many ways (« les lames »), so only its known sundries are parts.
+  return (
+    work?.unit === 'u' ||
+    terms.filter((term) => isA(term, 'thing')).every(({ ideas }) => SUNDRIES.has(ideas[0] ?? ''))
+  );
 }
 
 /** « que je fournis », "supply and fit" */
@@ -106,7 +123,8 @@ function wasObtainedByClient(group: Group, remarks: readonly Phrase[]): boolean 
     const isOtherWork = !isOwn && firmActionsIn(remark.mentions).some(({ idea }) => !COATINGS.has(idea));
     return (
       Math.abs(startOf(remark) - startOf(group.lead)) < NEAR &&
-      (named.some(({ idea }) => isUsed(idea)) || (isOwn && work?.unit !== 'u')) &&
+      (named.some(({ idea }) => isUsed(idea)) ||
+        (isOwn && work?.unit !== 'u' && !isOnlyOfPart(remark, group))) &&
       !isOldOne &&
       !isOtherWork
     );

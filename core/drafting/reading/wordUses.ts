@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
-import { SURFACES } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
+import { clientsPrice } from './clientsPrice';
 import { HOUSE_RULES } from './houseWords';
 import { isFirmAction } from './mentions';
 import { between, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
@@ -131,16 +131,6 @@ const newOne: Rule = ({ term, clause, previous, next }) => {
   );
 };
 
-/** « un mur en papier peint, les trois autres en blanc » */
-const theOthers: Rule = ({ term, earlier, previous, next }) => {
-  const surface = earlier.findLast(({ ideas }) => SURFACES.has(ideas[0] ?? ''));
-  const standsAlone =
-    isSpelt(term, /^(autres|others|rest)$/) &&
-    (isArticle(previous) || isA(previous, 'figure')) &&
-    says(next, 'madeOf');
-  return standsAlone && !!surface && { kind: 'thing', ideas: [...surface.ideas, 'theOther'], plural: true };
-};
-
 /** « …et le couloir aussi » */
 const likewise: Rule = ({ term, clause, previous, next }) =>
   isSpelt(term, /^(aussi|également|too|as well)$/) &&
@@ -192,7 +182,7 @@ const RULES: Record<Locale, Rule[]> = {
     unknownVerb,
     newOne,
     plainObject,
-    theOthers,
+    clientsPrice,
     likewise,
     oldAsShade,
     alreadyDone,
@@ -207,7 +197,7 @@ const RULES: Record<Locale, Rule[]> = {
     ...HOUSE_RULES.en,
     newOne,
     plainObject,
-    theOthers,
+    clientsPrice,
     likewise,
   ],
 };

@@ -411,6 +411,7 @@ export const joinery: Trade = {
       labour: 850,
       usual: 10,
       overall: true,
+      parts: 'cabinet worktop sink tap splashback',
     },
     kitchenRemoval: {
       when: 'kitchen|fittedKitchen remove',

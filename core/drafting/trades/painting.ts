@@ -290,7 +290,7 @@ export const painting: Trade = {
       usual: 35,
     },
     wallpaper: {
-      when: 'wallpaper, wall hang, joineryPiece wallpaper',
+      when: 'wallpaper, wallpaper wall, wall hang, joineryPiece wallpaper',
       fr: 'papier peint',
       en: 'wallpaper',
       unit: 'm2',

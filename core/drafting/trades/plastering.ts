@@ -146,6 +146,9 @@ export const plastering: Trade = {
     ceiling: ['', 'ceiling≈sealing'],
     partition: ['', 'partition≈petition'],
   },
+  qualities: {
+    converted: ['en pièce habitable', 'into living space'],
+  },
   works: {
     partition: {
       when: 'partition, wall plasterboard build, dressing|cupboard|joineryPiece plasterboard',
@@ -531,11 +534,20 @@ export const plastering: Trade = {
       covers: 'sand skim joint cornerBead',
     },
     loftConversion: {
-      when: 'loft build|replace',
+      when: 'loft build|replace, loft converted',
       fr: 'Aménagement de combles, isolation, cloisons et finitions, hors escalier',
       en: 'Loft conversion, with insulation, partitions and finishes, excluding stairs',
       unit: 'm2',
       labour: 750,
+      usual: 30,
+      overall: true,
+    },
+    basementConversion: {
+      when: 'cellar converted',
+      fr: 'Aménagement de sous-sol, doublages, sol, éclairage et finitions, hors cuvelage',
+      en: 'Basement conversion, with linings, flooring, lighting and finishes, excluding tanking',
+      unit: 'm2',
+      labour: 600,
       usual: 30,
       overall: true,
     },

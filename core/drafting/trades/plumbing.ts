@@ -735,6 +735,7 @@ export const plumbing: Trade = {
       labour: 1300,
       usual: 5,
       overall: true,
+      parts: 'shower wetRoom showerTray showerScreen showerCabin showerColumn bath basin vanity toilet tap',
     },
     bathroomStripOut: {
       when: 'bathroom|cloakroom remove',
