@@ -1,12 +1,16 @@
+const ASCII = /^[ -~]*$/;
+
 /** Lower case, without accents or ligatures: the form in which text is compared. */
 export const fold = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/œ/g, 'oe')
-    .replace(/æ/g, 'ae')
-    .replace(/’/g, "'");
+  ASCII.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .toLowerCase()
+        .replace(/œ/g, 'oe')
+        .replace(/æ/g, 'ae')
+        .replace(/’/g, "'");
 
 // "06 12 34 56 78", "06.12.34.56.78" and "+33 (0)6 12345678" are one phone number.
 const joinDigits = (text: string): string =>

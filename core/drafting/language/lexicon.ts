@@ -30,11 +30,14 @@ export type Senses = readonly Meaning[];
 export const isTradeWord = ({ kind }: Meaning): boolean =>
   kind !== 'cue' && kind !== 'everyday' && kind !== 'unit';
 
+/** By the key of a token: the expression that ends with it, and those that go on. */
+type Tree = Map<string, { senses?: Senses; longer?: Tree }>;
+
 export interface Lexicon {
   /** By the keys of an expression's tokens, joined with spaces. */
   entries: ReadonlyMap<string, Senses>;
-  /** The beginnings of longer expressions. */
-  openings: ReadonlySet<string>;
+  /** The same, token by token. */
+  tree: Tree;
 }
 
 const LINKING_WORDS = new Set(['de', 'd', 'du', 'a', 'aux', 'en', 'of', 's']);
@@ -102,16 +105,21 @@ function inflectionsOf({ kind }: Meaning, word: string, language: Locale): strin
   return language === 'fr' && (kind === 'quality' || kind === 'state') ? agreements(word) : [];
 }
 
+function plant(tree: Tree, [key = '', ...rest]: readonly string[], senses: Senses): void {
+  const branch = tree.get(key) ?? {};
+  tree.set(key, branch);
+  if (rest.length === 0) branch.senses = senses;
+  else plant((branch.longer ??= new Map()), rest, senses);
+}
+
 function buildLexicon(lists: readonly WordList[], language: Locale): Lexicon {
   const entries = new Map<string, Meaning[]>();
-  const openings = new Set<string>();
 
   const add = (keys: readonly string[], meaning: Meaning) => {
     const key = keys.join(' ');
     const cue = meaning.kind === 'cue' && entries.get(key)?.find(({ kind }) => kind === 'cue');
     if (cue) cue.ideas = [...cue.ideas, ...meaning.ideas];
     else append(entries, key, meaning);
-    for (let length = 1; length < keys.length; length++) openings.add(keys.slice(0, length).join(' '));
   };
 
   const spelt = lists.flatMap((list) => meaningsIn(list, language));
@@ -134,7 +142,9 @@ function buildLexicon(lists: readonly WordList[], language: Locale): Lexicon {
     for (const form of isCompoundVerb ? conjugations(keys[1] ?? '', language) : [])
       add([...keys.slice(0, 1), form], inflected);
   }
-  return { entries, openings };
+  const tree: Tree = new Map();
+  for (const [key, senses] of entries) plant(tree, key.split(' '), senses);
+  return { entries, tree };
 }
 
 export const lexiconOf = lazy((language: Locale) =>
@@ -172,14 +182,12 @@ export interface Match {
 type Keyed = readonly { key: string }[];
 
 /** The longest expression of a lexicon that starts at a token. */
-export function longestMatch({ entries, openings }: Lexicon, tokens: Keyed, from: number): Match | null {
+export function longestMatch({ tree }: Lexicon, tokens: Keyed, from: number): Match | null {
   let match: Match | null = null;
-  let key = '';
-  for (let length = 1, token = tokens[from]; token; token = tokens[from + length++]) {
-    key = key ? `${key} ${token.key}` : token.key;
-    const senses = entries.get(key);
-    if (senses) match = { senses, length };
-    if (!openings.has(key)) break;
+  let branch = tree.get(tokens[from]?.key ?? '');
+  for (let length = 1; branch; length++) {
+    if (branch.senses) match = { senses: branch.senses, length };
+    branch = branch.longer?.get(tokens[from + length]?.key ?? '');
   }
   return match;
 }

@@ -46,14 +46,18 @@ const spellingsBySize = lazy((language: Locale) =>
   ),
 );
 
-const ofNearSize = (shelves: Map<string, Listed[]>, form: string, offsets: readonly number[]) =>
-  offsets.flatMap((offset) => shelves.get(sizeShelf(form, form.length + offset)) ?? []);
+const ofNearSize = (
+  shelves: Map<string, Listed[]>,
+  form: string,
+  offsets: readonly number[],
+  isWanted: (word: Listed) => boolean,
+) => offsets.flatMap((offset) => shelves.get(sizeShelf(form, form.length + offset))?.filter(isWanted) ?? []);
 
 export const withSkeleton = (skeleton: string, language: Locale): readonly Listed[] =>
   soundsBySkeleton(language).get(skeleton) ?? [];
 
 export const oneSoundFrom = (sound: string, language: Locale): Listed[] =>
-  ofNearSize(soundsBySize(language), sound, [0, 1, -1]).filter(({ form }) => distance(sound, form) === 1);
+  ofNearSize(soundsBySize(language), sound, [0, 1, -1], ({ form }) => distance(sound, form) === 1);
 
 const lettersOf = (word: string) => [...word].sort().join('');
 
@@ -69,8 +73,7 @@ export function mistypedAs(word: string, language: Locale): Senses[] {
     if (slips === 1) return Math.max(word.length, form.length) > SHORTEST_TYPO;
     return slips <= 2 && lettersOf(word) === lettersOf(form);
   };
-  return ofNearSize(spellingsBySize(language), word, [0, 1, -1])
-    .filter(isNear)
+  return ofNearSize(spellingsBySize(language), word, [0, 1, -1], isNear)
     .sort((a, b) => distance(word, a.form) - distance(word, b.form))
     .map(({ senses }) => senses);
 }
@@ -79,8 +82,10 @@ export function mistypedAs(word: string, language: Locale): Senses[] {
 export function clippedFrom(word: string, language: Locale): Senses[] {
   const shortest = SHORTEST_CLIPPING + (language === 'en' || word.endsWith('o') ? 1 : 0);
   if (word.length < shortest || /[aeiuy]$/.test(word)) return [];
-  const longer = ofNearSize(spellingsBySize(language), word, [2, 3, 4, 5, 6, 7])
-    .filter(({ form, senses }) => form.startsWith(word) && !/[ -]/.test(senses[0]?.written ?? ''))
-    .map(({ senses }) => senses);
+  const beginsSo = ({ form, senses }: Listed) =>
+    form.startsWith(word) && !/[ -]/.test(senses[0]?.written ?? '');
+  const longer = ofNearSize(spellingsBySize(language), word, [2, 3, 4, 5, 6, 7], beginsSo).map(
+    ({ senses }) => senses,
+  );
   return new Set(longer.map(([sense]) => sense?.ideas[0])).size === 1 ? longer : [];
 }

@@ -30,6 +30,7 @@ function startsNextFigure(tokens: readonly Token[], from: number, at: number, la
 
 function readWhole(tokens: readonly Token[], from: number, language: Locale): Reading | null {
   const digits = tokens[from]?.value ?? null;
+  if (digits === null && !NUMBER_WORDS[language].has(tokens[from]?.folded ?? '')) return null;
   const wordAt = (index: number) => NUMBER_WORDS[language].get(tokens[index]?.folded ?? '');
   if (digits !== null) {
     const inThousands = wordAt(from + 1) === 1000 || tokens[from + 1]?.folded === 'k';

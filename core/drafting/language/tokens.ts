@@ -71,7 +71,7 @@ export function tokenize(text: string, language: Locale): Token[] {
     }
     if (raw.length === 1 && isSilent(raw, start, text, tokens.at(-1))) continue;
     const value = NUMBER.test(raw) ? valueOf(raw, language) : null;
-    const folded = /^[ -~]*$/.test(raw) ? raw.toLowerCase() : fold(raw);
+    const folded = fold(raw);
     const key =
       value === null
         ? (raw.length === 1 && SAME_AS[language][raw]) || baseForm(folded, language)

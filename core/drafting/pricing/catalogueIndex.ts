@@ -1,11 +1,11 @@
+import { LIMITS } from '../../limits';
 import type { CatalogItem } from '../../records/catalogItem';
 import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
 import { PLAIN_ACTIONS } from '../language/buildingWords';
 import { baseForm } from '../language/inflections';
-import type { Senses } from '../language/lexicon';
+import { exactMatch, type Senses } from '../language/lexicon';
 import { append, lazy } from '../lazy';
-import { exactMatch } from '../language/lexicon';
 import { unitOfLabel, type Unit } from '../units';
 import { meaningOf, meaningOfItem, type ItemMeaning } from './meaning';
 
@@ -29,54 +29,70 @@ const FIRST_READ = 3;
 const CUT_OFF = 0.55;
 // Of two names that share as much with a task, the shorter is the closer.
 const HANDICAP_PER_KEYWORD = 0.125;
+// Between drafts. A name's meaning takes far more memory than its keywords, so fewer are kept.
+const MOST_KEPT = 4 * LIMITS.catalogItems;
+const MOST_MEANINGS_KEPT = 2000;
+
+const ideasOf = lazy((senses: Senses) =>
+  senses
+    .flatMap(({ kind, ideas }) => (kind === 'cue' ? [] : ideas))
+    .filter((idea) => !PLAIN_ACTIONS.has(idea) && idea !== 'named'),
+);
+
+const tokenOf = lazy((locale: Locale) =>
+  lazy((word: string) => ({ key: baseForm(fold(word), locale) }), MOST_KEPT),
+);
 
 /** The ideas and strange words of a text, found without parsing it. */
-function keywordReader(locale: Locale): (text: string) => Set<string> {
-  const tokenOf = lazy((word: string) => ({ key: baseForm(fold(word), locale) }));
-  const ideasOf = lazy((senses: Senses) =>
-    senses
-      .flatMap(({ kind, ideas }) => (kind === 'cue' ? [] : ideas))
-      .filter((idea) => !PLAIN_ACTIONS.has(idea) && idea !== 'named'),
-  );
-  return (text) => {
-    const tokens = (text.match(/[a-zà-öø-ÿœ]+|\d+/gi) ?? []).map(tokenOf);
-    const keywords = new Set<string>();
-    for (let at = 0, token = tokens[0]; token; token = tokens[at]) {
-      const match = exactMatch(tokens, at, locale);
-      for (const keyword of match ? ideasOf(match.senses) : [token.key.slice(0, 6)]) keywords.add(keyword);
-      at += match?.length ?? 1;
-    }
-    return keywords;
-  };
+function keywordsOf(text: string, locale: Locale): readonly string[] {
+  const tokens = (text.match(/[a-zà-öø-ÿœ]+|\d+/gi) ?? []).map(tokenOf(locale));
+  const keywords = new Set<string>();
+  for (let at = 0, token = tokens[0]; token; token = tokens[at]) {
+    const match = exactMatch(tokens, at, locale);
+    for (const keyword of match ? ideasOf(match.senses) : [token.key.slice(0, 6)]) keywords.add(keyword);
+    at += match?.length ?? 1;
+  }
+  return [...keywords];
 }
+
+// A warm server meets the same catalogue again. What it keeps serves every user, so it must follow from
+// the name alone: never keep an item, whose id and price are one user's.
+const nameReader = lazy((locale: Locale) => ({
+  keywordsOf: lazy((name: string) => keywordsOf(name, locale), MOST_KEPT),
+  meaningsOf: lazy(
+    (name: string) => lazy((unit: Unit | null) => meaningOfItem(name, locale, unit)),
+    MOST_MEANINGS_KEPT,
+  ),
+}));
 
 /** Finds the few items of a catalogue that are worth comparing with a task. */
 export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale) {
   const isLong = catalogue.length > 2 * SHORTLIST;
   const unitOf = lazy(unitOfLabel);
-  const keywordsOf = keywordReader(locale);
+  const names = nameReader(locale);
   const entryOf = lazy((item: CatalogItem): Entry => ({
     item,
     unit: unitOf(item.unit),
-    meaning: meaningOfItem(item.name, locale, unitOf(item.unit)),
+    meaning: names.meaningsOf(item.name)(unitOf(item.unit)),
   }));
   const byKey = new Map(catalogue.map((item) => [item.priceBookKey, item]));
 
   // Positions in the catalogue, by keyword.
   const byKeyword = new Map<string, number[]>();
   const handicaps = catalogue.map(({ name }, position) => {
-    const keywords = keywordsOf(name);
+    const keywords = names.keywordsOf(name);
     for (const keyword of keywords) append(byKeyword, keyword, position);
-    return keywords.size * HANDICAP_PER_KEYWORD;
+    return keywords.length * HANDICAP_PER_KEYWORD;
   });
 
   /** Rare keywords count most, and one that was only implied counts half. */
   function scoresFor({ text, ideas }: Search): Float32Array {
     const scores = new Float32Array(catalogue.length);
-    const said = keywordsOf(text);
+    const said = keywordsOf(text, locale);
     for (const keyword of new Set([...said, ...ideas])) {
       const positions = byKeyword.get(keyword) ?? [];
-      const weight = Math.log(2 + catalogue.length / (positions.length + 1)) * (said.has(keyword) ? 1 : 0.5);
+      const weight =
+        Math.log(2 + catalogue.length / (positions.length + 1)) * (said.includes(keyword) ? 1 : 0.5);
       for (const position of positions) scores[position] = (scores[position] ?? 0) + weight;
     }
     return scores;
@@ -85,13 +101,15 @@ export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale
   function closestTo(search: Search): CatalogItem[] {
     const scores = scoresFor(search);
     let closest: { item: CatalogItem; score: number }[] = [];
-    catalogue.forEach((item, position) => {
-      if (!scores[position]) return;
+    let toBeat = -Infinity;
+    for (let position = 0; position < scores.length; position++) {
+      if (!scores[position]) continue;
+      const item = catalogue[position];
       const score = (scores[position] ?? 0) - (handicaps[position] ?? 0);
-      if (score <= (closest[SHORTLIST - 1]?.score ?? -Infinity) || !search.accepts(item, unitOf(item.unit)))
-        return;
+      if (score <= toBeat || !item || !search.accepts(item, unitOf(item.unit))) continue;
       closest = [...closest, { item, score }].sort((a, b) => b.score - a.score).slice(0, SHORTLIST);
-    });
+      toBeat = closest[SHORTLIST - 1]?.score ?? toBeat;
+    }
     const least = isLong ? CUT_OFF * (closest[0]?.score ?? 0) : -Infinity;
     return closest.filter(({ score }) => score >= least).map(({ item }) => item);
   }

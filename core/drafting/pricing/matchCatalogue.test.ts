@@ -47,3 +47,14 @@ test.each([
 ])('a near miss prices nothing, even alone: %s', (text, unit, euros, nearMiss) => {
   expect(itemsUsed(text, unit, euros, [nearMiss])).toEqual([]);
 });
+
+test('a name met in another catalogue brings nothing of that one with it', () => {
+  const pricedWith = (id: string, unit: string, euros: number) =>
+    draftOf('poser 12 ml de plinthes', { catalogue: [item(id, 'Pose de plinthes', 'service', unit, euros)] })
+      .lines.filter(({ priceOrigin }) => priceOrigin === 'catalogue')
+      .map(({ catalogItemId, unitPrice }) => [catalogItemId, unitPrice]);
+
+  expect(pricedWith('hers', 'ml', 9)).toEqual([['hers', 900]]);
+  expect(pricedWith('his', 'ml', 11)).toEqual([['his', 1100]]);
+  expect(pricedWith('theirs', 'm³', 10)).toEqual([]);
+});

@@ -7,6 +7,7 @@ import { append } from '../lazy';
 import type { Work } from '../priceBook/works';
 import { absorb } from '../reading/absorb';
 import { setAsideExclusions } from '../reading/exclusions';
+import { termsOf } from '../reading/group';
 import { groupPhrases } from '../reading/groupPhrases';
 import { thingsIn, tradeActionsIn, type Mention } from '../reading/mentions';
 import { isIncluded, type Phrase } from '../reading/phrases';
@@ -29,14 +30,14 @@ export interface Name {
 
 /** What a catalogue item's name, or the words of a task, say. */
 export interface Meaning {
-  ideas: Set<string>;
+  ideas: ReadonlySet<string>;
   /** What it is about: its things and its trade's actions. */
-  subjects: Mention[];
-  names: Name[];
+  subjects: readonly Mention[];
+  names: readonly Name[];
   /** The stems of its words, and of the words in its expressions. */
-  words: Set<string>;
+  words: ReadonlySet<string>;
   /** Sizes and ratings, by what they measure. */
-  figures: Map<string, number[]>;
+  figures: ReadonlyMap<string, readonly number[]>;
 
   /** « Cadre ou miroir » */
   hasAlternatives: boolean;
@@ -44,9 +45,9 @@ export interface Meaning {
 
 /** What an item's name says, and the work that it reads as. */
 export interface ItemMeaning extends Meaning {
-  works: Work[];
+  works: readonly Work[];
   /** Named as part of the price: « …, dépose comprise ». */
-  includedWorks: Work[];
+  includedWorks: readonly Work[];
 }
 
 const stemOf = (word: string): string =>
@@ -104,31 +105,29 @@ const bulkOf = (term: Term) =>
 function namesIn(phrases: readonly Phrase[]): Name[] {
   const titleEnd =
     phrases.find(({ link }) => link === 'comma' || link === 'with')?.terms[0]?.start ?? Infinity;
-  return phrases
-    .flatMap(({ terms }) => terms)
-    .flatMap((term): Name[] => {
-      const { ideas, spelling, raw, start } = term;
-      const bulk = bulkOf(term);
-      if (bulk) return [{ stem: bulk, parts: [], idea: '', isVariety: false, isInTitle: false }];
-      const isBrand = term.kind === 'unknown' && start > 0 && raw !== raw.toLowerCase();
-      const isPlain = ideas.length > 0 && ideas.every((idea) => PLAIN_ACTIONS.has(idea) || idea === 'added');
-      if (isPlain || !isA(term, 'thing', 'action', 'quality', 'state', 'place', 'unknown')) return [];
-      const idea =
-        ideas.find(
-          (candidate) =>
-            !PLAIN_ACTIONS.has(candidate) && candidate !== 'unknownAction' && candidate !== 'named',
-        ) ?? '';
-      const stem = stemOf(spelling);
-      const parts = spelling.includes(' ')
-        ? spelling
-            .split(' ')
-            .filter((word) => word.length > 2)
-            .map(stemOf)
-        : [stem];
-      return [
-        { stem, parts, idea, isVariety: ideas.includes('named'), isInTitle: start < titleEnd && !isBrand },
-      ];
-    });
+  return termsOf({ phrases }).flatMap((term): Name[] => {
+    const { ideas, spelling, raw, start } = term;
+    const bulk = bulkOf(term);
+    if (bulk) return [{ stem: bulk, parts: [], idea: '', isVariety: false, isInTitle: false }];
+    const isBrand = term.kind === 'unknown' && start > 0 && raw !== raw.toLowerCase();
+    const isPlain = ideas.length > 0 && ideas.every((idea) => PLAIN_ACTIONS.has(idea) || idea === 'added');
+    if (isPlain || !isA(term, 'thing', 'action', 'quality', 'state', 'place', 'unknown')) return [];
+    const idea =
+      ideas.find(
+        (candidate) =>
+          !PLAIN_ACTIONS.has(candidate) && candidate !== 'unknownAction' && candidate !== 'named',
+      ) ?? '';
+    const stem = stemOf(spelling);
+    const parts = spelling.includes(' ')
+      ? spelling
+          .split(' ')
+          .filter((word) => word.length > 2)
+          .map(stemOf)
+      : [stem];
+    return [
+      { stem, parts, idea, isVariety: ideas.includes('named'), isInTitle: start < titleEnd && !isBrand },
+    ];
+  });
 }
 
 const askedIn = (text: string, locale: Locale) =>
@@ -136,20 +135,22 @@ const askedIn = (text: string, locale: Locale) =>
 
 function meaningIn(asked: readonly Phrase[], text: string): Meaning {
   const mentions = asked.flatMap((phrase) => phrase.mentions);
-  const terms = asked.flatMap((phrase) => phrase.terms);
+  const terms = termsOf({ phrases: asked });
   const figures = new Map<string, number[]>();
   for (const size of terms.flatMap(sizesOf)) append(figures, ...size);
   const names = namesIn(asked);
-  const spellings = terms
-    .filter((term) => !isA(term, 'cue', 'figure'))
-    .flatMap(({ spelling }) => [spelling, ...spelling.split(' ')]);
+  const words = new Set(names.map(({ stem }) => stem));
+  for (const { spelling } of terms.filter((term) => !isA(term, 'cue', 'figure'))) {
+    words.add(stemOf(spelling));
+    if (spelling.includes(' ')) for (const word of spelling.split(' ')) words.add(stemOf(word));
+  }
   return {
     ideas: new Set(
       mentions.filter(({ kind, role }) => role !== 'setting' || kind !== 'quality').map(({ idea }) => idea),
     ),
     subjects: [...tradeActionsIn(mentions), ...thingsIn(mentions)],
     names,
-    words: new Set([...[...new Set(spellings)].map(stemOf), ...names.map(({ stem }) => stem)]),
+    words,
     figures,
 
     hasAlternatives:

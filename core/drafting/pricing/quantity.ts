@@ -14,7 +14,7 @@ export interface Quantity {
   assumesHeight: boolean;
 }
 
-const figure = (value: number) => String(Number(value.toFixed(3)));
+const figure = (value: number) => String(Number.isInteger(value) ? value : Number(value.toFixed(3)));
 
 function product(...lengths: number[]): Quantity {
   return {
@@ -63,7 +63,7 @@ export function quantityOf(measures: readonly Measure[], unit: Unit, shape?: Sha
   const terms = measures
     .flatMap((measure) => {
       const part = fromMeasure(measure, unit, shape);
-      return part && part.value > 0 ? [{ ...part, times: measure.times }] : [];
+      return part && part.value > 0 ? [{ times: measure.times, ...part }] : [];
     })
     .sort((a, b) => Math.sign(b.times) - Math.sign(a.times));
   const value = terms.reduce((total, term) => total + term.value * term.times, 0);

@@ -193,15 +193,14 @@ function findHost(guest: Group, before: readonly Group[], after: readonly Group[
   const movesOn = (host: Group) =>
     host !== before.findLast(({ isWork }) => isWork) &&
     placesIn(guest.phrases).length > placesIn(host.phrases).length;
+  const isNearPartOf = (host: Group, distance: number) =>
+    distance < 4 && isPartOf(guest, host) && (distance === 0 || !hasQuantity(guest));
   return (
     earlier.find((host) => repeats(guest, host) && !movesOn(host)) ??
-    earlier.find(
-      (host, distance) =>
-        remarksOn(guest, host) || (distance < (hasQuantity(guest) ? 1 : 4) && isPartOf(guest, host)),
-    ) ??
+    earlier.find((host, distance) => remarksOn(guest, host) || isNearPartOf(host, distance)) ??
     after
       .slice(0, 3)
-      .find((host) => isOnSameSpot(guest, host) && canGoAhead(guest, host) && isPartOf(guest, host))
+      .find((host) => isOnSameSpot(guest, host) && isPartOf(guest, host) && canGoAhead(guest, host))
   );
 }
 

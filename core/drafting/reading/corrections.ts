@@ -43,14 +43,15 @@ function isCorrectingNo(terms: readonly Term[], index: number): boolean {
   );
 }
 
+const isLandmark = (term: Term) =>
+  isA(term, 'figure', 'thing', 'place') || says(term, 'and', 'plus', 'stop', 'locative');
+
 /** « 23 m², mets 25 », "she said 20 sqm but I measured 24": a near value, with nothing else that it could be of. */
 function restatesMeasure(terms: readonly Term[], index: number): boolean {
-  const matters = (term: Term) =>
-    isA(term, 'figure', 'thing', 'place') || says(term, 'and', 'plus', 'stop', 'locative');
-  const measure = between(terms, index - 3, index).findLast(matters);
+  const measure = between(terms, index - 3, index).findLast(isLandmark);
   if (!isFigure(measure, 'amount', 'size') || !endsWithWords([terms[index]], 'restates')) return false;
   const ahead = terms.slice(index + 1, index + 6);
-  const at = ahead.findIndex(matters);
+  const at = ahead.findIndex(isLandmark);
   const isOfOther = isA(ahead[at + 1], 'thing', 'place') || says(ahead[at + 1], 'locative', 'of');
   return isFigure(ahead[at], 'bare', 'amount', 'size') && !isOfOther && areRivals(measure, ahead[at], 0.3);
 }

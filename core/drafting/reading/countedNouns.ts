@@ -96,9 +96,9 @@ export function multiplySets(terms: readonly Term[]): Term[] {
       isFigure(term, 'bare', 'count') && says(kept.at(-1), 'of') && endsWithWords([kept.at(-2)], 'sets');
     const noun = figure?.type === 'count' ? figure.noun : null;
     // « Un tableau 3 rangées de 13 » is one board.
-    const areSeveral = () =>
-      (noun ?? kept.slice(-12).findLast((word) => isA(word, 'thing')))?.plural !== false;
-    if (!figure || !sets?.figure || !isOfSets || !areSeveral()) kept.push(term);
+    const areSeveral =
+      isOfSets && (noun ?? kept.slice(-12).findLast((word) => isA(word, 'thing')))?.plural !== false;
+    if (!figure || !sets?.figure || !areSeveral) kept.push(term);
     else
       kept.splice(start, 3, counting({ ...term, start: sets.start }, sets.figure.value * figure.value, noun));
   }

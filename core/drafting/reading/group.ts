@@ -42,7 +42,12 @@ export const isCounted = ({ match }: Group): boolean =>
 export const surfaceIn = ({ mentions }: Group): string | undefined =>
   mentions.find(({ idea }) => SURFACES.has(idea))?.idea;
 
-export const termsOf = ({ phrases }: Pick<Group, 'phrases'>): Term[] => phrases.flatMap(({ terms }) => terms);
+// Here and in `placesIn`, `flatMap` is several times slower than a loop.
+export function termsOf({ phrases }: { phrases: readonly Phrase[] }): Term[] {
+  const all: Term[] = [];
+  for (const { terms } of phrases) all.push(...terms);
+  return all;
+}
 
 export const groupSays = ({ phrases }: Group, ...cues: Cue[]): boolean =>
   phrases.some((phrase) => phraseSays(phrase, ...cues));
@@ -53,10 +58,13 @@ export const hasFigure = (phrases: readonly Phrase[], ...types: Figure['type'][]
 export const givesTime = ({ terms }: Phrase): boolean =>
   figuresOf(terms, 'amount').some(({ unit }) => unit === 'h' || unit === 'day');
 
-export const placesIn = (phrases: readonly Phrase[]): Term[] =>
-  phrases.flatMap(({ terms }) =>
-    terms.filter(({ kind, ideas }) => kind === 'place' && !VAGUE_PLACES.has(ideas[0] ?? '')),
-  );
+const isPlace = ({ kind, ideas }: Term) => kind === 'place' && !VAGUE_PLACES.has(ideas[0] ?? '');
+
+export function placesIn(phrases: readonly Phrase[]): Term[] {
+  const places: Term[] = [];
+  for (const { terms } of phrases) places.push(...terms.filter(isPlace));
+  return places;
+}
 
 /** Whether both name a place, and not the same. */
 export function areApart(a: readonly Phrase[], b: readonly Phrase[]): boolean {

@@ -10,9 +10,21 @@ import { figuresOf, isA, says } from './term';
 const opensWithColon = (group: Group) =>
   group.phrases[0]?.opening.some((term) => says(term, 'colon')) === true;
 
+/** Whether a group is punctuated as a title of the next. */
+function announces({ lead, mentions, match }: Group, next: Group): boolean {
+  if (!match) return opensWithColon(next);
+  if (firmActionsIn(mentions).length > 0 || lead.terms.length > 2) return false;
+  const { link, opening } = next.phrases[0] ?? next.lead;
+  const isRunOn =
+    (link === 'none' && firmActionsIn(next.mentions).length > 0) ||
+    (link === 'plus' && opening[0]?.raw !== '+');
+  return opensWithColon(next) || (lead.link === 'stop' && lead.terms.length === 1 && isRunOn);
+}
+
 /** « WC : », "shower enclosure - ": a bare name before the work that is done there. */
 function isLabel(group: Group, next: Group, listed: readonly Group[]): boolean {
-  const { lead, phrases, mentions, match } = group;
+  const { lead, phrases, match } = group;
+  if (phrases.length > 1 || !announces(group, next)) return false;
   const listsItsParts =
     match &&
     listed.some(
@@ -22,15 +34,7 @@ function isLabel(group: Group, next: Group, listed: readonly Group[]): boolean {
           ({ idea }) => coveredBy(match.work).has(idea) || ['remove', 'dig'].includes(idea),
         ),
     );
-  if (phrases.length > 1 || (hasQuantity(group) && (listsItsParts || hasQuantity(next) || isCounted(group))))
-    return false;
-  if (!group.match) return opensWithColon(next);
-  if (firmActionsIn(mentions).length > 0 || lead.terms.length > 2) return false;
-  const { link, opening } = next.phrases[0] ?? next.lead;
-  const isRunOn =
-    (link === 'none' && firmActionsIn(next.mentions).length > 0) ||
-    (link === 'plus' && opening[0]?.raw !== '+');
-  return opensWithColon(next) || (lead.link === 'stop' && lead.terms.length === 1 && isRunOn);
+  return !(hasQuantity(group) && (listsItsParts || hasQuantity(next) || isCounted(group)));
 }
 
 /** « Repeindre la chambre » has its object. */

@@ -10,6 +10,7 @@ import {
 import { isLookalike } from '../language/lookalikes';
 import { clippedFrom, mistypedAs } from '../language/nearWords';
 import { isWord, type Token } from '../language/tokens';
+import { lazy } from '../lazy';
 import { asHeard, LONGEST_MISHEARING, mishearing, isSmall, type Heard } from './mishearing';
 import { aptness, inJargon, topicsIn, type Topic } from './topic';
 
@@ -74,6 +75,12 @@ export function matcherFor(tokens: readonly Token[], language: Locale): (from: n
   const words = tokens.map((token, at) => asHeard(token, tokens[at - 1], language));
   const topicAt = topicsIn(tokens, language);
 
+  /** « a le jet d'eau » is not « alléger »: its last word begins a term. */
+  function beginsTerm(at: number): boolean {
+    const match = exactMatch(tokens, at, language);
+    return match !== null && match.length > 1 && match.senses.some(isTradeWord);
+  }
+
   function misheard(from: number, exact: Match | null): Match | null {
     for (
       let length = Math.min(LONGEST_MISHEARING, words.length - from);
@@ -84,12 +91,7 @@ export function matcherFor(tokens: readonly Token[], language: Locale): (from: n
       const senses = mishearing(heard, () => topicAt(from, length), language);
       const addsNothing =
         senses?.[0]?.ideas === exact?.senses[0]?.ideas && heard.every(({ kind }) => kind !== 'strange');
-      // « a le jet d'eau » is not « alléger »: its last word begins a term.
-      const cutsTerm = () => {
-        const next = exactMatch(tokens, from + length - 1, language);
-        return next !== null && next.length > 1 && next.senses.some(isTradeWord);
-      };
-      if (senses && !addsNothing && !cutsTerm()) return { senses, length };
+      if (senses && !addsNothing && !beginsTerm(from + length - 1)) return { senses, length };
     }
     return null;
   }
@@ -112,7 +114,11 @@ export function matcherFor(tokens: readonly Token[], language: Locale): (from: n
     const known = inJargon(tokens, from, exact, topicAt, language) ?? exact;
     const word = words[from];
     if (known || word?.kind !== 'strange' || isName(tokens[from], tokens[from - 1])) return known;
-    const senses = nearWord(word, () => topicAt(from, 1), language);
+    const senses = nearWord(
+      word,
+      lazy(() => topicAt(from, 1)),
+      language,
+    );
     return senses ? { senses, length: 1 } : null;
   };
 }

@@ -76,10 +76,11 @@ function readsAsWritten(words: readonly Heard[], term: Senses, topic: Topic, lan
   return (isShort(words[0]) && isTradeTerm(1)) || (isShort(words.at(-1)) && isTradeTerm(0));
 }
 
+const isLittle = (word: Heard | undefined) =>
+  word !== undefined && word.key.length <= (isLink(word) ? 4 : word.kind === 'everyday' ? 3 : 0);
+
 /** Known words are taken as they are when they hold a figure, or begin and end with a little word: « que son ». */
 function makeSense(words: readonly Heard[]): boolean {
-  const isLittle = (word: Heard | undefined) =>
-    word !== undefined && word.key.length <= (isLink(word) ? 4 : word.kind === 'everyday' ? 3 : 0);
   const hasFigure = words.some(({ kind }) => kind === 'number' || kind === 'unit');
   return hasFigure || words.length === LONGEST_MISHEARING || (isLittle(words[0]) && isLittle(words.at(-1)));
 }

@@ -188,6 +188,7 @@ export function readScalar(
 ): ScalarReading | null {
   const start = readValue(terms, from, language);
   if (!start) return null;
+  const { joined } = start;
   let { value, next } = start;
   const addHalf = () => {
     if (says(terms[next], 'andAHalf')) [value, next] = [value + 0.5, next + 1];
@@ -216,11 +217,11 @@ export function readScalar(
     addHalf();
   }
 
-  if (unit && !(unit in METRES) && unit !== 'inch') return { ...start, value, unit, axis: null, next };
+  if (unit && !(unit in METRES) && unit !== 'inch') return { value, unit, axis: null, joined, next };
   const named = axisBefore(terms, from, free);
   const isLinked = says(terms[next], 'of', 'madeOf');
   const at = isLinked ? next + 1 : next;
   const following =
     isLinked || (!named && !isAboutWhatFollows(terms, at, language)) ? axisOf(terms[at]) : null;
-  return { ...start, value, unit, axis: following ?? named, next: following ? at + 1 : next };
+  return { value, unit, axis: following ?? named, joined, next: following ? at + 1 : next };
 }

@@ -37,7 +37,7 @@ function decimalAt(terms: readonly Term[], index: number): Term | null {
 /** A phone's keyboard puts a space after a comma: « 10, 5 m² » is 10.5. */
 export function joinSpacedDecimals(terms: readonly Term[]): Term[] {
   const decimals = terms.map((_, index) => decimalAt(terms, index));
-  return terms.flatMap((term, index) =>
-    decimals[index - 1] || decimals[index - 2] ? [] : (decimals[index] ?? term),
-  );
+  return terms
+    .map((term, index) => decimals[index] ?? term)
+    .filter((_, index) => !decimals[index - 1] && !decimals[index - 2]);
 }

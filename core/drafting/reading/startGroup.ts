@@ -54,14 +54,20 @@ export const isRemedy = (match: WorkMatch | null): boolean =>
 /** What a phrase says by itself, among the phrases near it. */
 export function startGroup(lead: Phrase, nearby: readonly Phrase[], units: readonly Unit[]): Group {
   const around = { isNear: (idea: string) => nearby.some(({ mentions }) => hasIdea(mentions, idea)), units };
-  const group = { lead, phrases: [lead], includes: [], parts: [], around };
+  const group: Group = {
+    lead,
+    phrases: [lead],
+    includes: [],
+    parts: [],
+    around,
+    match: null,
+    mentions: [],
+    isWork: false,
+  };
   promoteTarget(group);
   promoteNewThing(lead);
-  const match = matchIn(group, lead.mentions);
-  return {
-    ...group,
-    match,
-    mentions: [...lead.mentions, ...impliedPainting(match, lead)],
-    isWork: match !== null && (isRemedy(match) || !isDescribed(lead)),
-  };
+  group.match = matchIn(group, lead.mentions);
+  group.mentions = [...lead.mentions, ...impliedPainting(group.match, lead)];
+  group.isWork = group.match !== null && (isRemedy(group.match) || !isDescribed(lead));
+  return group;
 }

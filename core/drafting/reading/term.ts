@@ -51,8 +51,11 @@ export interface Term extends Span {
   figure: Figure | null;
 }
 
-export const says = (term: Term | undefined, ...cues: (Cue | keyof typeof FRACTIONS)[]): boolean =>
-  term !== undefined && cues.some((cue) => term.ideas.includes(cue));
+export function says(term: Term | undefined, ...cues: (Cue | keyof typeof FRACTIONS)[]): boolean {
+  // The most called function of the engine: a plain loop spares it a closure.
+  if (term) for (const cue of cues) if (term.ideas.includes(cue)) return true;
+  return false;
+}
 
 export const isA = (term: Term | undefined, ...kinds: Term['kind'][]): boolean =>
   term !== undefined && kinds.includes(term.kind);
@@ -80,4 +83,6 @@ export const between = (terms: readonly Term[], from: number, to: number): Term[
   terms.slice(Math.max(0, from), Math.max(0, to));
 
 export const figuresOf = <Type extends Figure['type']>(terms: readonly Term[], type: Type) =>
-  terms.flatMap(({ figure }) => (figure?.type === type ? [figure as Figure & { type: Type }] : []));
+  terms
+    .map(({ figure }) => figure)
+    .filter((figure): figure is Figure & { type: Type } => figure?.type === type);

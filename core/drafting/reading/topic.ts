@@ -36,19 +36,21 @@ interface Clue {
   weight: number;
 }
 
+const tradesOf = lazy(({ trade, ideas: [idea = ''] }: Meaning) => [
+  ...(trade && trade !== 'site' ? [trade] : []),
+  ...(tradesBySign().get(idea) ?? []),
+]);
+
 function cluesIn(usual: Meaning | undefined, inTrades: Senses): Clue[] {
   const meanings = [
     ...(usual ? [usual] : []),
     ...(!usual || isTradeWord(usual) ? inTrades.filter(isTradeWord) : []),
   ];
   const weight = inTrades.length > 0 ? SHARED_WORD : 1;
-  return meanings.flatMap(({ trade, ideas: [idea = ''] }) =>
-    [...(trade && trade !== 'site' ? [trade] : []), ...(tradesBySign().get(idea) ?? [])].map((key) => ({
-      trade: key,
-      idea,
-      weight,
-    })),
-  );
+  const clues: Clue[] = [];
+  for (const meaning of meanings)
+    for (const trade of tradesOf(meaning)) clues.push({ trade, idea: meaning.ideas[0] ?? '', weight });
+  return clues;
 }
 
 /** Tells which trades are spoken of around some tokens, from the words outside them. */

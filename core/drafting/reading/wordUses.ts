@@ -28,6 +28,7 @@ const complementOfNoun: Rule = (use) => {
 
 /** « avant relocation », « condamnée par le contrôle », "beyond repair": an occasion, and no order. */
 const occasion: Rule = ({ term, clause, next }) => {
+  if (!isFirmAction(term)) return false;
   const preposition = clause.findLast((word) => !isArticle(word) && !isSpelt(word, /^de?$/));
   const isOpinion =
     says(clause.at(-1), 'toDo') && isSpelt(clause.at(-2), /^(facile|difficile|dure?|easy|hard)s?$/);
@@ -35,13 +36,7 @@ const occasion: Rule = ({ term, clause, next }) => {
     preposition,
     /^(avant|par|suite|depuis|jusqu|pendant|before|beyond|during|since)/,
   );
-  return (
-    isFirmAction(term) &&
-    (isOccasion || isOpinion) &&
-    !isA(next, 'thing', 'figure') &&
-    !isArticle(next) &&
-    AS_SMALL_TALK
-  );
+  return (isOccasion || isOpinion) && !isA(next, 'thing', 'figure') && !isArticle(next) && AS_SMALL_TALK;
 };
 
 /** « ne chauffe plus » is a fault, and « deux prises en plus » adds no further item. */
@@ -120,14 +115,12 @@ const verbAfterPreposition: Rule = (use) =>
 
 /** "…so a new one", « donc un neuf », "like for like": what was just spoken of is replaced. */
 const newOne: Rule = ({ term, clause, previous, next }) => {
-  if (clause.some((word) => isA(word, 'thing') || isFirmAction(word))) return false;
   const standsAlone =
-    isSpelt(next, /^(ones?|pair)$/) || (says(previous, 'indefinite') && isSpelt(term, /^neu/));
+    says(term, 'new') &&
+    (isSpelt(next, /^(ones?|pair)$/) || (says(previous, 'indefinite') && isSpelt(term, /^neu/)));
   return (
-    ((says(term, 'new') && standsAlone) || isSpelt(term, /^like.for.like$/)) && {
-      kind: 'action',
-      ideas: ['replace'],
-    }
+    (standsAlone || isSpelt(term, /^like.for.like$/)) &&
+    !clause.some((word) => isA(word, 'thing') || isFirmAction(word)) && { kind: 'action', ideas: ['replace'] }
   );
 };
 
@@ -142,6 +135,7 @@ const likewise: Rule = ({ term, clause, previous, next }) =>
 
 /** « démonter le vieux métier »: what is removed, replaced or repaired is a thing, however ordinary its name. */
 const plainObject: Rule = ({ term, clause, next }) => {
+  if (!isA(term, 'everyday')) return false;
   const [verb, article] = clause.filter((word) => !says(word, 'old', 'about')).slice(-2);
   const isObject =
     isArticle(article) &&
@@ -149,7 +143,6 @@ const plainObject: Rule = ({ term, clause, next }) => {
     ['remove', 'replace', 'repair', 'unknownAction'].includes(verb?.ideas[0] ?? '') &&
     !verb?.participle;
   return (
-    isA(term, 'everyday') &&
     isObject &&
     !isSpelt(term, VAGUE_NOUNS) &&
     !isA(next, 'thing', 'quality', 'place') &&
