@@ -19,7 +19,7 @@ import { hasQuantity } from './measures';
 import { firmActionsIn, hasIdea, isNewThing, thingsIn, tradeActionsIn, type Mention } from './mentions';
 import { isOpening } from './openings';
 import { isIncluded, phraseSays, type Phrase } from './phrases';
-import { comesWithRoom, includeInRoom } from './roomFittings';
+import { comesWithRoom, includeInRoom, listsOnlyFittings } from './roomFittings';
 import { isArticle, says } from './term';
 
 // In groups, and in phrases.
@@ -209,7 +209,7 @@ export function absorb(groups: readonly Group[]): Group[] {
   const kept: Group[] = [];
   groups.forEach((group, index) => {
     const after = groups.slice(index + 1, index + 1 + REACH);
-    if (group.isWork && isHeading(group, after)) group.isWork = false;
+    if (group.isWork && isHeading(group, after) && !listsOnlyFittings(group, after)) group.isWork = false;
     const previous = kept.at(-1);
     if (previous && comesWithRoom(group, previous)) {
       includeInRoom(group, previous);

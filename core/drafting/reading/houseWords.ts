@@ -46,6 +46,7 @@ const fuseBoard: Rule = ({ term, clause }) =>
 
 /** « un mur en papier peint, les trois autres en blanc », "…and paint the other three" */
 const theOthers: Rule = ({ term, earlier, clause, previous, next }) => {
+  if (!previous) return false;
   const isPronoun = says(previous, 'theOther')
     ? isFigure(term, 'bare', 'amount') && isSpelt(term, /^(two|three|2|3)$/)
     : (isArticle(previous) || isA(previous, 'figure')) && isSpelt(term, /^(autres|others|rest)$/);
@@ -89,7 +90,7 @@ const converts = (term: Term | undefined) =>
 
 /** To "finish the basement" is to convert it, unlike finishing its floor or building a cellar. */
 const finishedSpace: Rule = ({ term, clause, next }) => {
-  if (!isA(term, 'place', 'action') || isA(next, 'thing', 'place', 'action')) return false;
+  if ((term.kind !== 'action' && !isSpareSpace(term)) || isA(next, 'thing', 'place', 'action')) return false;
   const other = clause.findLast((word) => !isArticle(word) && !says(word, 'of', 'toDo'));
   const isConverted = isSpareSpace(term)
     ? converts(other)

@@ -86,6 +86,13 @@ describe('a room at an all-in rate', () => {
     ['en', 'bathroom renovation with a walk in shower, 3 by 2 metres', ['plumbing-bathroom 6 m²']],
     ['en', 'bathroom renovation 7 m² with a walk in shower 120 x 90', ['plumbing-bathroom 7 m²']],
     ['fr', 'rénovation de salle de bain avec douche à l’italienne, 6 m²', ['plumbing-bathroom 6 m²']],
+    ['fr', 'rénovation salle de bain 6 m² avec douche et meuble vasque', ['plumbing-bathroom 6 m²']],
+    ['en', 'bathroom renovation 6 m2, with a walk in shower', ['plumbing-bathroom 6 m²']],
+    [
+      'fr',
+      'rénovation salle de bain 6000 € avec douche à l’italienne, 1500 €',
+      ['plumbing-bathroom 1 forfait at 6000', 'tiling-wetroom 1 u at 1500'],
+    ],
     ['en', 'finish the basement, 50 m2', ['plastering-basementconversion 50 m²']],
     ['en', 'finish the basement floor with epoxy 50 m2', ['flooring-resin 50 m²']],
     ['fr', 'sous-sol à aménager 50 m²', ['plastering-basementconversion 50 m²']],

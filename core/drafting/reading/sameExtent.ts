@@ -120,8 +120,7 @@ function sharesArea(pair: Pair): boolean {
   const [here, there] = [isOnWall(piece), isOnWall(source)];
   if (isTrimBeside(piece.group, source.group) || isTrimBeside(source.group, piece.group)) return false;
   const mayBeSameSurface = here === undefined || there === undefined || here === there;
-  const areOtherWalls = isOnOtherWalls(comesAfter(piece, source) ? piece : source);
-  if (mayBeSameSurface && !areOtherWalls) return true;
+  if (mayBeSameSurface && !isOnOtherWalls(comesAfter(piece, source) ? piece : source)) return true;
   // A room's dimensions give both its walls and its floor.
   const hasDimensions =
     source.work?.shape !== 'upright' &&
