@@ -5,6 +5,7 @@ import { isQuantified, isTime } from './measures';
 import { actionsIn, articleIn, isNewThing, thingsIn } from './mentions';
 import { estimateOf, hasOwnMeasure, paidBy } from './paidWork';
 import { isIncluded, phraseSays, startOf } from './phrases';
+import { isExtra } from './roomFittings';
 import type { Piece } from './sharing';
 import { figuresOf, isA, isFigure, says, type Price, type Term } from './term';
 
@@ -158,7 +159,7 @@ export function foldIntoPrices(said: readonly Piece[]): Piece[] {
       const previous = recent.at(-1);
       if (previous && hasSameQuantity(piece, previous)) piece.measures = previous.measures;
       const unpriced = recent.slice(recent.findLastIndex(priceOf) + 1);
-      const paid = paidBy({ price, host: piece, unpriced, isInPriceList });
+      const paid = isExtra(piece.group.lead) ? [] : paidBy({ price, host: piece, unpriced, isInPriceList });
       // « 3 appliques dans le couloir + 4 dans l'escalier, 35 € pièce »
       const hasSameRate = ({ work }: Piece) =>
         work?.unit === price.per && (work === piece.work || isRateForAll(piece, price));

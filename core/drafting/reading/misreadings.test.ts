@@ -93,6 +93,11 @@ describe('a room at an all-in rate', () => {
       'rénovation salle de bain 6000 € avec douche à l’italienne, 1500 €',
       ['plumbing-bathroom 1 forfait at 6000', 'tiling-wetroom 1 u at 1500'],
     ],
+    [
+      'fr',
+      'rénovation salle de bain 6 m² avec douche à l’italienne en supplément, 1500 euros',
+      ['plumbing-bathroom 6 m²', 'tiling-wetroom 1 u at 1500'],
+    ],
     ['en', 'finish the basement, 50 m2', ['plastering-basementconversion 50 m²']],
     ['en', 'finish the basement floor with epoxy 50 m2', ['flooring-resin 50 m²']],
     ['fr', 'sous-sol à aménager 50 m²', ['plastering-basementconversion 50 m²']],
