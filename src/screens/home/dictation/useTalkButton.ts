@@ -11,6 +11,7 @@ const ALLOWED_DRIFT = 400;
 export function useTalkButton({ active, start, stop, setHeld }: Dictation) {
   const { t } = useTranslation();
   const touch = useRef({ isDown: false, at: 0 });
+  const touchOwesPress = useRef(false);
   const toggle = () => (active ? stop() : void start());
   const isBrief = () => Date.now() - touch.current.at <= LONGEST_TAP_MS;
 
@@ -20,6 +21,7 @@ export function useTalkButton({ active, start, stop, setHeld }: Dictation) {
     pressRetentionOffset: ALLOWED_DRIFT,
     onPressIn() {
       touch.current = { isDown: true, at: Date.now() };
+      touchOwesPress.current = true;
       setHeld(!active);
       toggle();
     },
@@ -30,7 +32,9 @@ export function useTalkButton({ active, start, stop, setHeld }: Dictation) {
     },
     // A screen reader presses without touching.
     onPress() {
-      if (!touch.current.isDown && !isBrief()) toggle();
+      const endsTouch = touchOwesPress.current && (touch.current.isDown || isBrief());
+      touchOwesPress.current = false;
+      if (!endsTouch) toggle();
     },
   } satisfies PressableProps;
 }
