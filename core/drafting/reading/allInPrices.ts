@@ -4,8 +4,7 @@ import { groupSays, hasFigure, termsOf } from './group';
 import { isQuantified, isTime } from './measures';
 import { actionsIn, articleIn, isNewThing, thingsIn } from './mentions';
 import { estimateOf, hasOwnMeasure, paidBy } from './paidWork';
-import { isIncluded, phraseSays, startOf } from './phrases';
-import { isExtra } from './roomFittings';
+import { isExtra, isIncluded, phraseSays, startOf } from './phrases';
 import type { Piece } from './sharing';
 import { figuresOf, isA, isFigure, says, type Price, type Term } from './term';
 

@@ -7,6 +7,7 @@ import { precedesNoun } from './nounGroups';
 import { borderAt } from './phraseBorders';
 import { isContent, isPlainAction, type Cursor } from './nounBorders';
 import { between, isA, isArticle, isFigure, says, type Term } from './term';
+import { isSpelt } from './wordRule';
 
 /** How a phrase follows the one before, from the closest to the most separate. */
 const LINKS = ['none', 'with', 'comma', 'colon', 'instead', 'and', 'plus', 'next', 'stop'] as const;
@@ -33,6 +34,10 @@ export const startOf = ({ terms, opening }: Phrase): number => (terms[0] ?? open
 /** « dépose comprise », "including the frame" */
 export const isIncluded = (phrase: Phrase): boolean =>
   phraseSays(phrase, 'included') || phrase.opening.some((term) => says(term, 'including'));
+
+/** « en supplément », "as an extra": no other price includes it, and its own includes nothing else. */
+export const isExtra = ({ terms }: Phrase) =>
+  terms.some((term) => isSpelt(term, /^(suppl[eé]ment|option|sus|extra)$/));
 
 /** « remplacer la baignoire par une douche » */
 function introducesReplacement({ said, term, ahead, language }: Cursor, verb: Term | undefined): boolean {

@@ -1,16 +1,11 @@
 import { areApart, hasFigure, mergeInto, workIn, type Group } from './group';
 import { isWholeRoom } from './headings';
 import { firmActionsIn, hasIdea, thingsIn } from './mentions';
-import { opensWith, type Phrase } from './phrases';
+import { isExtra, opensWith, type Phrase } from './phrases';
 import { figuresOf } from './term';
-import { isSpelt } from './wordRule';
 
 // In metres: no shower tray or bath is this wide, and a larger number is in centimetres.
 const ROOM_SIDES = { least: 1.4, most: 10 };
-
-/** « en supplément », "as an extra": no other price includes it, and its own includes nothing else. */
-export const isExtra = ({ terms }: Phrase) =>
-  terms.some((term) => isSpelt(term, /^(suppl[eé]ment|option|sus|extra)$/));
 
 /** "Bathroom renovation with a walk-in shower": a room's all-in rate pays for the fittings that it comes with. */
 export function comesWithRoom(
