@@ -10,24 +10,26 @@ test.each([
   ['en', 'Replace the sink and the tap, fix a leak and install a dishwasher', 'Plumbing'],
   ['fr', 'changer le chauffe-eau', 'Remplacement de chauffe-eau électrique'],
   ['fr', 'poser 4 spots dans la cuisine, ajouter 6 prises et changer le tableau électrique', 'Électricité'],
-] as const)('titles a quote as a tradesperson would (%s): %s', (locale, text, title) => {
-  expect(draftOf(text, { locale }).title).toBe(title);
+] as const)('titles a quote as a tradesperson would (%s): %s', async (locale, text, title) => {
+  expect((await draftOf(text, { locale })).title).toBe(title);
 });
 
-test('a shower stays beside other fittings, and gives way only to its own parts', () => {
-  expect(workOn('fit a shower, a toilet and a basin', en)).toHaveLength(3);
-  expect(workOn('poser une douche : receveur, paroi et colonne de douche').join()).not.toContain('shower 1');
+test('a shower stays beside other fittings, and gives way only to its own parts', async () => {
+  expect(await workOn('fit a shower, a toilet and a basin', en)).toHaveLength(3);
+  expect((await workOn('poser une douche : receveur, paroi et colonne de douche')).join()).not.toContain(
+    'shower 1',
+  );
 });
 
-test('a room that was not measured has the usual size of its kind', () => {
-  expect(workOn('tile the bathroom floor', en)).toEqual(['tiling-floor 5 m²']);
-  expect(workOn('lay laminate in three bedrooms', en)).toEqual(['flooring-laminate 36 m²']);
-  expect(workOn('carreler le sol du séjour')).toEqual(['tiling-floor 25 m²']);
+test('a room that was not measured has the usual size of its kind', async () => {
+  expect(await workOn('tile the bathroom floor', en)).toEqual(['tiling-floor 5 m²']);
+  expect(await workOn('lay laminate in three bedrooms', en)).toEqual(['flooring-laminate 36 m²']);
+  expect(await workOn('carreler le sol du séjour')).toEqual(['tiling-floor 25 m²']);
 });
 
-test('an aside does not repeat the name', () => {
-  expect(draftOf('put up three shelves', en).lines[0]?.description).not.toContain('(');
-  expect(draftOf('lay 10 m2 of oak flooring', en).lines[0]?.description).toMatch(/\(oak\)$/);
+test('an aside does not repeat the name', async () => {
+  expect((await draftOf('put up three shelves', en)).lines[0]?.description).not.toContain('(');
+  expect((await draftOf('lay 10 m2 of oak flooring', en)).lines[0]?.description).toMatch(/\(oak\)$/);
 });
 
 test.each([
@@ -47,16 +49,16 @@ test.each([
   ['fr', 'peindre le plafond, changer le tableau', ['painting-ceiling 15 m²', 'electrical-consumerunit 1 u']],
   ['fr', 'Aménager les combles 35 m²', ['plastering-loftconversion 35 m²']],
   ['fr', 'peinture murs 20 ㎡\rcarrelage 8 ㎡', ['painting-walls 20 m²', 'tiling-floor 8 m²']],
-] as const)('reads a plain request (%s): %s', (locale, text, work) => {
-  expect(workOn(text, { locale })).toEqual(work);
+] as const)('reads a plain request (%s): %s', async (locale, text, work) => {
+  expect(await workOn(text, { locale })).toEqual(work);
 });
 
 test.each([
   ['en', 'Quote for John Smith, replace the kitchen tap', 'John Smith'],
   ['fr', 'Devis pour Pierre Martin : changer le robinet', 'Pierre Martin'],
-] as const)('a client named without a title is no line (%s): %s', (locale, text, name) => {
-  expect(draftOf(text, { locale }).client).toEqual({ id: null, name });
-  expect(workOn(text, { locale })).toHaveLength(1);
+] as const)('a client named without a title is no line (%s): %s', async (locale, text, name) => {
+  expect((await draftOf(text, { locale })).client).toEqual({ id: null, name });
+  expect(await workOn(text, { locale })).toHaveLength(1);
 });
 
 const REQUESTS = [
@@ -73,15 +75,15 @@ const REQUESTS = [
   ['flooring-skirting', 'poser des plinthes', 'fit skirting boards'],
 ];
 
-test('a plain request keeps its work in any list, with or without punctuation', () => {
+test('a plain request keeps its work in any list, with or without punctuation', async () => {
   const lists = fc.shuffledSubarray(REQUESTS, { minLength: 1, maxLength: 3 });
   const links = fc.constantFrom([', ', ', '], [' et ', ' and '], [' ', ' ']);
-  const keysOf = (text, locale) => workOn(text, { locale }).map((line) => line.split(' ')[0]);
-  fc.assert(
-    fc.property(lists, links, (list, [inFrench, inEnglish]) => {
+  const keysOf = async (text, locale) => (await workOn(text, { locale })).map((line) => line.split(' ')[0]);
+  await fc.assert(
+    fc.asyncProperty(lists, links, async (list, [inFrench, inEnglish]) => {
       const keys = list.map(([key]) => key);
-      expect(keysOf(list.map((request) => request[1]).join(inFrench), 'fr')).toEqual(keys);
-      expect(keysOf(list.map((request) => request[2]).join(inEnglish), 'en')).toEqual(keys);
+      expect(await keysOf(list.map((request) => request[1]).join(inFrench), 'fr')).toEqual(keys);
+      expect(await keysOf(list.map((request) => request[2]).join(inEnglish), 'en')).toEqual(keys);
     }),
     { seed: 20270107, numRuns: 150 },
   );

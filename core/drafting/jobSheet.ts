@@ -1,6 +1,8 @@
 import type { VatRate } from '../money/amounts';
 import type { Question, QuoteContent } from '../records/quote';
 import type { Locale } from '../text/locale';
+import type { Span } from './language/tokens';
+import type { Phrase } from './reading/phrases';
 import type { Unit } from './units';
 
 export interface Answer {
@@ -35,7 +37,11 @@ export interface Dimensions {
 }
 
 /** One term of a task's quantity. `times` is 2 for « deux pans de… », and -1 for an opening to take off. */
-export type Measure = (Amount | Dimensions) & { times: number };
+export type Measure = (Amount | Dimensions) & {
+  times: number;
+  /** Whether the work goes round these dimensions, as walls do, or over them. Unsaid, the kind of work tells. */
+  goesRound?: boolean;
+};
 
 export const SCOPES = ['supplyAndFit', 'fitOnly', 'supplyOnly'] as const;
 export type Scope = (typeof SCOPES)[number];
@@ -47,8 +53,17 @@ export interface StatedPrice {
   includesVat: boolean;
 }
 
+/** How a built-in reader came to a task. It serves judging and pricing, and is not stored. */
+interface Trace {
+  /** Where the text names it, and where it speaks of it. */
+  namedAt: Span[];
+  saidAt: Span[];
+  /** Its words as the rules read them. With none, pricing reads its source words and details itself. */
+  phrases: readonly Phrase[];
+}
+
 /** One piece of work. When supply and fitting each have a stated price, they are two tasks. */
-export interface Task {
+export interface Task extends Trace {
   /** The kind of work in the price book. */
   workKey: string | null;
   /** The catalogue item that a reader chose. With none, pricing looks for one itself. */
@@ -67,7 +82,7 @@ export interface Task {
   isPart: boolean;
   /** Said in the plural, so that with no number the count is worth asking. */
   isSeveral: boolean;
-  /** There is one of it for each of something, or the user said that they don't know how many. */
+  /** There are surely several, and their number was not said. */
   isUncounted: boolean;
   /** Added together. With none, pricing assumes a usual size and may ask. */
   measures: Measure[];
@@ -89,6 +104,8 @@ export interface JobSheet {
   exclusions: string[];
   /** The words around each measure or price that was said and reached no task. */
   unusedFigures: string[];
+  /** Words that may ask for work, and that made no task. */
+  doubtfulWork: string[];
   /** Said for the whole job. A task's own rate comes first. */
   vatRate: VatRate | null;
   /** `id` is set when the name is in the directory. */
@@ -100,6 +117,23 @@ export interface JobSheet {
   questions: Question[];
   photoFindings: QuoteContent['photoFindings'];
 }
+
+/** What one of the two built-in readers makes of a text. */
+export interface Reading extends Pick<
+  JobSheet,
+  'tasks' | 'exclusions' | 'vatRate' | 'depositPercent' | 'discountPercent'
+> {
+  unusedFigures: { value: number; words: string }[];
+  doubtfulWork?: string[];
+}
+
+/** What is kept of a sheet between one run and the next. */
+export type StoredSheet = Omit<JobSheet, 'tasks' | 'doubtfulWork'> & { tasks: Omit<Task, keyof Trace>[] };
+
+export const toStoredSheet = ({ tasks, doubtfulWork: _doubtfulWork, ...sheet }: JobSheet): StoredSheet => ({
+  ...sheet,
+  tasks: tasks.map(({ namedAt: _namedAt, saidAt: _saidAt, phrases: _phrases, ...task }) => task),
+});
 
 export const blankTask = (): Task => ({
   workKey: null,
@@ -118,6 +152,9 @@ export const blankTask = (): Task => ({
   estimate: null,
   vatRate: null,
   sourceWords: '',
+  namedAt: [],
+  saidAt: [],
+  phrases: [],
   assumption: '',
 });
 
@@ -126,6 +163,7 @@ export const blankSheet = (): JobSheet => ({
   tasks: [],
   exclusions: [],
   unusedFigures: [],
+  doubtfulWork: [],
   vatRate: null,
   client: null,
   siteAddress: '',

@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { mergeLines } from './mergeLines';
 import { draftOf } from './testing';
 
-const before = draftOf('carrelage').lines;
-const after = draftOf('carrelage 30 m2 et un ramonage').lines;
+const before = (await draftOf('carrelage')).lines;
+const after = (await draftOf('carrelage 30 m2 et un ramonage')).lines;
 const [labour, tiles, adhesive] = before;
 
 test('an untouched draft becomes the new one', () => {

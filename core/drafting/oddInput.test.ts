@@ -48,18 +48,18 @@ const storable = quoteContentSchema.pick({
 
 test(
   'any words, photo, answer and catalogue give a draft that can be stored, or one refused as too large',
-  () => {
-    fc.assert(
-      fc.property(
+  async () => {
+    await fc.assert(
+      fc.asyncProperty(
         words(40),
         words(8),
         fc.array(catalogueRow),
         fc.constantFrom(...LOCALES),
-        (text, extra, catalogue, locale) => {
+        async (text, extra, catalogue, locale) => {
           const options = { locale, catalogue, photos: [{ key: 'photo', text: extra }] };
-          const first = draftOf(text, options);
+          const first = await draftOf(text, options);
           const answers = first.questions.map(({ id }) => ({ questionId: id, question: '', answer: extra }));
-          for (const draft of [first, draftOf(text, { ...options, answers })]) {
+          for (const draft of [first, await draftOf(text, { ...options, answers })]) {
             const questions = draft.questions.map((question) => ({ ...question, photoKey: null }));
             const issues = storable.safeParse({ ...draft, questions }).error?.issues ?? [];
             fc.pre(!issues.some(({ message }) => message === 'tooLarge'));
@@ -92,18 +92,18 @@ test.each([
   'peindre la chambre, pareil dans le salon, ',
 ])(
   'the work on "%s" repeated grows no faster than the text',
-  (unit) => {
-    const steps = (length) => {
+  async (unit) => {
+    const steps = async (length) => {
       let count = 0;
       const { says } = term;
       const spy = vi.spyOn(term, 'says', 'get').mockReturnValue((...args) => (count++, says(...args)));
-      draftOf(unit.repeat(length / unit.length));
+      await draftOf(unit.repeat(length / unit.length));
       spy.mockRestore();
       return count;
     };
-    expect(steps(1600)).toBeLessThanOrEqual(2.6 * steps(800));
+    expect(await steps(1600)).toBeLessThanOrEqual(2.6 * (await steps(800)));
     expect(
-      draftOf(unit.repeat(LIMITS.descriptionCharacters / unit.length)).questions.length,
+      (await draftOf(unit.repeat(LIMITS.descriptionCharacters / unit.length))).questions.length,
     ).toBeLessThanOrEqual(3);
   },
   SLOW,

@@ -20,9 +20,12 @@ const fr = {
   fromFloorArea: (area: number) =>
     `Calculé d’après ${formatNumber(area, 'fr')} m² au sol, pour une pièce carrée.`,
   fromMeanWall: 'Calculé d’après la longueur moyenne des murs de la pièce.',
+  pricedAs: (work: string) => `Prix estimé d’après un ouvrage voisin (${work})\u00a0: à vérifier.`,
   assumedSize: 'Taille non précisée\u00a0: un modèle courant est compté.',
   unusualQuantity: 'Quantité inhabituelle pour ces travaux\u00a0: à vérifier.',
   unusualPrice: 'Prix très éloigné des prix courants\u00a0: vérifiez le montant et son unité.',
+  doubtfulWork: (words: string) =>
+    `«\u00a0${words}\u00a0»\u00a0: non chiffré. Ajoutez une ligne si c’est un travail à prévoir.`,
   unusedFigure: (words: string) =>
     `«\u00a0${words}\u00a0»\u00a0: ce chiffre n’est repris sur aucune ligne, à vérifier.`,
 
@@ -65,9 +68,11 @@ const en: typeof fr = {
   assumedHeight: (height) => `No height was given: ${height} assumed.`,
   fromFloorArea: (area) => `Worked out from ${formatNumber(area, 'en')} m² of floor, for a square room.`,
   fromMeanWall: 'Worked out from the mean length of the room’s walls.',
+  pricedAs: (work) => `Estimated from similar work (${work}): please check the price.`,
   assumedSize: 'No size was given: a common model is priced.',
   unusualQuantity: 'An unusual quantity for this work: please check it.',
   unusualPrice: 'Far from the usual price: check the amount and its unit.',
+  doubtfulWork: (words) => `“${words}”: not priced. Add a line if this is work to be done.`,
   unusedFigure: (words) => `“${words}”: this figure is on no line, please check it.`,
 
   askArea: (work) => `${work}: what area, or what dimensions?`,

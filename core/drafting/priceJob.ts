@@ -27,7 +27,7 @@ export interface PricingContext {
 }
 
 /** A text that is no job gives no lines. */
-export interface Draft extends Omit<JobSheet, 'tasks' | 'vatRate' | 'unusedFigures'> {
+export interface Draft extends Omit<JobSheet, 'tasks' | 'vatRate' | 'unusedFigures' | 'doubtfulWork'> {
   lines: QuoteLine[];
   assumptions: string[];
 }
@@ -42,6 +42,8 @@ function costingsOf(
 ): Costing[] {
   const index = indexCatalogue(tasks.length > 0 ? catalogue : [], locale);
   const usual = usualQuantities(tasks, locale);
+  const hasWork = (key: string | undefined) =>
+    tasks.some(({ workKey, isPart }) => workKey === key && !isPart);
   const seen = new Map<string, number>();
   return tasks.map((task) => {
     const work = workOf(task.workKey);
@@ -54,9 +56,10 @@ function costingsOf(
       work,
       locale,
       index,
-      catalogue: catalogueFor(task, work, index, locale),
+      catalogue: catalogueFor(task, work, index, locale, hasWork),
       imposedVat: vatMode === 'exempt' ? 0 : (task.vatRate ?? vatRate),
       defaultVat,
+      hasWork,
       usual: (unit) => usual.get(sizeQuestionId(task, unit)) ?? FALLBACK_QUANTITIES[unit] ?? 1,
     };
   });
@@ -105,7 +108,7 @@ function withDistinctSupplies(lines: readonly DraftLine[]): QuoteLine[] {
 
 /** Turns a job sheet from either reader into priced lines, questions and assumptions. */
 export function priceJob(sheet: JobSheet, context: PricingContext): Draft {
-  const { tasks, vatRate: _vatRate, unusedFigures, ...about } = sheet;
+  const { tasks, vatRate: _vatRate, unusedFigures, doubtfulWork, ...about } = sheet;
   const { locale } = context;
   const costings = costingsOf(sheet, context);
   const entries = costings.map((costing) =>
@@ -124,9 +127,10 @@ export function priceJob(sheet: JobSheet, context: PricingContext): Draft {
     .map(({ line, costing }) =>
       shorten(`${nameOfTask(costing.task, locale) || phrasing(locale).otherWork} – ${line.assumption}`, 300),
     );
-  const unused = unusedFigures.map((words) =>
-    phrasing(locale).unusedFigure(shorten(words, LONGEST_QUOTATION)),
-  );
+  const unused = [
+    ...doubtfulWork.map((words) => phrasing(locale).doubtfulWork(shorten(words, LONGEST_QUOTATION))),
+    ...unusedFigures.map((words) => phrasing(locale).unusedFigure(shorten(words, LONGEST_QUOTATION))),
+  ];
   // A question about a photo is the only way that the photo counts, so one keeps its place.
   const onMeasures = measureQuestions(lines).slice(0, MOST_QUESTIONS - Math.min(sheet.questions.length, 1));
   return {

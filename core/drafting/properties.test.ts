@@ -13,21 +13,21 @@ const ITEMS = [
   (n) => [`je pose ${n} mitigeurs`, `plumbing-tap ${n} u`],
 ];
 
-test('unrelated tasks read the same in any order, however they are joined', () => {
+test('unrelated tasks read the same in any order, however they are joined', async () => {
   const joins = fc.constantFrom(', ', ' + ', '\n', ' ensuite ', '. ', ' et euh ');
-  const property = fc.property(
+  const property = fc.asyncProperty(
     fc.shuffledSubarray(ITEMS, { minLength: 2 }),
     fc.integer({ min: 2, max: 30 }),
     joins,
-    (items, n, join) => {
+    async (items, n, join) => {
       const rows = items.map((row, index) => row(n + index));
-      expect(workOn(rows.map(([text]) => text).join(join))).toEqual(rows.map(([, work]) => work));
+      expect(await workOn(rows.map(([text]) => text).join(join))).toEqual(rows.map(([, work]) => work));
     },
   );
-  check(property, 100);
+  await check(property, 100);
 });
 
-test('a size reads the same however it is typed', () => {
+test('a size reads the same however it is typed', async () => {
   const spellings = [
     (m, cm) => `${m},${cm}`,
     (m, cm) => `${m}.${cm} m`,
@@ -39,9 +39,15 @@ test('a size reads the same however it is typed', () => {
     fc.integer({ min: 10, max: 99 }),
     fc.constantFrom(...spellings),
   );
-  const property = fc.property(side, side, fc.constantFrom(' x ', ' sur ', ' par ', ' × '), (a, b, by) => {
-    const [line] = draftOf(`moquette ${[a, b].map(([m, cm, spell]) => spell(m, cm)).join(by)}`).lines;
-    expect(line.qty / 1000).toBeCloseTo((a[0] + a[1] / 100) * (b[0] + b[1] / 100), 1);
-  });
-  check(property, 100);
+  const property = fc.asyncProperty(
+    side,
+    side,
+    fc.constantFrom(' x ', ' sur ', ' par ', ' × '),
+    async (a, b, by) => {
+      const [line] = (await draftOf(`moquette ${[a, b].map(([m, cm, spell]) => spell(m, cm)).join(by)}`))
+        .lines;
+      expect(line.qty / 1000).toBeCloseTo((a[0] + a[1] / 100) * (b[0] + b[1] / 100), 1);
+    },
+  );
+  await check(property, 100);
 });

@@ -4,7 +4,7 @@ import { draftOf, workOn } from './testing';
 import { understand } from './understand';
 
 const reads = (rows, locale = 'fr') =>
-  test.each(rows)('%s', (text, ...work) => expect(workOn(text, { locale })).toEqual(work));
+  test.each(rows)('%s', async (text, ...work) => expect(await workOn(text, { locale })).toEqual(work));
 
 describe('speech', () => {
   reads([
@@ -50,8 +50,8 @@ describe('typing', () => {
     ],
   ]);
 
-  test('reads the other language, and writes the quote in its own', () => {
-    expect(draftOf('repaint the walls in the bedroom, 20 m²').lines[0].description).toMatch(
+  test('reads the other language, and writes the quote in its own', async () => {
+    expect((await draftOf('repaint the walls in the bedroom, 20 m²')).lines[0].description).toMatch(
       /^Peinture des murs.*chambre$/,
     );
   });
@@ -99,7 +99,9 @@ describe('what is to be done', () => {
     ['poser un mitigeur fourni par le client', ['labour']],
     ['poser son mitigeur', ['labour']],
     ['un mitigeur, fourniture seule', ['supply']],
-  ])('who supplies: %s', (text, types) => expect(draftOf(text).lines.map(({ type }) => type)).toEqual(types));
+  ])('who supplies: %s', async (text, types) =>
+    expect((await draftOf(text)).lines.map(({ type }) => type)).toEqual(types),
+  );
 });
 
 describe('stated prices', () => {
@@ -123,11 +125,11 @@ describe('stated prices', () => {
     'en',
   );
 
-  test('a VAT rate is for the job, or for the task that it was said with', () => {
-    const ratesOf = (text) => draftOf(text).lines.map(({ vatRate }) => vatRate);
-    expect(ratesOf('ramonage, déplacement, TVA à dix')).toEqual([10, 10]);
-    expect(ratesOf('ramonage TVA 5,5. Déplacement TVA 10.')).toEqual([5.5, 10]);
-    expect(ratesOf('ramonage, pas de TVA')).toEqual([0]);
+  test('a VAT rate is for the job, or for the task that it was said with', async () => {
+    const ratesOf = async (text) => (await draftOf(text)).lines.map(({ vatRate }) => vatRate);
+    expect(await ratesOf('ramonage, déplacement, TVA à dix')).toEqual([10, 10]);
+    expect(await ratesOf('ramonage TVA 5,5. Déplacement TVA 10.')).toEqual([5.5, 10]);
+    expect(await ratesOf('ramonage, pas de TVA')).toEqual([0]);
   });
 });
 
@@ -143,8 +145,8 @@ describe('nothing vanishes', () => {
     'allô oui je suis dans le camion laisse la porte ouverte bisous',
     'comment je change le logo sur mes devis ?',
     'reminder: van insurance 640 due on the 15th',
-  ])('a text that is no job gives no line: %s', (text) =>
-    expect(draftOf(text)).toMatchObject({ lines: [], questions: [] }),
+  ])('a text that is no job gives no line: %s', async (text) =>
+    expect(await draftOf(text)).toMatchObject({ lines: [], questions: [] }),
   );
 });
 
@@ -155,19 +157,22 @@ describe('who and where', () => {
     { id: 'c', name: 'Anne Martin', company: '' },
   ];
 
-  test('finds the client, the address and the deposit, and orders nothing from them', () => {
+  test('finds the client, the address and the deposit, and orders nothing from them', async () => {
     const text = 'chez madame lefevre 12 rue des Tuiles à Nantes, deux prises, acompte de 30 %';
-    expect(draftOf(text, { clients })).toMatchObject({
+    expect(await draftOf(text, { clients })).toMatchObject({
       client: { id: 'a' },
       siteAddress: '12 rue des Tuiles à Nantes',
       depositPercent: 30,
     });
-    expect(workOn(text)).toEqual(['electrical-socket 2 u']);
+    expect(await workOn(text)).toEqual(['electrical-socket 2 u']);
   });
 
-  test('does not choose between two clients of one name', () => {
-    expect(draftOf('M. Martin : deux prises', { clients }).client).toEqual({ id: null, name: 'M. Martin' });
-    expect(draftOf('deux prises pour Paul Martin', { clients }).client.id).toBe('b');
+  test('does not choose between two clients of one name', async () => {
+    expect((await draftOf('M. Martin : deux prises', { clients })).client).toEqual({
+      id: null,
+      name: 'M. Martin',
+    });
+    expect((await draftOf('deux prises pour Paul Martin', { clients })).client.id).toBe('b');
   });
 });
 

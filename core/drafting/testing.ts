@@ -1,3 +1,4 @@
+import { readerNetwork } from '../../functions/src/adapters/readerNetwork';
 import { centsToEuros, eurosToCents, thousandthsToUnits } from '../money/amounts';
 import type { CatalogItem, LineType } from '../records/catalogItem';
 import type { QuoteLine } from '../records/quoteLine';
@@ -7,9 +8,12 @@ import { readJob } from './readJob';
 
 type Options = Partial<JobDescription & PricingContext>;
 
-export function draftOf(text: string, options: Options = {}): Draft {
+export async function draftOf(text: string, options: Options = {}): Promise<Draft> {
   const { locale = 'fr' } = options;
-  const sheet = readJob({ additions: [], answers: [], photos: [], clients: [], ...options, text, locale });
+  const sheet = await readJob(
+    { additions: [], answers: [], photos: [], clients: [], ...options, text, locale },
+    readerNetwork,
+  );
   return priceJob(sheet, { catalogue: [], defaultVat: 20, vatMode: 'standard', ...options, locale });
 }
 
@@ -25,10 +29,8 @@ function summarise({ id, qty, unit, unitPrice, priceOrigin, description, catalog
 }
 
 /** One short string per task, without its supplies: "painting-walls 35 m² at 25". */
-export const workOn = (text: string, options: Options = {}): string[] =>
-  draftOf(text, options)
-    .lines.filter(({ id }) => id.endsWith('-work'))
-    .map(summarise);
+export const workOn = async (text: string, options: Options = {}): Promise<string[]> =>
+  (await draftOf(text, options)).lines.filter(({ id }) => id.endsWith('-work')).map(summarise);
 
 export const item = (id: string, name: string, type: LineType, unit: string, euros: number): CatalogItem => ({
   id,

@@ -3,11 +3,11 @@ import { formatMoney } from '../money/format';
 import type { Locale } from '../text/locale';
 import type { Task } from './jobSheet';
 import { workOf } from './priceBook/works';
-import { quantityText } from './pricing/line';
+import { quantityText, unitOfTask } from './pricing/line';
 import { quantityOf } from './pricing/quantity';
 import { nameOfTask } from './pricing/questions';
-import { unitOfTask } from './pricing/taskLines';
-import { readText } from './reading/readText';
+import { openText } from './openText';
+import { readByRules } from './reading/readByRules';
 
 export interface UnderstoodTask {
   /** Stays the same as the text grows. */
@@ -28,9 +28,9 @@ function measureOf(task: Task, locale: Locale): string {
   return task.price?.per === 'lot' ? formatMoney(eurosToCents(task.price.euros), locale) : '';
 }
 
-/** The tasks and measures in a text so far: cheap enough to run while the user talks or types. */
+/** The tasks and measures in a text so far, by the rules alone: cheap enough for a phone to run while the user talks or types. */
 export function understand(text: string, locale: Locale): UnderstoodTask[] {
-  return readText(text, locale, [])
+  return readByRules(openText(text, { locale, clients: [] }).scan, locale)
     .tasks.filter(({ isPart }) => !isPart)
     .filter(
       ({ scope, sourceWords }, index, tasks) =>

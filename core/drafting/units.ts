@@ -33,3 +33,8 @@ export function unitOfLabel(label: string): Unit | null {
     [fold(fr), fold(en), ...also.split('|')].includes(written);
   return UNITS.find((unit) => spells(LABELS[unit])) ?? null;
 }
+
+const WHOLE_UNITS: readonly (Unit | null)[] = ['u', 'lot', null];
+
+export const areAlikeUnits = (a: Unit | null, b: Unit): boolean =>
+  a === b || (WHOLE_UNITS.includes(a) && WHOLE_UNITS.includes(b));

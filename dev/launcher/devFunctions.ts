@@ -13,6 +13,7 @@ export async function buildDevFunctions({ watch }: { watch: boolean }): Promise<
   await mkdir(folder);
   await writeFile(path.join(folder, 'package.json'), JSON.stringify(manifest));
   await symlink(inProject('node_modules'), path.join(parent, 'node_modules'));
+  await symlink(inProject('functions/reader'), path.join(folder, 'reader'));
 
   const bundler = await context(
     bundleOptions(inProject('dev/functions/index.ts'), path.join(folder, manifest.main)),

@@ -194,6 +194,12 @@ export const CUES = {
     'budget|a eu un devis|ont eu un devis|autre devis à|concurrent|prix d’achat|l’a payé|a payé son|a payé sa|a payé ses|ont payé leur|les a payés|l’ont payé|a coûté|prime|aide|franchise de',
     'budget|had a quote|were quoted|was quoted|been quoted|cost price|paid|grant|excess',
   ],
+  /** After another tradesperson. */
+  othersPrice: [
+    'demande|demandait|a demandé|leur a demandé|lui a demandé|prenait|voulait|a chiffré|a annoncé|était à',
+    'wanted|asked|was asking|said|priced it at|came in at',
+  ],
+  hasPaid: ['a payé|avait payé|ont payé', ''],
   intermediateVat: ['taux intermédiaire|TVA intermédiaire|TVA rénovation|TVA réno', 'intermediate rate'],
   standardVat: ['taux normal|taux plein|TVA normale|TVA pleine', 'standard rate|full VAT|standard VAT'],
   dayRate: ['tarif journalier|prix de journée', 'day rate|daily rate'],

@@ -177,6 +177,8 @@ export interface Match {
   senses: Senses;
   /** In tokens. */
   length: number;
+  /** Found through a typo or by its sound. */
+  isGuessed?: boolean;
 }
 
 type Keyed = readonly { key: string }[];

@@ -56,8 +56,13 @@ const ofNearSize = (
 export const withSkeleton = (skeleton: string, language: Locale): readonly Listed[] =>
   soundsBySkeleton(language).get(skeleton) ?? [];
 
-export const oneSoundFrom = (sound: string, language: Locale): Listed[] =>
-  ofNearSize(soundsBySize(language), sound, [0, 1, -1], ({ form }) => distance(sound, form) === 1);
+export function oneSoundFrom(sound: string, language: Locale): Listed[] {
+  // One slip leaves one half whole, which is far quicker to check than the distance.
+  const [start, end] = [sound.slice(0, sound.length / 2), sound.slice(sound.length / 2)];
+  const isNear = ({ form }: Listed) =>
+    (form.startsWith(start) || form.endsWith(end)) && distance(sound, form) === 1;
+  return ofNearSize(soundsBySize(language), sound, [0, 1, -1], isNear);
+}
 
 const lettersOf = (word: string) => [...word].sort().join('');
 
@@ -89,3 +94,32 @@ export function clippedFrom(word: string, language: Locale): Senses[] {
   );
   return new Set(longer.map(([sense]) => sense?.ideas[0])).size === 1 ? longer : [];
 }
+
+/** The trade word spelt most like another, however unlikely the slip. Whoever asks must weigh it. */
+export function speltLike(word: string, language: Locale): Senses {
+  if (word.length < SHORTEST_CLIPPING) return [];
+  const letters = lettersOf(word);
+  const slipsTo = ({ form }: Listed) => {
+    const slips = distance(word, form);
+    return slips === 2 && lettersOf(form) === letters ? 1 : slips;
+  };
+  const most = word.length > SHORTEST_TYPO + 1 ? 2 : 1;
+  const near = ofNearSize(
+    spellingsBySize(language),
+    word,
+    [0, 1, -1, -2],
+    (listed) => slipsTo(listed) <= most,
+  );
+  return near.sort((a, b) => slipsTo(a) - slipsTo(b))[0]?.senses ?? clippedFrom(word, language)[0] ?? [];
+}
+
+/** The trade terms that sound roughly so, each with the share of its sounds that differ. */
+export const soundingLike = (sound: string, language: Locale) =>
+  sounds(language)
+    .filter(
+      ({ form }) => Math.abs(form.length - sound.length) <= 2 && distance(sound, form) <= 0.4 * sound.length,
+    )
+    .map(({ form, senses }) => ({
+      senses,
+      slips: (distance(sound, form) + distance(skeletonOf(sound), skeletonOf(form))) / 2 / sound.length,
+    }));

@@ -60,6 +60,8 @@ function readWhole(tokens: readonly Token[], from: number, language: Locale): Re
     else [rest, room] = [rest + value, roomAfter(value, language)];
     next = at + (isEighty ? 2 : 1);
   }
+  // « sept mille deux » is 7 200.
+  if (language === 'fr' && thousands > 0 && thousands !== 2000 && rest < 10) rest *= 100;
   return next > from ? { value: thousands + rest, next } : null;
 }
 

@@ -8,6 +8,11 @@ export interface Span {
   end: number;
 }
 
+export const spanOf = (parts: readonly Span[]): Span => ({
+  start: parts[0]?.start ?? 0,
+  end: parts.at(-1)?.end ?? 0,
+});
+
 /** A word, a number or a mark. */
 export interface Token extends Span {
   raw: string;
@@ -83,7 +88,7 @@ export function tokenize(text: string, language: Locale): Token[] {
 
 const TELLTALE_WORDS: Record<Locale, RegExp> = {
   fr: /\b(les?|la|des?|du|une?|et|dans|avec|sur|faut|pas|est|murs?|poser?|peinture|changer|remplacer|repeindre)\b/gi,
-  en: /(?<![à-ÿ])\b(the|and|of|with|in|to|for|is|new|walls?|fit|paint|repaint|replace|supply|install)\b(?![à-ÿ])/gi,
+  en: /(?<![à-ÿ])\b(the|and|of|with|in|to|for|is|new|walls?|fit|paint|repaint|replace|supply|install|at|by|per|each|only|old|vat|days?|labour|floors?|doors?|\w{3,}ed)\b(?![à-ÿ])/gi,
 };
 
 /** The language that a text is written in, which need not be the app's. */

@@ -39,12 +39,12 @@ test('a trade’s signs and jargon are ideas of the vocabulary', () => {
   expect(ideas.filter((idea) => idea && !kindOfIdea(idea) && !(idea in MEASURE_WORDS))).toEqual([]);
 });
 
-test('a line names the member of a family of products that was said', () => {
-  const [line] = draftOf('poser un urinoir').lines;
+test('a line names the member of a family of products that was said', async () => {
+  const [line] = (await draftOf('poser un urinoir')).lines;
   expect(line.description).toBe('Pose d’urinoir');
 });
 
-test('a staircase that is priced by the step asks how many there are', () => {
-  expect(draftOf('carreler l’escalier').questions).toHaveLength(1);
-  expect(draftOf('carreler l’escalier, 12 marches').questions).toHaveLength(0);
+test('a staircase that is priced by the step asks how many there are', async () => {
+  expect((await draftOf('carreler l’escalier')).questions).toHaveLength(1);
+  expect((await draftOf('carreler l’escalier, 12 marches')).questions).toHaveLength(0);
 });

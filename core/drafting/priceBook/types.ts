@@ -13,6 +13,8 @@ export interface Supply extends Wording {
   perUnit: number;
   /** It is bought in multiples of this. */
   pack?: number;
+  /** The key of a work that supplies it, when that is a task too. */
+  unless?: string;
 }
 
 /** How dimensions become a quantity. Without one: length × width for an area, the length for a run. */

@@ -39,6 +39,9 @@ function phrase(operation: Operation, noun: string, locale: Locale): string {
 export const removalWording = (work: WorkEntry, locale: Locale): string =>
   phrase('remove', shortName(work, locale), locale);
 
+export const materialsFor = (name: string, locale: Locale): string =>
+  `${locale === 'fr' ? 'Fournitures :' : 'Materials:'} ${uncapitalise(name)}`;
+
 /** A line's description for what is done with a work's product. Work without one has a single wording. */
 export function workWording(work: WorkEntry, operation: Operation, locale: Locale): string {
   const name = shortName(work, locale);
@@ -48,7 +51,7 @@ export function workWording(work: WorkEntry, operation: Operation, locale: Local
     return phrase(operation === 'fit' ? 'build' : 'supplyAndBuild', work[locale], locale);
   if (work.product) return phrase(operation, operation === 'supply' ? name : work[locale], locale);
   if (operation !== 'supply') return work[locale];
-  return `${locale === 'fr' ? 'Fournitures :' : 'Materials:'} ${uncapitalise(name)}`;
+  return materialsFor(name, locale);
 }
 
 /** A work as a quote's title: « Remplacement de chauffe-eau électrique ». */

@@ -15,6 +15,14 @@ export interface Entry {
   meaning: ItemMeaning;
 }
 
+interface Listing {
+  item: CatalogItem;
+  position: number;
+  unit: Unit | null;
+  /** How many its name has. */
+  keywords: number;
+}
+
 export interface Search {
   text: string;
   /** What an item may say in place of the text's words. */
@@ -75,50 +83,60 @@ export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale
     unit: unitOf(item.unit),
     meaning: names.meaningsOf(item.name)(unitOf(item.unit)),
   }));
-  const byKey = new Map(catalogue.map((item) => [item.priceBookKey, item]));
-
-  // Positions in the catalogue, by keyword.
-  const byKeyword = new Map<string, number[]>();
-  const handicaps = catalogue.map(({ name }, position) => {
-    const keywords = names.keywordsOf(name);
-    for (const keyword of keywords) append(byKeyword, keyword, position);
-    return keywords.length * HANDICAP_PER_KEYWORD;
+  const byKey = new Map<string, CatalogItem>();
+  const byKeyword = new Map<string, Listing[]>();
+  const listings = catalogue.map((item, position): Listing => {
+    const keywords = names.keywordsOf(item.name);
+    const listing = { item, position, unit: unitOf(item.unit), keywords: keywords.length };
+    for (const keyword of keywords) append(byKeyword, keyword, listing);
+    if (item.priceBookKey) byKey.set(item.priceBookKey, item);
+    return listing;
   });
+  const keywordsIn = lazy((text: string) => keywordsOf(text, locale));
+  // By position, for the search in hand.
+  const scores = new Float32Array(catalogue.length);
 
-  /** Rare keywords count most, and one that was only implied counts half. */
-  function scoresFor({ text, ideas }: Search): Float32Array {
-    const scores = new Float32Array(catalogue.length);
-    const said = keywordsOf(text, locale);
+  /** Scores the items that share a keyword. Rare keywords count most, and one that was only implied counts half. */
+  function scoredFor({ text, ideas }: Search): Listing[] {
+    const [said, found]: [readonly string[], Listing[]] = [keywordsIn(text), []];
+    scores.fill(0);
     for (const keyword of new Set([...said, ...ideas])) {
-      const positions = byKeyword.get(keyword) ?? [];
+      const sharing = byKeyword.get(keyword) ?? [];
       const weight =
-        Math.log(2 + catalogue.length / (positions.length + 1)) * (said.includes(keyword) ? 1 : 0.5);
-      for (const position of positions) scores[position] = (scores[position] ?? 0) + weight;
+        Math.log(2 + catalogue.length / (sharing.length + 1)) * (said.includes(keyword) ? 1 : 0.5);
+      for (const listing of sharing) {
+        const score = scores[listing.position] ?? 0;
+        if (score === 0) found.push(listing);
+        scores[listing.position] = score + weight;
+      }
     }
-    return scores;
+    return found;
   }
 
   function closestTo(search: Search): CatalogItem[] {
-    const scores = scoresFor(search);
-    let closest: { item: CatalogItem; score: number }[] = [];
-    let toBeat = -Infinity;
-    for (let position = 0; position < scores.length; position++) {
-      if (!scores[position]) continue;
-      const item = catalogue[position];
-      const score = (scores[position] ?? 0) - (handicaps[position] ?? 0);
-      if (score <= toBeat || !item || !search.accepts(item, unitOf(item.unit))) continue;
-      closest = [...closest, { item, score }].sort((a, b) => b.score - a.score).slice(0, SHORTLIST);
-      toBeat = closest[SHORTLIST - 1]?.score ?? toBeat;
+    const closest: { item: CatalogItem; position: number; score: number }[] = [];
+    let toMatch = -Infinity;
+    for (const { item, position, unit, keywords } of scoredFor(search)) {
+      const score = (scores[position] ?? 0) - keywords * HANDICAP_PER_KEYWORD;
+      if (score < toMatch || !search.accepts(item, unit)) continue;
+      const rank = closest.findLastIndex(
+        (other) => other.score > score || (other.score === score && other.position < position),
+      );
+      closest.splice(rank + 1, 0, { item, position, score });
+      if (closest.length > SHORTLIST) closest.pop();
+      toMatch = closest[SHORTLIST - 1]?.score ?? toMatch;
     }
-    const least = isLong ? CUT_OFF * (closest[0]?.score ?? 0) : -Infinity;
+    const least = CUT_OFF * (closest[0]?.score ?? 0);
     return closest.filter(({ score }) => score >= least).map(({ item }) => item);
   }
 
   /** In a long catalogue, the end of the shortlist is read only if its start has nothing. */
   function find(search: Search, isWanted: (entry: Entry) => boolean): Entry[] {
-    const items = catalogue.length > 0 ? closestTo(search) : [];
+    const items = isLong
+      ? closestTo(search)
+      : catalogue.filter((item) => search.accepts(item, unitOf(item.unit)));
     const first = items
-      .splice(0, isLong ? FIRST_READ : SHORTLIST)
+      .splice(0, isLong ? FIRST_READ : Infinity)
       .map(entryOf)
       .filter(isWanted);
     return first.length > 0 ? first : items.map(entryOf).filter(isWanted);
@@ -139,10 +157,10 @@ export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale
       return item && entryOf(item);
     },
     pricedBy: lazy((unit: Unit) =>
-      catalogue
-        .filter((item) => item.type !== 'supply' && unitOf(item.unit) === unit)
+      listings
+        .filter((one) => one.unit === unit && one.item.type !== 'supply')
         .slice(0, 4 * SHORTLIST)
-        .map(entryOf),
+        .map(({ item }) => entryOf(item)),
     ),
   };
 }

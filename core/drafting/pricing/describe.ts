@@ -4,7 +4,7 @@ import { tokenize } from '../language/tokens';
 import { phrasing } from '../phrasing';
 import { shortName, workWording, type Operation } from '../priceBook/wording';
 import { isSiteCost, type Work } from '../priceBook/works';
-import { patternsOf } from '../reading/matchWork';
+import { patternsOf } from '../priceBook/patterns';
 import { spellFigure } from '../reading/figures';
 
 import type { Costing } from './line';

@@ -1,8 +1,21 @@
+import { centsToEuros } from '../../money/amounts';
 import { fold } from '../../text/search';
+import type { Task } from '../jobSheet';
 import { PLAIN_ACTIONS } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
+import { coveredBy } from '../priceBook/patterns';
+import { allInPrice, type Work } from '../priceBook/works';
 import type { Entry } from './catalogueIndex';
-import type { Meaning } from './meaning';
+import { startOf, type Meaning, type Name } from './meaning';
+import { quantityOf } from './quantity';
+import { ideasOfWork, kinshipsOf, OTHER_OPERATION, workOfItem } from './sameWork';
+
+/** A task, with what the user's words and the price book's say of it. */
+export interface Wanted {
+  task: Task;
+  work: Work | null;
+  said: Meaning;
+}
 
 /** A product is one of each of these at most. */
 const RIVALS = [
@@ -37,81 +50,127 @@ const VARIANTS = [
   'decorative',
 ];
 
-/** What each sign adds to an item's likeness. */
-const WEIGHTS = {
-  sameSize: 2,
-  unsaidSize: -0.2,
-  unsaidMinimum: -0.5,
-  sameThing: 1,
-  sameQuality: 2,
-  sameVariant: 4,
-  sameWord: 0.5,
-  unaskedIdea: -0.7,
-  strangeWord: -1,
-  otherVariety: -1.2,
-};
+const OTHER_SIZE = 'size:other';
+/** These clues rule an item out, whatever the others say. */
+export const VETOES = [OTHER_SIZE, OTHER_OPERATION, 'rival:true'];
 
 const UP_TO = /jusqu|up to|max|moins de|less than|under|inferieur|[<≤]/;
 const FROM =
   /et plus|plus de|au[- ]dela|a partir|superieur|over|above|and up|more than|or more|or larger|[>≥]|\d\s?\+/;
 
-/** How well an item's sizes suit the task's, or `null` if one contradicts them. */
-function figureScore({ item, meaning }: Entry, task: Meaning): number | null {
+const RANGE = /(\d+) ?[a-z]{0,2}(?: a | to | ?[-–] ?)(\d+)/;
+
+function ofSizes({ item, meaning }: Entry, said: Meaning): string[] {
+  if (meaning.figures.size === 0) return [];
   const name = fold(item.name);
-  let score = 0;
-  for (const [kind, limits] of meaning.figures) {
-    const said = task.figures.get(kind);
-    const [least, most] = [
-      UP_TO.test(name) ? 0 : Math.min(...limits),
-      FROM.test(name) ? Infinity : Math.max(...limits),
-    ];
+  const bound = UP_TO.test(name) ? 'upTo' : FROM.test(name) ? 'from' : 'exact';
+  // Of « de 10 à 15 m », the reader keeps the larger figure.
+  const [, low = 1, high = 1] = RANGE.exec(name)?.map(Number) ?? [];
+  return [...meaning.figures].flatMap(([kind, limits]) => {
+    const least = bound === 'upTo' ? 0 : Math.min(...limits, (Math.max(...limits) * low) / high);
+    const most = bound === 'from' ? Infinity : Math.max(...limits);
     const isPackSize = item.type === 'supply' && ['m2', 'length', 'run'].includes(kind);
-    if (!said || isPackSize) score += FROM.test(name) ? WEIGHTS.unsaidMinimum : WEIGHTS.unsaidSize;
-    else if (said.some((value) => value >= least * 0.97 && value <= most * 1.03)) score += WEIGHTS.sameSize;
-    else return null;
-  }
-  return score;
+    const agrees = said.figures.get(kind)?.some((value) => value >= least * 0.97 && value <= most * 1.03);
+    return isPackSize ? [] : agrees === false ? OTHER_SIZE : `size:${agrees ? 'same' : 'unsaid'}:${bound}`;
+  });
 }
 
-function isOtherProduct({ ideas }: Meaning, task: Meaning): boolean {
+function isOtherProduct(entry: Entry, { work, said }: Wanted): boolean {
+  const { ideas, words } = entry.meaning;
+  const its = workOfItem(entry);
+  const isAsked = (idea: string) => said.ideas.has(idea) || (work !== null && ideasOfWork(work).has(idea));
+  const isOtherBulk =
+    (words.has('small') && said.words.has('large')) || (words.has('large') && said.words.has('small'));
   const isRival = RIVALS.some((rivals) => {
-    const [its, wanted] = [
+    const [own, wanted] = [
       rivals.filter((idea) => ideas.has(idea)),
-      rivals.filter((idea) => task.ideas.has(idea)),
+      rivals.filter((idea) => said.ideas.has(idea)),
     ];
+    if (wanted.length > 0)
+      return (
+        own.length > 0 && !wanted.some((idea) => own.includes(idea) || own.includes(FAMILIES[idea] ?? ''))
+      );
+    // « bois » makes another work of a fence.
     return (
-      its.length > 0 &&
-      wanted.length > 0 &&
-      !wanted.some((idea) => its.includes(idea) || its.includes(FAMILIES[idea] ?? ''))
+      work?.product &&
+      own.some(
+        (idea) =>
+          its?.product && ideasOfWork(its).has(idea) && !isAsked(idea) && kindOfIdea(idea) === 'quality',
+      )
     );
   });
   const variants = VARIANTS.filter((idea) => ideas.has(idea));
-  return isRival || (variants.length > 0 && !variants.some((idea) => task.ideas.has(idea)));
+  return isOtherBulk || isRival || (variants.length > 0 && !variants.some(isAsked));
 }
 
-function ideaScore(idea: string, task: Meaning): number {
-  const isPlain = PLAIN_ACTIONS.has(idea);
-  if (VARIANTS.includes(idea) && task.ideas.has(idea)) return WEIGHTS.sameVariant;
-  if (task.ideas.has(idea))
-    return isPlain || kindOfIdea(idea) === 'thing' ? WEIGHTS.sameThing : WEIGHTS.sameQuality;
-  if ([...task.ideas].some((wanted) => FAMILIES[wanted] === idea)) return WEIGHTS.sameThing;
-  // Creating a socket and replacing one are priced apart.
-  const isOtherWay = idea === 'replace' || (idea === 'build' && task.ideas.has('replace'));
-  return isPlain && !isOtherWay ? 0 : WEIGHTS.unaskedIdea;
+/** How far a name is found among other words. */
+function presenceOf({ stem, parts, idea, otherIdeas, isVariety }: Name, { words, ideas }: Meaning): string {
+  if (words.has(stem)) return 'same';
+  if (idea && [...ideas].some((said) => said === idea || FAMILIES[said] === idea))
+    return isVariety || otherIdeas.some((other) => !ideas.has(other)) ? 'variety' : 'synonym';
+  const beginsAlike = (part: string) => words.has(part) || (part.length > 4 && words.has(startOf(part)));
+  return parts.some(beginsAlike) ? (parts.every(beginsAlike) ? 'same' : 'part') : 'none';
 }
 
-/** How alike an item and a task are in their details, or `null` if they differ in one that sets the price. */
-export function likeness(entry: Entry, task: Meaning): number | null {
-  const { ideas, names } = entry.meaning;
-  const figures = figureScore(entry, task);
-  if (figures === null || isOtherProduct(entry.meaning, task)) return null;
-  const ofIdeas = [...ideas]
-    .filter((idea) => kindOfIdea(idea) && idea !== 'named')
-    .map((idea) => ideaScore(idea, task));
-  const ofWords = names.map(({ stem, idea, isVariety, isInTitle }, index) => {
-    if (task.words.has(stem)) return idea && !isVariety && index > 0 ? WEIGHTS.sameWord : WEIGHTS.sameQuality;
-    if (!isInTitle) return 0;
-    return isVariety ? WEIGHTS.otherVariety : idea ? 0 : WEIGHTS.strangeWord;
+const unsaidIn = ({ meaning }: Entry, said: Meaning): number =>
+  meaning.names.filter((name) => presenceOf(name, said) === 'none').length;
+
+/** Also those of which only a kindred thing was said: « ouate de cellulose » for « flocons ». */
+export const unconfirmedIn = ({ meaning }: Entry, said: Meaning): number =>
+  meaning.names.filter((name) => ['none', 'variety'].includes(presenceOf(name, said))).length;
+
+function ofWords({ meaning }: Entry, { work, said }: Wanted): string[] {
+  const isImplied = (idea: string) => work && (ideasOfWork(work).has(idea) || coveredBy(work).has(idea));
+  const isOneOfSeveral =
+    meaning.hasAlternatives &&
+    meaning.subjects.some(({ kind, idea }) => kind === 'thing' && said.ideas.has(idea));
+  const ofItem = meaning.names.flatMap((name, at) => {
+    const presence = presenceOf(name, said).replace('none', (none) =>
+      isImplied(name.idea) ? 'implied' : isOneOfSeveral ? 'alternative' : none,
+    );
+    const place = meaning.hasAlternatives ? 'either' : at === 0 ? 'first' : name.isInTitle ? 'title' : 'rest';
+    const subject = name.idea || name.stem;
+    return [
+      `item:${presence}:${kindOfIdea(name.idea)}:${place}`,
+      `item:${presence}:${subject}`,
+      `for:${work?.key}:${name.stem}`,
+    ];
   });
-  return [...ofIdeas, ...ofWords].reduce((sum, score) => sum + score, figures);
+  const ofTask = said.names.map((name) => `task:${presenceOf(name, meaning)}:${kindOfIdea(name.idea)}`);
+  return [...ofItem, ...new Set(ofTask)];
 }
+
+function ofWork(entry: Entry, { task, work }: Wanted): string[] {
+  const { item, unit, meaning } = entry;
+  const its = workOfItem(entry);
+  const estimate =
+    work &&
+    { supply: work.product ?? allInPrice(work), labour: work.labour, service: allInPrice(work) }[item.type];
+  const dearness =
+    estimate && unit === work.unit ? Math.log2((centsToEuros(item.unitPrice) + 0.01) / estimate) : NaN;
+  const operation = work?.removes ? 'remove' : task.replaces ? 'replace' : work?.product ? 'fit' : 'other';
+  return [
+    `work:${work ? (task.wording ? 'near' : 'listed') : 'unknown'}:${its && (its === work ? 'same' : its.trade === work?.trade)}`,
+    `price:${Math.min(Math.max(Math.round(1.5 * dearness), -4), 4)}`,
+    `scope:${task.scope}:${item.type}:${isForClientsProduct(meaning)}`,
+    `unit:${unit === work?.unit ? 'same' : unit}:${unit !== null && quantityOf(task.measures, unit, work?.shape) !== null}`,
+    `itsUnit:${its && its.unit === unit}`,
+    ...[...meaning.ideas]
+      .filter((idea) => PLAIN_ACTIONS.has(idea))
+      .map((idea) => `operation:${operation}:${idea}`),
+  ];
+}
+
+/** « Pose de mitigeur (fourni par le client) » */
+export const isForClientsProduct = ({ ideas }: Meaning): boolean =>
+  ideas.has('clientSupplies') || ideas.has('client');
+
+/** In what a catalogue item and a task agree and differ. matchWeights.json says what each of these weighs. */
+export const likenessClues = (entry: Entry, wanted: Wanted): string[] => [
+  ...kinshipsOf(entry, wanted.work, wanted.said),
+  ...ofWork(entry, wanted),
+  ...ofWords(entry, wanted),
+  ...ofSizes(entry, wanted.said),
+  `unsaid:${Math.min(unsaidIn(entry, wanted.said), 3)}`,
+  `rival:${isOtherProduct(entry, wanted)}`,
+];

@@ -23,6 +23,8 @@ export interface Costing {
   /** The rate that the business's status or the user's words impose, if any. */
   imposedVat: VatRate | null;
   defaultVat: VatRate;
+  /** Whether the job has a task of this kind. */
+  hasWork: (key: string | undefined) => boolean;
   /** What to count when no quantity was given. */
   usual: (unit: Unit) => number;
 }
@@ -48,6 +50,18 @@ const UNUSUAL_FACTOR = 25;
 
 export const quantityText = (value: number, unit: Unit, locale: Locale): string =>
   formatNumber(value, locale) + (unit === 'u' || unit === 'lot' ? '' : ` ${unitLabel(unit, locale)}`);
+
+export const measuredUnit = ({ task, work }: Pick<Costing, 'task' | 'work'>, units: readonly Unit[]) =>
+  units.find((unit) => quantityOf(task.measures, unit, work?.shape));
+
+/** The unit in which a task was measured, its work's own if possible. */
+export const unitOfTask = (costing: Pick<Costing, 'task' | 'work'>): Unit | undefined =>
+  measuredUnit(
+    costing,
+    costing.work
+      ? [costing.work.unit, 'h', 'day']
+      : ['m2', 'm3', 'u', 'm', 'h', 'day', 'week', 't', 'kg', 'l'],
+  );
 
 /** The task's quantity in a unit: as measured, or else assumed. */
 export function extentOf({ task, work, locale, usual }: Costing, unit: Unit): Extent {

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { draftOf, item } from '../testing';
 
-function itemsUsed(text: string, unit: string, euros: number, names: string[]) {
+async function itemsUsed(text: string, unit: string, euros: number, names: string[]) {
   const catalogue = names.map((name) => item(name, name, 'service', unit, euros));
-  return draftOf(text, { catalogue }).lines.flatMap(({ catalogItemId }) => catalogItemId ?? []);
+  return (await draftOf(text, { catalogue })).lines.flatMap(({ catalogItemId }) => catalogItemId ?? []);
 }
 
 test.each([
@@ -24,6 +24,15 @@ test.each([
     'Taille de haie moins de 2 m',
     'Taille de haie plus de 2 m',
   ],
+  ['abattre un sapin de 12 m', 'u', 400, 'Abattage d’arbre de 10 à 15 m', 'Abattage d’arbre de 15 à 20 m'],
+  ['carrelage 100x100, 20 m²', 'm²', 90, 'Carrelage grand format (80x80 et plus)', 'Carrelage jusqu’à 45x45'],
+  [
+    'parquet 20 m² : passer la ponceuse + finition à l’huile',
+    'm²',
+    44,
+    'Ponçage et huilage parquet',
+    'Ponçage et vitrification parquet',
+  ],
   ['abattre un gros chêne', 'u', 500, 'Abattage grand arbre', 'Abattage petit arbre'],
   ['déboucher le WC + déplacement', 'forfait', 45, 'Déplacement', 'Déplacement nuit et week-end'],
   ['changer le mitigeur', 'u', 120, 'Mitigeur fourni et posé', 'Pose de mitigeur (fourni par le client)'],
@@ -35,8 +44,8 @@ test.each([
     'Retrait d’ancien isolant',
     'Soufflage laine de verre',
   ],
-])('an item in other words wins: %s', (text, unit, euros, right, nearMiss) => {
-  expect(itemsUsed(text, unit, euros, [nearMiss, right])).toEqual([right]);
+])('an item in other words wins: %s', async (text, unit, euros, right, nearMiss) => {
+  expect(await itemsUsed(text, unit, euros, [nearMiss, right])).toEqual([right]);
 });
 
 test.each([
@@ -44,17 +53,21 @@ test.each([
   ['ajouter 3 prises RJ45', 'u', 80, 'Prise de courant'],
   ['peindre 3 portes', 'u', 100, 'Pose de bloc-porte'],
   ['changer le radiateur', 'u', 150, 'Dépose de radiateur'],
-])('a near miss prices nothing, even alone: %s', (text, unit, euros, nearMiss) => {
-  expect(itemsUsed(text, unit, euros, [nearMiss])).toEqual([]);
+])('a near miss prices nothing, even alone: %s', async (text, unit, euros, nearMiss) => {
+  expect(await itemsUsed(text, unit, euros, [nearMiss])).toEqual([]);
 });
 
-test('a name met in another catalogue brings nothing of that one with it', () => {
-  const pricedWith = (id: string, unit: string, euros: number) =>
-    draftOf('poser 12 ml de plinthes', { catalogue: [item(id, 'Pose de plinthes', 'service', unit, euros)] })
-      .lines.filter(({ priceOrigin }) => priceOrigin === 'catalogue')
+test('a name met in another catalogue brings nothing of that one with it', async () => {
+  const pricedWith = async (id: string, unit: string, euros: number) =>
+    (
+      await draftOf('poser 12 ml de plinthes', {
+        catalogue: [item(id, 'Pose de plinthes', 'service', unit, euros)],
+      })
+    ).lines
+      .filter(({ priceOrigin }) => priceOrigin === 'catalogue')
       .map(({ catalogItemId, unitPrice }) => [catalogItemId, unitPrice]);
 
-  expect(pricedWith('hers', 'ml', 9)).toEqual([['hers', 900]]);
-  expect(pricedWith('his', 'ml', 11)).toEqual([['his', 1100]]);
-  expect(pricedWith('theirs', 'm³', 10)).toEqual([]);
+  expect(await pricedWith('hers', 'ml', 9)).toEqual([['hers', 900]]);
+  expect(await pricedWith('his', 'ml', 11)).toEqual([['his', 1100]]);
+  expect(await pricedWith('theirs', 'm³', 10)).toEqual([]);
 });

@@ -1,58 +1,22 @@
 import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
-import type { Scope, Task } from '../jobSheet';
+import type { Task } from '../jobSheet';
 import { lazy } from '../lazy';
 import type { Supply } from '../priceBook/types';
 import { workWording } from '../priceBook/wording';
 import { isSiteCost, LABOUR, type Work } from '../priceBook/works';
-import type { Unit } from '../units';
+import { areAlikeUnits, type Unit } from '../units';
+import { chanceFrom } from '../weigher';
 import type { CatalogueIndex, Entry, Search } from './catalogueIndex';
-import { likeness } from './likeness';
-import { meaningOf, type Meaning } from './meaning';
+import { isForClientsProduct, likenessClues, unconfirmedIn, VETOES } from './likeness';
+import weights from './matchWeights.json';
+import { joinMeanings, meaningIn, meaningOf, type Meaning } from './meaning';
 import { quantityOf } from './quantity';
-import {
-  areAlikeUnits,
-  hasBelievablePrice,
-  ideasOfWork,
-  isCalledByName,
-  isForWork,
-  isInSameWords,
-  priceGap,
-  workOfItem,
-} from './sameWork';
+import { ideasOfWork, workOfItem } from './sameWork';
 
-// Added to an item's likeness.
-const BONUSES = { sameWork: 3, calledByName: 2, otherSupplier: -3 };
-
-function scoreOf(entry: Entry, task: Meaning, work: Work | null, scope: Scope): number | null {
-  const score = likeness(entry, task);
-  // With more against it than for it, only its price can vouch for an item.
-  if (score === null || (score < 0 && !(work && hasBelievablePrice(entry, work)))) return null;
-  if (!work) return score;
-  // A "loft hatch with ladder" at three times the price is no mere hatch.
-  const hasExtras = entry.meaning.subjects.some(
-    ({ idea, kind }) => kind === 'thing' && !task.ideas.has(idea),
-  );
-  if (hasExtras && entry.unit === work.unit && !hasBelievablePrice(entry, work)) return null;
-  // Where the words don't tell two items apart, the one at the ordinary price is the ordinary one.
-  const oddness = entry.unit === work.unit ? Math.min(priceGap(entry, work), 1) / 4 : 0.25;
-  const kinship =
-    workOfItem(entry) === work ? BONUSES.sameWork : isCalledByName(entry, task) ? BONUSES.calledByName : 0;
-  const isOtherSupplier = isForClientsProduct(entry.meaning) && scope !== 'fitOnly';
-  return score - oddness + kinship + (isOtherSupplier ? BONUSES.otherSupplier : 0);
-}
-
-function best(entries: readonly Entry[], scoreFor: (entry: Entry) => number | null): Entry | undefined {
-  const scored = entries.flatMap((entry) => {
-    const score = scoreFor(entry);
-    return score === null ? [] : [{ entry, score }];
-  });
-  return scored.sort((a, b) => b.score - a.score || a.entry.item.name.length - b.entry.item.name.length)[0]
-    ?.entry;
-}
-
-/** « Pose de mitigeur (fourni par le client) » */
-const isForClientsProduct = ({ ideas }: Meaning) => ideas.has('clientSupplies') || ideas.has('client');
+const LEAST_CHANCE = 0.3;
+// Of two likely items, the plainer is meant: « Déplacement », and not « Déplacement nuit et week-end ».
+const COST_OF_UNSAID_WORD = 0.1;
 
 /** Whether an item's price leaves the product out. */
 export function isLabourOnly({ item, meaning }: Entry): boolean {
@@ -77,9 +41,8 @@ function canLeaveOutProduct(entry: Entry): boolean {
   return isLabourOnly(entry) || (namesFitting && !ideas.has('supply'));
 }
 
-const subjectOfSupply = lazy((locale: Locale) =>
-  lazy((name: string) => meaningOf(name, locale).subjects[0]?.idea ?? ''),
-);
+// Of the price book's own wordings, so the memory is bounded.
+const meaningOfListed = lazy((locale: Locale) => lazy((name: string) => meaningOf(name, locale)));
 
 function isForSupply({ meaning: { subjects } }: Entry, subject: string, task: Meaning): boolean {
   const isInJob = (idea: string) => [subject, 'wall', 'ceiling'].includes(idea) || task.ideas.has(idea);
@@ -92,7 +55,8 @@ function rateFor(rates: readonly Entry[], work: Work | null, locale: Locale): En
     const its = workOfItem(entry);
     return its
       ? its.key === LABOUR || (its.trade === work?.trade && !isSiteCost(its))
-      : isLabourOnly(entry) || entry.meaning.names.length === 0;
+      : (isLabourOnly(entry) && entry.meaning.subjects.every(({ kind }) => kind !== 'thing')) ||
+          entry.meaning.names.length === 0;
   });
   const trade = fold(work?.trade.name[locale] ?? '').slice(0, 5);
   return (
@@ -103,20 +67,30 @@ function rateFor(rates: readonly Entry[], work: Work | null, locale: Locale): En
 }
 
 /** Looks in the catalogue for what prices a task: by meaning and compatible unit, never by one shared word. */
-export function catalogueFor(task: Task, work: Work | null, index: CatalogueIndex, locale: Locale) {
+export function catalogueFor(
+  task: Task,
+  work: Work | null,
+  index: CatalogueIndex,
+  locale: Locale,
+  hasWork: (key: string) => boolean,
+) {
   // Of « lavabo ou vasque », only what the user said may tell items apart.
   const listed = work ? workWording(work, 'fit', locale).split(', ')[0] : '';
-  const name = task.wording || (task.sourceWords ? listed?.replace(/ .* (ou|or) .*/, '') : listed);
+  const name = task.wording
+    ? ''
+    : ((task.sourceWords ? listed?.replace(/ .* (ou|or) .*/, '') : listed) ?? '');
   const source = task.sourceWords.slice(0, 300);
-  const text = [
-    name,
-    task.details
-      .split(', ')
-      .filter((detail) => !source.includes(detail))
-      .join(', '),
-    source,
-  ].join(' ; ');
-  const meaning = () => index.meaningOf(text);
+  const unsaid = [task.wording, ...task.details.split(', ')].filter(
+    (words) => !source.toLowerCase().includes(words.toLowerCase()),
+  );
+  const said = [...unsaid, source].join(' ; ');
+  const text = `${name} ; ${said}`;
+  const meaning = lazy(() =>
+    joinMeanings(
+      meaningOfListed(locale)(name),
+      task.phrases.length > 0 ? meaningIn(task.phrases, source) : index.meaningOf(said),
+    ),
+  );
   const ideas = work ? [...ideasOfWork(work)] : [];
 
   const suits = lazy((unit: Unit | null) => {
@@ -125,27 +99,47 @@ export function catalogueFor(task: Task, work: Work | null, index: CatalogueInde
     return areAlikeUnits(unit, work.unit) || ((unit === 'day' || unit === 'week') && isSiteCost(work));
   });
 
-  function isForTask(entry: Entry): boolean {
-    if (work && isForWork(entry, work, meaning())) return true;
+  const cluesTo = (entry: Entry) => likenessClues(entry, { task, work, said: meaning() });
+
+  /** However its price compares with the estimate. */
+  function isPlainlyFor(entry: Entry, clues: readonly string[]): boolean {
+    const { hasAlternatives, works } = entry.meaning;
+    // « Fixation de cadre ou miroir » is for either.
+    if (!work || workOfItem(entry) !== work) return hasAlternatives && clues.includes('isToldByJob');
+    const isForItsSize = clues.some((clue) => /^size:same:(from|upTo)/.test(clue));
+    const isForItsSteps = works.length > 1 && works.every(({ key }) => hasWork(key));
     return (
-      task.wording !== '' && (isInSameWords(entry, meaning()) || fold(entry.item.name) === fold(task.wording))
+      isForItsSize ||
+      isForItsSteps ||
+      (!task.wording && entry.item.type !== 'supply' && clues.includes('unsaid:0'))
     );
   }
 
-  function find(search: Search, isWanted: (entry: Entry) => boolean) {
-    const scoreFor = lazy((entry: Entry) =>
-      isWanted(entry) ? scoreOf(entry, meaning(), work, task.scope) : null,
-    );
-    return best(
-      index.find(search, (entry) => scoreFor(entry) !== null),
-      scoreFor,
-    );
+  function chanceOf(entry: Entry): number {
+    if (entry.item.name.length === task.wording.length && fold(entry.item.name) === fold(task.wording))
+      return 1;
+    const clues = cluesTo(entry);
+    if (VETOES.some((veto) => clues.includes(veto))) return 0;
+    return Math.max(chanceFrom(weights, clues), isPlainlyFor(entry, clues) ? 0.5 : 0);
   }
+
+  const chanceFor = lazy(chanceOf);
+  // An item saved from a line is for that line's work alone.
+  const isForTask = (entry: Entry) =>
+    (!entry.item.priceBookKey || workOfItem(entry) === work) && chanceFor(entry) > LEAST_CHANCE;
+  const meritOf = lazy(
+    (entry: Entry) => chanceFor(entry) - COST_OF_UNSAID_WORD * Math.min(unconfirmedIn(entry, meaning()), 2),
+  );
+  const find = (search: Search, isWanted: (entry: Entry) => boolean) =>
+    index
+      .find(search, (entry) => isWanted(entry) && chanceFor(entry) > 0)
+      .sort((a, b) => meritOf(b) - meritOf(a))[0];
 
   const hasNoSupplies = task.scope === 'fitOnly' && (work?.product ?? work?.supplies) !== undefined;
   const findSupply = (search: Omit<Search, 'accepts'>, isWanted: (entry: Entry) => boolean) =>
     index.hasSupplies ? find({ ...search, accepts: ({ type }) => type === 'supply' }, isWanted) : undefined;
   return {
+    cluesTo,
     /** The item for the work itself, with or without its supplies. */
     work: () =>
       find(
@@ -155,7 +149,7 @@ export function catalogueFor(task: Task, work: Work | null, index: CatalogueInde
     product: () => findSupply({ text, ideas }, isForTask),
     supply: (supply: Supply) =>
       findSupply({ text: `${supply[locale]} ${task.details}`, ideas: [] }, (entry) =>
-        isForSupply(entry, subjectOfSupply(locale)(supply[locale]), meaning()),
+        isForSupply(entry, meaningOfListed(locale)(supply[locale]).subjects[0]?.idea ?? '', meaning()),
       ),
     rate: (unit: 'h' | 'day') => rateFor(index.pricedBy(unit), work, locale),
   };

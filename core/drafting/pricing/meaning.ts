@@ -3,7 +3,7 @@ import { fold } from '../../text/search';
 import { PLAIN_ACTIONS } from '../language/buildingWords';
 import { METRES } from '../language/measureWords';
 import { languageOf } from '../language/tokens';
-import { append } from '../lazy';
+import { append, lazy } from '../lazy';
 import type { Work } from '../priceBook/works';
 import { absorb } from '../reading/absorb';
 import { setAsideExclusions } from '../reading/exclusions';
@@ -11,7 +11,7 @@ import { termsOf } from '../reading/group';
 import { groupPhrases } from '../reading/groupPhrases';
 import { thingsIn, tradeActionsIn, type Mention } from '../reading/mentions';
 import { isIncluded, type Phrase } from '../reading/phrases';
-import { phrasesOf } from '../reading/readText';
+import { phrasesOf } from '../reading/readByRules';
 import { isA, says, type Scalar, type Term } from '../reading/term';
 import type { Unit } from '../units';
 
@@ -22,6 +22,8 @@ export interface Name {
   parts: string[];
   /** Empty outside the vocabulary. */
   idea: string;
+  /** What else an expression says: the « fioul » of « chaudière fioul ». */
+  otherIdeas: string[];
   /** One of several things with the same idea: « visiophone », « interphone ». */
   isVariety: boolean;
   /** It comes before the first comma. */
@@ -34,7 +36,7 @@ export interface Meaning {
   /** What it is about: its things and its trade's actions. */
   subjects: readonly Mention[];
   names: readonly Name[];
-  /** The stems of its words, and of the words in its expressions. */
+  /** The stems of its words, and of the words in its expressions, and the starts of those. */
   words: ReadonlySet<string>;
   /** Sizes and ratings, by what they measure. */
   figures: ReadonlyMap<string, readonly number[]>;
@@ -50,8 +52,15 @@ export interface ItemMeaning extends Meaning {
   includedWorks: readonly Work[];
 }
 
-const stemOf = (word: string): string =>
-  fold(word).replace(/(...)(?:ations?|ements?|ages?|ante?s?|ing|ed|er|ee?s?|[sx])$/, '$1');
+const MOST_STEMS_KEPT = 20_000;
+
+const stemOf = lazy(
+  (word: string) => fold(word).replace(/(...)(?:ations?|ements?|ages?|ante?s?|ing|ed|er|ee?s?|[sx])$/, '$1'),
+  MOST_STEMS_KEPT,
+);
+
+/** What « vitrifier » and « vitrificateur » share. */
+export const startOf = (stem: string): string => `${stem.slice(0, 5)}…`;
 
 export const isSaidIn = ({ ideas, words }: Meaning, { stem, idea }: Name): boolean =>
   words.has(stem) || (idea !== '' && ideas.has(idea));
@@ -108,15 +117,16 @@ function namesIn(phrases: readonly Phrase[]): Name[] {
   return termsOf({ phrases }).flatMap((term): Name[] => {
     const { ideas, spelling, raw, start } = term;
     const bulk = bulkOf(term);
-    if (bulk) return [{ stem: bulk, parts: [], idea: '', isVariety: false, isInTitle: false }];
+    if (bulk)
+      return [{ stem: bulk, parts: [], idea: '', otherIdeas: [], isVariety: false, isInTitle: false }];
     const isBrand = term.kind === 'unknown' && start > 0 && raw !== raw.toLowerCase();
     const isPlain = ideas.length > 0 && ideas.every((idea) => PLAIN_ACTIONS.has(idea) || idea === 'added');
-    if (isPlain || !isA(term, 'thing', 'action', 'quality', 'state', 'place', 'unknown')) return [];
-    const idea =
-      ideas.find(
-        (candidate) =>
-          !PLAIN_ACTIONS.has(candidate) && candidate !== 'unknownAction' && candidate !== 'named',
-      ) ?? '';
+    const isOrdinaryWord = term.kind === 'everyday' && raw.length > 3;
+    if (isPlain || !(isOrdinaryWord || isA(term, 'thing', 'action', 'quality', 'state', 'place', 'unknown')))
+      return [];
+    const [idea = '', ...otherIdeas] = ideas.filter(
+      (candidate) => !PLAIN_ACTIONS.has(candidate) && candidate !== 'unknownAction' && candidate !== 'named',
+    );
     const stem = stemOf(spelling);
     const parts = spelling.includes(' ')
       ? spelling
@@ -125,7 +135,14 @@ function namesIn(phrases: readonly Phrase[]): Name[] {
           .map(stemOf)
       : [stem];
     return [
-      { stem, parts, idea, isVariety: ideas.includes('named'), isInTitle: start < titleEnd && !isBrand },
+      {
+        stem,
+        parts,
+        idea,
+        otherIdeas,
+        isVariety: ideas.includes('named'),
+        isInTitle: start < titleEnd && !isBrand && !isOrdinaryWord,
+      },
     ];
   });
 }
@@ -133,7 +150,7 @@ function namesIn(phrases: readonly Phrase[]): Name[] {
 const askedIn = (text: string, locale: Locale) =>
   setAsideExclusions(phrasesOf(text, languageOf(text, locale))).asked;
 
-function meaningIn(asked: readonly Phrase[], text: string): Meaning {
+export function meaningIn(asked: readonly Phrase[], text: string): Meaning {
   const mentions = asked.flatMap((phrase) => phrase.mentions);
   const terms = termsOf({ phrases: asked });
   const figures = new Map<string, number[]>();
@@ -144,6 +161,7 @@ function meaningIn(asked: readonly Phrase[], text: string): Meaning {
     words.add(stemOf(spelling));
     if (spelling.includes(' ')) for (const word of spelling.split(' ')) words.add(stemOf(word));
   }
+  for (const word of [...words]) words.add(startOf(word));
   return {
     ideas: new Set(
       mentions.filter(({ kind, role }) => role !== 'setting' || kind !== 'quality').map(({ idea }) => idea),
@@ -154,7 +172,7 @@ function meaningIn(asked: readonly Phrase[], text: string): Meaning {
     figures,
 
     hasAlternatives:
-      asked.some(({ opening }) => opening.some((term) => says(term, 'or'))) || text.includes(' / '),
+      asked.some(({ opening }) => opening.some((term) => says(term, 'or'))) || / \/ |\(.*, .*\)/.test(text),
   };
 }
 
@@ -169,5 +187,19 @@ export function meaningOfItem(name: string, locale: Locale, unit: Unit | null): 
     ...meaningIn(asked, name),
     works: worksOf(groups.filter((group) => !included.includes(group))),
     includedWorks: worksOf(included),
+  };
+}
+
+/** What two texts say together. */
+export function joinMeanings(first: Meaning, second: Meaning): Meaning {
+  const figures = new Map(first.figures);
+  for (const [kind, values] of second.figures) figures.set(kind, [...(figures.get(kind) ?? []), ...values]);
+  return {
+    ideas: new Set([...first.ideas, ...second.ideas]),
+    subjects: [...first.subjects, ...second.subjects],
+    names: [...first.names, ...second.names],
+    words: new Set([...first.words, ...second.words]),
+    figures,
+    hasAlternatives: first.hasAlternatives || second.hasAlternatives,
   };
 }

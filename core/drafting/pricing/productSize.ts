@@ -2,7 +2,7 @@ import type { Locale } from '../../text/locale';
 import type { Task } from '../jobSheet';
 import { METRES } from '../language/measureWords';
 import type { Work } from '../priceBook/works';
-import { phrasesOf } from '../reading/readText';
+import { phrasesOf } from '../reading/readByRules';
 import { figuresOf, type Scalar } from '../reading/term';
 import { quantityOf } from './quantity';
 

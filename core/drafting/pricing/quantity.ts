@@ -44,9 +44,14 @@ function fromDimensions({ length, width, height }: Dimensions, unit: Unit, shape
   return across ? product(length, across) : null;
 }
 
+function shapeOf({ goesRound, times }: Measure, unit: Unit, usual?: Shape): Shape | undefined {
+  if (goesRound === undefined) return times < 0 && usual === 'walls' ? 'upright' : usual;
+  if (goesRound) return unit === 'm' ? 'perimeter' : 'walls';
+  return undefined;
+}
+
 function fromMeasure(measure: Measure, unit: Unit, shape?: Shape): Quantity | null {
-  if (!('value' in measure))
-    return fromDimensions(measure, unit, measure.times < 0 && shape === 'walls' ? 'upright' : shape);
+  if (!('value' in measure)) return fromDimensions(measure, unit, shapeOf(measure, unit, shape));
   if (measure.unit === 't' && unit === 'm3')
     return {
       value: measure.value / TONNES_PER_M3,
@@ -60,6 +65,7 @@ function fromMeasure(measure: Measure, unit: Unit, shape?: Shape): Quantity | nu
 
 /** Adds up the measures that can be had in a unit, or gives `null` if none can. */
 export function quantityOf(measures: readonly Measure[], unit: Unit, shape?: Shape): Quantity | null {
+  if (measures.length === 0) return null;
   const terms = measures
     .flatMap((measure) => {
       const part = fromMeasure(measure, unit, shape);

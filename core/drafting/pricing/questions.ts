@@ -21,7 +21,7 @@ export const costOf = (lines: readonly DraftLine[]): number =>
 
 export function nameOfTask({ workKey, wording }: Task, locale: Locale): string {
   const work = workOf(workKey);
-  return capitalise(shorten(work ? shortName(work, locale) : wording, 80));
+  return capitalise(shorten(work && !wording ? shortName(work, locale) : wording, 80));
 }
 
 function questionId(task: Task, missing: NonNullable<DraftLine['missing']>): string {

@@ -1,25 +1,18 @@
-import { centsToEuros } from '../../money/amounts';
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
 import { lazy } from '../lazy';
 import { allInPrice, isSiteCost, workOf, type Work } from '../priceBook/works';
-import { coveredBy, patternsOf } from '../reading/matchWork';
+import { coveredBy, patternsOf } from '../priceBook/patterns';
 import { gap } from '../reading/term';
-import type { Unit } from '../units';
+import { areAlikeUnits } from '../units';
 import type { Entry } from './catalogueIndex';
 import { isSaidIn, type Meaning } from './meaning';
 
 /** Doing one of these to a thing is never doing another, nor fitting it. */
 const OPERATIONS = ['remove', 'repair', 'clean', 'paint', 'service', 'move'];
 
-// As gaps: the price of a more general work is within a factor of 1.8, and a believable one within 3.
+// As a gap: the price of a more general work is within a factor of 1.8.
 const SIMILAR_PRICE = 0.59;
-const BELIEVABLE_PRICE = 1.1;
-
-const WHOLE_UNITS: readonly (Unit | null)[] = ['u', 'lot', null];
-
-export const areAlikeUnits = (a: Unit | null, b: Unit): boolean =>
-  a === b || (WHOLE_UNITS.includes(a) && WHOLE_UNITS.includes(b));
 
 /** Every idea by which a work is asked for. */
 export const ideasOfWork = lazy(
@@ -33,16 +26,6 @@ export function workOfItem({ item, unit, meaning }: Entry): Work | null {
   const main = steps.find(({ product }) => product) ?? (unit === 'u' ? steps[0] : steps.at(-1));
   return workOf(item.priceBookKey?.split(':')[0] ?? null) ?? main ?? meaning.works[0] ?? null;
 }
-
-/** How far an item's price is from the estimate for a work, or for its labour or its product alone. */
-export function priceGap({ item }: Entry, work: Work): number {
-  const estimates =
-    item.type === 'supply' ? [work.product ?? allInPrice(work)] : [work.labour, allInPrice(work)];
-  return Math.min(...estimates.map((estimate) => gap(centsToEuros(item.unitPrice), estimate)));
-}
-
-export const hasBelievablePrice = (entry: Entry, work: Work): boolean =>
-  priceGap(entry, work) < BELIEVABLE_PRICE;
 
 function isSameOperation(entry: Entry, work: Work, task: Meaning): boolean {
   const { ideas } = entry.meaning;
@@ -139,25 +122,13 @@ function isToldByJob(entry: Entry, work: Work, task: Meaning): boolean {
 }
 
 /** « Mur en blocs à bancher » for « un mur de soutènement en blocs à bancher »: the user said the item's whole name. */
-export function isCalledByName({ meaning }: Entry, task: Meaning): boolean {
+function isCalledByName({ meaning }: Entry, task: Meaning): boolean {
   const title = meaning.names.flatMap(({ isInTitle, parts }) => (isInTitle ? parts : []));
   return title.length > 1 && title.every((stem) => task.words.has(stem));
 }
 
-/** Whether an item is for this work, whatever its wording. */
-export function isForWork(entry: Entry, work: Work, task: Meaning): boolean {
-  const its = workOfItem(entry);
-  if (its === work || (!its && isInSameWords(entry, task))) return true;
-  if (entry.item.priceBookKey || !isSameOperation(entry, work, task)) return false;
-  if (isGeneralForm(entry, work, task) || isKindred(entry, work, task) || isGeneralRemoval(entry, work, task))
-    return true;
-  // These rest on words more than on meaning, so the unit and the price must bear them out.
-  const isBorneOut = areAlikeUnits(entry.unit, work.unit) && hasBelievablePrice(entry, work);
-  return isBorneOut && (isToldByJob(entry, work, task) || isCalledByName(entry, task));
-}
-
 /** For work outside the price book: most of the item's name was said, and more than one word unless it has no other. */
-export function isInSameWords(entry: Entry, task: Meaning): boolean {
+function isInSameWords(entry: Entry, task: Meaning): boolean {
   const { meaning } = entry;
   const shared = meaning.names.filter((name) => name.parts.length > 0 && isSaidIn(task, name));
   const missing = meaning.names.filter(
@@ -176,4 +147,33 @@ export function isInSameWords(entry: Entry, task: Meaning): boolean {
   if ((isOtherOperation || isOtherThing) && !meaning.hasAlternatives) return false;
   if (shared.length > 1) return shared.length > missing.length;
   return shared[0] !== undefined && missing.length === 0 && isAboutIt;
+}
+
+export const OTHER_OPERATION = 'otherOperation';
+
+/** « Pose de bloc-porte » for painting one. */
+const isFittingForUpkeep = (entry: Entry, work: Work, task: Meaning) =>
+  entry.item.type !== 'supply' &&
+  entry.meaning.subjects.every(({ kind }) => kind === 'thing') &&
+  entry.meaning.ideas.has('fit') &&
+  !work.product &&
+  workOfItem(entry)?.product !== undefined &&
+  !isSameOperation(entry, work, task);
+
+/** The ways in which an item may be for a task's work, whatever its wording. */
+export function kinshipsOf(entry: Entry, work: Work | null, task: Meaning): string[] {
+  const ofWork = {
+    [OTHER_OPERATION]: isFittingForUpkeep,
+    isSameOperation,
+    isGeneralForm,
+    isKindred,
+    isGeneralRemoval,
+    isToldByJob,
+  };
+  return [
+    ...Object.entries({ isCalledByName, isInSameWords }).filter(([, holds]) => holds(entry, task)),
+    ...Object.entries(ofWork).filter(
+      ([, holds]) => work && work !== workOfItem(entry) && holds(entry, work, task),
+    ),
+  ].map(([kinship]) => kinship);
 }

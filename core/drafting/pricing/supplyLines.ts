@@ -1,6 +1,7 @@
 import { formatNumber } from '../../money/format';
 import { phrasing } from '../phrasing';
 import type { Supply } from '../priceBook/types';
+import { materialsFor } from '../priceBook/wording';
 import type { Work } from '../priceBook/works';
 import { unitLabel } from '../units';
 import type { Entry } from './catalogueIndex';
@@ -85,7 +86,8 @@ function purchaseLine(
 }
 
 function productOf(costing: Costing, work: Work, euros: number): Purchase {
-  const { locale, catalogue } = costing;
+  const { locale, task, catalogue } = costing;
+  const description = describe(costing, 'supply');
   const laid = extentOf(costing, work.unit);
   const value = work.waste ? Number((laid.value * (1 + work.waste / 100)).toFixed(2)) : laid.value;
   const workings = work.waste
@@ -94,7 +96,9 @@ function productOf(costing: Costing, work: Work, euros: number): Purchase {
   return {
     part: 'supply',
     key: sizedKey(`${work.key}:supply`, costing),
-    description: describe(costing, 'supply'),
+    // The user's own words are already on the line for the labour.
+    description:
+      task.wording && task.scope !== 'supplyOnly' ? materialsFor(description, locale) : description,
     need: {
       ...laid,
       value,
@@ -139,6 +143,8 @@ export function supplyLines(costing: Costing, work: Work): DraftLine[] {
       : [];
   return [
     ...(work.product && scope !== 'fitOnly' ? [productOf(costing, work, work.product)] : []),
-    ...consumables.map((supply, position) => consumableOf(costing, work, supply, position)),
+    ...consumables.flatMap((supply, position) =>
+      costing.hasWork(supply.unless) ? [] : consumableOf(costing, work, supply, position),
+    ),
   ].map((purchase) => purchaseLine(costing, work, purchase));
 }

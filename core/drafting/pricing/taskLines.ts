@@ -2,7 +2,7 @@ import { eurosToCents } from '../../money/amounts';
 import { formatMoney, formatNumber, formatPercent } from '../../money/format';
 import type { LineType } from '../../records/catalogItem';
 import { phrasing } from '../phrasing';
-import { uncapitalise, type Operation } from '../priceBook/wording';
+import { shortName, uncapitalise, type Operation } from '../priceBook/wording';
 import { allInPrice, isSiteCost, LABOUR, MATERIALS, removalPrice, type Work } from '../priceBook/works';
 import type { Unit } from '../units';
 import type { Entry } from './catalogueIndex';
@@ -11,6 +11,8 @@ import {
   extentOf,
   fromItem,
   makeLine,
+  measuredUnit,
+  unitOfTask,
   quantityText,
   vatRateOf,
   type Costing,
@@ -24,18 +26,6 @@ import { supplyLines } from './supplyLines';
 
 // A stated price this many times above or below the estimate is flagged.
 const UNUSUAL_PRICE_FACTOR = 10;
-
-const measuredUnit = ({ task, work }: Pick<Costing, 'task' | 'work'>, units: readonly Unit[]) =>
-  units.find((unit) => quantityOf(task.measures, unit, work?.shape));
-
-/** The unit in which a task was measured, its work's own if possible. */
-export const unitOfTask = (costing: Pick<Costing, 'task' | 'work'>): Unit | undefined =>
-  measuredUnit(
-    costing,
-    costing.work
-      ? [costing.work.unit, 'h', 'day']
-      : ['m2', 'm3', 'u', 'm', 'h', 'day', 'week', 't', 'kg', 'l'],
-  );
 
 function typeOf({ task, work }: Costing, withSupplies: boolean): LineType {
   if (task.scope === 'supplyOnly' || work?.key === MATERIALS) return 'supply';
@@ -157,12 +147,14 @@ function labourKey(costing: Costing, work: Work): string {
 }
 
 function estimatedLabour(costing: Costing, work: Work): DraftLine {
-  const { task } = costing;
+  const { task, locale } = costing;
   const replaces = task.replaces && work.product !== undefined;
   const euros = work.product
     ? work.labour + (replaces ? removalPrice(work) : 0)
     : scaled(work.labour, sizeRatio(costing));
   const description = describe(costing, replaces ? 'replace' : 'fit');
+  const extent = extentOf(costing, work.unit);
+  const pricedAs = task.wording && phrasing(locale).pricedAs(uncapitalise(shortName(work, locale)));
   return (
     timeLine(costing, work, description, euros) ??
     makeLine(costing, {
@@ -170,7 +162,7 @@ function estimatedLabour(costing: Costing, work: Work): DraftLine {
       key: labourKey(costing, work),
       type: typeOf(costing, false),
       description,
-      extent: extentOf(costing, work.unit),
+      extent: { ...extent, assumption: [extent.assumption, pricedAs].filter(Boolean).join(' ') },
       euros,
       origin: 'priceBook',
     })

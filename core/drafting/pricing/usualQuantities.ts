@@ -2,7 +2,7 @@ import type { Locale } from '../../text/locale';
 import type { Task } from '../jobSheet';
 import { workOf, type Work } from '../priceBook/works';
 import { placesIn, termsOf } from '../reading/group';
-import { phrasesOf } from '../reading/readText';
+import { phrasesOf } from '../reading/readByRules';
 import { figuresOf } from '../reading/term';
 import { quantityOf, USUAL_HEIGHT } from './quantity';
 import { sizeQuestionId } from './sizeQuestions';

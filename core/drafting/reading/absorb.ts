@@ -14,7 +14,7 @@ import {
   type Group,
 } from './group';
 import { isHeading } from './headings';
-import { coveredBy } from './matchWork';
+import { coveredBy } from '../priceBook/patterns';
 import { hasQuantity } from './measures';
 import { firmActionsIn, hasIdea, isNewThing, thingsIn, tradeActionsIn, type Mention } from './mentions';
 import { isOpening } from './openings';

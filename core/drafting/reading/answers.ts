@@ -13,7 +13,7 @@ import { inMetres } from './lengths';
 import { isAmount, readMeasures } from './measures';
 import { forEachRoom } from './perRoom';
 import type { Phrase } from './phrases';
-import { phrasesOf } from './readText';
+import { phrasesOf } from './readByRules';
 import { withHeight } from './rooms';
 import { loneSide } from './sizes';
 import { figuresOf, isFigure, type Scalar, type Term } from './term';
@@ -84,7 +84,7 @@ function withProductSize(task: Task, phrases: Phrase[], locale: Locale): Task {
   const isLone = figure.type === 'bare' || (figure.type === 'amount' && figure.unit === 'm2');
   const unit = figure.type === 'bare' ? (workOf(task.workKey)?.size?.[1] ?? null) : 'm2';
   const size = spellFigure(isLone ? { type: 'rating', value: figure.value, unit } : figure, locale);
-  return { ...task, details: [task.details, size].filter(Boolean).join(', ') };
+  return { ...task, phrases: [], details: [task.details, size].filter(Boolean).join(', ') };
 }
 
 /** Gives each task the measure that an answer supplies. An answer with no figure leaves the assumption flagged. */

@@ -3,7 +3,7 @@ import { endsWithWords } from '../language/figureWords';
 import { corrected } from './correctedFigure';
 import { spellFigure } from './figures';
 import { sizeOf } from './sizes';
-import { between, gap, isA, isArticle, isFigure, says, type Term } from './term';
+import { between, gap, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
 
 // In terms: how far a speaker goes before giving the right value, and how far back the wrong one may be.
 const AHEAD = 9;
@@ -215,6 +215,23 @@ const isVerdict = (terms: readonly Term[], index: number) =>
   (!terms[index + 1] || says(terms[index + 1], 'stop')) &&
   between(terms, index - 2, index).some((word) => isA(word, 'thing', 'action'));
 
+/** « finalement pas de parquet », "actually no laminate": a change of mind about work that was asked for. */
+export function withdrawsWork(terms: readonly Term[], index: number): boolean {
+  if (
+    !says(terms[index], 'not') ||
+    !between(terms, index - 4, index).some((term) => says(term, 'correction'))
+  )
+    return false;
+  const ahead = terms.slice(index + 1, index + 5);
+  const at = ahead.findIndex((term) => !isArticle(term) && !says(term, 'of'));
+  const noun = ahead[at];
+  return (
+    isA(noun, 'thing') &&
+    (isBreak(ahead[at + 1]) || says(ahead[at + 1], 'subject', 'adverb')) &&
+    between(terms, index - BEHIND_WHEN_NAMED, index).some(({ ideas }) => ideas[0] === noun?.ideas[0])
+  );
+}
+
 /** Applies the speaker's self-corrections: « 9 m², non pardon, 11 » becomes « 11 m² ». */
 export function applyCorrections(said: readonly Term[], language: Locale): Term[] {
   const revision: Revision = { terms: [...said], dropped: new Set(), language };
@@ -222,6 +239,7 @@ export function applyCorrections(said: readonly Term[], language: Locale): Term[
   said.forEach((term, index) => {
     if (dropped.has(term)) return;
     if (isVerdict(said, index)) terms[index] = { ...term, ideas: ['ruledOut'] };
+    else if (withdrawsWork(said, index)) terms[index] = { ...term, ideas: [...term.ideas, 'cancel'] };
     else if (said[index + 1]?.figure && isNegation(said, index)) dropDeniedFigure(revision, index);
     else if (isCorrection(said, index)) {
       dropped.add(term);

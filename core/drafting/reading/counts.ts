@@ -3,8 +3,9 @@ import { hasWords } from '../language/figureWords';
 import { lazy } from '../lazy';
 import type { Work } from '../priceBook/works';
 import { hasFigure } from './group';
-import { patternsOf } from './matchWork';
+import { patternsOf } from '../priceBook/patterns';
 import { thingsIn, type Mention } from './mentions';
+import { periodsOf } from './multipliers';
 import { leadOf, wordsAfter, wordsBefore, type Spot } from './spots';
 import { isA, isFigure, says, type Term } from './term';
 
@@ -26,6 +27,7 @@ function countsAlone(spot: Spot): boolean {
   const [previous, following] = [phrase.terms[index - 1], phrase.terms[index + 1]];
   const after = wordsAfter(spot, 4);
   if (!Number.isInteger(value) || value > 99 || value === 0 || isFigure(following, 'size')) return false;
+  if (periodsOf(spot) > 1) return true;
   const isOpening = (word: Term) =>
     says(word, 'about', 'indefinite', 'subject', 'pronoun') ||
     isA(word, 'action') ||

@@ -1,6 +1,7 @@
 import type { VatRate } from '../../money/amounts';
 import type { Locale } from '../../text/locale';
 import { blankTask, type Task } from '../jobSheet';
+import { spanOf } from '../language/tokens';
 import { shortName, uncapitalise } from '../priceBook/wording';
 import { quantityOf } from '../pricing/quantity';
 import { fromFloorArea, onChosenWalls } from './floorArea';
@@ -67,10 +68,11 @@ export function describeTask(piece: Piece, { text, language, locale, vatRates }:
         ? shortName(other.work, locale)
         : tidyWording(other, text, language),
     );
+  const groups = [group, ...group.includes];
   const sources = [
     ...(scene?.phrases.filter((phrase) => piece.measuredIn.includes(phrase)) ?? []),
-    ...[group, ...group.includes].flatMap(({ phrases }) => phrases),
-  ];
+    ...groups.flatMap(({ phrases }) => phrases),
+  ].sort((a, b) => startOf(a) - startOf(b));
   return {
     ...blankTask(),
     ...measuresOf(piece, locale),
@@ -85,10 +87,14 @@ export function describeTask(piece: Piece, { text, language, locale, vatRates }:
     isSeveral: isSeveral(group),
     isUncounted: isForEach(group),
     vatRate: vatRates.get(piece) ?? null,
-    sourceWords: sourceOf(
-      sources.sort((a, b) => startOf(a) - startOf(b)),
-      text,
+    namedAt: groups.flatMap(({ lead }) =>
+      lead.mentions
+        .filter(({ role, kind }) => role === 'main' && kind !== 'cue' && kind !== 'place')
+        .map(({ term }) => spanOf([term])),
     ),
+    saidAt: groups.flatMap(({ phrases }) => phrases.map(({ terms }) => spanOf(terms))),
+    phrases: sources,
+    sourceWords: sourceOf(sources, text),
   };
 }
 

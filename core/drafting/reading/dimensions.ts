@@ -101,8 +101,9 @@ export class BoxBuilder {
   }
 
   /** « 11 m devant, 9 derrière, soit 20 m »: a total replaces the runs that it adds up. */
-  restate(total: number): void {
-    if (Math.abs(totalLength(this.boxes) - total) < 0.01) this.boxes = [];
+  restate(total: number, mayAddMore: boolean): void {
+    const excess = total - totalLength(this.boxes);
+    if (excess > -0.01 && (mayAddMore || excess < 0.01)) this.boxes = [];
   }
 
   finish(): Box[] {

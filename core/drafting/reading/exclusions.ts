@@ -161,6 +161,15 @@ function isTakenOff(before: Phrase | undefined, after: Phrase | undefined): bool
   return !!part && part < (whole ?? 0) && !!after && !namesWork(after);
 }
 
+/** "Don't paint the ceiling, just the walls": the verb is denied only of its first object. */
+function withDeniedVerb(phrase: Phrase, denied: Phrase): Phrase {
+  const verbs = firmActionsIn(denied.mentions);
+  const isRestriction = says(phrase.terms[0], 'adverb') && actionsIn(phrase.mentions).length === 0;
+  return isRestriction && phraseSays(denied, 'not')
+    ? { ...phrase, mentions: [...verbs, ...phrase.mentions] }
+    : phrase;
+}
+
 /** Parts the phrases that rule work out from those that ask for it. */
 export function setAsideExclusions(phrases: readonly Phrase[]): { asked: Phrase[]; excluded: Phrase[] } {
   const excluded = new Set<Phrase>();
@@ -185,9 +194,11 @@ export function setAsideExclusions(phrases: readonly Phrase[]): { asked: Phrase[
 
   // A rate or "labour only" said in the same breath still holds.
   const asked = phrases.map((phrase, index): Phrase => {
-    if (!excluded.has(phrase)) return phrase;
+    const previous = phrases[index - 1];
+    if (!excluded.has(phrase))
+      return previous && excluded.has(previous) ? withDeniedVerb(phrase, previous) : phrase;
     const denial = phrase.terms.find((term) => says(term, 'not'));
-    if (denial && isTakenOff(phrases[index - 1], phrases[index + 1]))
+    if (denial && isTakenOff(previous, phrases[index + 1]))
       return { ...phrase, terms: [{ ...denial, ideas: ['minus'] }], mentions: [] };
     const terms = phrase.terms.filter(
       (term) => isFigure(term, 'vat', 'deposit', 'discount') || says(term, 'fitOnly', 'exVat', 'incVat'),

@@ -10,7 +10,7 @@ import { readReference } from './references';
 import { readScalar, settleMarks, unitOf } from './scalars';
 import { readSize } from './sizes';
 import { joinSpacedDecimals } from './spacedDecimals';
-import { isA, says, touches, type Figure, type Scalar, type Term } from './term';
+import { isA, isBreak, isFigure, says, touches, type Figure, type Scalar, type Term } from './term';
 
 const NAMED_RATES: Partial<Record<string, number>> = { noVat: 0, intermediateVat: 10, standardVat: 20 };
 
@@ -37,8 +37,30 @@ function hasCountMark({ scalar: { next }, before, terms }: Site): boolean {
   );
 }
 
+/** In a list of prices, « disjoncteur 4 x 36 » is four at 36 €, and no size. */
+function readPricedCount({ scalar: { value, unit, next }, before, terms }: Site): FigureReading | null {
+  const price = terms[next + 1];
+  if (unit || !Number.isInteger(value) || !says(terms[next], 'times') || !price || !isBreak(terms[next + 2]))
+    return null;
+  const isOfPrices = before
+    .slice(-40)
+    .some((term) => isFigure(term, 'price') || says(term, 'exVat', 'incVat'));
+  const isPrice =
+    price.value > Math.max(15, 4 * value) && !touches(terms[next], price) && !isA(before.at(-1), 'place');
+  return isOfPrices && isPrice
+    ? { figure: { type: 'count', value, noun: null, inPairs: false }, next }
+    : null;
+}
+
 function readPlainNumber(site: Site): FigureReading {
   const { value, unit, next } = site.scalar;
+  // « 46 km à 0,80 »
+  if (
+    /^km$/i.test(site.terms[next - 1]?.raw ?? '') &&
+    says(site.terms[next], 'at', 'times') &&
+    isA(site.terms[next + 1], 'number')
+  )
+    return { figure: figureOfUnit(value, 'u'), next };
   if (unit)
     return {
       figure: figureOfUnit(value, TIME_UNITS.includes(unit) && !isWorkingTime(site) ? 'other' : unit),
@@ -77,6 +99,23 @@ function ideasOf(figure: Figure, raw: string, language: Locale): readonly string
   );
 }
 
+const IN_FEET = /\b(in|that['’]s|all) feet\b|\((ft|feet)\b|\ben pieds\b(?! de)/i;
+
+/** "it's all in feet", « cotes en pieds »: a unit said apart is that of the sizes that have none. */
+function withDeclaredFeet(terms: Term[], text: string): Term[] {
+  if (!IN_FEET.test(text.slice(terms[0]?.start, terms.at(-1)?.end))) return terms;
+  return terms.map((term) => {
+    const { figure, ideas } = term;
+    if (
+      figure?.type !== 'size' ||
+      ideas.includes('format') ||
+      figure.sides.some(({ unit, value }) => unit || value >= 100)
+    )
+      return term;
+    return { ...term, figure: { ...figure, sides: figure.sides.map((side) => ({ ...side, unit: 'foot' })) } };
+  });
+}
+
 /** Replaces each number, with the words that belong to it, by one figure. */
 export function readFigures(words: readonly Term[], text: string, language: Locale): Term[] {
   const terms = settleMarks(joinSpacedDecimals(words));
@@ -91,7 +130,12 @@ export function readFigures(words: readonly Term[], text: string, language: Loca
           figure: { type: 'rating', value: 0, unit: reference.isOfProduct ? null : 'other' },
           next: reference.next,
         }
-      : site && (readRate(site) ?? readPrice(site) ?? readSize(site, language) ?? readPlainNumber(site));
+      : site &&
+        (readRate(site) ??
+          readPrice(site) ??
+          readPricedCount(site) ??
+          readSize(site, language) ??
+          readPlainNumber(site));
     if (!reading) {
       const value = first.ideas.map((idea) => NAMED_RATES[idea]).find((rate) => rate !== undefined);
       before.push(value === undefined ? first : { ...first, kind: 'figure', figure: { type: 'vat', value } });
@@ -115,5 +159,5 @@ export function readFigures(words: readonly Term[], text: string, language: Loca
     });
     index = free = next;
   }
-  return settleBareNumbers(before, language);
+  return withDeclaredFeet(settleBareNumbers(before, language), text);
 }

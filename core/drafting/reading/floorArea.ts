@@ -8,14 +8,18 @@ import { between, isA, isArticle, isFigure, type Term } from './term';
 type Extent = Pick<Task, 'measures' | 'assumption'>;
 
 /** Walls and skirtings of a room known only by its floor area are those of a square one. */
-export function fromFloorArea(measures: readonly Measure[], locale: Locale): Extent {
+export function fromFloorArea(
+  measures: readonly Measure[],
+  locale: Locale,
+  height: number | null = null,
+): Extent {
   const area = quantityOf(measures.filter(isAmount), 'm2');
   const squared = measures.map((measure): Measure => {
     if (!isAmount(measure) || measure.unit !== 'm2' || measure.times < 0) return measure;
     // A larger area is several rooms.
     const rooms = measure.value > 45 ? Math.round(measure.value / 16) : 1;
     const side = Number(Math.sqrt(measure.value / rooms).toFixed(1));
-    return { length: side, width: side, height: null, times: measure.times * rooms };
+    return { length: side, width: side, height, times: measure.times * rooms };
   });
   return { measures: squared, assumption: area ? phrasing(locale).fromFloorArea(area.value) : '' };
 }

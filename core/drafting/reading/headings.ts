@@ -1,7 +1,7 @@
 import { FAULTS, SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
 import { areApart, hasFigure, isCounted, termsOf, workIn, type Group } from './group';
-import { coveredBy } from './matchWork';
+import { coveredBy } from '../priceBook/patterns';
 import { hasQuantity } from './measures';
 import { actionsIn, firmActionsIn, hasIdea, isNewThing, thingsIn, tradeActionsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays } from './phrases';

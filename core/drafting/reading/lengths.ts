@@ -44,7 +44,7 @@ function mostMetres(sides: readonly Scalar[], index: number, subject: Subject): 
 }
 
 /** In « 320 x 60 cm » the last unit is for both; in « 3 sur 60 cm » it is not. */
-function sharedScale(sides: readonly Scalar[], index: number): number | undefined {
+export function sharedScale(sides: readonly Scalar[], index: number): number | undefined {
   const value = sides[index]?.value ?? 0;
   const later = sides.slice(index).find(({ unit }) => unit);
   if (!later) return sides[0]?.unit === 'foot' ? METRES.foot : undefined;

@@ -16,7 +16,7 @@ describe('a word takes its sense from the trade being spoken of', () => {
     ['fr', 'tailler 20 m de haie et planter 3 chênes', 'landscaping-trees 3 u'],
     ['en', 'regrout 8 m2 and fit 5 m of edging', 'tiling-trim 5 m'],
     ['en', 'turf 80 m2 and fit 5 m of edging', 'landscaping-edging 5 m'],
-  ])('%s: %s', (locale, text, work) => expect(workOn(text, { locale })).toContain(work));
+  ])('%s: %s', async (locale, text, work) => expect(await workOn(text, { locale })).toContain(work));
 });
 
 describe('a term split into other words is heard', () => {

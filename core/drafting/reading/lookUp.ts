@@ -91,7 +91,8 @@ export function matcherFor(tokens: readonly Token[], language: Locale): (from: n
       const senses = mishearing(heard, () => topicAt(from, length), language);
       const addsNothing =
         senses?.[0]?.ideas === exact?.senses[0]?.ideas && heard.every(({ kind }) => kind !== 'strange');
-      if (senses && !addsNothing && !beginsTerm(from + length - 1)) return { senses, length };
+      if (senses && !addsNothing && !beginsTerm(from + length - 1))
+        return { senses, length, isGuessed: true };
     }
     return null;
   }
@@ -119,6 +120,6 @@ export function matcherFor(tokens: readonly Token[], language: Locale): (from: n
       lazy(() => topicAt(from, 1)),
       language,
     );
-    return senses ? { senses, length: 1 } : null;
+    return senses ? { senses, length: 1, isGuessed: !AGAIN.test(word.key) } : null;
   };
 }

@@ -1,13 +1,9 @@
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
 import { append, lazy } from '../lazy';
+import { coveredBy, patternsOf, type Slot } from '../priceBook/patterns';
 import { allWorks, type Work } from '../priceBook/works';
 import type { Unit } from '../units';
 import { actionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn, type Mention } from './mentions';
-
-interface Slot {
-  ideas: string[];
-  nearby: boolean;
-}
 
 export interface WorkMatch {
   work: Work;
@@ -20,17 +16,6 @@ export interface Surroundings {
   isNear: (idea: string) => boolean;
   units: readonly Unit[];
 }
-
-export const patternsOf = lazy(({ when }: Work): Slot[][] =>
-  when.split(',').map((pattern) =>
-    pattern
-      .trim()
-      .split(' ')
-      .map((slot) => ({ ideas: slot.replace('~', '').split('|'), nearby: slot.startsWith('~') })),
-  ),
-);
-
-export const coveredBy = lazy(({ covers }: Work): ReadonlySet<string> => new Set(covers?.split(' ')));
 
 const patternsByHead = lazy(() => {
   const index = new Map<string, { work: Work; slots: Slot[]; rank: number }[]>();

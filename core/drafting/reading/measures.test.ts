@@ -2,13 +2,13 @@ import { describe, expect, test } from 'vitest';
 import { tokenize } from '../language/tokens';
 import { draftOf } from '../testing';
 
-const workLines = (text, locale = 'fr') =>
-  draftOf(text, { locale }).lines.filter(({ id }) => id.endsWith('-work'));
+const workLines = async (text, locale = 'fr') =>
+  (await draftOf(text, { locale })).lines.filter(({ id }) => id.endsWith('-work'));
 
 /** Each row is a description, then the quantity of each of its tasks. None may be a guess. */
 const measures = (rows, locale = 'fr') =>
-  test.each(rows)('%s', (text, ...quantities) =>
-    expect(workLines(text, locale).map(({ qty, assumption }) => assumption || qty / 1000)).toEqual(
+  test.each(rows)('%s', async (text, ...quantities) =>
+    expect((await workLines(text, locale)).map(({ qty, assumption }) => assumption || qty / 1000)).toEqual(
       quantities,
     ),
   );
@@ -49,7 +49,7 @@ describe('numbers and their units', () => {
   );
   test.each(['run 25mm MDPE to the barn', 'sleeper edging 250x125 along the patio'])(
     '%s has a product size and no length',
-    (text) => expect(draftOf(text, { locale: 'en' }).questions).toHaveLength(1),
+    async (text) => expect((await draftOf(text, { locale: 'en' })).questions).toHaveLength(1),
   );
 });
 
@@ -102,7 +102,7 @@ describe('figures that are not the job’s', () => {
   test.each([
     'maison de 110 m², carreler le sol de la salle de bain',
     'terrain de 900 m² ils veulent une terrasse en bois',
-  ])('%s asks for the area', (text) => expect(draftOf(text).questions).toHaveLength(1));
+  ])('%s asks for the area', async (text) => expect((await draftOf(text)).questions).toHaveLength(1));
   test('a run of digits is one word, however long', () => {
     expect(tokenize('7'.repeat(20_000), 'fr')).toMatchObject([{ value: null }]);
   });
@@ -143,8 +143,8 @@ describe('a measure shared by tasks', () => {
     ['on change les gouttières et les planches de rive, 18 m', 18, 18],
     ['Hauteur sous plafond 2,60. Peinture murs chambre 4x3. Papier peint salon 5x5', 36.4, 52],
   ]);
-  test('one wall of a room is a quarter of them, and is flagged', () => {
-    expect(workLines('salon 5x3 h 2,5 papier peint sur un seul mur')).toMatchObject([
+  test('one wall of a room is a quarter of them, and is flagged', async () => {
+    expect(await workLines('salon 5x3 h 2,5 papier peint sur un seul mur')).toMatchObject([
       { qty: 10_000, assumption: expect.stringContaining('longueur moyenne') },
     ]);
   });
@@ -160,9 +160,9 @@ test.each([
   ['poser des prises', 'deux par chambre, 4 chambres', 8],
   ['peindre les murs de la chambre 4x3', '2,60 sur les 4 murs', 36.4],
   ['peindre les murs de la chambre 4x3', '2600', 36.4],
-])('« %s », answered with « %s »', (text, answer, quantity) => {
-  const [{ id: questionId, text: question }] = draftOf(text).questions;
-  const { lines } = draftOf(text, { answers: [{ questionId, question, answer }] });
+])('« %s », answered with « %s »', async (text, answer, quantity) => {
+  const [{ id: questionId, text: question }] = (await draftOf(text)).questions;
+  const { lines } = await draftOf(text, { answers: [{ questionId, question, answer }] });
   expect(lines.find(({ id }) => id.endsWith('-work'))).toMatchObject({
     qty: Math.round(quantity * 1000),
     assumption: '',

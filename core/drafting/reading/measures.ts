@@ -11,7 +11,7 @@ import { readDeductions } from './openings';
 import { timesOf } from './multipliers';
 import { phraseSays, type Phrase } from './phrases';
 import { leadOf, nounBefore, spotsIn, wordsAfter, type Spot } from './spots';
-import { addsNothing, isTotal, withoutSubtotals, type SaidAmount } from './subtotals';
+import { addsNothing, closesSum, isTotal, withoutSubtotals, type SaidAmount } from './subtotals';
 import { figuresOf, isA, isVerbToBe, says, type Term } from './term';
 import { unsaidCounts } from './unsaidCounts';
 
@@ -122,7 +122,8 @@ function tally(
     const times = (isDeducted(spot) ? -1 : 1) * timesOf(spot);
     if (!isDuration(spot) && addsNothing(spot, taken)) used.add(term);
     else if (figure.type === 'size') {
-      if (work?.unit === 'm' && isTotal(spot)) builder.restate(figure.value);
+      if (work?.unit === 'm' && isTotal(spot))
+        builder.restate(figure.value, closesSum(spot.terms[spot.index + 1]));
       if (builder.add(spot, figure.sides, times, isOwn) && work?.unit !== 'u' && work?.unit !== 'lot')
         used.add(term);
     } else if (figure.type === 'amount' || (counts.has(spot) && !isInOpening(spot))) {

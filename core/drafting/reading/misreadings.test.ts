@@ -3,7 +3,9 @@ import type { Locale } from '../../text/locale';
 import { draftOf, workOn } from '../testing';
 
 const reads = (rows: [Locale, string, string[]][]) =>
-  test.each(rows)('%s: %s', (locale, text, work) => expect(workOn(text, { locale }).sort()).toEqual(work));
+  test.each(rows)('%s: %s', async (locale, text, work) =>
+    expect((await workOn(text, { locale })).sort()).toEqual(work),
+  );
 
 describe('what the client paid for materials is not the laying price', () => {
   reads([
@@ -22,8 +24,10 @@ describe('what the client paid for materials is not the laying price', () => {
     ['en', '20 m² customer supplied tiles at 35 euros per m²', ['tiling-floor 20 m² at 35']],
   ]);
 
-  test('the sum is quoted in the assumptions', () => {
-    const { assumptions } = draftOf('pose de carrelage 20 m², le client fournit le carrelage à 35 € le m²');
+  test('the sum is quoted in the assumptions', async () => {
+    const { assumptions } = await draftOf(
+      'pose de carrelage 20 m², le client fournit le carrelage à 35 € le m²',
+    );
     expect(JSON.stringify(assumptions)).toContain('35 €');
   });
 });
@@ -44,9 +48,9 @@ describe('a participle after its thing asks for that action', () => {
     ['fr', 'haie taillée 20 m, cheminée ramonée', 'tailler la haie 20 m, ramoner la cheminée'],
     ['fr', 'gouttières déjà nettoyées, démoussage 80 m²', 'démoussage 80 m²'],
     ['en', 'gutters cleared last year, paint 3 doors', 'paint 3 doors'],
-  ])('%s: %s', (locale, text, order) => {
-    expect(workOn(order, { locale })).not.toEqual([]);
-    expect(workOn(text, { locale })).toEqual(workOn(order, { locale }));
+  ])('%s: %s', async (locale, text, order) => {
+    expect(await workOn(order, { locale })).not.toEqual([]);
+    expect(await workOn(text, { locale })).toEqual(await workOn(order, { locale }));
   });
 });
 
@@ -73,11 +77,11 @@ describe('an area is asked for, and not taken from what is beside it', () => {
     ['en', 'paint the facade 120 m² and the exterior trim', 'painting-facade 120 m²'],
     ['en', 'paint the house exterior 120 m² plus trim', 'painting-facade 120 m²'],
     ['fr', 'peinture façade 120 m² et les boiseries extérieures', 'painting-facade 120 m²'],
-  ])('%s: %s', (locale, text, measured) => {
-    const work = workOn(text, { locale });
+  ])('%s: %s', async (locale, text, measured) => {
+    const work = await workOn(text, { locale });
     expect(work).toHaveLength(2);
     expect(work.filter((line) => line.endsWith(measured.replace(/^\S+/, '')))).toEqual([measured]);
-    expect(draftOf(text, { locale }).questions).toHaveLength(1);
+    expect((await draftOf(text, { locale })).questions).toHaveLength(1);
   });
 });
 
@@ -111,8 +115,8 @@ describe('a remark that something is on site', () => {
     ['fr', 'pose carrelage 20 m², la colle est déjà là', true],
     ['en', 'lay 20 m² of laminate, the underlay is already on site', true],
     ['fr', 'pose de 4 spots, ils sont déjà là', false],
-  ])('%s: %s', (locale, text, isSupplied) => {
-    expect(draftOf(text, { locale }).lines.some(({ id }) => id.endsWith('-supply'))).toBe(isSupplied);
+  ])('%s: %s', async (locale, text, isSupplied) => {
+    expect((await draftOf(text, { locale })).lines.some(({ id }) => id.endsWith('-supply'))).toBe(isSupplied);
   });
 });
 

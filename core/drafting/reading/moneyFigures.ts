@@ -127,7 +127,7 @@ const ANNOUNCEMENTS: readonly ((site: Site, after: readonly Term[]) => boolean)[
   // « 12 m² × 45 »
   ({ before, scalar }) =>
     says(before.at(-1), 'times') &&
-    (isFigure(before.at(-2), 'amount') || /ml$/.test(before.at(-2)?.raw ?? '')) &&
+    (isFigure(before.at(-2), 'amount', 'count') || /ml$/.test(before.at(-2)?.raw ?? '')) &&
     scalar.value >= 8,
   // « pose 35, fourniture 28 »
   ({ before, scalar }, [following]) =>
@@ -208,6 +208,19 @@ function isDepositOrDiscount({ before, terms }: Site, next: number): boolean {
   return !isShed && ![1, 2].some((back) => isFigure(before[at - back], 'deposit', 'discount', 'otherSum'));
 }
 
+/** « budget 3 000 € », « le voisin a payé 3 000 € », "another firm quoted 900" */
+function isSomeoneElses({ before, terms }: Site, next: number): boolean {
+  const lead = before.slice(-4);
+  const clause = lead.slice(lead.findLastIndex((term) => isBreak(term) || says(term, 'speaker')) + 1);
+  const isAskedByOther =
+    clause.some((term, at) => says(term, 'someoneElse') && says(clause[at + 1], 'priced', 'othersPrice')) ||
+    (clause.some((term) => says(term, 'person')) && says(clause.at(-1), 'hasPaid'));
+  return (
+    isAskedByOther ||
+    [...lead, terms[says(terms[next], 'of') ? next + 1 : next]].some((term) => says(term, 'notMyPrice'))
+  );
+}
+
 export function readPrice(site: Site): FigureReading | null {
   const { scalar, before, terms } = site;
   const { value } = scalar;
@@ -219,10 +232,7 @@ export function readPrice(site: Site): FigureReading | null {
   // In « 2 h à 59 € la pièce à 18 », the noun starts the next item.
   const isCutShort = read.per === 'u' && says(terms[read.next - 2], 'definite') && perOfTime(site) !== null;
   const { per, includesVat, next } = isCutShort ? { ...read, per: null, next: read.next - 2 } : read;
-  const isSomeoneElses = [...before.slice(-4), terms[says(terms[next], 'of') ? next + 1 : next]].some(
-    (term) => says(term, 'notMyPrice'),
-  );
-  if (isSomeoneElses) return { figure: { type: 'rating', value, unit: 'other' }, next };
+  if (isSomeoneElses(site, next)) return { figure: { type: 'rating', value, unit: 'other' }, next };
   if (!per && isDepositOrDiscount(site, next)) return { figure: { type: 'otherSum', value }, next };
 
   const item = terms.slice(scalar.next, next).find((term) => isA(term, 'thing'))?.ideas[0] ?? null;

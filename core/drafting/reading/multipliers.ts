@@ -31,7 +31,7 @@ function crewAround(spot: Spot): number {
 const PER_PERIOD = /(?:par|per|a|\/) (jour|semaine|mois|day|week|month)\b/;
 
 /** « 2 passages par mois pendant 7 mois », « 3 h par jour sur 4 jours » */
-function periodsOf(spot: Spot): number {
+export function periodsOf(spot: Spot): number {
   const after = wordsAfter(spot, 7);
   const words = after.slice(0, 3).map(({ raw }) => raw);
   const period = PER_PERIOD.exec(words.join(' '))?.[1];
@@ -122,6 +122,15 @@ function leadingFactor(spot: Spot): number | undefined {
   return isOfEach(spot, count, link) ? count.value : 1;
 }
 
+/** "both slopes are eight metres by three" */
+function bothFactor(spot: Spot): number | undefined {
+  const [noun, both] = wordsBefore(spot, 3)
+    .filter((word) => !says(word, 'is', 'colon'))
+    .reverse();
+  const isBox = spot.figure.type === 'size' && spot.figure.sides.length > 1;
+  return isBox && both?.raw === 'both' && noun?.plural && !areListed(spot, 2) ? 2 : undefined;
+}
+
 /** « 12 m sur 5 de rampant, deux pans » */
 function slopesFactor(spot: Spot): number | undefined {
   const isOfSlope = spot.terms.some(({ raw }) => /de rampant|up the slope/.test(raw));
@@ -157,6 +166,7 @@ export function timesOf(spot: Spot): number {
     trailingFactor(spot) ??
     loneFactor(spot) ??
     leadingFactor(spot) ??
+    bothFactor(spot) ??
     slopesFactor(spot) ??
     sidesFactor(spot);
   return isMirrored(spot) ? 2 * factor : factor;

@@ -1,7 +1,7 @@
 import { FAULTS } from '../language/buildingWords';
 import { allInPrice } from '../priceBook/works';
 import { groupSays, hasFigure, unitsIn, workIn, type Group } from './group';
-import { patternsOf } from './matchWork';
+import { patternsOf } from '../priceBook/patterns';
 import { actionsIn, firmActionsIn, hasIdea, isNewThing, thingsIn } from './mentions';
 import { opensWith, phraseSays, startOf, type Phrase } from './phrases';
 import { isRemedy } from './startGroup';

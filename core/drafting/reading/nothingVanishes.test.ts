@@ -35,24 +35,27 @@ const LINKS = {
   en: [', ', ' + ', ' and ', '. ', '\n', ' then '],
 };
 
-test.each(['fr', 'en'] as const)('every action, quantity and price said in %s ends in a line', (locale) => {
-  const items: readonly (readonly [string, RegExp, number?, number?])[] = ITEMS[locale];
-  const lists = fc.shuffledSubarray([...items], { minLength: 2, maxLength: 4 });
-  fc.assert(
-    fc.property(lists, fc.constantFrom(...LINKS[locale]), (list, link) => {
-      const text = list.map(([said]) => said).join(link);
-      const { lines } = draftOf(text, { locale });
-      const lost = list.filter(
-        ([, word, quantity, euros]) =>
-          !lines.some(
-            ({ description, qty, unitPrice, priceOrigin }) =>
-              word.test(description) &&
-              (!quantity || qty === quantity * 1000 || priceOrigin === 'stated') &&
-              (!euros || unitPrice === euros * 100),
-          ),
-      );
-      expect(lost, text).toEqual([]);
-    }),
-    { seed: 3, numRuns: 300 },
-  );
-});
+test.each(['fr', 'en'] as const)(
+  'every action, quantity and price said in %s ends in a line',
+  async (locale) => {
+    const items: readonly (readonly [string, RegExp, number?, number?])[] = ITEMS[locale];
+    const lists = fc.shuffledSubarray([...items], { minLength: 2, maxLength: 4 });
+    await fc.assert(
+      fc.asyncProperty(lists, fc.constantFrom(...LINKS[locale]), async (list, link) => {
+        const text = list.map(([said]) => said).join(link);
+        const { lines } = await draftOf(text, { locale });
+        const lost = list.filter(
+          ([, word, quantity, euros]) =>
+            !lines.some(
+              ({ description, qty, unitPrice, priceOrigin }) =>
+                word.test(description) &&
+                (!quantity || qty === quantity * 1000 || priceOrigin === 'stated') &&
+                (!euros || unitPrice === euros * 100),
+            ),
+        );
+        expect(lost, text).toEqual([]);
+      }),
+      { seed: 3, numRuns: 300 },
+    );
+  },
+);

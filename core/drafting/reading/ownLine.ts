@@ -1,7 +1,7 @@
 import { FAULTS, SURFACES } from '../language/buildingWords';
 import { isDeedOfOthers } from './described';
 import { givesTime, hasFigure, isCounted, type Group } from './group';
-import { coveredBy } from './matchWork';
+import { coveredBy } from '../priceBook/patterns';
 import { actionsIn, articleIn, firmActionsIn, hasIdea, thingsIn, unknownsIn } from './mentions';
 import { isIncluded, opensWith, phraseSays, type Phrase } from './phrases';
 import { figuresOf, isA, isArticle, isFigure, says } from './term';

@@ -2,31 +2,37 @@ import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
 import { SURFACES } from '../language/buildingWords';
 import { PLACE_ABBREVIATIONS, PLACES } from '../language/places';
+import { spanOf, type Span } from '../language/tokens';
 import { isAbout } from './absorb';
 import { thingsIn, type Mention } from './mentions';
 import { type Phrase } from './phrases';
 import type { Piece } from './sharing';
 import { between, isA, isArticle, says, type Term } from './term';
 
-const MOST_DETAILS = 5;
+export const MOST_DETAILS = 5;
 
 export function shorten(text: string, longest: number): string {
   return text.length <= longest ? text : `${text.slice(0, longest - 1).replace(/[\s,;:(]+\S*$/, '')}…`;
 }
 
-/** The stretch of the description that these phrases cover. */
-export function sourceOf(phrases: readonly Phrase[], text: string): string {
+/** The stretch of the description that some spans cover, with an ellipsis for each long gap. */
+export function quote(spans: readonly Span[], text: string): string {
   let source = '';
   let end = -1;
-  for (const { terms } of phrases) {
-    const [first, last] = [terms[0], terms.at(-1)];
-    if (!first || !last || first.start < end) continue;
-    const gap = end < 0 ? '' : first.start - end > 20 ? ' … ' : text.slice(end, first.start);
-    source += gap + text.slice(first.start, last.end);
-    ({ end } = last);
+  for (const span of [...spans].sort((a, b) => a.start - b.start)) {
+    if (span.start < end) continue;
+    const gap = end < 0 ? '' : span.start - end > 20 ? ' … ' : text.slice(end, span.start);
+    source += gap + text.slice(span.start, span.end);
+    ({ end } = span);
   }
   return source.replace(/\s*\n\s*/g, ' ; ').replace(/\s+/g, ' ');
 }
+
+export const sourceOf = (phrases: readonly Phrase[], text: string): string =>
+  quote(
+    phrases.flatMap(({ terms }) => (terms.length > 0 ? spanOf(terms) : [])),
+    text,
+  );
 
 export function placeOf(places: readonly Term[], language: Locale, locale: Locale): string {
   const names = places.slice(0, 3).map(({ spelling, ideas, plural, raw }) => {

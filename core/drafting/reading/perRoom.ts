@@ -72,6 +72,9 @@ export function addUpRooms(tasks: readonly Task[]): Task[] {
         ...task,
         measures: [...last.measures, ...task.measures],
         place: [...new Set([...last.place.split(', '), task.place])].slice(0, 4).join(', '),
+        namedAt: [...last.namedAt, ...task.namedAt],
+        saidAt: [...last.saidAt, ...task.saidAt],
+        phrases: [...last.phrases, ...task.phrases],
         sourceWords: `${last.sourceWords} … ${task.sourceWords}`,
       };
     return kept;

@@ -6,7 +6,7 @@ import { workOf } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import { spellFigure } from './figures';
 import { placeOf } from './ownWords';
-import { phrasesOf } from './readText';
+import { phrasesOf } from './readByRules';
 import { fromFloorArea } from './floorArea';
 import { figuresOf, type Term } from './term';
 
@@ -68,7 +68,11 @@ export function applyPhotoText(
     const rating = ratings.find(({ unit }) => unit === sizeUnit);
     if (rating && !figuresOf(termsIn(task.details, locale), 'rating').some(({ unit }) => unit === sizeUnit)) {
       findings.add(text.foundRating(spellFigure(rating, locale)));
-      return { ...task, details: [spellFigure(rating, locale), task.details].filter(Boolean).join(', ') };
+      return {
+        ...task,
+        phrases: [],
+        details: [spellFigure(rating, locale), task.details].filter(Boolean).join(', '),
+      };
     }
     const followsRoom = (work.unit === 'm2' && work.shape !== 'upright') || work.shape === 'perimeter';
     const rooms =

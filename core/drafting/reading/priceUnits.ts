@@ -15,7 +15,7 @@ const USUAL_RATES: Partial<Record<Unit, number>> = { h: 50, day: 380, week: 400 
 const WORDING_WEIGHT = 2;
 const FARTHEST_RATE = 1.5;
 
-const goingRate = (work: Work | null, per: Unit) =>
+export const goingRate = (work: Work | null, per: Unit) =>
   work && per === work.unit ? allInPrice(work) : USUAL_RATES[per];
 
 /** « La haie à 120 » is too much for a metre, where « le WC à 900 » is only a dear one. */

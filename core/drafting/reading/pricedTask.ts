@@ -4,7 +4,7 @@ import { allInPrice, isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import type { Setting } from './describeTask';
 import { groupSays, hasFigure, termsOf, type Group } from './group';
-import { coveredBy } from './matchWork';
+import { coveredBy } from '../priceBook/patterns';
 import { hasIdea, type Mention } from './mentions';
 import { isQuantified, isTime, readMeasures } from './measures';
 import { tidyWording } from './tidyWording';

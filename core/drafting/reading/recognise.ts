@@ -1,17 +1,25 @@
 import type { Locale } from '../../text/locale';
 import { isParticiple } from '../language/inflections';
-import { exactMatch, type Meaning } from '../language/lexicon';
+import { exactMatch, type Match, type Meaning } from '../language/lexicon';
 import { isWord, type Token } from '../language/tokens';
 import { matcherFor } from './lookUp';
 import { chooseSense } from './senses';
 import { isA, isArticle, isBreak, says, touches, type Term } from './term';
 
-function asWritten(first: Token, last: Token, text: string, language: Locale): Term {
+function asWritten(
+  first: Token,
+  last: Token,
+  { senses, isGuessed = false }: Match,
+  text: string,
+  language: Locale,
+): Term {
   const head = language === 'fr' ? first : last;
   const raw = text.slice(first.start, last.end);
   return {
     kind: first.value !== null ? 'number' : isWord(raw) && raw.length > 1 ? 'unknown' : 'everyday',
     ideas: [],
+    senses,
+    isGuessed,
     raw,
     spelling: raw,
     start: first.start,
@@ -104,11 +112,13 @@ function inHindsight(term: Term, index: number, terms: readonly Term[], language
 /** Gives each word or expression its meaning, through typos and mishearings. */
 export function recognise(tokens: readonly Token[], text: string, language: Locale): Term[] {
   const matchAt = matcherFor(tokens, language);
-  const terms: Term[] = [];
+  // A word's sense is chosen by the terms before it, fillers aside.
+  const [all, terms]: [Term[], Term[]] = [[], []];
   for (let index = 0, first = tokens[0]; first; first = tokens[index]) {
-    const { senses, length } = matchAt(index) ?? { senses: [], length: 1 };
+    const match = matchAt(index) ?? { senses: [], length: 1 };
+    const { senses, length } = match;
     index += length;
-    const word = asWritten(first, tokens[index - 1] ?? first, text, language);
+    const word = asWritten(first, tokens[index - 1] ?? first, match, text, language);
     const isElided = word.raw.length === 1 && /['’]/.test(text[word.end] ?? '');
     const meaning =
       senses.length > 1
@@ -120,10 +130,20 @@ export function recognise(tokens: readonly Token[], text: string, language: Loca
             language,
           })
         : senses[0];
-    const term = meaning ? withMeaning(word, meaning, terms.at(-1), language) : word;
-    // « deux radiateurs euh trois »: a hesitation before a number may be a correction.
-    const mayCorrect = tokens[index]?.value && isA(terms.at(-1), 'thing', 'quality', 'unit');
-    if (mayCorrect || !says(term, 'filler')) terms.push(term);
+    terms.push(meaning ? withMeaning(word, meaning, terms.at(-1), language) : word);
+    all.push(...terms.slice(-1));
+    if (says(terms.at(-1), 'filler')) terms.pop();
   }
+  return all;
+}
+
+/** Drops fillers, and settles the words that only those after them explain. */
+export function withHindsight(said: readonly Term[], language: Locale): Term[] {
+  const terms: Term[] = [];
+  said.forEach((term, index) => {
+    // « deux radiateurs euh trois »: a hesitation before a number may be a correction.
+    const mayCorrect = said[index + 1]?.value && isA(terms.at(-1), 'thing', 'quality', 'unit');
+    if (mayCorrect || !says(term, 'filler')) terms.push(term);
+  });
   return terms.map((term, index) => inHindsight(term, index, terms, language));
 }

@@ -9,7 +9,7 @@ export interface ScalarReading extends Scalar {
 }
 
 /** How many of the smaller unit make one, for « 2 m 50 » and « 1 h 30 ». */
-const SUBDIVISIONS: Partial<Record<MeasureWord, number>> = {
+export const SUBDIVISIONS: Partial<Record<MeasureWord, number>> = {
   m: 100,
   euro: 100,
   h: 60,
@@ -71,12 +71,22 @@ function isCeilingHeight(terms: readonly Term[], index: number): boolean {
   );
 }
 
+/** "parking is 15 a day" is a cost, and no car park to work on. */
+function isParkingCharge(terms: readonly Term[], index: number): boolean {
+  if (!/^(parking|stationnement)$/i.test(terms[index]?.raw ?? '')) return false;
+  const [number, ...rest] = terms
+    .slice(index + 1, index + 6)
+    .filter((term) => !says(term, 'is', 'at', 'colon'));
+  return isA(number, 'number') && rest.findIndex((term) => unitOf(term) === 'day') > 0;
+}
+
 /** Settles the letters and words that only their neighbouring numbers explain. */
 export const settleMarks = (terms: readonly Term[]): Term[] =>
   terms.map((term, index) => {
     // « 1/2h », « 1/2 j »
     if (says(terms[index - 1], 'half') && /^[hj]$/.test(term.raw))
       return { ...term, kind: 'unit', ideas: [term.raw === 'h' ? 'h' : 'day'] };
+    if (isParkingCharge(terms, index)) return { ...term, kind: 'thing', ideas: ['parking'] };
     const isHeight = isHeightMark(terms, index) || isCeilingHeight(terms, index);
     return isHeight ? { ...term, kind: 'cue', ideas: ['height'] } : term;
   });

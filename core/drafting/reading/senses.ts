@@ -19,7 +19,12 @@ function canBeUnit({ word, before, isElided }: Context): boolean {
   const previous = before.at(-1);
   const isAmbiguous = UNITS_WHEN_ATTACHED.has(word.raw.toLowerCase()) || word.raw === 'à';
   if (isElided) return false;
-  if (isA(previous, 'number')) return !isAmbiguous || touches(previous, word) || /^(m?A|j)$/.test(word.raw);
+  if (isA(previous, 'number'))
+    return (
+      !isAmbiguous ||
+      touches(previous, word) ||
+      (/^(m?A|j)$/.test(word.raw) && !/^h$/i.test(before.at(-2)?.raw ?? ''))
+    );
   const followsAmount = isA(before.at(-2), 'number', 'unit') || says(before.at(-2), 'exVat', 'incVat');
   if (says(previous, 'per') && followsAmount) return previous?.raw === '/' || !isAmbiguous;
   return word.raw.length > 2 && says(previous, 'indefinite', 'half') && !says(previous, 'of');

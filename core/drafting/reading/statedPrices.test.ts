@@ -2,12 +2,12 @@ import { describe, expect, test } from 'vitest';
 import { centsToEuros, thousandthsToUnits } from '../../money/amounts';
 import { draftOf } from '../testing';
 
-const linesOf = (text: string) =>
-  draftOf(text, { locale: /\b(the|and|for|at|each|fitted)\b/.test(text) ? 'en' : 'fr' }).lines;
+const linesOf = async (text: string) =>
+  (await draftOf(text, { locale: /\b(the|and|for|at|each|fitted)\b/.test(text) ? 'en' : 'fr' })).lines;
 
 /** Every line as "quantity × price", or "estimate" where the price is not the user's. */
-const sums = (text: string) =>
-  linesOf(text)
+const sums = async (text: string) =>
+  (await linesOf(text))
     .map(({ qty, unitPrice, priceOrigin }) =>
       priceOrigin === 'stated' ? `${thousandthsToUnits(qty)} × ${centsToEuros(unitPrice)}` : 'estimate',
     )
@@ -25,10 +25,10 @@ describe('no stated price is lost', () => {
     ['fit 6 sockets and 2 switches. sockets are 60 each, switches 45', '6 × 60, 2 × 45'],
     ['skim 2 ceilings 180 each', '2 × 180'],
     ['clinique véto : ragréage 43 m2 à 14 €', '43 × 14'],
-  ])('%s', (text, expected) => expect(sums(text)).toBe(expected));
+  ])('%s', async (text, expected) => expect(await sums(text)).toBe(expected));
 
-  test('beside a time, a sum for a bare name is for supplies', () => {
-    expect(linesOf('half a day at 300 a day to fix the gate, hinges 24').at(-1)).toMatchObject({
+  test('beside a time, a sum for a bare name is for supplies', async () => {
+    expect((await linesOf('half a day at 300 a day to fix the gate, hinges 24')).at(-1)).toMatchObject({
       type: 'supply',
       description: expect.stringContaining('hinge'),
       unitPrice: 2400,
@@ -41,7 +41,7 @@ test.each([
   'peinture : murs 85, plafonds 32',
   'faïence de la cuisine jusqu’à 1,20',
   'couvrir 60 m2 en tuiles 13 au mètre carré',
-])('a size is no price: %s', (text) => expect(sums(text)).toMatch(/^(estimate(, )?)+$/));
+])('a size is no price: %s', async (text) => expect(await sums(text)).toMatch(/^(estimate(, )?)+$/));
 
 describe('nothing is charged twice', () => {
   test.each([
@@ -54,27 +54,29 @@ describe('nothing is charged twice', () => {
     ['peindre 7 portes à 110 € pièce on est à dix de TVA', '7 × 110'],
     ['deux lavabos avec leur robinet à 310 pièce', '2 × 310'],
     ['détartrage du ballon et changement de l’anode, prix global 220 €', '1 × 220'],
-  ])('%s', (text, expected) => expect(sums(text)).toBe(expected));
+  ])('%s', async (text, expected) => expect(await sums(text)).toBe(expected));
 });
 
 test.each([
   'débouchage 110 et déplacement 44 € TTC, TVA 10',
   'unblock the sink for 110 and the call-out is 44, both including the 10% VAT',
-])('tax said once is taken off every price: %s', (text) => expect(sums(text)).toBe('1 × 100, 1 × 40'));
+])('tax said once is taken off every price: %s', async (text) =>
+  expect(await sums(text)).toBe('1 × 100, 1 × 40'),
+);
 
-test('supply and fitting can each have their rate of VAT', () => {
-  const lines = linesOf('poser une climatisation, TVA à 20 sur le matériel et 10 sur la pose');
+test('supply and fitting can each have their rate of VAT', async () => {
+  const lines = await linesOf('poser une climatisation, TVA à 20 sur le matériel et 10 sur la pose');
   expect(lines.map(({ type, vatRate }) => `${type} ${vatRate}`)).toEqual(['labour 10', 'supply 20']);
 });
 
-test('a fitter’s rate promises no supplies', () => {
-  expect(linesOf('pose de carrelage 20 m2 à 42 € le m2').map(({ description }) => description)).toEqual([
-    expect.stringMatching(/^Pose de carrelage/),
-  ]);
+test('a fitter’s rate promises no supplies', async () => {
+  expect(
+    (await linesOf('pose de carrelage 20 m2 à 42 € le m2')).map(({ description }) => description),
+  ).toEqual([expect.stringMatching(/^Pose de carrelage/)]);
 });
 
 describe('who supplies', () => {
-  const supplies = (text: string) => linesOf(text).filter(({ type }) => type === 'supply');
+  const supplies = async (text: string) => (await linesOf(text)).filter(({ type }) => type === 'supply');
 
   test.each([
     'la peinture est fournie par le client, murs 40 m2 et plafond 12 m2',
@@ -82,12 +84,12 @@ describe('who supplies', () => {
     'poser une baignoire + un lavabo livrés par le client',
     'poser 4 prises et 2 interrupteurs, matériaux client',
     'hang the client’s 2 brass pendants',
-  ])('the client: %s', (text) => {
-    expect(linesOf(text)).not.toEqual([]);
-    expect(supplies(text)).toEqual([]);
+  ])('the client: %s', async (text) => {
+    expect(await linesOf(text)).not.toEqual([]);
+    expect(await supplies(text)).toEqual([]);
   });
 
-  test('a part that is already there leaves the product to supply', () => {
-    expect(supplies('poser un sèche-serviettes le câble est déjà là')).toHaveLength(1);
+  test('a part that is already there leaves the product to supply', async () => {
+    expect(await supplies('poser un sèche-serviettes le câble est déjà là')).toHaveLength(1);
   });
 });

@@ -1,10 +1,14 @@
 import { allInPrice, isSiteCost } from '../priceBook/works';
+import { quantityOf } from '../pricing/quantity';
 import { givesTime, hasFigure, type Group } from './group';
 import { actionsIn, hasIdea } from './mentions';
 import { isIncluded, phraseSays, type Phrase } from './phrases';
 import type { Piece } from './sharing';
 import { figuresOf, gap, isA, isFigure, says, type Price, type Term } from './term';
 import { plainPrice } from './unsaidPrices';
+
+// Up to here, a number with no unit may be a year, or a product's millimetres or watts.
+const LARGEST_SIZE = 2100;
 
 /** What a price is for, when the speaker tells fitting from supplies. */
 export type Share = 'labour' | 'supplies';
@@ -34,8 +38,9 @@ export function shareOf(phrase: Phrase, isLead: boolean): Share | null {
 }
 
 /** "Tip run 40", « carrelage 12 m² : 650 »: a last number that measures nothing and is near the going rate is a price. */
-function barePrice({ group, used, work }: Piece): PricedPart[] {
+function barePrice({ group, used, work, measures }: Piece): PricedPart[] {
   const estimate = work ? allInPrice(work) : 0;
+  const extent = work ? (quantityOf(measures, work.unit, work.shape)?.value ?? work.usual ?? 1) : 1;
   return group.phrases.flatMap((phrase): PricedPart[] => {
     const [term, previous] = phrase.terms
       .filter((word) => !says(word, 'vat') && !isFigure(word, 'vat'))
@@ -45,8 +50,13 @@ function barePrice({ group, used, work }: Piece): PricedPart[] {
     const isSize = says(previous, 'of', 'madeOf', 'indefinite', 'definite') && !phraseSays(phrase, 'lumpSum');
     if (isSize || value < Math.max(15, estimate / 4)) return [];
     const isFee = (work?.unit === 'lot' || isSiteCost(work)) && gap(value, estimate) < 1.4;
+    // "rewire 3 bed house 4500", "new boiler 2.5k"
+    const isLumpSum =
+      gap(value, estimate * extent) < 1 &&
+      (/k$/i.test(term?.raw ?? '') || (value > LARGEST_SIZE && value % 10 === 0));
     const isExpected =
       isFee ||
+      isLumpSum ||
       phraseSays(phrase, 'lumpSum', 'allIn', 'priced') ||
       (previous
         ? isFigure(previous, 'amount') && value >= 100

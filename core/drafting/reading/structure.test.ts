@@ -1,11 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { draftOf, workOn } from '../testing';
 
-const kindsOf = (text: string, locale: Locale) =>
-  workOn(text, { locale }).map((line) => line.replace(/ [\d.]+ \S+$/, ''));
+const kindsOf = async (text: string, locale: Locale) =>
+  (await workOn(text, { locale })).map((line) => line.replace(/ [\d.]+ \S+$/, ''));
 
 const reads = (rows: [Locale, string, string[]][]) =>
-  test.each(rows)('%s: %s', (locale, text, kinds) => expect(kindsOf(text, locale)).toEqual(kinds));
+  test.each(rows)('%s: %s', async (locale, text, kinds) =>
+    expect(await kindsOf(text, locale)).toEqual(kinds),
+  );
 
 describe('what is only named makes no line', () => {
   reads([
@@ -122,12 +124,12 @@ test.each([
   ['pas en bon état', true],
   ['not great', true],
   ['pas de fissures', false],
-])('a wall in a photo that is "%s" needs preparing: %s', (answer, needsPreparing) => {
+])('a wall in a photo that is "%s" needs preparing: %s', async (answer, needsPreparing) => {
   const [text, photos] = ['peindre les murs 30 m²', [{ key: 'photo', text: '' }]];
-  const answers = draftOf(text, { photos }).questions.map(({ id, text: question }) => ({
+  const answers = (await draftOf(text, { photos })).questions.map(({ id, text: question }) => ({
     questionId: id,
     question,
     answer,
   }));
-  expect(workOn(text, { photos, answers })).toHaveLength(needsPreparing ? 2 : 1);
+  expect(await workOn(text, { photos, answers })).toHaveLength(needsPreparing ? 2 : 1);
 });

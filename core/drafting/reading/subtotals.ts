@@ -17,6 +17,10 @@ const isSumOfRest = (amount: SaidAmount, all: readonly SaidAmount[]) =>
 const isRoom = ({ kind, ideas: [idea = ''] }: Term) =>
   kind === 'place' && !VAGUE_PLACES.has(idea) && !STOREYS.has(idea);
 
+/** The « en tout » of « 3,60 m, j'oubliais le retour, 4,80 m en tout » holds even what was not measured. */
+export const closesSum = (term: Term | undefined): boolean =>
+  says(term, 'total') && /^(en|au|in|al)/.test(term?.raw ?? '');
+
 /** « soit 26 m² », "three in all" */
 export function isTotal(spot: Spot): boolean {
   const [following, next] = wordsAfter(spot, 2);

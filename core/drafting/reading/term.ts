@@ -1,5 +1,5 @@
 import type { Cue } from '../language/grammar';
-import type { WordKind } from '../language/lexicon';
+import type { Senses, WordKind } from '../language/lexicon';
 import type { FRACTIONS, MeasureWord } from '../language/measureWords';
 import type { Span } from '../language/tokens';
 import type { Unit } from '../units';
@@ -42,6 +42,10 @@ export type Figure =
 export interface Term extends Span {
   kind: WordKind | 'number' | 'figure' | 'unknown';
   ideas: readonly string[];
+  /** All that it could mean. */
+  senses: Senses;
+  /** Found through a typo or by its sound. */
+  isGuessed: boolean;
   raw: string;
   /** The form to print. */
   spelling: string;

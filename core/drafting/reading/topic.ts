@@ -53,11 +53,7 @@ function cluesIn(usual: Meaning | undefined, inTrades: Senses): Clue[] {
   return clues;
 }
 
-/** Tells which trades are spoken of around some tokens, from the words outside them. */
-export function topicsIn(
-  tokens: readonly Token[],
-  language: Locale,
-): (from: number, length: number) => Topic {
+function cluesByToken(tokens: readonly Token[], language: Locale): Clue[][] {
   const clues = tokens.map((): Clue[] => []);
   for (let at = 0; at < tokens.length;) {
     const {
@@ -68,10 +64,20 @@ export function topicsIn(
     clues[at] = cluesIn(usual, jargon?.length === length ? jargon.senses : []);
     at += length;
   }
+  return clues;
+}
+
+/** Tells which trades are spoken of around some tokens, from the words outside them. */
+export function topicsIn(
+  tokens: readonly Token[],
+  language: Locale,
+): (from: number, length: number) => Topic {
+  let clues: Clue[][] | undefined;
   return (from, length) => {
+    clues ??= cluesByToken(tokens, language);
     const topic = new Map<string, number>();
     const counted = new Set<string>();
-    for (let at = from - REACH; at < from + REACH; at++) {
+    for (let at = Math.max(0, from - REACH); at < Math.min(from + REACH, clues.length); at++) {
       if (at >= from && at < from + length) continue;
       for (const { trade, idea, weight } of clues[at] ?? []) {
         if (!counted.has(trade + idea)) topic.set(trade, (topic.get(trade) ?? 0) + weight);

@@ -2,7 +2,7 @@ import { SURFACES } from '../language/buildingWords';
 import { isSiteCost } from '../priceBook/works';
 import { borrow, givesTime, groupSays, hasFigure, surfaceIn, workIn, type Group } from './group';
 import { actsOnRoom } from './headings';
-import { coveredBy } from './matchWork';
+import { coveredBy } from '../priceBook/patterns';
 import { actionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn, type Mention } from './mentions';
 import { phraseSays, type Phrase } from './phrases';
 import { isA, says } from './term';

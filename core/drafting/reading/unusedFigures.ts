@@ -1,4 +1,4 @@
-import type { Task } from '../jobSheet';
+import type { Reading, Task } from '../jobSheet';
 import { workOf } from '../priceBook/works';
 import type { Unit } from '../units';
 import { isAmount } from './measures';
@@ -35,7 +35,7 @@ function isBesideArea({ figure }: Term, { work, measures }: Piece): boolean {
 const isDistance = (figure: Figure, lead: Term | undefined) =>
   loneSide(figure) !== undefined && says(lead, 'at');
 
-function measuredValues({ measures, price, workKey }: Task): (number | null)[] {
+export function measuredValues({ measures, price, workKey }: Task): (number | null)[] {
   const isLost = (unit: Unit) => unit === 'm3' && (price?.per ?? workOf(workKey)?.unit) === 'm2';
   return measures.flatMap((measure) => {
     if (!isAmount(measure)) return [measure.length, measure.width, measure.height];
@@ -49,7 +49,7 @@ export function unusedFigures(
   pieces: readonly Piece[],
   tasks: readonly Task[],
   text: string,
-): string[] {
+): Reading['unusedFigures'] {
   if (tasks.length === 0) return [];
   const used = new Set(
     pieces.flatMap((piece) => [...piece.used].filter((term) => !isBesideArea(term, piece))),
@@ -81,5 +81,5 @@ export function unusedFigures(
   );
   // « 6 m² + 7 m² = 13 m² »: the parts are on the line that has their total.
   const total = Number(unused.reduce((sum, { value }) => sum + value, 0).toFixed(3));
-  return unused.length > 1 && measured.has(total) ? [] : unused.map(({ words }) => words);
+  return unused.length > 1 && measured.has(total) ? [] : unused;
 }

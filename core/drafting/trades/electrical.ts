@@ -26,7 +26,7 @@ export const electrical: Trade = {
       'socket≈plug≈skt≈doubles≈singles|power point|outlet|socket outlet|plug socket|plug point|power socket|pop-up socket|2 pin socket|3 pin socket',
     ],
     dataSocket: [
-      'RJ45≈air J 45≈prise air J 45≈air gît 45≈prise air gît 45≈RJ|prise RJ45|prise réseau|prise ethernet|prise internet|prise informatique|prise téléphone|prise fibre|point réseau',
+      'RJ45≈air J 45≈prise air J 45≈air gît 45≈prise air gît 45≈prise air gi 45≈RJ|prise RJ45|prise réseau|prise ethernet|prise internet|prise informatique|prise téléphone|prise fibre|point réseau',
       'RJ45|data point|data socket|network point|network socket|ethernet|ethernet socket|ethernet point|RJ45 socket|phone socket|cat 6 point|cat 6 socket|LAN point|cat6 point|data outlet|network outlet|telephone point|phone point',
     ],
     tvSocket: [
@@ -41,7 +41,7 @@ export const electrical: Trade = {
       'va-et-vient≈va et viens≈va est vient≈VV≈V&V≈VetV|interrupteur va-et-vient|permutateur|commande en haut et en bas',
       '2 way switch|2 way switching|2 way light switch|2 way lighting|2 way|intermediate switch',
     ],
-    dimmer: ['variateur≈gradateur', 'dimmer|dimmer switch'],
+    dimmer: ['variateur≈gradateur≈dimmer', 'dimmer|dimmer switch'],
     lightPoint: [
       'point lumineux≈PL≈pt lumineux≈pts lumineux≈centre lumineux|point d’éclairage|point de centre|DCL|point lumière|sortie luminaire|douille DCL|boîte DCL|point d’applique',
       'light point|lighting point|ceiling point|light position|lighting outlet|pendant point|wall light point',
@@ -74,7 +74,7 @@ export const electrical: Trade = {
       'sub board≈little board≈small board|sub panel|garage board|secondary board|mini consumer unit|garage unit',
     ],
     breaker: [
-      'disjoncteur≈disj|fusible|porte-fusible|coupe-circuit|disjoncteur divisionnaire|peigne',
+      'disjoncteur≈disj≈DJ≈disjo|fusible|porte-fusible|coupe-circuit|disjoncteur divisionnaire|peigne',
       'breaker≈MCBs|circuit breaker|MCB|fuse|AFDD|busbar',
     ],
     rcd: [

@@ -6,6 +6,7 @@ const UNDERLAY: Supply = {
   unit: 'm2',
   price: 3.5,
   perUnit: 1,
+  unless: 'flooring.underlay',
 };
 const WOOD_GLUE: Supply = {
   fr: 'Colle polymère',
@@ -96,7 +97,7 @@ export const flooring: Trade = {
       'carpet≈carpeting|stair runner|runner|twist|saxony|berber|axminster|wilton|wool twist|broadloom',
     ],
     carpetTile: [
-      'dalle de moquette|dalle moquette|moquette en dalles|dalle textile|dalle plombante textile|dalles de moquette plombantes',
+      'dalle de moquette|dalle moquette|moquette en dalles|moquette en carrés|dalle textile|dalle plombante textile|dalles de moquette plombantes',
       'carpet tile|carpet square',
     ],
     'seagrass named': ['jonc de mer|sisal|fibre naturelle|coco', 'seagrass|sisal|coir'],
@@ -105,7 +106,7 @@ export const flooring: Trade = {
       'underlay≈under lay|gripper|gripper rod|foam underlay|fibreboard underlay',
     ],
     skirting: [
-      'plinthe≈plinte|quart de rond|contre-plinthe',
+      'plinthe≈plinte|quart de rond≈1/4 de rond≈1/4 rond|contre-plinthe',
       'skirting≈baseboard≈skirts≈skirt|skirting board|scotia|quadrant|beading',
     ],
     threshold: [

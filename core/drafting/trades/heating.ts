@@ -27,7 +27,7 @@ export const heating: Trade = {
   },
   things: {
     boiler: [
-      'chaudière≈chaud gaz≈murale gaz≈une condensation≈gaz à condensation≈une gaz≈vieille gaz≈frisquet≈saunier duval≈elm leblanc≈chaffoteaux≈viessmann≈de dietrich≈THPE≈une murale|chaudière murale|chaudière au sol|générateur',
+      'chaudière≈une condensation≈frisquet≈saunier duval≈elm leblanc≈chaffoteaux≈viessmann≈de dietrich≈THPE≈une murale|chaudière murale|chaudière au sol|générateur',
       'boiler≈worcester≈worcester bosch≈vaillant≈baxi≈viessmann|combi|combi boiler|chaudière|system boiler|back boiler|heat only boiler',
     ],
     heatPump: [
@@ -122,6 +122,7 @@ export const heating: Trade = {
       'aérotherme|rideau d’air chaud|ventilo-convecteur|déstratificateur|générateur à air chaud|générateur d’air chaud',
       'unit heater|air curtain|fan coil|plinth heater|destratification fan|warm air unit|fan convector',
     ],
+    'boiler gas': ['chaudière gaz≈chaud gaz≈murale gaz≈gaz à condensation≈une gaz≈vieille gaz', ''],
     'boiler fuelOil': ['chaudière fioul≈une fioul≈vieille fioul≈chaud fioul', 'oil boiler|oil combi'],
     'boiler wood': ['', 'log boiler|biomass boiler'],
     airSupply: ['arrivée d’air|amenée d’air', 'air supply|combustion air vent'],
@@ -156,6 +157,7 @@ export const heating: Trade = {
       'wall bracket|bracket|plinth|concrete plinth|base',
     ],
     radiatorValve: ['tête thermostatique≈tête|robinet', 'radiator valve≈valve≈head'],
+    sweep: ['ramonage≈hérisson', ''],
     heatingSystem: ['circuit|réseau', 'system|circuit'],
     airConditioner: ['cassette', 'cassette|wall unit'],
 

@@ -54,7 +54,7 @@ export const joinery: Trade = {
       'roller shutter|rolling shutter|roll shutter|electric shutter|shop shutter|security shutter',
     ],
     'shutterPart named': [
-      'sangle|manivelle|tablier|treuil|enrouleur|attache tablier|verrou de volet|coulisse|lame finale|axe de volet|tringle oscillante',
+      'sangle|courroie|manivelle|tablier|treuil|enrouleur|attache tablier|verrou de volet|coulisse|lame finale|axe de volet|tringle oscillante',
       'strap|winder|shutter strap|shutter curtain|crank handle',
     ],
     cupboard: [

@@ -80,7 +80,7 @@ export const landscaping: Trade = {
       'turf|turves|lawn turf|roll-out lawn|rolls of turf|sod',
     ],
     artificialGrass: [
-      'gazon synthétique≈gazon synthé|pelouse synthétique|gazon artificiel|synthétique',
+      'gazon synthétique≈gazon synthé|pelouse synthétique≈fausse pelouse≈faux gazon|gazon artificiel|synthétique',
       'artificial grass≈fake grass≈astro|astroturf|artificial turf|artificial lawn|astro turf',
     ],
     hedge: ['haie|charmille', 'hedge|hedging|hedgerow'],

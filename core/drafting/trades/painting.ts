@@ -110,7 +110,7 @@ export const painting: Trade = {
     'remove wallpaper': ['détapisser|détapissage', ''],
     'paint facade': [
       'pliolite|siloxane|hydropliolite|RPE|RSE|revêtement de façade|revêtement d’imperméabilité|imper|imperméabilité|peinture minérale|peinture silicate|revêtement plastique épais',
-      'masonry paint|mineral paint|silicate paint|sandtex|weathershield',
+      'masonry paint≈mason re paint|mineral paint|silicate paint|sandtex|weathershield',
     ],
     'fit liningPaper': ['', 'line the walls|line walls|cross line'],
     'paint freshened': ['rafraîchir|rafraîchissement', ''],

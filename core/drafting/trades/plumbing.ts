@@ -119,7 +119,7 @@ export const plumbing: Trade = {
       'pressure reducer|pressure reducing valve|PRV|pressure regulator',
     ],
     safetyValve: [
-      'groupe de sécurité≈groupe de sécu≈groupe sécu≈GS|groupe sécurité|soupape',
+      'groupe de sécurité≈groupe de sécu≈groupe sécu≈grp sécu≈grp de sécu≈grp sécurité≈gpe sécu≈GS|groupe sécurité|soupape',
       'safety valve|pressure relief valve|safety group|relief valve|T&P valve|expansion relief valve',
     ],
     'element named': ['résistance|anode|thermoplongeur', 'heating element|element|anode|immersion'],

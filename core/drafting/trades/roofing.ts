@@ -32,7 +32,7 @@ export const roofing: Trade = {
       'water repellent|hydrofuge|roof coating',
     ],
     overhaul: [
-      'remanier|remaniement|remaniage|repiquer|repiquage|suivi de toiture|repasser la toiture|resuivre|resuivi|tour de toit',
+      'remanier|remaniement|remaniage|repiquer|repiquage|suivi de toiture|repasser la toiture≈repasser toiture≈repasser la couverture≈repasser le toit|resuivre|resuivi|tour de toit',
       'turn over|strip and relay',
     ],
     sheet: ['bâcher|bâchage|mise hors d’eau', 'tarp|sheet over|tarpaulin'],
@@ -84,7 +84,7 @@ export const roofing: Trade = {
     hook: ['crochet', 'hook|bracket|clip'],
     ridge: [
       'faîtage≈fêtage≈fait âge|faîtière|arêtier|closoir|tuile faîtière|faîtage à sec|faîtage scellé|embarrure|crête de coq',
-      'ridge|ridge tile|hip|hip tile|dry ridge|ridge line|ridge cap|ridge capping|ridge piece',
+      'ridge|ridge tile≈rich tile|hip|hip tile|dry ridge|ridge line|ridge cap|ridge capping|ridge piece',
     ],
     verge: [
       'rive|tuile de rive|rive à rabat|ruellée|rive de pignon',
@@ -177,6 +177,7 @@ export const roofing: Trade = {
   jargon: {
     roofVent: ['chatière', 'vent'],
     chimney: ['souche', 'stack'],
+    downpipe: ['', 'downpipe≈drop'],
     chimneyCap: ['', 'pot|cap|terminal'],
     bitumen: ['feutre|feutre bitumé', ''],
 

@@ -43,8 +43,8 @@ export const site: Trade = {
       'digger≈digger + driver|mini digger|excavator|dumper|JCB|digger and driver|digger with driver|digger and operator|digger & driver',
     ],
     'machine named': [
-      'ponceuse|bétonnière|marteau-piqueur|plaque vibrante|rogneuse|déshumidificateur|pompe à béton|camion pompe|BRH|brise-roche|compacteur|pilonneuse|trancheuse|tarière|broyeur de branches|monobrosse',
-      'floor sander|sander|cement mixer|whacker|wacker plate|chipper|stump grinder|dehumidifier|concrete pump|breaker hire|compactor|trencher|auger hire|turf cutter|concrete breaker',
+      'ponceuse|bétonnière|marteau-piqueur|plaque vibrante|rogneuse|déshumidificateur|pompe à béton|camion pompe|BRH|brise-roche|compacteur|pilonneuse|trancheuse|tarière|broyeur de branches|monobrosse|location de camionnette≈location camionnette|location de fourgon≈location fourgon|location d’utilitaire≈location utilitaire',
+      'floor sander|sander|cement mixer|whacker|wacker plate|chipper|stump grinder|dehumidifier|concrete pump|breaker hire|compactor|trencher|auger hire|turf cutter|concrete breaker|van hire|trailer hire',
     ],
     siteCleaning: [
       'nettoyage de fin de chantier|nettoyage fin de chantier|nettoyage du chantier|nettoyage de chantier|nettoyage chantier|nettoyage final|repli de chantier',
@@ -65,6 +65,10 @@ export const site: Trade = {
     makingGood: [
       'finitions|raccords de peinture|raccord de peinture|raccords d’enduit|retouches',
       'make good|making good|touch up|touching up|snagging',
+    ],
+    parking: [
+      'frais de stationnement≈frais de parking≈stationnement payant≈parking payant≈horodateur≈parcmètre',
+      'parking charge≈parking fee≈parking meter≈parking costs≈parking permit',
     ],
     siteSetUp: [
       'installation de chantier|mise en place du chantier|amenée et repli',
@@ -170,6 +174,14 @@ export const site: Trade = {
       en: 'Equipment hire',
       unit: 'day',
       labour: 90,
+      usual: 1,
+    },
+    parking: {
+      when: 'parking',
+      fr: 'Frais de stationnement',
+      en: 'Parking charges',
+      unit: 'day',
+      labour: 20,
       usual: 1,
     },
     protection: {

@@ -1,4 +1,4 @@
-import type { JobDescription, JobSheet } from '../../../core/drafting/jobSheet';
+import type { JobDescription, StoredSheet } from '../../../core/drafting/jobSheet';
 import type { QuoteContent } from '../../../core/records/quote';
 import type { AccountReader } from '../store/reader';
 
@@ -23,7 +23,7 @@ export type Proposal = Pick<
 /** `users/{uid}/generations/{quoteId}`, which only the server reads and writes. */
 export interface Generation {
   job: Job;
-  sheet: JobSheet;
+  sheet: StoredSheet;
   /** As last generated. Wherever the quote differs from it, the user has edited. */
   proposal: Proposal;
   /** Answered or skipped, and so never asked again. */

@@ -1,5 +1,5 @@
 import { AppError } from '../../../core/api/errors';
-import type { JobSheet } from '../../../core/drafting/jobSheet';
+import { toStoredSheet, type JobSheet, type StoredSheet } from '../../../core/drafting/jobSheet';
 import { priceJob } from '../../../core/drafting/priceJob';
 import { totalsWithinLimits } from '../../../core/quotes/editing';
 import { addressedTo } from '../../../core/quotes/recipient';
@@ -20,7 +20,7 @@ async function addressee(named: JobSheet['client'], account: Account) {
 }
 
 /** Reads a job and prices it with the account's catalogue. */
-export async function propose(job: Job, earlier: JobSheet | null, call: Call, signal: AbortSignal) {
+export async function propose(job: Job, earlier: StoredSheet | null, call: Call, signal: AbortSignal) {
   const { account, services } = call;
   const [business, catalogue, clients, { photos, images }] = await Promise.all([
     account.business(),
@@ -47,7 +47,7 @@ export async function propose(job: Job, earlier: JobSheet | null, call: Call, si
     questions: draft.questions,
     photoFindings: draft.photoFindings,
   };
-  return { sheet, proposal, business };
+  return { sheet: toStoredSheet(sheet), proposal, business };
 }
 
 /** Totals a generated quote, and refuses one that the app could not open or save. */

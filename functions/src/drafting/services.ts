@@ -1,4 +1,4 @@
-import type { JobDescription, JobSheet } from '../../../core/drafting/jobSheet';
+import type { JobDescription, JobSheet, StoredSheet } from '../../../core/drafting/jobSheet';
 import type { CatalogItem } from '../../../core/records/catalogItem';
 import type { Locale } from '../../../core/text/locale';
 
@@ -7,7 +7,7 @@ export interface ReadingContext {
   /** One per photo of the description, for a reader that sees photos. */
   images: readonly Uint8Array[];
   /** The last reading of the same job, on a re-run. */
-  earlier: JobSheet | null;
+  earlier: StoredSheet | null;
   signal: AbortSignal;
 }
 

@@ -1,12 +1,16 @@
 import { readJob } from '../../../core/drafting/readJob';
 import type { InferenceServer } from '../adapters/inferenceServer';
 import { createModelReader } from '../adapters/model/modelReader';
+import { readerNetwork } from '../adapters/readerNetwork';
 import { createTranscriber } from '../adapters/speech/transcriber';
 import type { DraftingServices, JobReader } from './services';
 
 type Settings = Record<string, string | undefined>;
 
-const builtInReader: JobReader = { seesPhotos: false, read: async (description) => readJob(description) };
+const builtInReader: JobReader = {
+  seesPhotos: false,
+  read: (description) => readJob(description, readerNetwork),
+};
 
 function serverIn(settings: Settings, prefix: 'MODEL' | 'SPEECH'): InferenceServer | null {
   const [url, model, key] = ['URL', 'NAME', 'KEY'].map((name) => settings[`${prefix}_${name}`]?.trim());

@@ -1,5 +1,5 @@
 import type { JobDescription } from '../../../../core/drafting/jobSheet';
-import { numbersIn, readJob } from '../../../../core/drafting/readJob';
+import { numbersIn, skimJob } from '../../../../core/drafting/readJob';
 
 export const wordsOf = ({ text, additions, answers }: JobDescription): string =>
   [text, ...additions, ...answers.map(({ answer }) => answer)].join('\n');
@@ -7,7 +7,7 @@ export const wordsOf = ({ text, additions, answers }: JobDescription): string =>
 /** What the user really said, as far as it can be told without a model. The directory never leaves the server. */
 export function evidenceIn(description: JobDescription) {
   const words = wordsOf(description);
-  const { client, vatRate, depositPercent } = readJob(description);
+  const { client, vatRate, depositPercent } = skimJob(description);
   // « TVA réduite » and « la moitié à la commande » state a figure with no number.
   const numbers = new Set([...numbersIn(words, description.locale), vatRate, depositPercent]);
   const ifSaid = <Figure extends number>(figure: Figure | null) => (numbers.has(figure) ? figure : null);

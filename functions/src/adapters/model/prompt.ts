@@ -1,4 +1,4 @@
-import type { JobDescription, JobSheet } from '../../../../core/drafting/jobSheet';
+import type { JobDescription, StoredSheet } from '../../../../core/drafting/jobSheet';
 import { listWorks } from '../../../../core/drafting/priceList';
 import { centsToEuros } from '../../../../core/money/amounts';
 import type { CatalogItem } from '../../../../core/records/catalogItem';
@@ -39,7 +39,7 @@ ${JSON.stringify(replyJsonSchema())}`;
 export const jobAsData = (
   { text, additions, answers }: JobDescription,
   offered: readonly CatalogItem[],
-  earlier: JobSheet | null,
+  earlier: StoredSheet | null,
 ): string =>
   JSON.stringify({
     description: text,

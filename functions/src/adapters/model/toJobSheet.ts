@@ -4,6 +4,7 @@ import {
   blankTask,
   type JobDescription,
   type JobSheet,
+  type StoredSheet,
   type Measure,
   type Task,
 } from '../../../../core/drafting/jobSheet';
@@ -19,7 +20,7 @@ interface Sources {
   description: JobDescription;
   /** The catalogue items that the prompt numbered. */
   offered: readonly CatalogItem[];
-  earlier: JobSheet | null;
+  earlier: StoredSheet | null;
 }
 
 function toMeasures({ value, unit, length, width, height, times }: ReplyTask['measures'][number]): Measure[] {

@@ -1,22 +1,18 @@
 import type { Locale } from '../../text/locale';
-import { blankSheet, type JobDescription, type JobSheet } from '../jobSheet';
-import { joinNumberWords } from '../language/numberWords';
-import { languageOf, tokenize, type Token } from '../language/tokens';
+import type { Reading } from '../jobSheet';
 import { absorb } from './absorb';
 import { applyCorrections } from './corrections';
 import { isJob } from './isJob';
 import { setAsideExclusions } from './exclusions';
 import { withoutFarFetchedMatches } from './farFetched';
-import { readFigures } from './figures';
 import type { Group } from './group';
 import { withLastResort } from './lastResort';
 import { groupPhrases } from './groupPhrases';
 import { sourceOf } from './ownWords';
-import { readParties } from './parties';
 import { splitPhrases, type Phrase } from './phrases';
 import { addUpRooms } from './perRoom';
 import { separatePrices } from './pricedItems';
-import { recognise } from './recognise';
+import { scanOf, type Scan } from './scan';
 import { settleScenes } from './scenes';
 import { foldIntoPrices } from './allInPrices';
 import { splitJobWideCosts } from './jobWideCosts';
@@ -28,14 +24,12 @@ import { unusedFigures } from './unusedFigures';
 import { readVatRates } from './vatRates';
 import { asUsed } from './wordUses';
 
-export const tokensOf = (text: string, language: Locale): Token[] =>
-  joinNumberWords(tokenize(text, language), text, language);
-
-export function phrasesOf(text: string, language: Locale, tokens = tokensOf(text, language)): Phrase[] {
-  const terms = readFigures(recognise(tokens, text, language), text, language);
-  const corrected = shareTaxMark(dropFormerPrices(applyCorrections(terms, language)));
+function phrasesIn({ withFigures, language }: Scan): Phrase[] {
+  const corrected = shareTaxMark(dropFormerPrices(applyCorrections(withFigures, language)));
   return splitPhrases(asUsed(corrected, language), language);
 }
+
+export const phrasesOf = (text: string, language: Locale): Phrase[] => phrasesIn(scanOf(text, language));
 
 /** Which pieces of work there are. Settling the scenes can bring one work's groups together, hence the second joining. */
 function findWork(phrases: readonly Phrase[]): Group[] {
@@ -44,10 +38,9 @@ function findWork(phrases: readonly Phrase[]): Group[] {
 }
 
 /** Reads one text, stage by stage. */
-export function readText(text: string, locale: Locale, clients: JobDescription['clients']): JobSheet {
-  const language = languageOf(text, locale);
-  const { client, siteAddress, rest } = readParties(tokensOf(text, language), text, language, clients);
-  const said = phrasesOf(text, language, rest);
+export function readByRules(scan: Scan, locale: Locale): Reading {
+  const { text, language } = scan;
+  const said = phrasesIn(scan);
   const { asked: phrases, excluded } = setAsideExclusions(said);
   const groups = separatePrices(findWork(phrases));
   const pieces = splitJobWideCosts(
@@ -63,13 +56,10 @@ export function readText(text: string, locale: Locale, clients: JobDescription['
     ? addUpRooms(writeTasks(foldIntoPrices(pieces), phrases, { text, language, locale, vatRates: byPiece }))
     : [];
   return {
-    ...blankSheet(),
     tasks,
     unusedFigures: unusedFigures(phrases, pieces, tasks, text),
     exclusions: excluded.map((phrase) => sourceOf([phrase], text)),
     vatRate: forJob,
-    client,
-    siteAddress,
     depositPercent: figuresOf(terms, 'deposit').at(-1)?.value ?? null,
     discountPercent: figuresOf(terms, 'discount').at(-1)?.value ?? null,
   };

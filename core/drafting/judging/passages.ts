@@ -1,0 +1,103 @@
+import type { Task } from '../jobSheet';
+import type { Span } from '../language/tokens';
+import type { LearnedReading } from '../learned/readByNetwork';
+import { differences } from './aspects';
+
+/** What each reader made of the same words. Either may have made nothing. */
+export interface Passage {
+  ruled: Task[];
+  learned: Task[];
+}
+
+// In characters: two tasks named further apart are not compared.
+const REACH = 250;
+
+export const overlap = (some: readonly Span[], others: readonly Span[]): boolean =>
+  some.some(({ start, end }) => others.some((other) => other.start < end && start < other.end));
+
+export const positionOf = ({ namedAt, saidAt }: Task): number => (namedAt[0] ?? saidAt[0])?.start ?? 0;
+
+/** What the network made one of its tasks from. */
+export const pieceOf = (task: Task, { pieces }: LearnedReading) =>
+  pieces.find(({ head }) => head.start === positionOf(task));
+
+export const shareWords = (one: Task, other: Task): boolean =>
+  overlap(one.namedAt, other.saidAt) || overlap(other.namedAt, one.saidAt);
+
+/** Gathers tasks that are tied to one another, directly or through others. */
+function gather({ ruled, learned }: Passage, areTied: (one: Task, other: Task) => boolean): Passage[] {
+  let passages = ruled.map((task): Passage => ({ ruled: [task], learned: [] }));
+  for (const task of learned) {
+    const isTied = (other: Task) =>
+      Math.abs(positionOf(task) - positionOf(other)) < REACH && areTied(other, task);
+    const tied = passages.filter((passage) => passage.ruled.some(isTied));
+    passages = passages.filter((passage) => !tied.includes(passage));
+    passages.push(merge([...tied, { ruled: [], learned: [task] }]));
+  }
+  return passages;
+}
+
+const merge = (passages: readonly Passage[]): Passage => ({
+  ruled: passages.flatMap(({ ruled }) => ruled).sort((a, b) => positionOf(a) - positionOf(b)),
+  learned: passages.flatMap(({ learned }) => learned).sort((a, b) => positionOf(a) - positionOf(b)),
+});
+
+/** Takes out the pairs of tasks that have one work, quantity and price. */
+function pairTwins({ ruled, learned }: Passage): { twins: Passage[]; rest: Passage } {
+  const [left, twins]: [Task[], Passage[]] = [[...learned], []];
+  const unpaired = ruled.filter((task) => {
+    const isTwin = (other: Task) =>
+      shareWords(task, other) &&
+      task.workKey === other.workKey &&
+      task.includes.length === other.includes.length &&
+      differences(task, other).every((aspect) => aspect === 'work' || aspect === 'scope');
+    const twin = left.find((other) => task.scope === other.scope && isTwin(other)) ?? left.find(isTwin);
+    if (twin) twins.push({ ruled: [task], learned: left.splice(left.indexOf(twin), 1) });
+    return !twin;
+  });
+  return { twins, rest: { ruled: unpaired, learned: left } };
+}
+
+/** As many tasks on each side are judged pair by pair, unless a price would then be lost or charged twice. */
+function inOrder({ ruled, learned }: Passage): Passage[] {
+  const isPriceMoved = ruled.some(({ price }, at) =>
+    learned.some(
+      (other, position) =>
+        position !== at &&
+        price &&
+        price.euros === other.price?.euros &&
+        price.euros !== learned[at]?.price?.euros,
+    ),
+  );
+  if (ruled.length !== learned.length || isPriceMoved) return [{ ruled, learned }];
+  return ruled.map((task, at) => ({ ruled: [task], learned: learned.slice(at, at + 1) }));
+}
+
+/** The two readings of one task, if that is what a passage holds. */
+export const pairIn = ({ ruled: [ruled, second], learned: [learned, other] }: Passage) =>
+  ruled && learned && !second && !other ? { ruled, learned } : null;
+
+/** Sets the two readers' tasks side by side, in the order of the text. */
+export function passagesOf(whole: Passage): Passage[] {
+  const { twins, rest } = pairTwins(whole);
+  // One price must not end on a line of each reader.
+  const byWords = gather(
+    rest,
+    (one, other) => shareWords(one, other) || (one.price?.euros ?? NaN) === other.price?.euros,
+  );
+  const isOneSided = ({ ruled, learned }: Passage) => ruled.length === 0 || learned.length === 0;
+  // Work that is named twice may be taken at its first mention by one reader, and at its second by the other.
+  const byWork = gather(
+    merge(byWords.filter(isOneSided)),
+    (one, other) => (one.workKey ?? one) === other.workKey || whole.ruled.length + whole.learned.length === 2,
+  );
+  const rankOf = ({ ruled: [first], learned }: Passage) =>
+    first
+      ? whole.ruled.indexOf(first)
+      : whole.ruled.findLastIndex((task) => learned.every((own) => positionOf(task) <= positionOf(own))) +
+        0.5;
+  return [...twins, ...[...byWords.filter((passage) => !isOneSided(passage)), ...byWork].flatMap(inOrder)]
+    .map((passage) => ({ passage, rank: rankOf(passage) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ passage }) => passage);
+}

@@ -1,0 +1,44 @@
+import type { Locale } from '../../text/locale';
+import type { Reading, Task } from '../jobSheet';
+import { readByNetwork } from '../learned/readByNetwork';
+import type { Network } from '../network/network';
+import { readByRules } from '../reading/readByRules';
+import type { Scan } from '../reading/scan';
+import { measuredValues } from '../reading/unusedFigures';
+import { figuresOf } from './evidence';
+import { judge } from './judge';
+
+/** What neither reader put on a line, and any figure on no line that one left over or that both had used. */
+function stillUnused(ruled: Reading, learned: Reading, tasks: readonly Task[]): Reading['unusedFigures'] {
+  const used = new Set(tasks.flatMap((task) => [task.price?.euros, ...measuredValues(task)]));
+  const leftBy = ({ unusedFigures }: Reading) => new Set(unusedFigures.map(({ value }) => value));
+  const [byRules, byNetwork] = [leftBy(ruled), leftBy(learned)];
+  const usedByRules = new Set(ruled.tasks.flatMap(figuresOf));
+  return [
+    ...ruled.unusedFigures.filter(({ value }) => byNetwork.has(value) || !used.has(value)),
+    ...learned.unusedFigures.filter(({ value }) => !byRules.has(value) && !used.has(value)),
+    ...learned.tasks.flatMap((task) => {
+      const value = figuresOf(task).find((figure) => usedByRules.has(figure) && !used.has(figure));
+      return value ? { value, words: task.sourceWords } : [];
+    }),
+  ];
+}
+
+/** Reads a text by rules and by the network, and keeps the likelier reading of each task. */
+export async function readTwice(scan: Scan, locale: Locale, network: Network): Promise<Reading> {
+  const ruled = readByRules(scan, locale);
+  if (scan.tokens.length === 0) return ruled;
+  const learned = await readByNetwork(scan, ruled.tasks, locale, network);
+  const { tasks, doubtful } = judge(ruled.tasks, learned);
+  const doubtfulWork = doubtful
+    .map(({ sourceWords }) => sourceWords)
+    .filter((said) => !ruled.unusedFigures.some(({ words }) => said.includes(words)));
+  return {
+    ...ruled,
+    tasks,
+    unusedFigures: tasks.length > 0 ? stillUnused(ruled, learned, tasks) : [],
+    doubtfulWork,
+    vatRate: ruled.vatRate ?? learned.vatRate,
+    depositPercent: ruled.depositPercent ?? learned.depositPercent,
+  };
+}

@@ -1,0 +1,84 @@
+import type { Task } from '../jobSheet';
+import { lazy } from '../lazy';
+import { familyOf, isFigure, type Mark } from '../learned/piece';
+import { measuredValues } from '../reading/unusedFigures';
+import type { Hint } from './hints';
+
+// Nothing is linked to a head from further than this many words, or across more other heads than these.
+const REACH = 80;
+const MOST_PASSED = { name: 3, other: 6 };
+
+/** A word that may belong to a head, with how the two stand. */
+export interface Candidate {
+  index: number;
+  family: string;
+  clues: string[];
+}
+
+// A long text has thousands of candidates and few different clues, so each is spelt once.
+const clueOn = (name: string) => lazy((value: string | number | boolean) => `${name}:${value}`);
+const [far, passed, ranked, role, holds] = [
+  clueOn('far'),
+  clueOn('heads'),
+  clueOn('rank'),
+  clueOn('role'),
+  clueOn('holds'),
+];
+const ruled = lazy((sameTask: string | boolean | undefined) =>
+  lazy((isUsed: boolean | undefined) => `ruled:${sameTask}:${isUsed}`),
+);
+
+/** The marked words around a head. `markAt` has each word's mark, its figure's if it has two. */
+export function candidatesFor(
+  head: number,
+  markAt: readonly (Mark | undefined)[],
+  heads: ReadonlySet<number>,
+  hints: readonly Hint[],
+): Candidate[] {
+  const own = hints[head]?.task;
+  const figures = own && [own.price?.euros, ...measuredValues(own)];
+  const byRules = (other: Task | undefined, { value }: Mark) =>
+    ruled(own && (other ? own === other : 'loose'))(figures && value > 0 && figures.includes(value));
+
+  function walk(step: number): Candidate[] {
+    const candidates: Candidate[] = [];
+    const ranks = new Map<string, number>();
+    let [headsPassed, rank, current] = [0, 0, markAt[head]];
+    let hasHead: boolean | 'own' = 'own';
+    for (let distance = 1; distance <= REACH && headsPassed <= MOST_PASSED.other; distance++) {
+      const index = head + step * distance;
+      const mark = markAt[index];
+      if (!mark || mark.role === 'excluded' || mark.role === 'old') continue;
+      if (mark !== current) {
+        rank = ranks.get(mark.role) ?? 0;
+        ranks.set(mark.role, rank + 1);
+        hasHead = mark === markAt[head] ? 'own' : mark.words.some((word) => heads.has(word.index));
+        current = mark;
+      }
+      // A name is linked word by word. Any other mark goes by its first word.
+      if (mark.role === 'name' ? headsPassed <= MOST_PASSED.name : index === mark.words[0]?.index)
+        candidates.push({
+          index,
+          family: familyOf(mark),
+          clues: [
+            far(step * Math.ceil(1.5 * Math.log2(distance + 0.5))),
+            passed(step * Math.min(headsPassed + 1, 5)),
+            ranked(step * Math.min(rank + 1, 4)),
+            byRules(hints[index]?.task, mark),
+            role(mark.role),
+            holds(heads.has(index) ? 'head' : hasHead),
+          ],
+        });
+      if (heads.has(index)) headsPassed += 1;
+    }
+    return candidates;
+  }
+  return [...walk(-1).reverse(), ...walk(1)];
+}
+
+export function marksByWord(marks: readonly Mark[], length: number): (Mark | undefined)[] {
+  const markAt = new Array<Mark | undefined>(length).fill(undefined);
+  for (const mark of [...marks.filter((one) => !isFigure(one)), ...marks.filter(isFigure)])
+    for (const { index } of mark.words) markAt[index] = mark;
+  return markAt;
+}

@@ -1,0 +1,62 @@
+import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { kindOfIdea } from '../language/lexicon';
+import { append, lazy } from '../lazy';
+import { listedWorks, type Work } from './works';
+
+export interface Slot {
+  ideas: string[];
+  nearby: boolean;
+}
+
+/** The ideas said of a piece of work: in its head word, in its whole name, and in the words around. */
+export type Ideas = Record<'head' | 'name' | 'near', ReadonlySet<string>>;
+
+/** How many degrees of fit there are. */
+export const FITS = 48;
+/** From this degree, a pattern takes the head word and leaves no action or thing unexplained. */
+export const FULL_FIT = 45;
+
+export const patternsOf = lazy(({ when }: Work): Slot[][] =>
+  when.split(',').map((pattern) =>
+    pattern
+      .trim()
+      .split(' ')
+      .map((slot) => ({ ideas: slot.replace('~', '').split('|'), nearby: slot.startsWith('~') })),
+  ),
+);
+
+export const coveredBy = lazy(({ covers }: Work): ReadonlySet<string> => new Set(covers?.split(' ')));
+
+const patternsByHead = lazy(() => {
+  const index = new Map<string, { work: Work; slots: Slot[] }[]>();
+  for (const work of listedWorks())
+    for (const slots of patternsOf(work))
+      for (const idea of slots[0]?.ideas ?? []) append(index, idea, { work, slots });
+  return index;
+});
+
+const isFilled = ({ ideas }: Slot, said: ReadonlySet<string>) => ideas.some((idea) => said.has(idea));
+
+/** The works whose `when` is met, each with how well: from 0 to `FITS` - 1. */
+export function fittingWorks({ head, name, near }: Ideas): Map<Work, number> {
+  const telling = [...name].filter((idea) => !PLAIN_ACTIONS.has(idea) && !SURFACES.has(idea));
+  const fits = new Map<Work, number>();
+  for (const first of name) {
+    for (const { work, slots } of patternsByHead().get(first) ?? []) {
+      if (!slots.every((slot) => isFilled(slot, name) || isFilled(slot, near))) continue;
+      const left = telling
+        .filter((idea) => !coveredBy(work).has(idea) && !slots.some(({ ideas }) => ideas.includes(idea)))
+        .map(kindOfIdea);
+      const merits = [
+        slots.every((slot) => slot.nearby || isFilled(slot, name)),
+        slots.some((slot) => isFilled(slot, head)),
+        !left.includes('action'),
+        !left.includes('thing'),
+      ];
+      const fit =
+        3 * merits.reduce((sum, merit) => 2 * sum + Number(merit), 0) + Math.min(slots.length, 3) - 1;
+      fits.set(work, Math.max(fit, fits.get(work) ?? 0));
+    }
+  }
+  return fits;
+}
