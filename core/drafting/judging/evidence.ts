@@ -1,5 +1,6 @@
 // What the judge is told of a disagreement. It has learnt what each clue weighs.
 import type { Task } from '../jobSheet';
+import { lazy } from '../lazy';
 import { isMeasure, isPrice, type Mark } from '../learned/piece';
 import type { LearnedReading } from '../learned/readByNetwork';
 import { ideasIn } from '../network/clues';
@@ -26,7 +27,7 @@ const degrees = (name: string, chance: number) =>
   );
 
 export const figuresOf = (task: Task): number[] =>
-  [task.price?.euros, ...measuredValues(task)].flatMap((value) => (value && value !== 1 ? value : []));
+  [task.price?.euros, ...measuredValues(task)].filter((value): value is number => !!value && value !== 1);
 
 /** Whether a task is believable in itself, beside the others of its reading and beside those of the other. */
 function ofTask(
@@ -40,8 +41,9 @@ function ofTask(
   const isNear = (other: Task) => other !== task && Math.abs(positionOf(other) - positionOf(task)) < NEARBY;
   const others = all.filter(isNear);
   const works = others.flatMap(({ workKey }) => workOf(workKey) ?? []);
-  const ideas = [...ideasIn(named.map(({ word }) => word))];
-  const fits = fittingWorks({ head: new Set(ideas), name: new Set(ideas), near: new Set(ideas) });
+  const said = ideasIn(named.map(({ word }) => word));
+  const [ideas, figures] = [[...said], figuresOf(task)];
+  const fits = fittingWorks({ head: said, name: said, near: said });
   const rivalFigures = rivals.filter(isNear).flatMap(figuresOf);
   const rate =
     work &&
@@ -62,8 +64,8 @@ function ofTask(
     `covered:${works.some((other) => ideas.some((idea) => coveredBy(other).has(idea)))}`,
     `times:${measures.some(({ times }) => times < 0)}:${measures.some(({ times }) => times > 1)}`,
     `includes:${task.includes.length > 0}`,
-    `ownFigures:${Math.min(figuresOf(task).filter((value) => !rivalFigures.includes(value)).length, 2)}`,
-    `sharedFigures:${figuresOf(task).some((value) => others.flatMap(figuresOf).includes(value))}`,
+    `ownFigures:${Math.min(figures.filter((value) => !rivalFigures.includes(value)).length, 2)}`,
+    `sharedFigures:${others.some((other) => figuresOf(other).some((value) => figures.includes(value)))}`,
     `fit:${work && Math.floor((fits.get(workOf(work.removes ?? null) ?? work) ?? -1) / 9)}`,
     `fitting:${Math.min(Math.round(Math.log2(fits.size + 0.5)), 3)}`,
     `key:${work?.key}`,
@@ -116,7 +118,7 @@ export function evidenceOn(
   const spans = [...ruled, ...learned].flatMap(({ saidAt }) => saidAt);
   const [from, to] = [Math.min(...spans.map(({ start }) => start)), Math.max(...spans.map(({ end }) => end))];
   const around = reading.tagged.filter(({ word }) => word.end > from && word.start < to);
-  const namedBy = ({ namedAt }: Task) => around.filter(({ word }) => overlap([word], namedAt));
+  const namedBy = lazy(({ namedAt }: Task) => around.filter(({ word }) => overlap([word], namedAt)));
   const numbers = around.filter(({ word }) => word.value !== null);
   // The words that the network nearly took for heads.
   const isLeftOut = ({ word, isHead }: Tagged) =>

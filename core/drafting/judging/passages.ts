@@ -12,8 +12,11 @@ export interface Passage {
 // In characters: two tasks named further apart are not compared.
 const REACH = 250;
 
-export const overlap = (some: readonly Span[], others: readonly Span[]): boolean =>
-  some.some(({ start, end }) => others.some((other) => other.start < end && start < other.end));
+export function overlap(some: readonly Span[], others: readonly Span[]): boolean {
+  for (const { start, end } of some)
+    for (const other of others) if (other.start < end && start < other.end) return true;
+  return false;
+}
 
 export const positionOf = ({ namedAt, saidAt }: Task): number => (namedAt[0] ?? saidAt[0])?.start ?? 0;
 

@@ -1,12 +1,15 @@
 import type { Locale } from '../../text/locale';
 import type { Reading, Task } from '../jobSheet';
-import { readByNetwork } from '../learned/readByNetwork';
+import { spanOf } from '../language/tokens';
+import { readByNetwork, type LearnedReading } from '../learned/readByNetwork';
 import type { Network } from '../network/network';
-import { readByRules } from '../reading/readByRules';
+import type { Phrase } from '../reading/phrases';
+import { phrasesIn, readByRules } from '../reading/readByRules';
 import type { Scan } from '../reading/scan';
 import { measuredValues } from '../reading/unusedFigures';
 import { figuresOf } from './evidence';
 import { judge } from './judge';
+import { overlap, pieceOf } from './passages';
 
 /** What neither reader put on a line, and any figure on no line that one left over or that both had used. */
 function stillUnused(ruled: Reading, learned: Reading, tasks: readonly Task[]): Reading['unusedFigures'] {
@@ -24,9 +27,30 @@ function stillUnused(ruled: Reading, learned: Reading, tasks: readonly Task[]): 
   ];
 }
 
+/** A task of the network's takes its part of the rules' phrases, which spares pricing a second parse. */
+function withPhrases(task: Task, learned: LearnedReading, phrases: readonly Phrase[]): Task {
+  const piece =
+    task.phrases.length === 0 &&
+    task.includes.length === 0 &&
+    pieceOf(learned.tasks.find(({ sourceWords }) => sourceWords === task.sourceWords) ?? task, learned);
+  if (!piece || piece.name.some(({ term }) => term.isGuessed)) return task;
+  const words = [...piece.name, ...piece.marks.flatMap((mark) => mark.words)];
+  return {
+    ...task,
+    phrases: phrases
+      .filter(({ terms }) => overlap(words, [spanOf(terms)]))
+      .map((phrase) => ({
+        ...phrase,
+        terms: phrase.terms.filter((term) => overlap(words, [term])),
+        mentions: phrase.mentions.filter(({ term }) => overlap(words, [term])),
+      })),
+  };
+}
+
 /** Reads a text by rules and by the network, and keeps the likelier reading of each task. */
 export async function readTwice(scan: Scan, locale: Locale, network: Network): Promise<Reading> {
-  const ruled = readByRules(scan, locale);
+  const phrases = phrasesIn(scan);
+  const ruled = readByRules(scan, locale, phrases);
   if (scan.tokens.length === 0) return ruled;
   const learned = await readByNetwork(scan, ruled.tasks, locale, network);
   const { tasks, doubtful } = judge(ruled.tasks, learned);
@@ -35,7 +59,7 @@ export async function readTwice(scan: Scan, locale: Locale, network: Network): P
     .filter((said) => !ruled.unusedFigures.some(({ words }) => said.includes(words)));
   return {
     ...ruled,
-    tasks,
+    tasks: tasks.map((task) => withPhrases(task, learned, phrases)),
     unusedFigures: tasks.length > 0 ? stillUnused(ruled, learned, tasks) : [],
     doubtfulWork,
     vatRate: ruled.vatRate ?? learned.vatRate,

@@ -92,7 +92,7 @@ const meaningsIn = ({ kind, words, trade }: WordList, language: Locale) =>
     const spellings = (language === 'fr' ? fr : en).split('|').filter(Boolean);
     return spellings.flatMap((variants) =>
       variants.split('≈').map((written, _, [spelling = written]) => ({
-        meaning: { kind, ideas, spelling, written, trade },
+        meaning: { kind, ideas, spelling, written, trade, isConjugated: false },
         keys: tokenize(written, language).map(({ key }) => key),
       })),
     );
@@ -106,7 +106,7 @@ function inflectionsOf({ kind }: Meaning, word: string, language: Locale): strin
 }
 
 function plant(tree: Tree, [key = '', ...rest]: readonly string[], senses: Senses): void {
-  const branch = tree.get(key) ?? {};
+  const branch = tree.get(key) ?? { senses: undefined, longer: undefined };
   tree.set(key, branch);
   if (rest.length === 0) branch.senses = senses;
   else plant((branch.longer ??= new Map()), rest, senses);

@@ -15,7 +15,7 @@ const SURE = 0.97;
 /** Each work has one price at most. Prices go one to each work first, so that none is lost to a shared one. */
 function pricesFor(claims: readonly Claim[][]): (Mark | undefined)[] {
   const bids = claims
-    .flatMap((own, work) => own.filter(({ mark }) => isPrice(mark)).map((claim) => ({ ...claim, work })))
+    .flatMap((own, work) => own.filter(({ mark }) => isPrice(mark)).map((claim) => ({ work, ...claim })))
     .sort((a, b) => b.chance - a.chance);
   const prices: (Mark | undefined)[] = [];
   const given = new Set<Mark>();

@@ -33,9 +33,9 @@ function termsOf(marks: readonly Mark[]): Term[] {
     const unit = UNITS.find((name) => name === role);
     if (side && last && !last.amount && last.times === place.times && last[side] === undefined)
       Object.assign(last, { [side]: value, to: place.to });
-    else if (side) terms.push({ ...place, [side]: value });
+    else if (side) terms.push({ [side]: value, ...place });
     else if (opening) terms.push({ ...place, amount: { value: opening, unit: 'm2' }, times: -value });
-    else if (unit) terms.push({ ...place, amount: { value, unit } });
+    else if (unit) terms.push({ amount: { value, unit }, ...place });
   }
   return terms;
 }
@@ -62,7 +62,7 @@ function measureOf(term: Term, terms: readonly Term[], unit: Unit, goesRound: bo
   const { amount, times, length } = term;
   const height = borrowed(terms, term, 'height');
   if (amount?.unit === 'm2' && unit === 'm3' && height) return { value: amount.value * height, unit, times };
-  if (amount) return { ...amount, times };
+  if (amount) return { value: amount.value, unit: amount.unit, times };
   // « 3 m de large sur 2,5 de haut », or a flue « de 8 m de haut »
   if (length === undefined)
     return { length: term.width ?? height ?? 0, width: null, height: term.width ? height : null, times };

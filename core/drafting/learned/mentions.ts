@@ -4,7 +4,7 @@ import type { TaggedText } from '../network/tagWords';
 import { settleClaims, type Claim } from './claims';
 import { isMeasure, isPrice, type Mark, type Mention } from './piece';
 import { withoutRestated } from './restated';
-import type { Word } from './words';
+import { indexesOf, type Word } from './words';
 
 // The least chance of holding a head at which a name is work, and the same where it or a figure
 // beside it would otherwise be lost.
@@ -12,6 +12,7 @@ const LIKELY_HEAD = 0.5;
 const POSSIBLE_HEAD = 0.12;
 // In words.
 const BESIDE = 3;
+const NEIGHBOURHOOD = 40;
 
 export interface ClaimingMention extends Mention {
   claims: Claim[];
@@ -39,20 +40,15 @@ export async function mentionsIn(text: TaggedText, marks: readonly Mark[]): Prom
     [...words]
       .sort((a, b) => chanceOfHead(b.index) - chanceOfHead(a.index))
       .slice(0, Math.floor(sumOf(words, chanceOfHead) + 1 - least));
-  const linkAll = async (heads: readonly Word[]) => {
-    const inOrder = [...heads].sort((a, b) => a.index - b.index);
-    const links = await linkWords(
-      text,
-      inOrder.map(({ index }) => index),
-      markAt,
-    );
-    return inOrder.map((head, at) => ({ head, links: links[at] ?? new Map<number, number>() }));
+  const link = async (heads: readonly Word[], all = heads) => {
+    const links = await linkWords(text, indexesOf(heads), new Set(indexesOf(all)), markAt);
+    return heads.map((head, at) => ({ head, links: links[at] ?? new Map<number, number>() }));
   };
 
   const likely = names.flatMap((name) => headsOf(name, LIKELY_HEAD));
-  let linked = await linkAll(likely);
+  const first = await link(likely);
   const claimed = new Set<Mark | undefined>();
-  for (const { links } of linked)
+  for (const { links } of first)
     for (const [index, chance] of links) {
       const mark = markAt[index];
       if (mark && chance > 0.5 && linkTo(links, mark) > 0.5) claimed.add(mark);
@@ -67,7 +63,18 @@ export async function mentionsIn(text: TaggedText, marks: readonly Mark[]): Prom
       (name) => headsOf(name, LIKELY_HEAD).length === 0 && (!claimed.has(name) || isBesideStranded(name)),
     )
     .flatMap((name) => headsOf(name, POSSIBLE_HEAD));
-  if (unclaimed.length > 0) linked = await linkAll([...likely, ...unclaimed]);
+  // A new head changes the links of its neighbours, which depend on their own neighbours'.
+  const isWithin = (reach: number, { index }: Word) =>
+    unclaimed.some((head) => Math.abs(head.index - index) <= reach);
+  const all = [...likely, ...unclaimed];
+  const second = await link(
+    all.filter((head) => isWithin(2 * NEIGHBOURHOOD, head)),
+    all,
+  );
+  const linked = [
+    ...first.filter(({ head }) => !isWithin(NEIGHBOURHOOD, head)),
+    ...second.filter(({ head }) => isWithin(NEIGHBOURHOOD, head)),
+  ].sort((a, b) => a.head.index - b.head.index);
 
   const claims = linked.map(({ links }) => {
     const near = [...links.keys()].map((index) => markAt[index]).filter((mark) => mark !== undefined);

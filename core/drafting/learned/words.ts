@@ -18,6 +18,8 @@ export function wordsFrom({ tokens, terms }: Scan): Word[] {
   return words;
 }
 
+export const indexesOf = (words: readonly Word[]): number[] => words.map(({ index }) => index);
+
 export const termsIn = (words: readonly Word[]): Term[] => [...new Set(words.map(({ term }) => term))];
 
 /** Cuts words into stretches that follow one another in the text. */

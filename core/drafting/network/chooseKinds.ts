@@ -1,6 +1,6 @@
 import { isTimeUnit } from '../learned/measures';
 import { OPERATIONS, SHARES, type Kind, type Mention } from '../learned/piece';
-import type { Word } from '../learned/words';
+import { indexesOf } from '../learned/words';
 import { FULL_FIT } from '../priceBook/patterns';
 import { workOf, type Work } from '../priceBook/works';
 import { areAlikeUnits, UNITS, type Unit } from '../units';
@@ -48,10 +48,9 @@ function kindAt(row: number, kinds: Tensor, works: Tensor, fits: ReadonlyMap<Wor
     const at = rowsOf('works').get(key);
     return at === undefined ? Number(key === added?.key) : chanceAt(at);
   };
-  const best = keys.reduce(
-    (most, key, at) => (chanceAt(at) > chanceAt(most) && key !== 'unknown' ? at : most),
-    0,
-  );
+  let [best, most] = [0, 0];
+  for (let at = 0; at < keys.length; at++)
+    if (chanceAt(at) > most && keys[at] !== 'unknown') [best, most] = [at, chanceAt(at)];
 
   const next = choicesIn(kinds, row);
   const sureness: LikelyKind['sureness'] = {};
@@ -78,8 +77,6 @@ function kindAt(row: number, kinds: Tensor, works: Tensor, fits: ReadonlyMap<Wor
   };
 }
 
-const indexesOf = (words: readonly Word[]) => words.map(({ index }) => index);
-
 /** What each mention asks for. */
 export async function chooseKinds<Said extends Mention>(
   { network, words, hints, vectors, states }: TaggedText,
@@ -99,8 +96,7 @@ export async function chooseKinds<Said extends Mention>(
     gridOf(fits.map((fitting) => [...fitting.keys()].map(({ key }) => rowsOf('works').get(key) ?? -1))),
     gridOf(fits.map((fitting) => [...fitting.values()])),
   );
-  return mentions.map((mention, row) => ({
-    ...mention,
-    ...kindAt(row, kinds, works, fits[row] ?? new Map()),
-  }));
+  return mentions.map((mention, row) =>
+    Object.assign(kindAt(row, kinds, works, fits[row] ?? new Map()), mention),
+  );
 }

@@ -5,29 +5,37 @@ import { gridOf, listOf } from './network';
 import type { TaggedText } from './tagWords';
 import { numbered } from './vocabulary';
 
-/** For each head, the chance that each marked word around it is about its work, by the word's index. */
+// Most links are less likely than this, and are left out.
+const NEGLIGIBLE = 0.002;
+
+/** For some of `all` the heads, the chance that each marked word around is about their work, by the word's index. */
 export async function linkWords(
   { network, hints, states }: TaggedText,
   heads: readonly number[],
+  all: ReadonlySet<number>,
   markAt: readonly (Mark | undefined)[],
 ): Promise<Map<number, number>[]> {
-  const all = new Set(heads);
   const links = heads.map((head) => new Map([[head, 1]]));
-  const pairs = heads.flatMap((head, rank) =>
-    candidatesFor(head, markAt, all, hints).map((candidate) => ({ rank, candidate })),
-  );
-  if (pairs.length === 0) return links;
-  let families = 0;
-  const numberOf = lazy((_family: string) => families++);
-  const [chances] = await network(
+  const [ranks, words, families, clues]: [number[], number[], number[], number[][]] = [[], [], [], []];
+  let count = 0;
+  heads.forEach((head, rank) => {
+    const numberOf = lazy((_family: string) => count++);
+    for (const candidate of candidatesFor(head, markAt, all, hints)) {
+      ranks.push(rank);
+      words.push(candidate.index);
+      families.push(numberOf(candidate.family));
+      clues.push(numbered('clues', candidate.clues));
+    }
+  });
+  if (words.length === 0) return links;
+  const [{ data }] = await network(
     'link',
     states,
-    listOf(heads),
-    listOf(pairs.map(({ rank }) => rank)),
-    listOf(pairs.map(({ candidate }) => candidate.index)),
-    listOf(pairs.map(({ rank, candidate }) => numberOf(rank + candidate.family))),
-    gridOf(pairs.map(({ candidate }) => numbered('clues', candidate.clues))),
+    ...[heads, ranks, words, families].map(listOf),
+    gridOf(clues),
   );
-  pairs.forEach(({ rank, candidate }, at) => links[rank]?.set(candidate.index, chances.data[at] ?? 0));
+  data.forEach((chance, at) => {
+    if (chance > NEGLIGIBLE) links[ranks[at] ?? 0]?.set(words[at] ?? 0, chance);
+  });
   return links;
 }

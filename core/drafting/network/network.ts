@@ -10,7 +10,7 @@ export type Network = (
 ) => Promise<[Tensor, Tensor]>;
 
 export const listOf = (values: readonly number[]): Tensor => ({
-  data: Int32Array.from(values),
+  data: new Int32Array(values),
   dims: [values.length],
 });
 

@@ -14,6 +14,31 @@ export interface Work extends WorkEntry {
 export const LABOUR = 'site.labour';
 export const MATERIALS = 'site.materials';
 
+// Every work has every field, in one order. Otherwise each has a shape of its own, and all reads of them are slow.
+const BLANK: Record<keyof Work, undefined> = {
+  key: undefined,
+  trade: undefined,
+  removes: undefined,
+  fr: undefined,
+  en: undefined,
+  when: undefined,
+  unit: undefined,
+  labour: undefined,
+  product: undefined,
+  removal: undefined,
+  waste: undefined,
+  supplies: undefined,
+  shape: undefined,
+  perFace: undefined,
+  usual: undefined,
+  size: undefined,
+  covers: undefined,
+  overall: undefined,
+  parts: undefined,
+  family: undefined,
+  partOf: undefined,
+};
+
 const REMOVAL_SHARE = 0.35;
 
 export const removalPrice = ({ removal, labour }: WorkEntry): number =>
@@ -21,6 +46,7 @@ export const removalPrice = ({ removal, labour }: WorkEntry): number =>
 
 /** Whatever can be fitted can be taken out. */
 const removalOf = (work: Work): Work => ({
+  ...BLANK,
   key: `${work.key}.removal`,
   trade: work.trade,
   removes: work.key,
@@ -37,7 +63,12 @@ const removalOf = (work: Work): Work => ({
 /** The work written in the trade files. */
 export const listedWorks = lazy((): Work[] =>
   Object.entries(TRADES).flatMap(([tradeKey, trade]) =>
-    Object.entries(trade.works).map(([name, entry]) => ({ ...entry, key: `${tradeKey}.${name}`, trade })),
+    Object.entries(trade.works).map(([name, entry]) => ({
+      ...BLANK,
+      ...entry,
+      key: `${tradeKey}.${name}`,
+      trade,
+    })),
   ),
 );
 

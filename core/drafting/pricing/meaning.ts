@@ -184,9 +184,9 @@ export function meaningOfItem(name: string, locale: Locale, unit: Unit | null): 
   const included = groups.slice(1).filter(({ lead }) => isIncluded(lead) || lead.link === 'with');
   const worksOf = (chosen: typeof groups) => chosen.flatMap(({ match }) => match?.work ?? []);
   return {
-    ...meaningIn(asked, name),
     works: worksOf(groups.filter((group) => !included.includes(group))),
     includedWorks: worksOf(included),
+    ...meaningIn(asked, name),
   };
 }
 

@@ -65,17 +65,16 @@ function fromMeasure(measure: Measure, unit: Unit, shape?: Shape): Quantity | nu
 
 /** Adds up the measures that can be had in a unit, or gives `null` if none can. */
 export function quantityOf(measures: readonly Measure[], unit: Unit, shape?: Shape): Quantity | null {
-  if (measures.length === 0) return null;
-  const terms = measures
-    .flatMap((measure) => {
-      const part = fromMeasure(measure, unit, shape);
-      return part && part.value > 0 ? [{ times: measure.times, ...part }] : [];
-    })
-    .sort((a, b) => Math.sign(b.times) - Math.sign(a.times));
-  const value = terms.reduce((total, term) => total + term.value * term.times, 0);
+  const terms: { times: number; part: Quantity }[] = [];
+  for (const measure of measures) {
+    const part = fromMeasure(measure, unit, shape);
+    if (part && part.value > 0) terms.push({ times: measure.times, part });
+  }
+  const value = terms.reduce((total, { part, times }) => total + part.value * times, 0);
   if (!(value >= 0.001)) return null;
   const sum = terms
-    .map(({ sum: part, times }, index) => {
+    .sort((a, b) => Math.sign(b.times) - Math.sign(a.times))
+    .map(({ part: { sum: part }, times }, index) => {
       const sign = index === 0 ? '' : times < 0 ? ' − ' : ' + ';
       return sign + (Math.abs(times) === 1 ? part : `${figure(Math.abs(times))} × ${part}`);
     })
@@ -83,7 +82,7 @@ export function quantityOf(measures: readonly Measure[], unit: Unit, shape?: Sha
   return {
     value,
     sum: /[×+−÷]/.test(sum) ? sum : '',
-    assumesHeight: terms.some((term) => term.assumesHeight),
+    assumesHeight: terms.some(({ part }) => part.assumesHeight),
   };
 }
 

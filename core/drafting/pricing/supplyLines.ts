@@ -22,8 +22,8 @@ function inPacks(need: Extent, size: number, { locale }: Costing): Extent & { pa
   const packs = Math.max(1, Math.ceil(need.value / size - 1e-9));
   const bought = phrasing(locale).packs(packs, quantityText(size, need.unit, locale));
   return {
-    ...need,
     packs,
+    ...need,
     value: packs * size,
     workings:
       size === 1

@@ -101,11 +101,11 @@ function itemLine(costing: Costing, { item, unit }: Entry, key?: string): DraftL
       ? describe(costing, task.replaces ? 'replace' : 'fit')
       : withMeasure(withPlace(item.name, task.place), costing, extent.unit);
   return makeLine(costing, {
-    ...fromItem(item),
     part: 'work',
     key,
     description,
     extent: { ...extent, value },
+    ...fromItem(item),
   });
 }
 
@@ -138,7 +138,7 @@ function timeLine(costing: Costing, work: Work, description: string, euros: numb
   const hours = said ? done.value * hoursEach : Math.ceil(done.value * hoursEach * 4) / 4;
   const workings = `${quantityText(done.value, done.unit, locale)} × ${formatNumber(Number(hoursEach.toFixed(2)), locale)} h ≈ ${quantityText(hours, 'h', locale)}`;
   const extent: Extent = rate.unit === done.unit ? done : { ...done, value: hours, unit: 'h', workings };
-  return makeLine(costing, { ...fromItem(rate.item), ...parts, extent });
+  return makeLine(costing, { extent, ...fromItem(rate.item), ...parts });
 }
 
 function labourKey(costing: Costing, work: Work): string {

@@ -31,7 +31,7 @@ export const isAmount = (measure: Measure): measure is Amount & { times: number 
 export const isTime = (measure: Measure): boolean =>
   isAmount(measure) && (measure.unit === 'h' || measure.unit === 'day');
 
-const isDuration = ({ figure }: Spot) => figure.type === 'amount' && isTime({ ...figure, times: 1 });
+const isDuration = ({ figure }: Spot) => figure.type === 'amount' && isTime({ times: 1, ...figure });
 
 /** « la chambre fait 12 m² », « 30 m² au sol » */
 function isAreaOfFloor(spot: Spot): boolean {
@@ -127,11 +127,7 @@ function tally(
       if (builder.add(spot, figure.sides, times, isOwn) && work?.unit !== 'u' && work?.unit !== 'lot')
         used.add(term);
     } else if (figure.type === 'amount' || (counts.has(spot) && !isInOpening(spot))) {
-      amounts.push(
-        figure.type === 'amount'
-          ? { ...figure, times, spot }
-          : { value: figure.value, unit: 'u', times, spot },
-      );
+      amounts.push({ value: figure.value, unit: figure.type === 'amount' ? figure.unit : 'u', times, spot });
       used.add(term);
     }
   }

@@ -24,7 +24,7 @@ import { unusedFigures } from './unusedFigures';
 import { readVatRates } from './vatRates';
 import { asUsed } from './wordUses';
 
-function phrasesIn({ withFigures, language }: Scan): Phrase[] {
+export function phrasesIn({ withFigures, language }: Scan): Phrase[] {
   const corrected = shareTaxMark(dropFormerPrices(applyCorrections(withFigures, language)));
   return splitPhrases(asUsed(corrected, language), language);
 }
@@ -38,9 +38,8 @@ function findWork(phrases: readonly Phrase[]): Group[] {
 }
 
 /** Reads one text, stage by stage. */
-export function readByRules(scan: Scan, locale: Locale): Reading {
+export function readByRules(scan: Scan, locale: Locale, said = phrasesIn(scan)): Reading {
   const { text, language } = scan;
-  const said = phrasesIn(scan);
   const { asked: phrases, excluded } = setAsideExclusions(said);
   const groups = separatePrices(findWork(phrases));
   const pieces = splitJobWideCosts(

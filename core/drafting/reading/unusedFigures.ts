@@ -37,10 +37,11 @@ const isDistance = (figure: Figure, lead: Term | undefined) =>
 
 export function measuredValues({ measures, price, workKey }: Task): (number | null)[] {
   const isLost = (unit: Unit) => unit === 'm3' && (price?.per ?? workOf(workKey)?.unit) === 'm2';
-  return measures.flatMap((measure) => {
-    if (!isAmount(measure)) return [measure.length, measure.width, measure.height];
-    return isLost(measure.unit) ? [] : measure.value;
-  });
+  const values: (number | null)[] = [];
+  for (const measure of measures)
+    if (!isAmount(measure)) values.push(measure.length, measure.width, measure.height);
+    else if (!isLost(measure.unit)) values.push(measure.value);
+  return values;
 }
 
 /** The user's words around each measure or price that reached no task. */
