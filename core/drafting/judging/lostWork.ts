@@ -10,7 +10,7 @@ import { ideasOfWork } from '../reading/counts';
 import { isA, isBreak, says } from '../reading/term';
 import { measuredValues } from '../reading/unusedFigures';
 import { extentOf } from './aspects';
-import { overlap, positionOf, type Passage } from './passages';
+import { overlap, positionOf, REACH, type Passage } from './passages';
 
 const POSSIBLE_HEAD = 0.02;
 
@@ -66,6 +66,7 @@ function losesAction(
   if (!task || learned.length > 0) return false;
   const own = workOf(task.workKey);
   return pieces.some(({ name, head, work, marks }) => {
+    if (Math.abs(head.start - positionOf(task)) > REACH) return false;
     const verbs = name.filter(({ term }) => term.kind === 'action');
     const [verb] = verbs.filter((word) => overlap([word], task.namedAt));
     const isOnlyVerb = verbs.every((word) => overlap([word], task.saidAt));

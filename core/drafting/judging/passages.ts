@@ -10,7 +10,7 @@ export interface Passage {
 }
 
 // In characters: two tasks named further apart are not compared.
-const REACH = 250;
+export const REACH = 250;
 
 export function overlap(some: readonly Span[], others: readonly Span[]): boolean {
   for (const { start, end } of some)

@@ -51,7 +51,8 @@ export async function mentionsIn(text: TaggedText, marks: readonly Mark[]): Prom
   for (const { links } of first)
     for (const [index, chance] of links) {
       const mark = markAt[index];
-      if (mark && chance > 0.5 && linkTo(links, mark) > 0.5) claimed.add(mark);
+      const isInReach = mark && (mark.role !== 'name' || mark.words.length < 2 * links.size);
+      if (isInReach && chance > 0.5 && !claimed.has(mark) && linkTo(links, mark) > 0.5) claimed.add(mark);
     }
   const stranded = marks.filter((mark) => (isMeasure(mark) || isPrice(mark)) && !claimed.has(mark));
   const isBesideStranded = ({ words }: Mark) =>

@@ -2,6 +2,9 @@ import { lazy } from '../lazy';
 import { isSiteCost, MATERIALS } from '../priceBook/works';
 import { isMeasure, isPrice, workDone, type Mark, type Piece } from './piece';
 
+// In words.
+const REACH_OF_ECHO = 100;
+
 /** « Pareil dans le bureau, 3 sur 3 » is the earlier work again, with the place and measures said here. */
 function withRepeats(pieces: readonly Piece[]): Piece[] {
   return pieces.flatMap((piece, at) => {
@@ -32,6 +35,7 @@ function withoutEchoes(pieces: readonly Piece[]): Piece[] {
     const isAlike =
       last?.work &&
       last.work === piece.work &&
+      piece.head.index - last.head.index < REACH_OF_ECHO &&
       workDone(last) === workDone(piece) &&
       !last.work.family &&
       last.share === piece.share;
