@@ -7,7 +7,7 @@ import { ideasIn } from '../network/clues';
 import type { Tagged } from '../network/tagWords';
 import { coveredBy, fittingWorks } from '../priceBook/patterns';
 import { allInPrice, isSiteCost, workOf } from '../priceBook/works';
-import { measuredValues } from '../reading/unusedFigures';
+import { usedValues } from '../reading/unusedFigures';
 import { extentOf, type Aspect } from './aspects';
 import { overlap, pieceOf, positionOf, type Passage } from './passages';
 
@@ -27,7 +27,7 @@ const degrees = (name: string, chance: number) =>
   );
 
 export const figuresOf = (task: Task): number[] =>
-  [task.price?.euros, ...measuredValues(task)].filter((value): value is number => !!value && value !== 1);
+  usedValues(task).filter((value): value is number => !!value && value !== 1);
 
 /** Whether a task is believable in itself, beside the others of its reading and beside those of the other. */
 function ofTask(

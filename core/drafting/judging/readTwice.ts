@@ -6,14 +6,14 @@ import type { Network } from '../network/network';
 import type { Phrase } from '../reading/phrases';
 import { phrasesIn, readByRules } from '../reading/readByRules';
 import type { Scan } from '../reading/scan';
-import { measuredValues } from '../reading/unusedFigures';
+import { usedValues } from '../reading/unusedFigures';
 import { figuresOf } from './evidence';
 import { judge } from './judge';
 import { overlap, pieceOf } from './passages';
 
 /** What neither reader put on a line, and any figure on no line that one left over or that both had used. */
 function stillUnused(ruled: Reading, learned: Reading, tasks: readonly Task[]): Reading['unusedFigures'] {
-  const used = new Set(tasks.flatMap((task) => [task.price?.euros, ...measuredValues(task)]));
+  const used = new Set(tasks.flatMap(usedValues));
   const leftBy = ({ unusedFigures }: Reading) => new Set(unusedFigures.map(({ value }) => value));
   const [byRules, byNetwork] = [leftBy(ruled), leftBy(learned)];
   const usedByRules = new Set(ruled.tasks.flatMap(figuresOf));

@@ -2,7 +2,6 @@ import type { Locale } from '../../text/locale';
 import { soundingLike } from '../language/nearWords';
 import { joinSounds, soundOf } from '../language/sounds';
 import { spanOf } from '../language/tokens';
-import { lazy } from '../lazy';
 import { LONGEST_MISHEARING } from '../reading/mishearing';
 import type { Term } from '../reading/term';
 import { aptness, topicsIn, type Topic } from '../reading/topic';
@@ -30,7 +29,7 @@ export function asMeant(
   isMisheard: (word: Word) => boolean,
   language: Locale,
 ): Word[] {
-  const topics = lazy(() => topicsIn(words, language));
+  const topicAt = topicsIn(words, language);
   const meant = [...words];
   for (const run of runsOf(words.filter(isMisheard))) {
     const [first] = run;
@@ -45,7 +44,7 @@ export function asMeant(
         if (word.term === guess) meant[word.index] = { ...word, term };
       continue;
     }
-    const term = meantBy(run, first.term, topics()(first.index, run.length), language);
+    const term = meantBy(run, first.term, topicAt(first.index, run.length), language);
     for (const word of run) meant[word.index] = { ...word, term };
   }
   return meant;

@@ -1,5 +1,6 @@
 import { METRES, SQUARE_METRES, type MeasureWord } from '../language/measureWords';
 import type { FigureRole } from './piece';
+import { NAMED_RATES } from '../reading/figures';
 import { SUBDIVISIONS } from '../reading/scalars';
 import { says, touches, type Term } from '../reading/term';
 import { termsIn, type Word } from './words';
@@ -13,15 +14,13 @@ const FACTORS: Partial<Record<string, number>> = {
   quarterHour: 0.25,
 };
 
-const NAMED_RATES: Partial<Record<string, number>> = { intermediateVat: 10, standardVat: 20 };
-
 const unitIn = ({ senses }: Term) =>
   senses.find(({ kind }) => kind === 'unit')?.ideas[0] as MeasureWord | undefined;
 
 /** What words with no number come to: « une », "both sides", « taux normal ». */
 function unspoken(terms: readonly Term[], role: FigureRole): number {
   if (role !== 'vat') return role === 'x' || terms.some((term) => says(term, 'both')) ? 2 : 1;
-  return terms.flatMap(({ ideas }) => ideas.flatMap((idea) => NAMED_RATES[idea] ?? []))[0] ?? 0;
+  return terms.flatMap(({ ideas }) => ideas.map((idea) => NAMED_RATES[idea])).find(Boolean) ?? 0;
 }
 
 /**

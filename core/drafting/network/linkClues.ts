@@ -1,7 +1,7 @@
 import type { Task } from '../jobSheet';
 import { lazy } from '../lazy';
 import { familyOf, isFigure, type Mark } from '../learned/piece';
-import { measuredValues } from '../reading/unusedFigures';
+import { usedValues } from '../reading/unusedFigures';
 import type { Hint } from './hints';
 
 // Nothing is linked to a head from further than this many words, or across more other heads than these.
@@ -36,7 +36,7 @@ export function candidatesFor(
   hints: readonly Hint[],
 ): Candidate[] {
   const own = hints[head]?.task;
-  const figures = own && [own.price?.euros, ...measuredValues(own)];
+  const figures = own && usedValues(own);
   const byRules = (other: Task | undefined, { value }: Mark) =>
     ruled(own && (other ? own === other : 'loose'))(figures && value > 0 && figures.includes(value));
 

@@ -1,7 +1,7 @@
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
 import { append, lazy } from '../lazy';
-import { listedWorks, type Work } from './works';
+import { allWorks, type Work } from './works';
 
 export interface Slot {
   ideas: string[];
@@ -27,23 +27,24 @@ export const patternsOf = lazy(({ when }: Work): Slot[][] =>
 
 export const coveredBy = lazy(({ covers }: Work): ReadonlySet<string> => new Set(covers?.split(' ')));
 
-const patternsByHead = lazy(() => {
-  const index = new Map<string, { work: Work; slots: Slot[] }[]>();
-  for (const work of listedWorks())
+export const patternsByHead = lazy(() => {
+  const index = new Map<string, { work: Work; slots: Slot[]; rank: number }[]>();
+  allWorks().forEach((work, rank) => {
     for (const slots of patternsOf(work))
-      for (const idea of slots[0]?.ideas ?? []) append(index, idea, { work, slots });
+      for (const idea of slots[0]?.ideas ?? []) append(index, idea, { work, slots, rank });
+  });
   return index;
 });
 
 const isFilled = ({ ideas }: Slot, said: ReadonlySet<string>) => ideas.some((idea) => said.has(idea));
 
-/** The works whose `when` is met, each with how well: from 0 to `FITS` - 1. */
+/** The listed works whose `when` is met, each with how well: from 0 to `FITS` - 1. */
 export function fittingWorks({ head, name, near }: Ideas): Map<Work, number> {
   const telling = [...name].filter((idea) => !PLAIN_ACTIONS.has(idea) && !SURFACES.has(idea));
   const fits = new Map<Work, number>();
   for (const first of name) {
     for (const { work, slots } of patternsByHead().get(first) ?? []) {
-      if (!slots.every((slot) => isFilled(slot, name) || isFilled(slot, near))) continue;
+      if (work.removes || !slots.every((slot) => isFilled(slot, name) || isFilled(slot, near))) continue;
       const left = telling
         .filter((idea) => !coveredBy(work).has(idea) && !slots.some(({ ideas }) => ideas.includes(idea)))
         .map(kindOfIdea);

@@ -12,7 +12,11 @@ import { readSize } from './sizes';
 import { joinSpacedDecimals } from './spacedDecimals';
 import { isA, isBreak, isFigure, says, touches, type Figure, type Scalar, type Term } from './term';
 
-const NAMED_RATES: Partial<Record<string, number>> = { noVat: 0, intermediateVat: 10, standardVat: 20 };
+export const NAMED_RATES: Partial<Record<string, number>> = {
+  noVat: 0,
+  intermediateVat: 10,
+  standardVat: 20,
+};
 
 const TIME_UNITS: readonly MeasureWord[] = ['minute', 'quarterHour', 'h', 'day', 'week'];
 

@@ -1,7 +1,6 @@
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
-import { append, lazy } from '../lazy';
-import { coveredBy, patternsOf, type Slot } from '../priceBook/patterns';
-import { allWorks, type Work } from '../priceBook/works';
+import { coveredBy, patternsByHead, type Slot } from '../priceBook/patterns';
+import type { Work } from '../priceBook/works';
 import type { Unit } from '../units';
 import { actionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn, type Mention } from './mentions';
 
@@ -16,15 +15,6 @@ export interface Surroundings {
   isNear: (idea: string) => boolean;
   units: readonly Unit[];
 }
-
-const patternsByHead = lazy(() => {
-  const index = new Map<string, { work: Work; slots: Slot[]; rank: number }[]>();
-  allWorks().forEach((work, rank) => {
-    for (const slots of patternsOf(work))
-      for (const idea of slots[0]?.ideas ?? []) append(index, idea, { work, slots, rank });
-  });
-  return index;
-});
 
 const ROLE_WEIGHTS = { main: 3, modifier: 2, setting: 1 };
 const NEARBY_WEIGHT = 0.7;

@@ -44,6 +44,8 @@ export function measuredValues({ measures, price, workKey }: Task): (number | nu
   return values;
 }
 
+export const usedValues = (task: Task) => [task.price?.euros, ...measuredValues(task)];
+
 /** The user's words around each measure or price that reached no task. */
 export function unusedFigures(
   phrases: readonly Phrase[],

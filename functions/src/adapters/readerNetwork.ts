@@ -15,6 +15,7 @@ export const readerNetwork: Network = async (stage, ...inputs) => {
   const [onnx, session] = await Promise.all([runtime(), sessionOf(stage)]);
   const feeds = inputs.map(({ data, dims }, at) => [
     session.inputNames[at],
+    // Each kind of array has its own overload.
     data instanceof Int32Array ? new onnx.Tensor(data, dims) : new onnx.Tensor(data, dims),
   ]);
   const outputs = await session.run(Object.fromEntries(feeds));
