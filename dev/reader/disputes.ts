@@ -29,7 +29,7 @@ async function disputesIn(labelled: Labelled) {
       const gain = fewest(byRules) - fewest(byNetwork);
       return Math.abs(gain) < 0.05
         ? []
-        : { clues: evidenceOn(matter, passage, allRuled, reading), holds: gain > 0 };
+        : { clues: evidenceOn(passage, allRuled, reading)(matter), holds: gain > 0 };
     };
     const pair = pairIn(passage);
     if (!pair) return verdict('tasks', [ruled], [learned]);

@@ -62,7 +62,7 @@ function exampleOf(labelled: Labelled) {
       links: candidatesFor(piece.head.index, markAt, heads, hints).map(({ index, clues, family }) => [
         index,
         Number(isLinked(index)),
-        clues.join(' '),
+        clues.map(({ name }) => name).join(' '),
         family,
       ]),
       clues: cluesOfMention(piece, hints),

@@ -9,7 +9,7 @@ import { coveredBy, fittingWorks } from '../priceBook/patterns';
 import { allInPrice, isSiteCost, workOf } from '../priceBook/works';
 import { usedValues } from '../reading/unusedFigures';
 import { extentOf, type Aspect } from './aspects';
-import { overlap, pieceOf, positionOf, type Passage } from './passages';
+import { overlap, pieceOf, positionOf, taggedWithin, type Passage } from './passages';
 
 /** `tasks` is a disagreement on which tasks there are. */
 export type Matter = Aspect | 'tasks';
@@ -20,14 +20,18 @@ const THRESHOLDS = [0.002, 0.02, 0.1, 0.3, 0.5, 0.7, 0.85, 0.95, 0.99, 0.998];
 
 const clamp = (value: number, most: number) => Math.max(-most, Math.min(most, Math.round(value)));
 
+// The same few clues come back in every passage, so each is spelt once.
+const under = lazy((heading: string) => lazy((clue: string | number) => `${heading}:${clue}`));
+
 /** A chance as one clue for each threshold passed, so that neighbouring chances weigh alike. */
 const degrees = (name: string, chance: number) =>
-  THRESHOLDS.filter((least) => (least < 0.5 ? chance < least : chance > least)).map(
-    (least) => `${name}:${least}`,
-  );
+  THRESHOLDS.filter((least) => (least < 0.5 ? chance < least : chance > least)).map(under(name));
 
 export const figuresOf = (task: Task): number[] =>
   usedValues(task).filter((value): value is number => !!value && value !== 1);
+
+const isUsedBy = (tasks: readonly Task[], value: number) =>
+  tasks.some((task) => usedValues(task).includes(value));
 
 /** Whether a task is believable in itself, beside the others of its reading and beside those of the other. */
 function ofTask(
@@ -38,13 +42,14 @@ function ofTask(
 ): string[] {
   const [work, extent] = [workOf(task.workKey), extentOf(task)];
   const { price, wording, measures } = task;
-  const isNear = (other: Task) => other !== task && Math.abs(positionOf(other) - positionOf(task)) < NEARBY;
+  const position = positionOf(task);
+  const isNear = (other: Task) => other !== task && Math.abs(positionOf(other) - position) < NEARBY;
   const others = all.filter(isNear);
-  const works = others.flatMap(({ workKey }) => workOf(workKey) ?? []);
+  const works = others.map(({ workKey }) => workOf(workKey)).filter((other) => other !== null);
   const said = ideasIn(named.map(({ word }) => word));
   const [ideas, figures] = [[...said], figuresOf(task)];
   const fits = fittingWorks({ head: said, name: said, near: said });
-  const rivalFigures = rivals.filter(isNear).flatMap(figuresOf);
+  const nearRivals = rivals.filter(isNear);
   const rate =
     work &&
     price &&
@@ -64,8 +69,8 @@ function ofTask(
     `covered:${works.some((other) => ideas.some((idea) => coveredBy(other).has(idea)))}`,
     `times:${measures.some(({ times }) => times < 0)}:${measures.some(({ times }) => times > 1)}`,
     `includes:${task.includes.length > 0}`,
-    `ownFigures:${Math.min(figures.filter((value) => !rivalFigures.includes(value)).length, 2)}`,
-    `sharedFigures:${others.some((other) => figuresOf(other).some((value) => figures.includes(value)))}`,
+    `ownFigures:${Math.min(figures.filter((value) => !isUsedBy(nearRivals, value)).length, 2)}`,
+    `sharedFigures:${figures.some((value) => isUsedBy(others, value))}`,
     `fit:${work && Math.floor((fits.get(workOf(work.removes ?? null) ?? work) ?? -1) / 9)}`,
     `fitting:${Math.min(Math.round(Math.log2(fits.size + 0.5)), 3)}`,
     `key:${work?.key}`,
@@ -109,15 +114,15 @@ function ofSureness(
   ];
 }
 
+/** Gives the clues on each matter of a passage. */
 export function evidenceOn(
-  matter: Matter,
   { ruled, learned }: Passage,
   allRuled: readonly Task[],
   reading: LearnedReading,
-): string[] {
+): (matter: Matter) => string[] {
   const spans = [...ruled, ...learned].flatMap(({ saidAt }) => saidAt);
   const [from, to] = [Math.min(...spans.map(({ start }) => start)), Math.max(...spans.map(({ end }) => end))];
-  const around = reading.tagged.filter(({ word }) => word.end > from && word.start < to);
+  const around = taggedWithin(reading, from, to);
   const namedBy = lazy(({ namedAt }: Task) => around.filter(({ word }) => overlap([word], namedAt)));
   const numbers = around.filter(({ word }) => word.value !== null);
   // The words that the network nearly took for heads.
@@ -139,20 +144,23 @@ export function evidenceOn(
   ];
   const pricesIn = (tasks: readonly Task[]) => tasks.filter(({ price }) => price).length;
   const [first, second] = [ruled[0], learned[0]];
-  const clues = [
+  const shared = [
     `count:${Math.min(ruled.length, 3)}:${Math.min(learned.length, 3)}`,
     `prices:${clamp(pricesIn(learned) - pricesIn(ruled), 1)}`,
     `job:${allRuled.length > 0}:${reading.tasks.length > 0}`,
     `length:${Math.round(Math.log2(Math.min(reading.words.length, 128)))}`,
     `same:${first?.workKey === second?.workKey}:${!!first?.wording}:${!!second?.wording}`,
-    ...ruled.flatMap((task) =>
-      ofTask(task, allRuled, reading.tasks, namedBy(task)).map((clue) => `ruled:${clue}`),
-    ),
+    ...ruled.flatMap((task) => ofTask(task, allRuled, reading.tasks, namedBy(task)).map(under('ruled'))),
     ...learned.flatMap((task) => ofTask(task, reading.tasks, allRuled, namedBy(task))),
-    ...learned.flatMap((task) => ofSureness(matter, task, ruled, reading, numbers)),
-    ...(matter === 'tasks' ? ruled.flatMap(ofLeftOut) : []),
   ];
-  return [...new Set(clues)].map(
-    (clue) => `${matter === 'tasks' ? (learned.length > ruled.length ? 'more' : 'fewer') : matter}:${clue}`,
-  );
+  return (matter) => {
+    const clues = new Set([
+      ...shared,
+      ...learned.flatMap((task) => ofSureness(matter, task, ruled, reading, numbers)),
+      ...(matter === 'tasks' ? ruled.flatMap(ofLeftOut) : []),
+    ]);
+    return [...clues].map(
+      under(matter === 'tasks' ? (learned.length > ruled.length ? 'more' : 'fewer') : matter),
+    );
+  };
 }

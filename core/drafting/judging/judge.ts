@@ -61,8 +61,8 @@ export function judge(
   const withParts = (whole: Task, settled = whole) => [settled, ...(parts.get(whole) ?? [])];
   const toOverrule = chanceToOverrule(reading.words.length, wholes.length);
   const passages = passagesOf({ ruled: wholes, learned: reading.tasks });
-  const chanceOn = (matter: Matter, passage: Passage) =>
-    chanceFrom(weights, evidenceOn(matter, passage, wholes, reading));
+  const evidence = lazy((passage: Passage) => evidenceOn(passage, wholes, reading));
+  const chanceOn = (matter: Matter, passage: Passage) => chanceFrom(weights, evidence(passage)(matter));
   const chanceOfTasks = lazy((passage: Passage) =>
     wouldLoseWork(passage, reading, wholes) || isSurplus(passage, reading, parts)
       ? 0

@@ -3,10 +3,9 @@ import type { Measure, Task } from '../jobSheet';
 import { PLAIN_ACTIONS } from '../language/buildingWords';
 import { isMeasure, isPrice } from '../learned/piece';
 import type { LearnedReading } from '../learned/readByNetwork';
-import { coveredBy } from '../priceBook/patterns';
+import { coveredBy, ideasOfWork } from '../priceBook/patterns';
 import { workOf } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
-import { ideasOfWork } from '../reading/counts';
 import { isA, isBreak, says } from '../reading/term';
 import { measuredValues } from '../reading/unusedFigures';
 import { extentOf } from './aspects';
@@ -73,7 +72,7 @@ function losesAction(
     const isItsOwn = overlap([head], task.saidAt) && !allRuled.some(({ workKey }) => workKey === work?.key);
     if (!verb || isOnlyVerb || isItsOwn || marks.some(isPrice)) return false;
     const isCovered = (idea: string) =>
-      PLAIN_ACTIONS.has(idea) || !work || ideasOfWork(work).includes(idea) || coveredBy(work).has(idea);
+      PLAIN_ACTIONS.has(idea) || !work || ideasOfWork(work).has(idea) || coveredBy(work).has(idea);
     return own?.unit === work?.unit && own?.trade === work?.trade && !verb.term.ideas.every(isCovered);
   });
 }
@@ -81,6 +80,7 @@ function losesAction(
 /** « 5 ciboires, un lutrin à 640 € »: the network takes each item of a list for work, and yet makes fewer lines. */
 function runsItemsTogether({ ruled }: Passage, { tagged }: LearnedReading): boolean {
   return ruled.every(({ workKey, namedAt, saidAt: [first] }) => {
+    if (workKey) return false;
     const at = tagged.findIndex(({ word }) => word.start === first?.start);
     const [before, opening] = [tagged[at - 1]?.word.term, tagged[at]?.word.term];
     const isNamed = tagged.some(({ word, isHead }) => isHead > POSSIBLE_HEAD && overlap([word], namedAt));
@@ -88,7 +88,7 @@ function runsItemsTogether({ ruled }: Passage, { tagged }: LearnedReading): bool
       isBreak(before) &&
       before?.raw !== '(' &&
       (isA(opening, 'action', 'number') || says(opening, 'indefinite'));
-    return !workKey && isItem && isNamed;
+    return isItem && isNamed;
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Task } from '../jobSheet';
 import type { Span } from '../language/tokens';
 import type { LearnedReading } from '../learned/readByNetwork';
+import type { Tagged } from '../network/tagWords';
 import { differences } from './aspects';
 
 /** What each reader made of the same words. Either may have made nothing. */
@@ -21,8 +22,27 @@ export function overlap(some: readonly Span[], others: readonly Span[]): boolean
 export const positionOf = ({ namedAt, saidAt }: Task): number => (namedAt[0] ?? saidAt[0])?.start ?? 0;
 
 /** What the network made one of its tasks from. */
-export const pieceOf = (task: Task, { pieces }: LearnedReading) =>
-  pieces.find(({ head }) => head.start === positionOf(task));
+export function pieceOf(task: Task, { pieces }: LearnedReading) {
+  const position = positionOf(task);
+  return pieces.find(({ head }) => head.start === position);
+}
+
+/** The words that stand between two positions in the text, even in part. */
+export function taggedWithin({ tagged }: LearnedReading, from: number, to: number): Tagged[] {
+  const firstThat = (holds: (word: Span) => boolean) => {
+    let [low, high] = [0, tagged.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (holds(tagged[middle]?.word ?? { start: to, end: to })) high = middle;
+      else low = middle + 1;
+    }
+    return low;
+  };
+  return tagged.slice(
+    firstThat(({ end }) => end > from),
+    firstThat(({ start }) => start >= to),
+  );
+}
 
 export const shareWords = (one: Task, other: Task): boolean =>
   overlap(one.namedAt, other.saidAt) || overlap(other.namedAt, one.saidAt);

@@ -2,8 +2,8 @@
 import type { Task } from '../jobSheet';
 import { isMeasure } from '../learned/piece';
 import type { LearnedReading } from '../learned/readByNetwork';
+import { ideasOfWork } from '../priceBook/patterns';
 import { LABOUR, workOf } from '../priceBook/works';
-import { ideasOfWork } from '../reading/counts';
 import { termsOf } from '../reading/group';
 import { figuresOf, gap, says } from '../reading/term';
 import { measuredValues } from '../reading/unusedFigures';
@@ -35,7 +35,7 @@ function isFinerRemoval(ruled: Task, learned: Task): boolean {
     !!own?.removes &&
     other?.unit === own.unit &&
     other.trade === own.trade &&
-    ideasOfWork(other).includes('remove')
+    ideasOfWork(other).has('remove')
   );
 }
 

@@ -9,11 +9,33 @@ export interface Listed {
   /** Its spelling or its sound. */
   form: string;
   senses: Senses;
+  /** Which letters the form has, one bit each. */
+  letterSet: number;
 }
 
 // Below these lengths, too many ordinary words resemble a trade word.
 const SHORTEST_TYPO = 6;
 const SHORTEST_CLIPPING = 4;
+
+function letterSetOf(form: string): number {
+  let set = 0;
+  for (let at = 0; at < form.length; at++) set |= 1 << form.charCodeAt(at);
+  return set;
+}
+
+const listed = (form: string, senses: Senses): Listed => ({ form, senses, letterSet: letterSetOf(form) });
+
+function hasAtMost(bits: number, set: number): boolean {
+  let left = set;
+  for (let count = 0; count < bits && left; count++) left &= left - 1;
+  return left === 0;
+}
+
+/** A slip brings or takes away one letter at most, which is far quicker to check than the distance. */
+function withinSlips(form: string, slips: number): (word: Listed) => boolean {
+  const own = letterSetOf(form);
+  return ({ letterSet }) => hasAtMost(slips, own & ~letterSet) && hasAtMost(slips, letterSet & ~own);
+}
 
 const tradeTerms = (language: Locale) =>
   [...lexiconOf(language).entries].flatMap(([key, senses]) => {
@@ -35,34 +57,35 @@ const sizeShelf = (form: string, length = form.length) => `${form[0]}${length}`;
 const sounds = lazy((language: Locale) =>
   tradeTerms(language)
     .filter(({ written }) => written.length > 2)
-    .map(({ written, senses }) => ({ form: soundOfTerm(written, language), senses })),
+    .map(({ written, senses }) => listed(soundOfTerm(written, language), senses)),
 );
 const soundsBySize = lazy((language: Locale) => shelve(sounds(language), sizeShelf));
 const soundsBySkeleton = lazy((language: Locale) => shelve(sounds(language), skeletonOf));
 const spellingsBySize = lazy((language: Locale) =>
   shelve(
-    tradeTerms(language).map(({ key, senses }) => ({ form: key.replaceAll(' ', ''), senses })),
+    tradeTerms(language).map(({ key, senses }) => listed(key.replaceAll(' ', ''), senses)),
     sizeShelf,
   ),
 );
 
-const ofNearSize = (
+function ofNearSize(
   shelves: Map<string, Listed[]>,
   form: string,
   offsets: readonly number[],
-  isWanted: (word: Listed) => boolean,
-) => offsets.flatMap((offset) => shelves.get(sizeShelf(form, form.length + offset))?.filter(isWanted) ?? []);
+  slips: number,
+): Listed[] {
+  const [near, mayBeNear]: [Listed[], (word: Listed) => boolean] = [[], withinSlips(form, slips)];
+  for (const offset of offsets)
+    for (const word of shelves.get(sizeShelf(form, form.length + offset)) ?? [])
+      if (mayBeNear(word)) near.push(word);
+  return near;
+}
 
 export const withSkeleton = (skeleton: string, language: Locale): readonly Listed[] =>
   soundsBySkeleton(language).get(skeleton) ?? [];
 
-export function oneSoundFrom(sound: string, language: Locale): Listed[] {
-  // One slip leaves one half whole, which is far quicker to check than the distance.
-  const [start, end] = [sound.slice(0, sound.length / 2), sound.slice(sound.length / 2)];
-  const isNear = ({ form }: Listed) =>
-    (form.startsWith(start) || form.endsWith(end)) && distance(sound, form) === 1;
-  return ofNearSize(soundsBySize(language), sound, [0, 1, -1], isNear);
-}
+export const oneSoundFrom = (sound: string, language: Locale): Listed[] =>
+  ofNearSize(soundsBySize(language), sound, [0, 1, -1], 1).filter(({ form }) => distance(sound, form) === 1);
 
 const lettersOf = (word: string) => [...word].sort().join('');
 
@@ -78,7 +101,8 @@ export function mistypedAs(word: string, language: Locale): Senses[] {
     if (slips === 1) return Math.max(word.length, form.length) > SHORTEST_TYPO;
     return slips <= 2 && lettersOf(word) === lettersOf(form);
   };
-  return ofNearSize(spellingsBySize(language), word, [0, 1, -1], isNear)
+  return ofNearSize(spellingsBySize(language), word, [0, 1, -1], 1)
+    .filter(isNear)
     .sort((a, b) => distance(word, a.form) - distance(word, b.form))
     .map(({ senses }) => senses);
 }
@@ -89,9 +113,9 @@ export function clippedFrom(word: string, language: Locale): Senses[] {
   if (word.length < shortest || /[aeiuy]$/.test(word)) return [];
   const beginsSo = ({ form, senses }: Listed) =>
     form.startsWith(word) && !/[ -]/.test(senses[0]?.written ?? '');
-  const longer = ofNearSize(spellingsBySize(language), word, [2, 3, 4, 5, 6, 7], beginsSo).map(
-    ({ senses }) => senses,
-  );
+  const longer = ofNearSize(spellingsBySize(language), word, [2, 3, 4, 5, 6, 7], 7)
+    .filter(beginsSo)
+    .map(({ senses }) => senses);
   return new Set(longer.map(([sense]) => sense?.ideas[0])).size === 1 ? longer : [];
 }
 
@@ -104,11 +128,8 @@ export function speltLike(word: string, language: Locale): Senses {
     return slips === 2 && lettersOf(form) === letters ? 1 : slips;
   };
   const most = word.length > SHORTEST_TYPO + 1 ? 2 : 1;
-  const near = ofNearSize(
-    spellingsBySize(language),
-    word,
-    [0, 1, -1, -2],
-    (listed) => slipsTo(listed) <= most,
+  const near = ofNearSize(spellingsBySize(language), word, [0, 1, -1, -2], most).filter(
+    (other) => slipsTo(other) <= most,
   );
   return near.sort((a, b) => slipsTo(a) - slipsTo(b))[0]?.senses ?? clippedFrom(word, language)[0] ?? [];
 }
@@ -116,6 +137,7 @@ export function speltLike(word: string, language: Locale): Senses {
 /** The trade terms that sound roughly so, each with the share of its sounds that differ. */
 export const soundingLike = (sound: string, language: Locale) =>
   sounds(language)
+    .filter(withinSlips(sound, Math.floor(0.4 * sound.length)))
     .filter(
       ({ form }) => Math.abs(form.length - sound.length) <= 2 && distance(sound, form) <= 0.4 * sound.length,
     )

@@ -1,5 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
+import { lazy } from '../lazy';
 import { ABBREVIATIONS } from './grammar';
 import { baseForm } from './inflections';
 
@@ -66,6 +67,17 @@ function isSilent(mark: string, start: number, text: string, previous: Token | u
 const isFootMark = (mark: string, start: number, text: string) =>
   (mark === "'" || mark === '’') && /\d/.test(text[start - 1] ?? '') && text[start + 1] !== 's';
 
+/** How many words a warm process remembers anything of. */
+export const MOST_WORDS_KEPT = 20_000;
+
+/** The forms under which a word is compared and looked up. */
+export const formsOf = lazy((language: Locale) =>
+  lazy((raw: string) => {
+    const folded = fold(raw);
+    return { folded, key: (raw.length === 1 && SAME_AS[language][raw]) || baseForm(folded, language) };
+  }, MOST_WORDS_KEPT),
+);
+
 export function tokenize(text: string, language: Locale): Token[] {
   const tokens: Token[] = [];
   for (const { 0: written, index: start } of text.matchAll(TOKEN)) {
@@ -76,12 +88,15 @@ export function tokenize(text: string, language: Locale): Token[] {
     }
     if (raw.length === 1 && isSilent(raw, start, text, tokens.at(-1))) continue;
     const value = NUMBER.test(raw) ? valueOf(raw, language) : null;
-    const folded = fold(raw);
-    const key =
-      value === null
-        ? (raw.length === 1 && SAME_AS[language][raw]) || baseForm(folded, language)
-        : String(value);
-    tokens.push({ raw, folded, key, value, start, end: start + written.length });
+    const { folded, key } = formsOf(language)(raw);
+    tokens.push({
+      raw,
+      folded,
+      key: value === null ? key : String(value),
+      value,
+      start,
+      end: start + written.length,
+    });
   }
   return tokens;
 }

@@ -3,7 +3,7 @@ import { soundingLike } from '../language/nearWords';
 import { joinSounds, soundOf } from '../language/sounds';
 import { spanOf } from '../language/tokens';
 import { LONGEST_MISHEARING } from '../reading/mishearing';
-import type { Term } from '../reading/term';
+import { altered, type Term } from '../reading/term';
 import { aptness, topicsIn, type Topic } from '../reading/topic';
 import { runsOf, type Word } from './words';
 
@@ -18,9 +18,17 @@ function meantBy(run: readonly Word[], heard: Term, topic: Topic, language: Loca
     .sort((a, b) => b.merit - a.merit);
   const [sense] = best?.senses ?? [];
   const span = { ...spanOf(run), raw: run.map(({ raw }) => raw).join(' ') };
-  if (!best || !sense) return { ...heard, ...span, kind: 'everyday' };
+  if (!best || !sense) return altered(heard, { ...span, kind: 'everyday' });
   const { kind, ideas, spelling } = sense;
-  return { ...heard, ...span, kind, ideas, spelling, raw: spelling, senses: best.senses, isGuessed: true };
+  return altered(heard, {
+    ...span,
+    kind,
+    ideas,
+    spelling,
+    raw: spelling,
+    senses: best.senses,
+    isGuessed: true,
+  });
 }
 
 /** Gives the words that the network takes for misheard the trade term that they sound most like. */
@@ -36,7 +44,7 @@ export function asMeant(
     if (!first) continue;
     const guess = run.find(({ term }) => term.isGuessed)?.term;
     if (guess) {
-      const term = { ...guess, raw: guess.spelling };
+      const term = altered(guess, { raw: guess.spelling });
       for (const word of words.slice(
         Math.max(0, first.index - LONGEST_MISHEARING),
         first.index + run.length + LONGEST_MISHEARING,

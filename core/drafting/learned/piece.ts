@@ -1,3 +1,4 @@
+import { lazy } from '../lazy';
 import { workOf, type Work } from '../priceBook/works';
 import { UNITS, type Unit } from '../units';
 import type { Word } from './words';
@@ -62,9 +63,12 @@ export const isPrice = ({ role }: Mark): boolean => role.startsWith('€');
 export const isMeasure = (mark: Mark): boolean =>
   isFigure(mark) && !isPrice(mark) && !['vat', 'deposit', 'discount', 'old'].includes(mark.role);
 
+const familyOfRole = lazy((role: string) =>
+  role.startsWith('€') ? '€' : /^([LWm]|m2|m3|floor)$/.test(role) ? 'extent' : role,
+);
+
 /** Marks of one family are rivals: a task seldom has two prices, or both an area and a length. */
-export const familyOf = ({ role }: Mark): string =>
-  role.startsWith('€') ? '€' : /^([LWm]|m2|m3|floor)$/.test(role) ? 'extent' : role;
+export const familyOf = ({ role }: Mark): string => familyOfRole(role);
 
 export const workDone = ({ work, operation }: Piece): Work | null =>
   (operation === 'remove' && workOf(`${work?.key}.removal`)) || work;

@@ -2,9 +2,9 @@
 import type { Locale } from '../../text/locale';
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
 import { isWord } from '../language/tokens';
+import { ideasOfWork } from '../priceBook/patterns';
 import { capitalise } from '../priceBook/wording';
 import { MOST_DETAILS, placeOf, quote, shorten } from '../reading/ownWords';
-import { ideasOfWork } from '../reading/counts';
 import { readFigures } from '../reading/figures';
 import type { Mark, Piece } from './piece';
 import { isA, isFigure, says, type Term } from '../reading/term';
@@ -76,7 +76,7 @@ function worthOf(term: Term, { head, work }: Piece): number {
   const isOwnVerb =
     isA(term, 'action') &&
     INFINITIVE.test(spelling) &&
-    ideas.some((idea) => work && ideasOfWork(work).includes(idea));
+    ideas.some((idea) => work && ideasOfWork(work).has(idea));
   if (isOwnVerb || ideas.some((idea) => PLAIN_ACTIONS.has(idea))) return 0;
   if (isA(term, 'unknown')) return Number(term === head.term && spelling.length >= SHORTEST_TELLING_WORD);
   if (!isA(term, 'thing', 'action') || ideas.every((idea) => SURFACES.has(idea)))
@@ -87,7 +87,9 @@ function worthOf(term: Term, { head, work }: Piece): number {
 /** The thing's own name, its sizes, materials and finishes. Only the sizes carry over into another language. */
 export function detailsOf(piece: Piece, { text, language, locale }: Setting): string {
   const details = runsOf(piece.name)
-    .flatMap((run) => readFigures(termsIn(run), text, language))
+    .flatMap((run) =>
+      run.some(({ value }) => value !== null) ? readFigures(termsIn(run), text, language) : termsIn(run),
+    )
     .filter((term) => worthOf(term, piece) > 0 && (term.figure !== null || language === locale));
   const kept = [...details].sort((a, b) => worthOf(b, piece) - worthOf(a, piece)).slice(0, MOST_DETAILS);
   const printed = details

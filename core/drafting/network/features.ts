@@ -1,6 +1,5 @@
 import type { Locale } from '../../text/locale';
 import { speltLike } from '../language/nearWords';
-import { applyCorrections } from '../reading/corrections';
 import type { Scan } from '../reading/scan';
 import type { Term } from '../reading/term';
 import type { Word } from '../learned/words';
@@ -8,6 +7,7 @@ import type { Hint } from './hints';
 
 // In words: how far back a number or a thing counts as already said.
 const MEMORY = 40;
+const MOST_OPERANDS = 6;
 
 function ofNumber(value: number, raw: string): string[] {
   const roundness = [100, 10, 5, 1, 0.5, 0.1].find(
@@ -28,13 +28,12 @@ function ofSpelling({ key, raw }: Word): string[] {
   return features;
 }
 
-/** The network can't do sums, so it is told when a number is the total or the product of those before it. */
-function ofArithmetic(value: number, earlier: readonly number[]): string[] {
+/** The network can't do sums, so it is told when a number is the total or the product of the latest. */
+function ofArithmetic(value: number, recent: readonly number[]): string[] {
   const isSame = (other: number) => Math.abs(other - value) < 0.011;
-  const recent = earlier.slice(-6).reverse();
   let sum = 0;
   const pairs = recent.flatMap((a, at) => recent.slice(at + 1, at + 3).map((b) => [a, b] as const));
-  const signs = {
+  const signs: Record<string, boolean> = {
     'n:again': recent.some(isSame),
     'n:total': recent.some((part, at) => isSame((sum += part)) && at > 0),
     'n:sum': pairs.some(([a, b]) => isSame(a + b)),
@@ -42,7 +41,7 @@ function ofArithmetic(value: number, earlier: readonly number[]): string[] {
     'n:difference': pairs.some(([a, b]) => isSame(b - a)),
     'n:nearLast': recent.slice(0, 1).some((last) => !isSame(last) && Math.abs(Math.log(last / value)) < 0.42),
   };
-  return Object.entries(signs).flatMap(([feature, holds]) => (holds ? feature : []));
+  return Object.keys(signs).filter((feature) => signs[feature]);
 }
 
 /** How the rules read the figure that a word is in. */
@@ -91,25 +90,30 @@ function ofWord(word: Word, previous: Word | undefined, language: Locale): strin
  */
 export function featuresOf(
   words: readonly Word[],
-  { withFigures, language }: Scan,
+  { withFigures, corrected, language }: Scan,
   hints: readonly Hint[],
 ): string[][] {
   const figures = withFigures.filter(({ figure }) => figure);
-  const standing = new Set(applyCorrections(withFigures, language));
+  const standing = new Set(corrected);
+  const numbers: { at: number; value: number }[] = [];
   const lastSaid = new Map<string, number>();
   return words.map((word, at) => {
     const { term, value, key, start } = word;
-    const features = [...ofWord(word, words[at - 1], language), ...(hints[at]?.features ?? [])];
+    const features = ofWord(word, words[at - 1], language);
+    features.push(...(hints[at]?.features ?? []));
     while (figures[0] && figures[0].end <= start) figures.shift();
     if (figures[0] && figures[0].start <= start)
       features.push(...ofFigure(figures[0], word), `g:stands:${standing.has(figures[0])}`);
-    if (value !== null)
+    if (value !== null) {
+      const recent = numbers.slice(0, MOST_OPERANDS).filter((other) => at - other.at <= MEMORY);
       features.push(
         ...ofArithmetic(
           value,
-          words.slice(Math.max(0, at - MEMORY), at).flatMap((other) => other.value ?? []),
+          recent.map((other) => other.value),
         ),
       );
+      numbers.unshift({ at, value });
+    }
     if (
       term.start === start &&
       (term.kind === 'thing' || term.kind === 'action' || term.kind === 'unknown')

@@ -3,20 +3,30 @@ import { lazy } from '../lazy';
 import { familyOf, isFigure, type Mark } from '../learned/piece';
 import { usedValues } from '../reading/unusedFigures';
 import type { Hint } from './hints';
+import { rowsOf } from './vocabulary';
 
 // Nothing is linked to a head from further than this many words, or across more other heads than these.
 const REACH = 80;
 const MOST_PASSED = { name: 3, other: 6 };
 
+interface Clue {
+  name: string;
+  row: number;
+}
+
 /** A word that may belong to a head, with how the two stand. */
 export interface Candidate {
   index: number;
   family: string;
-  clues: string[];
+  clues: Clue[];
 }
 
-// A long text has thousands of candidates and few different clues, so each is spelt once.
-const clueOn = (name: string) => lazy((value: string | number | boolean) => `${name}:${value}`);
+// A long text has thousands of candidates and few different clues, so each is spelt and looked up once.
+const clueOn = (topic: string) =>
+  lazy((value: string | number | boolean | undefined): Clue => ({
+    name: `${topic}:${value}`,
+    row: rowsOf('clues').get(`${topic}:${value}`) ?? -1,
+  }));
 const [far, passed, ranked, role, holds] = [
   clueOn('far'),
   clueOn('heads'),
@@ -24,9 +34,7 @@ const [far, passed, ranked, role, holds] = [
   clueOn('role'),
   clueOn('holds'),
 ];
-const ruled = lazy((sameTask: string | boolean | undefined) =>
-  lazy((isUsed: boolean | undefined) => `ruled:${sameTask}:${isUsed}`),
-);
+const ruled = lazy((sameTask: string | boolean | undefined) => clueOn(`ruled:${sameTask}`));
 
 /** The marked words around a head. `markAt` has each word's mark, its figure's if it has two. */
 export function candidatesFor(

@@ -3,7 +3,6 @@ import type { Mark } from '../learned/piece';
 import { candidatesFor } from './linkClues';
 import { gridOf, listOf } from './network';
 import type { TaggedText } from './tagWords';
-import { numbered } from './vocabulary';
 
 // Most links are less likely than this, and are left out.
 const NEGLIGIBLE = 0.002;
@@ -24,7 +23,7 @@ export async function linkWords(
       ranks.push(rank);
       words.push(candidate.index);
       families.push(numberOf(candidate.family));
-      clues.push(numbered('clues', candidate.clues));
+      clues.push(candidate.clues.map(({ row }) => row));
     }
   });
   if (words.length === 0) return links;

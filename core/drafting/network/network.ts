@@ -18,7 +18,9 @@ export const listOf = (values: readonly number[]): Tensor => ({
 export function gridOf(lists: readonly (readonly number[])[]): Tensor {
   const width = lists.reduce((most, { length }) => Math.max(most, length), 1);
   const data = new Int32Array(lists.length * width).fill(-1);
-  lists.forEach((list, row) => data.set(list, row * width));
+  lists.forEach((list, row) => {
+    for (let at = 0; at < list.length; at++) data[row * width + at] = list[at] ?? -1;
+  });
   return { data, dims: [lists.length, width] };
 }
 

@@ -25,14 +25,37 @@ export const patternsOf = lazy(({ when }: Work): Slot[][] =>
   ),
 );
 
+/** Every idea by which a work is asked for. */
+export const ideasOfWork = lazy(
+  (work: Work): ReadonlySet<string> =>
+    new Set(patternsOf(work).flatMap((slots) => slots.flatMap(({ ideas, nearby }) => (nearby ? [] : ideas)))),
+);
+
 export const coveredBy = lazy(({ covers }: Work): ReadonlySet<string> => new Set(covers?.split(' ')));
 
-export const patternsByHead = lazy(() => {
+const patternsByHead = lazy(() => {
   const index = new Map<string, { work: Work; slots: Slot[]; rank: number }[]>();
   allWorks().forEach((work, rank) => {
     for (const slots of patternsOf(work))
       for (const idea of slots[0]?.ideas ?? []) append(index, idea, { work, slots, rank });
   });
+  return index;
+});
+
+/** Each pattern under the ideas of its rarest slot, so that a common word such as « peindre » brings few to try. */
+export const patternsByRarest = lazy(() => {
+  const patterns = allWorks().flatMap((work, rank) =>
+    patternsOf(work).map((slots) => ({ work, slots, rank })),
+  );
+  const uses = new Map<string, Slot[]>();
+  for (const slot of patterns.flatMap(({ slots }) => slots))
+    for (const idea of slot.ideas) append(uses, idea, slot);
+  const usesOf = ({ ideas }: Slot) => ideas.reduce((sum, idea) => sum + (uses.get(idea)?.length ?? 0), 0);
+  const index = new Map<string, typeof patterns>();
+  for (const pattern of patterns) {
+    const [rarest] = pattern.slots.filter(({ nearby }) => !nearby).sort((a, b) => usesOf(a) - usesOf(b));
+    for (const idea of rarest?.ideas ?? []) append(index, idea, pattern);
+  }
   return index;
 });
 

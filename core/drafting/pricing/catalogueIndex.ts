@@ -1,6 +1,7 @@
 import type { CatalogItem } from '../../records/catalogItem';
 import type { Locale } from '../../text/locale';
 import { lazy } from '../lazy';
+import { isSiteCost, workOf, type Work } from '../priceBook/works';
 import { unitOfLabel, type Unit } from '../units';
 import { meaningOf, meaningOfItem, type ItemMeaning } from './meaning';
 import { searchAmong, SHORTLIST } from './nameSearch';
@@ -9,6 +10,8 @@ export interface Entry {
   item: CatalogItem;
   unit: Unit | null;
   meaning: ItemMeaning;
+  /** The work that it prices. */
+  work: Work | null;
 }
 
 export interface Search {
@@ -27,15 +30,22 @@ const meaningsOf = lazy((locale: Locale) =>
   lazy((name: string) => lazy((unit: Unit | null) => meaningOfItem(name, locale, unit)), MOST_MEANINGS_KEPT),
 );
 
+/** In « ponçage + vernis » it is the last step, which includes the others. */
+function workOfItem({ priceBookKey }: CatalogItem, unit: Unit | null, { works }: ItemMeaning): Work | null {
+  const steps = works.filter((work) => work.unit === unit && !isSiteCost(work));
+  const main = steps.find(({ product }) => product) ?? (unit === 'u' ? steps[0] : steps.at(-1));
+  return workOf(priceBookKey?.split(':')[0] ?? null) ?? main ?? works[0] ?? null;
+}
+
 /** Finds the few items of a catalogue that are worth comparing with a task. */
 export function indexCatalogue(catalogue: readonly CatalogItem[], locale: Locale) {
   const isLong = catalogue.length > 2 * SHORTLIST;
   const unitOf = lazy(unitOfLabel);
-  const entryOf = lazy((item: CatalogItem): Entry => ({
-    item,
-    unit: unitOf(item.unit),
-    meaning: meaningsOf(locale)(item.name)(unitOf(item.unit)),
-  }));
+  const entryOf = lazy((item: CatalogItem): Entry => {
+    const unit = unitOf(item.unit);
+    const meaning = meaningsOf(locale)(item.name)(unit);
+    return { item, unit, meaning, work: workOfItem(item, unit, meaning) };
+  });
   const byKey = new Map<string, CatalogItem>();
   const names = catalogue.map((item) => {
     if (item.priceBookKey) byKey.set(item.priceBookKey, item);

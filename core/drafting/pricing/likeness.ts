@@ -3,12 +3,12 @@ import { fold } from '../../text/search';
 import type { Task } from '../jobSheet';
 import { PLAIN_ACTIONS } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
-import { coveredBy } from '../priceBook/patterns';
+import { coveredBy, ideasOfWork } from '../priceBook/patterns';
 import { allInPrice, type Work } from '../priceBook/works';
 import type { Entry } from './catalogueIndex';
 import { startOf, type Meaning, type Name } from './meaning';
 import { quantityOf } from './quantity';
-import { ideasOfWork, kinshipsOf, OTHER_OPERATION, workOfItem } from './sameWork';
+import { kinshipsOf, OTHER_OPERATION } from './sameWork';
 
 /** A task, with what the user's words and the price book's say of it. */
 export interface Wanted {
@@ -37,6 +37,8 @@ const FAMILIES: Partial<Record<string, string>> = {
   castIron: 'metal',
   manMade: 'wood',
 };
+
+const FAMILY_LIST = Object.entries(FAMILIES);
 
 /** Dearer variants: an item for one of them doesn't price the plain work. */
 const VARIANTS = [
@@ -77,19 +79,16 @@ function ofSizes({ item, meaning }: Entry, said: Meaning): string[] {
 
 function isOtherProduct(entry: Entry, { work, said }: Wanted): boolean {
   const { ideas, words } = entry.meaning;
-  const its = workOfItem(entry);
+  const its = entry.work;
   const isAsked = (idea: string) => said.ideas.has(idea) || (work !== null && ideasOfWork(work).has(idea));
   const isOtherBulk =
     (words.has('small') && said.words.has('large')) || (words.has('large') && said.words.has('small'));
   const isRival = RIVALS.some((rivals) => {
-    const [own, wanted] = [
-      rivals.filter((idea) => ideas.has(idea)),
-      rivals.filter((idea) => said.ideas.has(idea)),
-    ];
+    const own = rivals.filter((idea) => ideas.has(idea));
+    if (own.length === 0) return false;
+    const wanted = rivals.filter((idea) => said.ideas.has(idea));
     if (wanted.length > 0)
-      return (
-        own.length > 0 && !wanted.some((idea) => own.includes(idea) || own.includes(FAMILIES[idea] ?? ''))
-      );
+      return !wanted.some((idea) => own.includes(idea) || own.includes(FAMILIES[idea] ?? ''));
     // « bois » makes another work of a fence.
     return (
       work?.product &&
@@ -106,7 +105,7 @@ function isOtherProduct(entry: Entry, { work, said }: Wanted): boolean {
 /** How far a name is found among other words. */
 function presenceOf({ stem, parts, idea, otherIdeas, isVariety }: Name, { words, ideas }: Meaning): string {
   if (words.has(stem)) return 'same';
-  if (idea && [...ideas].some((said) => said === idea || FAMILIES[said] === idea))
+  if (idea && (ideas.has(idea) || FAMILY_LIST.some(([kind, family]) => family === idea && ideas.has(kind))))
     return isVariety || otherIdeas.some((other) => !ideas.has(other)) ? 'variety' : 'synonym';
   const beginsAlike = (part: string) => words.has(part) || (part.length > 4 && words.has(startOf(part)));
   return parts.some(beginsAlike) ? (parts.every(beginsAlike) ? 'same' : 'part') : 'none';
@@ -125,9 +124,9 @@ function ofWords({ meaning }: Entry, { work, said }: Wanted): string[] {
     meaning.hasAlternatives &&
     meaning.subjects.some(({ kind, idea }) => kind === 'thing' && said.ideas.has(idea));
   const ofItem = meaning.names.flatMap((name, at) => {
-    const presence = presenceOf(name, said).replace('none', (none) =>
-      isImplied(name.idea) ? 'implied' : isOneOfSeveral ? 'alternative' : none,
-    );
+    const found = presenceOf(name, said);
+    const presence =
+      found !== 'none' ? found : isImplied(name.idea) ? 'implied' : isOneOfSeveral ? 'alternative' : found;
     const place = meaning.hasAlternatives ? 'either' : at === 0 ? 'first' : name.isInTitle ? 'title' : 'rest';
     const subject = name.idea || name.stem;
     return [
@@ -142,7 +141,7 @@ function ofWords({ meaning }: Entry, { work, said }: Wanted): string[] {
 
 function ofWork(entry: Entry, { task, work }: Wanted): string[] {
   const { item, unit, meaning } = entry;
-  const its = workOfItem(entry);
+  const its = entry.work;
   const estimate =
     work &&
     { supply: work.product ?? allInPrice(work), labour: work.labour, service: allInPrice(work) }[item.type];

@@ -2,6 +2,7 @@ import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
 import type { Task } from '../jobSheet';
 import { lazy } from '../lazy';
+import { ideasOfWork } from '../priceBook/patterns';
 import type { Supply } from '../priceBook/types';
 import { workWording } from '../priceBook/wording';
 import { isSiteCost, LABOUR, type Work } from '../priceBook/works';
@@ -12,7 +13,6 @@ import { isForClientsProduct, likenessClues, unconfirmedIn, VETOES } from './lik
 import weights from './matchWeights.json';
 import { joinMeanings, meaningIn, meaningOf, type Meaning } from './meaning';
 import { quantityOf } from './quantity';
-import { ideasOfWork, workOfItem } from './sameWork';
 
 const LEAST_CHANCE = 0.3;
 // Of two likely items, the plainer is meant: « Déplacement », and not « Déplacement nuit et week-end ».
@@ -52,7 +52,7 @@ function isForSupply({ meaning: { subjects } }: Entry, subject: string, task: Me
 /** The user's rate for an hour or a day: the one for this work or this trade, if there are several. */
 function rateFor(rates: readonly Entry[], work: Work | null, locale: Locale): Entry | undefined {
   const general = rates.filter((entry) => {
-    const its = workOfItem(entry);
+    const its = entry.work;
     return its
       ? its.key === LABOUR || (its.trade === work?.trade && !isSiteCost(its))
       : (isLabourOnly(entry) && entry.meaning.subjects.every(({ kind }) => kind !== 'thing')) ||
@@ -60,7 +60,7 @@ function rateFor(rates: readonly Entry[], work: Work | null, locale: Locale): En
   });
   const trade = fold(work?.trade.name[locale] ?? '').slice(0, 5);
   return (
-    rates.find((entry) => work && workOfItem(entry) === work) ??
+    rates.find((entry) => work && entry.work === work) ??
     general.find(({ item }) => trade && fold(item.name).includes(trade)) ??
     general.sort((a, b) => a.item.name.length - b.item.name.length)[0]
   );
@@ -105,7 +105,7 @@ export function catalogueFor(
   function isPlainlyFor(entry: Entry, clues: readonly string[]): boolean {
     const { hasAlternatives, works } = entry.meaning;
     // « Fixation de cadre ou miroir » is for either.
-    if (!work || workOfItem(entry) !== work) return hasAlternatives && clues.includes('isToldByJob');
+    if (!work || entry.work !== work) return hasAlternatives && clues.includes('isToldByJob');
     const isForItsSize = clues.some((clue) => /^size:same:(from|upTo)/.test(clue));
     const isForItsSteps = works.length > 1 && works.every(({ key }) => hasWork(key));
     return (
@@ -126,7 +126,7 @@ export function catalogueFor(
   const chanceFor = lazy(chanceOf);
   // An item saved from a line is for that line's work alone.
   const isForTask = (entry: Entry) =>
-    (!entry.item.priceBookKey || workOfItem(entry) === work) && chanceFor(entry) > LEAST_CHANCE;
+    (!entry.item.priceBookKey || entry.work === work) && chanceFor(entry) > LEAST_CHANCE;
   const meritOf = lazy(
     (entry: Entry) => chanceFor(entry) - COST_OF_UNSAID_WORD * Math.min(unconfirmedIn(entry, meaning()), 2),
   );

@@ -2,7 +2,7 @@ import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
 import { PLAIN_ACTIONS } from '../language/buildingWords';
 import { METRES } from '../language/measureWords';
-import { languageOf } from '../language/tokens';
+import { languageOf, MOST_WORDS_KEPT } from '../language/tokens';
 import { append, lazy } from '../lazy';
 import type { Work } from '../priceBook/works';
 import { absorb } from '../reading/absorb';
@@ -52,11 +52,9 @@ export interface ItemMeaning extends Meaning {
   includedWorks: readonly Work[];
 }
 
-const MOST_STEMS_KEPT = 20_000;
-
 const stemOf = lazy(
   (word: string) => fold(word).replace(/(...)(?:ations?|ements?|ages?|ante?s?|ing|ed|er|ee?s?|[sx])$/, '$1'),
-  MOST_STEMS_KEPT,
+  MOST_WORDS_KEPT,
 );
 
 /** What « vitrifier » and « vitrificateur » share. */

@@ -1,10 +1,9 @@
 // Reading a name in full is slow, so only the few names that share the most with a task are read.
 import { LIMITS } from '../../limits';
 import type { Locale } from '../../text/locale';
-import { fold } from '../../text/search';
 import { PLAIN_ACTIONS } from '../language/buildingWords';
-import { baseForm } from '../language/inflections';
 import { exactMatch, type Senses } from '../language/lexicon';
+import { formsOf } from '../language/tokens';
 import { append, lazy } from '../lazy';
 
 export const SHORTLIST = 5;
@@ -29,13 +28,9 @@ const ideasOf = lazy((senses: Senses) =>
     .filter((idea) => !PLAIN_ACTIONS.has(idea) && idea !== 'named'),
 );
 
-const tokenOf = lazy((locale: Locale) =>
-  lazy((word: string) => ({ key: baseForm(fold(word), locale) }), MOST_NAMES_KEPT),
-);
-
 /** The ideas and strange words of a text, found without parsing it. */
 function keywordsOf(text: string, locale: Locale): readonly string[] {
-  const tokens = (text.match(/[a-zà-öø-ÿœ]+|\d+/gi) ?? []).map(tokenOf(locale));
+  const tokens = (text.match(/[a-zà-öø-ÿœ]+|\d+/gi) ?? []).map(formsOf(locale));
   const keywords = new Set<string>();
   for (let at = 0, token = tokens[0]; token; token = tokens[at]) {
     const match = exactMatch(tokens, at, locale);
@@ -86,11 +81,12 @@ export function searchAmong(names: readonly string[], locale: Locale) {
       }
     }
     const isCloser = (one: number, other: number) => (scoreAt(one) - scoreAt(other) || other - one) > 0;
+    let least = -Infinity;
     for (const position of found) {
-      const last = closest[SHORTLIST - 1];
-      if ((last !== undefined && isCloser(last, position)) || !accepts(position)) continue;
+      if (scoreAt(position) < least || !accepts(position)) continue;
       closest.splice(closest.findLastIndex((other) => isCloser(other, position)) + 1, 0, position);
       if (closest.length > SHORTLIST) closest.pop();
+      if (closest.length === SHORTLIST) least = scoreAt(closest[SHORTLIST - 1] ?? 0);
     }
     return closest.filter((position) => scoreAt(position) >= CUT_OFF * scoreAt(closest[0] ?? 0));
   };

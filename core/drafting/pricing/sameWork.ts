@@ -1,8 +1,7 @@
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
-import { lazy } from '../lazy';
-import { allInPrice, isSiteCost, workOf, type Work } from '../priceBook/works';
-import { coveredBy, patternsOf } from '../priceBook/patterns';
+import { allInPrice, type Work } from '../priceBook/works';
+import { coveredBy, ideasOfWork, patternsOf } from '../priceBook/patterns';
 import { gap } from '../reading/term';
 import { areAlikeUnits } from '../units';
 import type { Entry } from './catalogueIndex';
@@ -14,22 +13,9 @@ const OPERATIONS = ['remove', 'repair', 'clean', 'paint', 'service', 'move'];
 // As a gap: the price of a more general work is within a factor of 1.8.
 const SIMILAR_PRICE = 0.59;
 
-/** Every idea by which a work is asked for. */
-export const ideasOfWork = lazy(
-  (work: Work) =>
-    new Set(patternsOf(work).flatMap((slots) => slots.flatMap(({ ideas, nearby }) => (nearby ? [] : ideas)))),
-);
-
-/** The work that an item prices. In « ponçage + vernis » it is the last step, which includes the others. */
-export function workOfItem({ item, unit, meaning }: Entry): Work | null {
-  const steps = meaning.works.filter((work) => work.unit === unit && !isSiteCost(work));
-  const main = steps.find(({ product }) => product) ?? (unit === 'u' ? steps[0] : steps.at(-1));
-  return workOf(item.priceBookKey?.split(':')[0] ?? null) ?? main ?? meaning.works[0] ?? null;
-}
-
 function isSameOperation(entry: Entry, work: Work, task: Meaning): boolean {
   const { ideas } = entry.meaning;
-  const its = workOfItem(entry);
+  const its = entry.work;
   return OPERATIONS.every((action) => {
     if (ideas.has(action) && !(its && coveredBy(its).has(action))) return ideasOfWork(work).has(action);
     // Replacing a slate is repairing it.
@@ -46,7 +32,7 @@ const isInJob = (idea: string, work: Work, task: Meaning) =>
 
 /** An adjective counts only if it makes another work of the item, as « bois » does of a fence. */
 function saysNoMore(entry: Entry, work: Work, task: Meaning): boolean {
-  const its = workOfItem(entry);
+  const its = entry.work;
   const counts = (idea: string) =>
     ['thing', 'action', 'state'].includes(kindOfIdea(idea) ?? '') ||
     (its?.product !== undefined && ideasOfWork(its).has(idea) && !ideasOfWork(work).has(idea));
@@ -68,7 +54,7 @@ function isGeneralForm(entry: Entry, work: Work, task: Meaning): boolean {
   const isAboutIt = named.some(
     (idea) => named.length === subjects.length || !(SURFACES.has(idea) || OPERATIONS.includes(idea)),
   );
-  const its = workOfItem(entry);
+  const its = entry.work;
   return (
     isAboutIt &&
     saysNoMore(entry, work, task) &&
@@ -78,7 +64,7 @@ function isGeneralForm(entry: Entry, work: Work, task: Meaning): boolean {
 
 /** « Retrait d'ancien isolant » for taking out glass wool: a trade's removal that names no other product. */
 function isGeneralRemoval(entry: Entry, work: Work, task: Meaning): boolean {
-  const its = workOfItem(entry);
+  const its = entry.work;
   if (!its || !work.removes || its.removes || its.trade !== work.trade || entry.unit !== work.unit)
     return false;
   return [...ideasOfWork(its)].some(
@@ -88,7 +74,7 @@ function isGeneralRemoval(entry: Entry, work: Work, task: Meaning): boolean {
 
 /** A dry lining for internal wall insulation: kindred work, with the same material named. */
 function isKindred(entry: Entry, work: Work, task: Meaning): boolean {
-  const its = workOfItem(entry);
+  const its = entry.work;
   const shared = entry.meaning.subjects.filter(({ idea }) => task.ideas.has(idea));
   if (!its || its.shape !== work.shape || shared.length < 2) return false;
   return (
@@ -104,7 +90,7 @@ function isKindred(entry: Entry, work: Work, task: Meaning): boolean {
  */
 function isToldByJob(entry: Entry, work: Work, task: Meaning): boolean {
   const { ideas, subjects, names, works, hasAlternatives } = entry.meaning;
-  const its = workOfItem(entry);
+  const its = entry.work;
   const isOneOfSeveral = hasAlternatives || (work.unit === 'u' && works.includes(work));
   const isSure = its?.trade === work.trade && areAlikeUnits(entry.unit, its.unit) && !isOneOfSeveral;
   const hasHead = patternsOf(work).some(([head]) =>
@@ -123,8 +109,9 @@ function isToldByJob(entry: Entry, work: Work, task: Meaning): boolean {
 
 /** « Mur en blocs à bancher » for « un mur de soutènement en blocs à bancher »: the user said the item's whole name. */
 function isCalledByName({ meaning }: Entry, task: Meaning): boolean {
-  const title = meaning.names.flatMap(({ isInTitle, parts }) => (isInTitle ? parts : []));
-  return title.length > 1 && title.every((stem) => task.words.has(stem));
+  const title = meaning.names.filter(({ isInTitle }) => isInTitle);
+  const isSaid = title.every(({ parts }) => parts.every((stem) => task.words.has(stem)));
+  return isSaid && title.flatMap(({ parts }) => parts).length > 1;
 }
 
 /** For work outside the price book: most of the item's name was said, and more than one word unless it has no other. */
@@ -157,23 +144,22 @@ const isFittingForUpkeep = (entry: Entry, work: Work, task: Meaning) =>
   entry.meaning.subjects.every(({ kind }) => kind === 'thing') &&
   entry.meaning.ideas.has('fit') &&
   !work.product &&
-  workOfItem(entry)?.product !== undefined &&
+  entry.work?.product !== undefined &&
   !isSameOperation(entry, work, task);
 
+const KINSHIPS_OF_WORDS = Object.entries({ isCalledByName, isInSameWords });
+const KINSHIPS_OF_WORK = Object.entries({
+  [OTHER_OPERATION]: isFittingForUpkeep,
+  isSameOperation,
+  isGeneralForm,
+  isKindred,
+  isGeneralRemoval,
+  isToldByJob,
+});
+
 /** The ways in which an item may be for a task's work, whatever its wording. */
-export function kinshipsOf(entry: Entry, work: Work | null, task: Meaning): string[] {
-  const ofWork = {
-    [OTHER_OPERATION]: isFittingForUpkeep,
-    isSameOperation,
-    isGeneralForm,
-    isKindred,
-    isGeneralRemoval,
-    isToldByJob,
-  };
-  return [
-    ...Object.entries({ isCalledByName, isInSameWords }).filter(([, holds]) => holds(entry, task)),
-    ...Object.entries(ofWork).filter(
-      ([, holds]) => work && work !== workOfItem(entry) && holds(entry, work, task),
-    ),
+export const kinshipsOf = (entry: Entry, work: Work | null, task: Meaning): string[] =>
+  [
+    ...KINSHIPS_OF_WORDS.filter(([, holds]) => holds(entry, task)),
+    ...KINSHIPS_OF_WORK.filter(([, holds]) => work && work !== entry.work && holds(entry, work, task)),
   ].map(([kinship]) => kinship);
-}

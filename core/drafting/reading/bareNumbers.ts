@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { multiplySets, withCount, withLoneArticle, withoutWholes } from './countedNouns';
-import { isFigure, says, type Term } from './term';
+import { altered, isFigure, says, type Term } from './term';
 import { findUnsaidPrices } from './unsaidPrices';
 import { withUnsaidUnits } from './unsaidUnits';
 
@@ -9,7 +9,7 @@ function withSpareParts(term: Term, index: number, terms: readonly Term[]): Term
   const isPriced =
     isFigure(terms[index + 1], 'price') ||
     (says(terms[index - 1], 'of') && isFigure(terms[index - 2], 'price', 'bare'));
-  return term.spelling === 'pièce' && isPriced ? { ...term, kind: 'cue', ideas: ['materials'] } : term;
+  return term.spelling === 'pièce' && isPriced ? altered(term, { kind: 'cue', ideas: ['materials'] }) : term;
 }
 
 /** Gives numbers with no unit the meaning that their neighbours suggest. */

@@ -3,7 +3,7 @@ import { endsWithWords } from '../language/figureWords';
 import { corrected } from './correctedFigure';
 import { spellFigure } from './figures';
 import { sizeOf } from './sizes';
-import { between, gap, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
+import { altered, between, gap, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
 
 // In terms: how far a speaker goes before giving the right value, and how far back the wrong one may be.
 const AHEAD = 9;
@@ -48,6 +48,7 @@ const isLandmark = (term: Term) =>
 
 /** « 23 m², mets 25 », "she said 20 sqm but I measured 24": a near value, with nothing else that it could be of. */
 function restatesMeasure(terms: readonly Term[], index: number): boolean {
+  if (!(terms[index - 1]?.figure ?? terms[index - 2]?.figure ?? terms[index - 3]?.figure)) return false;
   const measure = between(terms, index - 3, index).findLast(isLandmark);
   if (!isFigure(measure, 'amount', 'size') || !endsWithWords([terms[index]], 'restates')) return false;
   const ahead = terms.slice(index + 1, index + 6);
@@ -153,7 +154,7 @@ function correctFigure({ terms, dropped, language }: Revision, index: number): b
     figure === said
       ? { spelling: right.spelling, ideas: right.ideas }
       : { spelling: spellFigure(figure, language) };
-  terms[terms.lastIndexOf(term, index)] = { ...term, ...wording, figure };
+  terms[terms.lastIndexOf(term, index)] = altered(term, { ...wording, figure });
   const end = Math.max(
     ahead.indexOf(right),
     ahead.findIndex(({ figure: other }) => other === denied),
@@ -171,12 +172,11 @@ function correctArticle({ terms, dropped }: Revision, index: number): boolean {
   const at = earlier.findLastIndex((term) => says(term, 'indefinite') && !says(term, 'of', 'several'));
   const [article, noun] = [earlier[at], earlier.slice(at).find((term) => isA(term, 'thing'))];
   if (!right || !article || !noun || !Number.isInteger(value) || value < 2 || value > 5) return false;
-  terms[terms.lastIndexOf(article, index)] = {
-    ...right,
+  terms[terms.lastIndexOf(article, index)] = altered(right, {
     start: article.start,
     end: article.end,
     figure: { type: 'count', value, noun, inPairs: false },
-  };
+  });
   for (const term of aside.slice(0, aside.indexOf(right) + 1)) dropped.add(term);
   return true;
 }
@@ -193,7 +193,7 @@ function correctWord({ terms, dropped }: Revision, index: number): void {
     (term) => term.kind === right.kind || says(term, 'stop'),
   );
   if (wrong?.kind !== right.kind) return;
-  terms[terms.lastIndexOf(wrong, index)] = { ...right, start: wrong.start, end: wrong.end };
+  terms[terms.lastIndexOf(wrong, index)] = altered(right, { start: wrong.start, end: wrong.end });
   for (const term of ahead.slice(0, ahead.indexOf(right) + 1)) dropped.add(term);
 }
 
@@ -211,8 +211,8 @@ function dropDeniedFigure(revision: Revision, index: number): void {
 
 /** « Murs : non. » */
 const isVerdict = (terms: readonly Term[], index: number) =>
-  /^non?$/i.test(terms[index]?.raw ?? '') &&
   (!terms[index + 1] || says(terms[index + 1], 'stop')) &&
+  /^non?$/i.test(terms[index]?.raw ?? '') &&
   between(terms, index - 2, index).some((word) => isA(word, 'thing', 'action'));
 
 /** « finalement pas de parquet », "actually no laminate": a change of mind about work that was asked for. */
@@ -238,8 +238,8 @@ export function applyCorrections(said: readonly Term[], language: Locale): Term[
   const { terms, dropped } = revision;
   said.forEach((term, index) => {
     if (dropped.has(term)) return;
-    if (isVerdict(said, index)) terms[index] = { ...term, ideas: ['ruledOut'] };
-    else if (withdrawsWork(said, index)) terms[index] = { ...term, ideas: [...term.ideas, 'cancel'] };
+    if (isVerdict(said, index)) terms[index] = altered(term, { ideas: ['ruledOut'] });
+    else if (withdrawsWork(said, index)) terms[index] = altered(term, { ideas: [...term.ideas, 'cancel'] });
     else if (said[index + 1]?.figure && isNegation(said, index)) dropDeniedFigure(revision, index);
     else if (isCorrection(said, index)) {
       dropped.add(term);
@@ -254,7 +254,7 @@ export function applyCorrections(said: readonly Term[], language: Locale): Term[
   return terms.reduce<Term[]>((kept, term) => {
     const last = kept.at(-1);
     if (!dropped.has(term) && !says(term, 'filler')) kept.push(term);
-    else if (last) kept[kept.length - 1] = { ...last, end: term.end };
+    else if (last) kept[kept.length - 1] = altered(last, { end: term.end });
     return kept;
   }, []);
 }

@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { endsWithWords } from '../language/figureWords';
-import { between, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
+import { altered, between, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
 
 // In terms: how far after its number a noun can come.
 const REACH = 7;
@@ -42,10 +42,8 @@ function belongsToPrevious(value: number, previous: Term | undefined, noun: Term
   return value >= 15 && (says(previous, 'of') || isA(previous, 'thing', 'quality'));
 }
 
-const counting = (term: Term, value: number, noun: Term | null): Term => ({
-  ...term,
-  figure: { type: 'count', value, noun, inPairs: false },
-});
+const counting = (term: Term, value: number, noun: Term | null): Term =>
+  altered(term, { figure: { type: 'count', value, noun, inPairs: false } });
 
 /** A whole number counts the noun after it: « 3 grandes fenêtres ». */
 export function withCount(term: Term, index: number, terms: readonly Term[], language: Locale): Term {
@@ -82,7 +80,7 @@ export function withLoneArticle(term: Term, index: number, terms: readonly Term[
     says(terms[index - 1], 'and', 'plus', 'comma') &&
     says(terms[index + 1], 'of', 'locative');
   const isOne = isPronoun || (/^une?$/i.test(term.raw) && isLoneArticle(terms, index));
-  return isOne ? { ...term, kind: 'figure', ideas: [], figure: { type: 'bare', value: 1 } } : term;
+  return isOne ? altered(term, { kind: 'figure', ideas: [], figure: { type: 'bare', value: 1 } }) : term;
 }
 
 /** « Des spots, 3 rangées de 4 » and "2 sets of 4 chairs" are each one count. */
@@ -100,7 +98,11 @@ export function multiplySets(terms: readonly Term[]): Term[] {
       isOfSets && (noun ?? kept.slice(-12).findLast((word) => isA(word, 'thing')))?.plural !== false;
     if (!figure || !sets?.figure || !areSeveral) kept.push(term);
     else
-      kept.splice(start, 3, counting({ ...term, start: sets.start }, sets.figure.value * figure.value, noun));
+      kept.splice(
+        start,
+        3,
+        counting(altered(term, { start: sets.start }), sets.figure.value * figure.value, noun),
+      );
   }
   return kept;
 }
@@ -121,7 +123,11 @@ export function withoutWholes(terms: readonly Term[]): Term[] {
     )
       kept.push(term);
     else
-      kept.splice(-link - 1, link + 1, counting({ ...part, end: term.end }, part.figure.value, figure.noun));
+      kept.splice(
+        -link - 1,
+        link + 1,
+        counting(altered(part, { end: term.end }), part.figure.value, figure.noun),
+      );
   }
   return kept;
 }

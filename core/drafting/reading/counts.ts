@@ -1,18 +1,12 @@
 import { SURFACES } from '../language/buildingWords';
 import { hasWords } from '../language/figureWords';
-import { lazy } from '../lazy';
 import type { Work } from '../priceBook/works';
 import { hasFigure } from './group';
-import { patternsOf } from '../priceBook/patterns';
+import { ideasOfWork } from '../priceBook/patterns';
 import { thingsIn, type Mention } from './mentions';
 import { periodsOf } from './multipliers';
 import { leadOf, wordsAfter, wordsBefore, type Spot } from './spots';
 import { isA, isFigure, says, type Term } from './term';
-
-/** The ideas that call for a work. */
-export const ideasOfWork = lazy((work: Work): string[] =>
-  patternsOf(work).flatMap((slots) => slots.filter(({ nearby }) => !nearby).flatMap(({ ideas }) => ideas)),
-);
 
 const nounOf = ({ figure }: Spot) => (figure.type === 'count' ? figure.noun : null);
 
@@ -69,7 +63,7 @@ function countsOfWork(counts: readonly Spot[], work: Work | null, mentions: read
     subjects.some(({ term, idea }) => term.start === noun.start || idea === noun.ideas[0]),
   );
   if (direct.length > 0) return direct;
-  const ideas = work ? ideasOfWork(work) : [];
+  const ideas = work ? [...ideasOfWork(work)] : [];
   const indirect = counting((noun) =>
     work
       ? ideas.includes(noun.ideas[0] ?? '')

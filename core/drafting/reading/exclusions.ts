@@ -1,6 +1,6 @@
 import { actionsIn, firmActionsIn, hasIdea, isFirmAction, thingsIn, tradeActionsIn } from './mentions';
 import { opensWith, phraseSays, type Phrase } from './phrases';
-import { figuresOf, isA, isArticle, isFigure, says } from './term';
+import { altered, figuresOf, isA, isArticle, isFigure, says } from './term';
 
 const namesWork = ({ terms }: Phrase) =>
   terms.some(
@@ -199,7 +199,7 @@ export function setAsideExclusions(phrases: readonly Phrase[]): { asked: Phrase[
       return previous && excluded.has(previous) ? withDeniedVerb(phrase, previous) : phrase;
     const denial = phrase.terms.find((term) => says(term, 'not'));
     if (denial && isTakenOff(previous, phrases[index + 1]))
-      return { ...phrase, terms: [{ ...denial, ideas: ['minus'] }], mentions: [] };
+      return { ...phrase, terms: [altered(denial, { ideas: ['minus'] })], mentions: [] };
     const terms = phrase.terms.filter(
       (term) => isFigure(term, 'vat', 'deposit', 'discount') || says(term, 'fitOnly', 'exVat', 'incVat'),
     );

@@ -41,7 +41,7 @@ const SIGNS: Signs<Found> = {
 
   isMeasuredAsUsual: [
     -0.6,
-    ({ group }) => !isCounted(group) && unitsIn(group.phrases).has(workIn(group)?.unit ?? 'lot'),
+    ({ group }) => !isCounted(group) && unitsIn(group.phrases).includes(workIn(group)?.unit ?? 'lot'),
   ],
   isRatedAsUsual: [-1.6, ({ group }) => hasFigure(group.phrases, 'rating')],
   isSideCost: [-3, ({ group }) => isSiteCost(workIn(group))],
@@ -60,7 +60,7 @@ export function withoutFarFetchedMatches(groups: readonly Group[]): Group[] {
     const doubt = weigh(SIGNS, { group, around });
     const isOtherThing =
       isPartOfName(group) &&
-      !unitsIn(group.phrases).has(work.unit) &&
+      !unitsIn(group.phrases).includes(work.unit) &&
       !hasFigure([group.lead], 'size') &&
       tradeActionsIn(group.match?.used ?? []).length === 0;
     if (doubt > WRONG && isOtherThing) return { ...group, match: null };

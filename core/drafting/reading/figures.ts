@@ -10,7 +10,7 @@ import { readReference } from './references';
 import { readScalar, settleMarks, unitOf } from './scalars';
 import { readSize } from './sizes';
 import { joinSpacedDecimals } from './spacedDecimals';
-import { isA, isBreak, isFigure, says, touches, type Figure, type Scalar, type Term } from './term';
+import { altered, isA, isBreak, isFigure, says, touches, type Figure, type Scalar, type Term } from './term';
 
 export const NAMED_RATES: Partial<Record<string, number>> = {
   noVat: 0,
@@ -116,7 +116,9 @@ function withDeclaredFeet(terms: Term[], text: string): Term[] {
       figure.sides.some(({ unit, value }) => unit || value >= 100)
     )
       return term;
-    return { ...term, figure: { ...figure, sides: figure.sides.map((side) => ({ ...side, unit: 'foot' })) } };
+    return altered(term, {
+      figure: { ...figure, sides: figure.sides.map((side) => ({ ...side, unit: 'foot' })) },
+    });
   });
 }
 
@@ -142,7 +144,9 @@ export function readFigures(words: readonly Term[], text: string, language: Loca
           readPlainNumber(site));
     if (!reading) {
       const value = first.ideas.map((idea) => NAMED_RATES[idea]).find((rate) => rate !== undefined);
-      before.push(value === undefined ? first : { ...first, kind: 'figure', figure: { type: 'vat', value } });
+      before.push(
+        value === undefined ? first : altered(first, { kind: 'figure', figure: { type: 'vat', value } }),
+      );
       index += 1;
       continue;
     }
@@ -151,16 +155,17 @@ export function readFigures(words: readonly Term[], text: string, language: Loca
     const [start, end] = [(sign ?? first).start, terms[next - 1]?.end ?? first.end];
     const raw = text.slice(start, end);
     const ideas = ideasOf(figure, raw, language);
-    before.push({
-      ...first,
-      kind: 'figure',
-      ideas,
-      figure,
-      start,
-      end,
-      raw,
-      spelling: reference ? raw : spellFigure(figure, language),
-    });
+    before.push(
+      altered(first, {
+        kind: 'figure',
+        ideas,
+        figure,
+        start,
+        end,
+        raw,
+        spelling: reference ? raw : spellFigure(figure, language),
+      }),
+    );
     index = free = next;
   }
   return withDeclaredFeet(settleBareNumbers(before, language), text);

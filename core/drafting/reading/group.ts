@@ -46,7 +46,7 @@ export const surfaceIn = ({ mentions }: Group): string | undefined =>
 // Here and in `placesIn`, `flatMap` is several times slower than a loop.
 export function termsOf({ phrases }: { phrases: readonly Phrase[] }): Term[] {
   const all: Term[] = [];
-  for (const { terms } of phrases) all.push(...terms);
+  for (const { terms } of phrases) for (const term of terms) all.push(term);
   return all;
 }
 
@@ -63,46 +63,44 @@ const isPlace = ({ kind, ideas }: Term) => kind === 'place' && !VAGUE_PLACES.has
 
 export function placesIn(phrases: readonly Phrase[]): Term[] {
   const places: Term[] = [];
-  for (const { terms } of phrases) places.push(...terms.filter(isPlace));
+  for (const { terms } of phrases) for (const term of terms) if (isPlace(term)) places.push(term);
   return places;
 }
 
 /** Whether both name a place, and not the same. */
 export function areApart(a: readonly Phrase[], b: readonly Phrase[]): boolean {
-  const [here, there] = [placesIn(a), placesIn(b)];
-  return (
-    here.length > 0 &&
-    there.length > 0 &&
-    !here.some(({ ideas }) => there.some((place) => place.ideas[0] === ideas[0]))
-  );
+  const here = placesIn(a);
+  const there = here.length > 0 ? placesIn(b) : [];
+  return there.length > 0 && !here.some(({ ideas }) => there.some((place) => place.ideas[0] === ideas[0]));
 }
 
-function unitSuggestedBy({ figure }: Term, index: number, terms: readonly Term[]): Unit[] {
-  if (figure?.type === 'amount') return [figure.unit];
-  if (figure?.type === 'bare')
-    return terms[index + 1]?.plural && terms[index + 1]?.kind === 'everyday' ? ['u'] : [];
-  if (figure?.type === 'count') return figure.noun && figure.noun.kind !== 'thing' ? [] : ['u'];
-  if (figure?.type === 'price')
-    return figure.per && figure.per !== 'pair' && figure.per !== 'leaf' && figure.per !== 'lot'
-      ? [figure.per]
-      : [];
-  if (figure?.type !== 'size') return [];
-  if (figure.sides.length > 1) return figure.value < 15 ? ['m2'] : [];
+function unitSuggestedBy({ figure }: Term, index: number, terms: readonly Term[]): Unit | null {
+  if (!figure) return null;
+  if (figure.type === 'amount') return figure.unit;
+  if (figure.type === 'bare')
+    return terms[index + 1]?.plural && terms[index + 1]?.kind === 'everyday' ? 'u' : null;
+  if (figure.type === 'count') return figure.noun && figure.noun.kind !== 'thing' ? null : 'u';
+  if (figure.type === 'price')
+    return figure.per !== 'pair' && figure.per !== 'leaf' && figure.per !== 'lot' ? figure.per : null;
+  if (figure.type !== 'size') return null;
+  if (figure.sides.length > 1) return figure.value < 15 ? 'm2' : null;
   // « à huit mètres du tableau » is a distance.
-  if (says(terms[index - 1], 'at') && says(terms[index + 1], 'of')) return [];
+  if (says(terms[index - 1], 'at') && says(terms[index + 1], 'of')) return null;
   const [side] = figure.sides;
-  return side?.unit === 'mm' || side?.unit === 'cm' || side?.axis === 'height' ? [] : ['m'];
+  return side?.unit === 'mm' || side?.unit === 'cm' || side?.axis === 'height' ? null : 'm';
 }
 
 /** The units in which these phrases give a quantity. */
-export const unitsIn = (phrases: Phrase[]): Set<Unit> =>
-  new Set(termsOf({ phrases }).flatMap(unitSuggestedBy));
+export const unitsIn = (phrases: Phrase[]): Unit[] =>
+  termsOf({ phrases })
+    .map(unitSuggestedBy)
+    .filter((unit) => unit !== null);
 
 export const matchIn = (
-  group: Pick<Group, 'phrases' | 'around'>,
+  { phrases, around }: Pick<Group, 'phrases' | 'around'>,
   mentions: readonly Mention[],
 ): WorkMatch | null =>
-  matchWork(mentions, { ...group.around, units: [...group.around.units, ...unitsIn(group.phrases)] });
+  matchWork(mentions, { isNear: around.isNear, units: around.units.concat(unitsIn(phrases)) });
 
 /** Gives a group the borrowed mentions if, with them, it names a kind of work that uses one. */
 export function borrow(group: Group, borrowed: readonly Mention[], mustUse: readonly Mention[]): boolean {

@@ -17,7 +17,9 @@ function bestGuess(scene: Group): Pick<Group, 'match' | 'mentions'> | undefined 
   );
   return [...things.map((thing): Mention[] => [{ ...thing, role: 'main' }, ...backdrop]), backdrop]
     .map((mentions) => ({ mentions, match: matchIn(scene, mentions) }))
-    .find(({ match }) => match && match.work.unit !== 'u' && unitsIn(scene.phrases).has(match.work.unit));
+    .find(
+      ({ match }) => match && match.work.unit !== 'u' && unitsIn(scene.phrases).includes(match.work.unit),
+    );
 }
 
 /** Nobody measures a wall for nothing: where no work was found, the scene that is measured or wanted is the job. */

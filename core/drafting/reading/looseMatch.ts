@@ -37,7 +37,7 @@ function workOfVerb(group: Group): WorkMatch | null {
   const match = matchIn(group, [...actions, ...group.mentions.filter(({ kind }) => kind === 'quality')]);
   return match &&
     actions.length > 0 &&
-    (match.work.unit === 'lot' || unitsIn(group.phrases).has(match.work.unit))
+    (match.work.unit === 'lot' || unitsIn(group.phrases).includes(match.work.unit))
     ? match
     : null;
 }
@@ -87,7 +87,7 @@ function workOfMaterial(group: Group): WorkMatch | null {
         { ...material, role: 'main' },
       ])
     : null;
-  return match?.work.unit === 'm2' && unitsIn(group.phrases).has('m2') ? match : null;
+  return match?.work.unit === 'm2' && unitsIn(group.phrases).includes('m2') ? match : null;
 }
 
 /** Gives work that is only partly known the nearest estimate, and leaves it in the speaker's words. */

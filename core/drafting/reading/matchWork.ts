@@ -1,5 +1,5 @@
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
-import { coveredBy, patternsByHead, type Slot } from '../priceBook/patterns';
+import { coveredBy, patternsByRarest, type Slot } from '../priceBook/patterns';
 import type { Work } from '../priceBook/works';
 import type { Unit } from '../units';
 import { actionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn, type Mention } from './mentions';
@@ -88,8 +88,8 @@ export function matchWork(mentions: readonly Mention[], around: Surroundings): W
       .slice(0, 1),
   ];
   let best: (WorkMatch & { score: number }) | null = null;
-  for (const head of strongest.keys()) {
-    for (const { work, slots, rank } of patternsByHead().get(head) ?? []) {
+  for (const idea of strongest.keys()) {
+    for (const { work, slots, rank } of patternsByRarest().get(idea) ?? []) {
       const filled = fill(slots, strongest, around);
       if (!filled || !required.every((mention) => accountsFor(mention, work, slots, filled.used))) continue;
       // The most usual work comes first in the price book, and wins a tie.

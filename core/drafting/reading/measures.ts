@@ -1,9 +1,10 @@
 import type { Amount, Measure } from '../jobSheet';
 import { SURFACES } from '../language/buildingWords';
 import { ROOM_LIKE } from '../language/places';
+import { ideasOfWork } from '../priceBook/patterns';
 import type { Work } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
-import { countsAmong, ideasOfWork } from './counts';
+import { countsAmong } from './counts';
 import { BoxBuilder, type Box } from './dimensions';
 import type { Group } from './group';
 import { hasIdea, thingsIn, type Mention } from './mentions';
@@ -148,7 +149,7 @@ function tally(
 function isAboutOtherThing({ mentions: said }: Phrase, work: Work, mentions: readonly Mention[]): boolean {
   const things = thingsIn(said);
   const isOwn = ({ idea }: Mention) =>
-    SURFACES.has(idea) || ROOM_LIKE.has(idea) || hasIdea(mentions, idea) || ideasOfWork(work).includes(idea);
+    SURFACES.has(idea) || ROOM_LIKE.has(idea) || hasIdea(mentions, idea) || ideasOfWork(work).has(idea);
   return things.length > 0 && !things.some(isOwn);
 }
 

@@ -3,7 +3,7 @@ import type { Locale } from '../../text/locale';
 import { exactMatch, isTradeWord, lexiconOf, type Senses, type WordKind } from '../language/lexicon';
 import { oneSoundFrom, withSkeleton, type Listed } from '../language/nearWords';
 import { joinSounds, skeletonOf, soundOf } from '../language/sounds';
-import { isWord, type Token } from '../language/tokens';
+import { isWord, MOST_WORDS_KEPT, type Token } from '../language/tokens';
 import { lazy } from '../lazy';
 import { aptness, weightIn, type Topic } from './topic';
 
@@ -36,28 +36,27 @@ const soundOfAll = (words: readonly Heard[]) => joinSounds(words.map(({ sound })
 export const isSmall = (word: Heard | undefined) =>
   word !== undefined && (['cue', 'unit'].includes(word.kind) || word.key.length <= 2);
 
-function pronounce(word: string, language: Locale): Pick<Heard, 'sound' | 'skeleton'> {
-  const sound = soundOf(word, language);
-  return { sound, skeleton: skeletonOf(sound) };
-}
+const pronounce = lazy((language: Locale) =>
+  lazy((word: string) => {
+    const sound = soundOf(word, language);
+    return { sound, skeleton: skeletonOf(sound) };
+  }, MOST_WORDS_KEPT),
+);
 
-// Only words of the vocabulary are remembered, so that the memory is bounded.
-const pronounceKnown = lazy((language: Locale) => lazy((word: string) => pronounce(word, language)));
-
-export function asHeard(
-  { key, raw, folded, value }: Token,
-  previous: Token | undefined,
-  language: Locale,
-): Heard {
-  if (!isWord(folded)) return { key, sound: '', skeleton: '', kind: 'mark' };
-  if (value !== null) return { key: folded, ...pronounce(raw, language), kind: 'number' };
+function kindOf({ key, value }: Token, previous: Token | undefined, language: Locale): Heard['kind'] {
+  if (value !== null) return 'number';
   const kind = key.length === 1 ? 'letter' : lexiconOf(language).entries.get(key)?.[0]?.kind;
   // The "coat" of "under coat" measures nothing.
   const isIdleUnit =
     kind === 'unit' && !previous?.value && !/^(une?|an?|le|du|au|per)$/.test(previous?.key ?? '');
-  if (kind)
-    return { key, ...pronounceKnown(language)(raw.toLowerCase()), kind: isIdleUnit ? 'everyday' : kind };
-  return { key, ...pronounce(raw, language), kind: key.length > 2 ? 'strange' : 'letter' };
+  return isIdleUnit ? 'everyday' : (kind ?? (key.length > 2 ? 'strange' : 'letter'));
+}
+
+export function asHeard(token: Token, previous: Token | undefined, language: Locale): Heard {
+  const { key, raw, folded, value } = token;
+  if (!isWord(folded)) return { key, sound: '', skeleton: '', kind: 'mark' };
+  const { sound, skeleton } = pronounce(language)(raw);
+  return { key: value === null ? key : folded, sound, skeleton, kind: kindOf(token, previous, language) };
 }
 
 /**

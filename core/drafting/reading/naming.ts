@@ -24,7 +24,8 @@ export const isPlainlyAsked = (group: Group) =>
   hasVerb(group) ||
   isRemedy(group.match) ||
   hasFigure(group.phrases, 'amount', 'size', 'count', 'price', 'rating');
-export const hasOwnUnit = ({ phrases, match }: Group) => !!match && unitsIn(phrases).has(match.work.unit);
+export const hasOwnUnit = ({ phrases, match }: Group) =>
+  !!match && unitsIn(phrases).includes(match.work.unit);
 export const firstPhrase = (group: Group) => group.phrases[0] ?? group.lead;
 
 export const nextWorkOf = ({ group: { lead }, others }: Naming): Group | undefined =>

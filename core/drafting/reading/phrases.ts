@@ -6,12 +6,15 @@ import { mentionsIn } from './roles';
 import { precedesNoun } from './nounGroups';
 import { borderAt } from './phraseBorders';
 import { isContent, isPlainAction, type Cursor } from './nounBorders';
-import { between, isA, isArticle, isFigure, says, type Term } from './term';
+import { altered, isA, isArticle, isFigure, says, type Term } from './term';
 import { isSpelt } from './wordRule';
 
 /** How a phrase follows the one before, from the closest to the most separate. */
 const LINKS = ['none', 'with', 'comma', 'colon', 'instead', 'and', 'plus', 'next', 'stop'] as const;
 export type Link = (typeof LINKS)[number];
+
+// In terms.
+const REACH_OF_VERB = 16;
 
 /** A run of words about one thing at most. Speech has no punctuation, so meaning draws the borders. */
 export interface Phrase {
@@ -60,6 +63,7 @@ function introducesReplacement({ said, term, ahead, language }: Cursor, verb: Te
 function linkAt(cursor: Cursor, lastVerb: Term | undefined): Link | null {
   const { said, term, ahead } = cursor;
   const [following] = ahead;
+  if (term.ideas.length === 0) return null;
   if (introducesReplacement(cursor, lastVerb)) return 'instead';
   const isAfterVerb =
     isA(said.at(-1), 'action') &&
@@ -125,12 +129,12 @@ function withPhrasalVerbs({ terms, link }: Phrase, next: Phrase | undefined): Te
     /^(out|off)$/.test(last.raw) &&
     !terms.some(({ kind }) => kind === 'action')
   )
-    return [...terms.slice(0, -1), { ...last, kind: 'action', ideas: ['remove'] }];
+    return [...terms.slice(0, -1), altered(last, { kind: 'action', ideas: ['remove'] })];
   return terms.map((term) =>
     isReplaced(term)
-      ? { ...term, ideas: ['remove', 'superseded'] }
+      ? altered(term, { ideas: ['remove', 'superseded'] })
       : isTakenAway(term)
-        ? { ...term, ideas: [term.spelling === 'put' ? 'fit' : 'remove'] }
+        ? altered(term, { ideas: [term.spelling === 'put' ? 'fit' : 'remove'] })
         : term,
   );
 }
@@ -148,12 +152,11 @@ export function splitPhrases(terms: readonly Term[], language: Locale): Phrase[]
     if (link === 'stop') current.sentence += 1;
   };
 
+  let verbAt = -Infinity;
   terms.forEach((term, index) => {
     const cursor = { said: current.terms, term, ahead: terms.slice(index + 1, index + 8), language };
-    const link = linkAt(
-      cursor,
-      between(terms, index - 16, index).findLast((word) => isFirmAction(word) || says(word, 'stop')),
-    );
+    const link = linkAt(cursor, index - verbAt <= REACH_OF_VERB ? terms[verbAt] : undefined);
+    if (isFirmAction(term) || says(term, 'stop')) verbAt = index;
     if (link) {
       open(link);
       current.opening.push(term);
@@ -183,7 +186,7 @@ export function splitPhrases(terms: readonly Term[], language: Locale): Phrase[]
       says(phrase.terms[0], 'definite') &&
       phrase.terms.length <= 3
     )
-      phrase.terms.push({ ...owner, start: startOf(phrase), end: phrase.terms.at(-1)?.end ?? 0 });
+      phrase.terms.push(altered(owner, { start: startOf(phrase), end: phrase.terms.at(-1)?.end ?? 0 }));
     phrase.mentions = mentionsIn(phrase.terms, language, continuesRequest);
     if (continuesSetting(phrase, previous)) for (const mention of phrase.mentions) mention.role = 'setting';
   });

@@ -1,11 +1,10 @@
 import type { Locale } from '../../text/locale';
 import type { Reading } from '../jobSheet';
 import { absorb } from './absorb';
-import { applyCorrections } from './corrections';
 import { isJob } from './isJob';
 import { setAsideExclusions } from './exclusions';
 import { withoutFarFetchedMatches } from './farFetched';
-import type { Group } from './group';
+import { termsOf, type Group } from './group';
 import { withLastResort } from './lastResort';
 import { groupPhrases } from './groupPhrases';
 import { sourceOf } from './ownWords';
@@ -24,9 +23,8 @@ import { unusedFigures } from './unusedFigures';
 import { readVatRates } from './vatRates';
 import { asUsed } from './wordUses';
 
-export function phrasesIn({ withFigures, language }: Scan): Phrase[] {
-  const corrected = shareTaxMark(dropFormerPrices(applyCorrections(withFigures, language)));
-  return splitPhrases(asUsed(corrected, language), language);
+export function phrasesIn({ corrected, language }: Scan): Phrase[] {
+  return splitPhrases(asUsed(shareTaxMark(dropFormerPrices(corrected)), language), language);
 }
 
 export const phrasesOf = (text: string, language: Locale): Phrase[] => phrasesIn(scanOf(text, language));
@@ -47,7 +45,7 @@ export function readByRules(scan: Scan, locale: Locale, said = phrasesIn(scan)):
     groups.filter(({ isWork }) => !isWork),
   );
   const { forJob, byPiece } = readVatRates(phrases, pieces);
-  const terms = phrases.flatMap((phrase) => phrase.terms);
+  const terms = termsOf({ phrases });
   const tasks = isJob(
     pieces.map(({ group }) => group),
     said,

@@ -4,7 +4,7 @@ import { exactMatch, type Match, type Meaning } from '../language/lexicon';
 import { isWord, type Token } from '../language/tokens';
 import { matcherFor } from './lookUp';
 import { chooseSense } from './senses';
-import { isA, isArticle, isBreak, says, touches, type Term } from './term';
+import { altered, isA, isArticle, isBreak, says, touches, type Term } from './term';
 
 function asWritten(
   first: Token,
@@ -46,14 +46,13 @@ function withMeaning(word: Term, meaning: Meaning, previous: Term | undefined, l
     /[sx]$/.test(meaning.written.split(/[ -]/).at(language === 'fr' ? 0 : -1) ?? '');
   const plural =
     word.plural && (!isInvariable || isA(previous, 'number') || /^[ld]es$/i.test(previous?.raw ?? ''));
-  return {
-    ...word,
+  return altered(word, {
     kind,
     ideas,
     spelling,
     plural,
     participle: word.participle && (kind !== 'action' || isPastForm(word.raw, meaning)),
-  };
+  });
 }
 
 /** A word that the vocabulary lacks, but that stands and ends like a verb or the name of an action. */
@@ -101,12 +100,12 @@ function inHindsight(term: Term, index: number, terms: readonly Term[], language
     !touches(terms[index - 1], term) &&
     !isA(following, 'unit') &&
     following?.spelling !== 'pièce';
-  if (separatesItems) return { ...term, ideas: ['stop'] };
+  if (separatesItems) return altered(term, { ideas: ['stop'] });
   if (/^re$/i.test(term.raw) && isA(following, 'action', 'thing', 'unknown'))
-    return { ...term, kind: 'action', ideas: ['redo'] };
-  if (isPronounOne(terms, index)) return { ...term, kind: 'cue', ideas: ['pronoun'] };
+    return altered(term, { kind: 'action', ideas: ['redo'] });
+  if (isPronounOne(terms, index)) return altered(term, { kind: 'cue', ideas: ['pronoun'] });
   const isAction = term.kind === 'unknown' && looksLikeAction(terms, index, language);
-  return isAction ? { ...term, kind: 'action', ideas: ['unknownAction'], participle: false } : term;
+  return isAction ? altered(term, { kind: 'action', ideas: ['unknownAction'], participle: false }) : term;
 }
 
 /** Gives each word or expression its meaning, through typos and mishearings. */

@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { METRES, type MeasureWord } from '../language/measureWords';
-import { AXES, isA, isBreak, says, touches, type Axis, type Scalar, type Term } from './term';
+import { altered, AXES, isA, isBreak, says, touches, type Axis, type Scalar, type Term } from './term';
 
 export interface ScalarReading extends Scalar {
   next: number;
@@ -85,10 +85,10 @@ export const settleMarks = (terms: readonly Term[]): Term[] =>
   terms.map((term, index) => {
     // « 1/2h », « 1/2 j »
     if (says(terms[index - 1], 'half') && /^[hj]$/.test(term.raw))
-      return { ...term, kind: 'unit', ideas: [term.raw === 'h' ? 'h' : 'day'] };
-    if (isParkingCharge(terms, index)) return { ...term, kind: 'thing', ideas: ['parking'] };
+      return altered(term, { kind: 'unit', ideas: [term.raw === 'h' ? 'h' : 'day'] });
+    if (isParkingCharge(terms, index)) return altered(term, { kind: 'thing', ideas: ['parking'] });
     const isHeight = isHeightMark(terms, index) || isCeilingHeight(terms, index);
-    return isHeight ? { ...term, kind: 'cue', ideas: ['height'] } : term;
+    return isHeight ? altered(term, { kind: 'cue', ideas: ['height'] }) : term;
   });
 
 type Value = Omit<ScalarReading, 'unit' | 'axis'>;

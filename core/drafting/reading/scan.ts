@@ -1,6 +1,7 @@
 import type { Locale } from '../../text/locale';
 import { joinNumberWords } from '../language/numberWords';
 import { tokenize, type Token } from '../language/tokens';
+import { applyCorrections } from './corrections';
 import { readFigures } from './figures';
 import { recognise, withHindsight } from './recognise';
 import type { Term } from './term';
@@ -14,6 +15,8 @@ export interface Scan {
   terms: readonly Term[];
   /** The same without fillers, and with each number and its words as one figure. */
   withFigures: readonly Term[];
+  /** The same after the speaker's self-corrections. */
+  corrected: readonly Term[];
 }
 
 export const tokensOf = (text: string, language: Locale): Token[] =>
@@ -21,11 +24,6 @@ export const tokensOf = (text: string, language: Locale): Token[] =>
 
 export function scanOf(text: string, language: Locale, tokens = tokensOf(text, language)): Scan {
   const terms = recognise(tokens, text, language);
-  return {
-    text,
-    language,
-    tokens,
-    terms,
-    withFigures: readFigures(withHindsight(terms, language), text, language),
-  };
+  const withFigures = readFigures(withHindsight(terms, language), text, language);
+  return { text, language, tokens, terms, withFigures, corrected: applyCorrections(withFigures, language) };
 }

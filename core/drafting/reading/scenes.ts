@@ -22,7 +22,7 @@ import { figuresOf, isA, isFigure, says } from './term';
 const REACH = 12;
 
 const isMeasured = ({ phrases }: Group) =>
-  [...unitsIn(phrases)].some((unit) => unit !== 'u') ||
+  unitsIn(phrases).some((unit) => unit !== 'u') ||
   phrases.some(({ terms }) =>
     figuresOf(terms, 'size').some(({ sides }) => sides.length > 1 || sides[0]?.axis),
   );

@@ -1,6 +1,6 @@
 import { SOLD_BY_THICKNESS } from './sizes';
 import { unitOf } from './scalars';
-import { between, isA, says, touches, type Term } from './term';
+import { altered, between, isA, says, touches, type Term } from './term';
 
 /** Whether a number is complete as it is: « chambre 2 », « agglos de 20 », « 60 x 60 », « 12, 10 », « cuivre 14 ». */
 function standsAlone(before: readonly Term[], value: number, isLength: boolean): boolean {
@@ -31,7 +31,7 @@ function decimalAt(terms: readonly Term[], index: number): Term | null {
     between(terms, index + 5, index + 7).some((word) => isA(word, 'place'));
   if (isRough || isOfTwoRooms || standsAlone(between(terms, index - 2, index), whole.value, isLength))
     return null;
-  return { ...whole, raw: `${whole.raw},${decimals.raw}`, value: Number(digits), end: decimals.end };
+  return altered(whole, { raw: `${whole.raw},${decimals.raw}`, value: Number(digits), end: decimals.end });
 }
 
 /** A phone's keyboard puts a space after a comma: « 10, 5 m² » is 10.5. */

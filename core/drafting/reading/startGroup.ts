@@ -1,4 +1,5 @@
 import { SURFACES } from '../language/buildingWords';
+import { lazy } from '../lazy';
 import type { Unit } from '../units';
 import { isDescribed } from './described';
 import { matchIn, type Group } from './group';
@@ -54,7 +55,10 @@ export const isRemedy = (match: WorkMatch | null): boolean =>
 
 /** What a phrase says by itself, among the phrases near it. */
 export function startGroup(lead: Phrase, nearby: readonly Phrase[], units: readonly Unit[]): Group {
-  const around = { isNear: (idea: string) => nearby.some(({ mentions }) => hasIdea(mentions, idea)), units };
+  const around = {
+    isNear: lazy((idea: string) => nearby.some(({ mentions }) => hasIdea(mentions, idea))),
+    units,
+  };
   const group: Group = {
     lead,
     phrases: [lead],

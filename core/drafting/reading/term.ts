@@ -55,9 +55,31 @@ export interface Term extends Span {
   figure: Figure | null;
 }
 
+/**
+ * A copy with some fields changed. Each spread would give its copies a shape of their own, and every read of a term
+ * would then be slow.
+ */
+export const altered = (term: Term, change: Partial<Term>): Term => ({
+  kind: change.kind ?? term.kind,
+  ideas: change.ideas ?? term.ideas,
+  senses: change.senses ?? term.senses,
+  isGuessed: change.isGuessed ?? term.isGuessed,
+  raw: change.raw ?? term.raw,
+  spelling: change.spelling ?? term.spelling,
+  start: change.start ?? term.start,
+  end: change.end ?? term.end,
+  plural: change.plural ?? term.plural,
+  participle: change.participle ?? term.participle,
+  value: change.value ?? term.value,
+  figure: change.figure === undefined ? term.figure : change.figure,
+});
+
 export function says(term: Term | undefined, ...cues: (Cue | keyof typeof FRACTIONS)[]): boolean {
-  // The most called function of the engine: a plain loop spares it a closure.
-  if (term) for (const cue of cues) if (term.ideas.includes(cue)) return true;
+  // The most called function of the engine: plain loops spare it a closure and a call.
+  if (!term) return false;
+  const { ideas } = term;
+  for (let at = 0; at < ideas.length; at++)
+    for (let other = 0; other < cues.length; other++) if (ideas[at] === cues[other]) return true;
   return false;
 }
 
@@ -87,6 +109,4 @@ export const between = (terms: readonly Term[], from: number, to: number): Term[
   terms.slice(Math.max(0, from), Math.max(0, to));
 
 export const figuresOf = <Type extends Figure['type']>(terms: readonly Term[], type: Type) =>
-  terms
-    .map(({ figure }) => figure)
-    .filter((figure): figure is Figure & { type: Type } => figure?.type === type);
+  terms.filter(({ figure }) => figure?.type === type).map(({ figure }) => figure as Figure & { type: Type });

@@ -32,7 +32,8 @@ const tradesBySign = lazy(() => {
 
 interface Clue {
   trade: string;
-  idea: string;
+  /** The same for every word of the trade that has the idea. */
+  id: string;
   weight: number;
 }
 
@@ -49,7 +50,8 @@ function cluesIn(usual: Meaning | undefined, inTrades: Senses): Clue[] {
   const weight = inTrades.length > 0 ? SHARED_WORD : 1;
   const clues: Clue[] = [];
   for (const meaning of meanings)
-    for (const trade of tradesOf(meaning)) clues.push({ trade, idea: meaning.ideas[0] ?? '', weight });
+    for (const trade of tradesOf(meaning))
+      clues.push({ trade, id: trade + (meaning.ideas[0] ?? ''), weight });
   return clues;
 }
 
@@ -79,9 +81,9 @@ export function topicsIn(
     const counted = new Set<string>();
     for (let at = Math.max(0, from - REACH); at < Math.min(from + REACH, clues.length); at++) {
       if (at >= from && at < from + length) continue;
-      for (const { trade, idea, weight } of clues[at] ?? []) {
-        if (!counted.has(trade + idea)) topic.set(trade, (topic.get(trade) ?? 0) + weight);
-        counted.add(trade + idea);
+      for (const { trade, id, weight } of clues[at] ?? []) {
+        if (!counted.has(id)) topic.set(trade, (topic.get(trade) ?? 0) + weight);
+        counted.add(id);
       }
     }
     return topic;

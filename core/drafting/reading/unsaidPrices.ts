@@ -1,4 +1,5 @@
 import {
+  altered,
   between,
   figuresOf,
   gap,
@@ -92,7 +93,10 @@ function joinThousands(terms: readonly Term[]): Term[] {
       term.start === last.end + 1 &&
       isFigure(term, 'bare', 'price');
     if (isSplit)
-      joined[joined.length - 1] = { ...last, end: term.end, figure: plainPrice(Number(last.raw + term.raw)) };
+      joined[joined.length - 1] = altered(last, {
+        end: term.end,
+        figure: plainPrice(Number(last.raw + term.raw)),
+      });
     else joined.push(term);
   }
   return joined;
@@ -142,7 +146,7 @@ export function findUnsaidPrices(said: readonly Term[]): Term[] {
     if (!isFigure(term, 'bare') || value < LEAST_PRICE) return;
 
     if (leadsItem(terms, index) || (isPriced && !mayBeSize(terms, index) && endsItem(terms, index)))
-      terms[index] = { ...term, figure: plainPrice(value) };
+      terms[index] = altered(term, { figure: plainPrice(value) });
   });
   return terms;
 }
@@ -176,11 +180,10 @@ export function dropFormerPrices(said: readonly Term[]): Term[] {
     const revised = ahead[at]?.figure;
     if (!revised || !ahead.slice(0, at).some((word) => says(word, 'however'))) return;
     const includesVat = (revised.type === 'price' ? revised.includesVat : null) ?? former.includesVat;
-    terms[index] = {
-      ...term,
+    terms[index] = altered(term, {
       end: ahead[at]?.end ?? term.end,
       figure: { ...former, value: revised.value, includesVat },
-    };
+    });
     for (const reason of ahead.slice(0, at + 1)) dropped.add(reason);
   });
   return terms.filter((term) => !dropped.has(term));
@@ -200,13 +203,14 @@ function saysTaxIsIncluded(terms: readonly Term[], index: number): boolean {
 
 /** « TTC » said apart from any price, or only after the last one, is said of them all. */
 export function shareTaxMark(terms: readonly Term[]): Term[] {
-  const marks = terms.flatMap(({ figure }) => (figure?.type === 'price' ? [figure.includesVat] : []));
+  const marks = figuresOf(terms, 'price').map(({ includesVat }) => includesVat);
+  if (marks.length === 0) return [...terms];
   const isSaidApart = terms.some((_, index) => saysTaxIsIncluded(terms, index));
   const closesList =
     marks.at(-1) === true && !marks.includes(false) && !terms.some((term) => says(term, 'exVat'));
   return terms.map((term) =>
     (isSaidApart || closesList) && term.figure?.type === 'price'
-      ? { ...term, figure: { ...term.figure, includesVat: term.figure.includesVat ?? true } }
+      ? altered(term, { figure: { ...term.figure, includesVat: term.figure.includesVat ?? true } })
       : term,
   );
 }

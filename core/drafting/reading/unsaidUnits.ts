@@ -2,7 +2,7 @@ import { SURFACES } from '../language/buildingWords';
 import { hasWords } from '../language/figureWords';
 import { ROOM_LIKE } from '../language/places';
 import { loneSide, sizeOf } from './sizes';
-import { between, gap, isA, isBreak, isFigure, isVerbToBe, says, type Term } from './term';
+import { altered, between, gap, isA, isBreak, isFigure, isVerbToBe, says, type Term } from './term';
 
 // In terms: how far back the unit may have been said.
 const REACH = 12;
@@ -32,10 +32,10 @@ function inUnitOf(term: Term, model: Term | undefined): Term {
   const value = term.figure?.value ?? 0;
   const figure = model?.figure;
   if (!figure || gap(value, figure.value) > WIDEST_GAP) return term;
-  if (figure.type === 'amount') return { ...term, figure: { ...figure, value } };
+  if (figure.type === 'amount') return altered(term, { figure: { ...figure, value } });
   const unit = loneSide(figure)?.unit;
   const isRun = unit === 'm' || unit === 'linearMetre' || unit === 'foot';
-  return isRun ? { ...term, figure: sizeOf({ value, unit, axis: null }) } : term;
+  return isRun ? altered(term, { figure: sizeOf({ value, unit, axis: null }) }) : term;
 }
 
 /** « nord 45 », "south wall 45", and the « est 30 » that follows or comes before them. */
@@ -120,7 +120,7 @@ function withUnsaidSquare(term: Term, index: number, terms: readonly Term[]): Te
   const earlier = between(terms, index - 4 * REACH, index).findLast(
     ({ figure }) => figure?.value === side.value,
   )?.figure;
-  return earlier?.type === 'amount' && earlier.unit === 'm2' ? { ...term, figure: earlier } : term;
+  return earlier?.type === 'amount' && earlier.unit === 'm2' ? altered(term, { figure: earlier }) : term;
 }
 
 /** In a list, the unit is often said only the first time or only the last. */

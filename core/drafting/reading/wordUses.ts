@@ -3,7 +3,7 @@ import { kindOfIdea } from '../language/lexicon';
 import { clientsPrice } from './clientsPrice';
 import { HOUSE_RULES } from './houseWords';
 import { isFirmAction } from './mentions';
-import { between, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
+import { altered, between, isA, isArticle, isBreak, isFigure, says, type Term } from './term';
 import { isSpelt, type Rule, type Use } from './wordRule';
 
 const REACH = 12;
@@ -202,8 +202,9 @@ export function asUsed(terms: readonly Term[], language: Locale): Term[] {
     const earlier = between(used, index - REACH, index);
     const clause = earlier.slice(earlier.findLastIndex(isBreak) + 1);
     const use = { term, earlier, clause, previous: clause.at(-1), next: terms[index + 1] };
-    const change = RULES[language].reduce<Partial<Term> | false>((found, rule) => found || rule(use), false);
-    used.push(change ? { ...term, ...change } : term);
+    let change: ReturnType<Rule> = false;
+    for (const rule of RULES[language]) change ||= rule(use);
+    used.push(change ? altered(term, change) : term);
   });
   return used;
 }
