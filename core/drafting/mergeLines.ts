@@ -25,7 +25,9 @@ export function mergeLines(
   current: readonly QuoteLine[],
   newlyGenerated: readonly QuoteLine[],
 ): QuoteLine[] {
-  const [before, now, after] = [byId(lastGenerated), byId(current), byId(newlyGenerated)];
+  const before = byId(lastGenerated);
+  const now = byId(current);
+  const after = byId(newlyGenerated);
   const kept = current.flatMap((line) => {
     const original = before.get(line.id);
     if (!original) return [line];

@@ -79,7 +79,8 @@ function isPaidByNeighbour(
   if (task.isPart && (!entries[position] || !entries[whole] || entries[position] === entries[whole]))
     return true;
   return [-2, -1, 1, 2].some((offset) => {
-    const [neighbour, entry] = [costings[position + offset], entries[position + offset]];
+    const neighbour = costings[position + offset];
+    const entry = entries[position + offset];
     if (!neighbour || !entry || neighbour.task.price || neighbour.work === work || entry.item.priceBookKey)
       return false;
     const isElsewhere = task.place && neighbour.task.place && task.place !== neighbour.task.place;

@@ -14,7 +14,8 @@ const rowsOf = lazy(
 
 /** The chance that some clues give. */
 export function chanceFrom(weigher: Weigher, clues: readonly string[]): number {
-  const [{ output, bias }, rows] = [weigher, rowsOf(weigher)];
+  const { output, bias } = weigher;
+  const rows = rowsOf(weigher);
   const hidden = new Float64Array(output.length);
   for (const clue of clues) {
     const row = rows.get(clue);

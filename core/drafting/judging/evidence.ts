@@ -40,14 +40,16 @@ function ofTask(
   rivals: readonly Task[],
   named: readonly Tagged[],
 ): string[] {
-  const [work, extent] = [workOf(task.workKey), extentOf(task)];
+  const work = workOf(task.workKey);
+  const extent = extentOf(task);
   const { price, wording, measures } = task;
   const position = positionOf(task);
   const isNear = (other: Task) => other !== task && Math.abs(positionOf(other) - position) < NEARBY;
   const others = all.filter(isNear);
   const works = others.map(({ workKey }) => workOf(workKey)).filter((other) => other !== null);
   const said = ideasIn(named.map(({ word }) => word));
-  const [ideas, figures] = [[...said], figuresOf(task)];
+  const ideas = [...said];
+  const figures = figuresOf(task);
   const fits = fittingWorks({ head: said, name: said, near: said });
   const nearRivals = rivals.filter(isNear);
   const rate =
@@ -84,7 +86,7 @@ function ofSureness(
   task: Task,
   rivals: readonly Task[],
   reading: LearnedReading,
-  numbers: readonly Tagged[],
+  ofRoles: number,
 ): string[] {
   const piece = pieceOf(task, reading);
   if (!piece) return [];
@@ -94,7 +96,6 @@ function ofSureness(
       1,
       ...claims.filter(({ mark }) => isWanted(mark)).map(({ chance }) => Math.max(chance, 1 - chance)),
     );
-  const ofRoles = Math.min(1, ...numbers.map(({ figureRoles }) => Math.max(...figureRoles)));
   const ofRival = Math.max(
     0,
     ...rivals.map(({ workKey }) => chanceOf(workOf(workKey)?.removes ?? workKey ?? 'unknown')),
@@ -121,10 +122,12 @@ export function evidenceOn(
   reading: LearnedReading,
 ): (matter: Matter) => string[] {
   const spans = [...ruled, ...learned].flatMap(({ saidAt }) => saidAt);
-  const [from, to] = [Math.min(...spans.map(({ start }) => start)), Math.max(...spans.map(({ end }) => end))];
+  const from = Math.min(...spans.map(({ start }) => start));
+  const to = Math.max(...spans.map(({ end }) => end));
   const around = taggedWithin(reading, from, to);
   const namedBy = lazy(({ namedAt }: Task) => around.filter(({ word }) => overlap([word], namedAt)));
   const numbers = around.filter(({ word }) => word.value !== null);
+  const ofRoles = Math.min(1, ...numbers.map(({ figureRoles }) => Math.max(...figureRoles)));
   // The words that the network nearly took for heads.
   const isLeftOut = ({ word, isHead }: Tagged) =>
     isHead > 0.001 && !reading.pieces.some(({ head }) => head.index === word.index);
@@ -143,7 +146,8 @@ export function evidenceOn(
     ...degrees('named', Math.max(0, ...namedBy(task).map(({ roles: [, name = 0] }) => name))),
   ];
   const pricesIn = (tasks: readonly Task[]) => tasks.filter(({ price }) => price).length;
-  const [first, second] = [ruled[0], learned[0]];
+  const first = ruled[0];
+  const second = learned[0];
   const shared = [
     `count:${Math.min(ruled.length, 3)}:${Math.min(learned.length, 3)}`,
     `prices:${clamp(pricesIn(learned) - pricesIn(ruled), 1)}`,
@@ -156,7 +160,7 @@ export function evidenceOn(
   return (matter) => {
     const clues = new Set([
       ...shared,
-      ...learned.flatMap((task) => ofSureness(matter, task, ruled, reading, numbers)),
+      ...learned.flatMap((task) => ofSureness(matter, task, ruled, reading, ofRoles)),
       ...(matter === 'tasks' ? ruled.flatMap(ofLeftOut) : []),
     ]);
     return [...clues].map(

@@ -82,7 +82,8 @@ function runsItemsTogether({ ruled }: Passage, { tagged }: LearnedReading): bool
   return ruled.every(({ workKey, namedAt, saidAt: [first] }) => {
     if (workKey) return false;
     const at = tagged.findIndex(({ word }) => word.start === first?.start);
-    const [before, opening] = [tagged[at - 1]?.word.term, tagged[at]?.word.term];
+    const before = tagged[at - 1]?.word.term;
+    const opening = tagged[at]?.word.term;
     const isNamed = tagged.some(({ word, isHead }) => isHead > POSSIBLE_HEAD && overlap([word], namedAt));
     const isItem =
       isBreak(before) &&

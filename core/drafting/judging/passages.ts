@@ -30,7 +30,8 @@ export function pieceOf(task: Task, { pieces }: LearnedReading) {
 /** The words that stand between two positions in the text, even in part. */
 export function taggedWithin({ tagged }: LearnedReading, from: number, to: number): Tagged[] {
   const firstThat = (holds: (word: Span) => boolean) => {
-    let [low, high] = [0, tagged.length];
+    let low = 0;
+    let high = tagged.length;
     while (low < high) {
       const middle = (low + high) >> 1;
       if (holds(tagged[middle]?.word ?? { start: to, end: to })) high = middle;
@@ -67,7 +68,8 @@ const merge = (passages: readonly Passage[]): Passage => ({
 
 /** Takes out the pairs of tasks that have one work, quantity and price. */
 function pairTwins({ ruled, learned }: Passage): { twins: Passage[]; rest: Passage } {
-  const [left, twins]: [Task[], Passage[]] = [[...learned], []];
+  const left: Task[] = [...learned];
+  const twins: Passage[] = [];
   const unpaired = ruled.filter((task) => {
     const isTwin = (other: Task) =>
       shareWords(task, other) &&

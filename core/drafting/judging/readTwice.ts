@@ -15,7 +15,8 @@ import { overlap, pieceOf } from './passages';
 function stillUnused(ruled: Reading, learned: Reading, tasks: readonly Task[]): Reading['unusedFigures'] {
   const used = new Set(tasks.flatMap(usedValues));
   const leftBy = ({ unusedFigures }: Reading) => new Set(unusedFigures.map(({ value }) => value));
-  const [byRules, byNetwork] = [leftBy(ruled), leftBy(learned)];
+  const byRules = leftBy(ruled);
+  const byNetwork = leftBy(learned);
   const usedByRules = new Set(ruled.tasks.flatMap(figuresOf));
   return [
     ...ruled.unusedFigures.filter(({ value }) => byNetwork.has(value) || !used.has(value)),

@@ -18,7 +18,8 @@ const FAR_APART = 1.6;
 
 /** Sums that the corpus has no labels for: a mean wall, openings of usual size, a half, pairs of shutters. */
 function isWorkedOutFurther(ruled: Task, learned: Task): boolean {
-  const [own, others] = [measuredValues(ruled), measuredValues(learned)];
+  const own = measuredValues(ruled);
+  const others = measuredValues(learned);
   const isScaled =
     ruled.measures.some(({ times }) => times < 1 || (times === 2 && /\bpair/i.test(ruled.sourceWords))) &&
     learned.measures.every(({ times }) => times === 1);
@@ -30,7 +31,8 @@ function isWorkedOutFurther(ruled: Task, learned: Task): boolean {
 
 /** « Dépose de moquette » says more than « Dépose du revêtement de sol ». */
 function isFinerRemoval(ruled: Task, learned: Task): boolean {
-  const [own, other] = [workOf(ruled.workKey), workOf(learned.workKey)];
+  const own = workOf(ruled.workKey);
+  const other = workOf(learned.workKey);
   return (
     !!own?.removes &&
     other?.unit === own.unit &&
@@ -138,7 +140,9 @@ const isGable = (ruled: Task) =>
 
 /** The two quantities are far apart, and the network's is the less usual. */
 function isOutOfScale(ruled: Task, learned: Task): boolean {
-  const [own, other, work] = [extentOf(ruled), extentOf(learned), workOf(ruled.workKey)];
+  const own = extentOf(ruled);
+  const other = extentOf(learned);
+  const work = workOf(ruled.workKey);
   if (!own || !other || !work?.usual || work.unit === 'u' || work.trade !== workOf(learned.workKey)?.trade)
     return false;
   const isWorkedOut = learned.measures.some((measure) => 'length' in measure || measure.times > 1);

@@ -45,7 +45,8 @@ function isWithdrawn({ index, term }: Word, words: readonly Word[]): boolean {
 
 /** « changer la chaudière et poser un thermostat, 4 200 € »: the job's one price is not for its last item alone. */
 function leavesOutOfPrice({ learned }: Passage, reading: LearnedReading, parts: Parts): boolean {
-  const [[whole], [price, second]] = [[...parts.keys()], reading.marks.filter(isPrice)];
+  const [whole] = [...parts.keys()];
+  const [price, second] = reading.marks.filter(isPrice);
   const owner = reading.pieces.find(({ marks }) => price && marks.includes(price));
   const followsWork = (owner?.head.index ?? Infinity) < (price?.words[0]?.index ?? 0);
   return (

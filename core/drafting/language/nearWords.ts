@@ -74,7 +74,8 @@ function ofNearSize(
   offsets: readonly number[],
   slips: number,
 ): Listed[] {
-  const [near, mayBeNear]: [Listed[], (word: Listed) => boolean] = [[], withinSlips(form, slips)];
+  const near: Listed[] = [];
+  const mayBeNear: (word: Listed) => boolean = withinSlips(form, slips);
   for (const offset of offsets)
     for (const word of shelves.get(sizeShelf(form, form.length + offset)) ?? [])
       if (mayBeNear(word)) near.push(word);

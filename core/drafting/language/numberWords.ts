@@ -36,7 +36,10 @@ function readWhole(tokens: readonly Token[], from: number, language: Locale): Re
     const inThousands = wordAt(from + 1) === 1000 || tokens[from + 1]?.folded === 'k';
     return inThousands ? { value: digits * 1000, next: from + 2 } : { value: digits, next: from + 1 };
   }
-  let [thousands, rest, room, next] = [0, 0, 999, from];
+  let thousands = 0;
+  let rest = 0;
+  let room = 999;
+  let next = from;
   for (;;) {
     const linked =
       next > from &&

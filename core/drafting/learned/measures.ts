@@ -29,7 +29,9 @@ function termsOf(marks: readonly Mark[]): Term[] {
     const { value } = mark;
     const role = mark.role.replace('-', '').replace('floor', 'm2');
     const place = { times: mark.role.startsWith('-') ? -1 : 1, from: indexOf(mark), to: indexOf(mark) };
-    const [side, opening, last] = [SIDES[role], OPENINGS[role], terms.at(-1)];
+    const side = SIDES[role];
+    const opening = OPENINGS[role];
+    const last = terms.at(-1);
     const unit = UNITS.find((name) => name === role);
     if (side && last && !last.amount && last.times === place.times && last[side] === undefined)
       Object.assign(last, { [side]: value, to: place.to });

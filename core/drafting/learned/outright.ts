@@ -31,7 +31,8 @@ function asSides(marks: readonly Mark[], sides: readonly Scalar[], isSaidAgain: 
     (marks.length === 2 && at === 1 && sides[0]?.axis !== 'height' && marks[at]?.role.endsWith('H'));
   const flat = marks.filter((_, at) => !isUpright(at));
   return marks.map((mark, at) => {
-    const [side, scale] = [sides[at], sharedScale(sides, at)];
+    const side = sides[at];
+    const scale = sharedScale(sides, at);
     const value =
       side && (!side.unit || side.unit === 'foot') && scale
         ? Number((side.value * scale).toFixed(6))
@@ -56,7 +57,8 @@ export function withOutrightSigns(marks: readonly Mark[], terms: readonly Term[]
     return queue.splice(0, end < 0 ? Infinity : end);
   };
   const checked = figures.flatMap((term, at) => {
-    const [before, own] = [takeWhile((start) => start < term.start), takeWhile((start) => start < term.end)];
+    const before = takeWhile((start) => start < term.start);
+    const own = takeWhile((start) => start < term.end);
     const { figure } = term;
     if (sidesOf(term).length > 1 || sidesOf(term)[0]?.unit === 'foot')
       return [...before, ...asSides(own, sidesOf(term), sidesOf(figures[at + 1]).length > 1)];

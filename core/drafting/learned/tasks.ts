@@ -33,7 +33,8 @@ function priceOf(piece: Piece, { language }: Setting): StatedPrice | null {
 function taskOf(piece: Piece, included: readonly Piece[], setting: Setting): Task {
   const { marks, inOwnWords, isUnmeasured, goesRound } = piece;
   const { text, language, locale } = setting;
-  const [work, price] = [workDone(piece), priceOf(piece, setting)];
+  const work = workDone(piece);
+  const price = priceOf(piece, setting);
   const unit =
     price && price.per !== 'lot' && !isTimeUnit(price.per) ? price.per : (work?.unit ?? piece.unit);
   const measures = measuresOf(likelySizes(piece, unit, setting), unit, goesRound);

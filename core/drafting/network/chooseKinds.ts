@@ -42,13 +42,15 @@ function chosenWork(
 }
 
 function kindAt(row: number, kinds: Tensor, works: Tensor, fits: ReadonlyMap<Work, number>): LikelyKind {
-  const [keys, added] = [namesOf('works'), addedWork(fits)];
+  const keys = namesOf('works');
+  const added = addedWork(fits);
   const chanceAt = (at: number) => works.data[row * keys.length + at] ?? 0;
   const chanceOf = (key: string) => {
     const at = rowsOf('works').get(key);
     return at === undefined ? Number(key === added?.key) : chanceAt(at);
   };
-  let [best, most] = [0, 0];
+  let best = 0;
+  let most = 0;
   for (let at = 0; at < keys.length; at++)
     if (chanceAt(at) > most && keys[at] !== 'unknown') [best, most] = [at, chanceAt(at)];
 

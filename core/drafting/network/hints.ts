@@ -11,14 +11,15 @@ export interface Hint {
 }
 
 export function hintsOn(words: readonly Word[], ruled: readonly Task[]): Hint[] {
-  const hints = words.map((): Hint => ({ features: [] }));
+  const hints = words.map((): Hint => ({ task: undefined, features: [] }));
   const startingAt = new Map(words.map(({ start, index }) => [start, index]));
   function visit({ start, end }: Span, note: (hint: Hint, word: Word) => void): void {
     for (let at = startingAt.get(start) ?? -1, word = words[at]; word && word.start < end; word = words[++at])
       note(hints[at] ?? { features: [] }, word);
   }
   for (const task of ruled.filter(({ isPart }) => !isPart)) {
-    const [work, measured] = [workOf(task.workKey), measuredValues(task)];
+    const work = workOf(task.workKey);
+    const measured = measuredValues(task);
     for (const span of task.saidAt)
       visit(span, (hint, { start, value }) => {
         if (!hint.task) hint.features.push(start === task.saidAt[0]?.start ? 'r:opens' : 'r:within');
@@ -28,5 +29,6 @@ export function hintsOn(words: readonly Word[], ruled: readonly Task[]): Hint[] 
       });
     for (const span of task.namedAt) visit(span, ({ features }) => features.push(`r:names:${work?.unit}`));
   }
-  return hints.map(({ task, features }) => ({ task, features: [...new Set(features)] }));
+  for (const hint of hints) if (hint.features.length > 1) hint.features = [...new Set(hint.features)];
+  return hints;
 }

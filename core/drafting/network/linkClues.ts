@@ -27,13 +27,11 @@ const clueOn = (topic: string) =>
     name: `${topic}:${value}`,
     row: rowsOf('clues').get(`${topic}:${value}`) ?? -1,
   }));
-const [far, passed, ranked, role, holds] = [
-  clueOn('far'),
-  clueOn('heads'),
-  clueOn('rank'),
-  clueOn('role'),
-  clueOn('holds'),
-];
+const far = clueOn('far');
+const passed = clueOn('heads');
+const ranked = clueOn('rank');
+const role = clueOn('role');
+const holds = clueOn('holds');
 const ruled = lazy((sameTask: string | boolean | undefined) => clueOn(`ruled:${sameTask}`));
 
 /** The marked words around a head. `markAt` has each word's mark, its figure's if it has two. */
@@ -51,7 +49,9 @@ export function candidatesFor(
   function walk(step: number): Candidate[] {
     const candidates: Candidate[] = [];
     const ranks = new Map<string, number>();
-    let [headsPassed, rank, current] = [0, 0, markAt[head]];
+    let headsPassed = 0;
+    let rank = 0;
+    let current = markAt[head];
     let hasHead: boolean | 'own' = 'own';
     for (let distance = 1; distance <= REACH && headsPassed <= MOST_PASSED.other; distance++) {
       const index = head + step * distance;

@@ -15,7 +15,10 @@ export async function linkWords(
   markAt: readonly (Mark | undefined)[],
 ): Promise<Map<number, number>[]> {
   const links = heads.map((head) => new Map([[head, 1]]));
-  const [ranks, words, families, clues]: [number[], number[], number[], number[][]] = [[], [], [], []];
+  const ranks: number[] = [];
+  const words: number[] = [];
+  const families: number[] = [];
+  const clues: number[][] = [];
   let count = 0;
   heads.forEach((head, rank) => {
     const numberOf = lazy((_family: string) => count++);

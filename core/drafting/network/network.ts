@@ -28,8 +28,8 @@ export function gridOf(lists: readonly (readonly number[])[]): Tensor {
 export function choicesIn({ data, dims: [, width = 0] }: Tensor, row: number): (options: number) => number[] {
   let start = row * width;
   return (options) => {
-    const chances: number[] = [];
-    while (chances.length < options) chances.push(data[start++] ?? 0);
+    const chances = new Array<number>(options);
+    for (let at = 0; at < options; at++) chances[at] = data[start++] ?? 0;
     return chances;
   };
 }

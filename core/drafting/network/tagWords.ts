@@ -70,12 +70,13 @@ export async function tagWords(scan: Scan, ruled: readonly Task[], network: Netw
     ({ index }) => (heard.tagged[index]?.isMisheard ?? 0) > MISHEARD,
     scan.language,
   );
+  if (meant.every((word, at) => word === asHeard[at])) return heard;
   const meansOtherwise = meant.some(({ term }, at) => term.senses !== asHeard[at]?.term.senses);
   return meansOtherwise && meant.length <= LONGEST_REREAD
     ? read(meant)
     : {
         ...heard,
         words: meant,
-        tagged: heard.tagged.map((one, at) => ({ ...one, word: meant[at] ?? one.word })),
+        tagged: heard.tagged.map((one, at) => Object.assign(one, { word: meant[at] })),
       };
 }

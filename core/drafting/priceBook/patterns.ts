@@ -1,7 +1,7 @@
 import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
 import { kindOfIdea } from '../language/lexicon';
 import { append, lazy } from '../lazy';
-import { allWorks, type Work } from './works';
+import { allWorks, listedWorks, type Work } from './works';
 
 export interface Slot {
   ideas: string[];
@@ -34,11 +34,10 @@ export const ideasOfWork = lazy(
 export const coveredBy = lazy(({ covers }: Work): ReadonlySet<string> => new Set(covers?.split(' ')));
 
 const patternsByHead = lazy(() => {
-  const index = new Map<string, { work: Work; slots: Slot[]; rank: number }[]>();
-  allWorks().forEach((work, rank) => {
+  const index = new Map<string, { work: Work; slots: Slot[] }[]>();
+  for (const work of listedWorks())
     for (const slots of patternsOf(work))
-      for (const idea of slots[0]?.ideas ?? []) append(index, idea, { work, slots, rank });
-  });
+      for (const idea of slots[0]?.ideas ?? []) append(index, idea, { work, slots });
   return index;
 });
 
@@ -65,9 +64,11 @@ const isFilled = ({ ideas }: Slot, said: ReadonlySet<string>) => ideas.some((ide
 export function fittingWorks({ head, name, near }: Ideas): Map<Work, number> {
   const telling = [...name].filter((idea) => !PLAIN_ACTIONS.has(idea) && !SURFACES.has(idea));
   const fits = new Map<Work, number>();
+  const isSaid = (idea: string) => name.has(idea) || near.has(idea);
+  const isMet = ({ ideas }: Slot) => ideas.some(isSaid);
   for (const first of name) {
     for (const { work, slots } of patternsByHead().get(first) ?? []) {
-      if (work.removes || !slots.every((slot) => isFilled(slot, name) || isFilled(slot, near))) continue;
+      if (!slots.every(isMet)) continue;
       const left = telling
         .filter((idea) => !coveredBy(work).has(idea) && !slots.some(({ ideas }) => ideas.includes(idea)))
         .map(kindOfIdea);

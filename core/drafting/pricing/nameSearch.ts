@@ -67,22 +67,32 @@ export function searchAmong(names: readonly string[], locale: Locale) {
   const { byKeyword, handicaps } = shelvesOf(names, locale);
   const keywordsIn = lazy((text: string) => keywordsOf(text, locale));
   const scores = new Float32Array(names.length);
+  const found = new Int32Array(names.length);
   const scoreAt = (position: number) => (scores[position] ?? 0) - (handicaps[position] ?? 0);
 
-  return (text: string, implied: readonly string[], accepts: (position: number) => boolean): number[] => {
-    const [said, found, closest]: [readonly string[], number[], number[]] = [keywordsIn(text), [], []];
+  /** Gives how many names are now in `found`. */
+  function score(said: readonly string[], implied: readonly string[]): number {
+    let count = 0;
     scores.fill(0);
     for (const keyword of new Set([...said, ...implied])) {
       const positions = byKeyword.get(keyword) ?? [];
       const weight = Math.log(2 + names.length / (positions.length + 1)) * (said.includes(keyword) ? 1 : 0.5);
-      for (const position of positions) {
-        if (!scores[position]) found.push(position);
+      for (let at = 0; at < positions.length; at++) {
+        const position = positions[at] ?? 0;
+        if (!scores[position]) found[count++] = position;
         scores[position] = (scores[position] ?? 0) + weight;
       }
     }
+    return count;
+  }
+
+  return (text: string, implied: readonly string[], accepts: (position: number) => boolean): number[] => {
+    const count = score(keywordsIn(text), implied);
+    const closest: number[] = [];
     const isCloser = (one: number, other: number) => (scoreAt(one) - scoreAt(other) || other - one) > 0;
     let least = -Infinity;
-    for (const position of found) {
+    for (let at = 0; at < count; at++) {
+      const position = found[at] ?? 0;
       if (scoreAt(position) < least || !accepts(position)) continue;
       closest.splice(closest.findLastIndex((other) => isCloser(other, position)) + 1, 0, position);
       if (closest.length > SHORTLIST) closest.pop();

@@ -52,7 +52,8 @@ export function lacksSize(sized: Sized): boolean {
 
 /** The size that was said over the one that the price book prices, within reason. */
 export function sizeRatio(sized: Sized): number {
-  const [stated, usual] = [statedSize(sized), sized.work?.size?.[0]];
+  const stated = statedSize(sized);
+  const usual = sized.work?.size?.[0];
   return stated && usual ? Math.min(Math.max(stated / usual, 0.1), 5) : 1;
 }
 

@@ -58,32 +58,39 @@ function fromMeasure(measure: Measure, unit: Unit, shape?: Shape): Quantity | nu
       sum: `${figure(measure.value)} t ÷ ${TONNES_PER_M3}`,
       assumesHeight: false,
     };
-  return measure.unit === unit
-    ? { value: measure.value, sum: figure(measure.value), assumesHeight: false }
-    : null;
+  return measure.unit === unit ? { value: measure.value, sum: '', assumesHeight: false } : null;
+}
+
+interface Addend {
+  times: number;
+  part: Quantity;
+}
+
+function sumOf(terms: Addend[]): string {
+  const only = terms.length === 1 && terms[0]?.times === 1 ? terms[0].part.sum : undefined;
+  const sum =
+    only ??
+    terms
+      .sort((a, b) => Math.sign(b.times) - Math.sign(a.times))
+      .map(({ part, times }, index) => {
+        const sign = index === 0 ? '' : times < 0 ? ' − ' : ' + ';
+        const factor = Math.abs(times) === 1 ? '' : `${figure(Math.abs(times))} × `;
+        return sign + factor + (part.sum || figure(part.value));
+      })
+      .join('');
+  return /[×+−÷]/.test(sum) ? sum : '';
 }
 
 /** Adds up the measures that can be had in a unit, or gives `null` if none can. */
 export function quantityOf(measures: readonly Measure[], unit: Unit, shape?: Shape): Quantity | null {
-  const terms: { times: number; part: Quantity }[] = [];
+  const terms: Addend[] = [];
   for (const measure of measures) {
     const part = fromMeasure(measure, unit, shape);
     if (part && part.value > 0) terms.push({ times: measure.times, part });
   }
   const value = terms.reduce((total, { part, times }) => total + part.value * times, 0);
   if (!(value >= 0.001)) return null;
-  const sum = terms
-    .sort((a, b) => Math.sign(b.times) - Math.sign(a.times))
-    .map(({ part: { sum: part }, times }, index) => {
-      const sign = index === 0 ? '' : times < 0 ? ' − ' : ' + ';
-      return sign + (Math.abs(times) === 1 ? part : `${figure(Math.abs(times))} × ${part}`);
-    })
-    .join('');
-  return {
-    value,
-    sum: /[×+−÷]/.test(sum) ? sum : '',
-    assumesHeight: terms.some(({ part }) => part.assumesHeight),
-  };
+  return { value, sum: sumOf(terms), assumesHeight: terms.some(({ part }) => part.assumesHeight) };
 }
 
 /** Days as hours for an hourly rate, and hours as days for a day rate. */

@@ -45,7 +45,8 @@ function pair(first: string, second: string, locale: Locale): string {
 /** Says once what both begin or end with: "Painting of walls and ceiling", « Ponçage et vitrification du parquet ». */
 function pairOfTasks(first: string, second: string, locale: Locale): string {
   const split = (name: string) => /^(\S+ of|\S+(?= d(?:e |u |es |’))) (.+)/.exec(name)?.slice(1) ?? [];
-  const [[verb, object], [otherVerb, otherObject]] = [split(first), split(second)];
+  const [verb, object] = split(first);
+  const [otherVerb, otherObject] = split(second);
   if (verb === otherVerb && otherObject) return pair(first, otherObject, locale);
   return pair(verb && object === otherObject ? verb.replace(/ of$/, '') : first, second, locale);
 }

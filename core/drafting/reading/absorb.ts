@@ -74,8 +74,8 @@ function repeats(guest: Group, host: Group): boolean {
 /** Whether all that a group names is among the ideas that the host's work covers. */
 function isCovered(guest: Group, host: Group): boolean {
   const work = workIn(host);
-  if (!work) return false;
   const own = guest.lead.mentions;
+  if (!work || !own.some(({ idea }) => coveredBy(work).has(idea))) return false;
   const named = [...tradeActionsIn(own), ...thingsIn(own)].filter(({ idea }) => !SURFACES.has(idea));
   const said =
     named.length > 0
@@ -156,7 +156,8 @@ function isOpeningIn(guest: Group, before: readonly Group[], after: readonly Gro
 }
 
 function isOnSameSpot(guest: Group, host: Group): boolean {
-  const [here, there] = [surfaceIn(guest), surfaceIn(host)];
+  const here = surfaceIn(guest);
+  const there = surfaceIn(host);
   const isOnOtherSurface =
     here && there && here !== there && guest.isWork && guest.match?.work !== workIn(host);
   return host.isWork && !isOnOtherSurface && !areApart(guest.phrases, host.phrases);
@@ -165,7 +166,8 @@ function isOnSameSpot(guest: Group, host: Group): boolean {
 /** « Poncer, puis peindre les volets »: a step said first can belong to the work after it. */
 function canGoAhead(guest: Group, host: Group): boolean {
   const { lead, phrases, mentions, isWork } = guest;
-  const [step, work] = [workIn(guest), workIn(host)];
+  const step = workIn(guest);
+  const work = workIn(host);
   const isComplete =
     hasFigure(phrases, 'price') ||
     hasFigure([lead], 'count') ||

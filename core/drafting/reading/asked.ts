@@ -200,7 +200,8 @@ const SIGNS: Signs<Naming> = {
   lendsItsMeasure: [
     -2.6,
     verbless((naming) => {
-      const [{ group }, next] = [naming, nextWorkOf(naming)];
+      const { group } = naming;
+      const next = nextWorkOf(naming);
       const lacksMeasure = !!next && !isCounted(next) && !hasFigure(next.phrases, 'amount');
       return lacksMeasure && isBeforeColon(group, next) && hasFigure(group.phrases, 'amount', 'size');
     }),

@@ -58,7 +58,9 @@ function restatesMeasure(terms: readonly Term[], index: number): boolean {
 }
 
 function isCorrection(terms: readonly Term[], index: number): boolean {
-  const [previous, term, following] = [terms[index - 1], terms[index], terms[index + 1]];
+  const previous = terms[index - 1];
+  const term = terms[index];
+  const following = terms[index + 1];
   if (says(term, 'correction'))
     return !says(previous, 'and') && !(term?.raw === 'non' && isA(following, 'state', 'unknown'));
   if (says(term, 'filler')) return hesitatesOverFigure(previous, following);
@@ -170,7 +172,8 @@ function correctArticle({ terms, dropped }: Revision, index: number): boolean {
   const value = right?.figure?.type === 'bare' ? right.figure.value : 0;
   const earlier = between(terms, index - 6, index);
   const at = earlier.findLastIndex((term) => says(term, 'indefinite') && !says(term, 'of', 'several'));
-  const [article, noun] = [earlier[at], earlier.slice(at).find((term) => isA(term, 'thing'))];
+  const article = earlier[at];
+  const noun = earlier.slice(at).find((term) => isA(term, 'thing'));
   if (!right || !article || !noun || !Number.isInteger(value) || value < 2 || value > 5) return false;
   terms[terms.lastIndexOf(article, index)] = altered(right, {
     start: article.start,

@@ -54,7 +54,8 @@ export function withCount(term: Term, index: number, terms: readonly Term[], lan
 
 /** Whether « un » or « une » stands for one more of what was just counted. */
 function isLoneArticle(terms: readonly Term[], index: number): boolean {
-  const [previous, article] = [terms[index - 1], terms[index]];
+  const previous = terms[index - 1];
+  const article = terms[index];
   const isAnother = terms[index + 1]?.raw === 'autre';
   const following = terms[says(terms[index + 1], 'about') ? index + 2 : index + 1];
   if (says(previous, 'correction') && isBreak(following)) return true;

@@ -18,7 +18,8 @@ function countsAlone(spot: Spot): boolean {
     figure: { value },
   } = spot;
   const index = phrase.terms.indexOf(term);
-  const [previous, following] = [phrase.terms[index - 1], phrase.terms[index + 1]];
+  const previous = phrase.terms[index - 1];
+  const following = phrase.terms[index + 1];
   const after = wordsAfter(spot, 4);
   if (!Number.isInteger(value) || value > 99 || value === 0 || isFigure(following, 'size')) return false;
   if (periodsOf(spot) > 1) return true;

@@ -33,7 +33,8 @@ function figureOfUnit(value: number, unit: MeasureWord): Figure {
 
 /** "3x", "2no.", "3 no. doors", but not « trois fois rien » */
 function hasCountMark({ scalar: { next }, before, terms }: Site): boolean {
-  const [mark, noun] = [terms[next], terms[next + 1]];
+  const mark = terms[next];
+  const noun = terms[next + 1];
   if (!/^no$/i.test(mark?.raw ?? '')) return says(mark, 'times') && noun?.raw !== 'rien';
   return (
     touches(terms[next - 1], mark) ||
@@ -152,7 +153,8 @@ export function readFigures(words: readonly Term[], text: string, language: Loca
     }
     const { figure, next } = reading;
     const sign = figure.type === 'price' && unitOf(before.at(-1)) === 'euro' ? before.pop() : undefined;
-    const [start, end] = [(sign ?? first).start, terms[next - 1]?.end ?? first.end];
+    const start = (sign ?? first).start;
+    const end = terms[next - 1]?.end ?? first.end;
     const raw = text.slice(start, end);
     const ideas = ideasOf(figure, raw, language);
     before.push(

@@ -62,7 +62,8 @@ function openTopic(lead: Phrase, groups: readonly Group[]): Group | undefined {
 /** Reads a phrase that has an action and no object. Returns whether it starts a group. */
 function completeAction(group: Group, groups: readonly Group[], following: readonly Phrase[]): boolean {
   const { lead } = group;
-  const [current, next] = [groups.at(-1), following[0]];
+  const current = groups.at(-1);
+  const next = following[0];
   const refits =
     hasIdea(current?.mentions ?? [], 'remove') &&
     hasIdea(lead.mentions, 'fit', 'hang', 'build', 'redo', 'replace', 'new') &&

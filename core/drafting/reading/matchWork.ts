@@ -87,10 +87,12 @@ export function matchWork(mentions: readonly Mention[], around: Surroundings): W
       .filter(({ idea }) => !SURFACES.has(idea))
       .slice(0, 1),
   ];
+  const isSaid = (idea: string) => strongest.has(idea);
+  const mayBeFilled = ({ ideas, nearby }: Slot) => nearby || ideas.some(isSaid);
   let best: (WorkMatch & { score: number }) | null = null;
   for (const idea of strongest.keys()) {
     for (const { work, slots, rank } of patternsByRarest().get(idea) ?? []) {
-      const filled = fill(slots, strongest, around);
+      const filled = slots.every(mayBeFilled) && fill(slots, strongest, around);
       if (!filled || !required.every((mention) => accountsFor(mention, work, slots, filled.used))) continue;
       // The most usual work comes first in the price book, and wins a tie.
       const score = filled.score + bonusOf({ work, used: filled.used }, mentions, around) - rank / 1e5;

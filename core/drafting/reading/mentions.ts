@@ -25,8 +25,10 @@ export const namesThing = (term: Term | undefined): boolean =>
 export const isFirmAction = (term: Term | undefined): boolean =>
   isA(term, 'action') && !term?.ideas.some(isWeak);
 
+const isMain = ({ kind, role }: Mention, wanted: Mention['kind']) => kind === wanted && role === 'main';
+
 const mainOf = (kind: Mention['kind']) => (mentions: readonly Mention[]) =>
-  mentions.filter((mention) => mention.kind === kind && mention.role === 'main');
+  mentions.filter((mention) => isMain(mention, kind));
 
 export const actionsIn = mainOf('action');
 export const thingsIn = mainOf('thing');
@@ -34,10 +36,10 @@ export const unknownsIn = mainOf('unknown');
 
 /** Actions that belong to a trade, such as painting, unlike fitting or replacing. */
 export const tradeActionsIn = (mentions: readonly Mention[]): Mention[] =>
-  actionsIn(mentions).filter(({ idea }) => !PLAIN_ACTIONS.has(idea));
+  mentions.filter((mention) => isMain(mention, 'action') && !PLAIN_ACTIONS.has(mention.idea));
 
 export const firmActionsIn = (mentions: readonly Mention[]): Mention[] =>
-  actionsIn(mentions).filter(({ idea }) => !isWeak(idea));
+  mentions.filter((mention) => isMain(mention, 'action') && !isWeak(mention.idea));
 
 /** The article before what a phrase is about. « Du » and « des » are both kinds, and a count is neither. */
 export function articleIn({

@@ -28,6 +28,9 @@ const SHORTEST_MISHEARING = [[6], [4, 9], [4, 6, 9], [3, 5, 7]] as const;
 
 const MOST_SLIPS = 2;
 
+const isUnlisted = ({ kind }: Heard) => kind === 'strange';
+const isMark = ({ kind }: Heard) => kind === 'mark';
+
 const isLink = (word: Heard | undefined) =>
   word?.kind === 'cue' || word?.kind === 'number' || word?.key.length === 1;
 
@@ -90,11 +93,21 @@ export function mishearing(
   topic: () => Topic,
   language: Locale,
 ): Senses | undefined {
-  const isStrange = words.some(({ kind }) => kind === 'strange');
-  if (words.some(({ kind }) => kind === 'mark') || (!isStrange && makeSense(words))) return undefined;
+  const isStrange = words.some(isUnlisted);
+  if (words.some(isMark) || (!isStrange && makeSense(words))) return undefined;
   const sameConsonants = withSkeleton(joinSounds(words.map(({ skeleton }) => skeleton)), language);
-  if (!isStrange && sameConsonants.length === 0) return undefined;
+  return isStrange || sameConsonants.length > 0
+    ? likeliestTerm(words, sameConsonants, topic, language)
+    : undefined;
+}
 
+function likeliestTerm(
+  words: readonly Heard[],
+  sameConsonants: readonly Listed[],
+  topic: () => Topic,
+  language: Locale,
+): Senses | undefined {
+  const isStrange = words.some(isUnlisted);
   const sound = soundOfAll(words);
   // Known words must sound exactly like the term, and small ones do so by chance.
   const isChancy = !isStrange && words.some(isSmall);

@@ -65,7 +65,8 @@ function readPer(terms: readonly Term[], from: number): Omit<PriceTerms, 'includ
     says(terms[from], 'of', 'at') && says(terms[from + 1], 'per') && unitOf(terms[from + 2])
       ? from + 1
       : from;
-  const [term, following] = [terms[at], terms[at + 1]];
+  const term = terms[at];
+  const following = terms[at + 1];
   const unit = says(term, 'per') ? PRICE_UNITS[unitOf(following) ?? 'other'] : undefined;
   // "24 euros, an hour and a half of my time"
   if (unit) return says(terms[at + 2], 'andAHalf', 'andAQuarter') ? null : { per: unit, next: at + 2 };
@@ -119,7 +120,8 @@ const ANNOUNCEMENTS: readonly ((site: Site, after: readonly Term[]) => boolean)[
   (_, [following]) => says(following, 'allIn'),
   // « 12 m² à 45 », but « 10 à 12 » is a range and « faïence à 1,20 » a height.
   ({ before, scalar: { value } }) => {
-    const [quantity, link] = [before.at(-2), before.at(-1)];
+    const quantity = before.at(-2);
+    const link = before.at(-1);
     const isRange = isFigure(quantity, 'bare') && value < 2.1 * (quantity?.value ?? 0);
     const isHeight = value < 3 && !before.slice(-6).some(({ figure }) => figure);
     return says(link, 'at') && !isRange && !isHeight && !quantity?.raw.startsWith('jusqu');

@@ -40,7 +40,8 @@ export function startOfNoun({ said, language }: Cursor): number {
 export function borderAtPlace(cursor: Cursor): number | null {
   const { said } = cursor;
   const start = startOfNoun(cursor);
-  const [head, lead] = [said.slice(0, start), said[start - 1]];
+  const head = said.slice(0, start);
+  const lead = said[start - 1];
   const lastPlace = head.findLastIndex((term) => term.kind === 'place');
   const isSecondPlace =
     lastPlace >= 0 && head.slice(lastPlace).some((term) => isA(term, 'figure', 'thing', 'action'));

@@ -89,6 +89,7 @@ function findName(tokens: readonly Token[], language: Locale): [number, number] 
 
 function findAddress(tokens: readonly Token[], language: Locale): [number, number] | null {
   for (const [index, { folded }] of tokens.entries()) {
+    if (!STREETS.test(folded) && !LANES.test(folded) && !ENGLISH_STREETS.test(folded)) continue;
     const numberAt = [index - 1, index - 2].find(
       (at) =>
         tokens[at]?.value != null &&
@@ -168,7 +169,8 @@ export function readParties(
     start: (range && tokens[range[0]]?.start) ?? 0,
     end: (range && tokens[range[1] - 1]?.end) ?? 0,
   });
-  const [name, address] = [spanOf(findName(tokens, language)), spanOf(findAddress(tokens, language))];
+  const name = spanOf(findName(tokens, language));
+  const address = spanOf(findAddress(tokens, language));
   const spoken = text
     .slice(name.start, name.end)
     .replace(/[^\s-]+/g, (word) => (/^(et|and|de|du)$/.test(word) ? word : capitalise(word)));

@@ -59,7 +59,8 @@ function guessUnit({ price, phrase, share }: PricedPart, piece: Piece, before: r
     const isOfOne = isAt || (work?.unit === 'u' && !thingsIn(group.mentions)[0]?.term.plural);
     return work && isOfOne && !isLump && !isBill && isRateFor(work, price.value) ? work.unit : 'lot';
   }
-  const [rate, quantity] = [goingRate(work, unit), quantityOf(measures, unit, work?.shape)?.value ?? 1];
+  const rate = goingRate(work, unit);
+  const quantity = quantityOf(measures, unit, work?.shape)?.value ?? 1;
   const isBesideQuantity = hasFigure([phrase], 'amount', 'count', 'size', 'bare') || share !== null;
   const isBelowOnePiece = unit === 'u' && thingsIn(phrase.mentions).length > 0 && price.value < (rate ?? 0);
   const lean = isLump

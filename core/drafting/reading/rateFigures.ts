@@ -57,7 +57,8 @@ export function readRate({ scalar, before, terms }: Site): FigureReading | null 
   const isSplit = scalar.value === 5 && terms[scalar.next]?.value === 5;
   const [value, next] = isSplit ? [5.5, scalar.next + 1] : [scalar.value, scalar.next];
   const after = terms.slice(next, next + 2);
-  const [lead, following] = [leadOf(before), after.find((term) => !says(term, 'of'))];
+  const lead = leadOf(before);
+  const following = after.find((term) => !says(term, 'of'));
   const isPercent = scalar.unit === 'percent';
 
   for (const neighbour of says(lead, 'vat') ? [] : [lead, following]) {

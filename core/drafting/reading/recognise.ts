@@ -57,7 +57,9 @@ function withMeaning(word: Term, meaning: Meaning, previous: Term | undefined, l
 
 /** A word that the vocabulary lacks, but that stands and ends like a verb or the name of an action. */
 function looksLikeAction(terms: readonly Term[], index: number, language: Locale): boolean {
-  const [previous, word, following] = [terms[index - 1], terms[index]?.raw ?? '', terms[index + 1]];
+  const previous = terms[index - 1];
+  const word = terms[index]?.raw ?? '';
+  const following = terms[index + 1];
   const opens = isBreak(previous) || previous?.ideas.includes('want') === true;
   const takesObject = isArticle(following) || isA(following, 'number', 'thing') || says(following, 'old');
   if (language === 'en') {
@@ -80,7 +82,8 @@ function looksLikeAction(terms: readonly Term[], index: number, language: Locale
 
 /** The "one" of "a new electric one" counts nothing. */
 function isPronounOne(terms: readonly Term[], index: number): boolean {
-  const [previous, following] = [terms[index - 1], terms[index + 1]];
+  const previous = terms[index - 1];
+  const following = terms[index + 1];
   const followsAdjective =
     isA(previous, 'quality', 'state', 'everyday', 'unit', 'place', 'thing') ||
     says(previous, 'old', 'new', 'same', 'about', 'definite');
@@ -112,7 +115,8 @@ function inHindsight(term: Term, index: number, terms: readonly Term[], language
 export function recognise(tokens: readonly Token[], text: string, language: Locale): Term[] {
   const matchAt = matcherFor(tokens, language);
   // A word's sense is chosen by the terms before it, fillers aside.
-  const [all, terms]: [Term[], Term[]] = [[], []];
+  const all: Term[] = [];
+  const terms: Term[] = [];
   for (let index = 0, first = tokens[0]; first; first = tokens[index]) {
     const match = matchAt(index) ?? { senses: [], length: 1 };
     const { senses, length } = match;

@@ -11,7 +11,8 @@ const QUANTITY_UNITS = ['m2', 'euro', 'linearMetre'];
 
 /** « diamètre 100 », « lot 12 », but not « lot 12 fenêtres ». */
 function announced(terms: readonly Term[], from: number): Reference | null {
-  const [mark, second] = [terms[from], terms[from + 1]];
+  const mark = terms[from];
+  const second = terms[from + 1];
   if (!says(mark, 'sizeMark', 'labelMark')) return null;
   const at = says(second, 'total', 'of') || isA(second, 'state') ? from + 2 : from + 1;
   const next = isA(terms[at], 'number') ? readScalar(terms, at, at, 'en')?.next : undefined;
@@ -24,7 +25,10 @@ function announced(terms: readonly Term[], from: number): Reference | null {
 
 /** « ch2 », « chambre 2 : », « chambre 2 11 m² » */
 function roomNumber(terms: readonly Term[], from: number): Reference | null {
-  const [room, number, second, third] = [terms[from - 1], terms[from], terms[from + 1], terms[from + 2]];
+  const room = terms[from - 1];
+  const number = terms[from];
+  const second = terms[from + 1];
+  const third = terms[from + 2];
   if (room?.kind !== 'place' || room.plural || !/^[1-6]$/.test(number?.raw ?? '')) return null;
   const startsMeasure =
     second?.kind === 'number' && (says(third, 'by') ? second.value < 10 : !says(third, 'of'));
@@ -42,7 +46,9 @@ const isPrefix = (term: Term) =>
 
 /** Written in one block: « 3G2,5 », « 72/48 », « D80 ». */
 function productCode(terms: readonly Term[], from: number): Reference | null {
-  const [first, second, third] = [terms[from], terms[from + 1], terms[from + 2]];
+  const first = terms[from];
+  const second = terms[from + 1];
+  const third = terms[from + 2];
   if (!first || !second || !touches(first, second)) return null;
   const joinsNumbers =
     (second.raw === '/' || isLetters(second)) && touches(second, third) && isA(third, 'number');

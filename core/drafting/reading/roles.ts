@@ -16,7 +16,8 @@ function isStartOfRun(terms: readonly Term[], start: number): boolean {
 
 /** « passer à la pompe à chaleur », « ils ont craqué sur un parquet »: the preposition belongs to the verb. */
 function isObjectOfChoice(terms: readonly Term[], start: number): boolean {
-  const [verb, preposition] = [terms[start - 2], terms[start - 1]];
+  const verb = terms[start - 2];
+  const preposition = terms[start - 1];
   if (terms.slice(0, start).some((term) => isA(term, 'thing', 'figure') || isFirmAction(term))) return false;
   return verb?.spelling === 'passer'
     ? /^(à|a|au|aux)$/.test(preposition?.raw ?? '')
@@ -107,7 +108,8 @@ function roleOfAction(
   language: Locale,
   continuesRequest: boolean,
 ): Role {
-  const [before, following] = [terms.slice(0, index), terms[index + 1]];
+  const before = terms.slice(0, index);
+  const following = terms[index + 1];
   const lead = before.findLast((term) => !isArticle(term));
   const isSpokenOf =
     says(following, 'is') ||

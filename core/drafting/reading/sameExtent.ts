@@ -117,7 +117,8 @@ export const isTrimBeside = (trim: Group, other: Group): boolean =>
 function sharesArea(pair: Pair): boolean {
   const { piece, source, work } = pair;
   if (isSameTrade(pair) && work.trade.surface === 'ground') return areLayers(pair);
-  const [here, there] = [isOnWall(piece), isOnWall(source)];
+  const here = isOnWall(piece);
+  const there = isOnWall(source);
   if (isTrimBeside(piece.group, source.group) || isTrimBeside(source.group, piece.group)) return false;
   const mayBeSameSurface = here === undefined || there === undefined || here === there;
   if (mayBeSameSurface && !isOnOtherWalls(comesAfter(piece, source) ? piece : source)) return true;

@@ -46,7 +46,8 @@ const wholeNumberAt = (terms: readonly Term[], index: number, least: number): nu
 
 /** « h » and « ht » are a height before a height's value, and otherwise hours and "before tax". */
 function isHeightMark(terms: readonly Term[], index: number): boolean {
-  const [previous, mark] = [terms[index - 1], terms[index]];
+  const previous = terms[index - 1];
+  const mark = terms[index];
   if (!mark || !/^ht?$/i.test(mark.raw) || unitOf(previous) === 'euro') return false;
   const isLetter = mark.raw.length === 1;
   if (isLetter && (unitOf(previous) ?? '') in METRES) return true;
@@ -60,7 +61,9 @@ function isHeightMark(terms: readonly Term[], index: number): boolean {
 /** "8 foot ceilings", "…, ceilings are 2.6" */
 function isCeilingHeight(terms: readonly Term[], index: number): boolean {
   if (terms[index]?.raw !== 'ceilings') return false;
-  const [previous, height, next] = [terms[index - 1], terms[index + 2], terms[index + 3]];
+  const previous = terms[index - 1];
+  const height = terms[index + 2];
+  const next = terms[index + 3];
   if (unitOf(previous) === 'm' || unitOf(previous) === 'foot') return !says(terms[index - 3], 'by');
   return (
     says(terms[index + 1], 'is', 'at') &&
@@ -97,7 +100,9 @@ const single = (value: number, next: number): Value => ({ value, next, joined: f
 
 /** A value said with no number: « un mètre », « un vingt de haut », « dix mètres sur un », "half a day". */
 function readArticle(terms: readonly Term[], from: number): Value | null {
-  const [previous, term, following] = [terms[from - 1], terms[from], terms[from + 1]];
+  const previous = terms[from - 1];
+  const term = terms[from];
+  const following = terms[from + 1];
   if (term?.raw === 'un') {
     const isSide = says(previous, 'by', ...AXES) || says(terms[from + 3], ...AXES);
     const centimetres = isSide && !unitOf(terms[from + 2]) ? wholeNumberAt(terms, from + 1, 10) : null;
@@ -115,7 +120,8 @@ function readArticle(terms: readonly Term[], from: number): Value | null {
 }
 
 function readValue(terms: readonly Term[], from: number, language: Locale): Value | null {
-  const [term, after] = [terms[from], terms[from + 2]];
+  const term = terms[from];
+  const after = terms[from + 2];
   if (term?.kind !== 'number') return readArticle(terms, from);
   const { value, raw } = term;
   // « cinq mètres sur quatre vingt »
@@ -177,7 +183,8 @@ function axisBefore(terms: readonly Term[], from: number, free: number): Axis | 
 
 /** A direction that is not the last number's: « 4 m hauteur 2,50 », « 2 longs pans », "8 across the bottom". */
 function isAboutWhatFollows(terms: readonly Term[], at: number, language: Locale): boolean {
-  const [word, following] = [terms[at]?.raw ?? '', terms[at + 1]];
+  const word = terms[at]?.raw ?? '';
+  const following = terms[at + 1];
   if (
     /^(longs|longues|larges|hauts|hautes)$/.test(word) ||
     (word === 'across' && says(following, 'definite'))

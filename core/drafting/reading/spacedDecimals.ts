@@ -16,7 +16,9 @@ function standsAlone(before: readonly Term[], value: number, isLength: boolean):
 }
 
 function decimalAt(terms: readonly Term[], index: number): Term | null {
-  const [whole, comma, decimals] = [terms[index], terms[index + 1], terms[index + 2]];
+  const whole = terms[index];
+  const comma = terms[index + 1];
+  const decimals = terms[index + 2];
   if (whole?.kind !== 'number' || comma?.raw !== ',' || !decimals || !touches(whole, comma)) return null;
   const unit = unitOf(terms[index + 3]);
   const isLength = unit === 'm' || unit === 'linearMetre';

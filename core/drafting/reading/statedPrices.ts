@@ -69,7 +69,8 @@ function barePrice({ group, used, work, measures }: Piece): PricedPart[] {
 
 /** The share that a price is for: said with it, or just before as in « fournitures : 80 € ». */
 function shareOfPrice(price: Price, index: number, { phrases, lead }: Group): Share | null {
-  const [previous, phrase] = [phrases[index - 1], phrases[index]];
+  const previous = phrases[index - 1];
+  const phrase = phrases[index];
   if (!phrase || price.per === 'h' || price.per === 'day') return 'labour';
   const announced = previous && !hasFigure([previous], 'price') ? shareOf(previous, previous === lead) : null;
   // « fournitures et main-d'œuvre 300 € »

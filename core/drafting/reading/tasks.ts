@@ -84,7 +84,8 @@ function asPurchase(task: Task, { group, work }: Piece, { text }: Setting): Task
   const names = termsOf({ phrases: leads }).filter((term) =>
     isA(term, 'thing', 'action', 'quality', 'unknown'),
   );
-  const [first, last] = [names[0], names.at(-1)];
+  const first = names[0];
+  const last = names.at(-1);
   if (!first || !last || names.length > 5 || task.measures.some(isTime) || !hasFigure(leads, 'price'))
     return null;
   const isVerb = ({ kind, ideas: [idea = ''] }: Term, index: number) =>

@@ -71,7 +71,8 @@ function tellingPart(
 function withoutFigures(terms: readonly Term[], { used }: Piece): Term[] {
   const isTaken = (term: Term | undefined) => !!term && (used.has(term) || isFigure(term, 'price', 'vat'));
   return terms.filter((term, index) => {
-    const [previous, next] = [terms[index - 1], terms[index + 1]];
+    const previous = terms[index - 1];
+    const next = terms[index + 1];
     const introducesIt = isA(term, 'cue') && isTaken(next) && !isFigure(next, 'count');
     return !isTaken(term) && !introducesIt && !(says(term, 'of') && isTaken(previous));
   });

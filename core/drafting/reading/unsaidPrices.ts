@@ -35,7 +35,8 @@ const isName = (term: Term | undefined) =>
 
 /** "4 days @ 260 + 140 paint", « et 30 de fournitures » */
 function leadsItem(terms: readonly Term[], index: number): boolean {
-  const [previous, following] = [terms[index - 1], terms[index + 1]];
+  const previous = terms[index - 1];
+  const following = terms[index + 1];
   const noun = terms.slice(index + 1, index + 4).find((term) => !says(term, 'of', 'purpose', 'definite'));
   const followsPrice =
     says(previous, 'plus', 'and', 'comma', 'next') &&
@@ -51,7 +52,8 @@ function leadsItem(terms: readonly Term[], index: number): boolean {
 
 /** « le tubage 680 et… », "wifi controller 210," but not « en 200 » or « laine 160, 40 m² à 30 € ». */
 function endsItem(terms: readonly Term[], index: number): boolean {
-  const [previous, following] = [terms[index - 1], terms[index + 1]];
+  const previous = terms[index - 1];
+  const following = terms[index + 1];
   const followsName =
     isA(previous, 'thing', 'action', 'unknown', 'quality', 'state', 'place', 'everyday') ||
     isFigure(previous, 'rating', 'size') ||
@@ -191,7 +193,8 @@ export function dropFormerPrices(said: readonly Term[]): Term[] {
 
 /** « TTC », "including the 10% VAT", « TVA 10 % comprise », but not "paint incl. VAT 10". */
 function saysTaxIsIncluded(terms: readonly Term[], index: number): boolean {
-  const [previous, term] = [terms[index - 1], terms[index]];
+  const previous = terms[index - 1];
+  const term = terms[index];
   if (says(term, 'incVat')) return !isName(previous) || !isFigure(terms[index + 1], 'vat');
   if (!says(term, 'vat')) return false;
   const isWord = (word: Term) => !isFigure(word, 'vat') && !isArticle(word) && !says(word, 'at', 'of');

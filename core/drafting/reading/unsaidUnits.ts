@@ -53,7 +53,9 @@ function isOfFinish(terms: readonly Term[], index: number): boolean {
 
 /** Whether a number stands where the measure of one more room, surface or stretch would. */
 function isListedMeasure(terms: readonly Term[], index: number, value: number): boolean {
-  const [earlier, previous, following] = [terms[index - 2], terms[index - 1], terms[index + 1]];
+  const earlier = terms[index - 2];
+  const previous = terms[index - 1];
+  const following = terms[index + 1];
   const subject = previous?.ideas[0] ?? '';
   if (value > 4 && (isOfFace(terms, index) || isOfFinish(terms, index))) return true;
   // « chambre 2 » is a name, and « couloir 4 » an area.
@@ -96,7 +98,9 @@ function nextInSum(terms: readonly Term[], index: number): Term | undefined {
     const next = index + 1 + between(terms, index + 1, index + 6).findIndex(({ figure }) => figure);
     if (next > index && isOfFace(terms, next)) return terms[next];
   }
-  const [previous, link, afterNext] = [terms[index - 1], terms[index + 1], terms[index + 3]];
+  const previous = terms[index - 1];
+  const link = terms[index + 1];
+  const afterNext = terms[index + 3];
   const mayBeProductSize =
     isA(previous, 'thing', 'quality') || says(previous, 'madeOf') || isA(terms[index - 2], 'thing');
   const isSum = link?.raw === '+' || (says(link, 'and', 'comma') && !says(link, 'or') && !mayBeProductSize);

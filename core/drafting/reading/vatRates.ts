@@ -42,7 +42,8 @@ export function readVatRates(phrases: readonly Phrase[], pieces: readonly Piece[
   }
   // « Isolation et placo, TVA 5,5 »: a rate closes its sentence.
   for (let index = pieces.length - 2; differ && rates.forJob === null && index >= 0; index--) {
-    const [piece, next] = [pieces[index], pieces[index + 1]];
+    const piece = pieces[index];
+    const next = pieces[index + 1];
     const rate = next && rates.byPiece.get(next);
     if (
       piece &&

@@ -43,7 +43,8 @@ const saysClientSupplies = (phrase: Phrase) =>
 
 /** « un sèche-serviettes, le câble est déjà là » */
 function isOnlyOfPart({ mentions, terms }: Phrase, group: Group): boolean {
-  const [work, [thing]] = [workIn(group), thingsIn(mentions)];
+  const work = workIn(group);
+  const [thing] = thingsIn(mentions);
   if (!thing || hasIdea(group.mentions, thing.idea)) return false;
   // Measured work names its product in many ways (« les lames »), so only its known sundries are parts.
   return (
