@@ -5,10 +5,11 @@ import { withAllowance } from '../usage/allowance';
 import { withDeadline } from './deadline';
 import { generationRef, type Generation, type Job } from './generation';
 import { leftOutFindings, readPhotos } from './photos';
-import { propose, totalled } from './propose';
+import { propose, readBooks, totalled } from './propose';
 
-export const generateHandler = handle(generateQuote, ({ text, photoKeys, locale }, call) =>
-  withAllowance(call, 'aiQuotes', async () => {
+export const generateHandler = handle(generateQuote, ({ text, photoKeys, locale }, call) => {
+  const books = readBooks(call.account);
+  return withAllowance(call, 'aiQuotes', async () => {
     const { job, sheet, proposal, business } = await withDeadline(async (signal) => {
       const told: Job = {
         text,
@@ -17,7 +18,7 @@ export const generateHandler = handle(generateQuote, ({ text, photoKeys, locale 
         answers: [],
         photos: await readPhotos(photoKeys, call),
       };
-      return { job: told, ...(await propose(told, null, call, signal)) };
+      return { job: told, ...(await propose(told, call, { books, earlier: null, signal })) };
     });
 
     const photoFindings = [...proposal.photoFindings, ...leftOutFindings(photoKeys, job.photos, locale)];
@@ -36,5 +37,5 @@ export const generateHandler = handle(generateQuote, ({ text, photoKeys, locale 
       transaction.write(ref, generation);
     });
     return { quoteId };
-  }),
-);
+  });
+});

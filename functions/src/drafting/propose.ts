@@ -19,13 +19,30 @@ async function addressee(named: JobSheet['client'], account: Account) {
   return { clientId: null, recipient: named && { ...BLANK_RECIPIENT, name: named.name } };
 }
 
-/** Reads a job and prices it with the account's catalogue. */
-export async function propose(job: Job, earlier: StoredSheet | null, call: Call, signal: AbortSignal) {
-  const { account, services } = call;
-  const [business, catalogue, clients, { photos, images }] = await Promise.all([
+/** What a job is read and priced against. */
+export function readBooks(account: Account) {
+  const books = Promise.all([
     account.business(),
     readThroughDigest(account, 'catalogItems', (item) => item),
     readThroughDigest(account, 'clients', ({ id, name, company }) => ({ id, name, company })),
+  ]).then(([business, catalogue, clients]) => ({ business, catalogue, clients }));
+  // They are read while the call is being allowed, and nothing awaits them if it is refused.
+  books.catch(() => {});
+  return books;
+}
+
+interface Circumstances {
+  books: ReturnType<typeof readBooks>;
+  /** The last reading of the same job, on a re-run. */
+  earlier: StoredSheet | null;
+  signal: AbortSignal;
+}
+
+/** Reads a job and prices it with the account's catalogue. */
+export async function propose(job: Job, call: Call, { books, earlier, signal }: Circumstances) {
+  const { account, services } = call;
+  const [{ business, catalogue, clients }, { photos, images }] = await Promise.all([
+    books,
     withImages(job.photos, call),
   ]);
   const sheet = await services.jobReader.read(

@@ -11,7 +11,7 @@ import { withDeadline } from './deadline';
 import { generationRef, type Generation, type Job } from './generation';
 import { mergeProposal } from './mergeProposal';
 import { leftOutFindings } from './photos';
-import { propose, totalled } from './propose';
+import { propose, readBooks, totalled } from './propose';
 
 type Rerun = InputOf<typeof rerunQuote>;
 
@@ -57,12 +57,13 @@ function settledQuestions({ settledQuestionIds, proposal }: Generation, quote: Q
 
 export const rerunHandler = handle(rerunQuote, async (rerun, call) => {
   const { quoteId } = rerun;
+  const books = readBooks(call.account);
   const [before] = await call.account.transact((transaction) =>
     Promise.all([loadDraft(transaction, quoteId), keepPace(transaction, call, 'reads')]),
   );
   const job = extend(before.generation.job, rerun, before.quote);
   const { sheet, proposal, business } = await withDeadline((signal) =>
-    propose(job, before.generation.sheet, call, signal),
+    propose(job, call, { books, earlier: before.generation.sheet, signal }),
   );
   if (isDeepStrictEqual(sheet, before.generation.sheet)) refuseUnheard(rerun, before.quote);
 
