@@ -1,5 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { readerNetwork } from '../../../functions/src/adapters/readerNetwork';
+import { readByNetwork } from '../learned/readByNetwork';
+import { readByRules } from '../reading/readByRules';
+import { scanOf } from '../reading/scan';
 import { draftOf, item, workOn } from '../testing';
+import { extentOf } from './aspects';
 
 const reads = (rows) =>
   test.each(rows)('%s: %s', async (locale, text, work) =>
@@ -173,3 +178,41 @@ test.each([
 ])('an article is no quantity, which is asked for: %s', async (text) =>
   expect((await draftOf(text)).questions).toHaveLength(1),
 );
+
+describe('the network multiplies and adds only what was meant so', () => {
+  const extentsByNetwork = async (text, locale) => {
+    const scan = scanOf(text, locale);
+    const { tasks } = await readByNetwork(scan, readByRules(scan, locale).tasks, locale, readerNetwork);
+    return tasks.map(extentOf);
+  };
+  test.each([
+    ['fr', 'ravalement façade 90 m² sur deux étages', [90]],
+    ['fr', 'maison sur trois niveaux, 140 m² de parquet à poncer', [140]],
+    ['fr', 'deux étages de 45 m² de parquet à poncer', [90]],
+    ['fr', 'haie de 15 m avec 30 lauriers', [15]],
+    ['fr', 'cinq fenêtres PVC à changer : trois à l’étage, deux en bas', [5]],
+    ['en', 'precast window sills: 4 front, 3 back, 1 side', [8]],
+    ['en', 'about a dozen slipped slates to replace', [12]],
+    ['fr', 'gouttière en zinc onze mètres de chaque côté', [22]],
+  ])('%s: %s', async (locale, text, extents) =>
+    expect(await extentsByNetwork(text, locale)).toEqual(extents),
+  );
+});
+
+test('what stays is no count of the work', async () => {
+  const text =
+    'PAC air/eau 11kW à la place de la chaudiere fioul (à déposer), on garde les 9 radiateurs. désembouage du réseau. tva 5.5';
+  expect(await workOn(text)).toContain('heating-heatpump 1 u');
+});
+
+test('a corrected count is no price', async () => {
+  const text =
+    'patio out the back five metres by four dig it out put a sub base down and lay sandstone slabs and along the side a row of lavender twelve plants no go on make it fifteen';
+  expect(await workOn(text, { locale: 'en' })).toContain('landscaping-shrubs 15 each');
+});
+
+test('an hourly rate is charged once, for the time that was said', async () => {
+  const text =
+    'y a une fuite sous l’évier je change le siphon et les deux flexibles une heure et demie de main d’œuvre à 58 euros les pièces y en a pour 34 euros en tout et 30 de déplacement c’est du hors taxe';
+  expect((await workOn(text)).filter((line) => line.endsWith('at 58'))).toEqual(['site-labour 1.5 h at 58']);
+});

@@ -1,6 +1,6 @@
 // Where the rules' reading of a task stands, whatever the judge would say.
 import type { Task } from '../jobSheet';
-import { isMeasure } from '../learned/piece';
+import { isMeasure, isPrice } from '../learned/piece';
 import type { LearnedReading } from '../learned/readByNetwork';
 import { ideasOfWork } from '../priceBook/patterns';
 import { LABOUR, workOf } from '../priceBook/works';
@@ -131,6 +131,19 @@ const losesRate = ({ price, workKey }: Task, learned: Task, { marks, words }: Le
   // « carrelage du client (35 €/m²) » is what the client paid.
   words.some(({ value, index }) => value === price.euros && words[index - 1]?.raw !== '(');
 
+/** "twelve plants, no, make it fifteen": the network took a corrected quantity for a price. */
+function pricesCorrection(ruled: Task, learned: Task, reading: LearnedReading): boolean {
+  const mark = pieceOf(learned, reading)?.marks.findLast(isPrice);
+  const [word, more] = mark?.words ?? [];
+  return (
+    !!word &&
+    !more &&
+    !ruled.price &&
+    measuredValues(ruled).includes(word.value) &&
+    says(reading.words[word.index - 1]?.term, 'correction')
+  );
+}
+
 /** « agrandir la terrasse de 20 m² à 28 m² » */
 const isWidening = (ruled: Task) => termsOf(ruled).some(({ ideas }) => ideas.includes('widen'));
 
@@ -181,9 +194,10 @@ const SAFEGUARDS: Record<Aspect, ((ruled: Task, learned: Task, reading: LearnedR
     losesFactor,
     lacksExtent,
     isOutOfScale,
+    pricesCorrection,
     isSecondCopy,
   ],
-  price: [isPerWhatWasMeasured, losesRate],
+  price: [isPerWhatWasMeasured, losesRate, pricesCorrection],
   scope: [suppliesTwice],
 };
 

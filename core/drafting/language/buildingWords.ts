@@ -265,7 +265,7 @@ export const BUILDING_WORDS: Vocabulary = {
     ],
     fireproof: [
       'coupe-feu≈CF|ignifugé|réfractaire|plaque rose|PPF|M0|pare-flamme',
-      'fire-rated|fireproof|refractory|fire-resistant|pink board|FD30|fire check',
+      'fire-rated|fireproof|refractory|fire-resistant|pink board|FD30|FD60|fire check',
     ],
     decorative: ['décoratif|déco', 'decorative'],
     colour: [

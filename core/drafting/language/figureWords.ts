@@ -23,6 +23,7 @@ const FIGURE_WORDS = {
   everywhere: ['partout|le tout|l’ensemble', 'throughout|everywhere|all over|the lot'],
   /** Which face of a building. « Est » is left out, since it is mostly a verb. */
   faces: ['nord|sud|ouest|avant|arrière|gauche|droite', 'north|south|east|west|front|rear|left|right'],
+  storeys: ['étage|étages|niveau|niveaux', 'floors|storey|storeys|stories|levels'],
   half: ['moitié', 'half of|half the'],
   sets: ['rangées|rangs|lignes|séries|jeux|lots', 'rows|sets|banks'],
   /** What materials come in, or are reached with. */

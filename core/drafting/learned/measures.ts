@@ -89,8 +89,9 @@ export function measuresOf(marks: readonly Mark[], unit: Unit, goesRound: boolea
   const counted = terms.every(isLoneSide) ? terms : terms.filter((term) => !isLoneSide(term));
 
   const multipliers = marks.filter(multiplies);
-  const [count] =
-    unit === 'u' && !terms.some(({ amount }) => amount?.unit === 'u') ? multipliers.splice(0, 1) : [];
+  // The two of « 2 × 3 h » counts no things.
+  const isCounted = terms.some(({ amount }) => amount && (amount.unit === 'u' || isTimeUnit(amount.unit)));
+  const [count] = unit === 'u' && !isCounted ? multipliers.splice(0, 1) : [];
   if (count) counted.push(...termsOf([{ ...count, role: 'u' }]));
   for (const multiplier of multipliers) multiply(counted, multiplier);
   return counted.map((term) => measureOf(term, terms, unit, goesRound));

@@ -5,6 +5,7 @@ import { chooseKinds, type LikelyKind } from '../network/chooseKinds';
 import type { Network } from '../network/network';
 import { tagWords, type TaggedText } from '../network/tagWords';
 import type { Scan } from '../reading/scan';
+import { withSoundFactors } from './factors';
 import { unusedFigures } from './leftOver';
 import { marksIn } from './marks';
 import { mentionsIn, type ClaimingMention } from './mentions';
@@ -27,7 +28,8 @@ export async function readByNetwork(
   const { text, language } = scan;
   const read = await tagWords(scan, ruled, network);
   const marks = marksIn(read.tagged, scan);
-  const pieces = await chooseKinds(read, await mentionsIn(read, marks));
+  const kinds = await chooseKinds(read, await mentionsIn(read, marks));
+  const pieces = kinds.map((piece) => withSoundFactors(piece, read.words));
   const ofPieces = new Set(pieces.flatMap((piece) => piece.marks));
   const rates = marks.filter(({ role }) => role === 'vat');
   const percentOf = (wanted: FigureRole) =>

@@ -1,11 +1,13 @@
 import { closesSum } from '../reading/subtotals';
-import { says } from '../reading/term';
+import { isA, says } from '../reading/term';
 import { isMeasure, isPrice, type Mark } from './piece';
 import type { Word } from './words';
 
 // In words: how far from a figure the « non » or « soit » that brings it can be, and the figure that it replaces.
 const REACH_OF_CUE = 5;
 const REACH_OF_FIRST_FIGURE = 20;
+
+const KEEPS = /^(gard|conserv|keep)/;
 
 const takesBack = ({ term, folded }: Word) => says(term, 'correction') || folded === 'no';
 
@@ -46,6 +48,31 @@ function onlyExplains(mark: Mark, count: Mark | undefined, words: readonly Word[
   );
 }
 
+/** « cinq fenêtres : trois à l'étage, deux en bas »: the counts that only share out the first. */
+function breakdownIn(marks: readonly Mark[], words: readonly Word[]): Mark[] {
+  const [whole, ...parts] = marks.filter(({ role }) => role === 'u');
+  const [first, second] = parts;
+  if (!whole || !first || !second) return [];
+  const between = words.slice(startOf(whole) + whole.words.length, startOf(first)).map(({ term }) => term);
+  const isAnnounced =
+    isA(between[0], 'thing') && !between.some((term) => isA(term, 'place') || says(term, 'and', 'plus'));
+  const sum = parts.reduce((total, { value }) => total + value, 0);
+  return sum === whole.value && isAnnounced ? parts : [];
+}
+
+/** The "a" of "about a dozen" */
+const isArticleOf = (mark: Mark, next: Mark | undefined) =>
+  mark.role === 'u' &&
+  next?.role === 'u' &&
+  mark.words.every(({ value }) => value === null) &&
+  startOf(next) === startOf(mark) + mark.words.length;
+
+/** « on garde les 9 radiateurs » */
+const countsWhatStays = (mark: Mark, words: readonly Word[]) =>
+  mark.role === 'u' &&
+  says(words[startOf(mark) - 1]?.term, 'definite') &&
+  KEEPS.test(words[startOf(mark) - 2]?.folded ?? '');
+
 /** A piece's marks without the figures that were taken back, or that a total stands for. */
 export function withoutRestated(
   marks: readonly Mark[],
@@ -54,11 +81,16 @@ export function withoutRestated(
   const said = marks.filter(isMeasure);
   const standing = said.filter((mark, at) => {
     const next = said.slice(at + 1).find(({ role }) => role === mark.role);
-    return !(next && corrects(next, mark, words)) && !onlyExplains(mark, said[at - 1], words);
+    const isNeedless =
+      onlyExplains(mark, said[at - 1], words) || isArticleOf(mark, next) || countsWhatStays(mark, words);
+    return !(next && corrects(next, mark, words)) && !isNeedless;
   });
+  const breakdown = breakdownIn(standing, words);
   const total = standing.findLastIndex(
     (mark, at) => !/^[LWHx-]/.test(mark.role) && sumsUp(mark, standing.slice(0, at), words),
   );
-  const restated = said.filter((mark) => !standing.includes(mark, Math.max(total, 0)));
+  const restated = said.filter(
+    (mark) => breakdown.includes(mark) || !standing.includes(mark, Math.max(total, 0)),
+  );
   return { marks: marks.filter((mark) => !restated.includes(mark)), restated };
 }

@@ -73,7 +73,14 @@ function isPaidWith(piece: Piece, other: Piece): boolean {
   const price = piece.marks.findLast(isPrice);
   if (!price || price !== other.marks.findLast(isPrice)) return false;
   const counts = (mark: Mark) => (isTimeUnit(price.role.slice(1)) ? isTimeUnit(mark.role) : isMeasure(mark));
-  return price.role === '€lot' || piece.marks.filter(counts).every((mark) => other.marks.includes(mark));
+  // « deux flexibles, une heure à 58 € »: the time comes with the last thing named.
+  const awaitsTime =
+    isTimeUnit(price.role.slice(1)) && other.marks.filter(isMeasure).every(({ role }) => role === 'u');
+  return (
+    price.role === '€lot' ||
+    awaitsTime ||
+    piece.marks.filter(counts).every((mark) => other.marks.includes(mark))
+  );
 }
 
 /** Turns pieces of work into tasks: one for each price, which names the other work that it pays for. */
@@ -86,7 +93,9 @@ export function tasksOf(said: readonly Piece[], setting: Setting): Task[] {
   }
   return groups.flatMap((group) => {
     // « Dépose et pose… » is named after what is fitted.
-    const main = group.find((piece) => workDone(piece)?.product) ?? group[0];
+    const timed = group.filter(({ marks }) => marks.some(({ role }) => isTimeUnit(role)));
+    const measured = timed.length > 0 ? timed : group;
+    const main = measured.find((piece) => workDone(piece)?.product) ?? measured[0];
     if (!main) return [];
     const task = taskOf(
       main,

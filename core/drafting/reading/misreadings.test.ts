@@ -130,3 +130,17 @@ describe('a noun that is also a verb starts new work before an article', () => {
     ['fr', 'je peins le plafond carrelle le sol 12 m²', ['painting-ceiling 12 m²', 'tiling-floor 12 m²']],
   ]);
 });
+
+test.each([
+  ['fr', 'baignoire à émailler', '?Baignoire à émailler 1 forfait'],
+  ['fr', 'portail à galvaniser', '?Portail à galvaniser 1 forfait'],
+  ['en', 'bath to be enamelled', '?Bath to be enamelled 1 job'],
+])('unknown work on a thing is not priced as a new one: %s, %s', async (locale, text, line) =>
+  expect(await workOn(text, { locale })).toEqual([line]),
+);
+
+test.each([
+  ['réglage de placard 2 x 3h à 38€/h', /6 h at 38$/],
+  ['soufflage des allées 60 m²', /^landscaping-leafclearing/],
+  ['soufflage 80 m² R7', /^insulation-blownloft 80/],
+])('%s', async (text, line) => expect(await workOn(text)).toEqual([expect.stringMatching(line)]));

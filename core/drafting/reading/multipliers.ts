@@ -28,6 +28,14 @@ function crewAround(spot: Spot): number {
   );
 }
 
+/** « 2 x 3 h » */
+function sessionsOf(spot: Spot): number {
+  const [count] = figuresOf(wordsBefore(spot, 1), 'count');
+  return count && !count.noun && /(x|×|fois|times)$/i.test(wordsBefore(spot, 1)[0]?.raw ?? '')
+    ? count.value
+    : 1;
+}
+
 const PER_PERIOD = /(?:par|per|a|\/) (jour|semaine|mois|day|week|month)\b/;
 
 /** « 2 passages par mois pendant 7 mois », « 3 h par jour sur 4 jours » */
@@ -160,7 +168,7 @@ const isMirrored = (spot: Spot) =>
 export function timesOf(spot: Spot): number {
   const { figure } = spot;
   if (figure.type === 'amount' && (figure.unit === 'h' || figure.unit === 'day'))
-    return crewAround(spot) * periodsOf(spot);
+    return Math.max(crewAround(spot), sessionsOf(spot)) * periodsOf(spot);
   if (figure.type === 'count' || figure.type === 'bare') return periodsOf(spot);
   const factor =
     trailingFactor(spot) ??

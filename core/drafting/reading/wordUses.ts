@@ -69,6 +69,25 @@ const unknownVerb: Rule = (use) => {
   return isOwnDeed ? { kind: 'action', ideas: ['unknownAction'], participle: false } : AS_SMALL_TALK;
 };
 
+/** « portail à galvaniser », "bath to be enamelled": an unknown verb orders work on the thing, and no new one. */
+const unknownOrder: Rule = ({ term, clause, previous, next }) => {
+  if (!isA(term, 'unknown', 'quality') || !clause.some((word) => isA(word, 'thing'))) return false;
+  const lead = isSpelt(previous, /^re$/) ? clause.at(-2) : previous;
+  const isVerb = isSpelt(lead, /^to be$/)
+    ? isSpelt(term, /^\w+ed$/)
+    : isSpelt(lead, /^à$/) && isSpelt(term, /^\S{2,}[^i]er$/) && (term.kind === 'unknown' || term.isGuessed);
+  return (
+    isVerb &&
+    !isA(next, 'thing') &&
+    !clause.some(isFirmAction) && {
+      kind: 'action',
+      ideas: ['unknownAction'],
+      spelling: term.raw,
+      participle: false,
+    }
+  );
+};
+
 /** "the connecting door", "two clear sheets": a verb inside a noun group describes the noun. */
 const verbBeforeNoun: Rule = ({ term, clause, next }) => {
   if (!isFirmAction(term) || !(isA(next, 'thing', 'unknown') || isSpelt(next, /^(type|ones?)$/)))
@@ -173,6 +192,7 @@ const RULES: Record<Locale, Rule[]> = {
     indirectObject,
     verbToHave,
     unknownVerb,
+    unknownOrder,
     newOne,
     plainObject,
     clientsPrice,
@@ -183,6 +203,7 @@ const RULES: Record<Locale, Rule[]> = {
   ],
   en: [
     occasion,
+    unknownOrder,
     verbBeforeNoun,
     nounAfterAdjective,
     verbAfterPreposition,

@@ -31,9 +31,10 @@ export const joinery: Trade = {
       'sash|glazing bar|outer frame',
     ],
     putty: ['mastic de vitrier', 'putty'],
+    'door fireproof': ['', 'fire door|fire door set|fire doorset'],
     door: [
       'porte≈BP|bloc-porte|porte intérieure|porte de communication|porte pliante|porte accordéon|porte western',
-      'door|internal door|door set|doorset|fire door|interior door|door and frame|door and lining|door leaf|door blank|flush door|barn door',
+      'door|internal door|door set|doorset|interior door|door and frame|door and lining|door leaf|door blank|flush door|barn door',
     ],
     frontDoor: [
       'porte d’entrée|porte entrée|porte palière|porte cochère|porte principale|porte de hall|porte d’immeuble',

@@ -136,7 +136,7 @@ export const landscaping: Trade = {
     tarmac: ['enrobé|macadam|goudronnage', 'tarmac|asphalt'],
     edging: [
       'bordure|bordurette|volige acier|volige alu|volige métal|volige corten|chaînette|bordurage',
-      'edging|kerb|kerbstone|edging stone|lawn edging|log roll|edge restraint|border edging|path edging|everedge|kerbing',
+      'edging|kerb|kerbstone|edging stone|lawn edging|log roll|edge restraint|border edging|path edging|everedge|kerbing|timber border',
     ],
     decking: ['caillebotis|deck', 'decking|deck|timber decking|wood deck|wooden deck|wooden decking'],
     'decking board': ['lame de terrasse', 'deck board|decking board'],
@@ -198,7 +198,7 @@ export const landscaping: Trade = {
     fountain: ['fontaine|cascade', 'fountain|water feature'],
     sleeperEdge: [
       'traverse paysagère|retenue de terre',
-      'sleeper wall|sleeper edging|sleeper retaining wall|sleeper retaining edge',
+      'sleeper wall|sleeper edging|sleeper border|sleeper retaining wall|sleeper retaining edge',
     ],
     'geotextile named': ['bâche tissée', ''],
     plinthBoard: ['plaque de soubassement|soubassement béton', 'gravel board'],
@@ -968,7 +968,7 @@ export const landscaping: Trade = {
       covers: 'stump grind',
     },
     leafClearing: {
-      when: 'leaves clear|remove|clean|dispose|rake|blow',
+      when: 'leaves clear|remove|clean|dispose|rake|blow, blow terrace|path|paving|yard|lawn|garden',
       fr: 'Ramassage des feuilles, au m²',
       en: 'Leaf clearing, per m²',
       unit: 'm2',

@@ -80,7 +80,7 @@ export const tiling: Trade = {
     splashback: ['crédence|dosseret', 'splashback≈splash back≈backsplash|upstand'],
     screed: [
       'chape|ravoirage|chape maigre|chape ciment|forme de pente|chape traditionnelle|chape tradi|chapette|chape de ravoirage|chape allégée',
-      'screed|sand and cement|sand cement screed|sand and cement screed|floor screed',
+      'screed|sand and cement|sand/cement|sand cement|sand cement screed|sand and cement screed|floor screed',
     ],
     liquidScreed: [
       'chape liquide|chape fluide|chape anhydrite',

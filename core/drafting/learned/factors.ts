@@ -1,0 +1,61 @@
+// The network finds the numbers around a measure, but often takes for a factor one that is none, or misses one.
+import { hasWords } from '../language/figureWords';
+import { says } from '../reading/term';
+import type { ClaimingMention } from './mentions';
+import type { Mark, Piece } from './piece';
+import type { Word } from './words';
+
+// In words.
+const REACH_OF_EACH = 4;
+
+const isAmount = ({ role }: Mark) => /^(m|m2|m3|floor)$/.test(role);
+const isFactor = ({ role }: Mark) => role === 'x' || role === 'u';
+
+const startOf = ({ words }: Mark) => words[0]?.index ?? 0;
+const endOf = ({ words }: Mark) => (words.at(-1)?.index ?? 0) + 1;
+
+const isSaidOfEach = (amount: Mark, words: readonly Word[]) =>
+  words
+    .slice(Math.max(0, startOf(amount) - REACH_OF_EACH), endOf(amount) + REACH_OF_EACH)
+    .some(({ term }) => says(term, 'each', 'forEach'));
+
+/** « 90 m² sur deux étages » are 90 m², but « deux étages de 45 m² » are too. */
+function countsStoreys(factor: Mark, amount: Mark, words: readonly Word[]): boolean {
+  const from = startOf(factor);
+  const isOfIt =
+    from < startOf(amount) &&
+    words.slice(from, startOf(amount)).some(({ term }) => says(term, 'of', 'at', 'times'));
+  return hasWords(words.slice(from, endOf(factor) + 1), 'storeys') && !isOfIt;
+}
+
+/** « haie de 15 m avec 30 lauriers » */
+const countsContents = (factor: Mark, amount: Mark, words: readonly Word[]) =>
+  factor.role === 'u' && startOf(factor) > startOf(amount) && says(words[startOf(factor) - 1]?.term, 'with');
+
+/** « onze mètres de chaque côté » */
+function unmarkedSides(amount: Mark, words: readonly Word[]): Mark[] {
+  const next = words[endOf(amount)];
+  return next && says(next.term, 'perSide')
+    ? [{ role: 'x', words: [next], value: 2, includesVat: false }]
+    : [];
+}
+
+export function withSoundFactors<Read extends Piece & ClaimingMention>(
+  piece: Read,
+  words: readonly Word[],
+): Read {
+  const [amount, second] = piece.marks.filter(isAmount);
+  if (!amount || second || piece.unit === 'u') return piece;
+  const factors = piece.marks.filter(isFactor);
+  if (factors.length === 0) return { ...piece, marks: [...piece.marks, ...unmarkedSides(amount, words)] };
+  const idle = factors.filter(
+    (factor) =>
+      !isSaidOfEach(amount, words) &&
+      (countsStoreys(factor, amount, words) || countsContents(factor, amount, words)),
+  );
+  return {
+    ...piece,
+    marks: piece.marks.filter((mark) => !idle.includes(mark)),
+    restated: [...piece.restated, ...idle],
+  };
+}
