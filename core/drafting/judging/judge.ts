@@ -5,7 +5,7 @@ import { chanceFrom } from '../weigher';
 import { differences, extentOf, withAspects, type Aspect } from './aspects';
 import { findsFactor, findsSupplier, followsFrom } from './concessions';
 import { evidenceOn, type Matter } from './evidence';
-import { wouldLoseWork } from './lostWork';
+import { lossesIn } from './lostWork';
 import { overlap, pairIn, passagesOf, type Passage } from './passages';
 import { rulesKnowBetter } from './safeguards';
 import { isSurplus } from './surplusWork';
@@ -63,8 +63,9 @@ export function judge(
   const passages = passagesOf({ ruled: wholes, learned: reading.tasks });
   const evidence = lazy((passage: Passage) => evidenceOn(passage, wholes, reading));
   const chanceOn = (matter: Matter, passage: Passage) => chanceFrom(weights, evidence(passage)(matter));
+  const wouldLoseWork = lossesIn(reading, wholes);
   const chanceOfTasks = lazy((passage: Passage) =>
-    wouldLoseWork(passage, reading, wholes) || isSurplus(passage, reading, parts)
+    wouldLoseWork(passage) || isSurplus(passage, reading, parts)
       ? 0
       : chanceOn('tasks', passage),
   );

@@ -1,7 +1,8 @@
 // Where the network's reading of a passage would drop work, whatever the judge would say.
 import type { Measure, Task } from '../jobSheet';
 import { PLAIN_ACTIONS } from '../language/buildingWords';
-import { isMeasure, isPrice } from '../learned/piece';
+import { lazy } from '../lazy';
+import { isMeasure, isPrice, type Mark } from '../learned/piece';
 import type { LearnedReading } from '../learned/readByNetwork';
 import { coveredBy, ideasOfWork } from '../priceBook/patterns';
 import { workOf } from '../priceBook/works';
@@ -25,22 +26,25 @@ function countedIn(task: Task): (number | null | undefined)[] {
   ];
 }
 
+/** The network's figures that count towards none of its lines. */
+function lostMarks({ tasks, pieces, marks }: LearnedReading): Mark[] {
+  const counted = new Set(tasks.flatMap(countedIn));
+  const owned = new Set(pieces.flatMap((piece) => piece.marks));
+  const restated = new Set(pieces.flatMap((piece) => piece.restated));
+  return marks.filter(
+    (mark) =>
+      (isMeasure(mark) || isPrice(mark)) &&
+      mark.value !== 1 &&
+      !restated.has(mark) &&
+      !(owned.has(mark) && counted.has(mark.value)),
+  );
+}
+
 /** The network has put on no line a figure that both readers take for a measure or a price. */
-function losesFigure({ ruled }: Passage, { tasks, pieces, marks }: LearnedReading): boolean {
-  const figures = ruled.flatMap(countedIn);
+function losesFigure({ ruled }: Passage, lost: readonly Mark[]): boolean {
+  const figures = new Set(ruled.flatMap(countedIn));
   const spans = ruled.flatMap(({ saidAt }) => saidAt);
-  return marks
-    .filter(
-      (mark) =>
-        figures.includes(mark.value) && (isMeasure(mark) || isPrice(mark)) && overlap(mark.words, spans),
-    )
-    .some(
-      (mark) =>
-        mark.value !== 1 &&
-        !pieces.some(({ restated }) => restated.includes(mark)) &&
-        (!pieces.some((piece) => piece.marks.includes(mark)) ||
-          !tasks.some((task) => countedIn(task).includes(mark.value))),
-    );
+  return lost.some(({ value, words }) => figures.has(value) && overlap(words, spans));
 }
 
 /** « 24 lavandes, du paillage sur 30 m² »: the network multiplied one thing's area by another's count. */
@@ -117,12 +121,11 @@ const losesHalf = ({ ruled }: Passage, _: LearnedReading, allRuled: readonly Tas
     ),
   );
 
-export const wouldLoseWork = (
-  passage: Passage,
-  reading: LearnedReading,
-  allRuled: readonly Task[],
-): boolean =>
-  passage.learned.length < passage.ruled.length &&
-  [losesFigure, losesCount, losesAction, runsItemsTogether, losesRepeat, losesHalf].some((loses) =>
-    loses(passage, reading, allRuled),
-  );
+/** Tells of any passage whether the network's reading of it would lose work. */
+export function lossesIn(reading: LearnedReading, allRuled: readonly Task[]): (passage: Passage) => boolean {
+  const lost = lazy(() => lostMarks(reading));
+  return (passage) =>
+    passage.learned.length < passage.ruled.length &&
+    (losesFigure(passage, lost()) ||
+      [losesCount, losesAction, runsItemsTogether, losesRepeat, losesHalf].some((loses) => loses(passage, reading, allRuled)));
+}
