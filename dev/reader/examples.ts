@@ -8,12 +8,17 @@ import { candidatesFor, marksByWord } from '../../core/drafting/network/linkClue
 import { hintsOn } from '../../core/drafting/network/hints';
 import { UNITS } from '../../core/drafting/units';
 import { align, type AlignedMark } from './align';
+import { chainsFrom } from './chains';
+import { random } from './chance';
 import { linesOf, parseLabelled, type Labelled } from './labels';
 import { listsFrom } from './lists';
 import { inOtherWords } from './otherWords';
 
 // A target that is left out of the loss.
 const ANY = -1;
+// Of the reworded copies, up to this many characters.
+const SHARE_CHAINED = 0.25;
+const LONGEST_CHAINED = 600;
 
 const positionOf = (roles: readonly string[], mark: AlignedMark | undefined) =>
   roles.indexOf(mark?.role ?? 'none');
@@ -89,6 +94,12 @@ function exampleOf(labelled: Labelled) {
 }
 
 const lines = linesOf(process.argv.slice(2));
-const [written, lists] = [lines.map(parseLabelled), listsFrom(lines, lines.length / 2).map(parseLabelled)];
-for (const labelled of [...written, ...written.map(inOtherWords), ...lists])
+const written = lines.map(parseLabelled);
+const lists = listsFrom(lines, lines.length / 2).map(parseLabelled);
+const reworded = written.map(inOtherWords);
+const chained = new Set(
+  reworded.filter(({ text }) => text.length < LONGEST_CHAINED && random() < SHARE_CHAINED),
+);
+const alone = reworded.filter((labelled) => !chained.has(labelled));
+for (const labelled of [...written, ...alone, ...chainsFrom([...chained]), ...lists])
   console.log(JSON.stringify(exampleOf(labelled)));

@@ -7,8 +7,8 @@ scratch=$(mktemp -d)
 trap 'rm -r "$scratch"' EXIT
 
 network() {
-  # Freely written descriptions count twice, and the few plain requests six times.
-  local files=(corpus/{prompted,free,free}/*.txt corpus/plain.txt{,,,,,})
+  # Freely written and long descriptions count twice, and the few plain requests six times.
+  local files=(corpus/{prompted,free,free,long,long}/*.txt corpus/plain.txt{,,,,,})
   # Bundled, it runs twice as fast as under tsx.
   esbuild examples.ts --bundle --platform=node --log-level=warning --outfile="$scratch/examples.js"
   local writers=()

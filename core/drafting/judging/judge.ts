@@ -11,9 +11,9 @@ import { rulesKnowBetter } from './safeguards';
 import { isSurplus } from './surplusWork';
 import weights from './weights.json';
 
-/** The rules stand unless the network is this likely to be right. What they find in a few words is seldom wrong. */
+/** The rules stand unless the network is this likely to be right. What they find in a few words is seldom wrong, and in a long text often. */
 const chanceToOverrule = (words: number, found: number) =>
-  found === 0 || words > 22 ? 0.7 : words > 14 ? 0.88 : 0.97;
+  words > 150 ? 0.4 : found === 0 || words > 22 ? 0.7 : words > 14 ? 0.88 : 0.97;
 
 // Work that one reader found and that is left out is shown to the user, if it is at least this likely to be real.
 const DOUBT_FOR_RULES = 0.08;
@@ -65,9 +65,7 @@ export function judge(
   const chanceOn = (matter: Matter, passage: Passage) => chanceFrom(weights, evidence(passage)(matter));
   const wouldLoseWork = lossesIn(reading, wholes);
   const chanceOfTasks = lazy((passage: Passage) =>
-    wouldLoseWork(passage) || isSurplus(passage, reading, parts)
-      ? 0
-      : chanceOn('tasks', passage),
+    wouldLoseWork(passage) || isSurplus(passage, reading, parts) ? 0 : chanceOn('tasks', passage),
   );
   const overruled = passages.filter((passage) => !pairIn(passage) && chanceOfTasks(passage) > toOverrule);
   const doubtful: Task[] = [];

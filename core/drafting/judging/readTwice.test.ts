@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { readerNetwork } from '../../../functions/src/adapters/readerNetwork';
+import { blankSheet, blankTask } from '../jobSheet';
 import { readByNetwork } from '../learned/readByNetwork';
+import { priceJob } from '../priceJob';
 import { readByRules } from '../reading/readByRules';
 import { scanOf } from '../reading/scan';
 import { draftOf, item, workOn } from '../testing';
@@ -215,4 +218,44 @@ test('an hourly rate is charged once, for the time that was said', async () => {
   const text =
     'y a une fuite sous l’évier je change le siphon et les deux flexibles une heure et demie de main d’œuvre à 58 euros les pièces y en a pour 34 euros en tout et 30 de déplacement c’est du hors taxe';
   expect((await workOn(text)).filter((line) => line.endsWith('at 58'))).toEqual(['site-labour 1.5 h at 58']);
+});
+
+describe('a site visit of several minutes', () => {
+  const [painter, , plumber] = readFileSync('dev/bench/support/dictations.txt', 'utf8').split('\n');
+
+  test('keeps the work of its first rooms', async () => {
+    expect(await workOn(painter)).toEqual(
+      expect.arrayContaining([
+        expect.stringMatching(/^site-protection .* at 180$/),
+        expect.stringMatching(/^painting-wallpaper-?removal 30 m²$/),
+        'painting-radiators 2 u at 95',
+      ]),
+    );
+  });
+
+  test('does not take the days that the job will last for its labour', () => {
+    const { tasks } = readByRules(scanOf(plumber, 'fr'), 'fr');
+    expect(tasks.map(({ workKey }) => workKey)).not.toContain('site.labour');
+  });
+});
+
+test.each([
+  ['deux chambres à repeindre, 64 m² de murs', ['painting-walls 64 m²']],
+  [
+    'terrain de 25 m sur 18, on clôture les deux grands côtés et le fond en panneaux rigides',
+    ['landscaping-rigidfence 68 ml'],
+  ],
+])('%s', async (text, work) => expect(await workOn(text)).toEqual(work));
+
+test('a rate with no area assumes that of the step before it, and says so', async () => {
+  const task = (workKey, more) => ({ ...blankTask(), workKey, ...more });
+  const tasks = [
+    task('painting.facade', { measures: [{ value: 155, unit: 'm2', times: 1 }] }),
+    task('painting.primer', { price: { euros: 6, per: 'm2', includesVat: false } }),
+  ];
+  const { lines } = priceJob(
+    { ...blankSheet(), tasks },
+    { catalogue: [], defaultVat: 20, vatMode: 'standard', locale: 'fr' },
+  );
+  expect(lines.at(-1)).toMatchObject({ qty: 155_000, assumption: expect.stringContaining('155') });
 });

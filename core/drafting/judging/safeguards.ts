@@ -1,5 +1,6 @@
 // Where the rules' reading of a task stands, whatever the judge would say.
 import type { Task } from '../jobSheet';
+import { endsWithWords } from '../language/figureWords';
 import { isMeasure, isPrice } from '../learned/piece';
 import type { LearnedReading } from '../learned/readByNetwork';
 import { ideasOfWork } from '../priceBook/patterns';
@@ -144,6 +145,29 @@ function pricesCorrection(ruled: Task, learned: Task, reading: LearnedReading): 
   );
 }
 
+/** « 19 m² et non 15 m² », "the other three": the network's measure is one that was denied, or is none. */
+function takesDenied(ruled: Task, learned: Task, reading: LearnedReading): boolean {
+  const mark = pieceOf(learned, reading)?.marks.findLast(isMeasure);
+  if (!mark || measuredValues(ruled).includes(mark.value)) return false;
+  const at = mark.words[0]?.index ?? 0;
+  const lead = reading.words.slice(Math.max(0, at - 3), at);
+  const isOfOthers = mark.role === 'm2' && mark.words.length === 1 && says(lead.at(-1)?.term, 'theOther');
+  return isOfOthers || (ruled.measures.length > 0 && endsWithWords(lead, 'deniesFigure'));
+}
+
+/** « les deux grands côtés et le fond » */
+const choosesSides = (ruled: Task) =>
+  workOf(ruled.workKey)?.unit === 'm' &&
+  ruled.measures.length > 0 &&
+  termsOf(ruled).some((term) => says(term, 'longSide', 'shortSide'));
+
+/** « portail à galvaniser »: the price book's wording would leave out what was asked. */
+const losesUnknownVerb = (ruled: Task, learned: Task) =>
+  !ruled.workKey &&
+  !learned.wording &&
+  ruled.phrases.length === 1 &&
+  termsOf(ruled).at(-1)?.ideas[0] === 'unknownAction';
+
 /** « agrandir la terrasse de 20 m² à 28 m² » */
 const isWidening = (ruled: Task) => termsOf(ruled).some(({ ideas }) => ideas.includes('widen'));
 
@@ -183,11 +207,13 @@ const suppliesTwice = (ruled: Task, learned: Task, { tasks }: LearnedReading) =>
   tasks.every(({ workKey, scope }) => workKey !== learned.workKey || scope === 'supplyOnly');
 
 const SAFEGUARDS: Record<Aspect, ((ruled: Task, learned: Task, reading: LearnedReading) => boolean)[]> = {
-  work: [runsOn, isFinerRemoval, losesReplacement, isSecondCopy, namesLess],
+  work: [runsOn, isFinerRemoval, losesReplacement, isSecondCopy, namesLess, losesUnknownVerb],
   extent: [
     runsOn,
     isWorkedOutFurther,
     isGable,
+    choosesSides,
+    takesDenied,
     reachesTooFarBack,
     addsFactors,
     addsWithdrawn,

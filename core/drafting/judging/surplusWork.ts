@@ -59,6 +59,14 @@ function leavesOutOfPrice({ learned }: Passage, reading: LearnedReading, parts: 
   );
 }
 
+/** « salle de bain 6 m² avec douche et meuble vasque »: a room at an all-in rate pays for its fittings. */
+const splitsRoom = ({ ruled: [room, other], learned }: Passage) =>
+  !other &&
+  !!workOf(room?.workKey ?? null)?.overall &&
+  learned.length <= (room?.includes.length ?? 0) + 1 &&
+  learned.some(({ workKey }) => workKey === room?.workKey) &&
+  learned.every(({ workKey, price }) => workKey === room?.workKey || !price);
+
 export function isSurplus(passage: Passage, reading: LearnedReading, parts: Parts): boolean {
   const isUnwanted = (task: Task) => {
     const head = pieceOf(task, reading)?.head;
@@ -66,6 +74,7 @@ export function isSurplus(passage: Passage, reading: LearnedReading, parts: Part
   };
   return (
     leavesOutOfPrice(passage, reading, parts) ||
+    splitsRoom(passage) ||
     passage.learned.some((task) => isPricedApart(task, parts)) ||
     (passage.ruled.length === 0 && passage.learned.every(isUnwanted))
   );

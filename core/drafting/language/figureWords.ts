@@ -4,6 +4,7 @@ import type { Words } from './vocabulary';
 /** Words that matter only beside a figure. Elsewhere they keep their usual sense, so they are no cues. */
 const FIGURE_WORDS = {
   denies: ['pas|au lieu de', 'not|instead of|rather than'],
+  deniesFigure: ['et non|et pas|au lieu de', 'not|instead of|rather than'],
   restates: ['mets|mettons|compte|comptes|comptons|mais|voire|peut-être|>|→', 'say|but|maybe|well|probably'],
   /** Unlike « non », these may only be a search for the next figure. */
   hesitates: [

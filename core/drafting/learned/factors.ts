@@ -1,4 +1,4 @@
-// The network finds the numbers around a measure, but often takes for a factor one that is none, or misses one.
+// The network finds the numbers around a measure, but can mistake what they multiply.
 import { hasWords } from '../language/figureWords';
 import { says } from '../reading/term';
 import type { ClaimingMention } from './mentions';
@@ -7,6 +7,8 @@ import type { Word } from './words';
 
 // In words.
 const REACH_OF_EACH = 4;
+// In metres.
+const HIGHEST_ROOM = 3.5;
 
 const isAmount = ({ role }: Mark) => /^(m|m2|m3|floor)$/.test(role);
 const isFactor = ({ role }: Mark) => role === 'x' || role === 'u';
@@ -38,6 +40,25 @@ function unmarkedSides(amount: Mark, words: readonly Word[]): Mark[] {
   return next && says(next.term, 'perSide')
     ? [{ role: 'x', words: [next], value: 2, includesVat: false }]
     : [];
+}
+
+/** « papier peint salon 5 x 5 »: no room is that high, so both sides are of its floor. */
+export function withRoomSides<Read extends Piece>(piece: Read): Read {
+  const { marks, work, name } = piece;
+  const isOfRoom =
+    work?.shape === 'walls' &&
+    marks.some(({ role }) => role === 'place') &&
+    !name.some(({ term }) => term.ideas[0] === 'wall' && !term.plural);
+  const width = marks.find(
+    ({ role, value, words }, at) =>
+      role === 'H' && value > HIGHEST_ROOM && marks[at - 1]?.role === 'L' && words.length === 1,
+  );
+  if (!isOfRoom || !width || marks.some(({ role }) => role === 'W')) return piece;
+  return {
+    ...piece,
+    goesRound: true,
+    marks: marks.map((mark) => (mark === width ? { ...mark, role: 'W' } : mark)),
+  };
 }
 
 export function withSoundFactors<Read extends Piece & ClaimingMention>(

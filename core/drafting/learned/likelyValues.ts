@@ -1,13 +1,16 @@
 // What a figure's words leave open is settled once its work is known.
 import type { Locale } from '../../text/locale';
+import type { Measure, StatedPrice } from '../jobSheet';
 import type { Work } from '../priceBook/works';
+import { quantityOf } from '../pricing/quantity';
 import { readFigures } from '../reading/figures';
 import { inMetres } from '../reading/lengths';
 import { goingRate } from '../reading/priceUnits';
 import { figuresOf, gap } from '../reading/term';
 import type { Unit } from '../units';
 import { markValue } from './markValue';
-import type { Mark, Piece } from './piece';
+import { isTimeUnit } from './measures';
+import { isPrice, workDone, type Mark, type Piece } from './piece';
 import type { Setting } from './wording';
 import { runsOf, termsIn } from './words';
 
@@ -17,6 +20,10 @@ const THINNEST_LAYER = 0.045;
 const LONGEST_SIDE = 120;
 // From "twenty fifty" up, nobody means hundreds.
 const MOST_IN_HUNDREDS = 2000;
+// As a gap: how much nearer to the going rate a sum must come before the network is overruled.
+const TRUST_IN_RATE = 0.7;
+// In euros for a metre, a square metre or a cubic metre of unknown work.
+const DEAREST_RATE = 300;
 
 /** The two readings of "nine fifty". They are one for any other number. */
 const readingsOf = ({ words }: Mark) => ({
@@ -29,6 +36,23 @@ export function likelyEuros(mark: Mark, work: Work | null, per: Unit, language: 
   if (language === 'fr' || (per !== 'lot' && per !== 'u' && whole > MOST_IN_HUNDREDS)) return decimal;
   const rate = goingRate(work, per);
   return rate ? (gap(decimal, rate) < gap(whole, rate) ? decimal : whole) : mark.value;
+}
+
+/** « vingt mètres cubes, 480 », « une enseigne de trois mètres, 1 450 »: far too much for one unit. */
+export function isSumForAll(
+  { euros, per }: StatedPrice,
+  piece: Piece,
+  measures: readonly Measure[],
+): boolean {
+  const mark = piece.marks.findLast(isPrice);
+  if (!mark?.isBare || per === 'lot' || isTimeUnit(per)) return false;
+  const work = workDone(piece);
+  const quantity = quantityOf(measures, per, work?.shape)?.value;
+  if (!quantity) return per === 'u' && piece.isUnmeasured;
+  const rate = goingRate(work, per);
+  return rate
+    ? gap(euros, rate * quantity) + TRUST_IN_RATE < gap(euros, rate)
+    : per !== 'u' && euros > DEAREST_RATE;
 }
 
 /** « cinq vingt », "3600 x 2400": a side with no unit that the network left in metres. */

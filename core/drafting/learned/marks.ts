@@ -1,7 +1,9 @@
 import { ideasIn } from '../network/clues';
 import { likeliest } from '../network/network';
 import type { Tagged } from '../network/tagWords';
+import { MOST_WORKERS } from '../reading/multipliers';
 import type { Scan } from '../reading/scan';
+import { says, type Term } from '../reading/term';
 import { shareTaxMark } from '../reading/unsaidPrices';
 import { markValue } from './markValue';
 import { withOutrightSigns } from './outright';
@@ -32,7 +34,7 @@ function stretches(
 const meanOf = (lists: readonly number[][]) =>
   (lists[0] ?? []).map((_, at) => lists.reduce((sum, list) => sum + (list[at] ?? 0), 0) / lists.length);
 
-function figureOf(stretch: readonly Tagged[], said: ReadonlySet<string>): Mark {
+function figureOf(stretch: readonly Tagged[], said: ReadonlySet<string>, before: Term | undefined): Mark {
   const words = stretch.map(({ word }) => word);
   const chances = meanOf(stretch.map(({ figureRoles }) => figureRoles));
   const role = likeliest(FIGURE_ROLES, [0, ...chances.slice(1)]);
@@ -46,7 +48,10 @@ function figureOf(stretch: readonly Tagged[], said: ReadonlySet<string>): Mark {
   const includesVat =
     stretch.reduce((sum, one) => sum + one.includesVat, 0) > stretch.length / 2 &&
     (said.has('incVat') || (said.has('vat') && !said.has('exVat')));
-  return { role, words, value: markValue(words, role, scale), includesVat };
+  const value = markValue(words, role, scale);
+  // « quatre jours à deux » is a crew.
+  if (role === '€day' && value <= MOST_WORKERS) return { role: 'x', words, value, includesVat: false };
+  return { role, words, value, includesVat, isBare: !says(before, 'at', 'times') };
 }
 
 /** The names, places, figures and so on that the network found. A figure can stand inside a name. */
@@ -66,7 +71,7 @@ export function marksIn(tagged: readonly Tagged[], { withFigures }: Scan): Mark[
   const words = tagged.map(({ word }) => word);
   const said = ideasIn(words);
   const read = withOutrightSigns(
-    figures.map((stretch) => figureOf(stretch, said)),
+    figures.map((stretch) => figureOf(stretch, said, words[(stretch[0]?.word.index ?? 0) - 1]?.term)),
     shareTaxMark(withFigures),
   );
   const isTakenBack = (mark: Mark, next: Mark | undefined) =>

@@ -11,7 +11,11 @@ const withRole = (mark: Mark, wanted: string): Mark => ({
 function asPrice(mark: Mark, { per, includesVat }: Price): Mark {
   // On site « du mètre » is often a square metre.
   const unit = per === 'pair' || per === 'leaf' ? 'u' : per === 'm' && mark.role === '€m2' ? 'm2' : per;
-  return { ...withRole(mark, `€${unit}`), includesVat: includesVat ?? mark.includesVat };
+  return {
+    ...withRole(mark, `€${unit}`),
+    includesVat: includesVat ?? mark.includesVat,
+    isBare: mark.isBare && !per,
+  };
 }
 
 /** The sides of « 8 sur 5 » are one length and one width or height, and are added or taken off together. */
@@ -49,6 +53,15 @@ const holdsFigure = (mark: Mark) =>
 
 const sidesOf = (term: Term | undefined) => (term?.figure?.type === 'size' ? term.figure.sides : []);
 
+/** The "twenty" of "a metre twenty" is not twenty metres. */
+function asWholeLength(mark: Mark, term: Term): Mark {
+  const [side] = sidesOf(term);
+  const isCutShort = side?.unit === 'm' && (mark.words[0]?.start ?? 0) > term.start;
+  return isCutShort && /^-?[LWHm]$/.test(mark.role) && mark.words.length === 1
+    ? { ...mark, value: side.value }
+    : mark;
+}
+
 export function withOutrightSigns(marks: readonly Mark[], terms: readonly Term[]): Mark[] {
   const figures = terms.filter(({ figure }) => figure);
   const queue = [...marks];
@@ -70,7 +83,8 @@ export function withOutrightSigns(marks: readonly Mark[], terms: readonly Term[]
         ),
       ];
     const isOtherSum = figure?.type === 'otherSum' || (figure?.type === 'rating' && figure.unit === 'other');
-    return [...before, ...own.filter((mark) => !isOtherSum || !isPrice(mark))];
+    const kept = own.filter((mark) => !isOtherSum || !isPrice(mark));
+    return [...before, ...kept.map((mark) => (own.length === 1 ? asWholeLength(mark, term) : mark))];
   });
   return [...checked, ...queue].filter(holdsFigure);
 }

@@ -28,6 +28,8 @@ export interface Mark {
   /** A figure's, in metres, euros and so on. */
   value: number;
   includesVat: boolean;
+  /** A price with neither « à » nor « le mètre »: only the network says what it is per. */
+  isBare?: boolean;
 }
 
 /** The words about one piece of work. */

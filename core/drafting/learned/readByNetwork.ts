@@ -5,7 +5,7 @@ import { chooseKinds, type LikelyKind } from '../network/chooseKinds';
 import type { Network } from '../network/network';
 import { tagWords, type TaggedText } from '../network/tagWords';
 import type { Scan } from '../reading/scan';
-import { withSoundFactors } from './factors';
+import { withRoomSides, withSoundFactors } from './factors';
 import { unusedFigures } from './leftOver';
 import { marksIn } from './marks';
 import { mentionsIn, type ClaimingMention } from './mentions';
@@ -29,7 +29,7 @@ export async function readByNetwork(
   const read = await tagWords(scan, ruled, network);
   const marks = marksIn(read.tagged, scan);
   const kinds = await chooseKinds(read, await mentionsIn(read, marks));
-  const pieces = kinds.map((piece) => withSoundFactors(piece, read.words));
+  const pieces = kinds.map((piece) => withSoundFactors(withRoomSides(piece), read.words));
   const ofPieces = new Set(pieces.flatMap((piece) => piece.marks));
   const rates = marks.filter(({ role }) => role === 'vat');
   const percentOf = (wanted: FigureRole) =>

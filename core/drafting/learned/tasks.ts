@@ -5,7 +5,7 @@ import { spanOf } from '../language/tokens';
 import { shortName, uncapitalise } from '../priceBook/wording';
 import { UNITS } from '../units';
 import { fromFloorArea } from '../reading/floorArea';
-import { likelyEuros, likelySizes } from './likelyValues';
+import { isSumForAll, likelyEuros, likelySizes } from './likelyValues';
 import { isTimeUnit, measuresOf } from './measures';
 import { isMeasure, isPrice, workDone, type Mark, type Piece } from './piece';
 import { tidyPieces } from './tidyPieces';
@@ -57,7 +57,7 @@ function taskOf(piece: Piece, included: readonly Piece[], setting: Setting): Tas
     ...(isFromFloor
       ? fromFloorArea(measures, locale, marks.find(({ role }) => role === 'H')?.value)
       : { measures }),
-    price,
+    price: price && isSumForAll(price, piece, measures) ? { ...price, per: 'lot' } : price,
     vatRate: vatRateIn(marks),
     namedAt: [piece, ...included].map(({ head }) => spanOf([head])),
     saidAt: [piece, ...included].flatMap(({ name, head }) => [[head], ...runsOf(name)].map(spanOf)),

@@ -7,6 +7,9 @@ import { figuresOf } from '../reading/term';
 import { quantityOf, USUAL_HEIGHT } from './quantity';
 import { sizeQuestionId } from './sizeQuestions';
 
+// In tasks.
+const REACH_OF_STEP = 4;
+
 /** In m². */
 const USUAL_FLOORS: Readonly<Record<string, number>> = {
   bathroom: 5,
@@ -40,14 +43,27 @@ function areaOfRooms({ place, measures, sourceWords }: Task, work: Work, locale:
   return areas.includes(0) ? 0 : areas.reduce((sum, area) => sum + area, 0);
 }
 
+/** « lavage 155 m² … et le fixateur à 6 € »: a further step of one trade, in no other place, has the same area. */
+function areaOfEarlierStep(task: Task, work: Work, earlier: readonly Task[]): number {
+  if (work.unit !== 'm2' || task.price?.per !== 'm2') return 0;
+  const areas = earlier.map(({ workKey, place, measures }) => {
+    const other = workOf(workKey);
+    const isAlike = other?.trade === work.trade && (!task.place || place === task.place);
+    return (isAlike && quantityOf(measures, 'm2', other.shape)?.value) || 0;
+  });
+  return Math.round(Math.max(0, ...areas));
+}
+
 /** What to assume, by question: tasks that wait for the same answer assume the same quantity. */
 export function usualQuantities(tasks: readonly Task[], locale: Locale): Map<string, number> {
   return new Map(
-    tasks.flatMap((task) => {
+    tasks.flatMap((task, at) => {
       const work = workOf(task.workKey);
-      return work?.usual
-        ? [[sizeQuestionId(task, work.unit), areaOfRooms(task, work, locale) || work.usual]]
-        : [];
+      if (!work) return [];
+      const earlier = tasks.slice(Math.max(0, at - REACH_OF_STEP), at);
+      const area = areaOfRooms(task, work, locale) || areaOfEarlierStep(task, work, earlier);
+      const assumed = area || work.usual;
+      return assumed ? [[sizeQuestionId(task, work.unit), assumed]] : [];
     }),
   );
 }

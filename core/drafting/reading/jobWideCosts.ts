@@ -11,6 +11,8 @@ import type { Piece } from './sharing';
 import { shareOf } from './statedPrices';
 import { figuresOf } from './term';
 
+const MOST_TIMED_TOGETHER = 8;
+
 const hasLumpSum = ({ terms }: Phrase) =>
   figuresOf(terms, 'price').some(({ per }) => (per ?? 'lot') === 'lot');
 
@@ -79,7 +81,9 @@ export function splitJobWideCosts(pieces: readonly Piece[], scenes: readonly Gro
     group.phrases = rest;
     const owner = pieces.find((piece) => piece.group === group);
     if (owner && key === LABOUR) owner.measures = owner.measures.filter((measure) => !isTime(measure));
-    return [pieceFor(key, run, group)];
+    // In a long job, « on en a pour huit jours » with no rate only says how long it will take.
+    const isSchedule = key === LABOUR && tasks.length > MOST_TIMED_TOGETHER && !hasFigure(run, 'price');
+    return isSchedule ? [] : [pieceFor(key, run, group)];
   };
   return [...pieces, ...split(LABOUR, opensLabour), ...split(MATERIALS, opensMaterials)];
 }

@@ -5,7 +5,7 @@ import { figuresOf, isA, isArticle, isFigure, says, type Figure, type Term } fro
 
 type Count = Figure & { type: 'count' };
 
-const MOST_WORKERS = 6;
+export const MOST_WORKERS = 6;
 
 /** « 2 gars », or « à deux pendant 3 h » when the rate is for each. */
 function crewAround(spot: Spot): number {
@@ -108,7 +108,11 @@ function isOfEach(spot: Spot, count: Count, link: readonly Term[]): boolean {
   if ((count.noun?.start ?? 0) > spot.term.start || [...link, ...after].some((term) => says(term, 'each')))
     return true;
   if (link.some(changesSubject)) return false;
-  if (link.some((term) => says(term, 'of', 'at')) || count.noun?.raw.endsWith(' of')) return true;
+  if (
+    link.some((term, at) => says(term, 'of', 'at') && !isA(link[at + 1], 'action')) ||
+    count.noun?.raw.endsWith(' of')
+  )
+    return true;
   // « 2 x 35 m² », « 2 versants 12 m de long »
   const isLengthOfSide = says(count.noun ?? undefined, 'side') && loneSide(spot.figure)?.axis === 'length';
   if (link.length === 0 && (!count.noun || isLengthOfSide)) return true;
