@@ -1,3 +1,4 @@
+import { LIMITS } from '../../limits';
 import type { CatalogItem } from '../../records/catalogItem';
 import type { Locale } from '../../text/locale';
 import { lazy } from '../lazy';
@@ -22,7 +23,7 @@ export interface Search {
 }
 
 const FIRST_READ = 3;
-const MOST_MEANINGS_KEPT = 2000;
+const MOST_MEANINGS_KEPT = LIMITS.catalogItems;
 
 // A warm server meets the same catalogue again. What it keeps serves every user, so it must follow from
 // names alone: never keep an item, whose id and price are one user's.
