@@ -117,9 +117,10 @@ function leadOfNumber(
   from: number,
   language: Locale,
 ): { length: number; share: number } {
-  const [first, second, third] = [0, 1, 2].map((offset) => tokens[from + offset]?.folded);
+  const first = tokens[from]?.folded;
+  const second = tokens[from + 1]?.folded;
   if (first === 'demi' && second === 'douzaine') return { length: 1, share: 0.5 };
-  if (first === 'half' && third === 'dozen') return { length: 2, share: 0.5 };
+  if (first === 'half' && tokens[from + 2]?.folded === 'dozen') return { length: 2, share: 0.5 };
   const hasArticle = language === 'en' && first === 'a' && (second === 'hundred' || second === 'thousand');
   return { length: hasArticle ? 1 : 0, share: 1 };
 }
@@ -150,7 +151,8 @@ export function joinNumberWords(written: readonly Token[], text: string, languag
     }
     const end = tokens[reading.next - 1]?.end ?? token.end;
     const value = reading.value * lead.share;
-    joined.push({ ...token, end, raw: text.slice(token.start, end), key: String(value), value });
+    const { folded, start } = token;
+    joined.push({ raw: text.slice(start, end), folded, key: String(value), value, start, end });
     // « une vingtaine de mètres »
     const takesOf =
       /aine$|^couple$/.test(tokens[reading.next - 1]?.folded ?? '') &&

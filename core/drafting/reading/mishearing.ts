@@ -29,7 +29,6 @@ const SHORTEST_MISHEARING = [[6], [4, 9], [4, 6, 9], [3, 5, 7]] as const;
 const MOST_SLIPS = 2;
 
 const isUnlisted = ({ kind }: Heard) => kind === 'strange';
-const isMark = ({ kind }: Heard) => kind === 'mark';
 
 const isLink = (word: Heard | undefined) =>
   word?.kind === 'cue' || word?.kind === 'number' || word?.key.length === 1;
@@ -94,7 +93,7 @@ export function mishearing(
   language: Locale,
 ): Senses | undefined {
   const isStrange = words.some(isUnlisted);
-  if (words.some(isMark) || (!isStrange && makeSense(words))) return undefined;
+  if (!isStrange && makeSense(words)) return undefined;
   const sameConsonants = withSkeleton(joinSounds(words.map(({ skeleton }) => skeleton)), language);
   return isStrange || sameConsonants.length > 0
     ? likeliestTerm(words, sameConsonants, topic, language)

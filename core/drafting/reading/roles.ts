@@ -220,7 +220,7 @@ export function mentionsIn(terms: readonly Term[], language: Locale, continuesRe
           : 'modifier',
       );
   });
-  return terms.flatMap((term, index): Mention[] => {
+  const mentionsOf = (term: Term, index: number): Mention[] => {
     const role = isA(term, 'quality', 'state')
       ? roleOfAdjective(terms, index, roles, language)
       : (roles[index] ?? 'setting');
@@ -253,5 +253,8 @@ export function mentionsIn(terms: readonly Term[], language: Locale, continuesRe
         role: isBackdrop ? 'setting' : (isImplied && role === 'main') || isFinish ? 'modifier' : role,
       };
     });
-  });
+  };
+  const mentions: Mention[] = [];
+  terms.forEach((term, index) => mentions.push(...mentionsOf(term, index)));
+  return mentions;
 }
