@@ -127,5 +127,7 @@ export function lossesIn(reading: LearnedReading, allRuled: readonly Task[]): (p
   return (passage) =>
     passage.learned.length < passage.ruled.length &&
     (losesFigure(passage, lost()) ||
-      [losesCount, losesAction, runsItemsTogether, losesRepeat, losesHalf].some((loses) => loses(passage, reading, allRuled)));
+      [losesCount, losesAction, runsItemsTogether, losesRepeat, losesHalf].some((loses) =>
+        loses(passage, reading, allRuled),
+      ));
 }
