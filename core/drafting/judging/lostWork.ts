@@ -1,6 +1,6 @@
 // Where the network's reading of a passage would drop work, whatever the judge would say.
 import type { Measure, Task } from '../jobSheet';
-import { PLAIN_ACTIONS } from '../language/buildingWords';
+import { PLAIN_ACTIONS } from '../language/ideaClasses';
 import { lazy } from '../lazy';
 import { isMeasure, isPrice, type Mark } from '../learned/piece';
 import type { LearnedReading } from '../learned/readByNetwork';

@@ -1,7 +1,7 @@
 // Where the rules' reading of a task stands, whatever the judge would say.
 import type { Task } from '../jobSheet';
 import { endsWithWords } from '../language/figureWords';
-import { isMeasure, isPrice } from '../learned/piece';
+import { isMeasure, isPrice, startOf } from '../learned/piece';
 import type { LearnedReading } from '../learned/readByNetwork';
 import { ideasOfWork } from '../priceBook/patterns';
 import { LABOUR, workOf } from '../priceBook/works';
@@ -149,7 +149,7 @@ function pricesCorrection(ruled: Task, learned: Task, reading: LearnedReading): 
 function takesDenied(ruled: Task, learned: Task, reading: LearnedReading): boolean {
   const mark = pieceOf(learned, reading)?.marks.findLast(isMeasure);
   if (!mark || measuredValues(ruled).includes(mark.value)) return false;
-  const at = mark.words[0]?.index ?? 0;
+  const at = startOf(mark);
   const lead = reading.words.slice(Math.max(0, at - 3), at);
   const isOfOthers = mark.role === 'm2' && mark.words.length === 1 && says(lead.at(-1)?.term, 'theOther');
   return isOfOthers || (ruled.measures.length > 0 && endsWithWords(lead, 'deniesFigure'));

@@ -75,7 +75,7 @@ function ofNearSize(
   slips: number,
 ): Listed[] {
   const near: Listed[] = [];
-  const mayBeNear: (word: Listed) => boolean = withinSlips(form, slips);
+  const mayBeNear = withinSlips(form, slips);
   for (const offset of offsets)
     for (const word of shelves.get(sizeShelf(form, form.length + offset)) ?? [])
       if (mayBeNear(word)) near.push(word);

@@ -2,7 +2,7 @@
 import { hasWords } from '../language/figureWords';
 import { says } from '../reading/term';
 import type { ClaimingMention } from './mentions';
-import type { Mark, Piece } from './piece';
+import { endOf, startOf, type Mark, type Piece } from './piece';
 import type { Word } from './words';
 
 // In words.
@@ -13,15 +13,12 @@ const HIGHEST_ROOM = 3.5;
 const isAmount = ({ role }: Mark) => /^(m|m2|m3|floor)$/.test(role);
 const isFactor = ({ role }: Mark) => role === 'x' || role === 'u';
 
-const startOf = ({ words }: Mark) => words[0]?.index ?? 0;
-const endOf = ({ words }: Mark) => (words.at(-1)?.index ?? 0) + 1;
-
 const isSaidOfEach = (amount: Mark, words: readonly Word[]) =>
   words
     .slice(Math.max(0, startOf(amount) - REACH_OF_EACH), endOf(amount) + REACH_OF_EACH)
     .some(({ term }) => says(term, 'each', 'forEach'));
 
-/** « 90 m² sur deux étages » are 90 m², but « deux étages de 45 m² » are too. */
+/** « 90 m² sur deux étages » are not doubled, unlike « deux étages de 45 m² ». */
 function countsStoreys(factor: Mark, amount: Mark, words: readonly Word[]): boolean {
   const from = startOf(factor);
   const isOfIt =
@@ -69,10 +66,9 @@ export function withSoundFactors<Read extends Piece & ClaimingMention>(
   if (!amount || second || piece.unit === 'u') return piece;
   const factors = piece.marks.filter(isFactor);
   if (factors.length === 0) return { ...piece, marks: [...piece.marks, ...unmarkedSides(amount, words)] };
+  if (isSaidOfEach(amount, words)) return piece;
   const idle = factors.filter(
-    (factor) =>
-      !isSaidOfEach(amount, words) &&
-      (countsStoreys(factor, amount, words) || countsContents(factor, amount, words)),
+    (factor) => countsStoreys(factor, amount, words) || countsContents(factor, amount, words),
   );
   return {
     ...piece,

@@ -1,6 +1,6 @@
 import type { Amount, Dimensions, Measure } from '../jobSheet';
 import { UNITS, type Unit } from '../units';
-import type { Mark } from './piece';
+import { startOf, type Mark } from './piece';
 
 /** The usual size of an opening, in m². */
 const OPENINGS: Partial<Record<string, number>> = { door: 1.7, window: 1.5 };
@@ -21,14 +21,12 @@ interface Term extends Partial<Record<keyof Dimensions, number>> {
 
 export const isTimeUnit = (unit: string): boolean => unit === 'h' || unit === 'day';
 
-const indexOf = ({ words }: Mark) => words[0]?.index ?? 0;
-
 function termsOf(marks: readonly Mark[]): Term[] {
   const terms: Term[] = [];
   for (const mark of marks) {
     const { value } = mark;
     const role = mark.role.replace('-', '').replace('floor', 'm2');
-    const place = { times: mark.role.startsWith('-') ? -1 : 1, from: indexOf(mark), to: indexOf(mark) };
+    const place = { times: mark.role.startsWith('-') ? -1 : 1, from: startOf(mark), to: startOf(mark) };
     const side = SIDES[role];
     const opening = OPENINGS[role];
     const last = terms.at(-1);
@@ -44,7 +42,7 @@ function termsOf(marks: readonly Mark[]): Term[] {
 
 /** « deux pans de 9 sur 5 »: a multiplier is for the nearest measure, and more often for the next one. */
 function multiply(terms: readonly Term[], multiplier: Mark): void {
-  const at = indexOf(multiplier);
+  const at = startOf(multiplier);
   const distance = ({ from, to }: Term) => (from > at ? from - at : 1.5 * (at - to));
   const [nearest] = [...terms].sort((a, b) => distance(a) - distance(b));
   if (!nearest) return;

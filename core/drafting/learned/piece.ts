@@ -58,6 +58,10 @@ export interface Kind {
 
 export type Piece = Mention & Kind;
 
+/** The index of a mark's first word, and of the word after its last. */
+export const startOf = ({ words }: Mark): number => words[0]?.index ?? 0;
+export const endOf = ({ words }: Mark): number => (words.at(-1)?.index ?? 0) + 1;
+
 export const isFigure = ({ role }: Mark): boolean => !WORD_ROLES.some((name) => name === role);
 
 export const isPrice = ({ role }: Mark): boolean => role.startsWith('€');

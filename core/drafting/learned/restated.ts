@@ -1,6 +1,6 @@
 import { closesSum } from '../reading/subtotals';
 import { isA, says } from '../reading/term';
-import { isMeasure, isPrice, type Mark } from './piece';
+import { endOf, isMeasure, isPrice, startOf, type Mark } from './piece';
 import type { Word } from './words';
 
 // In words: how far from a figure the « non » or « soit » that brings it can be, and the figure that it replaces.
@@ -10,8 +10,6 @@ const REACH_OF_FIRST_FIGURE = 20;
 const KEEPS = /^(gard|conserv|keep)/;
 
 const takesBack = ({ term, folded }: Word) => says(term, 'correction') || folded === 'no';
-
-const startOf = ({ words }: Mark) => words[0]?.index ?? 0;
 
 /** « deux vannes attends non trois », « trois radiateurs euh quatre » */
 export function corrects(later: Mark, earlier: Mark, words: readonly Word[]): boolean {
@@ -32,7 +30,7 @@ function sumsUp(total: Mark, parts: readonly Mark[], words: readonly Word[]): bo
   const isAnnounced = words
     .slice(Math.max(0, startOf(total) - REACH_OF_CUE), startOf(total) + total.words.length + REACH_OF_CUE)
     .some(({ term }) => says(term, 'total', 'therefore'));
-  const following = words[(total.words.at(-1)?.index ?? 0) + 1];
+  const following = words[endOf(total)];
   if (sum > 0 && total.value > sum && closesSum(following?.term)) return true;
   return comesTo(sum) ? isAnnounced : comesTo(factors.reduce((a, b) => a * b, 1));
 }
@@ -53,7 +51,7 @@ function breakdownIn(marks: readonly Mark[], words: readonly Word[]): Mark[] {
   const [whole, ...parts] = marks.filter(({ role }) => role === 'u');
   const [first, second] = parts;
   if (!whole || !first || !second) return [];
-  const between = words.slice(startOf(whole) + whole.words.length, startOf(first)).map(({ term }) => term);
+  const between = words.slice(endOf(whole), startOf(first)).map(({ term }) => term);
   const isAnnounced =
     isA(between[0], 'thing') && !between.some((term) => isA(term, 'place') || says(term, 'and', 'plus'));
   const sum = parts.reduce((total, { value }) => total + value, 0);
@@ -65,7 +63,7 @@ const isArticleOf = (mark: Mark, next: Mark | undefined) =>
   mark.role === 'u' &&
   next?.role === 'u' &&
   mark.words.every(({ value }) => value === null) &&
-  startOf(next) === startOf(mark) + mark.words.length;
+  startOf(next) === endOf(mark);
 
 /** « on garde les 9 radiateurs » */
 const countsWhatStays = (mark: Mark, words: readonly Word[]) =>

@@ -92,9 +92,9 @@ export function tasksOf(said: readonly Piece[], setting: Setting): Task[] {
     else groups.push([piece]);
   }
   return groups.flatMap((group) => {
-    // « Dépose et pose… » is named after what is fitted.
     const timed = group.filter(({ marks }) => marks.some(({ role }) => isTimeUnit(role)));
     const measured = timed.length > 0 ? timed : group;
+    // « Dépose et pose… » is named after what is fitted.
     const main = measured.find((piece) => workDone(piece)?.product) ?? measured[0];
     if (!main) return [];
     const task = taskOf(

@@ -1,6 +1,6 @@
 // What a line prints of the user's own words.
 import type { Locale } from '../../text/locale';
-import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { PLAIN_ACTIONS, SURFACES } from '../language/ideaClasses';
 import { isWord } from '../language/tokens';
 import { ideasOfWork } from '../priceBook/patterns';
 import { capitalise } from '../priceBook/wording';

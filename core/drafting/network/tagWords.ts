@@ -77,6 +77,6 @@ export async function tagWords(scan: Scan, ruled: readonly Task[], network: Netw
     : {
         ...heard,
         words: meant,
-        tagged: heard.tagged.map((one, at) => Object.assign(one, { word: meant[at] })),
+        tagged: heard.tagged.map((one, at) => ({ ...one, word: meant[at] ?? one.word })),
       };
 }

@@ -1,4 +1,4 @@
-import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { PLAIN_ACTIONS, SURFACES } from '../language/ideaClasses';
 import { kindOfIdea } from '../language/lexicon';
 import { append, lazy } from '../lazy';
 import { allWorks, listedWorks, type Work } from './works';

@@ -1,7 +1,7 @@
 import { centsToEuros } from '../../money/amounts';
 import { fold } from '../../text/search';
 import type { Task } from '../jobSheet';
-import { PLAIN_ACTIONS } from '../language/buildingWords';
+import { PLAIN_ACTIONS } from '../language/ideaClasses';
 import { kindOfIdea } from '../language/lexicon';
 import { coveredBy, ideasOfWork } from '../priceBook/patterns';
 import { allInPrice, type Work } from '../priceBook/works';

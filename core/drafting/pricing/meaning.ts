@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
-import { PLAIN_ACTIONS } from '../language/buildingWords';
+import { PLAIN_ACTIONS } from '../language/ideaClasses';
 import { METRES } from '../language/measureWords';
 import { languageOf, MOST_WORDS_KEPT } from '../language/tokens';
 import { append, lazy } from '../lazy';
@@ -112,43 +112,37 @@ const bulkOf = (term: Term) =>
 function namesIn(phrases: readonly Phrase[]): Name[] {
   const titleEnd =
     phrases.find(({ link }) => link === 'comma' || link === 'with')?.terms[0]?.start ?? Infinity;
-  return termsOf({ phrases })
-    .filter((term) => term.kind !== 'figure' && (term.kind !== 'cue' || says(term, 'about')))
-    .flatMap((term): Name[] => {
-      const { ideas, spelling, raw, start } = term;
-      const bulk = bulkOf(term);
-      if (bulk)
-        return [{ stem: bulk, parts: [], idea: '', otherIdeas: [], isVariety: false, isInTitle: false }];
-      const isBrand = term.kind === 'unknown' && start > 0 && raw !== raw.toLowerCase();
-      const isPlain = ideas.length > 0 && ideas.every((idea) => PLAIN_ACTIONS.has(idea) || idea === 'added');
-      const isOrdinaryWord = term.kind === 'everyday' && raw.length > 3;
-      if (
-        isPlain ||
-        !(isOrdinaryWord || isA(term, 'thing', 'action', 'quality', 'state', 'place', 'unknown'))
-      )
-        return [];
-      const [idea = '', ...otherIdeas] = ideas.filter(
-        (candidate) =>
-          !PLAIN_ACTIONS.has(candidate) && candidate !== 'unknownAction' && candidate !== 'named',
-      );
-      const stem = stemOf(spelling);
-      const parts = spelling.includes(' ')
-        ? spelling
-            .split(' ')
-            .filter((word) => word.length > 2)
-            .map(stemOf)
-        : [stem];
-      return [
-        {
-          stem,
-          parts,
-          idea,
-          otherIdeas,
-          isVariety: ideas.includes('named'),
-          isInTitle: start < titleEnd && !isBrand && !isOrdinaryWord,
-        },
-      ];
-    });
+  return termsOf({ phrases }).flatMap((term): Name[] => {
+    const { ideas, spelling, raw, start } = term;
+    const bulk = bulkOf(term);
+    if (bulk)
+      return [{ stem: bulk, parts: [], idea: '', otherIdeas: [], isVariety: false, isInTitle: false }];
+    const isBrand = term.kind === 'unknown' && start > 0 && raw !== raw.toLowerCase();
+    const isPlain = ideas.length > 0 && ideas.every((idea) => PLAIN_ACTIONS.has(idea) || idea === 'added');
+    const isOrdinaryWord = term.kind === 'everyday' && raw.length > 3;
+    if (isPlain || !(isOrdinaryWord || isA(term, 'thing', 'action', 'quality', 'state', 'place', 'unknown')))
+      return [];
+    const [idea = '', ...otherIdeas] = ideas.filter(
+      (candidate) => !PLAIN_ACTIONS.has(candidate) && candidate !== 'unknownAction' && candidate !== 'named',
+    );
+    const stem = stemOf(spelling);
+    const parts = spelling.includes(' ')
+      ? spelling
+          .split(' ')
+          .filter((word) => word.length > 2)
+          .map(stemOf)
+      : [stem];
+    return [
+      {
+        stem,
+        parts,
+        idea,
+        otherIdeas,
+        isVariety: ideas.includes('named'),
+        isInTitle: start < titleEnd && !isBrand && !isOrdinaryWord,
+      },
+    ];
+  });
 }
 
 const askedIn = (text: string, locale: Locale) =>
@@ -158,9 +152,7 @@ export function meaningIn(asked: readonly Phrase[], text: string): Meaning {
   const mentions = asked.flatMap((phrase) => phrase.mentions);
   const terms = termsOf({ phrases: asked });
   const figures = new Map<string, number[]>();
-  terms.forEach((term, index) => {
-    if (term.figure) for (const size of sizesOf(term, index, terms)) append(figures, ...size);
-  });
+  for (const size of terms.flatMap(sizesOf)) append(figures, ...size);
   const names = namesIn(asked);
   const words = new Set(names.map(({ stem }) => stem));
   for (const { spelling } of terms.filter((term) => !isA(term, 'cue', 'figure'))) {

@@ -1,7 +1,7 @@
 // Reading a name in full is slow, so only the few names that share the most with a task are read.
 import { LIMITS } from '../../limits';
 import type { Locale } from '../../text/locale';
-import { PLAIN_ACTIONS } from '../language/buildingWords';
+import { PLAIN_ACTIONS } from '../language/ideaClasses';
 import { exactMatch, type Senses } from '../language/lexicon';
 import { formsOf } from '../language/tokens';
 import { append, lazy } from '../lazy';

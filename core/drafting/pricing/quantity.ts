@@ -67,17 +67,15 @@ interface Addend {
 }
 
 function sumOf(terms: Addend[]): string {
-  const only = terms.length === 1 && terms[0]?.times === 1 ? terms[0].part.sum : undefined;
-  const sum =
-    only ??
-    terms
-      .sort((a, b) => Math.sign(b.times) - Math.sign(a.times))
-      .map(({ part, times }, index) => {
-        const sign = index === 0 ? '' : times < 0 ? ' − ' : ' + ';
-        const factor = Math.abs(times) === 1 ? '' : `${figure(Math.abs(times))} × `;
-        return sign + factor + (part.sum || figure(part.value));
-      })
-      .join('');
+  if (terms.length === 1 && terms[0]?.times === 1 && !terms[0].part.sum) return '';
+  const sum = terms
+    .sort((a, b) => Math.sign(b.times) - Math.sign(a.times))
+    .map(({ part, times }, index) => {
+      const sign = index === 0 ? '' : times < 0 ? ' − ' : ' + ';
+      const factor = Math.abs(times) === 1 ? '' : `${figure(Math.abs(times))} × `;
+      return sign + factor + (part.sum || figure(part.value));
+    })
+    .join('');
   return /[×+−÷]/.test(sum) ? sum : '';
 }
 

@@ -1,4 +1,4 @@
-import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { PLAIN_ACTIONS, SURFACES } from '../language/ideaClasses';
 import { kindOfIdea } from '../language/lexicon';
 import { allInPrice, type Work } from '../priceBook/works';
 import { coveredBy, ideasOfWork, patternsOf } from '../priceBook/patterns';

@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { standsAlone } from './apart';
 import {
   areApart,
@@ -136,15 +136,13 @@ function refine(group: Group): void {
   const extra = group.phrases.flatMap((phrase) => {
     if (phrase === group.lead || isAside(phrase)) return [];
     const isAboutIt = isAbout(phrase, group);
-    return phrase.mentions
-      .filter(({ kind }) => kind === 'thing' || isAboutIt)
-      .flatMap((mention): Mention[] => {
-        if (mention.kind === 'thing')
-          return phraseSays(phrase, 'sound', 'is')
-            ? []
-            : [{ ...mention, role: isAboutIt && mention.role === 'modifier' ? 'modifier' : 'setting' }];
-        return !['action', 'unknown', 'place'].includes(mention.kind) ? [mention] : [];
-      });
+    return phrase.mentions.flatMap((mention): Mention[] => {
+      if (mention.kind === 'thing')
+        return phraseSays(phrase, 'sound', 'is')
+          ? []
+          : [{ ...mention, role: isAboutIt && mention.role === 'modifier' ? 'modifier' : 'setting' }];
+      return isAboutIt && !['action', 'unknown', 'place'].includes(mention.kind) ? [mention] : [];
+    });
   });
   group.match = matchIn(group, [...group.mentions, ...extra]) ?? group.match;
 }

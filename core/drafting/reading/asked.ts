@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { isSiteCost } from '../priceBook/works';
 import { isDeedOfOthers, isDescribed, isThirdPerson } from './described';
 import { groupSays, hasFigure, isCounted, termsOf, workIn } from './group';

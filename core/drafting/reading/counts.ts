@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { hasWords } from '../language/figureWords';
 import type { Work } from '../priceBook/works';
 import { hasFigure } from './group';
@@ -64,10 +64,9 @@ function countsOfWork(counts: readonly Spot[], work: Work | null, mentions: read
     subjects.some(({ term, idea }) => term.start === noun.start || idea === noun.ideas[0]),
   );
   if (direct.length > 0) return direct;
-  const ideas = work ? [...ideasOfWork(work)] : [];
   const indirect = counting((noun) =>
     work
-      ? ideas.includes(noun.ideas[0] ?? '')
+      ? ideasOfWork(work).has(noun.ideas[0] ?? '')
       : noun.kind !== 'place' && noun.start <= (subjects.at(-1)?.term.end ?? 0) + 20,
   );
   // « planter 60 chênes »: the verb's own object, whatever it is.

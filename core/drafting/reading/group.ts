@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import type { Cue } from '../language/grammar';
 import { VAGUE_PLACES } from '../language/places';
 import type { Work } from '../priceBook/works';
@@ -6,8 +6,8 @@ import type { Unit } from '../units';
 import { coveredBy } from '../priceBook/patterns';
 import { matchWork, type Surroundings, type WorkMatch } from './matchWork';
 import { firmActionsIn, type Mention } from './mentions';
-import { startOf, type Phrase } from './phrases';
-import { anySays, figuresOf, says, type Figure, type Term } from './term';
+import { phraseSays, startOf, type Phrase } from './phrases';
+import { figuresOf, isFigure, says, type Figure, type Term } from './term';
 
 /** The phrases about one piece of work, or about a scene: a room or what stands there. */
 export interface Group {
@@ -51,10 +51,10 @@ export function termsOf({ phrases }: { phrases: readonly Phrase[] }): Term[] {
 }
 
 export const groupSays = ({ phrases }: Group, ...cues: Cue[]): boolean =>
-  phrases.some(({ terms }) => anySays(terms, cues));
+  phrases.some((phrase) => phraseSays(phrase, ...cues));
 
 export const hasFigure = (phrases: readonly Phrase[], ...types: Figure['type'][]): boolean =>
-  phrases.some(({ terms }) => terms.some(({ figure }) => figure !== null && types.includes(figure.type)));
+  phrases.some(({ terms }) => terms.some((term) => isFigure(term, ...types)));
 
 export const givesTime = ({ terms }: Phrase): boolean =>
   figuresOf(terms, 'amount').some(({ unit }) => unit === 'h' || unit === 'day');

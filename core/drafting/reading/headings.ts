@@ -1,4 +1,4 @@
-import { FAULTS, SURFACES } from '../language/buildingWords';
+import { FAULTS, SURFACES } from '../language/ideaClasses';
 import { isSiteCost } from '../priceBook/works';
 import { areApart, hasFigure, isCounted, termsOf, workIn, type Group } from './group';
 import { coveredBy } from '../priceBook/patterns';

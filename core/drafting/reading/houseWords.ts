@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { lexiconOf } from '../language/lexicon';
 import { isFirmAction } from './mentions';
 import { isA, isArticle, isBreak, isFigure, says, type Term } from './term';

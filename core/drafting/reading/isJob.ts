@@ -1,4 +1,4 @@
-import { FAULTS } from '../language/buildingWords';
+import { FAULTS } from '../language/ideaClasses';
 import { givesTime, hasFigure, type Group } from './group';
 import { actionsIn, firmActionsIn, hasIdea, isNewThing, thingsIn, unknownsIn } from './mentions';
 import type { Phrase } from './phrases';

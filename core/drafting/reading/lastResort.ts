@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { isSiteCost } from '../priceBook/works';
 import { givesTime, groupSays, hasFigure, matchIn, termsOf, unitsIn, workIn, type Group } from './group';
 import { actionsIn, type Mention } from './mentions';

@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import type { Work } from '../priceBook/works';
 import { hasFigure, matchIn, type Group } from './group';
 import type { WorkMatch } from './matchWork';

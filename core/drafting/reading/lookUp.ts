@@ -81,23 +81,12 @@ export function matcherFor(tokens: readonly Token[], language: Locale): (from: n
     return match !== null && match.length > 1 && match.senses.some(isTradeWord);
   }
 
-  /** A mishearing spans no mark, and no figure unless a word in it is strange. */
-  function reachFrom(from: number): number {
-    let reach = 0;
-    let isStrange = false;
-    let hasFigure = false;
-    for (let length = 1; length <= LONGEST_MISHEARING; length++) {
-      const kind = words[from + length - 1]?.kind;
-      if (!kind || kind === 'mark') break;
-      isStrange ||= kind === 'strange';
-      hasFigure ||= kind === 'number' || kind === 'unit';
-      if (isStrange || (!hasFigure && length < LONGEST_MISHEARING)) reach = length;
-    }
-    return reach;
-  }
-
   function misheard(from: number, exact: Match | null): Match | null {
-    for (let length = reachFrom(from); length > (exact?.length ?? 1); length--) {
+    for (
+      let length = Math.min(LONGEST_MISHEARING, words.length - from);
+      length > (exact?.length ?? 1);
+      length--
+    ) {
       const heard = words.slice(from, from + length);
       const senses = mishearing(heard, () => topicAt(from, length), language);
       const addsNothing =

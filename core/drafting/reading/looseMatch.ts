@@ -1,4 +1,5 @@
-import { BUILDING_WORDS, FAULTS, WAYS_OF_FITTING } from '../language/buildingWords';
+import { BUILDING_WORDS } from '../language/buildingWords';
+import { FAULTS, WAYS_OF_FITTING } from '../language/ideaClasses';
 import { allInPrice, workOf } from '../priceBook/works';
 import { hasFigure, matchIn, unitsIn, type Group } from './group';
 import type { WorkMatch } from './matchWork';

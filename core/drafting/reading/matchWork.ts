@@ -1,4 +1,4 @@
-import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { PLAIN_ACTIONS, SURFACES } from '../language/ideaClasses';
 import { coveredBy, patternsByRarest, type Slot } from '../priceBook/patterns';
 import type { Work } from '../priceBook/works';
 import type { Unit } from '../units';
@@ -26,16 +26,6 @@ function weightOf({ kind, idea, role }: Mention): number {
     return PLAIN_ACTIONS.has(idea) ? PRODUCT_BONUS + 0.1 : role === 'setting' ? 0 : ROLE_WEIGHTS[role];
   if (kind === 'thing' || kind === 'place') return ROLE_WEIGHTS[role];
   return role === 'setting' ? 0 : 1.5;
-}
-
-/** Most patterns fail here, where nothing is allocated. */
-function mayBeFilled(slots: readonly Slot[], said: ReadonlyMap<string, Mention>): boolean {
-  for (const { ideas, nearby } of slots) {
-    let isFilled = nearby;
-    for (let at = 0; !isFilled && at < ideas.length; at++) isFilled = said.has(ideas[at] ?? '');
-    if (!isFilled) return false;
-  }
-  return true;
 }
 
 function fill(slots: readonly Slot[], strongest: ReadonlyMap<string, Mention>, { isNear }: Surroundings) {
@@ -85,19 +75,25 @@ function bonusOf({ work, used }: WorkMatch, mentions: readonly Mention[], { unit
  * object: painting a gate is not fitting one, and is better left unknown than priced as that.
  */
 export function matchWork(mentions: readonly Mention[], around: Surroundings): WorkMatch | null {
-  if (mentions.length === 0 || isAboutUnknownThing(mentions)) return null;
+  if (isAboutUnknownThing(mentions)) return null;
   const strongest = new Map<string, Mention>();
   for (const mention of mentions) {
     const known = strongest.get(mention.idea);
     if (weightOf(mention) > (known ? weightOf(known) : 0)) strongest.set(mention.idea, mention);
   }
-  const required = [tradeActionsIn(mentions)[0], thingsIn(mentions).find(({ idea }) => !SURFACES.has(idea))];
+  const required = [
+    ...tradeActionsIn(mentions).slice(0, 1),
+    ...thingsIn(mentions)
+      .filter(({ idea }) => !SURFACES.has(idea))
+      .slice(0, 1),
+  ];
+  const isSaid = (idea: string) => strongest.has(idea);
+  const mayBeFilled = ({ ideas, nearby }: Slot) => nearby || ideas.some(isSaid);
   let best: (WorkMatch & { score: number }) | null = null;
   for (const idea of strongest.keys()) {
     for (const { work, slots, rank } of patternsByRarest().get(idea) ?? []) {
-      const filled = mayBeFilled(slots, strongest) && fill(slots, strongest, around);
-      if (!filled || !required.every((mention) => !mention || accountsFor(mention, work, slots, filled.used)))
-        continue;
+      const filled = slots.every(mayBeFilled) && fill(slots, strongest, around);
+      if (!filled || !required.every((mention) => accountsFor(mention, work, slots, filled.used))) continue;
       // The most usual work comes first in the price book, and wins a tie.
       const score = filled.score + bonusOf({ work, used: filled.used }, mentions, around) - rank / 1e5;
       if (!best || score > best.score) best = { work, used: filled.used, score };

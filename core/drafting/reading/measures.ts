@@ -1,5 +1,5 @@
 import type { Amount, Measure } from '../jobSheet';
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { ROOM_LIKE } from '../language/places';
 import { ideasOfWork } from '../priceBook/patterns';
 import type { Work } from '../priceBook/works';

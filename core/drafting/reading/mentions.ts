@@ -1,4 +1,4 @@
-import { PLAIN_ACTIONS } from '../language/buildingWords';
+import { PLAIN_ACTIONS } from '../language/ideaClasses';
 import { kindOfIdea } from '../language/lexicon';
 import { isA, isArticle, isFigure, says, type Term } from './term';
 

@@ -29,6 +29,7 @@ const SHORTEST_MISHEARING = [[6], [4, 9], [4, 6, 9], [3, 5, 7]] as const;
 const MOST_SLIPS = 2;
 
 const isUnlisted = ({ kind }: Heard) => kind === 'strange';
+const isMark = ({ kind }: Heard) => kind === 'mark';
 
 const isLink = (word: Heard | undefined) =>
   word?.kind === 'cue' || word?.kind === 'number' || word?.key.length === 1;
@@ -93,20 +94,10 @@ export function mishearing(
   language: Locale,
 ): Senses | undefined {
   const isStrange = words.some(isUnlisted);
-  if (!isStrange && makeSense(words)) return undefined;
+  if (words.some(isMark) || (!isStrange && makeSense(words))) return undefined;
   const sameConsonants = withSkeleton(joinSounds(words.map(({ skeleton }) => skeleton)), language);
-  return isStrange || sameConsonants.length > 0
-    ? likeliestTerm(words, sameConsonants, topic, language)
-    : undefined;
-}
+  if (!isStrange && sameConsonants.length === 0) return undefined;
 
-function likeliestTerm(
-  words: readonly Heard[],
-  sameConsonants: readonly Listed[],
-  topic: () => Topic,
-  language: Locale,
-): Senses | undefined {
-  const isStrange = words.some(isUnlisted);
   const sound = soundOfAll(words);
   // Known words must sound exactly like the term, and small ones do so by chance.
   const isChancy = !isStrange && words.some(isSmall);

@@ -30,10 +30,8 @@ function crewAround(spot: Spot): number {
 
 /** « 2 x 3 h » */
 function sessionsOf(spot: Spot): number {
-  const [count] = figuresOf(wordsBefore(spot, 1), 'count');
-  return count && !count.noun && /(x|×|fois|times)$/i.test(wordsBefore(spot, 1)[0]?.raw ?? '')
-    ? count.value
-    : 1;
+  const [{ figure, raw = '' } = {}] = wordsBefore(spot, 1);
+  return figure?.type === 'count' && !figure.noun && /(x|×|fois|times)$/i.test(raw) ? figure.value : 1;
 }
 
 const PER_PERIOD = /(?:par|per|a|\/) (jour|semaine|mois|day|week|month)\b/;

@@ -1,4 +1,4 @@
-import { FAULTS } from '../language/buildingWords';
+import { FAULTS } from '../language/ideaClasses';
 import { allInPrice } from '../priceBook/works';
 import { groupSays, hasFigure, unitsIn, workIn, type Group } from './group';
 import { patternsOf } from '../priceBook/patterns';

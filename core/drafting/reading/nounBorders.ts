@@ -1,5 +1,5 @@
 import type { Locale } from '../../text/locale';
-import { PLAIN_ACTIONS, SURFACES } from '../language/buildingWords';
+import { PLAIN_ACTIONS, SURFACES } from '../language/ideaClasses';
 import { isFirmAction, namesThing } from './mentions';
 import { givesPurpose, startOfNounGroup } from './nounGroups';
 import { isA, isArticle, isBreak, isFigure, says, type Term } from './term';

@@ -1,4 +1,4 @@
-import { FAULTS, SURFACES } from '../language/buildingWords';
+import { FAULTS, SURFACES } from '../language/ideaClasses';
 import { isDeedOfOthers } from './described';
 import { givesTime, hasFigure, isCounted, type Group } from './group';
 import { coveredBy } from '../priceBook/patterns';

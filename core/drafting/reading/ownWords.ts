@@ -1,6 +1,6 @@
 import type { Locale } from '../../text/locale';
 import { fold } from '../../text/search';
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { PLACE_ABBREVIATIONS, PLACES } from '../language/places';
 import { spanOf, type Span } from '../language/tokens';
 import { isAbout } from './absorb';

@@ -1,4 +1,4 @@
-import { PAINTABLE } from '../language/buildingWords';
+import { PAINTABLE } from '../language/ideaClasses';
 import { isSiteCost } from '../priceBook/works';
 import { isDescribed } from './described';
 import { borrow, hasFigure, workIn, type Group } from './group';

@@ -6,7 +6,7 @@ import { mentionsIn } from './roles';
 import { precedesNoun } from './nounGroups';
 import { borderAt } from './phraseBorders';
 import { isContent, isPlainAction, type Cursor } from './nounBorders';
-import { altered, anySays, isA, isArticle, isFigure, says, type Term } from './term';
+import { altered, isA, isArticle, isFigure, says, type Term } from './term';
 import { isSpelt } from './wordRule';
 
 /** How a phrase follows the one before, from the closest to the most separate. */
@@ -26,9 +26,11 @@ export interface Phrase {
   sentence: number;
 }
 
-export const phraseSays = ({ terms }: Pick<Phrase, 'terms'>, ...cues: Cue[]): boolean => anySays(terms, cues);
+export const phraseSays = ({ terms }: Pick<Phrase, 'terms'>, ...cues: Cue[]): boolean =>
+  terms.some((term) => says(term, ...cues));
 
-export const opensWith = ({ opening }: Phrase, ...cues: Cue[]): boolean => anySays(opening, cues);
+export const opensWith = ({ opening }: Phrase, ...cues: Cue[]): boolean =>
+  phraseSays({ terms: opening }, ...cues);
 
 export const startOf = ({ terms, opening }: Phrase): number => (terms[0] ?? opening[0])?.start ?? 0;
 

@@ -1,5 +1,5 @@
 import type { Measure, Scope, StatedPrice, Task } from '../jobSheet';
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { allInPrice, isSiteCost } from '../priceBook/works';
 import { quantityOf } from '../pricing/quantity';
 import type { Setting } from './describeTask';

@@ -1,4 +1,4 @@
-import { FAULTS } from '../language/buildingWords';
+import { FAULTS } from '../language/ideaClasses';
 import { matchIn, mergeInto, type Group } from './group';
 import { actionsIn, hasIdea, thingsIn, tradeActionsIn, unknownsIn, type Mention } from './mentions';
 import { phraseSays } from './phrases';

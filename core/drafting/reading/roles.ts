@@ -1,5 +1,6 @@
 import type { Locale } from '../../text/locale';
-import { BUILDING_WORDS, COATINGS, PLAIN_ACTIONS, SURFACES, UPKEEP } from '../language/buildingWords';
+import { BUILDING_WORDS } from '../language/buildingWords';
+import { COATINGS, PLAIN_ACTIONS, SURFACES, UPKEEP } from '../language/ideaClasses';
 import { kindOfIdea } from '../language/lexicon';
 import { givesPurpose, ownerOf, precedesNoun, startOfNounGroup } from './nounGroups';
 import { isA, isArticle, isFigure, says, type Term } from './term';
@@ -220,7 +221,7 @@ export function mentionsIn(terms: readonly Term[], language: Locale, continuesRe
           : 'modifier',
       );
   });
-  const mentionsOf = (term: Term, index: number): Mention[] => {
+  return terms.flatMap((term, index): Mention[] => {
     const role = isA(term, 'quality', 'state')
       ? roleOfAdjective(terms, index, roles, language)
       : (roles[index] ?? 'setting');
@@ -253,8 +254,5 @@ export function mentionsIn(terms: readonly Term[], language: Locale, continuesRe
         role: isBackdrop ? 'setting' : (isImplied && role === 'main') || isFinish ? 'modifier' : role,
       };
     });
-  };
-  const mentions: Mention[] = [];
-  terms.forEach((term, index) => mentions.push(...mentionsOf(term, index)));
-  return mentions;
+  });
 }

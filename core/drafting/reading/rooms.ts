@@ -1,5 +1,5 @@
 import type { Measure } from '../jobSheet';
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { isSiteCost } from '../priceBook/works';
 import { hasFigure, placesIn, surfaceIn, termsOf, type Group } from './group';
 import { isWholeRoom } from './headings';

@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { ROOM_LIKE } from '../language/places';
 import type { Work } from '../priceBook/works';
 import { areApart, groupSays, hasFigure, isCounted, surfaceIn, termsOf, type Group } from './group';

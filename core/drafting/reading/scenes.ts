@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { isSiteCost } from '../priceBook/works';
 import { isAskedFor } from './asked';
 import { isDescribed } from './described';

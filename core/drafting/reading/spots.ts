@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { hasWords } from '../language/figureWords';
 import type { Work } from '../priceBook/works';
 import type { Unit } from '../units';

@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { lazy } from '../lazy';
 import type { Unit } from '../units';
 import { isDescribed } from './described';

@@ -1,6 +1,7 @@
 import type { Locale } from '../../text/locale';
 import type { Task } from '../jobSheet';
-import { BUILDING_WORDS, COATINGS } from '../language/buildingWords';
+import { BUILDING_WORDS } from '../language/buildingWords';
+import { COATINGS } from '../language/ideaClasses';
 import { phrasing } from '../phrasing';
 import { capitalise } from '../priceBook/wording';
 import { isSiteCost, LABOUR } from '../priceBook/works';

@@ -74,20 +74,14 @@ export const altered = (term: Term, change: Partial<Term>): Term => ({
   figure: change.figure === undefined ? term.figure : change.figure,
 });
 
-type Signs = readonly (Cue | keyof typeof FRACTIONS)[];
-
-// The most called function of the engine: plain loops spare it a closure and an iterator.
-function hasAny({ ideas }: Term, cues: Signs): boolean {
+export function says(term: Term | undefined, ...cues: (Cue | keyof typeof FRACTIONS)[]): boolean {
+  // The most called function of the engine: plain loops spare it a closure and an iterator.
+  if (!term) return false;
+  const { ideas } = term;
   for (let at = 0; at < ideas.length; at++)
     for (let other = 0; other < cues.length; other++) if (ideas[at] === cues[other]) return true;
   return false;
 }
-
-export const says = (term: Term | undefined, ...cues: Signs): boolean =>
-  term !== undefined && hasAny(term, cues);
-
-export const anySays = (terms: readonly Term[], cues: Signs): boolean =>
-  terms.some((term) => hasAny(term, cues));
 
 export const isA = (term: Term | undefined, ...kinds: Term['kind'][]): boolean =>
   term !== undefined && kinds.includes(term.kind);

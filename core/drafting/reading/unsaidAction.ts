@@ -1,4 +1,4 @@
-import { PAINTABLE, SURFACES } from '../language/buildingWords';
+import { PAINTABLE, SURFACES } from '../language/ideaClasses';
 import { isDescribed } from './described';
 import { borrow, hasFigure, isCounted, matchIn, type Group } from './group';
 import {

@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { isSiteCost } from '../priceBook/works';
 import { borrow, givesTime, groupSays, hasFigure, surfaceIn, workIn, type Group } from './group';
 import { actsOnRoom } from './headings';

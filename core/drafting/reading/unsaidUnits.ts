@@ -1,4 +1,4 @@
-import { SURFACES } from '../language/buildingWords';
+import { SURFACES } from '../language/ideaClasses';
 import { hasWords } from '../language/figureWords';
 import { ROOM_LIKE } from '../language/places';
 import { loneSide, sizeOf } from './sizes';

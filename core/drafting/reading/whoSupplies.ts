@@ -1,5 +1,5 @@
 import type { Scope } from '../jobSheet';
-import { COATINGS, SURFACES } from '../language/buildingWords';
+import { COATINGS, SURFACES } from '../language/ideaClasses';
 import { isBroughtByClient } from './exclusions';
 import { groupSays, termsOf, workIn, type Group } from './group';
 
